@@ -67,6 +67,9 @@ export function openSafeFolder(folder: string): SafeFolder {
       await disk.remove(whole(id));
       await disk.remove(stored(id));
     },
-    stamp: () => disk.stamp(folder),
+    async stamp() {
+      await recovered();
+      return disk.stamp(folder);
+    },
   };
 }
