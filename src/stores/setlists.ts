@@ -1,0 +1,163 @@
+import { randomUUID } from "expo-crypto";
+import { create } from "zustand";
+import { createQueue } from "@/lib/async/queue";
+import { withEntryAt } from "@/lib/setlist/entries";
+import { setlistSchema, type Setlist, type SetlistEntry } from "@/lib/setlist/setlist";
+import { openCollection } from "@/services/documents";
+
+type SetlistChange = Partial<Pick<Setlist, "name" | "venue" | "date" | "entries">>;
+export type Overrides = Pick<SetlistEntry, "keyOverride" | "capoOverride">;
+
+const documents = openCollection("setlists", setlistSchema);
+const inTurn = createQueue();
+const onDisk = new Map<string, Setlist>();
+/** New setlists that nobody has changed yet. */
+const drafts = new Set<string>();
+
+/** Every change shows at once and is saved behind. Each action resolves to whether it was saved. */
+export const useSetlists = create<{ setlists: Setlist[] }>(() => ({ setlists: [] }));
+
+export function findSetlist(id: string): Setlist | undefined {
+  return useSetlists.getState().setlists.find((setlist) => setlist.id === id);
+}
+
+function put(changed: Setlist): void {
+  useSetlists.setState(({ setlists }) => ({
+    setlists: setlists.map((setlist) => (setlist.id === changed.id ? changed : setlist)),
+  }));
+}
+
+function takeOut(id: string): void {
+  useSetlists.setState(({ setlists }) => ({
+    setlists: setlists.filter((setlist) => setlist.id !== id),
+  }));
+}
+
+export async function loadSetlists(): Promise<void> {
+  try {
+    const { documents: setlists, unreadable } = await documents.readAll();
+    for (const setlist of setlists) onDisk.set(setlist.id, setlist);
+    useSetlists.setState({ setlists });
+    if (unreadable.length > 0) console.warn("readFailed");
+  } catch {
+    console.warn("readFailed");
+  }
+}
+
+/** Writes the setlist as it is when its turn comes, so a burst of typing costs few writes. */
+function saveLatest(id: string): Promise<boolean> {
+  return inTurn(async () => {
+    const latest = findSetlist(id);
+    if (!latest || latest === onDisk.get(id)) return true;
+    try {
+      await documents.save(latest);
+      onDisk.set(id, latest);
+      return true;
+    } catch {
+      return false;
+    }
+  });
+}
+
+async function saveOrReport(id: string): Promise<boolean> {
+  const saved = await saveLatest(id);
+  if (!saved) console.warn("saveFailed");
+  return saved;
+}
+
+function changed(setlist: Setlist, change: SetlistChange): Setlist {
+  return { ...setlist, ...change, updatedAt: new Date().toISOString() };
+}
+
+export async function changeSetlist(id: string, change: SetlistChange): Promise<boolean> {
+  const setlist = findSetlist(id);
+  if (!setlist) return false;
+  drafts.delete(id);
+  put(changed(setlist, change));
+  return saveOrReport(id);
+}
+
+function changeEntries(
+  id: string,
+  change: (entries: SetlistEntry[]) => SetlistEntry[],
+): Promise<boolean> {
+  return changeSetlist(id, { entries: change(findSetlist(id)?.entries ?? []) });
+}
+
+/** A new setlist reaches the disk with its first change. Returns its id. */
+export function draftSetlist(name: string): string {
+  const now = new Date().toISOString();
+  const draft = {
+    id: randomUUID(),
+    name,
+    venue: "",
+    date: null,
+    entries: [],
+    createdAt: now,
+    updatedAt: now,
+  };
+  drafts.add(draft.id);
+  useSetlists.setState(({ setlists }) => ({ setlists: [...setlists, draft] }));
+  return draft.id;
+}
+
+export function discardIfUntouched(id: string): void {
+  if (drafts.delete(id)) takeOut(id);
+}
+
+export function deleteSetlist(id: string): Promise<boolean> {
+  return inTurn(async () => {
+    try {
+      await documents.remove(id);
+    } catch {
+      console.warn("deleteFailed");
+      return false;
+    }
+    onDisk.delete(id);
+    takeOut(id);
+    return true;
+  });
+}
+
+export function addEntry(setlistId: string, songId: string): Promise<boolean> {
+  const entry = { id: randomUUID(), songId, keyOverride: null, capoOverride: null };
+  return changeEntries(setlistId, (entries) => [...entries, entry]);
+}
+
+export function changeEntry(
+  setlistId: string,
+  entryId: string,
+  patch: Partial<Overrides>,
+): Promise<boolean> {
+  return changeEntries(setlistId, (entries) =>
+    entries.map((entry) => (entry.id === entryId ? { ...entry, ...patch } : entry)),
+  );
+}
+
+export function moveEntry(setlistId: string, entryId: string, position: number): Promise<boolean> {
+  return changeEntries(setlistId, (entries) => withEntryAt(entries, entryId, position));
+}
+
+export function removeEntry(setlistId: string, entryId: string): Promise<boolean> {
+  return changeEntries(setlistId, (entries) => entries.filter((entry) => entry.id !== entryId));
+}
+
+export function setlistsUsing(songId: string): Setlist[] {
+  return useSetlists
+    .getState()
+    .setlists.filter(({ entries }) => entries.some((entry) => entry.songId === songId));
+}
+
+/** False when a save failed. That setlist then keeps the song, and the caller says so. */
+export async function dropSongEverywhere(songId: string): Promise<boolean> {
+  const results = setlistsUsing(songId).map(async (before) => {
+    const after = changed(before, {
+      entries: before.entries.filter((entry) => entry.songId !== songId),
+    });
+    put(after);
+    const saved = await saveLatest(before.id);
+    if (!saved && findSetlist(before.id) === after) put(before);
+    return saved;
+  });
+  return (await Promise.all(results)).every(Boolean);
+}
