@@ -1,0 +1,41 @@
+import type { ReactElement } from "react";
+import { StyleSheet, Text, type TextProps } from "react-native";
+import { usePalette } from "@/hooks/usePalette";
+import { BOLD } from "@/lib/chart/chart";
+import { faceFor, hasJapanese } from "@/lib/layout/faces";
+import { FONT_FAMILY } from "@/themes/fonts";
+import type { Palette } from "@/themes/palette";
+
+const styles = StyleSheet.create({
+  title: { fontSize: 34, lineHeight: 42, letterSpacing: -0.6 },
+  heading: { fontSize: 21, lineHeight: 27, letterSpacing: -0.2 },
+  strong: { fontSize: 17, lineHeight: 23 },
+  body: { fontSize: 17, lineHeight: 23 },
+  control: { fontSize: 15, lineHeight: 20 },
+  secondary: { fontSize: 14, lineHeight: 19 },
+  label: { fontSize: 11, lineHeight: 16, letterSpacing: 0.8, textTransform: "uppercase" },
+});
+
+export type TextVariant = keyof typeof styles;
+export type Ink = Exclude<keyof Palette, "scheme">;
+
+interface AppTextProps extends TextProps {
+  variant?: TextVariant;
+  ink?: Ink;
+}
+
+export function familyFor(text: string, bold: boolean): string {
+  return FONT_FAMILY[faceFor(bold ? BOLD : 0, hasJapanese(text))];
+}
+
+/** All text outside the chart. It follows the system's text size. */
+export function AppText({ variant = "body", ink, style, ...text }: AppTextProps): ReactElement {
+  const palette = usePalette();
+  const faint = variant === "secondary" || variant === "label";
+  const bold = variant !== "body" && variant !== "secondary";
+  const look = {
+    color: palette[ink ?? (faint ? "faintInk" : "ink")],
+    fontFamily: familyFor(String(text.children), bold),
+  };
+  return <Text {...text} style={[styles[variant], look, style]} />;
+}

@@ -1,0 +1,53 @@
+import type { ReactElement, ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { AppText } from "./AppText";
+import { Card } from "./Card";
+import { Touchable, type TouchableProps } from "./Touchable";
+
+interface ListRowProps extends Omit<TouchableProps, "children" | "style"> {
+  title: string;
+  detail?: string;
+  /** Shown before and after the text, inside the tappable part. */
+  leading?: ReactNode;
+  trailing?: ReactNode;
+  /** Controls of their own, at the row's end. */
+  actions?: ReactNode;
+}
+
+/** A tappable card with a title and a line under it. */
+export function ListRow({
+  title,
+  detail,
+  leading,
+  trailing,
+  actions,
+  ...touchable
+}: ListRowProps): ReactElement {
+  return (
+    <Card style={styles.card}>
+      <Touchable {...touchable} style={styles.main}>
+        {leading}
+        <View style={styles.text}>
+          <AppText variant="strong">{title}</AppText>
+          {detail ? <AppText variant="secondary">{detail}</AppText> : null}
+        </View>
+        {trailing}
+      </Touchable>
+      {actions}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: "row", alignItems: "center" },
+  main: {
+    flex: 1,
+    minHeight: 56,
+    paddingHorizontal: 14,
+    paddingVertical: 10,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 12,
+  },
+  text: { flex: 1 },
+});

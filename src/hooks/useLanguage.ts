@@ -1,0 +1,6 @@
+import { useTranslation } from "react-i18next";
+import type { Language } from "@/lib/settings/settings";
+
+export function useLanguage(): Language {
+  return useTranslation().i18n.language as Language;
+}

@@ -1,0 +1,31 @@
+import { PortalProvider } from "@gorhom/portal";
+import { DarkTheme, DefaultTheme, NavigationContainer } from "@react-navigation/native";
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import { StatusBar } from "expo-status-bar";
+import type { ReactElement } from "react";
+import { NoticeBar } from "@/components/ui/NoticeBar";
+import { usePalette } from "@/hooks/usePalette";
+import type { Routes } from "./routes";
+import { Tabs } from "./Tabs";
+
+const Stack = createNativeStackNavigator<Routes>();
+
+/** No route is a native modal: sheets and notices would be drawn beneath it. */
+export function Root(): ReactElement {
+  const palette = usePalette();
+  const base = palette.scheme === "dark" ? DarkTheme : DefaultTheme;
+  return (
+    <NavigationContainer
+      theme={{ ...base, colors: { ...base.colors, background: palette.page } }}
+      documentTitle={{ enabled: false }}
+    >
+      <StatusBar style={palette.scheme === "dark" ? "light" : "dark"} />
+      <PortalProvider>
+        <Stack.Navigator screenOptions={{ headerShown: false }}>
+          <Stack.Screen name="Tabs" component={Tabs} />
+        </Stack.Navigator>
+      </PortalProvider>
+      <NoticeBar />
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,19 @@
+import type { NativeStackScreenProps } from "@react-navigation/native-stack";
+
+export type StageParams = ({ songId: string } | { setlistId: string; entryId: string }) & {
+  /** `performance.now()` at the tap, for the time that a chart takes to open. */
+  askedAt?: number;
+};
+
+export type Routes = {
+  Tabs: undefined;
+  Stage: StageParams;
+};
+
+export type RouteProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends Routes {}
+  }
+}

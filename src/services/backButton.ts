@@ -1,0 +1,10 @@
+import { BackHandler } from "react-native";
+
+/** Takes Android's back button until the returned function is called. The newest taker wins. */
+export function takeBackButton(onBack: () => void): () => void {
+  const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
+    onBack();
+    return true;
+  });
+  return () => subscription.remove();
+}

@@ -1,0 +1,26 @@
+import * as v from "valibot";
+import { perfStateSchema, UNTOUCHED, type PerfState } from "@/lib/song/perfState";
+import { persistedStore } from "./persisted";
+
+/** By song id. A song that was never adjusted has no record. */
+export const usePerfStates = persistedStore<Record<string, PerfState>>(
+  "perfStates",
+  v.record(v.string(), perfStateSchema),
+  {},
+);
+
+export function perfStateOf(songId: string): PerfState {
+  return usePerfStates.getState()[songId] ?? UNTOUCHED;
+}
+
+export function usePerfState(songId: string): PerfState {
+  return usePerfStates((states) => states[songId] ?? UNTOUCHED);
+}
+
+export function rememberForSong(songId: string, change: Partial<PerfState>): void {
+  usePerfStates.setState({ [songId]: { ...perfStateOf(songId), ...change } });
+}
+
+export function forgetSong(songId: string): void {
+  usePerfStates.setState(({ [songId]: _forgotten, ...rest }) => rest, true);
+}
