@@ -1,0 +1,80 @@
+import type { ChartSymbol } from "@/lib/chart/chart";
+import type { Instrument } from "@/lib/settings/settings";
+import { effortOf, needsBarre } from "./effort";
+import { findFingerings } from "./findFingerings";
+import { formulaOf, readingsOf } from "./formula";
+import { pitchClass } from "./noteSet";
+import type { Shape } from "./target";
+
+export interface CapoAdvice {
+  fret: number;
+  /** The effort of the song's average chord, plus a cost for the fret. Lower is easier. */
+  cost: number;
+  /** How many of the song's different chords need a barre. */
+  barres: number;
+  easiest: boolean;
+}
+
+interface UsedChord extends Shape {
+  uses: number;
+}
+
+const FRET_COUNT = 12;
+/** The cost of a chord that no hand can play at this fret. */
+const UNPLAYABLE = 8;
+/** A fret that costs no more than this above the best is as good as the best. */
+const AS_EASY = 0.25;
+
+/** Each fret up thins the sound a little. Past the seventh, the hand also runs out of room. */
+function fretCost(fret: number): number {
+  return fret * 0.1 + Math.max(0, fret - 7) * 0.3;
+}
+
+function usedChords(symbols: ChartSymbol[]): UsedChord[] {
+  const chords = new Map<string, UsedChord>();
+  for (const { grips, uses } of symbols) {
+    for (const { root, bass, suffix } of grips) {
+      const formula = formulaOf(suffix);
+      if (!formula || uses === 0) continue;
+      const key = [root, bass, formula.id].join();
+      const chord = chords.get(key) ?? { root, bass, suffix, uses: 0 };
+      chords.set(key, { ...chord, uses: chord.uses + uses });
+    }
+  }
+  return [...chords.values()];
+}
+
+/** The easiest way to sound a chord from behind a capo, in whichever reading of its name. */
+function easiestHold(
+  { root, bass, suffix }: Shape,
+  fret: number,
+  instrument: Instrument,
+): { effort: number; barre: boolean } {
+  const shape = {
+    root: pitchClass(root - fret),
+    bass: bass === null ? null : pitchClass(bass - fret),
+  };
+  const holds = readingsOf(suffix)
+    .flatMap((reading) => findFingerings({ ...shape, suffix: reading }, instrument).slice(0, 1))
+    .map((fingering) => ({ effort: effortOf(fingering), barre: needsBarre(fingering) }));
+  return holds.sort((a, b) => a.effort - b.effort)[0] ?? { effort: UNPLAYABLE, barre: false };
+}
+
+/** Rates every fret for a chart's symbols at capo 0, and returns them in fret order. */
+export function adviseCapo(sounding: ChartSymbol[], instrument: Instrument): CapoAdvice[] {
+  const chords = usedChords(sounding);
+  const allUses = chords.reduce((sum, { uses }) => sum + uses, 0);
+  const rated = Array.from({ length: FRET_COUNT }, (_, fret) => {
+    let cost = fretCost(fret);
+    let barres = 0;
+    for (const chord of chords) {
+      const { effort, barre } = easiestHold(chord, fret, instrument);
+      cost += (effort * chord.uses) / allUses;
+      if (barre) barres += 1;
+    }
+    return { fret, cost, barres };
+  });
+  const [best = 0, second = 0] = rated.map(({ cost }) => cost).sort((a, b) => a - b);
+  const limit = chords.length > 0 && second - best <= AS_EASY ? second : best;
+  return rated.map((advice) => ({ ...advice, easiest: advice.cost <= limit }));
+}

@@ -1,0 +1,52 @@
+import type { Grip } from "@/lib/chart/chart";
+import type { Instrument } from "@/lib/settings/settings";
+import { notesOf, TUNINGS } from "./fingering";
+import { formulaOf } from "./formula";
+import { hasAll, type NoteSet, noteSet, pitchClass } from "./noteSet";
+
+export type Shape = Pick<Grip, "root" | "bass" | "suffix">;
+
+/** What a fingering must sound to be a given chord on a given instrument. */
+export interface Target {
+  instrument: Instrument;
+  root: number;
+  /** The id of its formula. */
+  formula: string;
+  needed: NoteSet;
+  /** What may sound above the bass. */
+  allowed: NoteSet;
+  /** The lowest note. Null on a ukulele, which has no bass strings and plays any inversion. */
+  lowest: number | null;
+}
+
+export function targetOf({ root, bass, suffix }: Shape, instrument: Instrument): Target | null {
+  const formula = formulaOf(suffix);
+  if (!formula) return null;
+  const fromRoot = (intervals: number[]): number[] => intervals.map((step) => root + step);
+  const slash = bass === null ? [] : [bass];
+  const wanted = [...new Set([...fromRoot(formula.needed), ...slash].map(pitchClass))];
+  // With more notes than strings, the root is the one that players leave to the band.
+  const crowded = wanted.length + Math.min(formula.optional.length, 1) > TUNINGS[instrument].length;
+  const needed = noteSet(crowded && formula.needed.length > 3 ? wanted.slice(1) : wanted);
+  const allowed = noteSet(fromRoot([...formula.needed, ...formula.optional]));
+  const chord = { instrument, root, formula: formula.id, needed };
+  return instrument === "guitar"
+    ? { ...chord, allowed, lowest: bass ?? root }
+    : { ...chord, allowed: allowed | noteSet(slash), lowest: null };
+}
+
+export function lowestNote(frets: number[], instrument: Instrument): number {
+  return pitchClass(Math.min(...notesOf(frets, instrument)));
+}
+
+export function soundsOnly(frets: number[], target: Target): boolean {
+  return hasAll(target.allowed | target.needed, noteSet(notesOf(frets, target.instrument)));
+}
+
+export function soundsTarget(frets: number[], target: Target): boolean {
+  return (
+    soundsOnly(frets, target) &&
+    hasAll(noteSet(notesOf(frets, target.instrument)), target.needed) &&
+    (target.lowest === null || lowestNote(frets, target.instrument) === target.lowest)
+  );
+}
