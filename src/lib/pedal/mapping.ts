@@ -43,3 +43,7 @@ export function assignKey(mapping: PedalMapping, action: PedalAction, key: strin
     [SETTING_OF[action]]: key,
   };
 }
+
+export function unassign(mapping: PedalMapping, action: PedalAction): PedalMapping {
+  return { ...mapping, [SETTING_OF[action]]: null };
+}

@@ -5,6 +5,7 @@ import { StatusBar } from "expo-status-bar";
 import type { ReactElement } from "react";
 import { NoticeBar } from "@/components/ui/NoticeBar";
 import { usePalette } from "@/hooks/usePalette";
+import { PedalScreen } from "@/screens/Pedal";
 import type { Routes } from "./routes";
 import { Tabs } from "./Tabs";
 
@@ -23,6 +24,7 @@ export function Root(): ReactElement {
       <PortalProvider>
         <Stack.Navigator screenOptions={{ headerShown: false }}>
           <Stack.Screen name="Tabs" component={Tabs} />
+          <Stack.Screen name="Pedal" component={PedalScreen} />
         </Stack.Navigator>
       </PortalProvider>
       <NoticeBar />

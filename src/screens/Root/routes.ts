@@ -8,6 +8,7 @@ export type StageParams = ({ songId: string } | { setlistId: string; entryId: st
 export type Routes = {
   Tabs: undefined;
   Stage: StageParams;
+  Pedal: undefined;
 };
 
 export type RouteProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;

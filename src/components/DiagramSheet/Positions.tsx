@@ -1,0 +1,89 @@
+import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { ChordDiagram } from "@/components/ChordDiagram";
+import { AppText } from "@/components/ui/AppText";
+import { Card } from "@/components/ui/Card";
+import { Choices } from "@/components/ui/Choices";
+import { Group } from "@/components/ui/Group";
+import type { Grip, OwnFingering } from "@/lib/chart/chart";
+import { type Diagram, diagramsFor } from "@/lib/fingering/diagrams";
+import { readingsOf } from "@/lib/fingering/formula";
+import { useSettings } from "@/stores/settings";
+
+function Position({ name, diagram }: { name: string; diagram: Diagram }): ReactElement {
+  const leftHanded = useSettings((settings) => settings.leftHanded);
+  return <ChordDiagram name={name} fingering={diagram} leftHanded={leftHanded} />;
+}
+
+function Remark({ diagram: { remark } }: { diagram: Diagram }): ReactElement | null {
+  const { t } = useTranslation();
+  if (!remark) return null;
+  return (
+    <AppText variant="secondary" style={styles.remark}>
+      {t(`diagram.remark.${remark}`)}
+    </AppText>
+  );
+}
+
+interface PositionsProps {
+  grip: Grip;
+  fingerings: OwnFingering[];
+}
+
+/** One chord's usual fingering, large, and then its other positions. */
+export function Positions({ grip, fingerings }: PositionsProps): ReactElement {
+  const { t } = useTranslation();
+  const instrument = useSettings((settings) => settings.instrument);
+  const readings = readingsOf(grip.suffix);
+  const [reading, setReading] = useState(readings[0] ?? grip.suffix);
+  const [first, ...others] = diagramsFor(grip, reading, instrument, fingerings);
+  return (
+    <>
+      {readings.length > 1 && (
+        <View style={styles.readings}>
+          <AppText variant="secondary">{t("diagram.twoReadings")}</AppText>
+          <Choices
+            label={t("diagram.twoReadings")}
+            options={readings.map((value) => ({ value, label: value }))}
+            value={reading}
+            onChange={setReading}
+          />
+        </View>
+      )}
+      <Card style={styles.card}>
+        {first ? (
+          <>
+            <View style={styles.first}>
+              <Position name={grip.name} diagram={first} />
+            </View>
+            <Remark diagram={first} />
+          </>
+        ) : (
+          <AppText>{t(`diagram.none.${instrument}`, { name: grip.name })}</AppText>
+        )}
+      </Card>
+      {others.length > 0 && (
+        <Group label={t("diagram.otherPositions")}>
+          <View style={styles.others}>
+            {others.map((diagram) => (
+              <View key={diagram.frets.join()} style={styles.other}>
+                <Position name={grip.name} diagram={diagram} />
+                {diagram.remark !== first?.remark && <Remark diagram={diagram} />}
+              </View>
+            ))}
+          </View>
+        </Group>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  readings: { gap: 8 },
+  card: { padding: 12 },
+  first: { width: 220, maxWidth: "100%", alignSelf: "center" },
+  remark: { textAlign: "center" },
+  others: { flexDirection: "row", flexWrap: "wrap", columnGap: "3%" },
+  other: { width: "31%" },
+});

@@ -1,0 +1,86 @@
+import { useIsFocused } from "@react-navigation/native";
+import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { AppText } from "@/components/ui/AppText";
+import { Button } from "@/components/ui/Button";
+import { Group } from "@/components/ui/Group";
+import { Icon } from "@/components/ui/Icon";
+import { ListRow } from "@/components/ui/ListRow";
+import { Page, PageScroll } from "@/components/ui/Page";
+import { Sheet } from "@/components/ui/Sheet";
+import { useKeys } from "@/hooks/useKeys";
+import { usePedalMapping } from "@/hooks/usePedal";
+import { PEDAL_KEYS } from "@/lib/pedal/keys";
+import {
+  assignKey,
+  DEFAULT_MAPPING,
+  keysFor,
+  PEDAL_ACTIONS,
+  unassign,
+  type PedalAction,
+  type PedalMapping,
+} from "@/lib/pedal/mapping";
+import type { RouteProps } from "@/screens/Root/routes";
+import { lightHaptic } from "@/services/haptics";
+import { changeSettings } from "@/stores/settings";
+import { keyLabel } from "./keyLabel";
+import { TestArea, type Press } from "./TestArea";
+
+export function PedalScreen({ navigation }: RouteProps<"Pedal">): ReactElement {
+  const { t } = useTranslation();
+  const mapping = usePedalMapping();
+  const [press, setPress] = useState<Press | null>(null);
+  const [assigning, setAssigning] = useState<PedalAction | null>(null);
+
+  function finishAssigning(changed: PedalMapping): void {
+    changeSettings(changed);
+    setAssigning(null);
+  }
+
+  function receive(key: string): void {
+    lightHaptic();
+    setPress((last) => ({ key, serial: (last?.serial ?? 0) + 1 }));
+    if (assigning) finishAssigning(assignKey(mapping, assigning, key));
+  }
+
+  useKeys(PEDAL_KEYS, receive, useIsFocused());
+
+  function keysText(action: PedalAction): string {
+    const labels = keysFor(mapping, action).map((key) => keyLabel(t, key));
+    return labels.length > 0 ? labels.join(" · ") : t("pedal.noKey");
+  }
+
+  return (
+    <Page title={t("settings.pedal")} onBack={navigation.goBack}>
+      <PageScroll>
+        <AppText ink="faintInk">{t("pedal.pairing")}</AppText>
+        <TestArea press={press} mapping={mapping} />
+        <Group label={t("pedal.keys")}>
+          {PEDAL_ACTIONS.map((action) => (
+            <ListRow
+              key={action}
+              title={t(`pedal.action.${action}`)}
+              detail={keysText(action)}
+              trailing={<Icon name="edit" ink="faintInk" />}
+              onPress={() => setAssigning(action)}
+            />
+          ))}
+        </Group>
+        <Button
+          icon="reset"
+          label={t("pedal.reset")}
+          onPress={() => changeSettings(DEFAULT_MAPPING)}
+        />
+      </PageScroll>
+      {assigning && (
+        <Sheet title={t(`pedal.action.${assigning}`)} onClose={() => setAssigning(null)}>
+          <AppText>{t("pedal.pressNow")}</AppText>
+          <Button
+            label={assigning === "scroll" ? t("pedal.noKey") : t("pedal.useDefaults")}
+            onPress={() => finishAssigning(unassign(mapping, assigning))}
+          />
+        </Sheet>
+      )}
+    </Page>
+  );
+}

@@ -1,0 +1,6 @@
+import type { TFunction } from "i18next";
+import { isNamedKey } from "@/lib/pedal/keys";
+
+export function keyLabel(t: TFunction, key: string): string {
+  return isNamedKey(key) ? t(`pedal.key.${key}`) : key;
+}
