@@ -7,6 +7,7 @@ import {
   type Entitlement,
 } from "@/lib/billing/entitlement";
 import { billing } from "@/services/billing";
+import { announce } from "./notices";
 
 /** Timers stand still while a phone sleeps, so the clock is read again this often. */
 const EXPIRY_CHECK_MS = 60_000;
@@ -41,6 +42,7 @@ export async function loadEntitlement(): Promise<void> {
     adopt(await billing.getEntitlement());
   } catch {
     adopt(noEntitlement(new Date()));
+    announce((t) => t("pro.unreadable"), "error");
   }
 }
 

@@ -8,6 +8,7 @@ import {
   type InsightLog,
   type TimingKind,
 } from "@/lib/insights/log";
+import { msSinceLaunch } from "@/services/launchClock";
 
 const LOG_KEY = "insights";
 /** A write waits for a quiet moment, so that it never lands in the page turn that it records. */
@@ -17,6 +18,7 @@ export const useInsights = create<InsightLog>(() => EMPTY_LOG);
 
 let unsaved = false;
 let held = false;
+let started = false;
 let writeTimer: ReturnType<typeof setTimeout> | undefined;
 
 function write(): void {
@@ -47,6 +49,12 @@ export async function loadInsights(): Promise<void> {
 
 export function recordTiming(kind: TimingKind, ms: number): void {
   if (Number.isFinite(ms) && ms >= 0) record({ [kind]: [Math.round(ms)] });
+}
+
+/** Only the first call counts: Android can rebuild the screens of an app that never stopped. */
+export function recordStartUp(): void {
+  if (!started) recordTiming("start", msSinceLaunch());
+  started = true;
 }
 
 export function recordScrollRun(frames: number, dropped: number): void {

@@ -4,6 +4,7 @@ import { createQueue } from "@/lib/async/queue";
 import { withEntryAt } from "@/lib/setlist/entries";
 import { setlistSchema, type Setlist, type SetlistEntry } from "@/lib/setlist/setlist";
 import { openCollection } from "@/services/documents";
+import { announce } from "./notices";
 
 type SetlistChange = Partial<Pick<Setlist, "name" | "venue" | "date" | "entries">>;
 export type Overrides = Pick<SetlistEntry, "keyOverride" | "capoOverride">;
@@ -16,6 +17,10 @@ const drafts = new Set<string>();
 
 /** Every change shows at once and is saved behind. Each action resolves to whether it was saved. */
 export const useSetlists = create<{ setlists: Setlist[] }>(() => ({ setlists: [] }));
+
+function report(failure: "readFailed" | "saveFailed" | "deleteFailed"): void {
+  announce((t) => t(`setlists.${failure}`), "error");
+}
 
 export function findSetlist(id: string): Setlist | undefined {
   return useSetlists.getState().setlists.find((setlist) => setlist.id === id);
@@ -38,9 +43,9 @@ export async function loadSetlists(): Promise<void> {
     const { documents: setlists, unreadable } = await documents.readAll();
     for (const setlist of setlists) onDisk.set(setlist.id, setlist);
     useSetlists.setState({ setlists });
-    if (unreadable.length > 0) console.warn("readFailed");
+    if (unreadable.length > 0) report("readFailed");
   } catch {
-    console.warn("readFailed");
+    report("readFailed");
   }
 }
 
@@ -61,7 +66,7 @@ function saveLatest(id: string): Promise<boolean> {
 
 async function saveOrReport(id: string): Promise<boolean> {
   const saved = await saveLatest(id);
-  if (!saved) console.warn("saveFailed");
+  if (!saved) report("saveFailed");
   return saved;
 }
 
@@ -110,7 +115,7 @@ export function deleteSetlist(id: string): Promise<boolean> {
     try {
       await documents.remove(id);
     } catch {
-      console.warn("deleteFailed");
+      report("deleteFailed");
       return false;
     }
     onDisk.delete(id);

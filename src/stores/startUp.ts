@@ -1,6 +1,9 @@
 import { loadBundledFonts } from "@/services/fonts";
+import { loadEntitlement } from "./entitlement";
+import { loadInsights } from "./insights";
 import { applyLanguage } from "./language";
 import { usePerfStates } from "./perfStates";
+import { loadSetlists } from "./setlists";
 import { useSettings } from "./settings";
 
 /** Everything that the first frame needs. A part that fails reports itself and stops no other. */
@@ -9,5 +12,8 @@ export async function startUp(): Promise<void> {
     loadBundledFonts(),
     useSettings.load().then(applyLanguage),
     usePerfStates.load(),
+    loadEntitlement(),
+    loadInsights(),
+    loadSetlists(),
   ]);
 }

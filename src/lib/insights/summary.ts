@@ -1,7 +1,7 @@
 import type { InsightLog } from "./log";
 
 export interface TimingSummary {
-  count: number;
+  samples: number;
   median: number;
   slowest: number;
 }
@@ -11,7 +11,11 @@ export function summarizeTimings(samples: number[]): TimingSummary | null {
   const below = sorted[Math.floor((sorted.length - 1) / 2)];
   const above = sorted[Math.floor(sorted.length / 2)];
   if (below === undefined || above === undefined) return null;
-  return { count: sorted.length, median: (below + above) / 2, slowest: Math.max(...sorted) };
+  return {
+    samples: sorted.length,
+    median: Math.round((below + above) / 2),
+    slowest: Math.max(...sorted),
+  };
 }
 
 export function totalScrolling(runs: InsightLog["scrollRuns"]): {

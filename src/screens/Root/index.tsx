@@ -6,6 +6,8 @@ import type { ReactElement } from "react";
 import { NoticeBar } from "@/components/ui/NoticeBar";
 import { usePalette } from "@/hooks/usePalette";
 import { PedalScreen } from "@/screens/Pedal";
+import { PaywallScreen } from "@/screens/Paywall";
+import { recordStartUp } from "@/stores/insights";
 import type { Routes } from "./routes";
 import { Tabs } from "./Tabs";
 
@@ -19,11 +21,13 @@ export function Root(): ReactElement {
     <NavigationContainer
       theme={{ ...base, colors: { ...base.colors, background: palette.page } }}
       documentTitle={{ enabled: false }}
+      onReady={recordStartUp}
     >
       <StatusBar style={palette.scheme === "dark" ? "light" : "dark"} />
       <PortalProvider>
         <Stack.Navigator screenOptions={{ headerShown: false }}>
           <Stack.Screen name="Tabs" component={Tabs} />
+          <Stack.Screen name="Paywall" component={PaywallScreen} />
           <Stack.Screen name="Pedal" component={PedalScreen} />
         </Stack.Navigator>
       </PortalProvider>

@@ -1,4 +1,5 @@
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
+import type { PaywallReason } from "@/hooks/usePaywall";
 
 export type StageParams = ({ songId: string } | { setlistId: string; entryId: string }) & {
   /** `performance.now()` at the tap, for the time that a chart takes to open. */
@@ -7,6 +8,7 @@ export type StageParams = ({ songId: string } | { setlistId: string; entryId: st
 
 export type Routes = {
   Tabs: undefined;
+  Paywall: { reason: PaywallReason };
   Stage: StageParams;
   Pedal: undefined;
 };

@@ -10,8 +10,8 @@ test("the log keeps the latest samples of each kind", () => {
 
 test("timings are summed up by their median and their slowest", () => {
   expect(summarizeTimings([])).toBeNull();
-  expect(summarizeTimings([100, 9, 20])).toEqual({ count: 3, median: 20, slowest: 100 });
-  expect(summarizeTimings([100, 9, 20, 30])).toEqual({ count: 4, median: 25, slowest: 100 });
+  expect(summarizeTimings([100, 9, 20])).toEqual({ samples: 3, median: 20, slowest: 100 });
+  expect(summarizeTimings([100, 9, 20, 30])).toEqual({ samples: 4, median: 25, slowest: 100 });
 });
 
 test("scroll runs add up", () => {

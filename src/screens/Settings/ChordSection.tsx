@@ -1,0 +1,48 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { Group } from "@/components/ui/Group";
+import { CAPO_DISPLAYS, NAMING_SYSTEMS, SPELLINGS } from "@/lib/settings/settings";
+import { ChoiceSetting } from "./ChoiceSetting";
+
+const SPELLING_SAMPLES = { sharp: "C♯ D♯ F♯ G♯ A♯", flat: "D♭ E♭ G♭ A♭ B♭" };
+const NAME_SAMPLES = {
+  letters: "C D E F G A B",
+  german: "C D E F G A H",
+  solfege: "Do Re Mi Fa Sol La Si",
+  nashville: "1 2 3 4 5 6 7",
+};
+
+export function ChordSection(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Group label={t("settings.section.chords")}>
+      <ChoiceSetting
+        name="notation"
+        label={t("settings.notation.label")}
+        options={SPELLINGS.map((value) => ({
+          value,
+          label: t(`settings.notation.${value}`),
+          hint: value === "key" ? t("settings.notation.keyHint") : SPELLING_SAMPLES[value],
+        }))}
+      />
+      <ChoiceSetting
+        name="noteNames"
+        label={t("settings.names.label")}
+        options={NAMING_SYSTEMS.map((value) => ({
+          value,
+          label: t(`settings.names.${value}`),
+          hint: value === "written" ? t("settings.names.writtenHint") : NAME_SAMPLES[value],
+        }))}
+      />
+      <ChoiceSetting
+        name="capoDisplay"
+        label={t("settings.capo.label")}
+        options={CAPO_DISPLAYS.map((value) => ({
+          value,
+          label: t(`settings.capo.${value}`),
+          hint: t(`settings.capo.${value}Hint`),
+        }))}
+      />
+    </Group>
+  );
+}

@@ -1,0 +1,22 @@
+import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { Group } from "@/components/ui/Group";
+import { Icon } from "@/components/ui/Icon";
+import { ListRow } from "@/components/ui/ListRow";
+import { InsightsSheet } from "./InsightsSheet";
+
+export function DeviceSection(): ReactElement {
+  const { t } = useTranslation();
+  const [showingInsights, setShowingInsights] = useState(false);
+  const onward = <Icon name="forward" size={18} ink="faintInk" />;
+  return (
+    <Group label={t("settings.section.device")}>
+      <ListRow
+        title={t("settings.insights.title")}
+        trailing={onward}
+        onPress={() => setShowingInsights(true)}
+      />
+      {showingInsights && <InsightsSheet onClose={() => setShowingInsights(false)} />}
+    </Group>
+  );
+}
