@@ -1,0 +1,14 @@
+const { AndroidConfig, withAndroidManifest } = require("expo/config-plugins");
+
+/** What changes when a pedal connects or falls asleep. */
+const HANDLED = ["keyboard", "keyboardHidden", "navigation"];
+
+/** Android restarts an activity for each change that it does not list, which would close the chart. */
+module.exports = function withSteadyActivity(config) {
+  return withAndroidManifest(config, (mod) => {
+    const activity = AndroidConfig.Manifest.getMainActivityOrThrow(mod.modResults).$;
+    const listed = activity["android:configChanges"].split("|");
+    activity["android:configChanges"] = [...new Set([...listed, ...HANDLED])].join("|");
+    return mod;
+  });
+};
