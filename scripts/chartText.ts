@@ -1,0 +1,36 @@
+import type { Chart, ChartLine, ChartSymbol } from "@/lib/chart/chart";
+import { readChord } from "@/lib/music/chordGrammar";
+
+const SECTION_NAMES = { chorus: "Chorus", verse: "Verse", bridge: "Bridge" };
+
+/** Text that is not drawn as a chord gets ChordPro's annotation star where it could pass for one. */
+function starChordlike(text: string): string {
+  return text.replace(/[^\s|]+/g, (word) =>
+    /^[A-Z]/.test(word) && readChord(word) ? `*${word}` : word,
+  );
+}
+
+function writeSymbol({ text, pieces, grips }: ChartSymbol): string {
+  if (grips.length === 0 && /[[\]]/.test(text)) return text;
+  const chordless = pieces.every(({ role }) => role === "mark" || role === "stuck");
+  return `[${chordless ? starChordlike(text) : text}]`;
+}
+
+function writeLine({ kind, segments, section }: ChartLine, symbols: ChartSymbol[]): string[] {
+  if (kind === "tab") {
+    return segments.map(({ text }) =>
+      text.replace(/\[([^[\]]*)\]/g, (_, inner: string) => `[${starChordlike(inner)}]`),
+    );
+  }
+  const parts = segments.map(({ symbol, text }) => {
+    const drawn = symbols[symbol];
+    if (!drawn) return text;
+    return kind === "key" ? `Key: ${drawn.text}` : writeSymbol(drawn) + text;
+  });
+  return [`${section ? SECTION_NAMES[section] : ""} ${parts.join("")}`.trim()];
+}
+
+/** Each line that the stage shows, unwrapped, with its chords in brackets. */
+export function chartText({ lines, symbols }: Chart): string[] {
+  return lines.flatMap((line) => writeLine(line, symbols));
+}

@@ -1,0 +1,58 @@
+import { fullSuffix, type Chord, type Dialect } from "@/lib/music/dialect";
+import { alphabetFor, type Key } from "@/lib/music/key";
+import type { Note } from "@/lib/music/note";
+import type { WrittenNote } from "@/lib/music/readNote";
+import { intervalInKey, moveNote } from "@/lib/music/spelling";
+import { writeDegree, writeNote } from "@/lib/music/writeNote";
+import type { Notation, SymbolPiece } from "./chart";
+
+/** What a chord's name depends on, beside the chord and how far it moves. */
+export interface Naming {
+  /** The key that the chord is written in. */
+  key: Key;
+  dialect: Dialect;
+  notation: Notation;
+}
+
+const MINOR_SIGN = /^(?:min|mi|m(?!a)|m(?=add)|-)/;
+
+function nameNote(
+  note: Note,
+  written: WrittenNote,
+  semitones: number,
+  { key, dialect, notation }: Naming,
+): string {
+  const moved = moveNote(note, key, semitones, notation.spelling);
+  if (notation.names !== "written") return writeNote(moved, alphabetFor(notation.names));
+  if (moved === note && written.text.length === 1) return written.text;
+  if (moved === note && written.family === "spelt") return written.text;
+  return writeNote(
+    moved,
+    written.family === "solfege" ? dialect.solfege : dialect.letters,
+    written.casing,
+  );
+}
+
+/** Moves the root and the bass, and keeps the rest as typed. Numbers get letters here. */
+export function nameChord(chord: Chord, semitones: number, naming: Naming): string {
+  const { written, root, bass } = chord;
+  const suffix = naming.notation.names === "written" ? written.suffix : fullSuffix(chord);
+  const head =
+    written.root && root !== null ? nameNote(root, written.root, semitones, naming) + suffix : "";
+  if (!written.bass || bass === null) return head;
+  return head + written.link + nameNote(bass, written.bass, semitones, naming) + written.tail;
+}
+
+/** A Nashville number. The sign for minor stays on the baseline, and the rest is raised. */
+export function numberChord(chord: Chord, key: Key): SymbolPiece[] {
+  const { written, root, bass } = chord;
+  const degree = (note: Note): string => writeDegree(intervalInKey(note, key));
+  const suffix = fullSuffix(chord);
+  const minor = MINOR_SIGN.exec(suffix)?.[0] ?? "";
+  const pieces: SymbolPiece[] = [
+    { role: "chord", text: root === null ? "" : degree(root) + minor },
+    { role: "raised", text: suffix.slice(minor.length) },
+    { role: "chord", text: bass === null ? "" : written.link + degree(bass) + written.tail },
+  ];
+  return pieces.filter(({ text }) => text !== "");
+}

@@ -1,0 +1,51 @@
+import { toHalfWidth } from "@/lib/music/characters";
+import { readWrittenKey, type WrittenKey } from "@/lib/music/key";
+import { CAPO_FRET, DURATION_SEC, TEMPO_BPM, type Range } from "@/lib/song/song";
+
+const ROMAN_FRETS = ["i", "ii", "iii", "iv", "v", "vi", "vii", "viii", "ix", "x", "xi"];
+const FRET_WORD =
+  "capo|on|at|the|fret|traste|casa|case|bund|tasto|en|el|na|no|im|in|al|sul|à|la|di|ke|フレット";
+const CAPO_VALUE = new RegExp(
+  String.raw`^(?:(?:${FRET_WORD})[ :-]*)*\+?(\d+|[ivx]+\b)(?:st|nd|rd|th|er|ère|ème|eme|do|ro|to|[eaoªº°.])?(?: *(?:${FRET_WORD}))?[ .]*(.*)$`,
+);
+const NO_CAPO = /^(?:none|no|non|nein|kein|ohne|sin|sem|sans|senza|tanpa|なし|無し)$/;
+
+function within(value: number, { min, max }: Range): number | null {
+  return value >= min && value <= max ? value : null;
+}
+
+export function readText(value: string, { max }: Range): string | null {
+  return value !== "" && value.length <= max ? value : null;
+}
+
+/** "96", "96 bpm", "♩ = 96". A metre such as 4/4 is not a tempo. */
+export function readTempo(value: string): number | null {
+  const [, number] = /^[^\d-]*(\d+(?:[.,]\d+)?)(?![\d/])/.exec(toHalfWidth(value)) ?? [];
+  return within(Math.round(Number(number?.replace(",", "."))), TEMPO_BPM);
+}
+
+/** "268", "4:28", "1:00:00", "4m28s", "4 min". */
+export function readDuration(typed: string): number | null {
+  const value = toHalfWidth(typed).toLowerCase();
+  const clock = /^(?:(\d+):)?(\d+):([0-5]\d)(?: ?min)?$/.exec(value);
+  const units = /^()(?:(\d+) ?(?:min|m|'|分) ?)?(?:(\d+) ?(?:sec|s|"|秒)?)?$/.exec(value);
+  const [, hours, minutes, seconds] = clock ?? units ?? [];
+  const total = Number(hours ?? 0) * 3600 + Number(minutes ?? 0) * 60 + Number(seconds ?? 0);
+  return within(total, DURATION_SEC);
+}
+
+/** "2", "2nd fret", "IV", "na 2ª casa", "none". `rest` is whatever follows the fret. */
+export function readCapo(typed: string): { fret: number; rest: string } | null {
+  const value = toHalfWidth(typed).toLowerCase();
+  if (NO_CAPO.test(value)) return { fret: 0, rest: "" };
+  const [, number, rest = ""] = (value.length < 120 && CAPO_VALUE.exec(value)) || [];
+  if (number === undefined) return null;
+  const fret = within(ROMAN_FRETS.indexOf(number) + 1 || Number(number), CAPO_FRET);
+  return fret === null ? null : { fret, rest };
+}
+
+/** "G", "[G]", "G major", and the first key of "G (capo 2)" or "G, A". */
+export function readKeyValue(value: string): WrittenKey | null {
+  const [first = ""] = value.replace(/[[\]]/g, "").split(/[(（,;/→>]| - |-(?=[A-H](?!ur))/, 1);
+  return readWrittenKey(first.replace(/(?:maj)?7 *$/, ""));
+}

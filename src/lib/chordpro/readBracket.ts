@@ -1,0 +1,50 @@
+import { toHalfWidth } from "@/lib/music/characters";
+import { readChord } from "@/lib/music/chordGrammar";
+import { isRunTogether, readWord, type Word, type WrittenPiece } from "@/lib/music/readWord";
+import { remembering } from "@/lib/music/remember";
+import { stripMarkup } from "./markup";
+import { isSectionName } from "./sectionNames";
+
+/** After these, a letter names a part of the song, a key or a string, and not a chord. */
+const NAMES_A_THING =
+  /^\(?(?:part[ei]?e?|teil|section|verse|chorus|riff|fill|lick|solo|drop|key|tom)$/i;
+/** Before these, even "A" is a chord. */
+const PLAYING_WORD =
+  /^\(?(?:hold|stop|riff|bass|barr?e|single|strum|let|mute|only|once|to|or|ou|o)\b/i;
+
+function isChordAmongWords(words: Word[], texts: string[], index: number): boolean {
+  const { kind, chord } = words[index] as Word;
+  if (kind === "sure") return true;
+  const [before = "", after = ""] = [texts[index - 1], texts[index + 1]];
+  if (NAMES_A_THING.test(before) && !words[index + 1]?.chord) return false;
+  const leadsWord = words[index + 1]?.kind === "prose" && !PLAYING_WORD.test(after);
+  const besideProse = words[index - 1]?.kind === "prose" || words[index + 1]?.kind === "prose";
+  if (chord?.root?.casing === "lower") return !besideProse;
+  const alsoAWord = kind === "doubtful" || /^(?:A|E|Am|Em)$/.test(texts[index] ?? "");
+  return !(alsoAWord && leadsWord && !after.startsWith("("));
+}
+
+function piecesOfWord(word: Word, text: string): WrittenPiece[] {
+  // Bare capitals run together may be chords (GD), a sign (DC) or a word (FADE).
+  if (word.kind !== "doubtful" || !isRunTogether(word.pieces) || !/^[A-H]+$/.test(text)) {
+    return word.pieces;
+  }
+  return [{ kind: text.length > 3 ? "mark" : "stuck", text }];
+}
+
+/** What stands between a pair of brackets: chords, an annotation, or a mixture of chords and marks. */
+export const readBracket = remembering((typed): WrittenPiece[] => {
+  const text = stripMarkup(typed).trim();
+  if (text.startsWith("*")) return [{ kind: "mark", text: text.slice(1).trim() || "*" }];
+  const chord = readChord(toHalfWidth(text));
+  if (chord) return [chord];
+  if (isSectionName(text)) return [{ kind: "mark", text }];
+  const texts = text.split(/ +/);
+  const words = texts.map(readWord);
+  return words.flatMap((word, index): WrittenPiece[] => {
+    const own = texts[index] ?? "";
+    const keep = word.chord === null || isChordAmongWords(words, texts, index);
+    const pieces: WrittenPiece[] = keep ? piecesOfWord(word, own) : [{ kind: "mark", text: own }];
+    return index === 0 ? pieces : [{ kind: "mark", text: " " }, ...pieces];
+  });
+});

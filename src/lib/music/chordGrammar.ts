@@ -1,0 +1,113 @@
+import { LETTER_RANGES } from "./characters";
+import { NOTE_PATTERN, readNote, type WrittenNote } from "./readNote";
+
+/** A chord as typed. Its text is root + suffix + link + bass + tail. */
+export interface WrittenChord {
+  kind: "chord";
+  text: string;
+  /** Null for a bass note alone, as in /G. */
+  root: WrittenNote | null;
+  suffix: string;
+  quality: Quality;
+  /** What leads to the bass: "/", " / ", "on" or "(on". */
+  link: string;
+  bass: WrittenNote | null;
+  tail: string;
+}
+
+const NEXT_NOTE = "[A-H]|Re|RE|Mi|MI|Sol|SOL|La|LA|Si|SI";
+const QUALITY_WORD = [
+  "[Mm]aj(?:or)?|MAJ|[Mm]in(?:or)?|MIN|[Dd]im|DIM|[Aa]ug|AUG|[Ss]us|SUS|[Aa]dd|ADD|alt",
+  "aum|dis(?=\\d)|moll|dur|verm",
+  "(?:ma|Ma|MA|dom|ad|no|omit|j|s)(?=[#b♯♭]?\\d)",
+].join("|");
+const ATOM = [
+  QUALITY_WORD,
+  "mi(?![a-z])|[mM]",
+  String.raw`\d(?![xX](?!\d))(?:rd|th|[#b♯♭](?!\d))?`,
+  String.raw`[#b♯♭](?=\d)`,
+  "[+Δ△∆^º°˚øØ²⁴⁵⁶⁷⁹]",
+  `[-−–](?![-−–>]|${NEXT_NOTE})`,
+  String.raw`/(?=[#b♯♭+-]?\d|maj|add|sus)`,
+].join("|");
+const GROUP = String.raw`\((?:${ATOM})(?:${ATOM}|[,.]|/| (?=[#b\d])){0,16}\)`;
+const SUFFIX = String.raw`(?:o(?![a-z]))?(?:${ATOM}|${GROUP}|,(?=[#b]?\d)){0,16}`;
+/** A chord ends at a sign, a repeat count, or the capital that starts the next chord. */
+const END = String.raw`(?=${NEXT_NOTE}|[xX]\d|\d[xX]|[^\d#♯♭${LETTER_RANGES}]|$)`;
+const BASS_END = `(?![+º°])${END}`;
+
+function chordPattern(gap: string): string {
+  const slash = `(${gap}[/\\\\]${gap}|${gap}on${gap})(${NOTE_PATTERN})${BASS_END}`;
+  const bracketed = String.raw`(\((?:on ?|/))(${NOTE_PATTERN})(\))`;
+  const suffix = gap ? `(?: (?=[msda7]))?${SUFFIX}` : SUFFIX;
+  return `(${NOTE_PATTERN})(${suffix})(?:${slash}|${bracketed}|${END})`;
+}
+
+const CHORD_HERE = new RegExp(chordPattern(""), "y");
+const SPACED_CHORD = new RegExp(`^${chordPattern(" *")}$`);
+const BASS_HERE = new RegExp(`(/|on)(${NOTE_PATTERN})${BASS_END}`, "y");
+/** Fm# and Sim♭ are slips for F#m and Si♭m. */
+const LATE_SIGN = /^([A-H]|Do|Re|Mi|Fa|Sol|La|Si|DO|RE|MI|FA|SOL|LA|SI)(m|-)([#♯b♭])$/;
+
+function chordFrom(match: RegExpExecArray | null): WrittenChord | null {
+  if (!match) return null;
+  const root = readNote(match[1] ?? "");
+  const suffix = match[2] ?? "";
+  // "Solo" and "Mio" are words, not diminished chords.
+  if (root.family !== "letter" && suffix === "o") return null;
+  const bass = match[4] ?? match[6];
+  return {
+    kind: "chord",
+    text: match[0],
+    root,
+    suffix,
+    quality: qualityOf(suffix),
+    link: match[3] ?? match[5] ?? "",
+    bass: bass === undefined ? null : readNote(bass),
+    tail: match[7] ?? "",
+  };
+}
+
+export function matchChord(text: string, at: number): WrittenChord | null {
+  CHORD_HERE.lastIndex = at;
+  return chordFrom(CHORD_HERE.exec(text));
+}
+
+export function matchLoneBass(text: string, at: number): WrittenChord | null {
+  BASS_HERE.lastIndex = at;
+  const [whole, link = "", name] = BASS_HERE.exec(text) ?? [];
+  if (whole === undefined || name === undefined) return null;
+  const bass = readNote(name);
+  return {
+    kind: "chord",
+    text: whole,
+    root: null,
+    suffix: "",
+    quality: "open",
+    link,
+    bass,
+    tail: "",
+  };
+}
+
+/** Reads text that is one chord and nothing else. It may hold spaces, as "D / F#" does. */
+export function readChord(text: string): WrittenChord | null {
+  if (text.length > 40) return null;
+  return chordFrom(SPACED_CHORD.exec(text.replace(LATE_SIGN, "$1$3$2")));
+}
+
+export type Quality = "major" | "minor" | "dominant" | "diminished" | "open";
+
+const DIMINISHED = /^(?:dim|[oº°˚øØ]|(?:m|min|-)7?[(/]?(?:[b♭-]5|5[b♭-]))/;
+const MINOR = /^ ?(?:m(?!a)|madd|[Mm]in|MIN|[-−–](?!5)|7m(?!a))/;
+const OPEN = /^(?:5$|[79]?sus|7?4)/;
+const DOMINANT = /^(?:7(?![M+]|ma)|13)/;
+
+/** The family of a suffix, as far as telling a key needs it. An `open` chord has no third. */
+function qualityOf(suffix: string): Quality {
+  if (suffix === "") return "major";
+  if (DIMINISHED.test(suffix)) return "diminished";
+  if (MINOR.test(suffix)) return "minor";
+  if (OPEN.test(suffix)) return "open";
+  return DOMINANT.test(suffix) ? "dominant" : "major";
+}

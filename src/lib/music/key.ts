@@ -1,0 +1,88 @@
+import type { Notation } from "@/lib/chart/chart";
+import type { NamingSystem, Spelling } from "@/lib/settings/settings";
+import { toHalfWidth } from "./characters";
+import { pitchOf, simplify, spellFrom, withFlats, withSharps, wrapOctave, type Note } from "./note";
+import { NOTE_PATTERN, readNote, type WrittenNote } from "./readNote";
+import { DO_RE_MI, GERMAN, LETTERS, writeNote, type Alphabet } from "./writeNote";
+
+export interface Key {
+  /** The tonic's pitch class, with C as 0. */
+  pitch: number;
+  minor: boolean;
+  tonic: Note;
+}
+
+/** A key's name as typed. `minor` is null when the name gives no mode. */
+export interface WrittenKey {
+  tonic: WrittenNote;
+  minor: boolean | null;
+}
+
+/** The usual names run from D♭ to F♯, and from E♭m to G♯m. */
+const FLATTEST_MAJOR: Note = -5;
+const FLATTEST_MINOR: Note = -3;
+
+const KEY_NAME = new RegExp(`^(${NOTE_PATTERN})(.*)$`);
+const MINOR_WORD = /^(?:-|[- ]*(?:m|mi|min|minore?|menor|mineur|moll?|マイナー|短調)\.?)$/i;
+const MAJOR_WORD = /^[- ]*(?:maj|major|mayor|maior|majeur|magg|maggiore|dur|メジャー|長調)\.?$/i;
+const SHARP_WORD = /[- ]*(?:sharp|sostenido|sustenido|di[eè]se|diesis)/i;
+const FLAT_WORD = /[- ]*(?:flat|b[eé]mol(?:le)?)/i;
+
+export function keyOf(tonic: Note, minor: boolean): Key {
+  return { pitch: pitchOf(tonic), minor, tonic };
+}
+
+/** The key on a pitch, under the name that musicians usually give it. */
+export function usualKey(pitch: number, minor: boolean): Key {
+  return keyOf(spellFrom(minor ? FLATTEST_MINOR : FLATTEST_MAJOR, pitch), minor);
+}
+
+export function readWrittenKey(text: string): WrittenKey | null {
+  if (text.length > 40) return null;
+  const signed = toHalfWidth(text).trim().replace(SHARP_WORD, "#").replace(FLAT_WORD, "b");
+  const [, name, mode = ""] = KEY_NAME.exec(signed.replace(/ (?=[#♯♭])/, "")) ?? [];
+  if (name === undefined) return null;
+  const tonic = readNote(name);
+  if (mode === "") return { tonic, minor: null };
+  if (mode.trim() === "M" || MAJOR_WORD.test(mode)) return { tonic, minor: false };
+  return MINOR_WORD.test(mode) ? { tonic, minor: true } : null;
+}
+
+/** Reads anything that a user might type: "Bbm", "b♭ minor", "Sol", "Fis", "H". */
+export function readKey(text: string): Key | null {
+  const written = readWrittenKey(text);
+  return written && keyOf(simplify(written.tonic.note), written.minor ?? false);
+}
+
+export function storedKey({ tonic, minor }: Key): string {
+  const name = writeNote(simplify(tonic), LETTERS).replace("♯", "#").replace("♭", "b");
+  return minor ? `${name}m` : name;
+}
+
+/** A key that does not move keeps its name, and any other takes its usual one. */
+export function shiftKey(key: Key, semitones: number): Key {
+  return semitones % 12 === 0 ? key : usualKey(wrapOctave(key.pitch + semitones), key.minor);
+}
+
+export function isSameKey(one: Key | null, other: Key | null): boolean {
+  return one?.pitch === other?.pitch && one?.minor === other?.minor;
+}
+
+export function applySpelling(note: Note, spelling: Spelling): Note {
+  if (spelling === "key") return note;
+  return spelling === "sharp" ? withSharps(note) : withFlats(note);
+}
+
+export function alphabetFor(names: NamingSystem): Alphabet {
+  if (names === "german") return GERMAN;
+  return names === "solfege" ? DO_RE_MI : LETTERS;
+}
+
+export function writeKey(key: Key, spelling: Spelling, alphabet: Alphabet): string {
+  return writeNote(applySpelling(key.tonic, spelling), alphabet) + (key.minor ? "m" : "");
+}
+
+/** The key's name on the screen. Under Nashville numbers it is a letter. */
+export function keyName(key: Key, notation: Pick<Notation, "spelling" | "names">): string {
+  return writeKey(key, notation.spelling, alphabetFor(notation.names));
+}

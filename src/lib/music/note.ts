@@ -1,0 +1,52 @@
+/**
+ * A spelt note, as its place on the line of fifths: F is -1, C is 0, G is 1, F♯ is 6, B♭ is -2.
+ * An interval is then a subtraction, and it keeps its spelling when added to another note.
+ */
+export type Note = number;
+
+export const B_NATURAL: Note = 5;
+export const B_FLAT: Note = -2;
+/** Seven fifths up is the same letter, a semitone higher. */
+export const SHARPEN = 7;
+
+const G_FLAT: Note = -6;
+const F_NATURAL: Note = -1;
+const A_SHARP: Note = 10;
+
+export function wrapOctave(semitones: number): number {
+  return ((semitones % 12) + 12) % 12;
+}
+
+/** The pitch class, with C as 0. */
+export function pitchOf(note: Note): number {
+  return wrapOctave(note * 7);
+}
+
+/** The one spelling of a pitch among the twelve notes that start at `flattest`. */
+export function spellFrom(flattest: Note, pitch: number): Note {
+  return flattest + wrapOctave(pitch * 7 - flattest);
+}
+
+export function withSharps(note: Note): Note {
+  return spellFrom(F_NATURAL, pitchOf(note));
+}
+
+export function withFlats(note: Note): Note {
+  return spellFrom(G_FLAT, pitchOf(note));
+}
+
+/** Double accidentals, E♯, B♯, C♭ and F♭ become their plain equals. */
+export function simplify(note: Note): Note {
+  if (note > A_SHARP) return withSharps(note);
+  return note < G_FLAT ? withFlats(note) : note;
+}
+
+/** The letter's place in F C G D A E B. */
+export function letterOf(note: Note): number {
+  return (((note + 1) % 7) + 7) % 7;
+}
+
+/** Sharps count up and flats down. */
+export function accidentalOf(note: Note): number {
+  return Math.floor((note + 1) / 7);
+}

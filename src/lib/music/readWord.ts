@@ -1,0 +1,138 @@
+import { LETTER_RANGES, toHalfWidth } from "./characters";
+import { matchChord, matchLoneBass, readChord, type WrittenChord } from "./chordGrammar";
+import { remembering } from "./remember";
+
+/** Text beside a chord. A `stuck` one looks like a chord, but cannot be read and so cannot move. */
+export interface Remark {
+  kind: "mark" | "stuck";
+  text: string;
+}
+
+export type WrittenPiece = WrittenChord | Remark;
+
+/**
+ * What a word is, judged by itself.
+ * - `sure`: can only be chords (F#m, G7, Sol/Si).
+ * - `plain`: a capital letter with at most an m or a flat, which may also name a part or be a word.
+ * - `doubtful`: reads as chords, but is as likely a word (La, es, a, FACE).
+ * - `sign`: a bar line, a repeat count, N.C. or the like.
+ */
+export type WordKind = "sure" | "plain" | "doubtful" | "stuck" | "sign" | "prose";
+
+export interface Word {
+  kind: WordKind;
+  pieces: WrittenPiece[];
+  /** The first chord among the pieces. */
+  chord: WrittenChord | null;
+}
+
+const SIGN_HERE = new RegExp(
+  String.raw`(?:N\.?C\.?|n\.?c\.?|N/C|D\.[CS]\.?|[xX]\d+|\d+[xX]|[xX])(?![${LETTER_RANGES}])|[^${LETTER_RANGES}]`,
+  "y",
+);
+const PROSE_HERE = new RegExp(String.raw`[${LETTER_RANGES}][\d#♯♭'’${LETTER_RANGES}]*`, "y");
+const STARTS_AS_WORD = new RegExp(`^[-'’.]?[${LETTER_RANGES}]`);
+const LOOKS_LIKE_CHORD =
+  /^(?:[A-H]|Do|Re|Mi|Fa|Sol|La|Si)(?:[#♯♭]|b?(?:maj|sus|add|dim|aug)(?![a-z]{3})|b?[a-z]?\d)|^[J-UW-Z][#b]?(?:m|maj|sus)[2479]$/;
+const CHORD_NUMBERS = /^(?:\D|1[13]|6\/?9|[2479]{1,2}(?!\d)|[56](?!\d))*$/;
+const WORD_SUFFIX = /^(?:m|M|o|mi|min|dur|-)?$/;
+const CYRILLIC_TWIN = /^[АВСЕН](?![\u0400-\u04ff])/;
+
+function lengthAt(pattern: RegExp, text: string, at: number): number {
+  pattern.lastIndex = at;
+  return pattern.test(text) ? pattern.lastIndex - at : 0;
+}
+
+function certaintyOf({ root, suffix, bass }: WrittenChord): WordKind {
+  if (!root) return bass?.casing === "lower" ? "doubtful" : "plain";
+  if (!CHORD_NUMBERS.test(suffix)) return "doubtful";
+  const marked = bass !== null || !WORD_SUFFIX.test(suffix) || /[#♯♭]/.test(root.text);
+  if (root.casing === "lower") return marked && !bass ? "plain" : "doubtful";
+  if (marked || /^[BDG]b|^[AE]bm/.test(root.text + suffix)) return "sure";
+  return root.family === "letter" && /^[mM-]?$/.test(suffix) ? "plain" : "doubtful";
+}
+
+function addRemark(pieces: WrittenPiece[], kind: Remark["kind"], text: string): void {
+  const last = pieces[pieces.length - 1];
+  if (last?.kind === kind) pieces[pieces.length - 1] = { kind, text: last.text + text };
+  else pieces.push({ kind, text });
+}
+
+/** The chords that follow each other with nothing between (GC9Am7), or none if a letter is left. */
+function matchChordRun(text: string, start: number): WrittenChord[] {
+  const run: WrittenChord[] = [];
+  const opensWord = start === 0 || (start === 1 && text[0] === "(");
+  let chord = matchChord(text, start) ?? (opensWord ? matchLoneBass(text, start) : null);
+  for (let at = start; chord; chord = matchChord(text, at)) {
+    run.push(chord);
+    at += chord.text.length;
+    if (at === text.length || lengthAt(SIGN_HERE, text, at) > 0) return run;
+  }
+  return [];
+}
+
+/** Splits a word into chords and what lies between them, and says whether any of that is prose. */
+function scan(text: string): { pieces: WrittenPiece[]; prose: boolean } {
+  const pieces: WrittenPiece[] = [];
+  let prose = false;
+  for (let at = 0; at < text.length;) {
+    const sign = lengthAt(SIGN_HERE, text, at);
+    const run = sign > 1 ? [] : matchChordRun(text, at);
+    for (const chord of run) {
+      pieces.push(chord);
+      at += chord.text.length;
+    }
+    if (run.length > 0) continue;
+    const part = text.slice(at, at + (sign || lengthAt(PROSE_HERE, text, at)));
+    const stuck = sign === 0 && LOOKS_LIKE_CHORD.test(part);
+    prose ||= sign === 0 && !stuck;
+    addRemark(pieces, stuck ? "stuck" : "mark", part);
+    at += part.length;
+  }
+  return { pieces, prose };
+}
+
+/** In a word with prose, "Am(barre)" holds a chord, and "A-men", "C'est" and "Pre-C" do not. */
+function standsApart(pieces: WrittenPiece[], index: number, chord: WrittenChord): boolean {
+  if (certaintyOf(chord) === "sure") return true;
+  if (chord.root?.casing === "lower") return false;
+  const before = pieces[index - 1]?.text ?? "(";
+  const after = pieces[index + 1]?.text ?? "";
+  return /[(:|]$/.test(before) && (chord.suffix !== "" || !STARTS_AS_WORD.test(after));
+}
+
+function kindOf(pieces: WrittenPiece[], chords: WrittenChord[], prose: boolean): WordKind {
+  const certainties = chords.map(certaintyOf);
+  if (certainties.includes("sure")) return "sure";
+  if (prose) return "prose";
+  if (pieces.some(({ kind }) => kind === "stuck")) return "stuck";
+  if (chords.length === 0) return "sign";
+  return certainties.includes("doubtful") || isRunTogether(pieces) ? "doubtful" : "plain";
+}
+
+export function isRunTogether(pieces: WrittenPiece[]): boolean {
+  return pieces.some(({ kind }, index) => kind === "chord" && pieces[index + 1]?.kind === "chord");
+}
+
+/** Reads text with no spaces in it. */
+export const readWord = remembering((typed): Word => {
+  const text = toHalfWidth(typed).replace(CYRILLIC_TWIN, (twin) =>
+    "ABCEH".charAt("АВСЕН".indexOf(twin)),
+  );
+  const whole = readChord(text);
+  if (whole) return { kind: certaintyOf(whole), pieces: [whole], chord: whole };
+  const scanned = scan(text);
+  const pieces = scanned.pieces.map((piece, index): WrittenPiece =>
+    piece.kind === "chord" && scanned.prose && !standsApart(scanned.pieces, index, piece)
+      ? { kind: "mark", text: piece.text }
+      : piece,
+  );
+  const chords = pieces.filter((piece) => piece.kind === "chord");
+  const kind = kindOf(pieces, chords, scanned.prose);
+  const untouched = pieces.every((piece) => piece.kind === "mark");
+  return {
+    kind,
+    pieces: untouched ? [{ kind: "mark", text: typed }] : pieces,
+    chord: chords[0] ?? null,
+  };
+});

@@ -1,0 +1,20 @@
+const MAX_ENTRIES = 4000;
+const MAX_TEXT_LENGTH = 40;
+
+/**
+ * Keeps a reader's results for short texts. A songbook uses a few hundred distinct chords, and
+ * looking one up is far cheaper than matching it again. Callers must not change the results.
+ */
+export function remembering<Result extends object>(
+  read: (text: string) => Result,
+): (text: string) => Result {
+  const known = new Map<string, Result>();
+  return (text) => {
+    const found = known.get(text);
+    if (found) return found;
+    const result = read(text);
+    if (known.size >= MAX_ENTRIES) known.clear();
+    if (text.length <= MAX_TEXT_LENGTH) known.set(text, result);
+    return result;
+  };
+}

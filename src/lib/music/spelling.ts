@@ -1,0 +1,27 @@
+import type { Spelling } from "@/lib/settings/settings";
+import { applySpelling, usualKey, type Key } from "./key";
+import { pitchOf, simplify, spellFrom, wrapOctave, type Note } from "./note";
+
+/** A scale is seven neighbours on the line of fifths, starting this far from its tonic. */
+const MAJOR_SCALE_START = -1;
+const MINOR_SCALE_START = -4;
+/** Beyond ♭1 and ♯2, an interval only says that the key and the chord were spelt on different sides. */
+const FLATTEST_INTERVAL = -7;
+const SHARPEST_INTERVAL = 9;
+
+/** A note of the key's scale takes the scale's spelling, however it was typed. */
+export function intervalInKey(note: Note, key: Key): Note {
+  const interval = note - key.tonic;
+  const start = key.minor ? MINOR_SCALE_START : MAJOR_SCALE_START;
+  const inScale = spellFrom(start, pitchOf(interval));
+  if (inScale < start + 7) return inScale;
+  if (interval >= FLATTEST_INTERVAL && interval <= SHARPEST_INTERVAL) return interval;
+  return spellFrom(-5, pitchOf(interval));
+}
+
+/** Moves a note of a chart in `key`, and spells it as the new key or the fixed setting would. */
+export function moveNote(note: Note, key: Key, semitones: number, spelling: Spelling): Note {
+  if (semitones % 12 === 0) return applySpelling(note, spelling);
+  const { tonic } = usualKey(wrapOctave(key.pitch + semitones), key.minor);
+  return applySpelling(simplify(tonic + intervalInKey(note, key)), spelling);
+}

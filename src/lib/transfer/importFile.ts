@@ -1,0 +1,84 @@
+import * as v from "valibot";
+import { readSong } from "@/lib/chordpro/readSong";
+import { MAX_BODY_BYTES, songFieldsSchema, TITLE_LENGTH, type SongFields } from "@/lib/song/song";
+import { BLANK_DETAILS, isSealed, NEW_SONG, unseal } from "./envelope";
+import { fieldsFromText } from "./fieldsFromText";
+
+export const MAX_FILE_BYTES = 20 * 1024 * 1024;
+
+export type ImportFailure = "empty" | "binary" | "encoding" | "songTooLarge" | "fileTooLarge";
+export type Imported = { song: SongFields; namesCapo: boolean } | { failure: ImportFailure };
+
+/** An exported song is longer than its body, by its header and by the lines that it mutes. */
+const MAX_SEALED_LENGTH = 4 * MAX_BODY_BYTES;
+const SONG_BREAK = new RegExp(`${NEW_SONG.source}(?:\\r\\n|\\r|\\n)?`, "gim");
+
+function decode(bytes: Uint8Array): string | null {
+  try {
+    return new TextDecoder("utf-8", { fatal: true }).decode(bytes);
+  } catch {
+    return null;
+  }
+}
+
+/** Text has no control bytes at its start, unless it is UTF-16, which says so in its first two. */
+function isBinary(bytes: Uint8Array): boolean {
+  if (bytes[0] !== undefined && bytes[0] >= 0xfe && bytes[0] + (bytes[1] ?? 0) === 0x1fd)
+    return false;
+  return bytes.subarray(0, 4096).some((byte) => byte < 8);
+}
+
+function* splitSongs(text: string): Generator<string> {
+  let start = 0;
+  for (const match of text.matchAll(SONG_BREAK)) {
+    yield text.slice(start, match.index);
+    start = match.index + match[0].length;
+  }
+  yield text.slice(start);
+}
+
+function titleFromName(name: string): string {
+  const title =
+    name
+      .normalize("NFC")
+      .replace(/\.\w{1,8}$/, "")
+      .trim() ||
+    name.trim() ||
+    "?";
+  return title.slice(0, TITLE_LENGTH.max).replace(/[\ud800-\udbff]$/, "");
+}
+
+/** Null when the text holds nothing: no line to show, and no title. */
+function importSong(name: string, text: string): Imported | null {
+  const sealed = text.length <= MAX_SEALED_LENGTH ? unseal(text) : null;
+  const body = sealed?.body ?? text;
+  if (body.length > MAX_BODY_BYTES || !v.is(songFieldsSchema.entries.body, body)) {
+    return body.trim() === "" ? null : { failure: "songTooLarge" };
+  }
+  const parsed = readSong(body, false);
+  const namesCapo = (parsed.fields.capo ?? 0) > 0;
+  if (sealed) return { song: { ...sealed, title: sealed.title || titleFromName(name) }, namesCapo };
+  if (parsed.lines.length === 0 && parsed.fields.title === null) return null;
+  const writtenChords = /\.onsong$/i.test(name) ? "sounding" : parsed.writtenChords;
+  const stated = fieldsFromText(parsed, writtenChords);
+  return {
+    song: { ...BLANK_DETAILS, title: titleFromName(name), ...stated, writtenChords, body },
+    namesCapo,
+  };
+}
+
+/** Reads a file's songs one at a time, so that the caller can show progress between them. */
+export function* importFile(name: string, bytes: Uint8Array): Generator<Imported> {
+  if (bytes.length > MAX_FILE_BYTES) return yield { failure: "fileTooLarge" };
+  const text = decode(bytes);
+  if (text === null) return yield { failure: isBinary(bytes) ? "binary" : "encoding" };
+  if ((isBinary(bytes) && !isSealed(text)) || /^(?:\{\\rtf|%PDF-)/.test(text))
+    return yield { failure: "binary" };
+  let found = false;
+  for (const songText of splitSongs(text)) {
+    const result = songText === "" ? null : importSong(name, songText);
+    if (result) yield result;
+    found ||= result !== null;
+  }
+  if (!found) yield { failure: "empty" };
+}
