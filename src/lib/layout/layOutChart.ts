@@ -1,0 +1,166 @@
+import {
+  BOLD,
+  ITALIC,
+  NO_SYMBOL,
+  type Chart,
+  type ChartLine,
+  type Segment,
+} from "@/lib/chart/chart";
+import type { Type } from "./fillRow";
+import { lineMeasurer, type Setting } from "./measureLine";
+import { widthOf } from "./measurer";
+import {
+  CHORUS_INDENT_PX,
+  KIND_SIZE,
+  LABEL_PADDING,
+  LINE_SPACING,
+  SYMBOL_LEADING,
+  TEXT_LEADING,
+} from "./proportions";
+import type { Cell, ChartLayout, ChartWords, LayoutOptions, Row, RowKind } from "./rows";
+import { staves } from "./staves";
+import { wrapLine, type Run } from "./wrapLine";
+
+const KIND_STYLE: Partial<Record<RowKind, number>> = {
+  label: BOLD,
+  key: BOLD,
+  note: BOLD,
+  comment: ITALIC,
+};
+
+export function isBoxed(kind: RowKind): boolean {
+  return kind === "label" || kind === "key";
+}
+
+/** How the rows of one kind are set, inside or outside a chorus. Lengths are in pixels. */
+interface Format extends Type, Setting {
+  kind: RowKind;
+  inChorus: boolean;
+  indent: number;
+  room: number;
+  symbolHeight: number;
+  textHeight: number;
+}
+
+function formatOf(kind: RowKind, inChorus: boolean, options: LayoutOptions): Format {
+  const size = Math.round(options.size * KIND_SIZE[kind]);
+  const indent = inChorus ? CHORUS_INDENT_PX : 0;
+  const room = options.width - indent - (isBoxed(kind) ? 2 * LABEL_PADDING * size : 0);
+  const hyphenWidth = widthOf("-", options.measurer("bold"), size);
+  return {
+    kind,
+    inChorus,
+    indent,
+    room,
+    size,
+    hyphenWidth,
+    widestEms: (room - hyphenWidth - 1) / size,
+    style: KIND_STYLE[kind] ?? 0,
+    inline: kind !== "sung",
+    symbolHeight: kind === "sung" ? Math.round(size * SYMBOL_LEADING) : 0,
+    textHeight: Math.round(size * TEXT_LEADING),
+  };
+}
+
+const EMPTY_RUN: Run = { cells: [], indent: 0, offset: 0 };
+
+function hasSymbol(cell: Cell): boolean {
+  return cell.symbol !== null;
+}
+
+function hasText(cell: Cell): boolean {
+  return cell.text.trim() !== "";
+}
+
+function plain(text: string): Segment[] {
+  return [{ symbol: NO_SYMBOL, text, style: 0 }];
+}
+
+/** What a line says, with the app's own words put in. */
+export function segmentsShown(line: ChartLine, chart: Chart, words: ChartWords): Segment[] {
+  const { kind, section, segments } = line;
+  if (section)
+    return plain(
+      words.section(
+        section,
+        segments
+          .map(({ text }) => text)
+          .join("")
+          .trim(),
+      ),
+    );
+  if (kind !== "key") return segments;
+  return plain(words.keyChange(chart.symbols[segments[0]?.symbol ?? NO_SYMBOL]?.text ?? ""));
+}
+
+function stuckIn({ segments }: ChartLine, chart: Chart): string[] {
+  return segments
+    .flatMap(({ symbol }) => chart.symbols[symbol]?.pieces ?? [])
+    .filter(({ role }) => role === "stuck")
+    .map(({ text }) => text);
+}
+
+/** Sets a chart in one column. Every row's place is known from here on, before anything is drawn. */
+export function layOutChart(chart: Chart, options: LayoutOptions): ChartLayout {
+  const { words, measurer } = options;
+  const measure = lineMeasurer(chart.symbols, measurer);
+  const anyStuck = chart.symbols.some(({ pieces }) => pieces.some(({ role }) => role === "stuck"));
+  const spacing = Math.round(options.size * LINE_SPACING);
+  const formats: Partial<Record<RowKind, Format>>[] = [{}, {}];
+  const rows: Row[] = [];
+  let top = 0;
+  let line = 0;
+
+  function formatFor(kind: RowKind, inChorus: boolean): Format {
+    const known = formats[inChorus ? 1 : 0] as Partial<Record<RowKind, Format>>;
+    return (known[kind] ??= formatOf(kind, inChorus, options));
+  }
+
+  function add(format: Format, { cells, indent, offset }: Run, above: number, below: number): void {
+    const height = above + below + spacing;
+    rows.push({
+      kind: format.kind,
+      inChorus: format.inChorus,
+      line,
+      offset,
+      left: 0,
+      indent: format.indent + indent,
+      top,
+      height,
+      size: format.size,
+      symbolHeight: above,
+      textHeight: below > 0 ? format.textHeight : 0,
+      cells,
+    });
+    top += height;
+  }
+
+  function addText(format: Format, segments: Segment[]): void {
+    const runs = wrapLine(measure(segments, format), format.room, format, format.kind === "bars");
+    for (let index = 0; index < runs.length; index++) {
+      const run = runs[index] as Run;
+      const symbols = run.cells.some(hasSymbol);
+      const below = (symbols && format.inline) || run.cells.some(hasText) ? format.textHeight : 0;
+      if (symbols || below > 0) add(format, run, symbols ? format.symbolHeight : 0, below);
+    }
+  }
+
+  for (; line < chart.lines.length; line++) {
+    const source = chart.lines[line] as ChartLine;
+    const { kind, inChorus } = source;
+    const format = formatFor(kind, inChorus);
+    if (kind === "gap") {
+      add(format, EMPTY_RUN, 0, format.size - spacing);
+    } else if (kind === "tab") {
+      if (chart.shifted) addText(formatFor("note", inChorus), plain(words.tabLeftBehind));
+      for (const stave of staves(source.segments, format.size, measurer)) {
+        add(format, stave, 0, stave.cells.length * format.textHeight);
+      }
+    } else {
+      const stuck = anyStuck ? stuckIn(source, chart).join(" ") : "";
+      if (stuck) addText(formatFor("note", inChorus), plain(words.leftBehind(stuck)));
+      addText(format, segmentsShown(source, chart, words));
+    }
+  }
+  return { rows, width: options.width, height: top, size: options.size, columns: 1 };
+}

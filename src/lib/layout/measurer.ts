@@ -1,0 +1,40 @@
+import type { Face } from "./faces";
+import type { Measurer } from "./rows";
+import WIDTHS from "./widths.generated.json";
+
+/** Generous guesses for what the fonts lack and the system draws: from, to, thousandths of an em. */
+const GUESSES: [number, number, number][] = [
+  [0x0000, 0x2000, 760],
+  [0x0300, 0x0370, 0], // combining accents
+  [0x03ac, 0x03d0, 660], // Greek small letters
+  [0x0430, 0x0460, 680], // Cyrillic small letters
+  [0x1100, 0x1200, 1000], // Hangul
+  [0x2000, 0x10000, 1000],
+  [0x200b, 0x2010, 0], // joiners and direction marks
+  [0x2300, 0x2c00, 1300], // symbols that may be drawn as emoji
+  [0x3099, 0x309b, 0], // combining voicing marks
+  [0xd800, 0xdc00, 1400], // the first half of a surrogate pair carries its width
+  [0xdc00, 0xe000, 0],
+  [0xfe00, 0xfe10, 0], // variation selectors
+];
+
+const tables = new Map<Face, Uint16Array>();
+
+function tableFor(face: Face): Uint16Array {
+  const table = new Uint16Array(0x10000);
+  for (const [from, to, width] of GUESSES) table.fill(width, from, to);
+  for (const [width, characters] of Object.entries<string>(WIDTHS[face])) {
+    for (const character of characters) table[character.charCodeAt(0)] = Number(width);
+  }
+  tables.set(face, table);
+  return table;
+}
+
+/** Measures in the fonts that the app ships. */
+export const bundledFonts: Measurer = (face) => tables.get(face) ?? tableFor(face);
+
+export function widthOf(text: string, widths: Uint16Array, size: number): number {
+  let sum = 0;
+  for (let index = 0; index < text.length; index++) sum += widths[text.charCodeAt(index)] as number;
+  return (sum * size) / 1000;
+}

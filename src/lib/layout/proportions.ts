@@ -1,0 +1,37 @@
+import type { RowKind } from "./rows";
+
+/** The lyrics' font size at a scale of 1, in pixels. */
+const BASE_SIZE = 22;
+
+/** Whole pixels: Android rounds a font size up, which would make text wider than measured. */
+export function sizeAt(fontScale: number): number {
+  return Math.round(BASE_SIZE * fontScale);
+}
+
+export function scaleOf(size: number): number {
+  return size / BASE_SIZE;
+}
+
+/** The rest are in ems. */
+export const KIND_SIZE: Record<RowKind, number> = {
+  sung: 1,
+  bars: 1,
+  comment: 0.86,
+  label: 0.82,
+  key: 0.82,
+  tab: 0.68,
+  note: 0.72,
+  gap: 0.7,
+};
+export const SYMBOL_LEADING = 1.2;
+export const TEXT_LEADING = 1.3;
+export const LINE_SPACING = 0.16;
+export const CONTINUATION_INDENT = 0.9;
+/** Between two chords: the space wanted, and the least accepted to keep a word in one piece. */
+export const SYMBOL_GAP = 0.45;
+export const LEAST_SYMBOL_GAP = 0.22;
+/** On each side of a label's text, inside its box. */
+export const LABEL_PADDING = 0.4;
+
+export const CHORUS_INDENT_PX = 16;
+export const COLUMN_GAP_PX = 28;

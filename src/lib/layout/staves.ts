@@ -1,0 +1,30 @@
+import type { Segment } from "@/lib/chart/chart";
+import { widthOf } from "./measurer";
+import type { Cell, Measurer } from "./rows";
+import type { Run } from "./wrapLine";
+
+/** A tab with no blank line is cut here, so that no row is too tall to page past or skip drawing. */
+const MOST_LINES = 24;
+
+/** Cuts a tab at its blank lines into the groups of lines that scroll sideways together. */
+export function staves(lines: Segment[], size: number, measurer: Measurer): Run[] {
+  const widths = measurer("mono");
+  const found: Run[] = [];
+  let cells: Cell[] = [];
+  lines.forEach(({ text }, offset) => {
+    if (cells.length === 0) found.push({ cells, indent: 0, offset });
+    const width = widthOf(text, widths, size);
+    cells.push({
+      symbol: null,
+      symbolSize: size,
+      symbolWidth: 0,
+      text,
+      face: "mono",
+      textWidth: width,
+      width,
+      hyphen: false,
+    });
+    if (text.trim() === "" || cells.length === MOST_LINES) cells = [];
+  });
+  return found;
+}

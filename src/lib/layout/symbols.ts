@@ -1,0 +1,48 @@
+import { BOLD, type ChartSymbol, type PieceRole, type SymbolPiece } from "@/lib/chart/chart";
+import { faceFor, hasJapanese, type Face } from "./faces";
+import { widthOf } from "./measurer";
+import type { Measurer } from "./rows";
+
+const ROLE_SCALE: Record<PieceRole, number> = {
+  chord: 1,
+  stuck: 1,
+  mark: 1,
+  raised: 0.68,
+  sounding: 0.72,
+};
+
+export function pieceFace({ role, text }: SymbolPiece): Face {
+  return faceFor(role === "mark" || role === "sounding" ? 0 : BOLD, hasJapanese(text));
+}
+
+export function pieceSize({ role }: SymbolPiece, symbolSize: number): number {
+  return symbolSize * ROLE_SCALE[role];
+}
+
+/** A symbol's width at a font size of 1. */
+export function symbolEms(symbol: ChartSymbol, measurer: Measurer): number {
+  let ems = 0;
+  for (const piece of symbol.pieces) {
+    ems += widthOf(piece.text, measurer(pieceFace(piece)), pieceSize(piece, 1));
+  }
+  return ems;
+}
+
+/** So many characters of an unspaced annotation stay readable in a row at the largest size. */
+const LONGEST_PART = 8;
+const PARTS = new RegExp(` +|[^ ]{1,${LONGEST_PART}}`, "gu");
+
+/** Cuts a symbol that is too wide for any row into its words, so that they can wrap. */
+export function wordsOf(symbol: ChartSymbol): ChartSymbol[] {
+  const words: SymbolPiece[][] = [[]];
+  for (const { role, text } of symbol.pieces) {
+    const parts = text.match(role === "mark" || role === "stuck" ? PARTS : / +|[^ ]+/g) ?? [];
+    parts.forEach((part, index) => {
+      if (index > 0 || part.startsWith(" ")) words.push([]);
+      if (!part.startsWith(" ")) words.at(-1)?.push({ role, text: part });
+    });
+  }
+  return words
+    .filter((pieces) => pieces.length > 0)
+    .map((pieces) => ({ ...symbol, pieces, text: pieces.map(({ text }) => text).join("") }));
+}
