@@ -1,4 +1,5 @@
 import * as v from "valibot";
+import { LANGUAGES } from "@/lib/settings/settings";
 import { summarySchema } from "@/lib/song/summary";
 import { openCollection } from "./documents";
 
@@ -9,7 +10,7 @@ const indexSchema = v.object({
   /** The songs folder's stamp when this was written. */
   stamp: v.string(),
   /** The language by whose rules the summaries are sorted. */
-  language: v.string(),
+  language: v.picklist(LANGUAGES),
   summaries: v.array(summarySchema),
   unreadableIds: v.array(v.string()),
 });

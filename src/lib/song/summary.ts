@@ -1,4 +1,7 @@
 import * as v from "valibot";
+import { alphabeticalIn } from "@/lib/language/order";
+import { foldForSearch } from "@/lib/language/search";
+import type { Language } from "@/lib/settings/settings";
 import type { Song } from "./song";
 
 export const summarySchema = v.object({
@@ -6,18 +9,22 @@ export const summarySchema = v.object({
   title: v.string(),
   artist: v.string(),
   key: v.nullable(v.string()),
+  /** Title and artist, folded ahead of time so that a search keystroke folds only the query. */
+  searchText: v.string(),
 });
 
 /** What a list needs of a song, without its text. */
 export type SongSummary = v.InferOutput<typeof summarySchema>;
-export type SummaryOrder = (a: SongSummary, b: SongSummary) => number;
+type Titled = Pick<Song, "title" | "artist">;
+export type SongOrder = (a: Titled, b: Titled) => number;
 
 export function summarise({ id, title, artist, key }: Song): SongSummary {
-  return { id, title, artist, key };
+  return { id, title, artist, key, searchText: foldForSearch(`${title} ${artist}`) };
 }
 
 /** By title, then by artist. */
-export function orderBy(compare: (a: string, b: string) => number): SummaryOrder {
+export function songOrderIn(language: Language): SongOrder {
+  const compare = alphabeticalIn(language);
   return (a, b) => compare(a.title, b.title) || compare(a.artist, b.artist);
 }
 
@@ -25,7 +32,7 @@ export function orderBy(compare: (a: string, b: string) => number): SummaryOrder
  * Adds a summary to a sorted list, in place. A binary search, because each comparison by a
  * language's rules is a call into the system on Hermes.
  */
-export function insertSorted(list: SongSummary[], summary: SongSummary, order: SummaryOrder): void {
+export function insertSorted(list: SongSummary[], summary: SongSummary, order: SongOrder): void {
   let low = 0;
   let high = list.length;
   while (low < high) {

@@ -1,6 +1,9 @@
+import { i18n } from "@/i18n";
 import { createQueue } from "@/lib/async/queue";
-import { orderBy, summarise, type SummaryOrder } from "@/lib/song/summary";
+import type { Language } from "@/lib/settings/settings";
+import { songOrderIn, summarise, type SongOrder } from "@/lib/song/summary";
 import { dropIndex, readIndex, writeIndex, type SongIndex } from "@/services/songIndex";
+import { languageInForce } from "@/stores/language";
 import { songDocuments, useSongs } from "./state";
 
 /** Index work waits this long, so that it delays neither the first screen nor a save. */
@@ -11,11 +14,22 @@ let upkeepTimer: ReturnType<typeof setTimeout> | undefined;
 /** The index that the list was filled from, until it has been checked against the folder. */
 let unchecked: SongIndex | null = null;
 let indexIsCurrent = false;
-let language = "en";
+/** The language that the list is sorted in. */
+let language: Language = "en";
 
-export function songOrder(): SummaryOrder {
-  return orderBy(new Intl.Collator(language).compare);
+export function songOrder(): SongOrder {
+  return songOrderIn(language);
 }
+
+function followLanguage(): void {
+  if (language === languageInForce()) return;
+  language = languageInForce();
+  indexIsCurrent = false;
+  useSongs.setState(({ summaries }) => ({ summaries: [...summaries].sort(songOrder()) }));
+  scheduleUpkeep();
+}
+
+i18n.on("languageChanged", () => void inTurn(async () => followLanguage()));
 
 async function readEverySong(): Promise<void> {
   indexIsCurrent = false;
@@ -57,8 +71,10 @@ export function loadSongs(): Promise<void> {
   return inTurn(async () => {
     unchecked = await readIndex();
     indexIsCurrent = unchecked !== null;
+    language = unchecked?.language ?? languageInForce();
     if (unchecked) useSongs.setState({ status: "ready", summaries: unchecked.summaries });
     else await readEverySong();
+    followLanguage();
     scheduleUpkeep();
   });
 }

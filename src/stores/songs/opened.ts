@@ -1,4 +1,5 @@
 import type { Song } from "@/lib/song/song";
+import { announce } from "@/stores/notices";
 import { songDocuments, useSongs } from "./state";
 
 /** How many songs stay in memory, beyond those that are on a screen. */
@@ -29,11 +30,20 @@ export function openedWith(song: Song): Map<string, Song> {
   return opened;
 }
 
+/** A song that is not in the list was deleted, or the list already says that it can't be read. */
+function reportUnopened(id: string): void {
+  const title = useSongs.getState().summaries.find((summary) => summary.id === id)?.title;
+  if (title) announce((t) => t("songs.openFailed", { title }), "error");
+}
+
 /** Reads a song, from memory if it was read lately. On a failure it tells the user and gives null. */
 export async function openSong(id: string): Promise<Song | null> {
   const kept = useSongs.getState().opened.get(id);
   const reading = kept ? { document: kept } : await songDocuments.read(id);
-  if ("problem" in reading) return null;
+  if ("problem" in reading) {
+    reportUnopened(id);
+    return null;
+  }
   useSongs.setState({ opened: openedWith(reading.document) });
   return reading.document;
 }

@@ -1,0 +1,53 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { Input } from "@/components/ui/Field";
+import { Icon } from "@/components/ui/Icon";
+import { Touchable } from "@/components/ui/Touchable";
+import { TOUCH_TARGET } from "@/themes/metrics";
+
+interface SearchBoxProps {
+  query: string;
+  onChange: (query: string) => void;
+}
+
+export function SearchBox({ query, onChange }: SearchBoxProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.box}>
+      <Input
+        label={t("songs.search")}
+        placeholder={t("songs.searchHint")}
+        value={query}
+        onChangeText={onChange}
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="search"
+        style={[styles.input, query !== "" && styles.beforeClear]}
+      />
+      <View style={styles.lens}>
+        <Icon name="search" size={18} ink="faintInk" />
+      </View>
+      {query !== "" && (
+        <Touchable aria-label={t("songs.clearSearch")} style={styles.clear} onPress={() => onChange("")}>
+          <Icon name="close" size={18} ink="faintInk" />
+        </Touchable>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  box: { flex: 1, justifyContent: "center" },
+  input: { paddingLeft: 38 },
+  beforeClear: { paddingRight: TOUCH_TARGET },
+  lens: { position: "absolute", left: 12, pointerEvents: "none" },
+  clear: {
+    position: "absolute",
+    right: 0,
+    width: TOUCH_TARGET,
+    height: TOUCH_TARGET,
+    alignItems: "center",
+    justifyContent: "center",
+  },
+});
