@@ -5,12 +5,13 @@ import { applyLanguage } from "./language";
 import { usePerfStates } from "./perfStates";
 import { loadSetlists } from "./setlists";
 import { useSettings } from "./settings";
+import { loadSongs } from "./songs";
 
 /** Everything that the first frame needs. A part that fails reports itself and stops no other. */
 export async function startUp(): Promise<void> {
   await Promise.allSettled([
     loadBundledFonts(),
-    useSettings.load().then(applyLanguage),
+    useSettings.load().then(applyLanguage).then(loadSongs),
     usePerfStates.load(),
     loadEntitlement(),
     loadInsights(),

@@ -29,7 +29,11 @@ export function SearchBox({ query, onChange }: SearchBoxProps): ReactElement {
         <Icon name="search" size={18} ink="faintInk" />
       </View>
       {query !== "" && (
-        <Touchable aria-label={t("songs.clearSearch")} style={styles.clear} onPress={() => onChange("")}>
+        <Touchable
+          aria-label={t("songs.clearSearch")}
+          style={styles.clear}
+          onPress={() => onChange("")}
+        >
           <Icon name="close" size={18} ink="faintInk" />
         </Touchable>
       )}

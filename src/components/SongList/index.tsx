@@ -1,6 +1,6 @@
 import { useMemo, useRef, useState, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { FlatList, StyleSheet, View, type ListRenderItem } from "react-native";
+import { FlatList, Keyboard, StyleSheet, View, type ListRenderItem } from "react-native";
 import { Vacancy } from "@/components/ui/Vacancy";
 import { searchFor } from "@/lib/language/search";
 import { useSongs, type SongSummary } from "@/stores/songs";
@@ -49,7 +49,7 @@ export function SongList({ renderItem, besideSearch }: SongListProps): ReactElem
           initialNumToRender={FIRST_ROWS}
           windowSize={MOUNTED_SCREENS}
           keyboardShouldPersistTaps="handled"
-          keyboardDismissMode="on-drag"
+          onScrollBeginDrag={Keyboard.dismiss}
           contentContainerStyle={styles.rows}
           ItemSeparatorComponent={RowGap}
         />
