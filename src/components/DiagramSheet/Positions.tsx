@@ -36,7 +36,7 @@ export function Positions({ grip, fingerings }: PositionsProps): ReactElement {
   const { t } = useTranslation();
   const instrument = useSettings((settings) => settings.instrument);
   const readings = readingsOf(grip.suffix);
-  const [reading, setReading] = useState(readings[0] ?? grip.suffix);
+  const [reading, setReading] = useState(readings[0]);
   const [first, ...others] = diagramsFor(grip, reading, instrument, fingerings);
   return (
     <>
@@ -84,6 +84,6 @@ const styles = StyleSheet.create({
   card: { padding: 12 },
   first: { width: 220, maxWidth: "100%", alignSelf: "center" },
   remark: { textAlign: "center" },
-  others: { flexDirection: "row", flexWrap: "wrap", columnGap: "3%" },
-  other: { width: "31%" },
+  others: { flexDirection: "row", flexWrap: "wrap", columnGap: "4%" },
+  other: { width: "48%", maxWidth: 180 },
 });

@@ -1,9 +1,9 @@
 import type { ChartSymbol } from "@/lib/chart/chart";
+import { wrapOctave } from "@/lib/music/note";
 import type { Instrument } from "@/lib/settings/settings";
 import { effortOf, needsBarre } from "./effort";
 import { findFingerings } from "./findFingerings";
 import { formulaOf, readingsOf } from "./formula";
-import { pitchClass } from "./noteSet";
 import type { Shape } from "./target";
 
 export interface CapoAdvice {
@@ -51,8 +51,8 @@ function easiestHold(
   instrument: Instrument,
 ): { effort: number; barre: boolean } {
   const shape = {
-    root: pitchClass(root - fret),
-    bass: bass === null ? null : pitchClass(bass - fret),
+    root: wrapOctave(root - fret),
+    bass: bass === null ? null : wrapOctave(bass - fret),
   };
   const holds = readingsOf(suffix)
     .flatMap((reading) => findFingerings({ ...shape, suffix: reading }, instrument).slice(0, 1))

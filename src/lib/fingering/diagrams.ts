@@ -18,7 +18,7 @@ export interface Diagram extends Fingering {
 
 /** The same for every way of writing a suffix. An unknown one is only ever itself. */
 function meaningOf(suffix: string): string {
-  return formulaOf(readingsOf(suffix)[0] ?? suffix)?.id ?? suffix;
+  return formulaOf(readingsOf(suffix)[0])?.id ?? suffix;
 }
 
 function defines(own: OwnFingering, shape: Shape, instrument: Instrument): boolean {

@@ -5,7 +5,7 @@ import { libraryFingerings } from "./library";
 import { searchFingerings } from "./search";
 import { type Shape, type Target, targetOf } from "./target";
 
-const MOST_POSITIONS = 4;
+const MOST_POSITIONS = 3;
 /** The cost of each place down the database's list, which starts with the best known. */
 const LESS_USUAL = 0.6;
 /** The cost of each string held otherwise than in the plain chord, which the hand already knows. */

@@ -14,15 +14,16 @@ const SEMITONES: Record<number, number> = { 2: 2, 3: 4, 4: 5, 5: 7, 6: 9, 9: 2, 
 const PERFECT_FIFTH = 7;
 
 /** Names that mean one chord to some players and another to others. The commoner comes first. */
-const TWO_READINGS = new Map([
+const TWO_READINGS = new Map<string, [string, string]>([
   ["9", ["9", "add9"]],
   ["2", ["sus2", "add9"]],
   ["7+", ["maj7", "7♯5"]],
+  ["7-", ["7", "m7"]],
   ["7m", ["m7", "7"]],
 ]);
 
 /** The suffix itself, or an unmistakable one for each chord that it may mean. */
-export function readingsOf(suffix: string): string[] {
+export function readingsOf(suffix: string): [string, ...string[]] {
   return TWO_READINGS.get(suffix) ?? [suffix];
 }
 

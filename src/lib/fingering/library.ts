@@ -1,3 +1,4 @@
+import { wrapOctave } from "@/lib/music/note";
 import type { Instrument } from "@/lib/settings/settings";
 import {
   absoluteFrets,
@@ -8,7 +9,6 @@ import {
   TUNINGS,
 } from "./fingering";
 import { formulaOf } from "./formula";
-import { pitchClass } from "./noteSet";
 import { soundsTarget, type Target } from "./target";
 
 interface Position {
@@ -30,13 +30,11 @@ function database(instrument: Instrument): Database {
     : require("@tombatossals/chords-db/lib/ukulele.json");
 }
 
-const PLAIN_SUFFIXES: Record<string, string> = { major: "", minor: "m" };
-
 function filedPositions({ root, formula, instrument }: Target): Position[] {
   const { keys, chords } = database(instrument);
   const onRoot = chords[keys[root]?.replace("#", "sharp") ?? ""] ?? [];
   return onRoot
-    .filter(({ suffix }) => formulaOf(PLAIN_SUFFIXES[suffix] ?? suffix)?.id === formula)
+    .filter(({ suffix }) => formulaOf(suffix)?.id === formula)
     .flatMap(({ positions }) => positions);
 }
 
@@ -45,7 +43,7 @@ function muteBelowBass(frets: number[], { instrument, lowest }: Target): number[
   if (lowest === null) return frets;
   const bassString = TUNINGS[instrument].findIndex((open, string) => {
     const fret = frets[string] ?? MUTED;
-    return fret !== MUTED && pitchClass(open + fret) === lowest;
+    return fret !== MUTED && wrapOctave(open + fret) === lowest;
   });
   return frets.map((fret, string) => (string < bassString ? MUTED : fret));
 }

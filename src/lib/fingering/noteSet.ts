@@ -1,16 +1,14 @@
+import { wrapOctave } from "@/lib/music/note";
+
 /** Pitch classes, or intervals within an octave, as the low twelve bits of a number. */
 export type NoteSet = number;
 
-export function pitchClass(note: number): number {
-  return ((note % 12) + 12) % 12;
-}
-
 export function noteSet(notes: readonly number[]): NoteSet {
-  return notes.reduce((set, note) => set | (1 << pitchClass(note)), 0);
+  return notes.reduce((set, note) => set | (1 << wrapOctave(note)), 0);
 }
 
 export function hasNote(set: NoteSet, note: number): boolean {
-  return (set & (1 << pitchClass(note))) !== 0;
+  return (set & (1 << wrapOctave(note))) !== 0;
 }
 
 export function hasAll(set: NoteSet, others: NoteSet): boolean {

@@ -9,7 +9,8 @@ export type Word =
   | "sus"
   | "add"
   | "omit"
-  | "separator";
+  | "separator"
+  | "plain";
 
 /** A scale degree, such as the 9 of "b9", with the semitones by which its sign moves it. */
 export interface Degree {
@@ -22,18 +23,19 @@ export type Term = Word | Degree;
 /** Tried in this order, so that "maj" is not read as "m", nor "omit" as "o". */
 const WORDS: [RegExp, Word][] = [
   [/^(?:omit|no)/i, "omit"],
-  [/^(?:maj|ma(?!dd|ug|lt)|j)/i, "major"],
-  [/^(?:min?|moll)/i, "minor"],
+  [/^(?:major|maj|ma(?!dd|ug|lt)|j)/i, "major"],
+  [/^(?:minor|min?|moll)/i, "minor"],
   [/^M/, "major"],
   [/^m/, "minor"],
   [/^[Δ∆△▵^]/, "triangle"],
-  [/^(?:dim|[°º˚o0])/i, "diminished"],
+  [/^(?:di[ms]|verm|[°º˚o0])/i, "diminished"],
   [/^[øØh]/, "halfDiminished"],
   [/^(?:aug|aum|\+)/i, "augmented"],
   [/^alt/i, "altered"],
-  [/^sus/i, "sus"],
+  [/^(?:sus|s)/i, "sus"],
   [/^add?/i, "add"],
   [/^[(),/. ]/, "separator"],
+  [/^(?:dur|dom|rd|th)/, "plain"],
 ];
 
 /**
@@ -66,6 +68,8 @@ function firstTerm(text: string): [Term, number] | null {
 /** Splits a chord's suffix into words and degrees. Null if any part of it is neither. */
 export function suffixTerms(suffix: string): Term[] | null {
   let rest = suffix
+    .trim()
+    .replace(/[²⁴⁵⁶⁷⁹]/g, (raised) => raised.normalize("NFKC"))
     .replace(/♯/g, "#")
     .replace(/♭/g, "b")
     .replace(/[−–]/g, "-")

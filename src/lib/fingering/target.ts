@@ -1,8 +1,9 @@
 import type { Grip } from "@/lib/chart/chart";
+import { wrapOctave } from "@/lib/music/note";
 import type { Instrument } from "@/lib/settings/settings";
 import { notesOf, TUNINGS } from "./fingering";
 import { formulaOf } from "./formula";
-import { hasAll, type NoteSet, noteSet, pitchClass } from "./noteSet";
+import { hasAll, type NoteSet, noteSet } from "./noteSet";
 
 export type Shape = Pick<Grip, "root" | "bass" | "suffix">;
 
@@ -24,7 +25,7 @@ export function targetOf({ root, bass, suffix }: Shape, instrument: Instrument):
   if (!formula) return null;
   const fromRoot = (intervals: number[]): number[] => intervals.map((step) => root + step);
   const slash = bass === null ? [] : [bass];
-  const wanted = [...new Set([...fromRoot(formula.needed), ...slash].map(pitchClass))];
+  const wanted = [...new Set([...fromRoot(formula.needed), ...slash].map(wrapOctave))];
   // With more notes than strings, the root is the one that players leave to the band.
   const crowded = wanted.length + Math.min(formula.optional.length, 1) > TUNINGS[instrument].length;
   const needed = noteSet(crowded && formula.needed.length > 3 ? wanted.slice(1) : wanted);
@@ -36,7 +37,7 @@ export function targetOf({ root, bass, suffix }: Shape, instrument: Instrument):
 }
 
 export function lowestNote(frets: number[], instrument: Instrument): number {
-  return pitchClass(Math.min(...notesOf(frets, instrument)));
+  return wrapOctave(Math.min(...notesOf(frets, instrument)));
 }
 
 export function soundsOnly(frets: number[], target: Target): boolean {
