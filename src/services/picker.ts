@@ -11,7 +11,7 @@ export async function pickFiles(): Promise<PickedFile[]> {
       name,
       size: copy.size,
       read: () => copy.bytes(),
-      release() {
+      async release() {
         if (copy.exists) copy.delete();
       },
     };

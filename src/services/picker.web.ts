@@ -7,6 +7,6 @@ export async function pickFiles(): Promise<PickedFile[]> {
     name,
     size,
     read: async () => new Uint8Array(await (file as Blob).arrayBuffer()),
-    release: () => URL.revokeObjectURL(uri),
+    release: async () => URL.revokeObjectURL(uri),
   }));
 }

@@ -12,7 +12,7 @@ function asDirectiveText(text: string): string {
     .trim();
 }
 
-function asClock(seconds: number): string {
+export function asClock(seconds: number): string {
   return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, "0")}`;
 }
 

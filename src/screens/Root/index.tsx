@@ -5,6 +5,7 @@ import { StatusBar } from "expo-status-bar";
 import type { ReactElement } from "react";
 import { NoticeBar } from "@/components/ui/NoticeBar";
 import { usePalette } from "@/hooks/usePalette";
+import { EditorScreen } from "@/screens/Editor";
 import { PedalScreen } from "@/screens/Pedal";
 import { PaywallScreen } from "@/screens/Paywall";
 import { recordStartUp } from "@/stores/insights";
@@ -27,6 +28,7 @@ export function Root(): ReactElement {
       <PortalProvider>
         <Stack.Navigator screenOptions={{ headerShown: false }}>
           <Stack.Screen name="Tabs" component={Tabs} />
+          <Stack.Screen name="Editor" component={EditorScreen} />
           <Stack.Screen name="Paywall" component={PaywallScreen} />
           <Stack.Screen name="Pedal" component={PedalScreen} />
         </Stack.Navigator>

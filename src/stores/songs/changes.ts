@@ -2,6 +2,7 @@ import { randomUUID } from "expo-crypto";
 import type { Song, SongFields } from "@/lib/song/song";
 import { insertSorted, summarise, type SongSummary } from "@/lib/song/summary";
 import { songRoom } from "@/stores/entitlement";
+import { rememberForSong } from "@/stores/perfStates";
 import { changeSongs, songOrder } from "./listing";
 import { openedWith, openedWithout } from "./opened";
 import { songDocuments, useSongs } from "./state";
@@ -43,11 +44,14 @@ export function createSong(fields: SongFields): Promise<Saving> {
   return addSongs((add) => add(fields));
 }
 
+/** A new key or default capo replaces what the stage remembered, which would otherwise hide it. */
 export function updateSong(before: Song, fields: SongFields): Promise<Saving> {
   return changeSongs(async () => {
     const song = { ...before, ...fields, updatedAt: new Date().toISOString() };
     const saving = await store(song);
     if ("refusal" in saving) return saving;
+    if (song.key !== before.key) rememberForSong(song.id, { transpose: 0 });
+    if (song.defaultCapo !== before.defaultCapo) rememberForSong(song.id, { capo: null });
     const summaries = summariesWithout(song.id);
     insertSorted(summaries, summarise(song), songOrder());
     useSongs.setState({ summaries, opened: openedWith(song) });

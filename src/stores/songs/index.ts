@@ -1,5 +1,6 @@
 export type { SongSummary } from "@/lib/song/summary";
-export { createSong, removeSong, updateSong, type Saving } from "./changes";
+export { addSongs, createSong, removeSong, updateSong, type AddSong, type Saving } from "./changes";
+export { exportSongbook } from "./exporting";
 export { loadSongs } from "./listing";
 export { holdSong, openSong } from "./opened";
-export { useSongs } from "./state";
+export { songDocuments, useSongs } from "./state";

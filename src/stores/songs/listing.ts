@@ -36,9 +36,9 @@ async function readEverySong(): Promise<void> {
   try {
     const { documents, unreadable } = await songDocuments.readAll();
     const summaries = documents.map(summarise).sort(songOrder());
-    useSongs.setState({ status: "ready", summaries, unreadable });
+    useSongs.setState({ listFailed: false, summaries, unreadable });
   } catch {
-    useSongs.setState({ status: "failed" });
+    useSongs.setState({ listFailed: true });
   }
 }
 
@@ -53,8 +53,8 @@ async function checkIndex({ stamp, unreadableIds }: SongIndex): Promise<void> {
 async function keepIndex(): Promise<void> {
   if (unchecked) await checkIndex(unchecked);
   unchecked = null;
-  const { status, summaries, unreadable } = useSongs.getState();
-  if (indexIsCurrent || status !== "ready") return;
+  const { listFailed, summaries, unreadable } = useSongs.getState();
+  if (indexIsCurrent || listFailed) return;
   const unreadableIds = unreadable.map(({ id }) => id);
   await writeIndex({ stamp: await songDocuments.stamp(), language, summaries, unreadableIds });
   indexIsCurrent = true;
@@ -72,7 +72,7 @@ export function loadSongs(): Promise<void> {
     unchecked = await readIndex();
     indexIsCurrent = unchecked !== null;
     language = unchecked?.language ?? languageInForce();
-    if (unchecked) useSongs.setState({ status: "ready", summaries: unchecked.summaries });
+    if (unchecked) useSongs.setState({ summaries: unchecked.summaries });
     else await readEverySong();
     followLanguage();
     scheduleUpkeep();

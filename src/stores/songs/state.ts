@@ -4,8 +4,8 @@ import type { SongSummary } from "@/lib/song/summary";
 import { openCollection, type Unreadable } from "@/services/documents";
 
 interface SongsState {
-  /** "failed": the folder could not be listed, so the list holds only songs saved since. */
-  status: "loading" | "ready" | "failed";
+  /** The folder could not be listed, so songs may be missing from the list. */
+  listFailed: boolean;
   /** Sorted by title. */
   summaries: SongSummary[];
   /** Documents that are on the disk, and stay there, but can't be shown. */
@@ -15,7 +15,7 @@ interface SongsState {
 }
 
 export const useSongs = create<SongsState>(() => ({
-  status: "loading",
+  listFailed: false,
   summaries: [],
   unreadable: [],
   opened: new Map(),

@@ -1,0 +1,47 @@
+import { memo, type ReactElement, type Ref } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, type TextInput } from "react-native";
+import { Field } from "@/components/ui/Field";
+import { MAX_BODY_BYTES } from "@/lib/song/song";
+import { FONT_FAMILY } from "@/themes/fonts";
+
+interface BodyBoxProps {
+  startingText: string;
+  fits: boolean;
+  height: number;
+  onChange: (body: string) => void;
+  ref: Ref<TextInput>;
+}
+
+/** The box keeps its own text, so that a keystroke never sends 100 KB back to it. */
+export const BodyBox = memo(function BodyBox({
+  startingText,
+  fits,
+  height,
+  onChange,
+  ref,
+}: BodyBoxProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Field
+      ref={ref}
+      label={t("editor.field.body")}
+      placeholder={t("editor.bodyExample")}
+      defaultValue={startingText}
+      error={fits ? null : t("editor.error.body", { max: MAX_BODY_BYTES / 1024 })}
+      multiline
+      autoCapitalize="none"
+      autoComplete="off"
+      autoCorrect={false}
+      spellCheck={false}
+      smartInsertDelete={false}
+      style={[styles.body, { height }]}
+      onChangeText={onChange}
+    />
+  );
+});
+
+const styles = StyleSheet.create({
+  // Fixed width, so that tabs and chords typed over lyrics line up.
+  body: { fontFamily: FONT_FAMILY.mono, fontSize: 16, verticalAlign: "top" },
+});

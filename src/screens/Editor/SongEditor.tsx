@@ -1,0 +1,134 @@
+import { useNavigation } from "@react-navigation/native";
+import { useCallback, useRef, useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { Keyboard, StyleSheet, useWindowDimensions, View, type TextInput } from "react-native";
+import { Button } from "@/components/ui/Button";
+import { ConfirmSheet } from "@/components/ui/ConfirmSheet";
+import { Page, PageScroll } from "@/components/ui/Page";
+import { usePaywall } from "@/hooks/usePaywall";
+import { copyTitle } from "@/lib/song/copyTitle";
+import type { Song, SongFields } from "@/lib/song/song";
+import { announce } from "@/stores/notices";
+import { createSong, updateSong, type Saving } from "@/stores/songs";
+import { READING_WIDTH } from "@/themes/metrics";
+import { BodyBox } from "./BodyBox";
+import { DetailBoxes } from "./DetailBoxes";
+import { Preview } from "./Preview";
+import { ReadingSwitches } from "./ReadingSwitches";
+import { useLeaveGuard } from "./useLeaveGuard";
+import { useSongDraft, type FieldName } from "./useSongDraft";
+
+/** On a phone the body stays short enough to show whole above the keyboard. */
+const HEIGHTS = { narrow: { body: 220, preview: 260 }, wide: { body: 400, preview: 620 } };
+
+interface SongEditorProps {
+  /** Absent for a new song. */
+  song: Song | undefined;
+  onDuplicated: (copy: Song) => void;
+}
+
+export function SongEditor({ song, onDuplicated }: SongEditorProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const offerPro = usePaywall();
+  const draft = useSongDraft(song);
+  const guard = useLeaveGuard(draft.changed);
+  const [tried, setTried] = useState(false);
+  const [busy, setBusy] = useState(false);
+  const inputs = useRef<Partial<Record<FieldName, TextInput | null>>>({});
+  const bodyRef = useCallback((input: TextInput | null) => void (inputs.current.body = input), []);
+  const wide = useWindowDimensions().width >= READING_WIDTH;
+  const heights = HEIGHTS[wide ? "wide" : "narrow"];
+
+  /** Checks the form and saves it. At the free limit it tries again after a purchase. */
+  async function submit(write: (fields: SongFields) => Promise<Saving>): Promise<Song | null> {
+    const form = draft.finish();
+    if ("invalid" in form) {
+      setTried(true);
+      inputs.current[form.invalid]?.focus();
+      return null;
+    }
+    Keyboard.dismiss();
+    setBusy(true);
+    let saving = await write(form.fields);
+    const blocked = "refusal" in saving && saving.refusal === "overLimit";
+    if (blocked && (await offerPro("songs"))) saving = await write(form.fields);
+    if ("song" in saving) return saving.song;
+    setBusy(false);
+    if (saving.refusal === "saveFailed") announce((words) => words("editor.saveFailed"), "error");
+    return null;
+  }
+
+  async function save(): Promise<void> {
+    const saved = await submit((fields) => (song ? updateSong(song, fields) : createSong(fields)));
+    if (saved && navigation.isFocused()) guard.leaveUnasked();
+  }
+
+  /** The copy takes the form as it stands, and the original stays as it was last saved. */
+  async function duplicate(): Promise<void> {
+    const mark = (title: string): string => t("editor.copyTitle", { title });
+    const copy = await submit((fields) =>
+      createSong({ ...fields, title: copyTitle(fields.title, mark) }),
+    );
+    if (copy) onDuplicated(copy);
+  }
+
+  const { key, defaultCapo, writtenChords } = draft.details;
+  return (
+    <Page
+      wide
+      title={song ? t("editor.heading") : t("songs.new")}
+      onBack={navigation.goBack}
+      actions={<Button kind="primary" label={t("editor.save")} disabled={busy} onPress={save} />}
+    >
+      <PageScroll>
+        <View style={[styles.stack, wide && styles.columns]}>
+          <View style={[styles.stack, wide && styles.column]}>
+            <DetailBoxes
+              draft={draft}
+              showErrors={tried}
+              refFor={(box) => (input) => void (inputs.current[box] = input)}
+            />
+            <BodyBox
+              ref={bodyRef}
+              startingText={song?.body ?? ""}
+              fits={draft.bodyFits}
+              height={heights.body}
+              onChange={draft.setBody}
+            />
+          </View>
+          <View style={[styles.stack, wide && styles.column]}>
+            <Preview
+              {...{ defaultCapo, writtenChords }}
+              parsed={draft.parsed}
+              songKey={key}
+              height={heights.preview}
+            />
+            <ReadingSwitches draft={draft} />
+            {song && (
+              <Button
+                icon="copy"
+                label={t("editor.duplicate")}
+                disabled={busy}
+                onPress={duplicate}
+              />
+            )}
+          </View>
+        </View>
+      </PageScroll>
+      {guard.question && (
+        <ConfirmSheet
+          title={t("editor.discard.title")}
+          action={t("editor.discard.action")}
+          {...guard.question}
+        />
+      )}
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  stack: { gap: 12 },
+  columns: { flexDirection: "row", gap: 24 },
+  column: { flex: 1 },
+});

@@ -1,0 +1,56 @@
+import { memo, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import { AppText } from "@/components/ui/AppText";
+import { Icon } from "@/components/ui/Icon";
+import { ListRow } from "@/components/ui/ListRow";
+import { SwipeToDelete } from "@/components/ui/SwipeToDelete";
+import { Touchable } from "@/components/ui/Touchable";
+import { useNotation } from "@/hooks/useNotation";
+import { keyName, readKey } from "@/lib/music/key";
+import type { SongSummary } from "@/stores/songs";
+import { TOUCH_TARGET } from "@/themes/metrics";
+
+export type SongAction = "play" | "edit" | "menu" | "delete";
+
+interface SongRowProps {
+  song: SongSummary;
+  onAction: (action: SongAction, song: SongSummary) => void;
+}
+
+export const SongRow = memo(function SongRow({ song, onAction }: SongRowProps): ReactElement {
+  const { t } = useTranslation();
+  const notation = useNotation();
+  const key = song.key === null ? null : readKey(song.key);
+  return (
+    <SwipeToDelete onDelete={() => onAction("delete", song)}>
+      <ListRow
+        testID="song-row"
+        title={song.title}
+        detail={song.artist}
+        trailing={key && <AppText variant="strong">{keyName(key, notation)}</AppText>}
+        onPress={() => onAction("play", song)}
+        onLongPress={() => onAction("edit", song)}
+        actions={
+          <Touchable
+            aria-label={t("songs.more")}
+            accessibilityHint={song.title}
+            style={styles.more}
+            onPress={() => onAction("menu", song)}
+          >
+            <Icon name="more" ink="faintInk" />
+          </Touchable>
+        }
+      />
+    </SwipeToDelete>
+  );
+});
+
+const styles = StyleSheet.create({
+  more: {
+    width: TOUCH_TARGET,
+    alignSelf: "stretch",
+    alignItems: "center",
+    justifyContent: "center",
+  },
+});
