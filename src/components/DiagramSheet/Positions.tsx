@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { ChordDiagram } from "@/components/ChordDiagram";
+import { FingeringDiagram } from "@/components/FingeringDiagram";
 import { AppText } from "@/components/ui/AppText";
 import { Card } from "@/components/ui/Card";
 import { Choices } from "@/components/ui/Choices";
@@ -13,7 +13,7 @@ import { useSettings } from "@/stores/settings";
 
 function Position({ name, diagram }: { name: string; diagram: Diagram }): ReactElement {
   const leftHanded = useSettings((settings) => settings.leftHanded);
-  return <ChordDiagram name={name} fingering={diagram} leftHanded={leftHanded} />;
+  return <FingeringDiagram name={name} fingering={diagram} leftHanded={leftHanded} />;
 }
 
 function Remark({ diagram: { remark } }: { diagram: Diagram }): ReactElement | null {

@@ -1,6 +1,7 @@
 import type { ChartSymbol } from "@/lib/chart/chart";
 import { wrapOctave } from "@/lib/music/note";
 import type { Instrument } from "@/lib/settings/settings";
+import { CAPO_FRET } from "@/lib/song/song";
 import { effortOf, needsBarre } from "./effort";
 import { findFingerings } from "./findFingerings";
 import { formulaOf, readingsOf } from "./formula";
@@ -19,7 +20,6 @@ interface UsedChord extends Shape {
   uses: number;
 }
 
-const FRET_COUNT = 12;
 /** The cost of a chord that no hand can play at this fret. */
 const UNPLAYABLE = 8;
 /** A fret that costs no more than this above the best is as good as the best. */
@@ -64,7 +64,7 @@ function easiestHold(
 export function adviseCapo(sounding: ChartSymbol[], instrument: Instrument): CapoAdvice[] {
   const chords = usedChords(sounding);
   const allUses = chords.reduce((sum, { uses }) => sum + uses, 0);
-  const rated = Array.from({ length: FRET_COUNT }, (_, fret) => {
+  const rated = Array.from({ length: CAPO_FRET.max + 1 }, (_, fret) => {
     let cost = fretCost(fret);
     let barres = 0;
     for (const chord of chords) {

@@ -1,9 +1,10 @@
 import type { OwnFingering } from "@/lib/chart/chart";
 import type { Instrument } from "@/lib/settings/settings";
 import { findFingerings } from "./findFingerings";
-import { absoluteFrets, type Fingering, holdFrets, TUNINGS } from "./fingering";
+import { absoluteFrets, type Fingering, holdFrets, notesOf, TUNINGS } from "./fingering";
 import { formulaOf, readingsOf } from "./formula";
-import { lowestNote, type Shape, soundsOnly, targetOf } from "./target";
+import { noteSet } from "./noteSet";
+import { hasOnly, lowestNote, type Shape, targetOf } from "./target";
 
 /**
  * - `own`: the song's `{define}`.
@@ -35,7 +36,7 @@ function ownDiagram(own: OwnFingering, instrument: Instrument): Diagram {
   const fingers = holdFrets(frets, own.fingers)?.fingers ?? frets.map(() => 0);
   const fits = readingsOf(own.suffix).some((suffix) => {
     const target = targetOf({ ...own, suffix }, instrument);
-    return target === null || soundsOnly(frets, target);
+    return target === null || hasOnly(noteSet(notesOf(frets, instrument)), target);
   });
   return { frets, fingers, remark: fits ? "own" : "ownOtherNotes" };
 }

@@ -34,10 +34,9 @@ export function absoluteFrets(frets: number[], baseFret: number): number[] {
 }
 
 export function notesOf(frets: number[], instrument: Instrument): number[] {
-  return TUNINGS[instrument].flatMap((open, string) => {
-    const fret = frets[string] ?? MUTED;
-    return fret === MUTED ? [] : [open + fret];
-  });
+  return TUNINGS[instrument]
+    .map((open, string) => open + (frets[string] ?? OPEN))
+    .filter((_, string) => (frets[string] ?? MUTED) !== MUTED);
 }
 
 /** The lowest and highest frets pressed, both 0 when none is. */

@@ -1,4 +1,5 @@
 import { wrapOctave } from "@/lib/music/note";
+import { remembering } from "@/lib/music/remember";
 import type { Instrument } from "@/lib/settings/settings";
 import {
   absoluteFrets,
@@ -30,11 +31,14 @@ function database(instrument: Instrument): Database {
     : require("@tombatossals/chords-db/lib/ukulele.json");
 }
 
+/** The same few dozen suffixes are filed under every root. */
+const filedAs = remembering((suffix) => ({ formula: formulaOf(suffix)?.id }));
+
 function filedPositions({ root, formula, instrument }: Target): Position[] {
   const { keys, chords } = database(instrument);
   const onRoot = chords[keys[root]?.replace("#", "sharp") ?? ""] ?? [];
   return onRoot
-    .filter(({ suffix }) => formulaOf(suffix)?.id === formula)
+    .filter(({ suffix }) => filedAs(suffix).formula === formula)
     .flatMap(({ positions }) => positions);
 }
 

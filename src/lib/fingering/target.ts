@@ -40,14 +40,15 @@ export function lowestNote(frets: number[], instrument: Instrument): number {
   return wrapOctave(Math.min(...notesOf(frets, instrument)));
 }
 
-export function soundsOnly(frets: number[], target: Target): boolean {
-  return hasAll(target.allowed | target.needed, noteSet(notesOf(frets, target.instrument)));
-}
-
 export function soundsTarget(frets: number[], target: Target): boolean {
+  const sounded = noteSet(notesOf(frets, target.instrument));
   return (
-    soundsOnly(frets, target) &&
-    hasAll(noteSet(notesOf(frets, target.instrument)), target.needed) &&
+    hasAll(sounded, target.needed) &&
+    hasOnly(sounded, target) &&
     (target.lowest === null || lowestNote(frets, target.instrument) === target.lowest)
   );
+}
+
+export function hasOnly(sounded: NoteSet, { allowed, needed }: Target): boolean {
+  return hasAll(allowed | needed, sounded);
 }

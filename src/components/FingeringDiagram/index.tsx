@@ -70,7 +70,7 @@ function StringMark({ neck, fingering, string }: PartProps & { string: number })
   );
 }
 
-interface ChordDiagramProps {
+interface FingeringDiagramProps {
   /** The chord's name, for a screen reader. */
   name: string;
   fingering: Fingering;
@@ -78,7 +78,11 @@ interface ChordDiagramProps {
 }
 
 /** Fills its parent's width. */
-export function ChordDiagram({ name, fingering, leftHanded }: ChordDiagramProps): ReactElement {
+export function FingeringDiagram({
+  name,
+  fingering,
+  leftHanded,
+}: FingeringDiagramProps): ReactElement {
   const { t } = useTranslation();
   const palette = usePalette();
   const neck = neckFor(fingering.frets, leftHanded);
