@@ -3,6 +3,7 @@ import { loadEntitlement } from "./entitlement";
 import { loadInsights } from "./insights";
 import { applyLanguage } from "./language";
 import { usePerfStates } from "./perfStates";
+import { useSetInPlay } from "./setInPlay";
 import { loadSetlists } from "./setlists";
 import { useSettings } from "./settings";
 import { loadSongs } from "./songs";
@@ -13,6 +14,7 @@ export async function startUp(): Promise<void> {
     loadBundledFonts(),
     useSettings.load().then(applyLanguage).then(loadSongs),
     usePerfStates.load(),
+    useSetInPlay.load(),
     loadEntitlement(),
     loadInsights(),
     loadSetlists(),

@@ -13,6 +13,7 @@ const styles = StyleSheet.create({
   body: { fontSize: 17, lineHeight: 23 },
   control: { fontSize: 15, lineHeight: 20 },
   secondary: { fontSize: 14, lineHeight: 19 },
+  caption: { fontSize: 11, lineHeight: 14 },
   label: { fontSize: 11, lineHeight: 16, letterSpacing: 0.8, textTransform: "uppercase" },
 });
 

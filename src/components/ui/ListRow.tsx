@@ -7,8 +7,9 @@ import { Touchable, type TouchableProps } from "./Touchable";
 interface ListRowProps extends Omit<TouchableProps, "children" | "style"> {
   title: string;
   detail?: string;
-  /** Shown before and after the text, inside the tappable part. */
+  /** Shown before, under and after the text, inside the tappable part. */
   leading?: ReactNode;
+  below?: ReactNode;
   trailing?: ReactNode;
   /** Controls of their own, at the row's end. */
   actions?: ReactNode;
@@ -19,6 +20,7 @@ export function ListRow({
   title,
   detail,
   leading,
+  below,
   trailing,
   actions,
   ...touchable
@@ -30,6 +32,7 @@ export function ListRow({
         <View style={styles.text}>
           <AppText variant="strong">{title}</AppText>
           {detail ? <AppText variant="secondary">{detail}</AppText> : null}
+          {below}
         </View>
         {trailing}
       </Touchable>

@@ -55,7 +55,7 @@ export function writtenKey(parsed: ParsedSong, reading: Reading, original: Key):
 }
 
 /** The shorter way from one tonic to another, from 5 down to 6 up. */
-function distance(from: Key, to: Key): number {
+export function distance(from: Key, to: Key): number {
   return wrapOctave(to.pitch - from.pitch + 5) - 5;
 }
 

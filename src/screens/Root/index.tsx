@@ -8,11 +8,20 @@ import { usePalette } from "@/hooks/usePalette";
 import { EditorScreen } from "@/screens/Editor";
 import { PedalScreen } from "@/screens/Pedal";
 import { PaywallScreen } from "@/screens/Paywall";
+import { StageScreen } from "@/screens/Stage";
 import { recordStartUp } from "@/stores/insights";
+import { ResumeOffer } from "./ResumeOffer";
 import type { Routes } from "./routes";
 import { Tabs } from "./Tabs";
 
 const Stack = createNativeStackNavigator<Routes>();
+
+/** With the back gesture off, a swipe for a page cannot leave the stage. */
+const STAGE_OPTIONS = {
+  gestureEnabled: false,
+  animation: "none",
+  autoHideHomeIndicator: true,
+} as const;
 
 /** No route is a native modal: sheets and notices would be drawn beneath it. */
 export function Root(): ReactElement {
@@ -31,7 +40,9 @@ export function Root(): ReactElement {
           <Stack.Screen name="Editor" component={EditorScreen} />
           <Stack.Screen name="Paywall" component={PaywallScreen} />
           <Stack.Screen name="Pedal" component={PedalScreen} />
+          <Stack.Screen name="Stage" component={StageScreen} options={STAGE_OPTIONS} />
         </Stack.Navigator>
+        <ResumeOffer />
       </PortalProvider>
       <NoticeBar />
     </NavigationContainer>

@@ -1,0 +1,39 @@
+import type { Chart } from "@/lib/chart/chart";
+import { isBoxed, segmentsShown } from "@/lib/layout/layOutChart";
+import type { ChartWords } from "@/lib/layout/rows";
+
+export interface Landmark {
+  /** An index into `Chart.lines`. */
+  line: number;
+  /** Empty for a stanza with no label. */
+  label: string;
+  /** The first words that follow. */
+  opening: string;
+}
+
+/** Where a player may want to jump: each label and key change, and each stanza that has none. */
+export function sectionsOf(chart: Chart, words: ChartWords): Landmark[] {
+  const sections: Landmark[] = [];
+  let stanzaStarts = true;
+  chart.lines.forEach((source, line) => {
+    const text = segmentsShown(source, chart, words)
+      .map((segment) => segment.text)
+      .join("")
+      .replace(/\s+/g, " ")
+      .trim();
+    const last = sections.at(-1);
+    if (source.kind === "gap") {
+      stanzaStarts = !last?.label || last.line !== line - 1;
+      return;
+    }
+    if (isBoxed(source.kind) || (stanzaStarts && source.kind === "comment")) {
+      sections.push({ line, label: text, opening: "" });
+    } else {
+      if (stanzaStarts) sections.push({ line, label: "", opening: "" });
+      const current = sections.at(-1);
+      if (current && source.kind === "sung") current.opening ||= text;
+    }
+    stanzaStarts = false;
+  });
+  return sections.filter(({ label, opening }) => label || opening);
+}

@@ -1,0 +1,113 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { AppText } from "@/components/ui/AppText";
+import { Card } from "@/components/ui/Card";
+import { Touchable } from "@/components/ui/Touchable";
+import { themedStyles } from "@/hooks/usePalette";
+import type { Grip } from "@/lib/chart/chart";
+import type { CapoChoice } from "@/lib/stage/capoChoices";
+import { corners, STAGE_TOUCH_TARGET } from "@/themes/metrics";
+import type { NamedPitch } from "./usePitch";
+
+interface CapoRowProps extends Pick<NamedPitch, "nameOf"> {
+  choice: CapoChoice;
+  selected: boolean;
+  /** The frets differ in what they sound like, and not in their shapes. */
+  namesSound: boolean;
+  onPick: () => void;
+  onChord: (grip: Grip) => void;
+}
+
+export function CapoRow(props: CapoRowProps): ReactElement {
+  const { choice, selected, namesSound, nameOf, onPick, onChord } = props;
+  const { fret, pitch, chords, barres, easiest } = choice;
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const key = namesSound ? pitch.sounding : pitch.shapes;
+  const fretName = fret === 0 ? t("stage.capo.none") : t("stage.capo.at", { fret });
+  const heading = key
+    ? t(namesSound ? "stage.capo.soundsIn" : "stage.capo.shapes", { key: nameOf(key) })
+    : fretName;
+  const effort =
+    barres === 0 ? t("stage.capo.noBarres") : t("stage.capo.barres", { count: barres });
+  const badge = easiest ? t("stage.capo.easiest") : null;
+  return (
+    <Card testID={`capo-fret-${fret}`} style={[styles.row, easiest && styles.easiest]}>
+      <Touchable
+        role="radio"
+        aria-checked={selected}
+        aria-label={[fretName, heading, effort, badge].filter(Boolean).join(", ")}
+        style={styles.pick}
+        onPress={onPick}
+      >
+        <View style={[styles.fret, selected && styles.selected]}>
+          <AppText
+            variant="strong"
+            ink={selected ? "reversedInk" : "ink"}
+            maxFontSizeMultiplier={1.3}
+          >
+            {fret}
+          </AppText>
+        </View>
+        <View style={styles.text}>
+          <AppText variant="control">{heading}</AppText>
+          <AppText variant="secondary" ink="aside">
+            {effort}
+          </AppText>
+          {badge && (
+            <AppText variant="label" ink="chord">
+              {badge}
+            </AppText>
+          )}
+        </View>
+      </Touchable>
+      <View style={styles.chords}>
+        {chords.map((grip) => (
+          <Touchable
+            key={grip.name}
+            aria-label={t("stage.capo.showDiagram", { chord: grip.name })}
+            style={styles.chord}
+            onPress={() => onChord(grip)}
+          >
+            <AppText variant="control" ink="chord">
+              {grip.name}
+            </AppText>
+          </Touchable>
+        ))}
+      </View>
+    </Card>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  row: { paddingHorizontal: 6, flexDirection: "row", flexWrap: "wrap", alignItems: "center" },
+  easiest: { borderColor: palette.chord },
+  pick: {
+    flexGrow: 1,
+    flexBasis: 140,
+    minHeight: 56,
+    paddingVertical: 6,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 8,
+  },
+  fret: {
+    ...corners("round"),
+    width: 36,
+    height: 36,
+    alignItems: "center",
+    justifyContent: "center",
+    backgroundColor: palette.well,
+  },
+  selected: { backgroundColor: palette.ink },
+  text: { flex: 1 },
+  chords: { maxWidth: "100%", flexDirection: "row", flexWrap: "wrap" },
+  chord: {
+    minWidth: STAGE_TOUCH_TARGET,
+    minHeight: STAGE_TOUCH_TARGET,
+    paddingHorizontal: 3,
+    alignItems: "center",
+    justifyContent: "center",
+  },
+}));

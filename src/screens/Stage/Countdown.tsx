@@ -1,0 +1,42 @@
+import { useEffect, useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { AppText } from "@/components/ui/AppText";
+import { themedStyles } from "@/hooks/usePalette";
+import { corners, GUTTER } from "@/themes/metrics";
+
+/** The seconds left of the lead-in. It sits at the foot of the screen, away from the first lines. */
+export function Countdown({ until }: { until: number }): ReactElement | null {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const [now, setNow] = useState(Date.now);
+  const left = until - now;
+
+  useEffect(() => {
+    if (left <= 0) return undefined;
+    const timer = setTimeout(() => setNow(Date.now()), left % 1000 || 1000);
+    return () => clearTimeout(timer);
+  }, [left]);
+
+  if (left <= 0) return null;
+  return (
+    <View role="timer" style={styles.badge}>
+      <AppText variant="heading" ink="page" maxFontSizeMultiplier={1.3}>
+        {t("stage.countdown", { seconds: Math.ceil(left / 1000) })}
+      </AppText>
+    </View>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  badge: {
+    ...corners("round"),
+    position: "absolute",
+    right: GUTTER,
+    bottom: 12,
+    paddingHorizontal: 18,
+    paddingVertical: 8,
+    backgroundColor: palette.chord,
+    pointerEvents: "none",
+  },
+}));

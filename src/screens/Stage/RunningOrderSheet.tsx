@@ -1,0 +1,67 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { AppText } from "@/components/ui/AppText";
+import { Icon } from "@/components/ui/Icon";
+import { ListRow } from "@/components/ui/ListRow";
+import type { SetlistEntry } from "@/lib/setlist/setlist";
+import { EntryPitch, useEntryTitle } from "./EntryPitch";
+import { JumpList } from "./JumpList";
+import type { Show } from "./useProgramme";
+
+interface OrderRowProps {
+  entry: SetlistEntry;
+  place: number;
+  playing: boolean;
+  onPress: () => void;
+}
+
+function OrderRow({ entry, place, playing, onPress }: OrderRowProps): ReactElement {
+  return (
+    <ListRow
+      title={useEntryTitle(entry)}
+      aria-selected={playing}
+      leading={
+        playing ? (
+          <Icon name="play" ink="chord" />
+        ) : (
+          <AppText variant="strong" ink="aside" style={PLACE}>
+            {place}
+          </AppText>
+        )
+      }
+      below={<EntryPitch entry={entry} ink="chord" />}
+      onPress={onPress}
+    />
+  );
+}
+
+const PLACE = { minWidth: 22, textAlign: "center" } as const;
+
+interface RunningOrderSheetProps {
+  show: Show;
+  onPick: (index: number) => void;
+  onClose: () => void;
+}
+
+export function RunningOrderSheet({ show, onPick, onClose }: RunningOrderSheetProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <JumpList
+      title={t("setlists.runningOrder")}
+      items={show.setlist.entries}
+      onClose={onClose}
+      draw={(entry, index) => (
+        <OrderRow
+          key={entry.id}
+          entry={entry}
+          place={index + 1}
+          playing={index === show.index}
+          onPress={() => {
+            onPick(index);
+            onClose();
+          }}
+        />
+      )}
+    />
+  );
+}

@@ -1,0 +1,119 @@
+import { memo, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { AppText } from "@/components/ui/AppText";
+import { Touchable } from "@/components/ui/Touchable";
+import { themedStyles } from "@/hooks/usePalette";
+import { signed } from "@/lib/stage/signed";
+import { corners, GUTTER, STAGE_TOUCH_TARGET } from "@/themes/metrics";
+import type { NamedPitch } from "./usePitch";
+
+export const HEADER_HEIGHT = 58;
+/** The stage's own text follows the system's size only this far, to leave the screen to the chart. */
+export const MOST_GROWTH = 1.3;
+
+interface StageHeaderProps extends NamedPitch {
+  title: string;
+  tempoBpm: number | null;
+  onPressKey: () => void;
+}
+
+const TitleLine = memo(function TitleLine({
+  title,
+  tempoBpm,
+}: Pick<StageHeaderProps, "title" | "tempoBpm">): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <View style={styles.titleLine}>
+      <AppText
+        variant="strong"
+        ink="lyric"
+        role="heading"
+        testID="user-text"
+        numberOfLines={1}
+        maxFontSizeMultiplier={MOST_GROWTH}
+        style={styles.title}
+      >
+        {title}
+      </AppText>
+      {tempoBpm !== null && (
+        <AppText
+          variant="secondary"
+          ink="aside"
+          maxFontSizeMultiplier={MOST_GROWTH}
+          style={styles.tempo}
+        >
+          {t("stage.tempo", { bpm: tempoBpm })}
+        </AppText>
+      )}
+    </View>
+  );
+});
+
+export const StageHeader = memo(function StageHeader({
+  title,
+  tempoBpm,
+  pitch,
+  nameOf,
+  onPressKey,
+}: StageHeaderProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { original, sounding, shift, capo, guessed } = pitch;
+  const key = sounding && nameOf(sounding);
+  const from =
+    original && shift !== 0 && `${nameOf(original)}${guessed ? "?" : ""} ${signed(shift)}`;
+  const caption = from || t(guessed ? "stage.key.guess" : "stage.key.short");
+  return (
+    <View testID="stage-header" style={styles.header}>
+      <View style={styles.lines}>
+        <TitleLine title={title} tempoBpm={tempoBpm} />
+        {capo > 0 && (
+          <AppText variant="control" ink="chord" maxFontSizeMultiplier={MOST_GROWTH}>
+            {key ? t("stage.capo.note", { fret: capo, key }) : t("stage.capo.at", { fret: capo })}
+          </AppText>
+        )}
+      </View>
+      {key && (
+        <Touchable
+          aria-label={t(guessed ? "stage.key.changeGuess" : "stage.key.change", { key })}
+          style={styles.key}
+          onPress={onPressKey}
+        >
+          <AppText variant="heading" ink="chord" maxFontSizeMultiplier={MOST_GROWTH}>
+            {key}
+          </AppText>
+          <AppText variant="caption" ink="aside" maxFontSizeMultiplier={MOST_GROWTH}>
+            {caption}
+          </AppText>
+        </Touchable>
+      )}
+    </View>
+  );
+});
+
+const useStyles = themedStyles((palette) => ({
+  header: {
+    minHeight: HEADER_HEIGHT,
+    paddingLeft: GUTTER,
+    paddingRight: 8,
+    paddingVertical: 4,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 8,
+  },
+  lines: { flex: 1 },
+  titleLine: { flexDirection: "row", alignItems: "center", gap: 10 },
+  title: { flexShrink: 1 },
+  tempo: { flexShrink: 0 },
+  key: {
+    ...corners("medium"),
+    minWidth: 64,
+    minHeight: STAGE_TOUCH_TARGET,
+    paddingHorizontal: 8,
+    alignItems: "center",
+    justifyContent: "center",
+    backgroundColor: palette.well,
+  },
+}));

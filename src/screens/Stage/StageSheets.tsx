@@ -1,0 +1,53 @@
+import type { ReactElement } from "react";
+import { DiagramSheet } from "@/components/DiagramSheet";
+import type { Chart, Grip } from "@/lib/chart/chart";
+import type { Song } from "@/lib/song/song";
+import { CapoSheet } from "./CapoSheet";
+import { KeySheet } from "./KeySheet";
+import type { Tuning } from "./retune";
+import { RunningOrderSheet } from "./RunningOrderSheet";
+import { SectionSheet } from "./SectionSheet";
+import type { NamedPitch } from "./usePitch";
+
+export type SheetName = "key" | "capo" | "sections" | "order";
+
+/** A sheet belongs to one visit to a song, and goes when the pedal moves on. */
+export type OpenSheet = { visit: string } & (
+  | { name: SheetName }
+  | { name: "diagram"; grips: Grip[] }
+);
+
+interface StageSheetsProps extends Pick<NamedPitch, "nameOf"> {
+  sheet: OpenSheet;
+  song: Song;
+  chart: Chart;
+  tuning: Tuning;
+  onLine: (line: number) => void;
+  onEntry: (index: number) => void;
+  onClose: () => void;
+}
+
+export function StageSheets(props: StageSheetsProps): ReactElement | null {
+  const { sheet, song, chart, tuning, nameOf, onLine, onEntry, onClose } = props;
+  switch (sheet.name) {
+    case "key":
+      return <KeySheet tuning={tuning} nameOf={nameOf} onClose={onClose} />;
+    case "capo":
+      return <CapoSheet song={song} tuning={tuning} nameOf={nameOf} onClose={onClose} />;
+    case "sections":
+      return <SectionSheet chart={chart} onPick={onLine} onClose={onClose} />;
+    case "order":
+      return (
+        tuning.show && <RunningOrderSheet show={tuning.show} onPick={onEntry} onClose={onClose} />
+      );
+    case "diagram":
+      return (
+        <DiagramSheet
+          grips={sheet.grips}
+          fingerings={chart.fingerings}
+          capo={tuning.pitch.capo}
+          onClose={onClose}
+        />
+      );
+  }
+}

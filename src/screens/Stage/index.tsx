@@ -1,0 +1,42 @@
+import { useKeepAwake } from "expo-keep-awake";
+import { StatusBar } from "expo-status-bar";
+import { useEffect, type ReactElement } from "react";
+import { View } from "react-native";
+import { useSafeAreaFrame, useSafeAreaInsets } from "react-native-safe-area-context";
+import { usePalette } from "@/hooks/usePalette";
+import type { RouteProps } from "@/screens/Root/routes";
+import { holdInsightWrites, recordTiming } from "@/stores/insights";
+import { Performance } from "./Performance";
+import { useProgramme } from "./useProgramme";
+
+export function StageScreen({ route, navigation }: RouteProps<"Stage">): ReactElement {
+  const { askedAt } = route.params;
+  const programme = useProgramme(route.params, navigation.goBack);
+  const { song } = programme;
+  const { page } = usePalette();
+  const { top, right, bottom, left } = useSafeAreaInsets();
+  const frame = useSafeAreaFrame();
+  const size = { width: frame.width - left - right, height: frame.height - top - bottom };
+  const shown = song !== undefined;
+
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  useEffect(() => {
+    holdInsightWrites(true);
+    return () => holdInsightWrites(false);
+  }, []);
+  useEffect(() => {
+    if (!shown || askedAt === undefined) return;
+    requestAnimationFrame(() => recordTiming("openChart", performance.now() - askedAt));
+  }, [shown, askedAt]);
+
+  return (
+    <View style={{ flex: 1, backgroundColor: page }}>
+      <StatusBar hidden />
+      <View style={{ position: "absolute", top, left, ...size }}>
+        {song && (
+          <Performance song={song} programme={programme} {...size} onClose={navigation.goBack} />
+        )}
+      </View>
+    </View>
+  );
+}
