@@ -46,6 +46,7 @@ export function SongList({ renderItem, besideSearch }: SongListProps): ReactElem
           ref={list}
           data={matches}
           renderItem={renderItem}
+          keyExtractor={placeOf}
           initialNumToRender={FIRST_ROWS}
           windowSize={MOUNTED_SCREENS}
           keyboardShouldPersistTaps="handled"
@@ -56,6 +57,11 @@ export function SongList({ renderItem, besideSearch }: SongListProps): ReactElem
       )}
     </>
   );
+}
+
+/** Rows are keyed by place, so a keystroke refills the mounted rows and builds no new gestures. */
+function placeOf(_: SongSummary, index: number): string {
+  return String(index);
 }
 
 /** A separator and not `gap`, which the list's spacers leave out of their sums. */

@@ -2,15 +2,15 @@ import { useNavigation } from "@react-navigation/native";
 import { useCallback, useRef, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard, StyleSheet, useWindowDimensions, View, type TextInput } from "react-native";
+import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
 import { ConfirmSheet } from "@/components/ui/ConfirmSheet";
 import { Page, PageScroll } from "@/components/ui/Page";
 import { usePaywall } from "@/hooks/usePaywall";
 import { copyTitle } from "@/lib/song/copyTitle";
 import type { Song, SongFields } from "@/lib/song/song";
-import { announce } from "@/stores/notices";
 import { createSong, updateSong, type Saving } from "@/stores/songs";
-import { READING_WIDTH } from "@/themes/metrics";
+import { GUTTER, READING_WIDTH } from "@/themes/metrics";
 import { BodyBox } from "./BodyBox";
 import { DetailBoxes } from "./DetailBoxes";
 import { Preview } from "./Preview";
@@ -35,6 +35,7 @@ export function SongEditor({ song, onDuplicated }: SongEditorProps): ReactElemen
   const guard = useLeaveGuard(draft.changed);
   const [tried, setTried] = useState(false);
   const [busy, setBusy] = useState(false);
+  const [failed, setFailed] = useState(false);
   const inputs = useRef<Partial<Record<FieldName, TextInput | null>>>({});
   const bodyRef = useCallback((input: TextInput | null) => void (inputs.current.body = input), []);
   const wide = useWindowDimensions().width >= READING_WIDTH;
@@ -50,12 +51,13 @@ export function SongEditor({ song, onDuplicated }: SongEditorProps): ReactElemen
     }
     Keyboard.dismiss();
     setBusy(true);
+    setFailed(false);
     let saving = await write(form.fields);
     const blocked = "refusal" in saving && saving.refusal === "overLimit";
     if (blocked && (await offerPro("songs"))) saving = await write(form.fields);
     if ("song" in saving) return saving.song;
     setBusy(false);
-    if (saving.refusal === "saveFailed") announce((words) => words("editor.saveFailed"), "error");
+    setFailed(saving.refusal === "saveFailed");
     return null;
   }
 
@@ -81,6 +83,11 @@ export function SongEditor({ song, onDuplicated }: SongEditorProps): ReactElemen
       onBack={navigation.goBack}
       actions={<Button kind="primary" label={t("editor.save")} disabled={busy} onPress={save} />}
     >
+      {failed && (
+        <AppText role="alert" aria-live="assertive" ink="danger" style={styles.failure}>
+          {t("editor.saveFailed")}
+        </AppText>
+      )}
       <PageScroll>
         <View style={[styles.stack, wide && styles.columns]}>
           <View style={[styles.stack, wide && styles.column]}>
@@ -128,6 +135,7 @@ export function SongEditor({ song, onDuplicated }: SongEditorProps): ReactElemen
 }
 
 const styles = StyleSheet.create({
+  failure: { paddingHorizontal: GUTTER, paddingBottom: 8 },
   stack: { gap: 12 },
   columns: { flexDirection: "row", gap: 24 },
   column: { flex: 1 },

@@ -1,6 +1,6 @@
-import { memo, type ReactElement } from "react";
+import { memo, useRef, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { StyleSheet, type GestureResponderEvent } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { Icon } from "@/components/ui/Icon";
 import { ListRow } from "@/components/ui/ListRow";
@@ -10,6 +10,9 @@ import { useNotation } from "@/hooks/useNotation";
 import { keyName, readKey } from "@/lib/music/key";
 import type { SongSummary } from "@/stores/songs";
 import { TOUCH_TARGET } from "@/themes/metrics";
+
+/** A press that ends this far from where it began was a swipe. */
+const SWIPE_PX = 40;
 
 export type SongAction = "play" | "edit" | "menu" | "delete";
 
@@ -22,6 +25,14 @@ export const SongRow = memo(function SongRow({ song, onAction }: SongRowProps): 
   const { t } = useTranslation();
   const notation = useNotation();
   const key = song.key === null ? null : readKey(song.key);
+  const pressedAtX = useRef(0);
+
+  // A swipe cancels a finger's press, but a mouse still clicks at the end of one.
+  function play({ nativeEvent }: GestureResponderEvent): void {
+    const swiped = pressedAtX.current - nativeEvent.pageX > SWIPE_PX;
+    if (!swiped) onAction("play", song);
+  }
+
   return (
     <SwipeToDelete onDelete={() => onAction("delete", song)}>
       <ListRow
@@ -29,7 +40,8 @@ export const SongRow = memo(function SongRow({ song, onAction }: SongRowProps): 
         title={song.title}
         detail={song.artist}
         trailing={key && <AppText variant="strong">{keyName(key, notation)}</AppText>}
-        onPress={() => onAction("play", song)}
+        onPressIn={({ nativeEvent }) => (pressedAtX.current = nativeEvent.pageX)}
+        onPress={play}
         onLongPress={() => onAction("edit", song)}
         actions={
           <Touchable
