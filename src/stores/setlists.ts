@@ -26,6 +26,10 @@ export function findSetlist(id: string): Setlist | undefined {
   return useSetlists.getState().setlists.find((setlist) => setlist.id === id);
 }
 
+export function useSetlist(id: string): Setlist | undefined {
+  return useSetlists(({ setlists }) => setlists.find((setlist) => setlist.id === id));
+}
+
 function put(changed: Setlist): void {
   useSetlists.setState(({ setlists }) => ({
     setlists: setlists.map((setlist) => (setlist.id === changed.id ? changed : setlist)),

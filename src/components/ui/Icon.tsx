@@ -22,6 +22,7 @@ const STROKES = {
   import: "M12 4v11M7.5 10.5L12 15l4.5-4.5M5 16v4h14v-4",
   share: "M12 15V4M7.5 8.5L12 4l4.5 4.5M5 13v7h14v-7",
   document: "M6 3h8l4.5 4.5V21H6zM13.5 3v5h5M9.5 13h5.5M9.5 16.5h5.5",
+  calendar: "M4 6h16v14H4zM4 10.5h16M8.5 3.5V7M15.5 3.5V7",
   reset: "M5 5v5h5M5.5 10a7 7 0 11.3 5",
   song: "M9 18V6l10-2v12M9 18a2.5 2.5 0 11-5 0 2.5 2.5 0 015 0zM19 16a2.5 2.5 0 11-5 0 2.5 2.5 0 015 0z",
   list: "M9 6h11M9 12h11M9 18h11M4 6h.5M4 12h.5M4 18h.5",

@@ -9,6 +9,7 @@ import { EditorScreen } from "@/screens/Editor";
 import { PedalScreen } from "@/screens/Pedal";
 import { PaywallScreen } from "@/screens/Paywall";
 import { StageScreen } from "@/screens/Stage";
+import { SetlistDetailScreen } from "@/screens/SetlistDetail";
 import { recordStartUp } from "@/stores/insights";
 import { ResumeOffer } from "./ResumeOffer";
 import type { Routes } from "./routes";
@@ -38,6 +39,7 @@ export function Root(): ReactElement {
         <Stack.Navigator screenOptions={{ headerShown: false }}>
           <Stack.Screen name="Tabs" component={Tabs} />
           <Stack.Screen name="Editor" component={EditorScreen} />
+          <Stack.Screen name="SetlistDetail" component={SetlistDetailScreen} />
           <Stack.Screen name="Paywall" component={PaywallScreen} />
           <Stack.Screen name="Pedal" component={PedalScreen} />
           <Stack.Screen name="Stage" component={StageScreen} options={STAGE_OPTIONS} />

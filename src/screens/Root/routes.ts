@@ -9,6 +9,7 @@ export type StageParams = ({ songId: string } | { setlistId: string; entryId: st
 export type Routes = {
   Tabs: undefined;
   Editor: { songId?: string };
+  SetlistDetail: { setlistId: string };
   Paywall: { reason: PaywallReason };
   Stage: StageParams;
   Pedal: undefined;

@@ -1,8 +1,87 @@
-import type { ReactElement } from "react";
+import { useNavigation } from "@react-navigation/native";
+import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { SectionList, StyleSheet } from "react-native";
+import { AppText } from "@/components/ui/AppText";
+import { Button } from "@/components/ui/Button";
+import { ConfirmSheet } from "@/components/ui/ConfirmSheet";
 import { Page } from "@/components/ui/Page";
+import { RoundButton } from "@/components/ui/RoundButton";
+import { Vacancy } from "@/components/ui/Vacancy";
+import { groupByPeriod } from "@/lib/setlist/order";
+import type { Setlist } from "@/lib/setlist/setlist";
+import { deleteSetlist, draftSetlist, useSetlists } from "@/stores/setlists";
+import { GUTTER } from "@/themes/metrics";
+import { SetlistRow } from "./SetlistRow";
+import { useToday } from "./useToday";
 
 export function SetlistsTab(): ReactElement {
   const { t } = useTranslation();
-  return <Page title={t("common.tabs.setlists")} />;
+  const navigation = useNavigation();
+  const today = useToday();
+  const setlists = useSetlists((state) => state.setlists);
+  const [doomed, setDoomed] = useState<Setlist | null>(null);
+  const sections = groupByPeriod(setlists, today).map(({ period, setlists: data }) => ({
+    key: period,
+    data,
+  }));
+
+  function open(setlistId: string): void {
+    navigation.navigate("SetlistDetail", { setlistId });
+  }
+
+  function create(): void {
+    if (navigation.isFocused()) open(draftSetlist(t("setlists.untitled")));
+  }
+
+  if (setlists.length === 0) {
+    return (
+      <Page title={t("common.tabs.setlists")}>
+        <Vacancy icon="list" title={t("setlists.empty")} hint={t("setlists.emptyHint")}>
+          <Button kind="primary" icon="plus" label={t("setlists.new")} onPress={create} />
+        </Vacancy>
+      </Page>
+    );
+  }
+  return (
+    <Page
+      title={t("common.tabs.setlists")}
+      actions={<RoundButton icon="plus" label={t("setlists.new")} onPress={create} />}
+    >
+      <SectionList
+        sections={sections}
+        stickySectionHeadersEnabled={false}
+        contentContainerStyle={styles.list}
+        renderSectionHeader={({ section }) => (
+          <AppText variant="label" role="heading" style={styles.period}>
+            {t(`setlists.period.${section.key}`)}
+          </AppText>
+        )}
+        renderItem={({ item }) => (
+          <SetlistRow
+            setlist={item}
+            onOpen={() => open(item.id)}
+            onDelete={() => setDoomed(item)}
+          />
+        )}
+      />
+      {doomed && (
+        <ConfirmSheet
+          title={t("setlists.deleteTitle", { name: doomed.name })}
+          message={t("setlists.deleteBody")}
+          action={t("common.delete")}
+          onConfirm={() => {
+            setDoomed(null);
+            void deleteSetlist(doomed.id);
+          }}
+          onCancel={() => setDoomed(null)}
+        />
+      )}
+    </Page>
+  );
 }
+
+const styles = StyleSheet.create({
+  list: { paddingHorizontal: GUTTER, paddingBottom: GUTTER },
+  period: { paddingTop: 12 },
+});

@@ -1,0 +1,60 @@
+import escapeHtml from "escape-html";
+import type { Face } from "@/lib/layout/faces";
+import { LABEL_PADDING } from "@/lib/layout/proportions";
+import { printableArea, type Paper } from "./paper";
+
+export interface EmbeddedFont {
+  face: Face;
+  base64: string;
+}
+
+interface DocumentParts {
+  title: string;
+  language: string;
+  paper: Paper;
+  sections: string;
+  fonts: EmbeddedFont[];
+}
+
+/** Nothing in the document may run, or reach the network. */
+const POLICY = "default-src 'none'; font-src data:; style-src 'unsafe-inline'";
+
+/** In black and grey, with borders for boxes: stage printouts are mostly monochrome, and photocopied. */
+const LOOK = `
+html{-webkit-text-size-adjust:none;text-size-adjust:none}
+body{margin:0;color:#000;background:#fff;font-kerning:none;font-variant-ligatures:none;text-rendering:geometricPrecision}
+.page+.page,section+section{page-break-before:always}
+header,h1,p{margin:0;font-weight:400;overflow-wrap:anywhere}
+header{padding-bottom:4px;margin-bottom:10px;border-bottom:1px solid #000}
+.columns{display:grid;margin-top:14px}
+.columns>div{grid-area:1/1;min-width:0}
+.row{position:relative;white-space:pre;page-break-inside:avoid}
+.chorus::before{content:"";position:absolute;left:0;top:0;bottom:0;border-left:3px solid #555}
+.cells{display:grid;width:max-content}
+.cells>div{display:flex}
+.boxed{padding:0 ${LABEL_PADDING}em;border-radius:5px;outline:1px solid #000;outline-offset:-1px}
+.hyphen{flex:1;width:0;text-align:center}
+.raised{margin-top:-.25em}
+.comment,.mark,.sounding{color:#333}
+.stuck{text-decoration:underline}`;
+
+function fontRules({ face, base64 }: EmbeddedFont): string {
+  return `@font-face{font-family:songbook-${face};src:url(data:font/otf;base64,${base64})}
+.${face}{font-family:songbook-${face},sans-serif}`;
+}
+
+export function printDocument({ title, language, paper, sections, fonts }: DocumentParts): string {
+  // The body's fixed width lets a print engine with another scale shrink the page, and not cut it.
+  return `<!doctype html>
+<html lang="${language}">
+<meta charset="utf-8">
+<meta http-equiv="Content-Security-Policy" content="${POLICY}">
+<title>${escapeHtml(title)}</title>
+<style>
+${fonts.map(fontRules).join("\n")}
+@page{size:${paper.width}pt ${paper.height}pt;margin:${paper.margin}pt}
+body{width:${printableArea(paper).width}px}${LOOK}
+</style>
+${sections}
+</html>`;
+}

@@ -1,0 +1,76 @@
+import escapeHtml from "escape-html";
+import type { Face } from "@/lib/layout/faces";
+import { isBoxed } from "@/lib/layout/layOutChart";
+import type { Cell, Row } from "@/lib/layout/rows";
+import { pieceFace, pieceSize } from "@/lib/layout/symbols";
+
+/** Sets text in a face. All text reaches the document through one of these, escaped. */
+export type Typesetter = (text: string, face: Face) => string;
+
+/** Collects in `faces` each face that it uses, so that no other is embedded. */
+export function typesetter(faces: Set<Face>): Typesetter {
+  return (text, wanted) => {
+    // One Japanese weight only: each is 5 MB, and all of it crosses into the print view as text.
+    const face = wanted === "japaneseBold" ? "japanese" : wanted;
+    faces.add(face);
+    return `<span class="${face}">${escapeHtml(text)}</span>`;
+  };
+}
+
+const px = (length: number): string => `${Math.round(length * 100) / 100}px`;
+
+function symbolHtml({ symbol, symbolSize }: Cell, set: Typesetter): string {
+  const pieces = (symbol?.pieces ?? []).map(
+    (piece) =>
+      `<span class="${piece.role}" style="font-size:${px(pieceSize(piece, symbolSize))}">${set(piece.text, pieceFace(piece))}</span>`,
+  );
+  return pieces.join("");
+}
+
+function textHtml({ text, face, hyphen }: Cell, set: Typesetter): string {
+  return (
+    (text ? set(text, face) : "") + (hyphen ? `<span class="hyphen">${set("-", face)}</span>` : "")
+  );
+}
+
+/** A grid with the chords in one line and the words in the next: each chord shares its word's column. */
+function cellsHtml({ cells, symbolHeight, textHeight, kind }: Row, set: Typesetter): string {
+  const line = (height: number, content: (cell: Cell) => string): string =>
+    height === 0
+      ? ""
+      : cells
+          .map(
+            (cell) =>
+              `<div style="min-width:${px(cell.width)};height:${height}px;line-height:${height}px">${content(cell)}</div>`,
+          )
+          .join("");
+  const above = line(symbolHeight, (cell) => symbolHtml(cell, set));
+  const below = line(
+    textHeight,
+    (cell) => (symbolHeight ? "" : symbolHtml(cell, set)) + textHtml(cell, set),
+  );
+  const columns = `grid-template-columns:repeat(${cells.length},max-content)`;
+  return `<div class="cells${isBoxed(kind) ? " boxed" : ""}" style="${columns}">${above}${below}</div>`;
+}
+
+function tabHtml({ cells, textHeight }: Row, set: Typesetter): string {
+  return cells
+    .map(({ text, face }) => `<div style="height:${textHeight}px">${set(text, face)}</div>`)
+    .join("");
+}
+
+function rowHtml(row: Row, set: Typesetter): string {
+  const content = row.kind === "tab" ? tabHtml(row, set) : cellsHtml(row, set);
+  const box = `height:${row.height}px;padding-left:${px(row.indent)};font-size:${row.size}px`;
+  return `<div class="row ${row.kind}${row.inChorus ? " chorus" : ""}" style="${box}">${content}</div>`;
+}
+
+/** One page's rows, in as many columns as they were dealt into. */
+export function columnsHtml(rows: Row[], set: Typesetter): string {
+  const lefts = [...new Set(rows.map(({ left }) => left))];
+  const columns = lefts.map((left) => {
+    const html = rows.filter((row) => row.left === left).map((row) => rowHtml(row, set));
+    return `<div style="margin-left:${px(left)}">${html.join("")}</div>`;
+  });
+  return `<div class="columns">${columns.join("")}</div>`;
+}

@@ -1,0 +1,135 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { KeyGrid } from "@/components/KeyGrid";
+import { AppText } from "@/components/ui/AppText";
+import { Button } from "@/components/ui/Button";
+import { Group } from "@/components/ui/Group";
+import { RoundButton } from "@/components/ui/RoundButton";
+import { Sheet } from "@/components/ui/Sheet";
+import { Stepper } from "@/components/ui/Stepper";
+import { useNotation } from "@/hooks/useNotation";
+import { overrideFor, songKeyName } from "@/lib/chart/pitch";
+import type { Key } from "@/lib/music/key";
+import type { Rendition } from "@/lib/setlist/rendition";
+import type { Setlist, SetlistEntry } from "@/lib/setlist/setlist";
+import { CAPO_FRET } from "@/lib/song/song";
+import { changeEntry, moveEntry, removeEntry, type Overrides } from "@/stores/setlists";
+import { KeySum } from "./KeySum";
+import { useRendition } from "./useRendition";
+
+interface PitchControlsProps {
+  rendition: Rendition;
+  onChange: (overrides: Partial<Overrides>) => void;
+}
+
+function PitchControls({ rendition, onChange }: PitchControlsProps): ReactElement {
+  const { t } = useTranslation();
+  const notation = useNotation();
+  const { parsed, pitch } = rendition;
+  const nameOf = (key: Key): string => songKeyName(parsed, key, notation);
+  return (
+    <>
+      <Group label={t("setlists.entry.key")}>
+        {pitch.original && pitch.sounding ? (
+          <>
+            <KeyGrid
+              label={t("setlists.entry.key")}
+              selected={pitch.sounding}
+              nameOf={nameOf}
+              onPick={(key) => onChange({ keyOverride: overrideFor(pitch, key) })}
+            />
+            <AppText variant="secondary">
+              {t(pitch.guessed ? "setlists.entry.guessed" : "setlists.entry.songKey", {
+                key: nameOf(pitch.original),
+              })}
+            </AppText>
+            <KeySum rendition={rendition} />
+          </>
+        ) : (
+          <AppText variant="secondary">{t("setlists.entry.noKey")}</AppText>
+        )}
+      </Group>
+      <Group label={t("setlists.entry.capo")}>
+        <Stepper
+          value={pitch.capo}
+          range={CAPO_FRET}
+          step={1}
+          text={
+            pitch.capo > 0
+              ? t("setlists.entry.capoAt", { fret: pitch.capo })
+              : t("setlists.entry.noCapo")
+          }
+          lessLabel={t("setlists.entry.capoDown")}
+          moreLabel={t("setlists.entry.capoUp")}
+          onChange={(capoOverride) => onChange({ capoOverride })}
+        />
+      </Group>
+    </>
+  );
+}
+
+interface EntrySheetProps {
+  setlist: Setlist;
+  entry: SetlistEntry;
+  onClose: () => void;
+}
+
+export function EntrySheet({
+  setlist: { id, entries },
+  entry,
+  onClose,
+}: EntrySheetProps): ReactElement {
+  const { t } = useTranslation();
+  const { title, rendition } = useRendition(entry);
+  const index = entries.indexOf(entry);
+  const override = (overrides: Partial<Overrides>): void =>
+    void changeEntry(id, entry.id, overrides);
+  return (
+    <Sheet title={title ?? t("setlists.entry.missing")} onClose={onClose}>
+      {rendition ? (
+        <>
+          <PitchControls rendition={rendition} onChange={override} />
+          <Button
+            icon="reset"
+            label={t("setlists.entry.useSongs")}
+            disabled={entry.keyOverride === null && entry.capoOverride === null}
+            onPress={() => override({ keyOverride: null, capoOverride: null })}
+          />
+        </>
+      ) : (
+        <AppText>{t("setlists.entry.missingHint")}</AppText>
+      )}
+      <Group label={t("setlists.runningOrder")}>
+        <View style={styles.line}>
+          <RoundButton
+            icon="up"
+            label={t("setlists.entry.moveUp")}
+            disabled={index === 0}
+            onPress={() => moveEntry(id, entry.id, index - 1)}
+          />
+          <AppText aria-live="polite" style={styles.place}>
+            {t("setlists.entry.place", { place: index + 1, total: entries.length })}
+          </AppText>
+          <RoundButton
+            icon="down"
+            label={t("setlists.entry.moveDown")}
+            disabled={index === entries.length - 1}
+            onPress={() => moveEntry(id, entry.id, index + 1)}
+          />
+        </View>
+      </Group>
+      <Button
+        kind="danger"
+        icon="trash"
+        label={t("setlists.entry.remove")}
+        onPress={() => removeEntry(id, entry.id)}
+      />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { flexDirection: "row", alignItems: "center", gap: 12 },
+  place: { flex: 1, textAlign: "center" },
+});

@@ -1,0 +1,43 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
+import { AppText } from "@/components/ui/AppText";
+import { Button } from "@/components/ui/Button";
+import { useNotation } from "@/hooks/useNotation";
+import { songKeyName } from "@/lib/chart/pitch";
+import { sumOfParts, type Rendition } from "@/lib/setlist/rendition";
+import { rememberForSong } from "@/stores/perfStates";
+
+interface KeySumProps {
+  rendition: Rendition;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** Shown only where the song's remembered transpose adds to the entry's key. Reset forgets the transpose. */
+export function KeySum({ rendition, style }: KeySumProps): ReactElement | null {
+  const { t } = useTranslation();
+  const notation = useNotation();
+  const { song, parsed, pitch } = rendition;
+  const sum = sumOfParts(rendition, notation);
+  if (!sum || !pitch.override) return null;
+  return (
+    <View style={[styles.line, style]}>
+      <AppText variant="control">{sum}</AppText>
+      <Button
+        icon="reset"
+        label={t("setlists.entry.resetTo", { key: songKeyName(parsed, pitch.override, notation) })}
+        onPress={() => rememberForSong(song.id, { transpose: 0 })}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "space-between",
+    gap: 8,
+  },
+});

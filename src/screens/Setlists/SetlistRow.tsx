@@ -1,0 +1,61 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { Icon } from "@/components/ui/Icon";
+import { ListRow } from "@/components/ui/ListRow";
+import { SwipeToDelete } from "@/components/ui/SwipeToDelete";
+import { Touchable } from "@/components/ui/Touchable";
+import { useLanguage } from "@/hooks/useLanguage";
+import { formatDay } from "@/lib/language/days";
+import type { Setlist } from "@/lib/setlist/setlist";
+import { STAGE_TOUCH_TARGET } from "@/themes/metrics";
+
+interface SetlistRowProps {
+  setlist: Setlist;
+  onOpen: () => void;
+  onDelete: () => void;
+}
+
+export function SetlistRow({
+  setlist: { name, date, venue, entries },
+  onOpen,
+  onDelete,
+}: SetlistRowProps): ReactElement {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const facts = [
+    date && formatDay(date, language, "short"),
+    venue,
+    t("setlists.songCount", { count: entries.length }),
+  ];
+  return (
+    <View style={styles.row}>
+      <SwipeToDelete onDelete={onDelete}>
+        <ListRow
+          title={name}
+          detail={facts.filter(Boolean).join(" · ")}
+          onPress={onOpen}
+          actions={
+            <Touchable
+              aria-label={t("setlists.delete", { name })}
+              style={styles.bin}
+              onPress={onDelete}
+            >
+              <Icon name="trash" size={20} ink="faintInk" />
+            </Touchable>
+          }
+        />
+      </SwipeToDelete>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { paddingTop: 8 },
+  bin: {
+    width: STAGE_TOUCH_TARGET,
+    alignSelf: "stretch",
+    alignItems: "center",
+    justifyContent: "center",
+  },
+});
