@@ -63,4 +63,5 @@ export async function textSharedBy(control) {
   return sheet.evaluate(({ text }) => text);
 }
 
-export const sharedOrder = (page, t = ENGLISH) => textSharedBy(button(page, t("setlists.shareText")));
+export const sharedOrder = (page, t = ENGLISH) =>
+  textSharedBy(button(page, t("setlists.shareText")));
