@@ -48,7 +48,7 @@ export async function openEntry(page, index) {
 export async function overrideEntry(page, index, { key, capoUp = 0 }, t = ENGLISH) {
   const sheet = await openEntry(page, index);
   if (key) await sheet.getByRole("radio", { name: key, exact: true }).click();
-  for (let fret = 0; fret < capoUp; fret++) await button(sheet, t("setlists.entry.capoUp")).click();
+  for (let fret = 0; fret < capoUp; fret++) await button(sheet, t("stage.capo.up")).click();
   await closeSheet(sheet, t);
 }
 

@@ -6,7 +6,6 @@ import { AppText } from "@/components/ui/AppText";
 import { Card } from "@/components/ui/Card";
 import { Icon } from "@/components/ui/Icon";
 import { Touchable } from "@/components/ui/Touchable";
-import { useNotation } from "@/hooks/useNotation";
 import { themedStyles } from "@/hooks/usePalette";
 import { soundingName, type Rendition } from "@/lib/setlist/rendition";
 import type { SetlistEntry } from "@/lib/setlist/setlist";
@@ -25,7 +24,7 @@ interface EntryRowProps {
 }
 
 function detailOf({ song, pitch }: Rendition, t: TFunction): string {
-  const capo = pitch.capo > 0 && t("setlists.entry.capoAt", { fret: pitch.capo });
+  const capo = pitch.capo > 0 && t("stage.capo.at", { fret: pitch.capo });
   return [capo, song.artist].filter(Boolean).join(" · ");
 }
 
@@ -40,11 +39,10 @@ export function EntryRow({
 }: EntryRowProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const notation = useNotation();
   const { title: known, rendition } = useRendition(entry);
   const title = known ?? t("setlists.entry.missing");
   const detail = rendition && detailOf(rendition, t);
-  const key = rendition && soundingName(rendition, notation);
+  const key = rendition && soundingName(rendition);
   const overridden = entry.keyOverride !== null;
   return (
     <View testID="setlist-entry" style={styles.place}>

@@ -8,9 +8,7 @@ import { Group } from "@/components/ui/Group";
 import { RoundButton } from "@/components/ui/RoundButton";
 import { Sheet } from "@/components/ui/Sheet";
 import { Stepper } from "@/components/ui/Stepper";
-import { useNotation } from "@/hooks/useNotation";
-import { overrideFor, songKeyName } from "@/lib/chart/pitch";
-import type { Key } from "@/lib/music/key";
+import { overrideFor } from "@/lib/chart/pitch";
 import type { Rendition } from "@/lib/setlist/rendition";
 import type { Setlist, SetlistEntry } from "@/lib/setlist/setlist";
 import { CAPO_FRET } from "@/lib/song/song";
@@ -25,9 +23,7 @@ interface PitchControlsProps {
 
 function PitchControls({ rendition, onChange }: PitchControlsProps): ReactElement {
   const { t } = useTranslation();
-  const notation = useNotation();
-  const { parsed, pitch } = rendition;
-  const nameOf = (key: Key): string => songKeyName(parsed, key, notation);
+  const { pitch, nameOf } = rendition;
   return (
     <>
       <Group label={t("setlists.entry.key")}>
@@ -40,9 +36,9 @@ function PitchControls({ rendition, onChange }: PitchControlsProps): ReactElemen
               onPick={(key) => onChange({ keyOverride: overrideFor(pitch, key) })}
             />
             <AppText variant="secondary">
-              {t(pitch.guessed ? "setlists.entry.guessed" : "setlists.entry.songKey", {
-                key: nameOf(pitch.original),
-              })}
+              {pitch.guessed
+                ? t("setlists.entry.guessed")
+                : t("stage.key.original", { key: nameOf(pitch.original) })}
             </AppText>
             <KeySum rendition={rendition} />
           </>
@@ -55,13 +51,9 @@ function PitchControls({ rendition, onChange }: PitchControlsProps): ReactElemen
           value={pitch.capo}
           range={CAPO_FRET}
           step={1}
-          text={
-            pitch.capo > 0
-              ? t("setlists.entry.capoAt", { fret: pitch.capo })
-              : t("setlists.entry.noCapo")
-          }
-          lessLabel={t("setlists.entry.capoDown")}
-          moreLabel={t("setlists.entry.capoUp")}
+          text={pitch.capo > 0 ? t("stage.capo.at", { fret: pitch.capo }) : t("stage.capo.none")}
+          lessLabel={t("stage.capo.down")}
+          moreLabel={t("stage.capo.up")}
           onChange={(capoOverride) => onChange({ capoOverride })}
         />
       </Group>

@@ -3,8 +3,6 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
-import { useNotation } from "@/hooks/useNotation";
-import { songKeyName } from "@/lib/chart/pitch";
 import { sumOfParts, type Rendition } from "@/lib/setlist/rendition";
 import { rememberForSong } from "@/stores/perfStates";
 
@@ -16,16 +14,15 @@ interface KeySumProps {
 /** Shown only where the song's remembered transpose adds to the entry's key. Reset forgets the transpose. */
 export function KeySum({ rendition, style }: KeySumProps): ReactElement | null {
   const { t } = useTranslation();
-  const notation = useNotation();
-  const { song, parsed, pitch } = rendition;
-  const sum = sumOfParts(rendition, notation);
+  const { song, pitch, nameOf } = rendition;
+  const sum = sumOfParts(rendition);
   if (!sum || !pitch.override) return null;
   return (
     <View style={[styles.line, style]}>
       <AppText variant="control">{sum}</AppText>
       <Button
         icon="reset"
-        label={t("setlists.entry.resetTo", { key: songKeyName(parsed, pitch.override, notation) })}
+        label={t("setlists.entry.resetTo", { key: nameOf(pitch.override) })}
         onPress={() => rememberForSong(song.id, { transpose: 0 })}
       />
     </View>

@@ -8,6 +8,7 @@ import type { PrintedSetlist, PrintedSong } from "@/lib/print/sections";
 import { soundingName, type Rendition } from "@/lib/setlist/rendition";
 import type { Setlist } from "@/lib/setlist/setlist";
 import type { Language } from "@/lib/settings/settings";
+import { parsedOf } from "@/lib/song/parsedOf";
 
 /** What the shared text and the PDF are made from. */
 export interface Handout {
@@ -33,28 +34,28 @@ function numberedTitle(rendition: Rendition | null, index: number, t: TFunction)
 
 export function runningOrderText(handout: Handout): string {
   const songs = handout.renditions.map((rendition, index) => {
-    const key = rendition && soundingName(rendition, handout.notation);
+    const key = rendition && soundingName(rendition);
     return numberedTitle(rendition, index, handout.t) + (key ? ` (${key})` : "");
   });
   return [...showLines(handout), "", ...songs].join("\n").trimEnd();
 }
 
-function pitchNote(rendition: Rendition, { notation, t }: Handout): string | null {
-  const key = soundingName(rendition, notation);
+function pitchNote(rendition: Rendition, t: TFunction): string | null {
+  const key = soundingName(rendition);
   const fret = rendition.pitch.capo;
-  if (!key) return fret > 0 ? t("setlists.entry.capoAt", { fret }) : null;
-  return fret > 0 ? t("setlists.text.capo", { fret, key }) : t("setlists.text.key", { key });
+  if (!key) return fret > 0 ? t("stage.capo.at", { fret }) : null;
+  return fret > 0 ? t("stage.capo.note", { fret, key }) : t("setlists.text.key", { key });
 }
 
 function printedSong(rendition: Rendition | null, index: number, handout: Handout): PrintedSong {
   const { notation, t } = handout;
   const title = numberedTitle(rendition, index, t);
   if (!rendition) return { title, facts: t("setlists.entry.missingHint"), chart: null };
-  const { song, parsed, pitch } = rendition;
+  const { song, pitch } = rendition;
   return {
     title,
-    facts: [pitchNote(rendition, handout), song.artist].filter(Boolean).join(" · "),
-    chart: buildChart(parsed, song, pitch, notation),
+    facts: [pitchNote(rendition, t), song.artist].filter(Boolean).join(" · "),
+    chart: buildChart(parsedOf(song), song, pitch, notation),
   };
 }
 

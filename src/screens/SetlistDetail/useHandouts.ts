@@ -50,7 +50,7 @@ export function useHandouts(setlist: Setlist): Handouts {
   async function gather(): Promise<Handout> {
     const renditions = setlist.entries.map(async (entry) => {
       const song = await openSong(entry.songId);
-      return song && renditionOf(song, perfStateOf(song.id), entry);
+      return song && renditionOf(song, perfStateOf(song.id), entry, notation);
     });
     return { setlist, renditions: await Promise.all(renditions), notation, language, t };
   }

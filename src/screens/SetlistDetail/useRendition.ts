@@ -1,3 +1,4 @@
+import { useNotation } from "@/hooks/useNotation";
 import { useSong } from "@/hooks/useSong";
 import { renditionOf, type Rendition } from "@/lib/setlist/rendition";
 import type { SetlistEntry } from "@/lib/setlist/setlist";
@@ -14,5 +15,9 @@ export function useRendition(entry: SetlistEntry): EntrySong {
   const title = useSongs(({ summaries }) => summaries.find(({ id }) => id === entry.songId)?.title);
   const song = useSong(entry.songId);
   const remembered = usePerfState(entry.songId);
-  return { title: title ?? null, rendition: song ? renditionOf(song, remembered, entry) : null };
+  const notation = useNotation();
+  return {
+    title: title ?? null,
+    rendition: song ? renditionOf(song, remembered, entry, notation) : null,
+  };
 }
