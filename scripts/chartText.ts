@@ -10,8 +10,8 @@ function starChordlike(text: string): string {
   );
 }
 
-function writeSymbol({ text, pieces, grips }: ChartSymbol): string {
-  if (grips.length === 0 && /[[\]]/.test(text)) return text;
+function writeSymbol({ text, pieces, bare }: ChartSymbol): string {
+  if (bare) return text;
   const chordless = pieces.every(({ role }) => role === "mark" || role === "stuck");
   return `[${chordless ? starChordlike(text) : text}]`;
 }

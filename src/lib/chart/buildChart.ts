@@ -48,7 +48,7 @@ function drawSymbol(symbol: SongSymbol, moves: Moves, naming: Naming): ChartSymb
   }
   let text = "";
   for (const piece of pieces) text += piece.text;
-  return { text, pieces, grips, uses: symbol.uses };
+  return { text, pieces, grips, uses: symbol.uses, bare: symbol.bare };
 }
 
 /** Names each distinct chord in the key and capo in force. The song's text is never rewritten. */

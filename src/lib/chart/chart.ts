@@ -71,6 +71,8 @@ export interface ChartSymbol {
   grips: Grip[];
   /** How many times the chart shows it. */
   uses: number;
+  /** It only flags a stretch of the text, which had no brackets, as a possible chord. */
+  bare?: boolean;
 }
 
 /** A `{define}` from the song's text. */

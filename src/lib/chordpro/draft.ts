@@ -5,7 +5,7 @@ import {
   type SectionKind,
   type Segment,
 } from "@/lib/chart/chart";
-import type { Habits } from "./looseChords";
+import type { Habits } from "./habits";
 import type { TextFields } from "./parsedSong";
 import { SymbolTable } from "./symbolTable";
 

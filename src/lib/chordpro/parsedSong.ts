@@ -18,6 +18,8 @@ export interface TextFields {
 /** A distinct bracket or unbracketed chord. With no pieces, it announces a new key. */
 export interface SongSymbol {
   pieces: (Chord | Remark)[];
+  /** It only flags a stretch of the text, which had no brackets, as a possible chord. */
+  bare: boolean;
   /** The key that it is written in, or null for the song's opening key. */
   key: Key | null;
   /** The semitones that the text itself moves it by. */

@@ -1,6 +1,6 @@
 import { NO_SYMBOL, type Segment } from "@/lib/chart/chart";
 import { textSegment } from "./draft";
-import type { LooseWord } from "./looseChords";
+import type { LooseWord } from "./looseWords";
 import type { SymbolTable } from "./symbolTable";
 
 const WIDE =
@@ -24,15 +24,22 @@ function columnsOf(text: string): number[] | null {
   return columns;
 }
 
+function symbolFor(word: LooseWord, table: SymbolTable): number {
+  if (word.verdict === "stuck") return table.useStuck(word.text);
+  return table.usePieces(
+    word.verdict === "chords" ? word.pieces : [{ kind: "mark", text: word.text }],
+  );
+}
+
 /** Keeps chords where they stand in their own line. */
 export function placeInLine(text: string, words: LooseWord[], table: SymbolTable): Segment[] {
   const segments: Segment[] = [];
   let symbol = NO_SYMBOL;
   let start = 0;
   for (const word of words) {
-    if (!word.taken) continue;
+    if (word.verdict === "text") continue;
     if (word.start > 0) segments.push({ symbol, text: text.slice(start, word.start), style: 0 });
-    symbol = table.usePieces(word.pieces);
+    symbol = symbolFor(word, table);
     start = word.start + word.text.length;
   }
   segments.push({ symbol, text: text.slice(start), style: 0 });
@@ -55,8 +62,7 @@ export function placeOverLyric(
     let end = below ? start : Math.max(start, Math.min(column, lyric.length));
     while (below && (below[end + 1] ?? Infinity) <= column) end++;
     (segments[segments.length - 1] as Segment).text = lyric.slice(start, end);
-    const symbol = table.usePieces(word.taken ? word.pieces : [{ kind: "mark", text: word.text }]);
-    segments.push({ symbol, text: "", style: 0 });
+    segments.push({ symbol: symbolFor(word, table), text: "", style: 0 });
     start = end;
   }
   (segments[segments.length - 1] as Segment).text = lyric.slice(start);

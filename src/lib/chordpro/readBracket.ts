@@ -12,6 +12,8 @@ const NAMES_A_THING =
 const PLAYING_WORD =
   /^\(?(?:hold|stop|riff|bass|barr?e|single|strum|let|mute|only|once|to|or|ou|o)\b/i;
 
+const MISTYPED_CHORD = /^[A-H][#b]?(?:[a-z]{1,5}\d+|[b-df-gj-np-tv-xz])$/;
+
 function isChordAmongWords(words: Word[], texts: string[], index: number): boolean {
   const { kind, chord } = words[index] as Word;
   if (kind === "sure") return true;
@@ -39,6 +41,7 @@ export const readBracket = remembering((typed): WrittenPiece[] => {
   const chord = readChord(toHalfWidth(text));
   if (chord) return [chord];
   if (isSectionName(text)) return [{ kind: "mark", text }];
+  if (MISTYPED_CHORD.test(text) && !readWord(text).chord) return [{ kind: "stuck", text }];
   const texts = text.split(/ +/);
   const words = texts.map(readWord);
   return words.flatMap((word, index): WrittenPiece[] => {

@@ -1,5 +1,5 @@
 import { Draft } from "./draft";
-import type { Habits } from "./looseChords";
+import type { Habits } from "./habits";
 import { applyDirective, isKnown, parseDirective } from "./readDirective";
 import { readGridLine, readLine } from "./readLine";
 import { isSungLine, trimTab } from "./tabs";

@@ -7,11 +7,15 @@ export interface Part {
   /** The key named at its start, or null when it carries on in the key before. */
   named: WrittenKey | null;
   transpose: number;
+  /** Where it starts in the table's `symbols` and `played`. */
+  firstSymbol: number;
+  firstPlayed: number;
 }
 
 export interface DraftSymbol {
   /** Empty for the symbol that announces its part's key. */
   pieces: WrittenPiece[];
+  bare: boolean;
   /** Where it is shown, and where it was written. They differ in a recalled chorus. */
   part: number;
   home: number;
@@ -21,7 +25,7 @@ export interface DraftSymbol {
 export class SymbolTable {
   readonly symbols: DraftSymbol[] = [];
   readonly played: number[] = [];
-  readonly parts: Part[] = [{ named: null, transpose: 0 }];
+  readonly parts: Part[] = [{ named: null, transpose: 0, firstSymbol: 0, firstPlayed: 0 }];
   /** Whether the song, and the current part, have shown a chord yet. */
   hasChords = false;
   partHasChords = false;
@@ -36,7 +40,12 @@ export class SymbolTable {
 
   /** Starts a part, and returns the symbol that announces its key. */
   startPart(): number {
-    this.parts.push({ named: null, transpose: this.part.transpose });
+    this.parts.push({
+      named: null,
+      transpose: this.part.transpose,
+      firstSymbol: this.symbols.length,
+      firstPlayed: this.played.length,
+    });
     this.partHasChords = false;
     this.byBracket = new Map();
     this.byPieces = new Map();
@@ -60,21 +69,28 @@ export class SymbolTable {
     return symbol;
   }
 
+  /** Flags text that looks like a chord, but that cannot be moved with any confidence. */
+  useStuck(text: string): number {
+    const symbol = this.add([{ kind: "stuck", text }], true);
+    this.played.push(symbol);
+    return symbol;
+  }
+
   /** Plays an earlier symbol again, in the current part. */
   useAgain(earlier: number): number {
-    const { pieces, part, home } = this.symbols[earlier] as DraftSymbol;
+    const { pieces, bare, part, home } = this.symbols[earlier] as DraftSymbol;
     const unmoved = part === this.parts.length - 1;
-    const symbol = unmoved ? earlier : (this.recalled.get(earlier) ?? this.add(pieces, home));
+    const symbol = unmoved ? earlier : (this.recalled.get(earlier) ?? this.add(pieces, bare, home));
     if (!unmoved) this.recalled.set(earlier, symbol);
     this.played.push(symbol);
     return symbol;
   }
 
-  private add(pieces: WrittenPiece[], home = this.parts.length - 1): number {
+  private add(pieces: WrittenPiece[], bare = false, home = this.parts.length - 1): number {
     if (!this.partHasChords && pieces.some(({ kind }) => kind === "chord")) {
       this.hasChords = true;
       this.partHasChords = true;
     }
-    return this.symbols.push({ pieces, part: this.parts.length - 1, home }) - 1;
+    return this.symbols.push({ pieces, bare, part: this.parts.length - 1, home }) - 1;
   }
 }

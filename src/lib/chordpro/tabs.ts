@@ -8,7 +8,14 @@ const STAFF = /^(?:[A-Za-z]{1,3}[#♯♭]?\d? *)?[|:[]*[-\d][-\d|:hpbrsvxXtHP/\\
 export function isStaffLine(line: string): boolean {
   const [staff] = STAFF.exec(line) ?? [];
   if (!staff?.includes("--") || !/[|:]|-\d|\d-|^\w-{8}/.test(staff)) return false;
-  return staff.length === line.length || /\| *[\d(]*x?\d*$|-{4}.*-{4}/.test(staff.slice(-200));
+  // Bars of beats, as in "|---- ----|[G]---- ----|", are chords and rhythm.
+  if (!/\d/.test(staff) && staff.includes("- -")) return false;
+  const rest = line.slice(staff.length);
+  return (
+    rest === "" ||
+    (/[| ]$/.test(staff) && !rest.includes("--") && !rest.includes("|")) ||
+    /-\d.*-{3}/.test(staff.slice(0, 200))
+  );
 }
 
 /** Whether a line inside a tab block is really a lyric with chords, as after a missing `{eot}`. */

@@ -1,6 +1,8 @@
 /** The inside of a character class for the letters of any script that lyrics are likely to use. */
 export const LETTER_RANGES = String.raw`A-Za-zÀ-ÖØ-öø-ɏ\u0370-\u0393\u0395-\u1fff\u3041-\u30fa\u30fc-\ud7ff\uff66-\uff9f`;
 
+export const LETTER = new RegExp(`[${LETTER_RANGES}]`);
+
 const FULL_WIDTH = /[！-～]/g;
 const FULL_WIDTH_OFFSET = 0xfee0;
 

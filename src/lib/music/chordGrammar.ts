@@ -25,7 +25,7 @@ const ATOM = [
   QUALITY_WORD,
   "mi(?![a-z])|[mM]",
   String.raw`\d(?![xX](?!\d))(?:rd|th|[#b♯♭](?!\d))?`,
-  String.raw`[#b♯♭](?=\d)`,
+  String.raw`[#b♯♭](?=\d)|(?<=#)b`,
   "[+Δ△∆^º°˚øØ²⁴⁵⁶⁷⁹]",
   `[-−–](?![-−–>]|${NEXT_NOTE})`,
   String.raw`/(?=[#b♯♭+-]?\d|maj|add|sus)`,
@@ -37,15 +37,15 @@ const END = String.raw`(?=${NEXT_NOTE}|[xX]\d|\d[xX]|[^\d#♯♭${LETTER_RANGES}
 const BASS_END = `(?![+º°])${END}`;
 
 function chordPattern(gap: string): string {
-  const slash = `(${gap}[/\\\\]${gap}|${gap}on${gap})(${NOTE_PATTERN})${BASS_END}`;
+  const slash = `(${gap}[/\\\\]${gap}|${gap}on${gap}(?=[A-Z]))(${NOTE_PATTERN})${BASS_END}`;
   const bracketed = String.raw`(\((?:on ?|/))(${NOTE_PATTERN})(\))`;
-  const suffix = gap ? `(?: (?=[msda7]))?${SUFFIX}` : SUFFIX;
+  const suffix = gap ? `(?: (?=[msda7(]))?${SUFFIX}` : SUFFIX;
   return `(${NOTE_PATTERN})(${suffix})(?:${slash}|${bracketed}|${END})`;
 }
 
 const CHORD_HERE = new RegExp(chordPattern(""), "y");
 const SPACED_CHORD = new RegExp(`^${chordPattern(" *")}$`);
-const BASS_HERE = new RegExp(`(/|on)(${NOTE_PATTERN})${BASS_END}`, "y");
+const BASS_HERE = new RegExp(`(/|on(?=[A-Z]))(${NOTE_PATTERN})${BASS_END}`, "y");
 /** Fm# and Sim♭ are slips for F#m and Si♭m. */
 const LATE_SIGN = /^([A-H]|Do|Re|Mi|Fa|Sol|La|Si|DO|RE|MI|FA|SOL|LA|SI)(m|-)([#♯b♭])$/;
 

@@ -72,7 +72,7 @@ export function findDialect(
     if (root.family === "solfege" && !lowercase && root.text !== "Do") sureSolfege++;
     if (!lowercase) capitals++;
     if (quality === "minor") minors++;
-    else if (lowercase) bareLowercase++;
+    else if (lowercase && quality !== "open") bareLowercase++;
   }
   const [alphabet, bareBIsFlat] = letterAlphabet(notes, markedGerman);
   const accented = solfege > 0 && notes.some(({ text }) => /^ré/i.test(text));
@@ -80,7 +80,7 @@ export function findDialect(
   const german = alphabet.naturals === GERMAN.naturals;
   return {
     bareBIsFlat,
-    lowercaseIsMinor: german || (capitals > 0 && bareLowercase >= minors),
+    lowercaseIsMinor: german || (capitals > 0 && bareLowercase > minors),
     lettersOnly: sureSolfege === 0 && letters > solfege + 1,
     letters: alphabet,
     solfege: syllables,
@@ -104,8 +104,7 @@ export function settleChord(written: WrittenChord, dialect: Dialect): Chord | Re
   const impliedMinor =
     dialect.lowercaseIsMinor &&
     root?.casing === "lower" &&
-    quality !== "minor" &&
-    quality !== "diminished";
+    (quality === "major" || quality === "dominant");
   return {
     kind: "chord",
     written,

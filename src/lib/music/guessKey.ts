@@ -1,42 +1,103 @@
 import type { Chord } from "./dialect";
 import { keyOf, type Key } from "./key";
-import { pitchOf, simplify, wrapOctave } from "./note";
+import { pitchOf, simplify, type Note } from "./note";
 
-/** How much each chord speaks for a key, by its root's semitones above the tonic. */
+/** A major or minor triad, and its share of a song. */
+interface Triad {
+  root: Note;
+  pitch: number;
+  minor: boolean;
+  share: number;
+}
+
+/** What a stretch of a song says about its key. */
+export interface Harmony {
+  triads: Triad[];
+  first: Chord | undefined;
+  last: Chord | undefined;
+}
+
+/**
+ * How much a major and a minor chord speak for a key, by their root's semitones above its tonic.
+ * These were fitted by logistic regression to 1,550 public charts that name their key, and rounded.
+ */
 const IN_MAJOR = {
-  major: [3, -2, 0, -1, -0.5, 2, -3, 2, -1, -0.5, 0, -1],
-  minor: [-2, -3, 1.5, -3, 1, -0.5, -2, -1, -3, 1.5, -3, -1],
+  major: [13, -7, -2, 0, -3, 8, -7, 7, 0, -2, -2, -7],
+  minor: [-9, -12, 3, -11, 3, -3, -6, -7, -13, 8, -13, -4],
 };
 const IN_MINOR = {
-  major: [-2, -1, -1, 1, -3, 0, -3, 2, 1.5, -3, 1.5, -3],
-  minor: [3, -3, -1, -3, -3, 2, -3, 1, -3, -3, -1, -3],
+  major: [-5, -6, -5, 3, -13, 1, -9, 5, 3, -11, 3, -12],
+  minor: [14, -11, -5, -11, -12, 4, -13, 3, -9, -9, -2, -12],
 };
+const OPENS_ON_TONIC = 2;
+const CLOSES_ON_TONIC = 0.7;
+const MOST_FOREIGN_SHARE = 0.1;
 
-function isTonic(chord: Chord | undefined, key: Key): boolean {
+/** A diminished chord or a lone bass could belong to any key, so it counts only when nothing else does. */
+const HARDLY_ANY = 1e-6;
+
+/** `chords` are in the order of first use, and `uses` says how often each is played. */
+export function findHarmony(chords: Chord[], uses: number[], last: Chord | undefined): Harmony {
+  const triads: Triad[] = [];
+  const byName = new Map<number, Triad>();
+  chords.forEach(({ root, bass, quality }, index) => {
+    const note = root ?? bass ?? 0;
+    const pitch = pitchOf(note);
+    const minor = quality === "minor" || quality === "diminished";
+    const share = root === null || quality === "diminished" ? HARDLY_ANY : (uses[index] ?? 0);
+    const name = minor ? pitch + 12 : pitch;
+    const triad = byName.get(name) ?? { root: note, pitch, minor, share: 0 };
+    if (triad.share === 0) triads.push(triad);
+    triad.share += share;
+    byName.set(name, triad);
+  });
+  // Shares go by the square root of the uses, so that one long vamp cannot outvote the song.
+  const total = triads.reduce((sum, { share }) => sum + Math.sqrt(share), 0);
+  for (const triad of triads) triad.share = Math.sqrt(triad.share) / total;
+  return { triads, first: chords[0], last };
+}
+
+function weightOf({ pitch, minor }: Triad, key: Pick<Key, "pitch" | "minor">): number {
+  const table = key.minor ? IN_MINOR : IN_MAJOR;
+  return (minor ? table.minor : table.major)[(pitch - key.pitch + 12) % 12] as number;
+}
+
+function isTonic(chord: Chord | undefined, key: Pick<Key, "pitch" | "minor">): boolean {
   if (!chord || chord.root === null || pitchOf(chord.root) !== key.pitch) return false;
   return chord.quality === "open" || (chord.quality === "minor") === key.minor;
 }
 
-/** How well chords, in the order played, fit a key. */
-export function scoreKey(chords: Chord[], key: Key): number {
-  const table = key.minor ? IN_MINOR : IN_MAJOR;
-  let sum = 0;
-  for (const { root, quality } of chords) {
-    if (root === null || quality === "diminished") continue;
-    sum +=
-      table[quality === "minor" ? "minor" : "major"][wrapOctave(pitchOf(root) - key.pitch)] ?? 0;
+export function scoreKey(
+  { triads, first, last }: Harmony,
+  key: Pick<Key, "pitch" | "minor">,
+): number {
+  let score =
+    (isTonic(first, key) ? OPENS_ON_TONIC : 0) + (isTonic(last, key) ? CLOSES_ON_TONIC : 0);
+  for (let index = 0; index < triads.length; index++) {
+    const triad = triads[index] as Triad;
+    score += triad.share * weightOf(triad, key);
   }
-  const ends = Number(isTonic(chords[0], key)) + Number(isTonic(chords[chords.length - 1], key));
-  return sum / (chords.length || 1) + 0.3 * ends;
+  return score;
 }
 
-export function guessKey(chords: Chord[]): Key | null {
-  let best: Key | null = null;
+/** Whether the key's own chord is played, and hardly any chord is foreign to it. */
+export function fitsKey({ triads }: Harmony, key: Key): boolean {
+  const foreign = triads.filter((triad) => weightOf(triad, key) < 0);
+  return (
+    triads.some(({ pitch, minor }) => pitch === key.pitch && minor === key.minor) &&
+    foreign.reduce((sum, { share }) => sum + share, 0) <= MOST_FOREIGN_SHARE
+  );
+}
+
+/** The likeliest key among those whose own chord is played, spelt as that chord is. */
+export function guessKey(harmony: Harmony): Key | null {
+  let best: Triad | null = null;
   let bestScore = -Infinity;
-  for (const chord of new Set(chords)) {
-    const key = keyOf(simplify(chord.root ?? chord.bass ?? 0), chord.quality === "minor");
-    const score = scoreKey(chords, key);
-    if (score > bestScore) [best, bestScore] = [key, score];
+  for (const triad of harmony.triads) {
+    const score = scoreKey(harmony, triad);
+    if (score <= bestScore) continue;
+    best = triad;
+    bestScore = score;
   }
-  return best;
+  return best && keyOf(simplify(best.root), best.minor);
 }

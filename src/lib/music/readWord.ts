@@ -46,7 +46,10 @@ function lengthAt(pattern: RegExp, text: string, at: number): number {
 function certaintyOf({ root, suffix, bass }: WrittenChord): WordKind {
   if (!root) return bass?.casing === "lower" ? "doubtful" : "plain";
   if (!CHORD_NUMBERS.test(suffix)) return "doubtful";
-  const marked = bass !== null || !WORD_SUFFIX.test(suffix) || /[#♯♭]/.test(root.text);
+  const marked =
+    bass !== null ||
+    /[#♯♭\d]/.test(root.text + suffix) ||
+    (root.family === "letter" && !WORD_SUFFIX.test(suffix));
   if (root.casing === "lower") return marked && !bass ? "plain" : "doubtful";
   if (marked || /^[BDG]b|^[AE]bm/.test(root.text + suffix)) return "sure";
   return root.family === "letter" && /^[mM-]?$/.test(suffix) ? "plain" : "doubtful";
@@ -129,6 +132,10 @@ export const readWord = remembering((typed): Word => {
   );
   const chords = pieces.filter((piece) => piece.kind === "chord");
   const kind = kindOf(pieces, chords, scanned.prose);
+  // A bass that moved under a root that did not would make a chord that nobody wrote.
+  if (pieces[0]?.kind === "stuck" && pieces[1]?.text === "/") {
+    return { kind: "stuck", pieces: [{ kind: "stuck", text: typed }], chord: null };
+  }
   const untouched = pieces.every((piece) => piece.kind === "mark");
   return {
     kind,
