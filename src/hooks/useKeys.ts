@@ -1,4 +1,5 @@
-import { useEffect, useLayoutEffect, useRef } from "react";
+import { useEffect } from "react";
+import useLatestCallback from "use-latest-callback";
 import { listenForKeys } from "@/services/pedal";
 
 /** Reports presses of these keys while enabled. A new `onKey` does not disturb the listener. */
@@ -7,12 +8,6 @@ export function useKeys(
   onKey: (key: string) => void,
   enabled: boolean,
 ): void {
-  const latest = useRef(onKey);
-  useLayoutEffect(() => {
-    latest.current = onKey;
-  });
-  useEffect(
-    () => (enabled ? listenForKeys(keys, (key) => latest.current(key)) : undefined),
-    [keys, enabled],
-  );
+  const report = useLatestCallback(onKey);
+  useEffect(() => (enabled ? listenForKeys(keys, report) : undefined), [keys, report, enabled]);
 }
