@@ -2,7 +2,7 @@ import type { Chart } from "@/lib/chart/chart";
 import { FONT_SCALE } from "@/lib/song/perfState";
 import { blocksOf } from "./blocks";
 import { layOutChart } from "./layOutChart";
-import { COLUMN_GAP_PX, sizeAt } from "./proportions";
+import { COLUMN_GAP_PX, sizeAt, TOP_MARGIN_PX } from "./proportions";
 import type { ChartLayout, LayoutOptions, Row } from "./rows";
 
 export const SMALLEST_READABLE = 15;
@@ -28,15 +28,15 @@ function dealt(
 ): Row[] | null {
   const rows: Row[] = [];
   let index = 0;
-  let top = 0;
+  let top = TOP_MARGIN_PX;
   for (const group of groups) {
     const needed = group.reduce((sum, row) => sum + row.height, 0);
-    if (top > 0 && top + needed > height) {
+    if (top > TOP_MARGIN_PX && top + needed > height) {
       index++;
-      top = 0;
+      top = TOP_MARGIN_PX;
     }
     for (const row of group) {
-      if (top === 0 && row.kind === "gap") continue;
+      if (top === TOP_MARGIN_PX && row.kind === "gap") continue;
       rows.push({ ...row, left: index * (column.width + COLUMN_GAP_PX), top });
       top += row.height;
       if (index >= columns || top > height) return null;

@@ -16,6 +16,7 @@ import {
   LINE_SPACING,
   SYMBOL_LEADING,
   TEXT_LEADING,
+  TOP_MARGIN_PX,
 } from "./proportions";
 import type { Cell, ChartLayout, ChartWords, LayoutOptions, Row, RowKind } from "./rows";
 import { staves } from "./staves";
@@ -108,7 +109,7 @@ export function layOutChart(chart: Chart, options: LayoutOptions): ChartLayout {
   const spacing = Math.round(options.size * LINE_SPACING);
   const formats: Partial<Record<RowKind, Format>>[] = [{}, {}];
   const rows: Row[] = [];
-  let top = 0;
+  let top = TOP_MARGIN_PX;
   let line = 0;
 
   function formatFor(kind: RowKind, inChorus: boolean): Format {

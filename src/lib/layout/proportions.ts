@@ -23,9 +23,10 @@ export const KIND_SIZE: Record<RowKind, number> = {
   note: 0.72,
   gap: 0.7,
 };
-export const SYMBOL_LEADING = 1.2;
-export const TEXT_LEADING = 1.3;
-export const LINE_SPACING = 0.16;
+export const SYMBOL_LEADING = 1.1;
+export const TEXT_LEADING = 1.24;
+/** Under each row, so that a chord is nearer to its own words than to the line above. */
+export const LINE_SPACING = 0.32;
 export const CONTINUATION_INDENT = 0.9;
 /** Between two chords: the space wanted, and the least accepted to keep a word in one piece. */
 export const SYMBOL_GAP = 0.45;
@@ -34,4 +35,5 @@ export const LEAST_SYMBOL_GAP = 0.22;
 export const LABEL_PADDING = 0.4;
 
 export const CHORUS_INDENT_PX = 16;
+export const TOP_MARGIN_PX = 8;
 export const COLUMN_GAP_PX = 28;

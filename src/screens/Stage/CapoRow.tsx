@@ -71,7 +71,7 @@ export function CapoRow(props: CapoRowProps): ReactElement {
             onPress={() => onChord(grip)}
           >
             <AppText variant="control" ink="chord">
-              {grip.name}
+              {grip.name.replaceAll(" ", "")}
             </AppText>
           </Touchable>
         ))}
@@ -106,7 +106,7 @@ const useStyles = themedStyles((palette) => ({
   chord: {
     minWidth: STAGE_TOUCH_TARGET,
     minHeight: STAGE_TOUCH_TARGET,
-    paddingHorizontal: 3,
+    paddingHorizontal: 5,
     alignItems: "center",
     justifyContent: "center",
   },

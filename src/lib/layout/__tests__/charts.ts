@@ -1,0 +1,53 @@
+import { buildChart } from "@/lib/chart/buildChart";
+import { pitchInForce } from "@/lib/chart/pitch";
+import { readSong } from "@/lib/chordpro/readSong";
+import { layOutChart } from "../layOutChart";
+import { bundledFonts } from "../measurer";
+
+export const WORDS = {
+  section: (kind, number) => `${kind} ${number}`.trim(),
+  keyChange: (key) => `Key change: ${key}`,
+  leftBehind: (chords) => `Not transposed: ${chords}`,
+  tabLeftBehind: "Tab not transposed",
+};
+
+const SONG = { key: null, defaultCapo: 0, writtenChords: "shapes" };
+const NOTATION = { spelling: "key", names: "written", capoDisplay: "shapes" };
+
+export function chartFrom(text, transpose = 0) {
+  const parsed = readSong(text, false);
+  return buildChart(
+    parsed,
+    SONG,
+    pitchInForce(parsed, SONG, { transpose, capo: null }, null),
+    NOTATION,
+  );
+}
+
+export const optionsFor = (width, size = 22) => ({
+  width,
+  size,
+  words: WORDS,
+  measurer: bundledFonts,
+});
+
+export const layoutFrom = (text, { width = 358, size = 22, transpose = 0 } = {}) =>
+  layOutChart(chartFrom(text, transpose), optionsFor(width, size));
+
+/** Each row as ChordPro, with `~` for a joining hyphen. */
+export const drawn = ({ rows }) =>
+  rows.map(({ cells }) =>
+    cells
+      .map(
+        ({ symbol, text, hyphen }) =>
+          `${symbol ? `[${symbol.text}]` : ""}${text}${hyphen ? "~" : ""}`,
+      )
+      .join(""),
+  );
+
+export const verses = (count) =>
+  Array.from(
+    { length: count },
+    (_, index) =>
+      `Verse ${index + 1}:\n[G]Lanterns on the [C]water, all the [D]way back home\n[Em]Row it [C]slow`,
+  ).join("\n\n");

@@ -1,0 +1,200 @@
+import fc from "fast-check";
+import { layOutChart } from "../layOutChart";
+import { bundledFonts, widthOf } from "../measurer";
+import { chordAt } from "../places";
+import { sizeAt } from "../proportions";
+import { chartFrom, drawn, layoutFrom, optionsFor } from "./charts";
+
+describe("a sung line", () => {
+  it("wraps between words and indents what continues", () => {
+    const layout = layoutFrom("[G]Lanterns on the [C]water, all the [D]way back home");
+    expect(drawn(layout)).toEqual(["[G]Lanterns on the [C]water, all the [D]way", "back home"]);
+    expect(layout.rows.map((row) => row.indent > 0)).toEqual([false, true]);
+  });
+
+  it("takes no chord row without chords, and no lyric row without words", () => {
+    const [both, words, chords] = layoutFrom("[G]Rain\nOn tin\n[C] [D]").rows;
+    expect([both.symbolHeight > 0, both.textHeight > 0]).toEqual([true, true]);
+    expect(words.symbolHeight).toBe(0);
+    expect(chords.textHeight).toBe(0);
+  });
+
+  it("moves a word with a chord inside it whole", () => {
+    expect(drawn(layoutFrom("Lanterns on the water, all to[G]geth[D]er"))).toEqual([
+      "Lanterns on the water, all",
+      "to[G]geth[D]er",
+    ]);
+  });
+
+  it("joins syllables that a wide chord pulls apart, but not words", () => {
+    expect(drawn(layoutFrom("[Cmaj7]a[G]lone [Cmaj7]I [G]go"))).toEqual([
+      "[Cmaj7]a~[G]lone [Cmaj7]I [G]go",
+    ]);
+  });
+
+  it("gives a chord with no lyric its own width", () => {
+    const [first] = layoutFrom("[Cmaj7][G]Rain").rows[0].cells;
+    expect(first.width).toBeGreaterThan(first.symbolWidth);
+  });
+
+  it("gives up the indent before it breaks a word, and breaks only one wider than the screen", () => {
+    const layout = layoutFrom("a remember Donaudampfschiff", { width: 330, size: 66 });
+    expect(drawn(layout)).toEqual(["a", "remember", "Donauda~", "mpfschiff"]);
+  });
+
+  it("wraps Japanese between characters, and never before closing marks or small kana", () => {
+    expect(drawn(layoutFrom("あいうえおかきくけ、さしすせそたちきゃく", { width: 200 }))).toEqual([
+      "あいうえおかきく",
+      "け、さしすせそた",
+      "ちきゃく",
+    ]);
+  });
+
+  it("keeps French punctuation with its word", () => {
+    expect(drawn(layoutFrom("Sur le pont, la nuit\u00a0!", { width: 195 }))).toEqual([
+      "Sur le pont, la",
+      "nuit !",
+    ]);
+  });
+});
+
+it("breaks a bar line after a bar", () => {
+  const rows = drawn(
+    layoutFrom("| Bm . . . | E . . . | A . . . | F#m . . . | D . . . |", { width: 250 }),
+  );
+  expect(rows.length).toBeGreaterThan(1);
+  expect(rows.every((row) => row.endsWith("|"))).toBe(true);
+});
+
+it("says that a tab or an unreadable chord was left behind, only once the chart has moved", () => {
+  const text = "{key: C}\n[C]Rain [G7zz9]on\n{sot}\ne|--0--|\n{eot}";
+  const notes = (transpose) => {
+    const layout = layoutFrom(text, { transpose });
+    return drawn(layout).filter((_, index) => layout.rows[index].kind === "note");
+  };
+  expect(notes(0)).toEqual([]);
+  expect(notes(2)).toEqual(["Not transposed: G7zz9", "Tab not transposed"]);
+});
+
+it("finds the chord under a finger", () => {
+  const layout = layoutFrom("[G]Lanterns on the [C]water");
+  const x = layout.rows[0].cells[0].width;
+  expect(chordAt(layout, x + 4, layout.rows[0].top + 5, 24).text).toBe("C");
+  expect(chordAt(layout, x / 2, layout.rows[0].top + 5, 24)).toBeNull();
+});
+
+it.each([
+  ["one 100 KB word", "a".repeat(100_000)],
+  ["50,000 brackets", "[".repeat(50_000)],
+  ["30,000 chords in a word", `a${"[C]".repeat(30_000)}b`],
+  ["one 100 KB annotation", `[*${"word ".repeat(19_000)}]a`],
+  ["100 KB of spaces between two words", `[C]a${" ".repeat(100_000)}b`],
+])("lays out %s", (_name, text) => {
+  const { rows, width } = layoutFrom(text);
+  const widest = rows.map(({ cells }) => cells.reduce((sum, cell) => sum + cell.width, 0));
+  expect(rows.length).toBeGreaterThan(1);
+  expect(widest.every((used) => used <= width + 0.01)).toBe(true);
+});
+
+describe("over random charts, widths and sizes", () => {
+  const chord = fc.constantFrom(
+    "C",
+    "Am",
+    "F#m7b5/C#",
+    "Bbmaj7",
+    "G D/F# Em",
+    "*hold it here a while",
+    "N.C.",
+  );
+  const syllable = fc.constantFrom("a", "lan", "tern", "ing", "Wo", "müh", "i", "strength");
+  const japanese = fc.constantFrom("さ", "くら", "夜、", "きょう", "「海」", "だった。");
+  const chorded = (part) =>
+    fc
+      .tuple(fc.option(chord, { freq: 2 }), part)
+      .map(([name, text]) => (name ? `[${name}]${text}` : text));
+  const joined = (part, most, by) =>
+    fc.array(part, { minLength: 1, maxLength: most }).map((parts) => parts.join(by));
+  const word = joined(chorded(syllable), 4, "");
+  const line = fc.oneof(
+    joined(
+      fc.oneof(
+        word,
+        word,
+        chord.map((name) => `[${name}]`),
+      ),
+      10,
+      " ",
+    ),
+    joined(chorded(japanese), 16, ""),
+    joined(word, 6, " ").map((text) => `{c: ${text}}`),
+    joined(word, 6, " ").map((text) => `{soc}\n${text}\n{eoc}`),
+  );
+  const charts = fc.record({
+    chart: fc
+      .tuple(joined(line, 5, "\n"), fc.integer({ min: -11, max: 11 }))
+      .map(([text, by]) => chartFrom(text, by)),
+    width: fc.integer({ min: 288, max: 1000 }),
+    size: fc.integer({ min: 8, max: 30 }).map((tenths) => sizeAt(tenths / 10)),
+  });
+  const always = (check) =>
+    fc.assert(
+      fc.property(charts, ({ chart, width, size }) =>
+        check(layOutChart(chart, optionsFor(width, size)), chart),
+      ),
+      { numRuns: 400 },
+    );
+  const unspaced = (texts) => texts.join("").replaceAll(" ", "");
+  const textOf = (row) => row.cells.map((cell) => cell.text).join("");
+
+  it("cuts nothing off, and lets no chord touch another", () => {
+    always(({ rows, width }) => {
+      for (const { cells, indent, size } of rows) {
+        let x = indent;
+        let chordEnd = -Infinity;
+        for (const cell of cells) {
+          if (cell.symbol) {
+            expect(x - chordEnd).toBeGreaterThanOrEqual(size * 0.2);
+            chordEnd = x + cell.symbolWidth;
+          }
+          x += cell.width;
+        }
+        expect(x).toBeLessThanOrEqual(width + 0.01);
+      }
+    });
+  });
+
+  it("keeps every word and chord, in order, in rows that do not overlap", () => {
+    always(({ rows }, chart) => {
+      const own = rows.filter((row) => row.kind === "sung" || row.kind === "comment");
+      const cells = own.flatMap((row) => row.cells);
+      const segments = chart.lines
+        .filter((l) => l.kind === "sung" || l.kind === "comment")
+        .flatMap((l) => l.segments);
+      expect(unspaced(cells.map((cell) => (cell.symbol?.text ?? "") + cell.text))).toBe(
+        unspaced(segments.map(({ symbol, text }) => (chart.symbols[symbol]?.text ?? "") + text)),
+      );
+      rows
+        .slice(1)
+        .forEach((row, index) => expect(row.top).toBe(rows[index].top + rows[index].height));
+    });
+  });
+
+  it("never starts a row with Japanese closing marks or small kana, where there is room to wrap", () => {
+    always(({ rows, width, size }) => {
+      const starts = width < size * 12 ? [] : rows.map((row) => textOf(row).charAt(0));
+      expect(starts.join("")).not.toMatch(/[、。」ょっ]/);
+    });
+  });
+
+  it("keeps a word whole unless it is wider than the screen", () => {
+    fc.assert(
+      fc.property(joined(joined(syllable, 4, ""), 12, " "), charts, (text, { width, size }) => {
+        const fits = (each) => widthOf(each, bundledFonts("regular"), size) <= width;
+        const shown = layoutFrom(text, { width, size }).rows.flatMap((row) =>
+          textOf(row).split(" "),
+        );
+        expect(shown).toEqual(expect.arrayContaining(text.split(" ").filter(fits)));
+      }),
+    );
+  });
+});

@@ -1,0 +1,54 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import * as v from "valibot";
+import { useNotices } from "../notices";
+import { persistedStore } from "../persisted";
+
+const written = () => new Promise((resolve) => setTimeout(resolve, 5));
+
+async function start() {
+  const store = persistedStore("tuning", v.object({ fret: v.number() }), { fret: 0 });
+  await store.load();
+  return store;
+}
+
+beforeEach(async () => {
+  await AsyncStorage.clear();
+  useNotices.setState({ notices: [] });
+});
+
+it("keeps a change over a restart", async () => {
+  (await start()).setState({ fret: 3 });
+  await written();
+  expect((await start()).getState()).toEqual({ fret: 3 });
+  expect(useNotices.getState().notices).toEqual([]);
+});
+
+it.each(['{"format":1,"da', '{"format":2,"data":{"fret":5}}'])(
+  "sets %s aside, and says so",
+  async (text) => {
+    await AsyncStorage.setItem("tuning", text);
+    const store = await start();
+    expect(store.getState()).toEqual({ fret: 0 });
+    store.setState({ fret: 1 });
+    await written();
+    expect(await AsyncStorage.getItem("tuning.unreadable")).toBe(text);
+    expect(useNotices.getState().notices).toHaveLength(1);
+  },
+);
+
+it("never writes over what it could not read", async () => {
+  (await start()).setState({ fret: 3 });
+  await written();
+  AsyncStorage.getItem.mockRejectedValueOnce(new Error("busy"));
+  (await start()).setState({ fret: 7 });
+  await written();
+  expect((await start()).getState()).toEqual({ fret: 3 });
+});
+
+it("reports a failed write", async () => {
+  const store = await start();
+  AsyncStorage.setItem.mockRejectedValueOnce(new Error("full"));
+  store.setState({ fret: 1 });
+  await written();
+  expect(useNotices.getState().notices).toMatchObject([{ tone: "error" }]);
+});
