@@ -11,6 +11,6 @@ module.exports = {
     "^@assets/(.*)$": "<rootDir>/assets/$1",
   },
   transformIgnorePatterns: [
-    "/node_modules/(?!(react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|@gorhom|linebreak))",
+    "/node_modules/(?!(react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|@gorhom|linebreak|unicode-trie))",
   ],
 };

@@ -20,7 +20,7 @@ describe("a sung line", () => {
   });
 
   it("moves a word with a chord inside it whole", () => {
-    expect(drawn(layoutFrom("Lanterns on the water, all to[G]geth[D]er"))).toEqual([
+    expect(drawn(layoutFrom("Lanterns on the water, all to[G]geth[D]er", { width: 320 }))).toEqual([
       "Lanterns on the water, all",
       "to[G]geth[D]er",
     ]);
