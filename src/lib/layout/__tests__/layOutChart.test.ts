@@ -152,10 +152,8 @@ describe("over random charts, widths and sizes", () => {
         let x = indent;
         let chordEnd = -Infinity;
         for (const cell of cells) {
-          if (cell.symbol) {
-            expect(x - chordEnd).toBeGreaterThanOrEqual(size * 0.2);
-            chordEnd = x + cell.symbolWidth;
-          }
+          expect(cell.symbol ? x - chordEnd : Infinity).toBeGreaterThanOrEqual(size * 0.2);
+          if (cell.symbol) chordEnd = x + cell.symbolWidth;
           x += cell.width;
         }
         expect(x).toBeLessThanOrEqual(width + 0.01);
