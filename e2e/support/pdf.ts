@@ -16,12 +16,18 @@ async function htmlPrintedBy(page, act) {
   return job.evaluate(({ html }) => html);
 }
 
+/** The font draws some kanji and their radicals with one glyph, which PDF.js reads as the radical. */
+const asKanji = (text) => text.replace(/[\u2f00-\u2fdf]/g, (radical) => radical.normalize("NFKC"));
+
 /** A page's runs of text, gathered into lines from the top down. */
 function linesOf(items) {
   const byBaseline = new Map();
   for (const { str, transform, width } of items.filter((item) => item.str.trim())) {
     const y = Math.round(transform[5]);
-    byBaseline.set(y, [...(byBaseline.get(y) ?? []), { text: str, x: transform[4], width }]);
+    byBaseline.set(y, [
+      ...(byBaseline.get(y) ?? []),
+      { text: asKanji(str), x: transform[4], width },
+    ]);
   }
   const spaced = (run, index, runs) => {
     const before = runs[index - 1];

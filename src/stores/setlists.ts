@@ -15,8 +15,14 @@ const onDisk = new Map<string, Setlist>();
 /** New setlists that nobody has changed yet. */
 const drafts = new Set<string>();
 
+interface SetlistsState {
+  setlists: Setlist[];
+  /** The ids of those whose last save failed. Their changes wait in memory for the next one. */
+  unsaved: string[];
+}
+
 /** Every change shows at once and is saved behind. Each action resolves to whether it was saved. */
-export const useSetlists = create<{ setlists: Setlist[] }>(() => ({ setlists: [] }));
+export const useSetlists = create<SetlistsState>(() => ({ setlists: [], unsaved: [] }));
 
 function report(failure: "readFailed" | "saveFailed" | "deleteFailed"): void {
   announce((t) => t(`setlists.${failure}`), "error");
@@ -68,9 +74,15 @@ function saveLatest(id: string): Promise<boolean> {
   });
 }
 
-async function saveOrReport(id: string): Promise<boolean> {
+export async function saveSetlist(id: string): Promise<boolean> {
   const saved = await saveLatest(id);
-  if (!saved) report("saveFailed");
+  const { unsaved } = useSetlists.getState();
+  if (saved && unsaved.includes(id)) {
+    useSetlists.setState({ unsaved: unsaved.filter((other) => other !== id) });
+  } else if (!saved && !unsaved.includes(id)) {
+    useSetlists.setState({ unsaved: [...unsaved, id] });
+    report("saveFailed");
+  }
   return saved;
 }
 
@@ -83,7 +95,7 @@ export async function changeSetlist(id: string, change: SetlistChange): Promise<
   if (!setlist) return false;
   drafts.delete(id);
   put(changed(setlist, change));
-  return saveOrReport(id);
+  return saveSetlist(id);
 }
 
 function changeEntries(

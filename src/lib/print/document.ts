@@ -19,7 +19,7 @@ interface DocumentParts {
 /** Nothing in the document may run, or reach the network. */
 const POLICY = "default-src 'none'; font-src data:; style-src 'unsafe-inline'";
 
-/** In black and grey, with borders for boxes: stage printouts are mostly monochrome, and photocopied. */
+/** Dark inks, and outlines for boxes, since printouts are often monochrome or photocopied. */
 const LOOK = `
 html{-webkit-text-size-adjust:none;text-size-adjust:none}
 body{margin:0;color:#000;background:#fff;font-kerning:none;font-variant-ligatures:none;text-rendering:geometricPrecision}
@@ -34,6 +34,7 @@ header{padding-bottom:4px;margin-bottom:10px;border-bottom:1px solid #000}
 .cells>div{display:flex}
 .boxed{padding:0 ${LABEL_PADDING}em;border-radius:5px;outline:1px solid #000;outline-offset:-1px}
 .hyphen{flex:1;width:0;text-align:center}
+.chord,.raised{color:#0a2f8c}
 .raised{margin-top:-.25em}
 .comment,.mark,.sounding{color:#333}
 .stuck{text-decoration:underline}`;

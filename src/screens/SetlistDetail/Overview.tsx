@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
 import type { Setlist } from "@/lib/setlist/setlist";
+import { saveSetlist, useSetlists } from "@/stores/setlists";
 import { GUTTER } from "@/themes/metrics";
 import { ShowFields } from "./ShowFields";
 import { useHandouts } from "./useHandouts";
@@ -18,9 +19,17 @@ export function Overview({
 }): ReactElement {
   const { t } = useTranslation();
   const { shareOrder, exportPdf, exporting } = useHandouts(setlist);
+  const unsaved = useSetlists((state) => state.unsaved.includes(setlist.id));
   const count = setlist.entries.length;
   return (
     <View style={styles.overview}>
+      {unsaved && (
+        <Button
+          kind="danger"
+          label={t("setlists.saveAgain")}
+          onPress={() => saveSetlist(setlist.id)}
+        />
+      )}
       <ShowFields setlist={setlist} />
       <View style={styles.line}>
         <Button
