@@ -63,7 +63,9 @@ test("a damaged song can be imported again", async () => {
 
 test("a file that is too large is refused unread", async () => {
   const app = await restart();
-  expect(await importFiles(app, { "film.mov": "a".repeat(21 * 1024 ** 2) })).toEqual(["film.mov fileTooLarge"]);
+  expect(await importFiles(app, { "film.mov": "a".repeat(21 * 1024 ** 2) })).toEqual([
+    "film.mov fileTooLarge",
+  ]);
   expect(device.reads).not.toContain("cache/film.mov");
 });
 

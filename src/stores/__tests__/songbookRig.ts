@@ -7,7 +7,12 @@ jest.mock("expo-crypto", () => ({ randomUUID: () => require("node:crypto").rando
 
 export const INDEX = "documents/index/songs.json";
 export const pathOf = (id: string) => `documents/songs/${id}.json`;
-export const fields = (title: string, more = {}) => ({ ...BLANK_DETAILS, title, body: "[G]la", ...more });
+export const fields = (title: string, more = {}) => ({
+  ...BLANK_DETAILS,
+  title,
+  body: "[G]la",
+  ...more,
+});
 
 /** Lets the index be checked and written, as it is soon after a start or a change. */
 export const idle = () => jest.advanceTimersByTimeAsync(2000);

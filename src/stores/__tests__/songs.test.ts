@@ -28,7 +28,11 @@ test("a songbook of format 1 opens whole", async () => {
     body: "{key: G}\r\n{capo: 2}\r\n[G]Hang the [D]lantern on the [C]line\r\n",
   });
   expect(app.useSetlists.getState().setlists).toMatchObject([
-    { name: "Harbour night", date: "2027-03-13", entries: [{}, { songId: LANTERN, keyOverride: "B", capoOverride: 4 }] },
+    {
+      name: "Harbour night",
+      date: "2027-03-13",
+      entries: [{}, { songId: LANTERN, keyOverride: "B", capoOverride: 4 }],
+    },
   ]);
 });
 
@@ -99,7 +103,10 @@ test("a save stopped after each file operation leaves list and song both old or 
     seen.add(`${title}: ${body}`);
     if (steps === 0) expect(body).toBe(song.body);
   }
-  expect([...seen]).toEqual([expect.stringMatching(/^Paper Lantern: .*line\r\n$/s), "Oil Lamp: [C]new"]);
+  expect([...seen]).toEqual([
+    expect.stringMatching(/^Paper Lantern: .*line\r\n$/s),
+    "Oil Lamp: [C]new",
+  ]);
 });
 
 test("a delete stopped after each file operation never leaves a setlist naming a lost song", async () => {
@@ -114,7 +121,11 @@ test("a delete stopped after each file operation never leaves a setlist naming a
     expect(told).toBe(exists);
     seen.add(`song: ${exists}, entries: ${app.useSetlists.getState().setlists[0].entries.length}`);
   }
-  expect([...seen]).toEqual(["song: true, entries: 2", "song: true, entries: 1", "song: false, entries: 1"]);
+  expect([...seen]).toEqual([
+    "song: true, entries: 2",
+    "song: true, entries: 1",
+    "song: false, entries: 1",
+  ]);
 });
 
 test("on a full disk a save is refused and nothing changes", async () => {

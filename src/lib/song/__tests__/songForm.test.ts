@@ -8,7 +8,10 @@ import { BOXES, fillForm, fitsBody } from "../songForm";
 function formOf(body: string, edits = {}, saved = null) {
   const song = saved && { ...BLANK_DETAILS, title: "Saved", ...saved };
   const german = song?.germanNames ?? false;
-  const origin = song && { song, stated: fieldsFromText(readSong(song.body, german), song.writtenChords) };
+  const origin = song && {
+    song,
+    stated: fieldsFromText(readSong(song.body, german), song.writtenChords),
+  };
   return fillForm(readSong(body, german), edits, origin);
 }
 
@@ -59,7 +62,10 @@ describe("a song whose text names a capo", () => {
 
   test("moves its key and capo with the text's capo", () => {
     expect(formOf(text(3), {}, imported).details).toMatchObject({ key: "Bb", defaultCapo: 3 });
-    expect(formOf("{key: G}\n[G]la", {}, imported).details).toMatchObject({ key: "G", defaultCapo: 0 });
+    expect(formOf("{key: G}\n[G]la", {}, imported).details).toMatchObject({
+      key: "G",
+      defaultCapo: 0,
+    });
   });
 
   test("moves its key with the reading", () => {
@@ -80,7 +86,10 @@ test("in German names a typed B is flat, and B natural is shown as H", () => {
 });
 
 test("a song that is opened and saved untouched does not change", () => {
-  const key = fc.tuple(fc.constantFrom(..."C C# Db D Eb E F F# Gb G G# Ab A A# Bb B".split(" ")), fc.constantFrom("", "m"));
+  const key = fc.tuple(
+    fc.constantFrom(..."C C# Db D Eb E F F# Gb G G# Ab A A# Bb B".split(" ")),
+    fc.constantFrom("", "m"),
+  );
   const details = fc.record({
     title: fc.constant("Saved"),
     artist: fc.constantFrom("", "The Gulls"),
