@@ -165,3 +165,11 @@ test("a damaged or newer document costs only itself, and stays on the disk", asy
   await importSongs(page, numberedSongs(1));
   expect(await storedFiles(page)).toMatchObject(unreadable);
 });
+
+test("a tap opens the stage, also after a restart", async ({ page }) => {
+  await importSongs(page, numberedSongs(2));
+  await page.reload();
+  await songRow(page, "Song 2").click();
+  await expect(page.getByTestId("stage-header")).toContainText("Song 2");
+  await expect(page.getByTestId("chart-chord")).toHaveText(["G", "D"]);
+});

@@ -13,7 +13,10 @@ interface BodyBoxProps {
   ref: Ref<TextInput>;
 }
 
-/** The box keeps its own text, so that a keystroke never sends 100 KB back to it. */
+/**
+ * The box keeps its own text, so that a keystroke never sends 100 KB back to it. iOS's smart
+ * punctuation has no prop, and is turned off by modules/plain-typing.
+ */
 export const BodyBox = memo(function BodyBox({
   startingText,
   fits,

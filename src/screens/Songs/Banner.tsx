@@ -3,11 +3,18 @@ import { StyleSheet, type ViewProps } from "react-native";
 import { Card } from "@/components/ui/Card";
 import { GUTTER } from "@/themes/metrics";
 
-/** A card above the list. */
-export function Banner({ style, ...view }: ViewProps): ReactElement {
-  return <Card {...view} style={[styles.banner, style]} />;
+/** A card above the list, with its parts side by side. */
+export function Banner(view: ViewProps): ReactElement {
+  return <Card {...view} style={styles.banner} />;
 }
 
 const styles = StyleSheet.create({
-  banner: { marginHorizontal: GUTTER, marginBottom: 12, padding: 12, gap: 8 },
+  banner: {
+    marginHorizontal: GUTTER,
+    marginBottom: 12,
+    padding: 12,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 8,
+  },
 });

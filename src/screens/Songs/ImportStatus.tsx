@@ -29,7 +29,7 @@ export function ImportStatus(): ReactElement | null {
   }
   if (state.phase !== "running") return null;
   return (
-    <Banner style={styles.progress}>
+    <Banner>
       <ActivityIndicator color={palette.ink} />
       <AppText variant="secondary" style={styles.words}>
         {t("importing.progress", { songs: state.songsRead })}
@@ -40,6 +40,5 @@ export function ImportStatus(): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  progress: { flexDirection: "row", alignItems: "center" },
   words: { flex: 1 },
 });

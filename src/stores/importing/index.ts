@@ -47,8 +47,7 @@ async function run(sources: (() => Promise<Iterable<Found>>)[]): Promise<void> {
         breathedAt = Date.now();
       }
     }
-  });
-  enter({ phase: "summary", outcomes, stopped: stopAsked() });
+  }).finally(() => enter({ phase: "summary", outcomes, stopped: stopAsked() }));
 }
 
 function reportPickFailure(): PickedFile[] {
