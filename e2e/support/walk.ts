@@ -20,7 +20,10 @@ function findMisfits() {
     if (!text || !element.checkVisibility({ opacityProperty: true })) continue;
     if (element.closest('textarea, [data-testid="chart"], [data-testid="user-text"]')) continue;
     if (element.parentElement.closest('[aria-hidden="true"]')) continue;
-    const rects = rectsOf(node, 0, text.length);
+    // Word by word, since a space at the end of a wrapped line may hang past the edge.
+    const rects = [...text.matchAll(/\S+/g)].flatMap(({ index, 0: word }) =>
+      rectsOf(node, index, index + word.length),
+    );
     let layer = null;
     for (let box = element; box; box = box.parentElement) {
       const style = getComputedStyle(box);

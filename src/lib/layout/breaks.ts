@@ -26,6 +26,10 @@ const mayPrecedeIdeograph = rule((character) => character + IDEOGRAPH);
 const OPENING_GUILLEMET = 0xab;
 const CLOSING_GUILLEMET = 0xbb;
 
+function isAsciiLetter(code: number): boolean {
+  return (code | 0x20) >= 0x61 && (code | 0x20) <= 0x7a;
+}
+
 function isTrailingHalf(code: number): boolean {
   return code >= 0xdc00 && code < 0xe000;
 }
@@ -39,6 +43,7 @@ export function mayBreakAt(text: string, offset: number): boolean {
   if (before === SPACE) {
     if (after === CLOSING_GUILLEMET || text.charCodeAt(offset - 2) === OPENING_GUILLEMET)
       return false;
+    if (isAsciiLetter(after)) return true;
     return isWide(after) ? mayFollowIdeograph(after) : mayFollowSpace(after);
   }
   if (!isWide(before) && !isWide(after)) return false;

@@ -1,13 +1,18 @@
 import { useKeepAwake } from "expo-keep-awake";
 import { StatusBar } from "expo-status-bar";
-import { useEffect, type ReactElement } from "react";
-import { View } from "react-native";
-import { useSafeAreaFrame, useSafeAreaInsets } from "react-native-safe-area-context";
+import { useEffect, useState, type ReactElement } from "react";
+import { Dimensions, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { usePalette } from "@/hooks/usePalette";
 import type { RouteProps } from "@/screens/Root/routes";
 import { holdInsightWrites, recordTiming } from "@/stores/insights";
 import { Performance } from "./Performance";
 import { useProgramme } from "./useProgramme";
+
+interface Size {
+  width: number;
+  height: number;
+}
 
 export function StageScreen({ route, navigation }: RouteProps<"Stage">): ReactElement {
   const { askedAt } = route.params;
@@ -15,7 +20,7 @@ export function StageScreen({ route, navigation }: RouteProps<"Stage">): ReactEl
   const { song } = programme;
   const { page } = usePalette();
   const { top, right, bottom, left } = useSafeAreaInsets();
-  const frame = useSafeAreaFrame();
+  const [frame, setFrame] = useState<Size>(() => Dimensions.get("window"));
   const size = { width: frame.width - left - right, height: frame.height - top - bottom };
   const shown = song !== undefined;
 
@@ -30,7 +35,13 @@ export function StageScreen({ route, navigation }: RouteProps<"Stage">): ReactEl
   }, [shown, askedAt]);
 
   return (
-    <View style={{ flex: 1, backgroundColor: page }}>
+    <View
+      style={{ flex: 1, overflow: "hidden", backgroundColor: page }}
+      onLayout={({ nativeEvent: { layout } }) => {
+        if (layout.width > 0 && (layout.width !== frame.width || layout.height !== frame.height))
+          setFrame(layout);
+      }}
+    >
       <StatusBar hidden />
       <View style={{ position: "absolute", top, left, ...size }}>
         {song && (

@@ -1,0 +1,98 @@
+import { button, expect, openSheet, test } from "./support/app";
+import { chords, header, openOnStage, press, stageWith } from "./support/stage";
+
+const radio = (sheet, name) => sheet.getByRole("radio", { name, exact: true });
+
+async function openCapoSheet(page) {
+  await button(page, "Choose a fret").click();
+  return openSheet(page);
+}
+
+test("acceptance 2: two presses of transpose + turn G and D into A and E", async ({ page }) => {
+  await stageWith(page, "{key: G}\n[G]Hello [D]world");
+  await press(page.getByTestId("transpose-up"), 2);
+  await expect(chords(page)).toHaveText(["A", "E"]);
+  await expect(button(header(page), "Key A. Change key")).toHaveText("AG +2");
+  await page.waitForTimeout(100);
+  await page.reload();
+  await openOnStage(page, "Lanterns");
+  await expect(chords(page)).toHaveText(["A", "E"]);
+});
+
+test("acceptance 3: capo 2 in A shows G and D shapes", async ({ page }) => {
+  await stageWith(page, "{key: A}\n[A]Hello [E]world");
+  await expect(header(page)).not.toContainText("Capo");
+  await press(page.getByTestId("capo-up"), 2);
+  await expect(chords(page)).toHaveText(["G", "D"]);
+  await expect(header(page)).toContainText("Capo 2 – sounds in A");
+});
+
+test("transpose stops at 11 either way, and the capo at 0 and 11", async ({ page }) => {
+  await stageWith(page, "{key: G}\n[G]Hello");
+  await press(page.getByTestId("transpose-down"), 12);
+  await expect(header(page)).toContainText("G −11");
+  await page.getByTestId("capo-down").click();
+  await press(page.getByTestId("capo-up"), 12);
+  await expect(header(page)).toContainText("Capo 11 – sounds in A♭");
+});
+
+test("any key of the song's mode is two taps away, and so is the original", async ({ page }) => {
+  await stageWith(page, "[Em]Hello [Am]cold [B7]old [Em]world");
+  await button(page, "Guessed key Em. Change key").click();
+  const keys = await openSheet(page);
+  await expect(keys.getByRole("radio")).toHaveText(
+    "Cm C♯m Dm E♭m Em Fm F♯m Gm G♯m Am B♭m Bm".split(" "),
+  );
+  await radio(keys, "B♭m").click();
+  await expect(chords(page)).toHaveText(["B♭m", "E♭m", "F7", "B♭m"]);
+
+  await header(page).getByRole("button").click();
+  await (await openSheet(page)).getByText("♯", { exact: true }).click();
+  await expect(chords(page)).toHaveText(["A♯m", "D♯m", "F7", "A♯m"]);
+  await button(page, "Original key: Em").click();
+  await expect(chords(page)).toHaveText(["Em", "Am", "B7", "Em"]);
+});
+
+test("a key change, a tab and an unreadable chord are marked once the chart moves", async ({
+  page,
+}) => {
+  await stageWith(
+    page,
+    "{key: C}\n[C]Low [G7zz9]road\n{sot}\ne|--0--|\n{eot}\n{key: D}\n[D]High road",
+  );
+  await expect(page.getByText(/not transposed/i)).toHaveCount(0);
+  await page.getByTestId("transpose-up").click();
+  await expect(page.getByText(/not transposed/i)).toHaveText([
+    "Not transposed: G7zz9",
+    "Tab not transposed",
+  ]);
+  await expect(page.getByText("Key change: E♭")).toBeVisible();
+});
+
+test("the adviser marks capo 3 for a song in B flat, and shows its chords' diagrams", async ({
+  page,
+}) => {
+  await stageWith(page, "{key: Bb}\n[Bb]One [Eb]two [F]three [Gm]four [Bb]one");
+  const sheet = await openCapoSheet(page);
+  await expect(sheet.getByRole("radio")).toHaveCount(12);
+  const third = sheet.getByTestId("capo-fret-3");
+  await expect(third.getByRole("button")).toHaveText(["G", "C", "D", "Em"]);
+  await button(third, "Show how to play Em").click();
+  await expect(await openSheet(page)).toContainText("Gm");
+  await page.keyboard.press("Escape");
+  await radio(third, "Capo 3, G shapes, No barres, Easiest").click();
+  await expect(chords(page)).toHaveText(["G", "C", "D", "Em", "G"]);
+  await expect(header(page)).toContainText("Capo 3 – sounds in B♭");
+});
+
+test("with Keep the shapes, the capo moves the pitch and leaves the chords alone", async ({
+  page,
+}) => {
+  await stageWith(page, "{key: G}\n{capo: 2}\n[G]Green [C]gate [D]swings [G]wide");
+  await expect(header(page)).toContainText("Capo 2 – sounds in A");
+  const sheet = await openCapoSheet(page);
+  await sheet.getByRole("switch").click();
+  await radio(sheet, "Capo 4, Sounds in B, No barres").click();
+  await expect(header(page)).toContainText("Capo 4 – sounds in B");
+  await expect(chords(page)).toHaveText(["G", "C", "D", "G"]);
+});
