@@ -32,7 +32,7 @@ export function SetBar({ show, onPress }: { show: Show; onPress: () => void }): 
       onPress={onPress}
     >
       <AppText variant="strong" ink={ink} maxFontSizeMultiplier={MOST_GROWTH}>
-        {`${index + 1} / ${setlist.entries.length}`}
+        {t("stage.set.place", { place: index + 1, total: setlist.entries.length })}
       </AppText>
       <View aria-live="polite" style={styles.next}>
         <AppText

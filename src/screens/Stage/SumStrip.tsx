@@ -21,7 +21,11 @@ export const SumStrip = memo(function SumStrip({
   return (
     <Touchable style={styles.strip} onPress={() => rememberForSong(songId, { transpose: 0 })}>
       <AppText variant="control" ink="chord" maxFontSizeMultiplier={MOST_GROWTH}>
-        {`${nameOf(override)} ${signed(remembered)} → ${nameOf(sounding)}`}
+        {t("stage.key.sum", {
+          override: nameOf(override),
+          steps: signed(remembered),
+          key: nameOf(sounding),
+        })}
       </AppText>
       <Icon name="reset" size={18} ink="lyric" />
       <AppText
