@@ -102,6 +102,17 @@ test("a held row drags too, the sheet moves one a step, and the order outlives a
   await expectOrder(page, [3, 1, 2]);
 });
 
+test("a drag lands where it is dropped in a list that has scrolled", async ({ page }) => {
+  const numbers = Array.from({ length: 14 }, (_, index) => index + 1);
+  await importSongs(page, numberedSongs(numbers.length));
+  await makeSetlist(page, { songs: numbers.map((number) => `Song ${number}`) });
+  await entryRows(page).last().scrollIntoViewIfNeeded();
+  await drag(button(page, "Reorder Song 12"), entryRows(page).nth(8), 150);
+  await expectOrder(page, [...numbers.slice(0, 8), 12, 9, 10, 11, 13, 14]);
+  await drag(button(page, "Reorder Song 9"), entryRows(page).nth(11), 150);
+  await expectOrder(page, [...numbers.slice(0, 8), 12, 10, 11, 9, 13, 14]);
+});
+
 test("a song can come twice, each time in its own key, and be removed once", async ({ page }) => {
   await importSongs(page, numberedSongs(2));
   await makeSetlist(page, { songs: ["Song 1", "Song 2", "Song 1"] });

@@ -2,6 +2,7 @@ import type { TFunction } from "i18next";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { useIsActive, useReorderableDrag } from "react-native-reorderable-list";
 import { AppText } from "@/components/ui/AppText";
 import { Card } from "@/components/ui/Card";
 import { Icon } from "@/components/ui/Icon";
@@ -9,6 +10,7 @@ import { Touchable } from "@/components/ui/Touchable";
 import { themedStyles } from "@/hooks/usePalette";
 import { soundingName, type Rendition } from "@/lib/setlist/rendition";
 import type { SetlistEntry } from "@/lib/setlist/setlist";
+import { lightHaptic } from "@/services/haptics";
 import { corners, GUTTER, TOUCH_TARGET } from "@/themes/metrics";
 import { KeySum } from "./KeySum";
 import { useRendition } from "./useRendition";
@@ -16,10 +18,9 @@ import { useRendition } from "./useRendition";
 interface EntryRowProps {
   entry: SetlistEntry;
   index: number;
-  lifted: boolean;
+  isFingerDown: () => boolean;
   onPlay: () => void;
   onAdjust: () => void;
-  onDrag: () => void;
   onMove: (position: number) => void;
 }
 
@@ -31,19 +32,27 @@ function detailOf({ song, pitch }: Rendition, t: TFunction): string {
 export function EntryRow({
   entry,
   index,
-  lifted,
+  isFingerDown,
   onPlay,
   onAdjust,
-  onDrag,
   onMove,
 }: EntryRowProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const lifted = useIsActive();
+  const drag = useReorderableDrag();
   const { title: known, rendition } = useRendition(entry);
   const title = known ?? t("setlists.entry.missing");
   const detail = rendition && detailOf(rendition, t);
   const key = rendition && soundingName(rendition);
   const overridden = entry.keyOverride !== null;
+
+  function lift(): void {
+    if (!isFingerDown()) return;
+    lightHaptic();
+    drag();
+  }
+
   return (
     <View testID="setlist-entry" style={styles.place}>
       <Card style={lifted && styles.lifted}>
@@ -58,7 +67,7 @@ export function EntryRow({
               onMove(index + (nativeEvent.actionName === "up" ? -1 : 1))
             }
             onPress={known ? onPlay : onAdjust}
-            onLongPress={onDrag}
+            onLongPress={lift}
           >
             <AppText variant="control" ink="faintInk" style={styles.number}>
               {index + 1}
@@ -90,7 +99,7 @@ export function EntryRow({
           <Touchable
             aria-label={t("setlists.entry.drag", { title })}
             style={styles.grip}
-            onPressIn={onDrag}
+            onPressIn={lift}
           >
             <Icon name="grip" ink="faintInk" />
           </Touchable>
@@ -119,6 +128,8 @@ const useStyles = themedStyles((palette) => ({
   },
   overridden: { backgroundColor: palette.ink },
   grip: {
+    // For browsers, which would otherwise scroll the list under a finger that drags.
+    touchAction: "none",
     width: TOUCH_TARGET,
     alignSelf: "stretch",
     alignItems: "center",

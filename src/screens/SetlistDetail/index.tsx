@@ -1,27 +1,17 @@
 import { useEffect, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard, StyleSheet } from "react-native";
-import DraggableFlatList from "react-native-draggable-flatlist";
+// Not react-native-draggable-flatlist: in a browser it misplaces rows once its list has scrolled.
+import ReorderableList from "react-native-reorderable-list";
 import { Button } from "@/components/ui/Button";
 import { Page } from "@/components/ui/Page";
 import type { RouteProps } from "@/screens/Root/routes";
-import { lightHaptic } from "@/services/haptics";
 import { discardIfUntouched, moveEntry, useSetlist } from "@/stores/setlists";
 import { EntryRow } from "./EntryRow";
 import { EntrySheet } from "./EntrySheet";
 import { Overview } from "./Overview";
 import { SongPicker } from "./SongPicker";
-
-/** A drag must be this far up or down, which leaves sideways swipes to the system's way back. */
-const DRAG_DISTANCE = 8;
-/** The new order is saved when the dropped row has settled, so it settles fast. */
-const SETTLE = {
-  stiffness: 900,
-  damping: 60,
-  mass: 0.5,
-  overshootClamping: true,
-  energyThreshold: 1e-3,
-};
+import { useDragGesture } from "./useDragGesture";
 
 export function SetlistDetailScreen({
   navigation,
@@ -32,6 +22,7 @@ export function SetlistDetailScreen({
   const setlist = useSetlist(setlistId);
   const [picking, setPicking] = useState(false);
   const [adjustingId, setAdjustingId] = useState<string | null>(null);
+  const { pan, isFingerDown } = useDragGesture();
   useEffect(() => () => discardIfUntouched(setlistId), [setlistId]);
   if (!setlist) return null;
 
@@ -59,31 +50,28 @@ export function SetlistDetailScreen({
         />
       }
     >
-      <DraggableFlatList
+      <ReorderableList
         data={entries}
         keyExtractor={({ id }) => id}
-        activationDistance={DRAG_DISTANCE}
-        animationConfig={SETTLE}
+        panGesture={pan}
+        shouldUpdateActiveItem
         keyboardShouldPersistTaps="handled"
-        containerStyle={styles.fill}
         style={styles.fill}
         contentContainerStyle={styles.rows}
         ListHeaderComponent={<Overview setlist={setlist} onAddSongs={() => setPicking(true)} />}
-        renderItem={({ item, isActive, drag }) => (
+        renderItem={({ item, index }) => (
           <EntryRow
             entry={item}
-            index={entries.indexOf(item)}
-            lifted={isActive}
+            index={index}
+            isFingerDown={isFingerDown}
             onPlay={() => play(item.id)}
             onAdjust={() => setAdjustingId(item.id)}
-            onDrag={drag}
             onMove={(position) => moveEntry(setlistId, item.id, position)}
           />
         )}
-        onDragBegin={lightHaptic}
-        onDragEnd={({ from, to }) => {
+        onReorder={({ from, to }) => {
           const moved = entries[from];
-          if (moved && to >= 0 && to !== from) void moveEntry(setlistId, moved.id, to);
+          if (moved) void moveEntry(setlistId, moved.id, to);
         }}
       />
       {picking && <SongPicker setlistId={setlistId} onClose={() => setPicking(false)} />}
