@@ -20,7 +20,7 @@ function gripOf(chord: Chord, root: number, moves: Moves, name: string, soundsAs
   return {
     root: wrapOctave(pitchOf(root) + moves.shape),
     bass: chord.bass === null ? null : wrapOctave(pitchOf(chord.bass) + moves.shape),
-    suffix: fullSuffix(chord),
+    suffix: fullSuffix(chord) + (chord.written.tail.length > 1 ? chord.written.tail : ""),
     name,
     soundsAs,
   };

@@ -44,6 +44,8 @@ export class Draft {
   sectionEnd = 0;
   lastChorus: ChartLine[] = [];
   recalledSize = 0;
+  /** The last line that ends an embedded score, once it has been looked for. */
+  lastHiddenEnd: number | undefined;
 
   constructor(
     readonly source: string[],

@@ -44,8 +44,9 @@ export function readCapo(typed: string): { fret: number; rest: string } | null {
   return fret === null ? null : { fret, rest };
 }
 
-/** "G", "[G]", "G major", and the first key of "G (capo 2)" or "G, A". */
+/** "G", "[G]", "G major", "Do = G", and the first key of "G (capo 2)" or "G, A". */
 export function readKeyValue(value: string): WrittenKey | null {
-  const [first = ""] = value.replace(/[[\]]/g, "").split(/[(（,;/→>]| - |-(?=[A-H](?!ur))/, 1);
+  const bare = value.slice(0, 60).replace(/^(?:do|1) *= *|[[\]]/gi, "");
+  const first = bare.split(/[(（,;/→>]| - |-(?=[A-H](?!ur))| capo/, 1)[0] ?? "";
   return readWrittenKey(first.replace(/(?:maj)?7 *$/, ""));
 }

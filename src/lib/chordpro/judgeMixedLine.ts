@@ -81,12 +81,8 @@ function judgeStragglers(text: string, words: LooseWord[], setting: Setting): vo
   let inRemark = false;
   words.forEach((word, index) => {
     const closes = words[index + 1]?.kind !== "prose";
-    const chordlike = word.kind === "plain" && word.chord?.root?.casing === "title";
-    if (
-      chordlike &&
-      word.verdict === "text" &&
-      (!isAlsoAWord(word) || (index > 0 && (closes || inRemark)))
-    ) {
+    const chordlike = word.kind === "plain" && word.chord?.root?.casing === "title" && index > 0;
+    if (chordlike && word.verdict === "text" && (!isAlsoAWord(word) || closes || inRemark)) {
       word.verdict = amongChords ? "chords" : "stuck";
     }
     inRemark = (inRemark || word.text.startsWith("(")) && !word.text.endsWith(")");

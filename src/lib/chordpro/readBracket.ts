@@ -1,6 +1,12 @@
 import { toHalfWidth } from "@/lib/music/characters";
 import { readChord } from "@/lib/music/chordGrammar";
-import { isRunTogether, readWord, type Word, type WrittenPiece } from "@/lib/music/readWord";
+import {
+  addPiece,
+  isRunTogether,
+  readWord,
+  type Word,
+  type WrittenPiece,
+} from "@/lib/music/readWord";
 import { remembering } from "@/lib/music/remember";
 import { stripMarkup } from "./markup";
 import { isSectionName } from "./sectionNames";
@@ -12,7 +18,8 @@ const NAMES_A_THING =
 const PLAYING_WORD =
   /^\(?(?:hold|stop|riff|bass|barr?e|single|strum|let|mute|only|once|to|or|ou|o)\b/i;
 
-const MISTYPED_CHORD = /^[A-H][#b]?(?:[a-z]{1,5}\d+|[b-df-gj-np-tv-xz])$/;
+const MISTYPED_CHORD =
+  /^[A-H][#b]?(?:[a-z]{1,5}\d+|m?(?:barr?e|riff|hold|bass|stop)|[b-df-gj-np-tv-xz])$/;
 
 function isChordAmongWords(words: Word[], texts: string[], index: number): boolean {
   const { kind, chord } = words[index] as Word;
@@ -44,10 +51,13 @@ export const readBracket = remembering((typed): WrittenPiece[] => {
   if (MISTYPED_CHORD.test(text) && !readWord(text).chord) return [{ kind: "stuck", text }];
   const texts = text.split(/ +/);
   const words = texts.map(readWord);
-  return words.flatMap((word, index): WrittenPiece[] => {
+  const pieces: WrittenPiece[] = [];
+  words.forEach((word, index) => {
     const own = texts[index] ?? "";
-    const keep = word.chord === null || isChordAmongWords(words, texts, index);
-    const pieces: WrittenPiece[] = keep ? piecesOfWord(word, own) : [{ kind: "mark", text: own }];
-    return index === 0 ? pieces : [{ kind: "mark", text: " " }, ...pieces];
+    if (index > 0) addPiece(pieces, { kind: "mark", text: " " });
+    if (word.chord && !isChordAmongWords(words, texts, index))
+      addPiece(pieces, { kind: "mark", text: own });
+    else for (const piece of piecesOfWord(word, own)) addPiece(pieces, piece);
   });
+  return pieces;
 });

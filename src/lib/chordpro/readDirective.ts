@@ -96,7 +96,7 @@ export function applyDirective(draft: Draft, directive: Directive): void {
   else if (!appliesToGuitar(directive)) return;
   else if (FIELDS.has(name)) applyField(draft, name as FieldName, value);
   else if (name === "transpose") stateTranspose(draft, value);
-  else if (name === "subtitle" && !draft.table.hasChords) readPitchHeader(draft, value);
+  else if (name === "subtitle") readPitchHeader(draft, value);
   else if (name === "meta") {
     const inner = parseDirective(value);
     if (FIELDS.has(inner.name)) applyField(draft, inner.name as FieldName, inner.value);

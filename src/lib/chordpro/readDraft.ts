@@ -2,10 +2,10 @@ import { Draft } from "./draft";
 import type { Habits } from "./habits";
 import { applyDirective, isKnown, parseDirective } from "./readDirective";
 import { readGridLine, readLine } from "./readLine";
+import { closeChorus, ENDS_HIDDEN_BLOCK } from "./sections";
 import { isSungLine, trimTab } from "./tabs";
 
 const BRACED = /\{([^{}]*)\}/g;
-const ENDS_HIDDEN_BLOCK = /^\{\s*(?:end_of_|start_of_|so[cvbtg]\b)/i;
 
 function readText(draft: Draft, raw: string, line: string): void {
   if (draft.block === "grid") readGridLine(draft, line);
@@ -64,5 +64,6 @@ export function readDraft(source: string[], habits: Habits): Draft {
     else readText(draft, raw, line);
   }
   trimTab(draft);
+  closeChorus(draft, false);
   return draft;
 }

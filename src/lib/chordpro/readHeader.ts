@@ -16,56 +16,69 @@ const FIELD_BY_HEADER = new Map(
   HEADER_NAMES.flatMap(([field, names]) => names.map((name) => [name, field] as const)),
 );
 
-const HEADER = /^([^:：=[]{1,24}?) *[:：=] *(.*)$/;
+const HEADER = /^([^:：=[]{1,24})[:：=] *(.*)$/;
 const CAPO_HEADER =
   /^\(?(?:capo(?:traste|tasto|dastre)?|kapo(?:daster)?|cejilla|カポ)[ :：=]*(.*?)\)?$/i;
 /** Notes about the song. Any key that they name is a fact about it, and not a chord. */
 const NOTE_HEADER =
   /^(?:.* key|key|tom original|book|notes?|ccli|copyright|author|album|time|tuning|flow|keywords|topic)$/;
 
+/** A value with two brackets, or with a word after one, is a lyric with chords. */
+const SUNG = /\](?: *[^ (]|[^\]]*\[)/;
+
 /** A second capo, or one with a remark, stays on show as well. */
 function readCapoHeader(draft: Draft, line: string): boolean {
-  const [, value] = CAPO_HEADER.exec(line) ?? [];
+  const value = line.length < 80 ? CAPO_HEADER.exec(line)?.[1] : undefined;
   const capo = value === undefined ? null : readCapo(value);
   if (!capo || (capo.rest !== "" && !capo.rest.startsWith("("))) return false;
   return stateField(draft, "capo", String(capo.fret)) && capo.rest === "";
 }
 
-function readKeyHeader(draft: Draft, name: string, value: string): boolean {
+interface Header {
+  /** In lower case. */
+  name: string;
+  value: string;
+}
+
+function splitHeader(line: string): Header | null {
+  const match = HEADER.exec(line);
+  return match && { name: (match[1] as string).trimEnd().toLowerCase(), value: match[2] as string };
+}
+
+function readKeyHeader(draft: Draft, { name, value }: Header, line: string): boolean {
+  const indonesian = (name === "do" || name === "1") && line.includes("=");
+  if (!indonesian && FIELD_BY_HEADER.get(name) !== "key") return false;
   const opening = !draft.table.hasChords && draft.table.part.named === null;
-  if (!stateField(draft, "key", value)) return false;
+  if (SUNG.test(value) || !stateField(draft, "key", value)) return false;
   if (opening && name === "key" && value.startsWith("[")) draft.keyHeader = "onSong";
-  else if (opening && /^(?:tom|do|1)$/.test(name)) draft.keyHeader = "sounding";
+  else if (opening && (indonesian || name === "tom")) draft.keyHeader = "sounding";
   return true;
 }
 
-/** Reads "Key: G", "Do = G" or "Capo 2" in a comment or a plain line. Returns whether it did. */
+/** Reads "Key: G", "Do = G" or "Capo 2" in a comment above the first chord. Returns whether it did. */
 export function readPitchHeader(draft: Draft, line: string): boolean {
-  if (line.length > 80) return false;
-  if (!draft.table.hasChords && readCapoHeader(draft, line)) return true;
-  const [, typed = "", value = ""] = HEADER.exec(line) ?? [];
-  const name = typed.toLowerCase();
-  const indonesian = (name === "do" || name === "1") && line.includes("=");
-  if (!indonesian && FIELD_BY_HEADER.get(name) !== "key") return false;
-  return readKeyHeader(draft, name, value.replace(/^(?:do|1) *= */i, ""));
+  if (draft.table.hasChords) return false;
+  const header = splitHeader(line);
+  return readCapoHeader(draft, line) || (header !== null && readKeyHeader(draft, header, line));
+}
+
+function readFieldHeader(draft: Draft, header: Header, line: string): boolean {
+  const field = FIELD_BY_HEADER.get(header.name);
+  if (field === undefined || field === "key") return readKeyHeader(draft, header, line);
+  return (
+    header.value === "" || (!SUNG.test(header.value) && stateField(draft, field, header.value))
+  );
 }
 
 /** Reads a plain "Name: value" line. Only a key may be stated once the chords have begun. */
 export function readHeader(draft: Draft, line: string): boolean {
-  const opening = !draft.table.hasChords;
-  if (readPitchHeader(draft, line)) {
-    if (opening) draft.fieldLines.push(draft.at);
-    return true;
-  }
-  const [, typed, value = ""] = (opening && HEADER.exec(line)) || [];
-  if (typed === undefined) return false;
-  const name = typed.toLowerCase();
-  const field = FIELD_BY_HEADER.get(name);
-  if (field && field !== "key" && (value === "" || stateField(draft, field, value))) {
+  const header = splitHeader(line);
+  if (draft.table.hasChords) return header !== null && readKeyHeader(draft, header, line);
+  if (readCapoHeader(draft, line) || (header && readFieldHeader(draft, header, line))) {
     draft.fieldLines.push(draft.at);
     return true;
   }
-  if (!NOTE_HEADER.test(name) || /\][^\]]*\[|\]\S/.test(value)) return false;
-  if (value !== "") draft.add("comment", [textSegment(line.replace(/[[\]]/g, ""))]);
+  if (!header || !NOTE_HEADER.test(header.name) || SUNG.test(header.value)) return false;
+  if (header.value !== "") draft.add("comment", [textSegment(line.replace(/[[\]]/g, ""))]);
   return true;
 }

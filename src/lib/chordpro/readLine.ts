@@ -24,7 +24,7 @@ export function readComment(draft: Draft, text: string): void {
   const label = readLabel(text);
   if (label !== null && !label.includes("["))
     draft.addLabel([textSegment(stripMarkup(label), ITALIC)]);
-  else if (!draft.table.hasChords && readPitchHeader(draft, text)) draft.fieldLines.push(draft.at);
+  else if (readPitchHeader(draft, text)) draft.fieldLines.push(draft.at);
   else draft.add("comment", splitAtChords(draft, text, "comment"));
 }
 

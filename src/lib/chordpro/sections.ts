@@ -1,14 +1,18 @@
 import { NO_SYMBOL, type ChartLine, type SectionKind } from "@/lib/chart/chart";
 import { textSegment, type Draft } from "./draft";
-import { withoutColon } from "./sectionNames";
+import { isSectionName, withoutColon } from "./sectionNames";
 import { splitAtBrackets } from "./splitAtBrackets";
 
 /** Recalled choruses may add this many characters to a song. After that only their label shows. */
-export const MAX_RECALLED_SIZE = 100_000;
+const MAX_RECALLED_SIZE = 100_000;
 /** What a segment counts for beside its text, so that a chorus of bare chords has a size too. */
 const SEGMENT_SIZE = 4;
 
 const HIDDEN_BLOCKS = new Set(["abc", "ly", "svg", "musicxml", "strum"]);
+export const ENDS_HIDDEN_BLOCK = new RegExp(
+  `^ *\\{ *end_of_(?:${[...HIDDEN_BLOCKS].join("|")})`,
+  "i",
+);
 const GRID_SHAPE = /^(?:\d+\+)?\d+(?:x\d+)?(?:\+\d+)?(?: +|$)/;
 
 function labelIn(value: string): string {
@@ -19,6 +23,13 @@ function labelIn(value: string): string {
 
 function sectionKind(name: string): SectionKind | null {
   return name === "chorus" || name === "verse" || name === "bridge" ? name : null;
+}
+
+/** `{start_of_intro}` labels itself. */
+function ownName(name: string): string {
+  const named =
+    sectionKind(name) === null && name !== "part" && isSectionName(name.replace("_", "-"));
+  return named ? name.charAt(0).toUpperCase() + name.slice(1).replace("_", "-") : "";
 }
 
 /** An author's label just above the section serves as its label. */
@@ -36,9 +47,13 @@ function separate(draft: Draft): void {
   if (closed || kind === "sung" || kind === "bars" || kind === "tab") draft.addGap();
 }
 
-function closeChorus(draft: Draft): void {
+/** A chorus that nothing `closed` is taken to have ended at its first blank line. */
+export function closeChorus(draft: Draft, closed: boolean): void {
   if (draft.chorusStart === null) return;
-  const lines = draft.lines.slice(draft.chorusStart).filter(({ kind }) => kind !== "key");
+  const all = draft.lines.slice(draft.chorusStart).filter(({ kind }) => kind !== "key");
+  const blank = closed ? -1 : all.findIndex(({ kind }) => kind === "gap");
+  const lines = blank < 0 ? all : all.slice(0, blank);
+  for (const line of all.slice(lines.length)) line.inChorus = false;
   const first = lines.findIndex(({ kind }) => kind !== "label" && kind !== "gap");
   if (first >= 0) draft.lastChorus = lines.slice(first);
   draft.chorusStart = null;
@@ -48,7 +63,7 @@ export function endSection(draft: Draft, name: string): void {
   const inner = draft.block !== "lyrics" && name !== "chorus";
   draft.block = "lyrics";
   if (inner) return;
-  closeChorus(draft);
+  closeChorus(draft, true);
   draft.sectionStart = Infinity;
   draft.sectionEnd = draft.lines.length;
 }
@@ -56,23 +71,31 @@ export function endSection(draft: Draft, name: string): void {
 /** A tab, grid or score may sit inside a chorus. Any other section ends one that was left open. */
 export function startSection(draft: Draft, name: string, value: string): void {
   if (HIDDEN_BLOCKS.has(name)) {
-    draft.block = "hidden";
+    // With no end in sight, hiding it could hide the rest of the song.
+    draft.lastHiddenEnd ??= draft.source
+      .map((line) => ENDS_HIDDEN_BLOCK.test(line))
+      .lastIndexOf(true);
+    if (draft.lastHiddenEnd > draft.at) draft.block = "hidden";
   } else if (name === "tab" || name === "grid") {
     draft.block = name;
     const label = labelIn(name === "grid" ? value.replace(GRID_SHAPE, "") : value);
     if (label !== "") addSectionLabel(draft, null, label);
   } else {
     draft.block = "lyrics";
-    closeChorus(draft);
+    closeChorus(draft, false);
     separate(draft);
     if (name === "chorus") draft.chorusStart = draft.lines.length;
-    addSectionLabel(draft, sectionKind(name), labelIn(value));
+    addSectionLabel(draft, sectionKind(name), labelIn(value) || ownName(name));
   }
 }
 
 function repeatLine(draft: Draft, line: ChartLine): ChartLine {
   const segments = line.segments.map(({ symbol, text, style }) => {
-    draft.recalledSize += text.length + SEGMENT_SIZE;
+    const pieces = draft.table.symbols[symbol]?.pieces ?? [];
+    draft.recalledSize += pieces.reduce(
+      (size, piece) => size + piece.text.length,
+      text.length + SEGMENT_SIZE,
+    );
     return { symbol: symbol === NO_SYMBOL ? symbol : draft.table.useAgain(symbol), text, style };
   });
   draft.recalledSize += SEGMENT_SIZE;

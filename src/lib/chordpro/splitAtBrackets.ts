@@ -9,6 +9,8 @@ const HALF_BRACKETED = new RegExp(
   "g",
 );
 
+const TIDY = /^[^[\]]*(?:\[[^[\]]+\][^[\]]*)*$/;
+const BRACKETED = /\[([^[\]]*)\]/;
 const DOUBLED = /\[\[([^[\]]{1,40})\]\]?/g;
 
 /** Such a chord cannot be placed for certain, so it is flagged where it stands. */
@@ -25,28 +27,37 @@ function flagHalfBracketed(segments: Segment[], table: SymbolTable): Segment[] {
   });
 }
 
+/** The slow way, for a line whose brackets do not all pair up. */
+function splitUntidy(line: string, table: SymbolTable): Segment[] {
+  const segments: Segment[] = [{ symbol: NO_SYMBOL, text: "", style: 0 }];
+  line
+    .replace(DOUBLED, "[$1]")
+    .split(BRACKETED)
+    .forEach((part, index) => {
+      const last = segments[segments.length - 1] as Segment;
+      if (index % 2 === 0) last.text += part;
+      else if (part !== "") segments.push({ symbol: table.useBracket(part), text: "", style: 0 });
+      else if (/\[[^\]]*$/.test(last.text.slice(-12))) last.text += "[]";
+    });
+  return flagHalfBracketed(segments, table);
+}
+
+/** Splits a line in which every bracket has its partner and holds something. */
+function splitTidy(line: string, table: SymbolTable): Segment[] {
+  let open = line.indexOf("[");
+  if (open < 0) return line === "" ? [] : [{ symbol: NO_SYMBOL, text: line, style: 0 }];
+  const segments = open > 0 ? [{ symbol: NO_SYMBOL, text: line.slice(0, open), style: 0 }] : [];
+  while (open >= 0) {
+    const close = line.indexOf("]", open);
+    const symbol = table.useBracket(line.slice(open + 1, close));
+    open = line.indexOf("[", close);
+    segments.push({ symbol, text: line.slice(close + 1, open < 0 ? line.length : open), style: 0 });
+  }
+  return segments;
+}
+
 /** Splits a line before each bracket. A bracket with no partner stays in the text. */
 export function splitAtBrackets(line: string, table: SymbolTable): Segment[] {
-  const chunks = (line.includes("[[") ? line.replace(DOUBLED, "[$1]") : line).split("[");
-  const lead = chunks[0] as string;
-  let segments: Segment[] = lead === "" ? [] : [{ symbol: NO_SYMBOL, text: lead, style: 0 }];
-  let stray = lead.includes("]");
-  for (let index = 1; index < chunks.length; index++) {
-    const chunk = chunks[index] as string;
-    const close = chunk.indexOf("]");
-    if (close > 0) {
-      const text = chunk.slice(close + 1);
-      segments.push({ symbol: table.useBracket(chunk.slice(0, close)), text, style: 0 });
-      stray ||= text.includes("]");
-      continue;
-    }
-    const last = segments[segments.length - 1];
-    const emptyPair = close === 0 && (index === 1 || (chunks[index - 1] as string).includes("]"));
-    const text = emptyPair ? chunk.slice(1) : `[${chunk}`;
-    if (last) last.text += text;
-    else segments.push({ symbol: NO_SYMBOL, text, style: 0 });
-    stray = true;
-  }
-  if (stray) segments = flagHalfBracketed(segments, table);
+  const segments = TIDY.test(line) ? splitTidy(line, table) : splitUntidy(line, table);
   return line.includes("<") ? applyMarkup(segments) : segments;
 }

@@ -12,6 +12,7 @@ export interface WrittenChord {
   /** What leads to the bass: "/", " / ", "on" or "(on". */
   link: string;
   bass: WrittenNote | null;
+  /** What follows the bass: the ")" of C(onG), or the "(sus4)" of D/F#(sus4). */
   tail: string;
 }
 
@@ -37,7 +38,7 @@ const END = String.raw`(?=${NEXT_NOTE}|[xX]\d|\d[xX]|[^\d#♯♭${LETTER_RANGES}
 const BASS_END = `(?![+º°])${END}`;
 
 function chordPattern(gap: string): string {
-  const slash = `(${gap}[/\\\\]${gap}|${gap}on${gap}(?=[A-Z]))(${NOTE_PATTERN})${BASS_END}`;
+  const slash = `(${gap}[/\\\\]${gap}|${gap}/?on${gap}(?=[A-Z]))(${NOTE_PATTERN})(${GROUP})?${BASS_END}`;
   const bracketed = String.raw`(\((?:on ?|/))(${NOTE_PATTERN})(\))`;
   const suffix = gap ? `(?: (?=[msda7(]))?${SUFFIX}` : SUFFIX;
   return `(${NOTE_PATTERN})(${suffix})(?:${slash}|${bracketed}|${END})`;
@@ -55,16 +56,16 @@ function chordFrom(match: RegExpExecArray | null): WrittenChord | null {
   const suffix = match[2] ?? "";
   // "Solo" and "Mio" are words, not diminished chords.
   if (root.family !== "letter" && suffix === "o") return null;
-  const bass = match[4] ?? match[6];
+  const bass = match[4] ?? match[7];
   return {
     kind: "chord",
     text: match[0],
     root,
     suffix,
     quality: qualityOf(suffix),
-    link: match[3] ?? match[5] ?? "",
+    link: match[3] ?? match[6] ?? "",
     bass: bass === undefined ? null : readNote(bass),
-    tail: match[7] ?? "",
+    tail: match[5] ?? match[8] ?? "",
   };
 }
 

@@ -11,6 +11,8 @@ export interface Dialect {
   lowercaseIsMinor: boolean;
   /** The chart is clearly in letters, so `Do7` is D diminished and `la` is a word. */
   lettersOnly: boolean;
+  /** It has chords such as `Co`, so among letters even a bare `Do` is D diminished. */
+  writesDimAsO: boolean;
   /** How the chart would write a new note where it has a letter, and where it has Do-Re-Mi. */
   letters: Alphabet;
   solfege: Alphabet;
@@ -29,29 +31,73 @@ export interface Chord {
   impliedMinor: boolean;
 }
 
-const D_LETTER = readNote("D");
-
-function isH({ text }: WrittenNote): boolean {
-  return text === "H" || text === "h";
+/** A chart's notes, and how many of its distinct chords are written in each way. */
+interface Census {
+  notes: WrittenNote[];
+  letters: number;
+  solfege: number;
+  sureSolfege: number;
+  capitals: number;
+  bareLowercase: number;
+  minors: number;
+  circles: number;
 }
 
-function letterAlphabet(notes: WrittenNote[], markedGerman: boolean): [Alphabet, boolean] {
-  let [usesH, usesB, germanFlat, spelt] = [false, false, false, false];
-  let flatB: WrittenNote | null = null;
-  for (const written of notes) {
-    if (written.family === "spelt") {
-      spelt = true;
-      germanFlat ||= /^(?:Es|As|Des)$/i.test(written.text);
-    }
-    if (written.note === B_NATURAL) {
-      usesH ||= isH(written);
-      usesB ||= isBareB(written);
-    } else if (written.note === B_FLAT && written.family !== "solfege") flatB = written;
+const GERMAN_FLAT = /^(?:Es|As|Des)$/;
+const FLAT_OR_WORD = /^(?:es|as|des)$/;
+const SHORT_SUS = /^[24]/;
+
+/** "As4" may be Asus4, and "es" a word, so neither shows that a chart is in German. */
+function isDoubtfulFlat({ root, suffix }: WrittenChord): boolean {
+  if (root?.family !== "spelt") return false;
+  return FLAT_OR_WORD.test(root.text) || (root.text.length === 2 && SHORT_SUS.test(suffix));
+}
+
+function findLetters(
+  notes: WrittenNote[],
+  markedGerman: boolean,
+): Pick<Dialect, "letters" | "bareBIsFlat"> {
+  const naturals = notes.filter(({ note, family }) => note === B_NATURAL && family === "letter");
+  const spelt = notes.filter(({ family }) => family === "spelt");
+  const flat = notes.find(({ note, family }) => note === B_FLAT && family !== "solfege");
+  const usesH = naturals.some(({ text }) => text === "H" || text === "h");
+  const german = usesH || spelt.some(({ text }) => GERMAN_FLAT.test(text));
+  const bareBIsFlat = markedGerman || (german && !flat);
+  const longFlat = flat?.family === "spelt" ? "Bes" : LETTERS.bFlat;
+  const letters = {
+    naturals: (usesH || bareBIsFlat ? GERMAN : LETTERS).naturals,
+    spelt: spelt.length > 0,
+    bFlat: bareBIsFlat && naturals.some(isBareB) ? GERMAN.bFlat : longFlat,
+  };
+  return { letters, bareBIsFlat };
+}
+
+function takeCensus(chords: WrittenChord[]): Census {
+  const census: Census = {
+    notes: [],
+    letters: 0,
+    solfege: 0,
+    sureSolfege: 0,
+    capitals: 0,
+    bareLowercase: 0,
+    minors: 0,
+    circles: 0,
+  };
+  for (const chord of chords) {
+    const { root, bass, quality, suffix } = chord;
+    if (bass) census.notes.push(bass);
+    if (!root || isDoubtfulFlat(chord)) continue;
+    census.notes.push(root);
+    const lowercase = root.casing === "lower";
+    if (root.family !== "solfege") census.letters++;
+    else census.solfege++;
+    if (root.family === "solfege" && !lowercase && root.text !== "Do") census.sureSolfege++;
+    if (!lowercase) census.capitals++;
+    if (quality === "minor") census.minors++;
+    else if (lowercase && quality !== "open") census.bareLowercase++;
+    if (suffix[0] === "o") census.circles++;
   }
-  const bareBIsFlat = markedGerman || ((usesH || germanFlat) && !flatB);
-  const { naturals } = usesH || bareBIsFlat ? GERMAN : LETTERS;
-  const longFlat = flatB?.family === "spelt" ? "Bes" : LETTERS.bFlat;
-  return [{ naturals, spelt, bFlat: bareBIsFlat && usesB ? "B" : longFlat }, bareBIsFlat];
+  return census;
 }
 
 /** `chords` are the chart's distinct chords, and `tonics` the keys that it names. */
@@ -60,31 +106,20 @@ export function findDialect(
   tonics: WrittenNote[],
   markedGerman: boolean,
 ): Dialect {
-  const notes = [...tonics];
-  let [letters, solfege, sureSolfege, capitals, bareLowercase, minors] = [0, 0, 0, 0, 0, 0];
-  for (const { root, bass, quality } of chords) {
-    if (bass) notes.push(bass);
-    if (!root) continue;
-    notes.push(root);
-    const lowercase = root.casing === "lower";
-    if (root.family !== "solfege") letters++;
-    else solfege++;
-    if (root.family === "solfege" && !lowercase && root.text !== "Do") sureSolfege++;
-    if (!lowercase) capitals++;
-    if (quality === "minor") minors++;
-    else if (lowercase && quality !== "open") bareLowercase++;
-  }
-  const [alphabet, bareBIsFlat] = letterAlphabet(notes, markedGerman);
-  const accented = solfege > 0 && notes.some(({ text }) => /^ré/i.test(text));
-  const syllables = accented ? ACCENTED_DO_RE_MI : DO_RE_MI;
-  const german = alphabet.naturals === GERMAN.naturals;
+  const census = takeCensus(chords);
+  const notes = census.notes.concat(tonics);
+  const { letters, bareBIsFlat } = findLetters(notes, markedGerman);
+  const accented = census.solfege > 0 && notes.some(({ text }) => /^ré/i.test(text));
+  const solfege = accented ? ACCENTED_DO_RE_MI : DO_RE_MI;
+  const german = letters.naturals === GERMAN.naturals;
   return {
     bareBIsFlat,
-    lowercaseIsMinor: german || (capitals > 0 && bareLowercase > minors),
-    lettersOnly: sureSolfege === 0 && letters > solfege + 1,
-    letters: alphabet,
-    solfege: syllables,
-    main: solfege > letters ? syllables : alphabet,
+    lowercaseIsMinor: german || (census.capitals > 0 && census.bareLowercase > census.minors),
+    lettersOnly: census.sureSolfege === 0 && census.letters > census.solfege + 1,
+    writesDimAsO: census.circles > 0,
+    letters,
+    solfege,
+    main: census.solfege > census.letters ? solfege : letters,
   };
 }
 
@@ -92,15 +127,36 @@ export function settleNote(written: WrittenNote, dialect: Dialect): Note {
   return dialect.bareBIsFlat && isBareB(written) ? B_FLAT : written.note;
 }
 
-export function settleChord(written: WrittenChord, dialect: Dialect): Chord | Remark {
-  const { root, bass, suffix, quality } = written;
-  if (dialect.lettersOnly && root?.family === "solfege") {
-    if (root.casing === "lower" && suffix === "") return { kind: "mark", text: written.text };
-    if (root.text === "Do" && /^7?$/.test(suffix)) {
-      const diminished = { root: D_LETTER, suffix: `o${suffix}`, quality: "diminished" } as const;
-      return settleChord({ ...written, ...diminished }, dialect);
-    }
+/** Reads the first letter as the root, and the rest of the name as the start of the suffix. */
+function splitName(chord: WrittenChord, name: string, quality: Quality): WrittenChord {
+  return {
+    ...chord,
+    root: readNote(name.charAt(0)),
+    suffix: name.slice(1) + chord.suffix,
+    quality,
+  };
+}
+
+/** The reading that suits the rest of the chart. Null when that makes it a word. */
+function reread(chord: WrittenChord, dialect: Dialect): WrittenChord | null {
+  const { root, suffix } = chord;
+  if (!root || root.family === "letter") return chord;
+  if (root.family === "spelt") {
+    const german = dialect.letters.spelt || dialect.letters.naturals === GERMAN.naturals;
+    if (german || !isDoubtfulFlat(chord)) return chord;
+    return root.casing === "lower" ? null : splitName(chord, root.text, "open");
   }
+  if (!dialect.lettersOnly) return chord;
+  if (root.casing === "lower" && suffix === "") return null;
+  const diminished =
+    root.text === "Do" && (suffix === "7" || (suffix === "" && dialect.writesDimAsO));
+  return diminished ? splitName(chord, root.text, "diminished") : chord;
+}
+
+export function settleChord(typed: WrittenChord, dialect: Dialect): Chord | Remark {
+  const written = reread(typed, dialect);
+  if (!written) return { kind: "mark", text: typed.text };
+  const { root, bass, quality } = written;
   const impliedMinor =
     dialect.lowercaseIsMinor &&
     root?.casing === "lower" &&

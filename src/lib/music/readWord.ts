@@ -27,7 +27,7 @@ export interface Word {
 }
 
 const SIGN_HERE = new RegExp(
-  String.raw`(?:N\.?C\.?|n\.?c\.?|N/C|D\.[CS]\.?|[xX]\d+|\d+[xX]|[xX])(?![${LETTER_RANGES}])|[^${LETTER_RANGES}]`,
+  String.raw`(?:N\.?C\.?|n\.?c\.?|N/C|D\.[CS]\.?|[xX]\d{1,3}|\d{1,3}[xX]|[xX])(?![${LETTER_RANGES}])|[^${LETTER_RANGES}]`,
   "y",
 );
 const PROSE_HERE = new RegExp(String.raw`[${LETTER_RANGES}][\d#♯♭'’${LETTER_RANGES}]*`, "y");
@@ -36,6 +36,8 @@ const LOOKS_LIKE_CHORD =
   /^(?:[A-H]|Do|Re|Mi|Fa|Sol|La|Si)(?:[#♯♭]|b?(?:maj|sus|add|dim|aug)(?![a-z]{3})|b?[a-z]?\d)|^[J-UW-Z][#b]?(?:m|maj|sus)[2479]$/;
 const CHORD_NUMBERS = /^(?:\D|1[13]|6\/?9|[2479]{1,2}(?!\d)|[56](?!\d))*$/;
 const WORD_SUFFIX = /^(?:m|M|o|mi|min|dur|-)?$/;
+/** No real run of chords is longer, and reading one that is would take too long. */
+const LONGEST_WORD = 300;
 const CYRILLIC_TWIN = /^[АВСЕН](?![\u0400-\u04ff])/;
 
 function lengthAt(pattern: RegExp, text: string, at: number): number {
@@ -51,14 +53,15 @@ function certaintyOf({ root, suffix, bass }: WrittenChord): WordKind {
     /[#♯♭\d]/.test(root.text + suffix) ||
     (root.family === "letter" && !WORD_SUFFIX.test(suffix));
   if (root.casing === "lower") return marked && !bass ? "plain" : "doubtful";
-  if (marked || /^[BDG]b|^[AE]bm/.test(root.text + suffix)) return "sure";
+  if (marked || /^[BDEG]b|^Abm|^[BCDFG]m$/.test(root.text + suffix)) return "sure";
   return root.family === "letter" && /^[mM-]?$/.test(suffix) ? "plain" : "doubtful";
 }
 
-function addRemark(pieces: WrittenPiece[], kind: Remark["kind"], text: string): void {
+/** Neighbouring remarks of one kind become one. */
+export function addPiece(pieces: WrittenPiece[], piece: WrittenPiece): void {
   const last = pieces[pieces.length - 1];
-  if (last?.kind === kind) pieces[pieces.length - 1] = { kind, text: last.text + text };
-  else pieces.push({ kind, text });
+  if (piece.kind === "chord" || last?.kind !== piece.kind) pieces.push(piece);
+  else pieces[pieces.length - 1] = { kind: piece.kind, text: last.text + piece.text };
 }
 
 /** The chords that follow each other with nothing between (GC9Am7), or none if a letter is left. */
@@ -89,7 +92,7 @@ function scan(text: string): { pieces: WrittenPiece[]; prose: boolean } {
     const part = text.slice(at, at + (sign || lengthAt(PROSE_HERE, text, at)));
     const stuck = sign === 0 && LOOKS_LIKE_CHORD.test(part);
     prose ||= sign === 0 && !stuck;
-    addRemark(pieces, stuck ? "stuck" : "mark", part);
+    addPiece(pieces, { kind: stuck ? "stuck" : "mark", text: part });
     at += part.length;
   }
   return { pieces, prose };
@@ -119,6 +122,8 @@ export function isRunTogether(pieces: WrittenPiece[]): boolean {
 
 /** Reads text with no spaces in it. */
 export const readWord = remembering((typed): Word => {
+  if (typed.length > LONGEST_WORD)
+    return { kind: "prose", pieces: [{ kind: "stuck", text: typed }], chord: null };
   const text = toHalfWidth(typed).replace(CYRILLIC_TWIN, (twin) =>
     "ABCEH".charAt("АВСЕН".indexOf(twin)),
   );

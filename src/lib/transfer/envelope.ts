@@ -22,7 +22,7 @@ export const BLANK_DETAILS: Details = {
   germanNames: false,
 };
 
-export const NEW_SONG = /^[ \t\ufeff]*\{[ \t]*(?:new_song|ns)\b[^{}\r\n]{0,80}\}[ \t]*$/i;
+export const NEW_SONG = /^[ \t\ufeff]*\{[ \t]*(?:new_song|ns)\b[\w :="']{0,80}\}[ \t]*$/i;
 
 const SEAL = /^\{x_songbook: ([^\s{}]*)\}\r?\n/m;
 /** Turns a line of the body into a comment for other readers. */

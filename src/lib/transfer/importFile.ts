@@ -11,6 +11,7 @@ export type Imported = { song: SongFields; namesCapo: boolean } | { failure: Imp
 
 /** An exported song is longer than its body, by its header and by the lines that it mutes. */
 const MAX_SEALED_LENGTH = 4 * MAX_BODY_BYTES;
+const UTF_16_MARKS = ["255,254", "254,255"];
 const SONG_BREAK = new RegExp(`${NEW_SONG.source}(?:\\r\\n|\\r|\\n)?`, "gim");
 
 function decode(bytes: Uint8Array): string | null {
@@ -21,11 +22,11 @@ function decode(bytes: Uint8Array): string | null {
   }
 }
 
-/** Text has no control bytes at its start, unless it is UTF-16, which says so in its first two. */
+/** Text has hardly any control bytes, unless it is UTF-16, which says so in its first two. */
 function isBinary(bytes: Uint8Array): boolean {
-  if (bytes[0] !== undefined && bytes[0] >= 0xfe && bytes[0] + (bytes[1] ?? 0) === 0x1fd)
-    return false;
-  return bytes.subarray(0, 4096).some((byte) => byte < 8);
+  const start = bytes.subarray(0, 4096);
+  if (UTF_16_MARKS.includes(start.subarray(0, 2).join())) return false;
+  return start.filter((byte) => byte < 8).length > start.length / 100;
 }
 
 function* splitSongs(text: string): Generator<string> {
@@ -53,7 +54,7 @@ function importSong(name: string, text: string): Imported | null {
   const sealed = text.length <= MAX_SEALED_LENGTH ? unseal(text) : null;
   const body = sealed?.body ?? text;
   if (body.length > MAX_BODY_BYTES || !v.is(songFieldsSchema.entries.body, body)) {
-    return body.trim() === "" ? null : { failure: "songTooLarge" };
+    return { failure: "songTooLarge" };
   }
   const parsed = readSong(body, false);
   const namesCapo = (parsed.fields.capo ?? 0) > 0;
@@ -74,11 +75,17 @@ export function* importFile(name: string, bytes: Uint8Array): Generator<Imported
   if (text === null) return yield { failure: isBinary(bytes) ? "binary" : "encoding" };
   if ((isBinary(bytes) && !isSealed(text)) || /^(?:\{\\rtf|%PDF-)/.test(text))
     return yield { failure: "binary" };
-  let found = false;
+  let count = 0;
+  let first = true;
   for (const songText of splitSongs(text)) {
-    const result = songText === "" ? null : importSong(name, songText);
-    if (result) yield result;
-    found ||= result !== null;
+    const blank = songText.trim() === "";
+    const result = blank ? null : importSong(name, songText);
+    // Comments and settings may stand before the first song.
+    if (result || !(blank || first)) {
+      count++;
+      yield result ?? { failure: "empty" };
+    }
+    first = false;
   }
-  if (!found) yield { failure: "empty" };
+  if (count === 0) yield { failure: "empty" };
 }
