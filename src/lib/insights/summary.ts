@@ -1,6 +1,6 @@
 import type { InsightLog } from "./log";
 
-export interface TimingSummary {
+interface TimingSummary {
   samples: number;
   median: number;
   slowest: number;

@@ -3,7 +3,7 @@ import type { Face } from "@/lib/layout/faces";
 import { LABEL_PADDING } from "@/lib/layout/proportions";
 import { printableArea, type Paper } from "./paper";
 
-export interface EmbeddedFont {
+interface EmbeddedFont {
   face: Face;
   base64: string;
 }

@@ -1,8 +1,8 @@
 import type { Setlist } from "./setlist";
 
-export type Period = "upcoming" | "undated" | "past";
+type Period = "upcoming" | "undated" | "past";
 
-export interface SetlistGroup {
+interface SetlistGroup {
   period: Period;
   setlists: Setlist[];
 }

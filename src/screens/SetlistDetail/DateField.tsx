@@ -36,14 +36,13 @@ export function DateField({ day, onChange }: DateFieldProps): ReactElement {
     if (next !== day) onChange(next);
   }
 
-  function toggleCalendar(): void {
+  function openCalendar(): void {
     Keyboard.dismiss();
-    setCalendarDay(calendarDay ? null : parseISO(day ?? dayOf(new Date())));
+    setCalendarDay(parseISO(day ?? dayOf(new Date())));
   }
 
-  function pick(moment: Date): void {
-    // Turning iOS's month and year wheels also reports a day, so there the calendar stays open.
-    setCalendarDay(Platform.OS === "ios" ? moment : null);
+  function pick(moment: Date, close: boolean): void {
+    setCalendarDay(close ? null : moment);
     type(formatDay(dayOf(moment), language, "typed"));
   }
 
@@ -68,8 +67,8 @@ export function DateField({ day, onChange }: DateFieldProps): ReactElement {
         {DayPicker && (
           <RoundButton
             icon={calendarDay ? "check" : "calendar"}
-            label={t("setlists.pickDate")}
-            onPress={toggleCalendar}
+            label={t(calendarDay ? "setlists.picker.done" : "setlists.pickDate")}
+            onPress={calendarDay ? () => pick(calendarDay, true) : openCalendar}
           />
         )}
       </View>
@@ -91,7 +90,8 @@ export function DateField({ day, onChange }: DateFieldProps): ReactElement {
           opensOn={calendarDay}
           language={language}
           scheme={scheme}
-          onPick={pick}
+          // Turning iOS's month and year wheels also reports a day, so there it stays open.
+          onPick={(moment) => pick(moment, Platform.OS !== "ios")}
           onDismiss={() => setCalendarDay(null)}
         />
       )}

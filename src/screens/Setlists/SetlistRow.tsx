@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { AppText } from "@/components/ui/AppText";
 import { Icon } from "@/components/ui/Icon";
 import { ListRow } from "@/components/ui/ListRow";
 import { SwipeToDelete } from "@/components/ui/SwipeToDelete";
@@ -23,17 +24,18 @@ export function SetlistRow({
 }: SetlistRowProps): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
-  const facts = [
-    date && formatDay(date, language, "short"),
-    venue,
-    t("setlists.songCount", { count: entries.length }),
-  ];
+  const show = [date && formatDay(date, language, "short"), venue].filter(Boolean).join(" · ");
   return (
     <View style={styles.row}>
       <SwipeToDelete onDelete={onDelete}>
         <ListRow
           title={name}
-          detail={facts.filter(Boolean).join(" · ")}
+          detail={show}
+          below={
+            <AppText variant="secondary">
+              {t("setlists.songCount", { count: entries.length })}
+            </AppText>
+          }
           onPress={onOpen}
           actions={
             <Touchable
