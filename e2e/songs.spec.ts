@@ -34,13 +34,18 @@ test("the list is sorted by title, and searched by title or artist", async ({ pa
     { name: "Évening.TXT", text: "[C]la" },
     { name: "a.pro", text: "{title: apple 10}\n[C]la\n{new_song}\n{title: Apple 9}\n[C]la" },
   ]);
-  await expect(songRows(page)).toHaveText(["Apple 9", "apple 10", "Évening", "ZincSeñor RíoF♯m"]);
+  await expect(songRows(page)).toHaveText([
+    "Apple 9C?",
+    "apple 10C?",
+    "ÉveningC?",
+    "ZincSeñor RíoF♯m",
+  ]);
   await expect(page.getByText("4 / 20")).toBeVisible();
   const search = page.getByRole("textbox", { name: "Search" });
   await search.fill("senor");
   await expect(songRows(page)).toHaveText([/Zinc/]);
   await search.fill("even");
-  await expect(songRows(page)).toHaveText(["Évening"]);
+  await expect(songRows(page)).toHaveText(["ÉveningC?"]);
   await search.fill("polka");
   await expect(page.getByText("No matching songs")).toBeVisible();
   await button(page, "Clear").click();

@@ -4,19 +4,10 @@ import { editSong, numberedSongs, openSongMenu, pickSongs } from "../support/son
 import { putFiles } from "../support/storage";
 import { walk } from "../support/walk";
 
-/** The space at the end of a wrapped line hangs outside its box, and is not text cut off. */
-const dropHangingSpaces = (page) =>
-  page.addStyleTag({
-    content:
-      '[dir="auto"]:not([data-testid^="chart"], textarea) { white-space: pre-line !important }',
-  });
-
 walk("the Songs tab", async ({ page, t, look }) => {
-  await dropHangingSpaces(page);
   await look("songs-empty");
   await putFiles(page, { ...FORMAT_ONE, "songs/a.json": "", "songs/b.json": '{"format":2}' });
   await page.reload();
-  await dropHangingSpaces(page);
   await page.getByRole("alert").waitFor();
   await look("songs");
 
@@ -39,7 +30,6 @@ walk("the Songs tab", async ({ page, t, look }) => {
 walk("the editor", async ({ page, t, look }) => {
   await putFiles(page, FORMAT_ONE);
   await page.reload();
-  await dropHangingSpaces(page);
   await editSong(page, "Paper Lantern", t);
   await button(page, t("editor.save")).waitFor();
   await look("editor");

@@ -1,6 +1,9 @@
 import * as v from "valibot";
+import { keyOfText } from "@/lib/chart/pitch";
+import { readSong } from "@/lib/chordpro/readSong";
 import { alphabeticalIn } from "@/lib/language/order";
 import { foldForSearch } from "@/lib/language/search";
+import { storedKey } from "@/lib/music/key";
 import type { Language } from "@/lib/settings/settings";
 import type { Song } from "./song";
 
@@ -9,6 +12,8 @@ export const summarySchema = v.object({
   title: v.string(),
   artist: v.string(),
   key: v.nullable(v.string()),
+  /** From the chords, for a song that names no key. */
+  guessedKey: v.nullable(v.string()),
   /** Title and artist, folded ahead of time so that a search keystroke folds only the query. */
   searchText: v.string(),
 });
@@ -18,8 +23,15 @@ export type SongSummary = v.InferOutput<typeof summarySchema>;
 type Titled = Pick<Song, "title" | "artist">;
 export type SongOrder = (a: Titled, b: Titled) => number;
 
-export function summarise({ id, title, artist, key }: Song): SongSummary {
-  return { id, title, artist, key, searchText: foldForSearch(`${title} ${artist}`) };
+function keyFromChords({ body, germanNames, writtenChords }: Song): string | null {
+  const key = keyOfText(readSong(body, germanNames), writtenChords);
+  return key && storedKey(key);
+}
+
+export function summarise(song: Song): SongSummary {
+  const { id, title, artist, key } = song;
+  const guessedKey = key === null ? keyFromChords(song) : null;
+  return { id, title, artist, key, guessedKey, searchText: foldForSearch(`${title} ${artist}`) };
 }
 
 /** By title, then by artist. */

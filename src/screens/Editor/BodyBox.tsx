@@ -46,5 +46,5 @@ export const BodyBox = memo(function BodyBox({
 
 const styles = StyleSheet.create({
   // Fixed width, so that tabs and chords typed over lyrics line up.
-  body: { fontFamily: FONT_FAMILY.mono, fontSize: 16, verticalAlign: "top" },
+  body: { fontFamily: FONT_FAMILY.mono, fontSize: 15, lineHeight: 21, verticalAlign: "top" },
 });

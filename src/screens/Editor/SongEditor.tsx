@@ -1,25 +1,23 @@
 import { useNavigation } from "@react-navigation/native";
 import { useCallback, useRef, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Keyboard, StyleSheet, useWindowDimensions, View, type TextInput } from "react-native";
+import { Keyboard, StyleSheet, type TextInput } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
 import { ConfirmSheet } from "@/components/ui/ConfirmSheet";
-import { Page, PageScroll } from "@/components/ui/Page";
+import { Page } from "@/components/ui/Page";
 import { usePaywall } from "@/hooks/usePaywall";
 import { copyTitle } from "@/lib/song/copyTitle";
 import type { Song, SongFields } from "@/lib/song/song";
 import { createSong, updateSong, type Saving } from "@/stores/songs";
-import { GUTTER, READING_WIDTH } from "@/themes/metrics";
+import { GUTTER } from "@/themes/metrics";
 import { BodyBox } from "./BodyBox";
 import { DetailBoxes } from "./DetailBoxes";
+import { Panes } from "./Panes";
 import { Preview } from "./Preview";
 import { ReadingSwitches } from "./ReadingSwitches";
 import { useLeaveGuard } from "./useLeaveGuard";
 import { useSongDraft, type FieldName } from "./useSongDraft";
-
-/** On a phone the body stays short enough to show whole above the keyboard. */
-const HEIGHTS = { narrow: { body: 220, preview: 260 }, wide: { body: 400, preview: 620 } };
 
 interface SongEditorProps {
   /** Absent for a new song. */
@@ -38,8 +36,6 @@ export function SongEditor({ song, onDuplicated }: SongEditorProps): ReactElemen
   const [failed, setFailed] = useState(false);
   const inputs = useRef<Partial<Record<FieldName, TextInput | null>>>({});
   const bodyRef = useCallback((input: TextInput | null) => void (inputs.current.body = input), []);
-  const wide = useWindowDimensions().width >= READING_WIDTH;
-  const heights = HEIGHTS[wide ? "wide" : "narrow"];
 
   /** Checks the form and saves it. At the free limit it tries again after a purchase. */
   async function submit(write: (fields: SongFields) => Promise<Saving>): Promise<Song | null> {
@@ -88,28 +84,30 @@ export function SongEditor({ song, onDuplicated }: SongEditorProps): ReactElemen
           {t("editor.saveFailed")}
         </AppText>
       )}
-      <PageScroll>
-        <View style={[styles.stack, wide && styles.columns]}>
-          <View style={[styles.stack, wide && styles.column]}>
-            <DetailBoxes
-              draft={draft}
-              showErrors={tried}
-              refFor={(box) => (input) => void (inputs.current[box] = input)}
-            />
-            <BodyBox
-              ref={bodyRef}
-              startingText={song?.body ?? ""}
-              fits={draft.bodyFits}
-              height={heights.body}
-              onChange={draft.setBody}
-            />
-          </View>
-          <View style={[styles.stack, wide && styles.column]}>
+      <Panes
+        bodyHasFocus={() => inputs.current.body?.isFocused() ?? false}
+        details={
+          <DetailBoxes
+            draft={draft}
+            showErrors={tried}
+            refFor={(box) => (input) => void (inputs.current[box] = input)}
+          />
+        }
+        body={(height) => (
+          <BodyBox
+            ref={bodyRef}
+            startingText={song?.body ?? ""}
+            fits={draft.bodyFits}
+            height={height}
+            onChange={draft.setBody}
+          />
+        )}
+        preview={(height) => (
+          <>
             <Preview
-              {...{ defaultCapo, writtenChords }}
+              {...{ defaultCapo, writtenChords, height }}
               parsed={draft.parsed}
               songKey={key}
-              height={heights.preview}
             />
             <ReadingSwitches draft={draft} />
             {song && (
@@ -120,9 +118,9 @@ export function SongEditor({ song, onDuplicated }: SongEditorProps): ReactElemen
                 onPress={duplicate}
               />
             )}
-          </View>
-        </View>
-      </PageScroll>
+          </>
+        )}
+      />
       {guard.question && (
         <ConfirmSheet
           title={t("editor.discard.title")}
@@ -136,7 +134,4 @@ export function SongEditor({ song, onDuplicated }: SongEditorProps): ReactElemen
 
 const styles = StyleSheet.create({
   failure: { paddingHorizontal: GUTTER, paddingBottom: 8 },
-  stack: { gap: 12 },
-  columns: { flexDirection: "row", gap: 24 },
-  column: { flex: 1 },
 });

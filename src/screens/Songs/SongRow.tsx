@@ -13,6 +13,7 @@ import { TOUCH_TARGET } from "@/themes/metrics";
 
 /** A press that ends this far from where it began was a swipe. */
 const SWIPE_PX = 40;
+const GUESS_MARK = "?";
 
 export type SongAction = "play" | "edit" | "menu" | "delete";
 
@@ -21,10 +22,17 @@ interface SongRowProps {
   onAction: (action: SongAction, song: SongSummary) => void;
 }
 
+function RowKey({ song }: Pick<SongRowProps, "song">): ReactElement | null {
+  const notation = useNotation();
+  const key = readKey(song.key ?? song.guessedKey ?? "");
+  if (!key) return null;
+  const name = keyName(key, notation);
+  if (song.key) return <AppText variant="strong">{name}</AppText>;
+  return <AppText ink="faintInk">{name + GUESS_MARK}</AppText>;
+}
+
 export const SongRow = memo(function SongRow({ song, onAction }: SongRowProps): ReactElement {
   const { t } = useTranslation();
-  const notation = useNotation();
-  const key = song.key === null ? null : readKey(song.key);
   const pressedAtX = useRef(0);
 
   // A swipe cancels a finger's press, but a mouse still clicks at the end of one.
@@ -39,7 +47,7 @@ export const SongRow = memo(function SongRow({ song, onAction }: SongRowProps): 
         testID="song-row"
         title={song.title}
         detail={song.artist}
-        trailing={key && <AppText variant="strong">{keyName(key, notation)}</AppText>}
+        trailing={<RowKey song={song} />}
         onPressIn={({ nativeEvent }) => (pressedAtX.current = nativeEvent.pageX)}
         onPress={play}
         onLongPress={() => onAction("edit", song)}
