@@ -5,6 +5,9 @@ import { device, wipeDevice } from "@/services/__tests__/fakeFileSystem";
 jest.mock("expo-file-system", () => require("@/services/__tests__/fakeFileSystem"));
 jest.mock("expo-crypto", () => ({ randomUUID: () => require("node:crypto").randomUUID() }));
 
+// Each restart loads the modules anew, and some tests restart dozens of times.
+jest.setTimeout(90_000);
+
 export const INDEX = "documents/index/songs.json";
 export const pathOf = (id: string) => `documents/songs/${id}.json`;
 export const fields = (title: string, more = {}) => ({
