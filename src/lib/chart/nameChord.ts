@@ -16,6 +16,11 @@ export interface Naming {
 
 const MINOR_SIGN = /^(?:min|mi|m(?!a)|m(?=add)|-)/;
 
+function withMusicSigns(name: string): string {
+  if (name.length === 1) return name;
+  return name.charAt(0) + name.slice(1).replace(/[#bB]/g, (sign) => (sign === "#" ? "♯" : "♭"));
+}
+
 function nameNote(
   note: Note,
   written: WrittenNote,
@@ -24,8 +29,7 @@ function nameNote(
 ): string {
   const moved = moveNote(note, key, semitones, notation.spelling);
   if (notation.names !== "written") return writeNote(moved, alphabetFor(notation.names));
-  if (moved === note && written.text.length === 1) return written.text;
-  if (moved === note && written.family === "spelt") return written.text;
+  if (moved === note) return withMusicSigns(written.text);
   return writeNote(
     moved,
     written.family === "solfege" ? dialect.solfege : dialect.letters,

@@ -10,7 +10,7 @@ import type { TextFields } from "./parsedSong";
 import { SymbolTable } from "./symbolTable";
 
 /** A `hidden` block is an embedded score or picture. */
-export type Block = "lyrics" | "tab" | "grid" | "hidden";
+type Block = "lyrics" | "tab" | "grid" | "hidden";
 
 export function textSegment(text: string, style = 0): Segment {
   return { symbol: NO_SYMBOL, text, style };

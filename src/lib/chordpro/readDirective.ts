@@ -1,3 +1,4 @@
+import { remembering } from "@/lib/music/remember";
 import { textSegment, type Draft } from "./draft";
 import { readPitchHeader } from "./readHeader";
 import { readComment } from "./readLine";
@@ -43,7 +44,7 @@ const OTHER_NAMES = new Set([
 const PARTS = /^\s*(\w*)(?:-(\w*!?))?\s*[:：]?\s*/;
 const ESCAPE = /\\(?:u([\da-fA-F]{4})|([{}\\]))/g;
 
-export interface Directive {
+interface Directive {
   /** The long name, in lower case. */
   name: string;
   /** The condition in `{capo-guitar: 2}`. */
@@ -61,12 +62,12 @@ function unescape(value: string): string {
 }
 
 /** Reads the text between a pair of braces. */
-export function parseDirective(inner: string): Directive {
+export const parseDirective = remembering((inner): Directive => {
   const match = PARTS.exec(inner) as RegExpExecArray;
   const name = (match[1] as string).toLowerCase();
   const value = inner.slice(match[0].length).trimEnd();
   return { name: LONG_NAMES.get(name) ?? name, selector: match[2], value };
-}
+});
 
 export function isKnown({ name }: Directive): boolean {
   return FIELDS.has(name) || OTHER_NAMES.has(name) || /^(?:start_of|end_of|x)_/.test(name);

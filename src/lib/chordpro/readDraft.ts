@@ -42,8 +42,10 @@ function readBracedLine(draft: Draft, raw: string, line: string): void {
   if (close === line.length - 1) return applyDirective(draft, parseDirective(line.slice(1, -1)));
   const directive = parseDirective(line.slice(1, close < 0 ? undefined : -1));
   const unclosed = close < 0 && line.includes(":");
+  // The value itself holds a brace, as in "{title: A {quiet} one}".
   const nested =
     line.endsWith("}") &&
+    !directive.value.startsWith("}") &&
     (line.lastIndexOf("{", close) > 0 || !line.includes("{", 1) || line[close - 1] === "\\");
   if ((unclosed || nested) && isKnown(directive)) applyDirective(draft, directive);
   else readMixedLine(draft, raw, line);

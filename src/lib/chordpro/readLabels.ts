@@ -15,7 +15,7 @@ function bracketedLabel(inner: string, alone: boolean): string | null {
 export function findLeadingLabel(line: string): { name: string; end: number } | null {
   const bracketed = line[0] === "[";
   const end = bracketed ? line.indexOf("]") : line.search(/[:：】]/);
-  if (end < 2) return null;
+  if (end < (bracketed ? 3 : 2)) return null;
   const inner = line.slice(bracketed || line[0] === "【" ? 1 : 0, end);
   const name = bracketed ? bracketedLabel(inner, end >= line.length - 2) : inner.trim();
   return name !== null && (bracketed || isSectionName(name)) ? { name, end: end + 1 } : null;

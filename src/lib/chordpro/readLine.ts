@@ -14,8 +14,10 @@ import { splitAtBrackets } from "./splitAtBrackets";
 import { splitAtChords } from "./splitAtChords";
 import { isStaffLine } from "./tabs";
 
-/** A bar line, or a chord that may have been typed beside the brackets and not in them. */
-const MORE_THAN_BRACKETS = /\||(?:^|[ (\]])[A-G](?:[#/\d]|b?m?\d|m?(?: {2}| [A-G.]|\)|$))/;
+/** A chord that may have been typed beside the brackets, and not in them. */
+const BARE_CHORD = String.raw`[A-G](?:[#/\d]|b?m?\d|m?(?: {2}| [A-G.]|\)|$))`;
+const STARTS_BARE = new RegExp(`^${BARE_CHORD}`);
+const HOLDS_BARE = new RegExp(String.raw`[ (\]]${BARE_CHORD}`);
 const PARENTHESISED = /\(([A-H][^\s()]{0,11})\)/g;
 const STRUM_LINE = /^[^|]*\|[|:]*[sS] /;
 const MARGIN_NOTE = /^[A-H]\d?:? +(?=\|)/;
@@ -51,10 +53,11 @@ function hasBracketedChord(line: string): boolean {
 }
 
 function readBracketedLine(draft: Draft, line: string, setting: Setting): void {
-  if (setting === "line" && !MORE_THAN_BRACKETS.test(line)) {
+  const barred = line.includes("|");
+  if (setting === "line" && !barred && !HOLDS_BARE.test(line) && !STARTS_BARE.test(line)) {
     return draft.add("sung", splitAtBrackets(line, draft.table));
   }
-  const lyric = setting === "line" && !line.includes("|") && hasBracketedChord(line);
+  const lyric = setting === "line" && !barred && hasBracketedChord(line);
   const segments = splitAtChords(draft, line, setting, lyric);
   draft.add(isBarLine(segments) ? "bars" : "sung", segments);
 }

@@ -1,7 +1,8 @@
-import { NO_SYMBOL, type ChartLine, type SectionKind } from "@/lib/chart/chart";
+import { NO_SYMBOL, type ChartLine, type SectionKind, type Segment } from "@/lib/chart/chart";
 import { textSegment, type Draft } from "./draft";
 import { isSectionName, withoutColon } from "./sectionNames";
 import { splitAtBrackets } from "./splitAtBrackets";
+import { splitAtChords } from "./splitAtChords";
 
 /** Recalled choruses may add this many characters to a song. After that only their label shows. */
 const MAX_RECALLED_SIZE = 100_000;
@@ -32,12 +33,18 @@ function ownName(name: string): string {
   return named ? name.charAt(0).toUpperCase() + name.slice(1).replace("_", "-") : "";
 }
 
+/** "Solo (G C D)" holds chords, and "B" and "Verse B" do not. */
+function splitLabel(draft: Draft, label: string): Segment[] {
+  if (!label.includes(" ") || isSectionName(label)) return splitAtBrackets(label, draft.table);
+  return splitAtChords(draft, label, "comment");
+}
+
 /** An author's label just above the section serves as its label. */
 function addSectionLabel(draft: Draft, section: SectionKind | null, label: string): void {
   const labelled = draft.last?.kind === "label" && draft.lines.length > draft.sectionEnd;
   draft.sectionStart = draft.lines.length;
   if (section && /^\d+\.?$/.test(label)) draft.add("label", [textSegment(label)], section);
-  else if (label !== "") draft.add("label", splitAtBrackets(withoutColon(label), draft.table));
+  else if (label !== "") draft.add("label", splitLabel(draft, withoutColon(label)));
   else if (section && !labelled) draft.add("label", [], section);
 }
 

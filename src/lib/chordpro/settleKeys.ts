@@ -16,7 +16,7 @@ export interface SettledKeys {
 }
 
 /** The harmony of the parts from `start` up to `end`. */
-export type HarmonyIn = (start: number, end: number) => Harmony;
+type HarmonyIn = (start: number, end: number) => Harmony;
 
 /** How much better another reading of a named key must score before it replaces the usual one. */
 const CLEARLY_BETTER = 1.5;

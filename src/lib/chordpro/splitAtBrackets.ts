@@ -9,7 +9,6 @@ const HALF_BRACKETED = new RegExp(
   "g",
 );
 
-const TIDY = /^[^[\]]*(?:\[[^[\]]+\][^[\]]*)*$/;
 const BRACKETED = /\[([^[\]]*)\]/;
 const DOUBLED = /\[\[([^[\]]{1,40})\]\]?/g;
 
@@ -42,22 +41,30 @@ function splitUntidy(line: string, table: SymbolTable): Segment[] {
   return flagHalfBracketed(segments, table);
 }
 
-/** Splits a line in which every bracket has its partner and holds something. */
-function splitTidy(line: string, table: SymbolTable): Segment[] {
+/** Splits while the brackets pair up, as they nearly always do, and hands over any untidy rest. */
+function split(line: string, table: SymbolTable): Segment[] {
   let open = line.indexOf("[");
+  let close = line.indexOf("]");
+  if (close >= 0 && (open < 0 || close < open)) return splitUntidy(line, table);
   if (open < 0) return line === "" ? [] : [{ symbol: NO_SYMBOL, text: line, style: 0 }];
   const segments = open > 0 ? [{ symbol: NO_SYMBOL, text: line.slice(0, open), style: 0 }] : [];
   while (open >= 0) {
-    const close = line.indexOf("]", open);
+    const nextOpen = line.indexOf("[", open + 1);
+    const nextClose = line.indexOf("]", close + 1);
+    const end = nextOpen < 0 ? line.length : nextOpen;
+    if (close <= open + 1 || close > end || (nextClose >= 0 && nextClose < end)) {
+      return segments.concat(splitUntidy(line.slice(open), table));
+    }
     const symbol = table.useBracket(line.slice(open + 1, close));
-    open = line.indexOf("[", close);
-    segments.push({ symbol, text: line.slice(close + 1, open < 0 ? line.length : open), style: 0 });
+    segments.push({ symbol, text: line.slice(close + 1, end), style: 0 });
+    open = nextOpen;
+    close = nextClose;
   }
   return segments;
 }
 
 /** Splits a line before each bracket. A bracket with no partner stays in the text. */
 export function splitAtBrackets(line: string, table: SymbolTable): Segment[] {
-  const segments = TIDY.test(line) ? splitTidy(line, table) : splitUntidy(line, table);
+  const segments = split(line, table);
   return line.includes("<") ? applyMarkup(segments) : segments;
 }

@@ -29,7 +29,7 @@ const ATOM = [
   String.raw`[#b♯♭](?=\d)|(?<=#)b`,
   "[+Δ△∆^º°˚øØ²⁴⁵⁶⁷⁹]",
   `[-−–](?![-−–>]|${NEXT_NOTE})`,
-  String.raw`/(?=[#b♯♭+-]?\d|maj|add|sus)`,
+  String.raw`/(?=[#b♯♭+-]?\d|maj|M7|add|sus)`,
 ].join("|");
 const GROUP = String.raw`\((?:${ATOM})(?:${ATOM}|[,.]|/| (?=[#b\d])){0,16}\)`;
 const SUFFIX = String.raw`(?:o(?![a-z]))?(?:${ATOM}|${GROUP}|,(?=[#b]?\d)){0,16}`;

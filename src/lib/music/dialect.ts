@@ -107,7 +107,9 @@ export function findDialect(
   markedGerman: boolean,
 ): Dialect {
   const census = takeCensus(chords);
-  const notes = census.notes.concat(tonics);
+  // A song in the key of H whose chords say B can only mean B natural.
+  const writesB = census.notes.some(isBareB);
+  const notes = census.notes.concat(tonics.filter(({ note }) => !writesB || note !== B_NATURAL));
   const { letters, bareBIsFlat } = findLetters(notes, markedGerman);
   const accented = census.solfege > 0 && notes.some(({ text }) => /^ré/i.test(text));
   const solfege = accented ? ACCENTED_DO_RE_MI : DO_RE_MI;

@@ -9,6 +9,7 @@ export const B_FLAT: Note = -2;
 /** Seven fifths up is the same letter, a semitone higher. */
 export const SHARPEN = 7;
 
+const FIFTH = 7;
 const G_FLAT: Note = -6;
 const F_NATURAL: Note = -1;
 const A_SHARP: Note = 10;
@@ -19,12 +20,12 @@ export function wrapOctave(semitones: number): number {
 
 /** The pitch class, with C as 0. */
 export function pitchOf(note: Note): number {
-  return wrapOctave(note * 7);
+  return wrapOctave(note * FIFTH);
 }
 
 /** The one spelling of a pitch among the twelve notes that start at `flattest`. */
 export function spellFrom(flattest: Note, pitch: number): Note {
-  return flattest + wrapOctave(pitch * 7 - flattest);
+  return flattest + wrapOctave(pitch * FIFTH - flattest);
 }
 
 export function withSharps(note: Note): Note {

@@ -1,7 +1,7 @@
 import { SHARPEN, type Note } from "./note";
 
 /** `spelt` names carry their accidental as a syllable, as in Fis, Es and Bes. */
-export type NoteFamily = "letter" | "spelt" | "solfege";
+type NoteFamily = "letter" | "spelt" | "solfege";
 export type Casing = "title" | "upper" | "lower";
 
 /** A note's name as typed. A bare B reads as B natural until the whole chart has been seen. */

@@ -17,7 +17,7 @@ export type WrittenPiece = WrittenChord | Remark;
  * - `doubtful`: reads as chords, but is as likely a word (La, es, a, FACE).
  * - `sign`: a bar line, a repeat count, N.C. or the like.
  */
-export type WordKind = "sure" | "plain" | "doubtful" | "stuck" | "sign" | "prose";
+type WordKind = "sure" | "plain" | "doubtful" | "stuck" | "sign" | "prose";
 
 export interface Word {
   kind: WordKind;

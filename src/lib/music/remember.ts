@@ -2,8 +2,8 @@ const MAX_ENTRIES = 4000;
 const MAX_TEXT_LENGTH = 40;
 
 /**
- * Keeps a reader's results for short texts. A songbook uses a few hundred distinct chords, and
- * looking one up is far cheaper than matching it again. Callers must not change the results.
+ * Keeps a reader's results for short texts. A songbook repeats a few hundred chords and directives,
+ * and looking one up is far cheaper than matching it again. Callers must not change the results.
  */
 export function remembering<Result extends object>(
   read: (text: string) => Result,

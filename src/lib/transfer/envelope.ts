@@ -9,7 +9,7 @@ import { fieldsFromText } from "./fieldsFromText";
  * readers ignore the directive. For us it ends the header, and holds what the header cannot say.
  */
 
-export type Details = Omit<SongFields, "body">;
+type Details = Omit<SongFields, "body">;
 
 export const BLANK_DETAILS: Details = {
   title: "",

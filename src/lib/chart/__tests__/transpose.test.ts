@@ -114,6 +114,15 @@ it.each([
   expect(chords(bracket(song), { names: "letters", song: { germanNames } })).toBe(expected);
 });
 
+it("does not take B for B flat in a song whose key is H", () => {
+  expect(chords("{key: H}\n[B]a [E]b [F#]c", { names: "letters" })).toBe("B E F#");
+});
+
+it("leaves an unshifted chart as written, but for the music signs", () => {
+  const { symbols } = open(bracket("Dó SIb Fá#m7b5 Bb H")).chart;
+  expect(symbols.map(({ text }) => text).join(" ")).toBe("Dó SI♭ Fá♯m7b5 B♭ H");
+});
+
 it("writes German, Do-Re-Mi and Nashville names", () => {
   const song = `{key: F}\n${bracket("F Bb G7/B Eb Ab D/F#")}`;
   expect(chords(song, { names: "german" })).toBe("F B G7/H Es As D/Fis");

@@ -23,6 +23,7 @@ describe("chords with no brackets", () => {
     ["(G)Paper (D)boats\nso far (Em)", ["[A]Paper [E]boats", "so far [F#m]"]],
     ["{c: Intro [G] [Em]}", ["comment> Intro [A] [F#m]"]],
     ["{c: Intro: G D Em (2x)}", ["comment> Intro: [A] [E] [F#m] (2x)"]],
+    ["{start_of_bridge: Solo (G C D)}", ["label> Solo [(A] [D] [E)]"]],
     ["{c: Key change to A}", ["comment> Key change to [B]"]],
     ["{sog}\nA | C~D . | % |\n|s d+ dn |", ["bars> A | [D~E] . | % |", "bars> |s d+ dn |"]],
   ])("move in %j", (text, expected) => {

@@ -68,6 +68,7 @@ describe("lines", () => {
     ["[[C]]Paper ［G］boats []too", ["[C]Paper [G]boats too"]],
     ["[C]drift } past {it} ] now [", ["[C]drift } past {it} ] now ["]],
     ["[C]Rain {c: softly} falls", ["[C]Rain", "comment> softly", "falls"]],
+    ["{eoc} [C]Rain }", ["[C]Rain }"]],
     ["{ci-alto: Hum}", ["comment> Hum"]],
     ["[C]Rain on <b>tin</b> & 1 < 2", ["[C]Rain on tin & 1 < 2"]],
     ["| [G] . . . | [C] . . . | x2", ["bars> | [G] . . . | [C] . . . | x2"]],
