@@ -37,13 +37,13 @@ const STROKES = {
 
 export type Glyph = keyof typeof STROKES;
 
-interface IconProps {
+interface GlyphProps {
   name: Glyph;
   size?: number;
   ink?: Ink;
 }
 
-export const Icon = memo(function Icon({ name, size = 22, ink = "ink" }: IconProps): ReactElement {
+export const Icon = memo(function Icon({ name, size = 22, ink = "ink" }: GlyphProps): ReactElement {
   return (
     <Svg width={size} height={size} viewBox="0 0 24 24" aria-hidden>
       <Path
