@@ -143,7 +143,8 @@ test("an override and a remembered transpose show their sum, and one tap resets 
   await button(page, "Choose a key").click();
   await (await openSheet(page)).getByRole("radio", { name: "D", exact: true }).click();
   await expect(chords(page)).toHaveText(["D"]);
-  await page.getByRole("button", { name: "C +2 → D Reset to C" }).click();
+  await expect(page.getByText("C +2 → D").last()).toBeVisible();
+  await button(page, "Reset to C").click();
   await expect(chords(page)).toHaveText(["C"]);
 });
 

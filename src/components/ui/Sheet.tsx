@@ -83,6 +83,7 @@ export function Sheet({ title, onClose, tall = false, children }: SheetProps): R
           accessibilityRole={null}
           accessibilityLabel={null}
           enablePanDownToClose
+          overDragResistanceFactor={0}
           enableDynamicSizing={!tall}
           enableContentPanningGesture={!tall}
           snapPoints={tall ? TALL : undefined}

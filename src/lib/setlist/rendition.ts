@@ -7,7 +7,7 @@ import type { Song } from "@/lib/song/song";
 import { signed } from "@/lib/stage/signed";
 import type { SetlistEntry } from "./setlist";
 
-/** A song as one entry of a setlist plays it. The row, the shared text and the PDF all start here. */
+/** A song as it is played, in a setlist or alone. The stage, the row, the shared text and the PDF all start here. */
 export interface Rendition {
   song: Song;
   pitch: Pitch;
@@ -30,12 +30,12 @@ export function renditionOf(
 }
 
 /** The key that the audience will hear. One that rests on a guess ends in a question mark. */
-export function soundingName({ pitch, nameOf }: Omit<Rendition, "song">): string | null {
+export function soundingName({ pitch, nameOf }: Rendition): string | null {
   return pitch.sounding && nameOf(pitch.sounding) + (pitch.guessed ? "?" : "");
 }
 
 /** "B +2 → C♯" when a remembered transpose adds to the entry's own key, and otherwise null. */
-export function sumOfParts({ pitch, nameOf }: Omit<Rendition, "song">): string | null {
+export function sumOfParts({ pitch, nameOf }: Rendition): string | null {
   const { override, remembered, sounding } = pitch;
   if (!override || !sounding || remembered === 0) return null;
   return `${nameOf(override)} ${signed(remembered)} → ${nameOf(sounding)}`;

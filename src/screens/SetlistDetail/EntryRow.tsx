@@ -3,17 +3,17 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useIsActive, useReorderableDrag } from "react-native-reorderable-list";
+import { KeySum } from "@/components/KeySum";
 import { AppText } from "@/components/ui/AppText";
 import { Card } from "@/components/ui/Card";
 import { Icon } from "@/components/ui/Icon";
 import { Touchable } from "@/components/ui/Touchable";
+import { useEntrySong } from "@/hooks/useRendition";
 import { themedStyles } from "@/hooks/usePalette";
 import { soundingName, type Rendition } from "@/lib/setlist/rendition";
 import type { SetlistEntry } from "@/lib/setlist/setlist";
 import { lightHaptic } from "@/services/haptics";
 import { corners, GUTTER, TOUCH_TARGET } from "@/themes/metrics";
-import { KeySum } from "./KeySum";
-import { useRendition } from "./useRendition";
 
 interface EntryRowProps {
   entry: SetlistEntry;
@@ -41,7 +41,7 @@ export function EntryRow({
   const styles = useStyles();
   const lifted = useIsActive();
   const drag = useReorderableDrag();
-  const { title: known, rendition } = useRendition(entry);
+  const { title: known, rendition } = useEntrySong(entry);
   const title = known ?? t("setlists.entry.missing");
   const detail = rendition && detailOf(rendition, t);
   const key = rendition && soundingName(rendition);

@@ -2,19 +2,19 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { KeyGrid } from "@/components/KeyGrid";
+import { KeySum } from "@/components/KeySum";
 import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
 import { Group } from "@/components/ui/Group";
 import { RoundButton } from "@/components/ui/RoundButton";
 import { Sheet } from "@/components/ui/Sheet";
 import { Stepper } from "@/components/ui/Stepper";
+import { useEntrySong } from "@/hooks/useRendition";
 import { overrideFor } from "@/lib/chart/pitch";
 import type { Rendition } from "@/lib/setlist/rendition";
 import type { Setlist, SetlistEntry } from "@/lib/setlist/setlist";
 import { CAPO_FRET } from "@/lib/song/song";
 import { changeEntry, moveEntry, removeEntry, type Overrides } from "@/stores/setlists";
-import { KeySum } from "./KeySum";
-import { useRendition } from "./useRendition";
 
 interface PitchControlsProps {
   rendition: Rendition;
@@ -73,7 +73,7 @@ export function EntrySheet({
   onClose,
 }: EntrySheetProps): ReactElement {
   const { t } = useTranslation();
-  const { title, rendition } = useRendition(entry);
+  const { title, rendition } = useEntrySong(entry);
   const index = entries.indexOf(entry);
   const override = (overrides: Partial<Overrides>): void =>
     void changeEntry(id, entry.id, overrides);

@@ -6,11 +6,11 @@ import { Card } from "@/components/ui/Card";
 import { Touchable } from "@/components/ui/Touchable";
 import { themedStyles } from "@/hooks/usePalette";
 import type { Grip } from "@/lib/chart/chart";
+import type { Rendition } from "@/lib/setlist/rendition";
 import type { CapoChoice } from "@/lib/stage/capoChoices";
 import { corners, STAGE_TOUCH_TARGET } from "@/themes/metrics";
-import type { NamedPitch } from "./usePitch";
 
-interface CapoRowProps extends Pick<NamedPitch, "nameOf"> {
+interface CapoRowProps extends Pick<Rendition, "nameOf"> {
   choice: CapoChoice;
   selected: boolean;
   /** The frets differ in what they sound like, and not in their shapes. */

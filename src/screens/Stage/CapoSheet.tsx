@@ -7,26 +7,23 @@ import { SwitchRow } from "@/components/ui/SwitchRow";
 import { useNotation } from "@/hooks/useNotation";
 import type { Grip } from "@/lib/chart/chart";
 import { parsedOf } from "@/lib/song/parsedOf";
-import type { Song } from "@/lib/song/song";
 import { capoChoices } from "@/lib/stage/capoChoices";
 import { useSettings } from "@/stores/settings";
 import { CapoRow } from "./CapoRow";
 import { retune, type Tuning } from "./retune";
-import type { NamedPitch } from "./usePitch";
 
-interface CapoSheetProps extends Pick<NamedPitch, "nameOf"> {
-  song: Song;
+interface CapoSheetProps {
   tuning: Tuning;
   onClose: () => void;
 }
 
-export function CapoSheet({ song, tuning, nameOf, onClose }: CapoSheetProps): ReactElement {
+export function CapoSheet({ tuning, onClose }: CapoSheetProps): ReactElement {
   const { t } = useTranslation();
   const notation = useNotation();
   const instrument = useSettings((settings) => settings.instrument);
   const [keepShapes, setKeepShapes] = useState(false);
   const [diagram, setDiagram] = useState<{ grip: Grip; fret: number } | null>(null);
-  const { pitch } = tuning;
+  const { song, pitch, nameOf } = tuning;
   const choices = useMemo(
     () => capoChoices(song, pitch, { notation, instrument, keepShapes }),
     [song, pitch, notation, instrument, keepShapes],

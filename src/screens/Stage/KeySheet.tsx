@@ -10,17 +10,17 @@ import type { Spelling } from "@/lib/settings/settings";
 import { changeSettings, useSettings } from "@/stores/settings";
 import { STAGE_TOUCH_TARGET } from "@/themes/metrics";
 import { retune, type Tuning } from "./retune";
-import type { NamedPitch } from "./usePitch";
 
-interface KeySheetProps extends Pick<NamedPitch, "nameOf"> {
+interface KeySheetProps {
   tuning: Tuning;
   onClose: () => void;
 }
 
-export function KeySheet({ tuning, nameOf, onClose }: KeySheetProps): ReactElement {
+export function KeySheet({ tuning, onClose }: KeySheetProps): ReactElement {
   const { t } = useTranslation();
   const spelling = useSettings((settings) => settings.notation);
-  const { original, sounding, guessed } = tuning.pitch;
+  const { pitch, nameOf } = tuning;
+  const { original, sounding, guessed } = pitch;
   const title = t(tuning.show ? "setlists.entry.key" : "stage.key.title");
 
   function pick(key: Key): void {

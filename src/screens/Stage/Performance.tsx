@@ -1,12 +1,13 @@
 import { useEffect, useMemo, useState, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
+import { KeySum } from "@/components/KeySum";
 import { useChartScroll } from "@/hooks/useChartScroll";
 import { useNotation } from "@/hooks/useNotation";
 import { usePedal } from "@/hooks/usePedal";
 import { buildChart } from "@/lib/chart/buildChart";
 import { chordAt, rowOf } from "@/lib/layout/places";
+import type { Rendition } from "@/lib/setlist/rendition";
 import { parsedOf } from "@/lib/song/parsedOf";
-import type { Song } from "@/lib/song/song";
 import { takeBackButton } from "@/services/backButton";
 import { lightHaptic } from "@/services/haptics";
 import { announce } from "@/stores/notices";
@@ -18,12 +19,10 @@ import { SetBar, SET_BAR_HEIGHT } from "./SetBar";
 import { StageChart } from "./StageChart";
 import { HEADER_HEIGHT, StageHeader } from "./StageHeader";
 import { StageSheets, type OpenSheet } from "./StageSheets";
-import { SumStrip } from "./SumStrip";
 import { Toolbar, toolbarHeight } from "./Toolbar";
 import { useAutoScroll } from "./useAutoScroll";
 import { useChartGestures } from "./useChartGestures";
 import { usePaging } from "./usePaging";
-import { usePitch } from "./usePitch";
 import type { Programme } from "./useProgramme";
 import { useStageLayout } from "./useStageLayout";
 import { resize, useToolbarActions } from "./useToolbarActions";
@@ -32,7 +31,7 @@ import { resize, useToolbarActions } from "./useToolbarActions";
 const FINGER_REACH = 24;
 
 interface PerformanceProps {
-  song: Song;
+  rendition: Rendition;
   programme: Programme;
   /** Inside the safe area. */
   width: number;
@@ -42,12 +41,13 @@ interface PerformanceProps {
 
 /** One song on stage. It stays mounted from song to song, so that the next one is drawn at once. */
 export function Performance({
-  song,
+  rendition,
   programme,
   width,
   height,
   onClose,
 }: PerformanceProps): ReactElement {
+  const { song, pitch } = rendition;
   const { show, visit, opensAt } = programme;
   const [toolsShown, setToolsShown] = useState(true);
   const [sheet, setSheet] = useState<OpenSheet | null>(null);
@@ -62,8 +62,6 @@ export function Performance({
   const viewport = toolsShown ? leastViewport : height - frameHeight;
 
   const notation = useNotation();
-  const named = usePitch(song, show?.entry ?? null);
-  const { pitch } = named;
   const chart = useMemo(
     () => buildChart(parsedOf(song), song, pitch, notation),
     [song, pitch, notation],
@@ -94,7 +92,7 @@ export function Performance({
   });
   usePedal((action) => (action === "scroll" ? toggle() : turn(action === "next" ? 1 : -1)), true);
 
-  const tuning = { songId: song.id, show, pitch };
+  const tuning = { ...rendition, show };
   const actions = useToolbarActions({
     ...tuning,
     fontScale,
@@ -129,13 +127,8 @@ export function Performance({
 
   return (
     <>
-      <StageHeader
-        title={song.title}
-        tempoBpm={song.tempoBpm}
-        {...named}
-        onPressKey={actions.openKeys}
-      />
-      <SumStrip songId={song.id} {...named} />
+      <StageHeader rendition={rendition} onPressKey={actions.openKeys} />
+      <KeySum rendition={rendition} style={styles.sum} />
       <ProgressLine offset={scroller.offset} furthest={furthest} />
       <View
         style={styles.fill}
@@ -169,10 +162,8 @@ export function Performance({
       {sheet?.visit === visit && (
         <StageSheets
           sheet={sheet}
-          song={song}
           chart={chart}
           tuning={tuning}
-          nameOf={named.nameOf}
           onLine={(line) =>
             moveTo(Math.min(furthest, rowOf(layout, { line, offset: 0 })?.top ?? 0))
           }
@@ -184,4 +175,7 @@ export function Performance({
   );
 }
 
-const styles = StyleSheet.create({ fill: { flex: 1 } });
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  sum: { paddingHorizontal: GUTTER, paddingBottom: 4 },
+});

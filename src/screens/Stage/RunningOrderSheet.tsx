@@ -3,9 +3,10 @@ import { useTranslation } from "react-i18next";
 import { AppText } from "@/components/ui/AppText";
 import { Icon } from "@/components/ui/Icon";
 import { ListRow } from "@/components/ui/ListRow";
+import { useEntrySong } from "@/hooks/useRendition";
 import type { SetlistEntry } from "@/lib/setlist/setlist";
-import { EntryPitch, useEntryTitle } from "./EntryPitch";
 import { JumpList } from "./JumpList";
+import { keyAndCapo } from "./keyAndCapo";
 import type { Show } from "./useProgramme";
 
 interface OrderRowProps {
@@ -16,9 +17,11 @@ interface OrderRowProps {
 }
 
 function OrderRow({ entry, place, playing, onPress }: OrderRowProps): ReactElement {
+  const { t } = useTranslation();
+  const { title, rendition } = useEntrySong(entry);
   return (
     <ListRow
-      title={useEntryTitle(entry)}
+      title={title ?? t("setlists.entry.missing")}
       aria-selected={playing}
       leading={
         playing ? (
@@ -29,7 +32,7 @@ function OrderRow({ entry, place, playing, onPress }: OrderRowProps): ReactEleme
           </AppText>
         )
       }
-      below={<EntryPitch entry={entry} ink="chord" />}
+      detail={keyAndCapo(rendition, t)}
       onPress={onPress}
     />
   );

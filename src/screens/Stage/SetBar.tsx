@@ -5,9 +5,10 @@ import { AppText } from "@/components/ui/AppText";
 import { Icon } from "@/components/ui/Icon";
 import { Touchable } from "@/components/ui/Touchable";
 import { themedStyles } from "@/hooks/usePalette";
+import { useEntrySong } from "@/hooks/useRendition";
 import { useSong } from "@/hooks/useSong";
 import { GUTTER, STAGE_TOUCH_TARGET } from "@/themes/metrics";
-import { EntryPitch, useEntryTitle } from "./EntryPitch";
+import { keyAndCapo } from "./keyAndCapo";
 import { MOST_GROWTH } from "./StageHeader";
 import type { Show } from "./useProgramme";
 
@@ -19,8 +20,8 @@ export function SetBar({ show, onPress }: { show: Show; onPress: () => void }): 
   const styles = useStyles();
   const { setlist, index, over } = show;
   const next = over ? undefined : setlist.entries[index + 1];
-  const title = useEntryTitle(next);
-  // Read ahead of the pedal, like the next song, which EntryPitch reads.
+  const { title, rendition } = useEntrySong(next ?? null);
+  // Like the next song, the one before is read ahead of the pedal.
   useSong(setlist.entries[index - 1]?.songId);
   const ink = over ? "page" : "lyric";
   const ending = t(over ? "stage.set.over" : "stage.set.last");
@@ -42,9 +43,13 @@ export function SetBar({ show, onPress }: { show: Show; onPress: () => void }): 
           numberOfLines={next && 1}
           maxFontSizeMultiplier={MOST_GROWTH}
         >
-          {next ? t("stage.set.next", { title }) : ending}
+          {next ? t("stage.set.next", { title: title ?? t("setlists.entry.missing") }) : ending}
         </AppText>
-        {next && <EntryPitch entry={next} ink="chord" />}
+        {next && (
+          <AppText variant="control" ink="chord" maxFontSizeMultiplier={MOST_GROWTH}>
+            {keyAndCapo(rendition, t) || " "}
+          </AppText>
+        )}
       </View>
       <Icon name="up" ink={ink} />
     </Touchable>

@@ -4,24 +4,23 @@ import { View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { Touchable } from "@/components/ui/Touchable";
 import { themedStyles } from "@/hooks/usePalette";
+import type { Rendition } from "@/lib/setlist/rendition";
 import { signed } from "@/lib/stage/signed";
 import { corners, GUTTER, STAGE_TOUCH_TARGET } from "@/themes/metrics";
-import type { NamedPitch } from "./usePitch";
 
 export const HEADER_HEIGHT = 58;
 /** The stage's own text follows the system's size only this far, to leave the screen to the chart. */
 export const MOST_GROWTH = 1.3;
 
-interface StageHeaderProps extends NamedPitch {
-  title: string;
-  tempoBpm: number | null;
+interface StageHeaderProps {
+  rendition: Rendition;
   onPressKey: () => void;
 }
 
 const TitleLine = memo(function TitleLine({
   title,
   tempoBpm,
-}: Pick<StageHeaderProps, "title" | "tempoBpm">): ReactElement {
+}: Pick<Rendition["song"], "title" | "tempoBpm">): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   return (
@@ -52,10 +51,7 @@ const TitleLine = memo(function TitleLine({
 });
 
 export const StageHeader = memo(function StageHeader({
-  title,
-  tempoBpm,
-  pitch,
-  nameOf,
+  rendition: { song, pitch, nameOf },
   onPressKey,
 }: StageHeaderProps): ReactElement {
   const { t } = useTranslation();
@@ -68,7 +64,7 @@ export const StageHeader = memo(function StageHeader({
   return (
     <View testID="stage-header" style={styles.header}>
       <View style={styles.lines}>
-        <TitleLine title={title} tempoBpm={tempoBpm} />
+        <TitleLine title={song.title} tempoBpm={song.tempoBpm} />
         {capo > 0 && (
           <AppText variant="control" ink="chord" maxFontSizeMultiplier={MOST_GROWTH}>
             {key ? t("stage.capo.note", { fret: capo, key }) : t("stage.capo.at", { fret: capo })}

@@ -1,13 +1,11 @@
 import type { ReactElement } from "react";
 import { DiagramSheet } from "@/components/DiagramSheet";
 import type { Chart, Grip } from "@/lib/chart/chart";
-import type { Song } from "@/lib/song/song";
 import { CapoSheet } from "./CapoSheet";
 import { KeySheet } from "./KeySheet";
 import type { Tuning } from "./retune";
 import { RunningOrderSheet } from "./RunningOrderSheet";
 import { SectionSheet } from "./SectionSheet";
-import type { NamedPitch } from "./usePitch";
 
 export type SheetName = "key" | "capo" | "sections" | "order";
 
@@ -17,9 +15,8 @@ export type OpenSheet = { visit: string } & (
   | { name: "diagram"; grips: Grip[] }
 );
 
-interface StageSheetsProps extends Pick<NamedPitch, "nameOf"> {
+interface StageSheetsProps {
   sheet: OpenSheet;
-  song: Song;
   chart: Chart;
   tuning: Tuning;
   onLine: (line: number) => void;
@@ -28,12 +25,12 @@ interface StageSheetsProps extends Pick<NamedPitch, "nameOf"> {
 }
 
 export function StageSheets(props: StageSheetsProps): ReactElement | null {
-  const { sheet, song, chart, tuning, nameOf, onLine, onEntry, onClose } = props;
+  const { sheet, chart, tuning, onLine, onEntry, onClose } = props;
   switch (sheet.name) {
     case "key":
-      return <KeySheet tuning={tuning} nameOf={nameOf} onClose={onClose} />;
+      return <KeySheet tuning={tuning} onClose={onClose} />;
     case "capo":
-      return <CapoSheet song={song} tuning={tuning} nameOf={nameOf} onClose={onClose} />;
+      return <CapoSheet tuning={tuning} onClose={onClose} />;
     case "sections":
       return <SectionSheet chart={chart} onPick={onLine} onClose={onClose} />;
     case "order":

@@ -17,12 +17,12 @@ interface Size {
 export function StageScreen({ route, navigation }: RouteProps<"Stage">): ReactElement {
   const { askedAt } = route.params;
   const programme = useProgramme(route.params, navigation.goBack);
-  const { song } = programme;
+  const { rendition } = programme;
   const { page } = usePalette();
   const { top, right, bottom, left } = useSafeAreaInsets();
   const [frame, setFrame] = useState<Size>(() => Dimensions.get("window"));
   const size = { width: frame.width - left - right, height: frame.height - top - bottom };
-  const shown = song !== undefined;
+  const shown = rendition !== null;
 
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   useEffect(() => {
@@ -44,8 +44,13 @@ export function StageScreen({ route, navigation }: RouteProps<"Stage">): ReactEl
     >
       <StatusBar hidden />
       <View style={{ position: "absolute", top, left, ...size }}>
-        {song && (
-          <Performance song={song} programme={programme} {...size} onClose={navigation.goBack} />
+        {rendition && (
+          <Performance
+            rendition={rendition}
+            programme={programme}
+            {...size}
+            onClose={navigation.goBack}
+          />
         )}
       </View>
     </View>

@@ -1,8 +1,9 @@
 import { useEffect, useEffectEvent, useMemo, useState } from "react";
 import useLatestCallback from "use-latest-callback";
+import { useRendition } from "@/hooks/useRendition";
 import { useSong } from "@/hooks/useSong";
+import type { Rendition } from "@/lib/setlist/rendition";
 import type { Setlist, SetlistEntry } from "@/lib/setlist/setlist";
-import type { Song } from "@/lib/song/song";
 import { END, START, type Bookmark } from "@/lib/stage/bookmark";
 import type { StageParams } from "@/screens/Root/routes";
 import { announce } from "@/stores/notices";
@@ -20,7 +21,8 @@ export interface Show {
 }
 
 export interface Programme {
-  song: Song | undefined;
+  /** Null until the first song has been read. */
+  rendition: Rendition | null;
   /** Null for a song opened on its own. */
   show: Show | null;
   /** Changes whenever a song is opened, even the same one again. */
@@ -45,7 +47,7 @@ export function useProgramme(params: StageParams, onNothingToPlay: () => void): 
   const index = entries.findIndex(({ id }) => id === at.entryId);
   const entry = entries[index];
   const songId = "songId" in params ? params.songId : entry?.songId;
-  const song = useSong(songId);
+  const rendition = useRendition(useSong(songId), entry ?? null);
 
   /** Opens the first song that can be read, going from `first` in a direction. */
   async function openFrom(first: number, direction: 1 | -1, opensAt: Bookmark): Promise<boolean> {
@@ -86,5 +88,5 @@ export function useProgramme(params: StageParams, onNothingToPlay: () => void): 
     () => (setlist && entry ? { setlist, entry, index, over: at.over } : null),
     [setlist, entry, index, at.over],
   );
-  return { song, show, visit: String(at.visits), opensAt: at.opensAt, step, jumpTo };
+  return { rendition, show, visit: String(at.visits), opensAt: at.opensAt, step, jumpTo };
 }

@@ -5,6 +5,7 @@ import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
 import { sumOfParts, type Rendition } from "@/lib/setlist/rendition";
 import { rememberForSong } from "@/stores/perfStates";
+import { STAGE_TOUCH_TARGET } from "@/themes/metrics";
 
 interface KeySumProps {
   rendition: Rendition;
@@ -22,6 +23,7 @@ export function KeySum({ rendition, style }: KeySumProps): ReactElement | null {
       <AppText variant="control">{sum}</AppText>
       <Button
         icon="reset"
+        style={styles.reset}
         label={t("setlists.entry.resetTo", { key: nameOf(pitch.override) })}
         onPress={() => rememberForSong(song.id, { transpose: 0 })}
       />
@@ -37,4 +39,5 @@ const styles = StyleSheet.create({
     justifyContent: "space-between",
     gap: 8,
   },
+  reset: { minHeight: STAGE_TOUCH_TARGET },
 });
