@@ -3,10 +3,12 @@ import { StyleSheet, View } from "react-native";
 import { ScrollView } from "react-native-gesture-handler";
 import { isBoxed } from "@/lib/layout/layOutChart";
 import { LABEL_PADDING } from "@/lib/layout/proportions";
-import type { Row } from "@/lib/layout/rows";
-import { corners, GUTTER } from "@/themes/metrics";
+import type { Cell, Row } from "@/lib/layout/rows";
+import { GUTTER } from "@/themes/metrics";
 import type { Palette } from "@/themes/palette";
-import { ChartText, drawCell } from "./ChartCell";
+import { drawCell, sameBox } from "./ChartCell";
+import { RowContext } from "./ChartSymbolText";
+import { ChartText } from "./ChartText";
 import { textLook } from "./looks";
 
 interface ChartRowProps {
@@ -39,7 +41,28 @@ function drawCells({ row, palette }: ChartRowProps): ReactElement | ReactElement
   return <View style={[styles.box, box]}>{cells}</View>;
 }
 
-export const ChartRow = memo(function ChartRow(props: ChartRowProps): ReactElement {
+const FRAME = [
+  "kind",
+  "inChorus",
+  "left",
+  "indent",
+  "top",
+  "height",
+  "size",
+  "symbolHeight",
+] as const;
+
+function sameFrame(a: ChartRowProps, b: ChartRowProps): boolean {
+  return (
+    a.width === b.width &&
+    a.palette === b.palette &&
+    FRAME.every((measure) => a.row[measure] === b.row[measure]) &&
+    a.row.cells.length === b.row.cells.length &&
+    a.row.cells.every((cell, index) => sameBox(cell, b.row.cells[index] as Cell))
+  );
+}
+
+const RowFrame = memo(function RowFrame(props: ChartRowProps): ReactElement {
   const { row, width, palette } = props;
   const drawnHeight = row.kind === "tab" ? row.height : row.symbolHeight + row.textHeight;
   const place = {
@@ -57,10 +80,18 @@ export const ChartRow = memo(function ChartRow(props: ChartRowProps): ReactEleme
       {row.kind === "tab" ? drawTab(props) : drawCells(props)}
     </View>
   );
+}, sameFrame);
+
+export const ChartRow = memo(function ChartRow(props: ChartRowProps): ReactElement {
+  return (
+    <RowContext value={props.row}>
+      <RowFrame {...props} />
+    </RowContext>
+  );
 });
 
 const styles = StyleSheet.create({
   row: { position: "absolute", flexDirection: "row" },
   chorusRule: { position: "absolute", left: 0, top: 0, bottom: 0, width: 3 },
-  box: { ...corners("small"), borderRadius: 6, flexDirection: "row" },
+  box: { borderRadius: 6, flexDirection: "row" },
 });

@@ -1,8 +1,11 @@
-import type { ReactElement, ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { useRef, type ReactElement, type ReactNode } from "react";
+import { StyleSheet, View, type GestureResponderEvent } from "react-native";
 import { AppText } from "./AppText";
 import { Card } from "./Card";
 import { Touchable, type TouchableProps } from "./Touchable";
+
+/** A press that ends this far from where it began was a swipe. */
+const SWIPE_PX = 40;
 
 interface ListRowProps extends Omit<TouchableProps, "children" | "style"> {
   title: string;
@@ -23,11 +26,26 @@ export function ListRow({
   below,
   trailing,
   actions,
+  onPress,
   ...touchable
 }: ListRowProps): ReactElement {
+  const pressedAtX = useRef(0);
+
+  // A swipe cancels a finger's press, but a mouse still clicks at the end of one.
+  function press(event: GestureResponderEvent): void {
+    const swiped = pressedAtX.current - event.nativeEvent.pageX > SWIPE_PX;
+    pressedAtX.current = 0;
+    if (!swiped) onPress?.(event);
+  }
+
   return (
     <Card style={styles.card}>
-      <Touchable {...touchable} style={styles.main}>
+      <Touchable
+        {...touchable}
+        style={styles.main}
+        onPressIn={({ nativeEvent }) => (pressedAtX.current = nativeEvent.pageX)}
+        onPress={press}
+      >
         {leading}
         <View style={styles.text}>
           <AppText variant="strong">{title}</AppText>

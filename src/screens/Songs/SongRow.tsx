@@ -1,6 +1,6 @@
-import { memo, useRef, type ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, type GestureResponderEvent } from "react-native";
+import { StyleSheet } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { Icon } from "@/components/ui/Icon";
 import { ListRow } from "@/components/ui/ListRow";
@@ -11,8 +11,6 @@ import { keyName, readKey } from "@/lib/music/key";
 import type { SongSummary } from "@/stores/songs";
 import { TOUCH_TARGET } from "@/themes/metrics";
 
-/** A press that ends this far from where it began was a swipe. */
-const SWIPE_PX = 40;
 const GUESS_MARK = "?";
 
 export type SongAction = "play" | "edit" | "menu" | "delete";
@@ -33,14 +31,6 @@ function RowKey({ song }: Pick<SongRowProps, "song">): ReactElement | null {
 
 export const SongRow = memo(function SongRow({ song, onAction }: SongRowProps): ReactElement {
   const { t } = useTranslation();
-  const pressedAtX = useRef(0);
-
-  // A swipe cancels a finger's press, but a mouse still clicks at the end of one.
-  function play({ nativeEvent }: GestureResponderEvent): void {
-    const swiped = pressedAtX.current - nativeEvent.pageX > SWIPE_PX;
-    if (!swiped) onAction("play", song);
-  }
-
   return (
     <SwipeToDelete onDelete={() => onAction("delete", song)}>
       <ListRow
@@ -48,8 +38,7 @@ export const SongRow = memo(function SongRow({ song, onAction }: SongRowProps): 
         title={song.title}
         detail={song.artist}
         trailing={<RowKey song={song} />}
-        onPressIn={({ nativeEvent }) => (pressedAtX.current = nativeEvent.pageX)}
-        onPress={play}
+        onPress={() => onAction("play", song)}
         onLongPress={() => onAction("edit", song)}
         actions={
           <Touchable
