@@ -43,6 +43,8 @@ export class Draft {
   sectionStart = Infinity;
   sectionEnd = 0;
   lastChorus: ChartLine[] = [];
+  /** The choruses that have a label of their own, by that label in lower case. */
+  readonly namedChoruses = new Map<string, ChartLine[]>();
   recalledSize = 0;
   /** The last line that ends an embedded score, once it has been looked for. */
   lastHiddenEnd: number | undefined;

@@ -16,7 +16,7 @@ const FIELD_BY_HEADER = new Map(
   HEADER_NAMES.flatMap(([field, names]) => names.map((name) => [name, field] as const)),
 );
 
-const HEADER = /^([^:：=[]{1,24})[:：=] *(.*)$/;
+const HEADER = /^([^:：=[]{1,24}(?=[:：=])|key(?= of ))(?:[:：=]| of ) *(.*)$/i;
 const CAPO_HEADER =
   /^\(?(?:capo(?:traste|tasto|dastre)?|kapo(?:daster)?|cejilla|カポ)[ :：=]*(.*?)\)?$/i;
 /** Notes about the song. Any key that they name is a fact about it, and not a chord. */
@@ -25,6 +25,10 @@ const NOTE_HEADER =
 
 /** A value with two brackets, or with a word after one, is a lyric with chords. */
 const SUNG = /\](?: *[^ (]|[^\]]*\[)/;
+
+const FACT = String.raw`(?:key|tom|tono|tonart|キー|[ck]apo|カポ|tempo|bpm|テンポ|time|play)[a-zéà]* ?(?:[:：=\d]|of )`;
+const STARTS_WITH_FACT = new RegExp(`^${FACT}`, "i");
+const BEFORE_FACT = new RegExp(`[ |,;(/–-]+(?=${FACT})`, "i");
 
 /** A second capo, or one with a remark, stays on show as well. */
 function readCapoHeader(draft: Draft, line: string): boolean {
@@ -58,6 +62,7 @@ function readKeyHeader(draft: Draft, { name, value }: Header, line: string): boo
 /** Reads "Key: G", "Do = G" or "Capo 2" in a comment above the first chord. Returns whether it did. */
 export function readPitchHeader(draft: Draft, line: string): boolean {
   if (draft.table.hasChords) return false;
+  if (readFacts(draft, line)) return true;
   const header = splitHeader(line);
   return readCapoHeader(draft, line) || (header !== null && readKeyHeader(draft, header, line));
 }
@@ -70,11 +75,27 @@ function readFieldHeader(draft: Draft, header: Header, line: string): boolean {
   );
 }
 
+function readOpeningHeader(draft: Draft, line: string): boolean {
+  const header = splitHeader(line);
+  return readCapoHeader(draft, line) || (header !== null && readFieldHeader(draft, header, line));
+}
+
+/** Reads "Key: G | Capo 2 | Time: 4/4". What fills no field stays on show. */
+function readFacts(draft: Draft, line: string): boolean {
+  if (line.length > 120 || !STARTS_WITH_FACT.test(line)) return false;
+  const facts = line.split(BEFORE_FACT).map((fact) => fact.replace(/^([^(]*)\)$/, "$1"));
+  if (facts.length < 2) return false;
+  const rest = facts.filter((fact) => !readOpeningHeader(draft, fact));
+  if (rest.length === facts.length) return false;
+  if (rest.length > 0) draft.add("comment", [textSegment(rest.join(" · "))]);
+  return true;
+}
+
 /** Reads a plain "Name: value" line. Only a key may be stated once the chords have begun. */
 export function readHeader(draft: Draft, line: string): boolean {
   const header = splitHeader(line);
   if (draft.table.hasChords) return header !== null && readKeyHeader(draft, header, line);
-  if (readCapoHeader(draft, line) || (header && readFieldHeader(draft, header, line))) {
+  if (readFacts(draft, line) || readOpeningHeader(draft, line)) {
     draft.fieldLines.push(draft.at);
     return true;
   }

@@ -62,7 +62,11 @@ export function closeChorus(draft: Draft, closed: boolean): void {
   const lines = blank < 0 ? all : all.slice(0, blank);
   for (const line of all.slice(lines.length)) line.inChorus = false;
   const first = lines.findIndex(({ kind }) => kind !== "label" && kind !== "gap");
-  if (first >= 0) draft.lastChorus = lines.slice(first);
+  if (first >= 0) {
+    draft.lastChorus = lines.slice(first);
+    const label = first > 0 ? lines[0]?.segments[0]?.text : undefined;
+    if (label) draft.namedChoruses.set(label.toLowerCase(), draft.lastChorus);
+  }
   draft.chorusStart = null;
 }
 
@@ -109,14 +113,15 @@ function repeatLine(draft: Draft, line: ChartLine): ChartLine {
   return { kind: line.kind, segments, inChorus: true, section: line.section };
 }
 
-/** Writes out the last chorus in full, in the key in force here. */
+/** Writes out the chorus of that label, else the last one, in the key in force here. */
 export function recallChorus(draft: Draft, value: string): void {
   const label = labelIn(value);
   const count = /^\(?(?:[x×] ?\d+|\d+ ?[x×])\)?$/i.test(label);
   startSection(draft, "chorus", count ? "" : value);
   if (count) draft.last?.segments.push(textSegment(draft.last.section ? label : ` ${label}`));
   if (draft.recalledSize < MAX_RECALLED_SIZE) {
-    for (const line of draft.lastChorus) draft.lines.push(repeatLine(draft, line));
+    const chorus = draft.namedChoruses.get(withoutColon(label).toLowerCase()) ?? draft.lastChorus;
+    for (const line of chorus) draft.lines.push(repeatLine(draft, line));
   }
   draft.chorusStart = null;
   endSection(draft, "chorus");

@@ -40,6 +40,7 @@ interface Census {
   capitals: number;
   bareLowercase: number;
   minors: number;
+  lowercaseMinors: number;
   circles: number;
 }
 
@@ -54,9 +55,11 @@ function isDoubtfulFlat({ root, suffix }: WrittenChord): boolean {
 }
 
 function findLetters(
-  notes: WrittenNote[],
+  chordNotes: WrittenNote[],
+  tonics: WrittenNote[],
   markedGerman: boolean,
 ): Pick<Dialect, "letters" | "bareBIsFlat"> {
+  const notes = chordNotes.concat(tonics);
   const naturals = notes.filter(({ note, family }) => note === B_NATURAL && family === "letter");
   const spelt = notes.filter(({ family }) => family === "spelt");
   const flat = notes.find(({ note, family }) => note === B_FLAT && family !== "solfege");
@@ -66,7 +69,8 @@ function findLetters(
   const longFlat = flat?.family === "spelt" ? "Bes" : LETTERS.bFlat;
   const letters = {
     naturals: (usesH || bareBIsFlat ? GERMAN : LETTERS).naturals,
-    spelt: spelt.length > 0,
+    // "Do = Bes" over chords such as Bb says nothing of how the chords are spelt.
+    spelt: spelt.length > 0 && (german || chordNotes.some((note) => spelt.includes(note))),
     bFlat: bareBIsFlat && naturals.some(isBareB) ? GERMAN.bFlat : longFlat,
   };
   return { letters, bareBIsFlat };
@@ -81,6 +85,7 @@ function takeCensus(chords: WrittenChord[]): Census {
     capitals: 0,
     bareLowercase: 0,
     minors: 0,
+    lowercaseMinors: 0,
     circles: 0,
   };
   for (const chord of chords) {
@@ -95,6 +100,7 @@ function takeCensus(chords: WrittenChord[]): Census {
     if (!lowercase) census.capitals++;
     if (quality === "minor") census.minors++;
     else if (lowercase && quality !== "open") census.bareLowercase++;
+    if (quality === "minor" && lowercase) census.lowercaseMinors++;
     if (suffix[0] === "o") census.circles++;
   }
   return census;
@@ -109,14 +115,18 @@ export function findDialect(
   const census = takeCensus(chords);
   // A song in the key of H whose chords say B can only mean B natural.
   const writesB = census.notes.some(isBareB);
-  const notes = census.notes.concat(tonics.filter(({ note }) => !writesB || note !== B_NATURAL));
-  const { letters, bareBIsFlat } = findLetters(notes, markedGerman);
-  const accented = census.solfege > 0 && notes.some(({ text }) => /^ré/i.test(text));
+  const telling = tonics.filter(({ note }) => !writesB || note !== B_NATURAL);
+  const { letters, bareBIsFlat } = findLetters(census.notes, telling, markedGerman);
+  const accented =
+    census.solfege > 0 && census.notes.concat(tonics).some(({ text }) => /^ré/i.test(text));
   const solfege = accented ? ACCENTED_DO_RE_MI : DO_RE_MI;
   const german = letters.naturals === GERMAN.naturals;
+  // A chart that writes "lam" does not mean a minor by "do".
+  const minorsByCase =
+    census.capitals > 0 && census.lowercaseMinors === 0 && census.bareLowercase > census.minors;
   return {
     bareBIsFlat,
-    lowercaseIsMinor: german || (census.capitals > 0 && census.bareLowercase > census.minors),
+    lowercaseIsMinor: german || minorsByCase,
     lettersOnly: census.sureSolfege === 0 && census.letters > census.solfege + 1,
     writesDimAsO: census.circles > 0,
     letters,

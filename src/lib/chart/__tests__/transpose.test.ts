@@ -172,3 +172,11 @@ describe("key changes", () => {
     expect(open("[C]a [G]b\n{key: G}").pitch.guessed).toBe(false);
   });
 });
+
+it("spells new chords as the chart's chords are, not as its Indonesian key is", () => {
+  expect(chords(`Do = Bes\n${bracket("Bb F Gm")}`, { transpose: 1 })).toBe("B F# G#m");
+});
+
+it("takes lowercase for major in a chart that writes its minors with an m", () => {
+  expect(chords(bracket("do sol lam fa MI7"), { names: "letters" })).toBe("C G Am F E7");
+});

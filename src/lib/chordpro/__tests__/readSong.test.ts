@@ -35,6 +35,11 @@ describe("fields", () => {
     ["Capo\u00a0: 2ème case", { capo: 2 }],
     ["カポ２", { capo: 2 }],
     ["Do = Bes", { key: "Bb" }],
+    ["Key of A", { key: "A" }],
+    ["Key: G    Capo: 2", { key: "G", capo: 2 }],
+    ["Key: G (capo 2)", { key: "G", capo: 2 }],
+    ["Capo 2 - Key of A", { key: "A", capo: 2 }],
+    ["{c: Tom: D, Capotraste: 3}", { key: "D", capo: 3 }],
     ["{c: Capo III}", { capo: 3 }],
     ["Original Key: E\nNotes: capo 4", { key: null, capo: null }],
   ])("reads %j", (text, expected) => {
@@ -43,6 +48,12 @@ describe("fields", () => {
 
   it("hides a header that fills a field, since the stage shows the value in force", () => {
     expect(show("Key: G\n{c: Capo 2}\n[G]Rain")).toEqual(["[G]Rain"]);
+  });
+
+  it("shows what is left of a line of several headers", () => {
+    const text = "Key: G | Tempo: 96 | Time: 4/4\n[G]Rain";
+    expect(fields(text)).toMatchObject({ key: "G", tempoBpm: 96 });
+    expect(show(text)).toEqual(["comment> Time: 4/4", "[G]Rain"]);
   });
 
   it("leaves a lyric that starts like a header", () => {
@@ -150,4 +161,10 @@ describe("sections", () => {
   it("ends a chorus that was never closed at its first blank line", () => {
     expect(chords("{soc}\n[C]One\n\n[G]Two\n{chorus}")).toBe("C G C");
   });
+});
+
+it("recalls the chorus that a label names, and the last one for any other label", () => {
+  const choruses = "{soc: Chorus 1}\n[C]One\n{eoc}\n{soc: Chorus 2}\n[G]Two\n{eoc}\n";
+  expect(show(`${choruses}{chorus: chorus 1}`).at(-1)).toBe("[C]One");
+  expect(show(`${choruses}{chorus: Final}`).at(-1)).toBe("[G]Two");
 });
