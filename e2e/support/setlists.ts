@@ -28,7 +28,7 @@ export async function makeSetlist(page, { name = "Friday", venue, date, songs },
     await field(picker, t("songs.search")).fill(title);
     await picker.getByText(title, { exact: true }).click();
   }
-  await button(picker, t("setlists.picker.done")).click();
+  await button(picker, t("common.done")).click();
   await expect(picker).toBeHidden();
 }
 

@@ -18,7 +18,7 @@ export async function pickSongs(page, files, t = ENGLISH) {
 /** Imports files from the Songs tab, and closes the summary. Pass `t` in another language. */
 export async function importSongs(page, files, t = ENGLISH) {
   const summary = await pickSongs(page, files, t);
-  await button(summary, t("importing.done")).click();
+  await button(summary, t("common.done")).click();
   await expect(summary).toBeHidden();
 }
 

@@ -146,10 +146,19 @@ export function layOutChart(chart: Chart, options: LayoutOptions): ChartLayout {
     }
   }
 
+  /** Makes room above a label that follows straight on from the section before. */
+  function setApart(): void {
+    const above = rows.at(-1);
+    if (!above || above.kind === "gap" || isBoxed(above.kind)) return;
+    above.height += spacing;
+    top += spacing;
+  }
+
   for (; line < chart.lines.length; line++) {
     const source = chart.lines[line] as ChartLine;
     const { kind, inChorus } = source;
     const format = formatFor(kind, inChorus);
+    if (isBoxed(kind)) setApart();
     if (kind === "gap") {
       add(format, EMPTY_RUN, 0, format.size - spacing);
     } else if (kind === "tab") {

@@ -67,7 +67,7 @@ export function DateField({ day, onChange }: DateFieldProps): ReactElement {
         {DayPicker && (
           <RoundButton
             icon={calendarDay ? "check" : "calendar"}
-            label={t(calendarDay ? "setlists.picker.done" : "setlists.pickDate")}
+            label={t(calendarDay ? "common.done" : "setlists.pickDate")}
             onPress={calendarDay ? () => pick(calendarDay, true) : openCalendar}
           />
         )}

@@ -70,12 +70,7 @@ export function SongPicker({
           <Vacancy icon="song" title={t("songs.empty")} hint={t("setlists.picker.noSongs")} />
         )}
       </View>
-      <Button
-        kind="primary"
-        label={t("setlists.picker.done")}
-        style={styles.done}
-        onPress={onClose}
-      />
+      <Button kind="primary" label={t("common.done")} style={styles.done} onPress={onClose} />
     </Sheet>
   );
 }

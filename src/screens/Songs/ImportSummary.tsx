@@ -67,7 +67,7 @@ export function ImportSummary({ outcomes, stopped, onClose }: ImportSummaryProps
         )}
         renderItem={({ item }) => <OutcomeRow outcome={item} />}
       />
-      <Button kind="primary" label={t("importing.done")} style={styles.done} onPress={onClose} />
+      <Button kind="primary" label={t("common.done")} style={styles.done} onPress={onClose} />
     </Sheet>
   );
 }
