@@ -1,5 +1,5 @@
 import { readdirSync, readFileSync } from "node:fs";
-import { button, expect, openSheet, test } from "./support/app";
+import { button, expect, openSheet, openTab, test } from "./support/app";
 import { importSongs, songRows } from "./support/songs";
 import {
   chart,
@@ -199,4 +199,18 @@ test("the back button never leaves the stage", async ({ page }) => {
   await page.keyboard.press("Escape");
   await expect(header(page)).toContainText("96 bpm");
   await expect(button(page, "Close")).toBeVisible();
+});
+
+test("with fit to screen as the default, a song is fitted until it is given a size", async ({
+  page,
+}) => {
+  await openTab(page, "Settings");
+  await page.getByRole("switch", { name: "Fit to screen" }).click();
+  await openTab(page, "Songs");
+  await stageWith(page, verses(1));
+  const fit = page.getByRole("toolbar").getByRole("switch");
+  await expect(fit).toBeChecked();
+  expect(await lyricSize(page)).toBeGreaterThan(30);
+  await button(page, "Smaller font size").click();
+  await expect(fit).not.toBeChecked();
 });

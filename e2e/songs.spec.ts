@@ -178,3 +178,11 @@ test("a tap opens the stage, also after a restart", async ({ page }) => {
   await expect(page.getByTestId("stage-header")).toContainText("Song 2");
   await expect(page.getByTestId("chart-chord")).toHaveText(["G", "D"]);
 });
+
+test("the list names a key as the song's own chart does", async ({ page }) => {
+  await importSongs(page, [
+    { name: "Barca.cho", text: "{key: Sol}\n[Sol]Va [Re]piano" },
+    { name: "Kahn.cho", text: "{key: Hm}\n[Hm]Fährt [Fis]leise" },
+  ]);
+  await expect(songRows(page)).toHaveText(["BarcaSol", "KahnHm"]);
+});

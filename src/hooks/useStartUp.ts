@@ -1,4 +1,5 @@
 import { useLocales } from "expo-localization";
+import { hide as hideSplash } from "expo-splash-screen";
 import { useEffect, useState } from "react";
 import { applyLanguage } from "@/stores/language";
 import { useSettings } from "@/stores/settings";
@@ -12,5 +13,6 @@ export function useStartUp(): boolean {
 
   useEffect(() => void startUp().then(() => setReady(true)), []);
   useEffect(() => applyLanguage(), [phoneLocales, choice]);
+  useEffect(() => (ready ? hideSplash() : undefined), [ready]);
   return ready;
 }

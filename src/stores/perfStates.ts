@@ -13,10 +13,6 @@ export function perfStateOf(songId: string): PerfState {
   return usePerfStates.getState()[songId] ?? UNTOUCHED;
 }
 
-export function usePerfState(songId: string): PerfState {
-  return usePerfStates((states) => states[songId] ?? UNTOUCHED);
-}
-
 export function rememberForSong(songId: string, change: Partial<PerfState>): void {
   usePerfStates.setState({ [songId]: { ...perfStateOf(songId), ...change } });
 }

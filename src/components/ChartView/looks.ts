@@ -2,6 +2,7 @@ import { StyleSheet, type TextStyle } from "react-native";
 import type { PieceRole } from "@/lib/chart/chart";
 import type { Face } from "@/lib/layout/faces";
 import type { RowKind } from "@/lib/layout/rows";
+import { fontStack } from "@/services/fontStack";
 import { FONT_FAMILY } from "@/themes/fonts";
 import type { Palette } from "@/themes/palette";
 
@@ -39,7 +40,13 @@ export function textLook(
   const name = `${face} ${fontSize} ${lineHeight} ${color} ${marginRight}`;
   let look = looks.get(name);
   if (!look) {
-    const text = { fontFamily: FONT_FAMILY[face], fontSize, lineHeight, color, marginRight };
+    const text = {
+      fontFamily: fontStack(FONT_FAMILY[face]),
+      fontSize,
+      lineHeight,
+      color,
+      marginRight,
+    };
     look = StyleSheet.create({ text: { ...text, includeFontPadding: false } }).text;
     looks.set(name, look);
   }

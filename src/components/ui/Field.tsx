@@ -1,6 +1,7 @@
 import type { ReactElement, Ref } from "react";
 import { TextInput, View, type StyleProp, type TextInputProps, type ViewStyle } from "react-native";
 import { themedStyles, usePalette } from "@/hooks/usePalette";
+import { fontStack } from "@/services/fontStack";
 import { corners, TOUCH_TARGET } from "@/themes/metrics";
 import { AppText, familyFor } from "./AppText";
 
@@ -16,7 +17,7 @@ export function Input({ label, style, ...input }: InputProps): ReactElement {
   const styles = useStyles();
   // Chosen by the label's script and never by what is typed: a change of font mid-word would end
   // an input method's composition.
-  const fontFamily = familyFor(label, false);
+  const fontFamily = fontStack(familyFor(label, false));
   return (
     <TextInput
       aria-label={label}

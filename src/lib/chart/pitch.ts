@@ -1,13 +1,5 @@
 import type { ParsedSong } from "@/lib/chordpro/parsedSong";
-import {
-  isSameKey,
-  keyName,
-  readKey,
-  shiftKey,
-  storedKey,
-  writeKey,
-  type Key,
-} from "@/lib/music/key";
+import { isSameKey, keyName, readKey, shiftKey, storedKey, type Key } from "@/lib/music/key";
 import { wrapOctave } from "@/lib/music/note";
 import type { SetlistEntry } from "@/lib/setlist/setlist";
 import type { PerfState } from "@/lib/song/perfState";
@@ -101,6 +93,5 @@ export function songKeyName(
   key: Key,
   notation: Pick<Notation, "spelling" | "names">,
 ): string {
-  if (notation.names !== "written") return keyName(key, notation);
-  return writeKey(key, notation.spelling, parsed.dialect.main);
+  return keyName(key, notation, parsed.dialect.main);
 }

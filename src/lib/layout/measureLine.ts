@@ -14,6 +14,8 @@ export interface Span {
 
 export interface MeasuredLine {
   text: string;
+  /** Where `text` ends, but for spaces. */
+  wordsEnd: number;
   spans: Span[];
   /** The distance to each offset of `text`, in thousandths of an em. The next line overwrites it. */
   edges: Uint32Array;
@@ -81,6 +83,6 @@ export function lineMeasurer(
       if (!inline && spans.length > 0) (spans[spans.length - 1] as Span).end = end;
       else if (end > start) spans.push({ symbol: null, symbolEms: 0, face, start, end });
     }
-    return { text, spans, edges: distances };
+    return { text, wordsEnd: text.trimEnd().length, spans, edges: distances };
   };
 }

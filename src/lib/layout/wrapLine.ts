@@ -47,6 +47,25 @@ function lastBreak(
   return null;
 }
 
+/** Chords after the last word take that word along: alone, they would seem to start the next line. */
+const beforeWords: BreakRule = (line, span, offset) =>
+  offset < line.wordsEnd && betweenWords(line, span, offset);
+
+/** The best place up to `limit` to end a row, if there is one that parts no word. */
+function chooseBreak(
+  line: MeasuredLine,
+  from: Cursor,
+  limit: Cursor,
+  byBars: boolean,
+): Cursor | null {
+  const onlyChordsLeft = limit.offset >= line.wordsEnd && from.offset < line.wordsEnd;
+  return (
+    (byBars ? lastBreak(line, from, limit, afterBar) : null) ??
+    (onlyChordsLeft ? lastBreak(line, from, limit, beforeWords) : null) ??
+    lastBreak(line, from, limit, betweenWords)
+  );
+}
+
 /** Breaks a word that is wider than the row, leaving room for a hyphen. */
 function breakInsideWord(
   line: MeasuredLine,
@@ -79,8 +98,7 @@ export function wrapLine(line: MeasuredLine, room: number, type: Type, byBars: b
     const cells: Cell[] = [];
     const limit = fillRow(line, from, room - indent, type, cells);
     let end = limit
-      ? ((byBars ? lastBreak(line, from, limit, afterBar) : null) ??
-        lastBreak(line, from, limit, betweenWords) ??
+      ? (chooseBreak(line, from, limit, byBars) ??
         (indent === 0 ? lastBreak(line, from, limit, afterSpace) : null))
       : lineEnd;
     if (!end && indent > 0) {
@@ -89,7 +107,7 @@ export function wrapLine(line: MeasuredLine, room: number, type: Type, byBars: b
       continue;
     }
     if (!end) end = breakInsideWord(line, from, room, type, cells);
-    else if (limit || line.text.endsWith(" ")) endRow(line, from, end, type, cells);
+    else if (limit || line.wordsEnd < line.text.length) endRow(line, from, end, type, cells);
     runs.push({ cells, indent, offset: from.span + from.offset });
     from = end;
     indent = type.size * CONTINUATION_INDENT;

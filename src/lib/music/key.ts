@@ -78,11 +78,12 @@ export function alphabetFor(names: NamingSystem): Alphabet {
   return names === "solfege" ? DO_RE_MI : LETTERS;
 }
 
-export function writeKey(key: Key, spelling: Spelling, alphabet: Alphabet): string {
+/** A key's name for the screen. `own` is how its song writes notes. Numbers get letters here. */
+export function keyName(
+  key: Key,
+  { spelling, names }: Pick<Notation, "spelling" | "names">,
+  own = LETTERS,
+): string {
+  const alphabet = names === "written" ? own : alphabetFor(names);
   return writeNote(applySpelling(key.tonic, spelling), alphabet) + (key.minor ? "m" : "");
-}
-
-/** The key's name on the screen. Under Nashville numbers it is a letter. */
-export function keyName(key: Key, notation: Pick<Notation, "spelling" | "names">): string {
-  return writeKey(key, notation.spelling, alphabetFor(notation.names));
 }

@@ -15,7 +15,8 @@ export const perfStateSchema = v.object({
   capo: v.nullable(integerWithin(CAPO_FRET)),
   /** Null until the player picks a size: the default from Settings applies. */
   fontScale: v.nullable(numberWithin(FONT_SCALE)),
-  fitToScreen: v.boolean(),
+  /** Null until the player fits or sizes this song: the default from Settings applies. */
+  fitToScreen: v.nullable(v.boolean()),
   scrollSpeedFactor: numberWithin(SCROLL_FACTOR),
 });
 
@@ -26,6 +27,6 @@ export const UNTOUCHED: PerfState = {
   transpose: 0,
   capo: null,
   fontScale: null,
-  fitToScreen: false,
+  fitToScreen: null,
   scrollSpeedFactor: 1,
 };

@@ -4,6 +4,7 @@ import { readSong } from "@/lib/chordpro/readSong";
 import { alphabeticalIn } from "@/lib/language/order";
 import { foldForSearch } from "@/lib/language/search";
 import { storedKey } from "@/lib/music/key";
+import { LETTERS } from "@/lib/music/writeNote";
 import type { Language } from "@/lib/settings/settings";
 import type { Song } from "./song";
 
@@ -14,6 +15,14 @@ export const summarySchema = v.object({
   key: v.nullable(v.string()),
   /** From the chords, for a song that names no key. */
   guessedKey: v.nullable(v.string()),
+  /** How the song writes notes, if not in plain letters, so that a list names its key as the stage does. */
+  alphabet: v.nullable(
+    v.object({
+      naturals: v.pipe(v.array(v.string()), v.readonly()),
+      spelt: v.boolean(),
+      bFlat: v.string(),
+    }),
+  ),
   /** Title and artist, folded ahead of time so that a search keystroke folds only the query. */
   searchText: v.string(),
 });
@@ -23,15 +32,20 @@ export type SongSummary = v.InferOutput<typeof summarySchema>;
 type Titled = Pick<Song, "title" | "artist">;
 export type SongOrder = (a: Titled, b: Titled) => number;
 
-function keyFromChords({ body, germanNames, writtenChords }: Song): string | null {
-  const key = keyOfText(readSong(body, germanNames), writtenChords);
-  return key && storedKey(key);
-}
-
 export function summarise(song: Song): SongSummary {
-  const { id, title, artist, key } = song;
-  const guessedKey = key === null ? keyFromChords(song) : null;
-  return { id, title, artist, key, guessedKey, searchText: foldForSearch(`${title} ${artist}`) };
+  const { id, title, artist, key, body, germanNames, writtenChords } = song;
+  const parsed = readSong(body, germanNames);
+  const guess = key === null ? keyOfText(parsed, writtenChords) : null;
+  const own = parsed.dialect.main;
+  return {
+    id,
+    title,
+    artist,
+    key,
+    guessedKey: guess && storedKey(guess),
+    alphabet: own.naturals === LETTERS.naturals && !own.spelt ? null : own,
+    searchText: foldForSearch(`${title} ${artist}`),
+  };
 }
 
 /** By title, then by artist. */

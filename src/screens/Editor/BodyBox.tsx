@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, type TextInput } from "react-native";
 import { Field } from "@/components/ui/Field";
 import { MAX_BODY_BYTES } from "@/lib/song/song";
+import { fontStack } from "@/services/fontStack";
 import { FONT_FAMILY } from "@/themes/fonts";
 
 interface BodyBoxProps {
@@ -46,5 +47,10 @@ export const BodyBox = memo(function BodyBox({
 
 const styles = StyleSheet.create({
   // Fixed width, so that tabs and chords typed over lyrics line up.
-  body: { fontFamily: FONT_FAMILY.mono, fontSize: 15, lineHeight: 21, verticalAlign: "top" },
+  body: {
+    fontFamily: fontStack(FONT_FAMILY.mono),
+    fontSize: 15,
+    lineHeight: 21,
+    verticalAlign: "top",
+  },
 });

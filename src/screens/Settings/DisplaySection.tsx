@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Group } from "@/components/ui/Group";
 import { Stepper } from "@/components/ui/Stepper";
+import { SwitchRow } from "@/components/ui/SwitchRow";
 import { useLanguage } from "@/hooks/useLanguage";
 import { OWN_NAMES } from "@/lib/language/choose";
 import { LANGUAGES, THEME_CHOICES } from "@/lib/settings/settings";
@@ -14,6 +15,7 @@ export function DisplaySection(): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
   const fontScale = useSettings((settings) => settings.fontScale);
+  const fitToScreen = useSettings((settings) => settings.fitToScreen);
   return (
     <Group label={t("settings.section.display")}>
       <ChoiceSetting
@@ -34,6 +36,12 @@ export function DisplaySection(): ReactElement {
           lessLabel={t("settings.fontSize.smaller")}
           moreLabel={t("settings.fontSize.larger")}
           onChange={(next) => changeSettings({ fontScale: next })}
+        />
+        <SwitchRow
+          label={t("stage.size.fit")}
+          hint={t("settings.fontSize.fitHint")}
+          value={fitToScreen}
+          onChange={(fits) => changeSettings({ fitToScreen: fits })}
         />
       </Setting>
       <ChoiceSetting

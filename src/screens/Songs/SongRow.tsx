@@ -24,7 +24,7 @@ function RowKey({ song }: Pick<SongRowProps, "song">): ReactElement | null {
   const notation = useNotation();
   const key = readKey(song.key ?? song.guessedKey ?? "");
   if (!key) return null;
-  const name = keyName(key, notation);
+  const name = keyName(key, notation, song.alphabet ?? undefined);
   if (song.key) return <AppText variant="strong">{name}</AppText>;
   return <AppText ink="faintInk">{name + GUESS_MARK}</AppText>;
 }

@@ -3,7 +3,7 @@ import { Gesture, type ComposedGesture } from "react-native-gesture-handler";
 import useLatestCallback from "use-latest-callback";
 
 /** In pixels: sideways travel that makes a drag a swipe, and that makes a swipe turn the page. */
-const SWIPE_STARTS = 24;
+const SWIPE_STARTS = 16;
 const SWIPE_TURNS = 48;
 const TAP_SLOP = 12;
 

@@ -29,7 +29,8 @@ export function useStageLayout(
   const words = useChartWords();
   const usualScale = useSettings((settings) => settings.fontScale);
   const scale = usePerfStates((states) => states[songId]?.fontScale) ?? usualScale;
-  const wantsFit = usePerfStates((states) => states[songId]?.fitToScreen ?? false);
+  const usuallyFits = useSettings((settings) => settings.fitToScreen);
+  const wantsFit = usePerfStates((states) => states[songId]?.fitToScreen) ?? usuallyFits;
   const options = useMemo(
     () => ({ width: width - 2 * GUTTER, words, measurer: bundledFonts }),
     [width, words],
@@ -44,9 +45,8 @@ export function useStageLayout(
   );
 
   function toggleFit(): void {
-    const fits = !fit && fitToScreen(chart, options, height) !== null;
-    if (!fit && !fits) announce((t) => t("stage.size.tooLong"));
-    rememberForSong(songId, { fitToScreen: fits });
+    if (fit || fitToScreen(chart, options, height)) rememberForSong(songId, { fitToScreen: !fit });
+    else announce((t) => t("stage.size.tooLong"));
   }
 
   return { layout, fontScale: fit ? scaleOf(fit.size) : scale, fitted: fit !== null, toggleFit };

@@ -18,7 +18,7 @@ function toTenths(value: number): number {
 export function resize(songId: string, wanted: number): void {
   const fontScale = clamp(toTenths(wanted), FONT_SCALE);
   const before = perfStateOf(songId);
-  if (fontScale === before.fontScale && !before.fitToScreen) return;
+  if (fontScale === before.fontScale && before.fitToScreen === false) return;
   rememberForSong(songId, { fontScale, fitToScreen: false });
 }
 

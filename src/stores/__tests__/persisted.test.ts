@@ -1,7 +1,10 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import * as v from "valibot";
 import { useNotices } from "../notices";
+import { usePerfStates } from "../perfStates";
 import { persistedStore } from "../persisted";
+import { useSettings } from "../settings";
+import FORMAT_ONE from "./format-1/preferences.json";
 
 const written = () => new Promise((resolve) => setTimeout(resolve, 5));
 
@@ -51,4 +54,12 @@ it("reports a failed write", async () => {
   store.setState({ fret: 1 });
   await written();
   expect(useNotices.getState().notices).toMatchObject([{ tone: "error" }]);
+});
+
+it("opens the preferences that format 1 stored", async () => {
+  for (const [key, stored] of Object.entries(FORMAT_ONE))
+    await AsyncStorage.setItem(key, JSON.stringify(stored));
+  await Promise.all([useSettings.load(), usePerfStates.load()]);
+  expect(useSettings.getState()).toMatchObject(FORMAT_ONE.settings.data);
+  expect(usePerfStates.getState()).toMatchObject(FORMAT_ONE.perfStates.data);
 });

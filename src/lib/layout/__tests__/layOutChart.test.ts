@@ -32,6 +32,13 @@ describe("a sung line", () => {
     ]);
   });
 
+  it("takes the last word along when the chords after it must wrap", () => {
+    expect(drawn(layoutFrom("Lanterns on the water, all the way   [G]  [D/F#]"))).toEqual([
+      "Lanterns on the water, all the",
+      "way   [G]  [D/F♯]",
+    ]);
+  });
+
   it("gives a chord with no lyric its own width", () => {
     const [first] = layoutFrom("[Cmaj7][G]Rain").rows[0].cells;
     expect(first.width).toBeGreaterThan(first.symbolWidth);
