@@ -32,7 +32,7 @@ export function findSetlist(id: string): Setlist | undefined {
   return useSetlists.getState().setlists.find((setlist) => setlist.id === id);
 }
 
-export function useSetlist(id: string): Setlist | undefined {
+export function useSetlist(id: string | null): Setlist | undefined {
   return useSetlists(({ setlists }) => setlists.find((setlist) => setlist.id === id));
 }
 

@@ -8,7 +8,7 @@ import { END, START, type Bookmark } from "@/lib/stage/bookmark";
 import type { StageParams } from "@/screens/Root/routes";
 import { announce } from "@/stores/notices";
 import { markSetPlace } from "@/stores/setInPlay";
-import { useSetlists } from "@/stores/setlists";
+import { useSetlist } from "@/stores/setlists";
 import { openSong } from "@/stores/songs";
 
 /** A setlist as it is being played. */
@@ -36,7 +36,7 @@ export interface Programme {
 /** What is on stage. A song replaces the last only once it has been read, so no frame is blank. */
 export function useProgramme(params: StageParams, onNothingToPlay: () => void): Programme {
   const setlistId = "setlistId" in params ? params.setlistId : null;
-  const setlist = useSetlists(({ setlists }) => setlists.find(({ id }) => id === setlistId));
+  const setlist = useSetlist(setlistId);
   const [at, setAt] = useState({
     entryId: "entryId" in params ? params.entryId : null,
     visits: 0,
