@@ -25,9 +25,13 @@ const betweenWords: BreakRule = ({ text, spans }, span, offset) => {
   return afterGap && (start === 0 || start === text.length || text.charCodeAt(start) === SPACE);
 };
 
-const afterBar: BreakRule = (line, span, offset) =>
-  /\| +$/.test(line.text.slice(Math.max(0, offset - 4), offset)) &&
-  (offset === line.spans[span]?.start || line.text.charCodeAt(offset) !== SPACE);
+/** With no chord between the bar and the break. */
+const afterBar: BreakRule = ({ text, spans }, span, offset) => {
+  const startsSpan = offset === spans[span]?.start;
+  if (!startsSpan && text.charCodeAt(offset) === SPACE) return false;
+  const since = spans[startsSpan ? span - 1 : span]?.start ?? 0;
+  return /\| +$/.test(text.slice(Math.max(since, offset - 4), offset));
+};
 
 const afterSpace: BreakRule = ({ text }, _span, offset) => text.charCodeAt(offset - 1) === SPACE;
 

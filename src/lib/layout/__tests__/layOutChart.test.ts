@@ -65,12 +65,14 @@ describe("a sung line", () => {
   });
 });
 
-it("breaks a bar line after a bar", () => {
-  const rows = drawn(
-    layoutFrom("| Bm . . . | E . . . | A . . . | F#m . . . | D . . . |", { width: 250 }),
-  );
-  expect(rows.length).toBeGreaterThan(1);
-  expect(rows.every((row) => row.endsWith("|"))).toBe(true);
+it("breaks a bar line after a bar, at every width", () => {
+  for (let width = 200; width < 400; width += 5) {
+    const rows = drawn(
+      layoutFrom("| Bm . . . | E . . . | Cadd9 . . . | F#m . . . | D . . . |", { width }),
+    );
+    expect(rows.length).toBeGreaterThan(1);
+    expect(rows.filter((row) => !row.endsWith("|"))).toEqual([]);
+  }
 });
 
 it("says that a tab or an unreadable chord was left behind, only once the chart has moved", () => {
