@@ -113,3 +113,16 @@ test("it pauses in the background, and resumes with no second lead-in", async ({
   await advance(page, 1000);
   expect(await scrollTop(page)).toBeGreaterThan(pausedAt + 20);
 });
+
+test("a slow chart that is paused before it has moved a pixel gets no second lead-in", async ({
+  page,
+}) => {
+  await stageUnderFakeClock(page, `{duration: 60:00}\n${verses(6)}`);
+  await play(page).click();
+  await expect(page.getByRole("timer")).toBeVisible();
+  await advance(page, 10_500);
+  await pause(page).click();
+  await play(page).click();
+  await expect(pause(page)).toBeVisible();
+  await expect(page.getByRole("timer")).toHaveCount(0);
+});

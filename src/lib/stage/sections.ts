@@ -11,6 +11,9 @@ export interface Landmark {
   opening: string;
 }
 
+/** A list needs only enough of a line to tell it by. */
+const TOO_LONG = /^(.{60}).+/u;
+
 /** Where a player may want to jump: each label and key change, and each stanza that has none. */
 export function sectionsOf(chart: Chart, words: ChartWords): Landmark[] {
   const sections: Landmark[] = [];
@@ -20,7 +23,8 @@ export function sectionsOf(chart: Chart, words: ChartWords): Landmark[] {
       .map((segment) => segment.text)
       .join("")
       .replace(/\s+/g, " ")
-      .trim();
+      .trim()
+      .replace(TOO_LONG, "$1…");
     const last = sections.at(-1);
     if (source.kind === "gap") {
       stanzaStarts = !last?.label || last.line !== line - 1;

@@ -36,7 +36,7 @@ export function useAutoScroll(scroller: Scroller, course: Course): AutoScroll {
   const { layout, furthest, visit, durationSec, factor } = course;
   const [startsAt, setStartsAt] = useState<number | null>(null);
   const plan = useRef<Glide | null>(null);
-  /** What was left of the lead-in, if it was paused before the chart moved. */
+  /** What was left of the lead-in, if it was paused at the top. Going back there starts the song anew. */
   const leadInLeft = useRef<number | null>(null);
   const glide = useSharedValue<Glide | null>(null);
   const frames = useSharedValue(0);
@@ -50,7 +50,7 @@ export function useAutoScroll(scroller: Scroller, course: Course): AutoScroll {
   const pause = useLatestCallback(() => {
     if (!plan.current) return;
     const wait = plan.current.startsAt - Date.now();
-    leadInLeft.current = wait > 0 ? wait : null;
+    leadInLeft.current = scroller.position() < 1 ? Math.max(0, wait) : null;
     follow(null);
     setStartsAt(null);
     recordScrollRun(frames.get(), dropped.get());
