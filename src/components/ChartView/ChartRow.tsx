@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { ScrollView } from "react-native-gesture-handler";
-import { isBoxed } from "@/lib/layout/layOutChart";
+import { isBoxed } from "@/lib/layout/formats";
 import { LABEL_PADDING } from "@/lib/layout/proportions";
 import type { Cell, Row } from "@/lib/layout/rows";
 import { GUTTER } from "@/themes/metrics";

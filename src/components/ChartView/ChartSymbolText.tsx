@@ -1,7 +1,7 @@
 import { createContext, useContext, type ReactElement } from "react";
 import { StyleSheet, View, type TextStyle } from "react-native";
 import type { SymbolPiece } from "@/lib/chart/chart";
-import { isBoxed } from "@/lib/layout/layOutChart";
+import { isBoxed } from "@/lib/layout/formats";
 import { LEAST_SYMBOL_GAP } from "@/lib/layout/proportions";
 import type { Row } from "@/lib/layout/rows";
 import { pieceFace, pieceSize } from "@/lib/layout/symbols";

@@ -1,77 +1,12 @@
-import {
-  BOLD,
-  ITALIC,
-  NO_SYMBOL,
-  type Chart,
-  type ChartLine,
-  type Segment,
-} from "@/lib/chart/chart";
-import type { Type } from "./fillRow";
-import { lineMeasurer, type Setting } from "./measureLine";
-import { widthOf } from "./measurer";
-import {
-  CHORUS_INDENT_PX,
-  KIND_SIZE,
-  LABEL_PADDING,
-  LINE_SPACING,
-  SYMBOL_LEADING,
-  TEXT_LEADING,
-  TOP_MARGIN_PX,
-} from "./proportions";
+import { NO_SYMBOL, type Chart, type ChartLine, type Segment } from "@/lib/chart/chart";
+import { formatOf, isBoxed, type Format } from "./formats";
+import { lineMeasurer } from "./measureLine";
+import { LINE_SPACING, TOP_MARGIN_PX } from "./proportions";
 import type { Cell, ChartLayout, ChartWords, LayoutOptions, Row, RowKind } from "./rows";
 import { staves } from "./staves";
 import { wrapLine, type Run } from "./wrapLine";
 
-const KIND_STYLE: Partial<Record<RowKind, number>> = {
-  label: BOLD,
-  key: BOLD,
-  note: BOLD,
-  comment: ITALIC,
-};
-
-export function isBoxed(kind: RowKind): boolean {
-  return kind === "label" || kind === "key";
-}
-
-/** How the rows of one kind are set, inside or outside a chorus. Lengths are in pixels. */
-interface Format extends Type, Setting {
-  kind: RowKind;
-  inChorus: boolean;
-  indent: number;
-  room: number;
-  symbolHeight: number;
-  textHeight: number;
-}
-
-function formatOf(kind: RowKind, inChorus: boolean, options: LayoutOptions): Format {
-  const size = Math.round(options.size * KIND_SIZE[kind]);
-  const indent = inChorus ? CHORUS_INDENT_PX : 0;
-  const room = options.width - indent - (isBoxed(kind) ? 2 * LABEL_PADDING * size : 0);
-  const hyphenWidth = widthOf("-", options.measurer("bold"), size);
-  return {
-    kind,
-    inChorus,
-    indent,
-    room,
-    size,
-    hyphenWidth,
-    widestEms: (room - hyphenWidth - 1) / size,
-    style: KIND_STYLE[kind] ?? 0,
-    inline: kind !== "sung",
-    symbolHeight: kind === "sung" ? Math.round(size * SYMBOL_LEADING) : 0,
-    textHeight: Math.round(size * TEXT_LEADING),
-  };
-}
-
 const EMPTY_RUN: Run = { cells: [], indent: 0, offset: 0 };
-
-function hasSymbol(cell: Cell): boolean {
-  return cell.symbol !== null;
-}
-
-function hasText(cell: Cell): boolean {
-  return cell.text.trim() !== "";
-}
 
 function plain(text: string): Segment[] {
   return [{ symbol: NO_SYMBOL, text, style: 0 }];
@@ -137,12 +72,19 @@ export function layOutChart(chart: Chart, options: LayoutOptions): ChartLayout {
   }
 
   function addText(format: Format, segments: Segment[]): void {
-    const runs = wrapLine(measure(segments, format), format.room, format, format.kind === "bars");
+    const runs = wrapLine(measure(segments, format), format, format.kind === "bars");
     for (let index = 0; index < runs.length; index++) {
       const run = runs[index] as Run;
-      const symbols = run.cells.some(hasSymbol);
-      const below = (symbols && format.inline) || run.cells.some(hasText) ? format.textHeight : 0;
-      if (symbols || below > 0) add(format, run, symbols ? format.symbolHeight : 0, below);
+      const { cells } = run;
+      let hasSymbol = false;
+      let hasText = false;
+      for (let at = 0; at < cells.length && !(hasSymbol && hasText); at++) {
+        const { symbol, text } = cells[at] as Cell;
+        hasSymbol ||= symbol !== null;
+        hasText ||= text.trim() !== "";
+      }
+      const below = hasText || (hasSymbol && format.inline) ? format.textHeight : 0;
+      if (hasSymbol || hasText) add(format, run, hasSymbol ? format.symbolHeight : 0, below);
     }
   }
 

@@ -1,48 +1,44 @@
 import { NO_SYMBOL, type ChartSymbol, type Segment } from "@/lib/chart/chart";
-import { faceFor, hasJapanese, type Face } from "./faces";
-import type { Measurer } from "./rows";
-import { symbolEms, wordsOf } from "./symbols";
-
-/** A segment with its place in the line's text. */
-export interface Span {
-  symbol: ChartSymbol | null;
-  symbolEms: number;
-  face: Face;
-  start: number;
-  end: number;
-}
-
-export interface MeasuredLine {
-  text: string;
-  /** Where `text` ends, but for spaces. */
-  wordsEnd: number;
-  spans: Span[];
-  /** The distance to each offset of `text`, in thousandths of an em. The next line overwrites it. */
-  edges: Uint32Array;
-}
-
-/** How a line is set: its style bits, whether its symbols stand in it, and the widest symbol that fits. */
-export interface Setting {
-  style: number;
-  inline: boolean;
-  widestEms: number;
-}
+import { crown, makeRoom, textCell, toPixels, type MeasuredLine, type Type } from "./cells";
+import { faceFor, hasJapanese } from "./faces";
+import type { Cell, Measurer } from "./rows";
+import { symbolWidth, wordsOf } from "./symbols";
 
 /** Returns the function that measures the lines of one chart. */
 export function lineMeasurer(
   symbols: ChartSymbol[],
   measurer: Measurer,
-): (segments: Segment[], setting: Setting) => MeasuredLine {
-  const ems = symbols.map((symbol) => symbolEms(symbol, measurer));
-  let edges = new Uint32Array(256);
+): (segments: Segment[], type: Type) => MeasuredLine {
+  const symbolWidths = symbols.map((symbol) => symbolWidth(symbol, measurer));
+  let scratch = new Uint32Array(256);
 
-  return (segments, { style, inline, widestEms }) => {
+  /** Adds a symbol that stands in the line, or is too wide for a row and wraps, before its text. */
+  function addApart(
+    cells: Cell[],
+    cell: Cell,
+    symbol: ChartSymbol,
+    fits: boolean,
+    type: Type,
+  ): void {
+    const words = fits ? [symbol] : wordsOf(symbol);
+    words.forEach((word, index) => {
+      const overText = !type.inline && index === words.length - 1;
+      const under = overText ? cell : textCell("", cell.start, cell.face, 0);
+      crown(under, word, toPixels(symbolWidth(word, measurer), type.size), type);
+      cells.push(under);
+    });
+    if (cell.text !== "" && !cell.symbol) cells.push(cell);
+  }
+
+  return (segments, type) => {
+    const { size, style, inline, symbolGap } = type;
+    const widest = type.room - type.hyphenWidth;
     let text = "";
     for (let index = 0; index < segments.length; index++) text += (segments[index] as Segment).text;
-    if (edges.length <= text.length) edges = new Uint32Array(text.length * 2);
+    if (scratch.length <= text.length) scratch = new Uint32Array(text.length * 2);
+    const edges = scratch;
     const japanese = hasJapanese(text);
-    const spans: Span[] = [];
-    const distances = edges;
+    const cells: Cell[] = [];
     let face = faceFor(style, japanese);
     let widths = measurer(face);
     let faceStyle = 0;
@@ -50,39 +46,37 @@ export function lineMeasurer(
     let distance = 0;
 
     for (let index = 0; index < segments.length; index++) {
-      const segment = segments[index] as Segment;
-      if (segment.style !== faceStyle) {
-        faceStyle = segment.style;
-        face = faceFor(style | faceStyle, japanese);
+      const { symbol, text: own, style: ownStyle } = segments[index] as Segment;
+      if (ownStyle !== faceStyle) {
+        faceStyle = ownStyle;
+        face = faceFor(style | ownStyle, japanese);
         widths = measurer(face);
       }
       const start = offset;
-      const end = start + segment.text.length;
+      const end = start + own.length;
+      const before = distance;
       while (offset < end) {
         distance += widths[text.charCodeAt(offset)] as number;
-        distances[++offset] = distance;
+        edges[++offset] = distance;
       }
-      if (segment.symbol === NO_SYMBOL) {
-        spans.push({ symbol: null, symbolEms: 0, face, start, end });
-        continue;
-      }
-      const symbol = symbols[segment.symbol] as ChartSymbol;
-      const whole = ems[segment.symbol] as number;
-      if (whole <= widestEms) spans.push({ symbol, symbolEms: whole, face, start, end: start });
-      else {
-        for (const word of wordsOf(symbol)) {
-          spans.push({
-            symbol: word,
-            symbolEms: symbolEms(word, measurer),
-            face,
-            start,
-            end: start,
-          });
+      const cell = textCell(own, start, face, toPixels(distance - before, size));
+      if (symbol !== NO_SYMBOL) {
+        const width = toPixels(symbolWidths[symbol] as number, size);
+        if (inline || width > widest) {
+          addApart(cells, cell, symbols[symbol] as ChartSymbol, width <= widest, type);
+          continue;
         }
+        crown(cell, symbols[symbol] as ChartSymbol, width, type);
       }
-      if (!inline && spans.length > 0) (spans[spans.length - 1] as Span).end = end;
-      else if (end > start) spans.push({ symbol: null, symbolEms: 0, face, start, end });
+      cells.push(cell);
     }
-    return { text, wordsEnd: text.trimEnd().length, spans, edges: distances };
+
+    for (let index = 1; index < cells.length; index++) {
+      const cell = cells[index - 1] as Cell;
+      if (cell.symbol && cell.symbolWidth + symbolGap > cell.textWidth) {
+        makeRoom(cell, cells[index] as Cell, text, type);
+      }
+    }
+    return { text, wordsEnd: text.trimEnd().length, cells, edges };
   };
 }

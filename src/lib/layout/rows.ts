@@ -8,6 +8,8 @@ export interface Cell {
   symbolSize: number;
   symbolWidth: number;
   text: string;
+  /** Where `text` starts in its line. */
+  start: number;
   face: Face;
   textWidth: number;
   /** From this cell's left edge to the next one's. */

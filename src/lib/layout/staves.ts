@@ -1,4 +1,5 @@
 import type { Segment } from "@/lib/chart/chart";
+import { textCell } from "./cells";
 import { widthOf } from "./measurer";
 import type { Cell, Measurer } from "./rows";
 import type { Run } from "./wrapLine";
@@ -13,17 +14,7 @@ export function staves(lines: Segment[], size: number, measurer: Measurer): Run[
   let cells: Cell[] = [];
   lines.forEach(({ text }, offset) => {
     if (cells.length === 0) found.push({ cells, indent: 0, offset });
-    const width = widthOf(text, widths, size);
-    cells.push({
-      symbol: null,
-      symbolSize: size,
-      symbolWidth: 0,
-      text,
-      face: "mono",
-      textWidth: width,
-      width,
-      hyphen: false,
-    });
+    cells.push(textCell(text, 0, "mono", Math.ceil(widthOf(text, widths, size))));
     if (text.trim() === "" || cells.length === MOST_LINES) cells = [];
   });
   return found;

@@ -19,13 +19,13 @@ export function pieceSize({ role }: SymbolPiece, symbolSize: number): number {
   return symbolSize * ROLE_SCALE[role];
 }
 
-/** A symbol's width at a font size of 1. */
-export function symbolEms(symbol: ChartSymbol, measurer: Measurer): number {
-  let ems = 0;
+/** In thousandths of an em. */
+export function symbolWidth(symbol: ChartSymbol, measurer: Measurer): number {
+  let width = 0;
   for (const piece of symbol.pieces) {
-    ems += widthOf(piece.text, measurer(pieceFace(piece)), pieceSize(piece, 1));
+    width += widthOf(piece.text, measurer(pieceFace(piece)), pieceSize(piece, 1000));
   }
-  return ems;
+  return Math.round(width);
 }
 
 /** So many characters of an unspaced annotation stay readable in a row at the largest size. */

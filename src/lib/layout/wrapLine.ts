@@ -1,10 +1,7 @@
-import { mayBreakAt, SPACE, splitsWord } from "./breaks";
-import { endRow, fillRow, type Cursor, type Type } from "./fillRow";
-import type { MeasuredLine, Span } from "./measureLine";
-import { CONTINUATION_INDENT } from "./proportions";
+import { SPACE, splitsWord } from "./breaks";
+import { endAt, restOf, type MeasuredLine, type Type } from "./cells";
+import { breakAtAnySpace, chooseBreak, type Cursor } from "./chooseBreak";
 import type { Cell } from "./rows";
-
-const LINE_START: Cursor = { span: 0, offset: 0 };
 
 /** The cells of one row, its indent, and how far into its line it starts. */
 export interface Run {
@@ -13,108 +10,79 @@ export interface Run {
   offset: number;
 }
 
-/** Whether a row may start at a point. */
-type BreakRule = (line: MeasuredLine, span: number, offset: number) => boolean;
-
-/** A chord that stands between words may start a row, as may a word. */
-const betweenWords: BreakRule = ({ text, spans }, span, offset) => {
-  if (mayBreakAt(text, offset)) return true;
-  const { start, symbol } = spans[span] as Span;
-  if (offset !== start || !symbol) return false;
-  const afterGap = spans[span - 1]?.start === start || text.charCodeAt(start - 1) === SPACE;
-  return afterGap && (start === 0 || start === text.length || text.charCodeAt(start) === SPACE);
-};
-
-/** With no chord between the bar and the break. */
-const afterBar: BreakRule = ({ text, spans }, span, offset) => {
-  const startsSpan = offset === spans[span]?.start;
-  if (!startsSpan && text.charCodeAt(offset) === SPACE) return false;
-  const since = spans[startsSpan ? span - 1 : span]?.start ?? 0;
-  return /\| +$/.test(text.slice(Math.max(since, offset - 4), offset));
-};
-
-const afterSpace: BreakRule = ({ text }, _span, offset) => text.charCodeAt(offset - 1) === SPACE;
-
-/** The last point up to `limit` where a row that began at `from` may end. */
-function lastBreak(
-  line: MeasuredLine,
-  from: Cursor,
-  limit: Cursor,
-  rule: BreakRule,
-): Cursor | null {
-  let { span, offset } = limit;
-  while (span > from.span || offset > from.offset) {
-    if (rule(line, span, offset)) return { span, offset };
-    if (offset === (line.spans[span] as Span).start) span--;
-    if (offset > (line.spans[span] as Span).start) offset--;
+/** The first point that does not fit a row that starts with the cell `first`, if there is one. */
+function findLimit(line: MeasuredLine, first: number, room: number, size: number): Cursor | null {
+  const { text, cells, edges } = line;
+  let left = room;
+  for (let cell = first; cell < cells.length; cell++) {
+    const { symbolWidth, textWidth, width, start, text: own } = cells[cell] as Cell;
+    if (symbolWidth > left) return { cell, offset: start };
+    if (textWidth > left) {
+      const end = start + own.length;
+      const reach = (edges[start] as number) + (((left * 1000) / size) | 0);
+      let offset = start;
+      while (offset < end && (edges[offset + 1] as number) <= reach) offset++;
+      while (offset < end && text.charCodeAt(offset) === SPACE) offset++;
+      if (offset < end) return { cell, offset };
+    }
+    left -= width;
   }
   return null;
 }
 
-/** Chords after the last word take that word along: alone, they would seem to start the next line. */
-const beforeWords: BreakRule = (line, span, offset) =>
-  offset < line.wordsEnd && betweenWords(line, span, offset);
-
-/** The best place up to `limit` to end a row, if there is one that parts no word. */
-function chooseBreak(
-  line: MeasuredLine,
-  from: Cursor,
-  limit: Cursor,
-  byBars: boolean,
-): Cursor | null {
-  const onlyChordsLeft = limit.offset >= line.wordsEnd && from.offset < line.wordsEnd;
-  return (
-    (byBars ? lastBreak(line, from, limit, afterBar) : null) ??
-    (onlyChordsLeft ? lastBreak(line, from, limit, beforeWords) : null) ??
-    lastBreak(line, from, limit, betweenWords)
-  );
+/** Where to break a word that is wider than the row, leaving room for a hyphen. */
+function insideWord(line: MeasuredLine, first: number, type: Type): Cursor {
+  const limit = findLimit(line, first, type.room - type.hyphenWidth, type.size);
+  const { start, text } = line.cells[first] as Cell;
+  if (limit && (limit.cell > first || limit.offset > start)) return limit;
+  return text.length > 1
+    ? { cell: first, offset: start + 1 }
+    : { cell: first + 1, offset: start + text.length };
 }
 
-/** Breaks a word that is wider than the row, leaving room for a hyphen. */
-function breakInsideWord(
-  line: MeasuredLine,
-  from: Cursor,
-  room: number,
-  type: Type,
-  cells: Cell[],
-): Cursor {
-  cells.length = 0;
-  let end = fillRow(line, from, room - type.hyphenWidth, type, cells) ?? from;
-  if (end.span === from.span && end.offset === from.offset) {
-    const { end: spanEnd } = line.spans[from.span] as Span;
-    const offset = Math.min(from.offset + 1, spanEnd);
-    end = { span: offset === spanEnd ? from.span + 1 : from.span, offset };
-  }
-  endRow(line, from, end, type, cells);
-  const last = cells[cells.length - 1] as Cell;
-  last.hyphen = splitsWord(line.text, end.offset);
-  if (last.hyphen) last.width = Math.max(last.width, last.textWidth + type.hyphenWidth);
-  return end;
+/** Takes the cells from `first` up to `end` as a row, and leaves the rest of a cell that it parts. */
+function takeRow(line: MeasuredLine, first: number, end: Cursor, size: number): Cell[] {
+  const { cells } = line;
+  const parted = cells[end.cell];
+  const parts = parted !== undefined && end.offset > parted.start;
+  const row = cells.slice(first, parts ? end.cell + 1 : end.cell);
+  if (parts) cells[end.cell] = restOf(parted, end.offset, line, size);
+  endAt(row[row.length - 1] as Cell, end.offset, line, size);
+  return row;
 }
 
-/** Breaks a line into rows no wider than `room`. With `byBars`, after a bar where it can. */
-export function wrapLine(line: MeasuredLine, room: number, type: Type, byBars: boolean): Run[] {
-  const lineEnd: Cursor = { span: line.spans.length, offset: line.text.length };
+function hyphenate(cell: Cell, { hyphenWidth }: Type): void {
+  cell.hyphen = true;
+  cell.width = Math.max(cell.width, cell.textWidth + hyphenWidth);
+}
+
+/** Breaks a line into rows. With `byBars`, after a bar where it can. */
+export function wrapLine(line: MeasuredLine, type: Type, byBars: boolean): Run[] {
+  const { text, cells } = line;
   const runs: Run[] = [];
-  let from = LINE_START;
+  let first = 0;
   let indent = 0;
-  while (from.span < lineEnd.span) {
-    const cells: Cell[] = [];
-    const limit = fillRow(line, from, room - indent, type, cells);
-    let end = limit
-      ? (chooseBreak(line, from, limit, byBars) ??
-        (indent === 0 ? lastBreak(line, from, limit, afterSpace) : null))
-      : lineEnd;
-    if (!end && indent > 0) {
+  while (first < cells.length) {
+    const offset = first + (cells[first] as Cell).start;
+    const limit = findLimit(line, first, type.room - indent, type.size);
+    if (!limit) {
+      if (line.wordsEnd < text.length)
+        endAt(cells[cells.length - 1] as Cell, text.length, line, type.size);
+      runs.push({ cells: first === 0 ? cells : cells.slice(first), indent, offset });
+      break;
+    }
+    const chosen = chooseBreak(line, first, limit, byBars);
+    if (!chosen && indent > 0) {
       // A long word gives up its indent before it gives up being whole.
       indent = 0;
       continue;
     }
-    if (!end) end = breakInsideWord(line, from, room, type, cells);
-    else if (limit || line.wordsEnd < line.text.length) endRow(line, from, end, type, cells);
-    runs.push({ cells, indent, offset: from.span + from.offset });
-    from = end;
-    indent = type.size * CONTINUATION_INDENT;
+    const end = chosen ?? breakAtAnySpace(line, first, limit) ?? insideWord(line, first, type);
+    const row = takeRow(line, first, end, type.size);
+    if (!chosen && splitsWord(text, end.offset)) hyphenate(row[row.length - 1] as Cell, type);
+    runs.push({ cells: row, indent, offset });
+    first = end.cell;
+    indent = type.continuationIndent;
   }
   return runs;
 }

@@ -1,6 +1,6 @@
 import escapeHtml from "escape-html";
 import type { Face } from "@/lib/layout/faces";
-import { isBoxed } from "@/lib/layout/layOutChart";
+import { isBoxed } from "@/lib/layout/formats";
 import type { Cell, Row } from "@/lib/layout/rows";
 import { pieceFace, pieceSize } from "@/lib/layout/symbols";
 

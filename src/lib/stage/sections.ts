@@ -1,5 +1,6 @@
 import type { Chart } from "@/lib/chart/chart";
-import { isBoxed, segmentsShown } from "@/lib/layout/layOutChart";
+import { isBoxed } from "@/lib/layout/formats";
+import { segmentsShown } from "@/lib/layout/layOutChart";
 import type { ChartWords } from "@/lib/layout/rows";
 
 export interface Landmark {
