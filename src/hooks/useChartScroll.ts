@@ -1,4 +1,4 @@
-import { useCallback, useLayoutEffect, useMemo, useRef, useState } from "react";
+import { startTransition, useCallback, useLayoutEffect, useMemo, useRef, useState } from "react";
 import type Animated from "react-native-reanimated";
 import {
   useAnimatedRef,
@@ -60,11 +60,14 @@ export function useChartScroll(
     if (now) setDrawn({ subject: now.subject, bookmark: bookmarkAt(now.layout, y) });
   }, []);
 
+  // These rows are still a page away, so drawing them may wait for the gaps between frames.
+  const drawAhead = useCallback((y: number) => startTransition(() => drawAround(y)), [drawAround]);
+
   const onScroll = useAnimatedScrollHandler(({ contentOffset: { y } }) => {
     offset.set(y);
     if (Math.abs(y - lastDrawnAt.get()) < REDRAW_STEP) return;
     lastDrawnAt.set(y);
-    scheduleOnRN(drawAround, y);
+    scheduleOnRN(drawAhead, y);
   }, []);
 
   const scroller = useMemo<Scroller>(() => {
