@@ -1,6 +1,7 @@
-import { useRef, type ReactElement, type ReactNode } from "react";
+import { createContext, memo, useContext, useRef, type ReactElement, type ReactNode } from "react";
 import { View } from "react-native";
 import Swipeable, { type SwipeableMethods } from "react-native-gesture-handler/ReanimatedSwipeable";
+import useLatestCallback from "use-latest-callback";
 import { themedStyles } from "@/hooks/usePalette";
 import { lightHaptic } from "@/services/haptics";
 import { corners } from "@/themes/metrics";
@@ -12,7 +13,16 @@ interface SwipeToDeleteProps {
   children: ReactNode;
 }
 
-export function SwipeToDelete({ onDelete, children }: SwipeToDeleteProps): ReactElement {
+/** Brings a row's content past the gesture, which is costly to render again on each search keystroke. */
+const RowContent = createContext<ReactNode>(null);
+
+function Content(): ReactNode {
+  return useContext(RowContent);
+}
+
+const Swiper = memo(function Swiper({
+  onDelete,
+}: Pick<SwipeToDeleteProps, "onDelete">): ReactElement {
   const styles = useStyles();
   const row = useRef<SwipeableMethods>(null);
   return (
@@ -30,8 +40,16 @@ export function SwipeToDelete({ onDelete, children }: SwipeToDeleteProps): React
         onDelete();
       }}
     >
-      {children}
+      <Content />
     </Swipeable>
+  );
+});
+
+export function SwipeToDelete({ onDelete, children }: SwipeToDeleteProps): ReactElement {
+  return (
+    <RowContent value={children}>
+      <Swiper onDelete={useLatestCallback(onDelete)} />
+    </RowContent>
   );
 }
 
