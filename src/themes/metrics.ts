@@ -3,6 +3,8 @@ import type { ViewStyle } from "react-native";
 export const GUTTER = 16;
 export const TOUCH_TARGET = 44;
 export const STAGE_TOUCH_TARGET = 48;
+/** Text in a bar or a badge follows the system's size only this far, to leave the screen to the rest. */
+export const MOST_GROWTH = 1.3;
 /** Lists and forms stay this narrow on a tablet. */
 export const READING_WIDTH = 720;
 

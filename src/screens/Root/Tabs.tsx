@@ -9,7 +9,7 @@ import { themedStyles } from "@/hooks/usePalette";
 import { SetlistsTab } from "@/screens/Setlists";
 import { SettingsTab } from "@/screens/Settings";
 import { SongsTab } from "@/screens/Songs";
-import { READING_COLUMN } from "@/themes/metrics";
+import { MOST_GROWTH, READING_COLUMN } from "@/themes/metrics";
 
 const TABS = [
   { name: "Songs", screen: SongsTab, icon: "song", label: "common.tabs.songs" },
@@ -37,7 +37,12 @@ function TabStrip({ state, navigation, insets }: BottomTabBarProps): ReactElemen
               onPress={() => navigation.navigate(name)}
             >
               <Icon name={icon} size={24} ink={ink} />
-              <AppText variant="control" ink={ink} maxFontSizeMultiplier={1.3} style={styles.label}>
+              <AppText
+                variant="control"
+                ink={ink}
+                maxFontSizeMultiplier={MOST_GROWTH}
+                style={styles.label}
+              >
                 {t(label)}
               </AppText>
             </Touchable>

@@ -8,7 +8,7 @@ import { themedStyles } from "@/hooks/usePalette";
 import type { Grip } from "@/lib/chart/chart";
 import type { Rendition } from "@/lib/setlist/rendition";
 import type { CapoChoice } from "@/lib/stage/capoChoices";
-import { corners, STAGE_TOUCH_TARGET } from "@/themes/metrics";
+import { corners, MOST_GROWTH, STAGE_TOUCH_TARGET } from "@/themes/metrics";
 
 interface CapoRowProps extends Pick<Rendition, "nameOf"> {
   choice: CapoChoice;
@@ -45,7 +45,7 @@ export function CapoRow(props: CapoRowProps): ReactElement {
           <AppText
             variant="strong"
             ink={selected ? "reversedInk" : "ink"}
-            maxFontSizeMultiplier={1.3}
+            maxFontSizeMultiplier={MOST_GROWTH}
           >
             {fret}
           </AppText>

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { themedStyles } from "@/hooks/usePalette";
-import { corners, GUTTER } from "@/themes/metrics";
+import { corners, GUTTER, MOST_GROWTH } from "@/themes/metrics";
 
 /** The seconds left of the lead-in. It sits at the foot of the screen, away from the first lines. */
 export function Countdown({ until }: { until: number }): ReactElement | null {
@@ -21,7 +21,7 @@ export function Countdown({ until }: { until: number }): ReactElement | null {
   if (left <= 0) return null;
   return (
     <View role="timer" style={styles.badge}>
-      <AppText variant="heading" ink="page" maxFontSizeMultiplier={1.3}>
+      <AppText variant="heading" ink="page" maxFontSizeMultiplier={MOST_GROWTH}>
         {t("stage.countdown", { seconds: Math.ceil(left / 1000) })}
       </AppText>
     </View>

@@ -8,6 +8,7 @@ import { buildChart } from "@/lib/chart/buildChart";
 import { chordAt, rowOf } from "@/lib/layout/places";
 import type { Rendition } from "@/lib/setlist/rendition";
 import { parsedOf } from "@/lib/song/parsedOf";
+import { UNTOUCHED } from "@/lib/song/perfState";
 import { takeBackButton } from "@/services/backButton";
 import { lightHaptic } from "@/services/haptics";
 import { announce } from "@/stores/notices";
@@ -78,7 +79,7 @@ export function Performance({
     opensAt,
   });
 
-  const factor = usePerfStates((states) => states[song.id]?.scrollSpeedFactor ?? 1);
+  const factor = usePerfStates((states) => (states[song.id] ?? UNTOUCHED).scrollSpeedFactor);
   const course = { layout, furthest, visit, durationSec: song.durationSec, factor };
   const { startsAt, toggle, pause, moveTo } = useAutoScroll(scroller, course);
   const { position } = scroller;

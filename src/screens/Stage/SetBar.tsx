@@ -7,9 +7,8 @@ import { Touchable } from "@/components/ui/Touchable";
 import { themedStyles } from "@/hooks/usePalette";
 import { useEntrySong } from "@/hooks/useRendition";
 import { useSong } from "@/hooks/useSong";
-import { GUTTER, STAGE_TOUCH_TARGET } from "@/themes/metrics";
+import { GUTTER, MOST_GROWTH, STAGE_TOUCH_TARGET } from "@/themes/metrics";
 import { keyAndCapo } from "./keyAndCapo";
-import { MOST_GROWTH } from "./StageHeader";
 import type { Show } from "./useProgramme";
 
 export const SET_BAR_HEIGHT = STAGE_TOUCH_TARGET;

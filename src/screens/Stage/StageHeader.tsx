@@ -6,11 +6,9 @@ import { Touchable } from "@/components/ui/Touchable";
 import { themedStyles } from "@/hooks/usePalette";
 import type { Rendition } from "@/lib/setlist/rendition";
 import { signed } from "@/lib/stage/signed";
-import { corners, GUTTER, STAGE_TOUCH_TARGET } from "@/themes/metrics";
+import { corners, GUTTER, MOST_GROWTH, STAGE_TOUCH_TARGET } from "@/themes/metrics";
 
 export const HEADER_HEIGHT = 58;
-/** The stage's own text follows the system's size only this far, to leave the screen to the chart. */
-export const MOST_GROWTH = 1.3;
 
 interface StageHeaderProps {
   rendition: Rendition;

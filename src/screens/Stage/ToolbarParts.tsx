@@ -6,8 +6,7 @@ import { Icon, type Glyph } from "@/components/ui/Icon";
 import { Touchable, type TouchableProps } from "@/components/ui/Touchable";
 import { themedStyles } from "@/hooks/usePalette";
 import { lightHaptic } from "@/services/haptics";
-import { corners, STAGE_TOUCH_TARGET } from "@/themes/metrics";
-import { MOST_GROWTH } from "./StageHeader";
+import { corners, MOST_GROWTH, STAGE_TOUCH_TARGET } from "@/themes/metrics";
 
 interface SlotProps extends Omit<TouchableProps, "children" | "onPress" | "style"> {
   label: string;
