@@ -160,7 +160,7 @@ test("a damaged or newer document costs only itself, and stays on the disk", asy
     .toContain("Paper Lantern");
   const unreadable = {
     [LANTERN]: FORMAT_ONE[LANTERN].slice(0, 90),
-    "songs/3e9a7c15-8b20-4d6f-a1c3-f5072e4b9d07.json": '{"format":2,"data":{}}',
+    "songs/3e9a7c15-8b20-4d6f-a1c3-f5072e4b9d07.json": '{"format":3,"data":{}}',
   };
   await restartWith(page, unreadable);
   await expect(page.getByRole("alert")).toContainText(

@@ -1,13 +1,11 @@
 import { readFileSync, statSync } from "node:fs";
 import { basename } from "node:path";
 import * as v from "valibot";
-import { buildChart } from "@/lib/chart/buildChart";
-import { pitchInForce } from "@/lib/chart/pitch";
-import { readSong } from "@/lib/chordpro/readSong";
+import { chartOf, putSongInKey } from "@/lib/chart/songInKey";
+import { TRANSPOSE_STEPS } from "@/lib/model/perfState";
+import { CAPO_FRET, integerWithin, type Range, type SongFields } from "@/lib/model/song";
 import { keyName } from "@/lib/music/key";
-import { NAMING_SYSTEMS, SPELLINGS } from "@/lib/settings/settings";
-import { TRANSPOSE_STEPS } from "@/lib/song/perfState";
-import { CAPO_FRET, integerWithin, type Range, type SongFields } from "@/lib/song/song";
+import { NAMING_SYSTEMS, PARTS, SPELLINGS } from "@/lib/music/notation";
 import { importFile, MAX_FILE_BYTES, type ImportFailure } from "@/lib/transfer/importFile";
 import { chartText } from "./chartText";
 
@@ -17,7 +15,8 @@ Prints each song as the stage shows it, as one line of JSON.
   --transpose N   semitones, from ${TRANSPOSE_STEPS.min} to ${TRANSPOSE_STEPS.max}
   --capo N        a fret from ${CAPO_FRET.min} to ${CAPO_FRET.max} (default: the song's own)
   --spelling S    ${SPELLINGS.join(" | ")}
-  --names S       ${NAMING_SYSTEMS.join(" | ")}`;
+  --names S       ${NAMING_SYSTEMS.join(" | ")}
+  --part S        ${PARTS.join(" | ")}`;
 
 const FAILURES: Record<ImportFailure, string> = {
   empty: "The file is empty.",
@@ -36,6 +35,7 @@ const optionsSchema = v.strictObject({
   capo: v.optional(wholeNumber(CAPO_FRET)),
   spelling: v.optional(v.picklist(SPELLINGS), "key"),
   names: v.optional(v.picklist(NAMING_SYSTEMS), "written"),
+  part: v.optional(v.picklist(PARTS), "guitar"),
 });
 type Options = v.InferOutput<typeof optionsSchema>;
 
@@ -51,18 +51,20 @@ function splitArguments(args: string[]): { flags: Record<string, string>; files:
   return { flags, files };
 }
 
-function describeSong(song: SongFields, { transpose, capo, spelling, names }: Options): object {
-  const parsed = readSong(song.body, song.germanNames);
-  const pitch = pitchInForce(parsed, song, { transpose, capo: capo ?? null }, null);
-  const key = pitch.sounding && keyName(pitch.sounding, { spelling, names: "letters" });
+function describeSong(song: SongFields, options: Options): object {
+  const { transpose, capo = null, spelling, names, part } = options;
+  const songInKey = putSongInKey(song, { transpose, capo }, null, { spelling, names, part });
+  const { sounding, capo: fret } = songInKey.keyAndCapo;
+  const key = sounding && keyName(sounding, { spelling, names: "letters" });
+  const chart = chartOf(songInKey);
   return {
     title: song.title,
     artist: song.artist,
     key: key && key.replace("♯", "#").replace("♭", "b"),
-    capo: pitch.capo,
+    capo: fret,
     tempo: song.tempoBpm,
     duration: song.durationSec,
-    lines: chartText(buildChart(parsed, song, pitch, { spelling, names, capoDisplay: "shapes" })),
+    ...chartText(chart),
   };
 }
 

@@ -1,4 +1,5 @@
-import type { Chart, ChartLine, ChartSymbol } from "@/lib/chart/chart";
+import type { Chart, ChartSymbol } from "@/lib/chart/chart";
+import type { ChartLine } from "@/lib/chordpro/lines";
 import { readChord } from "@/lib/music/chordGrammar";
 
 const SECTION_NAMES = { chorus: "Chorus", verse: "Verse", bridge: "Bridge" };
@@ -12,7 +13,7 @@ function starChordlike(text: string): string {
 
 function writeSymbol({ text, pieces, bare }: ChartSymbol): string {
   if (bare) return text;
-  const chordless = pieces.every(({ role }) => role === "mark" || role === "stuck");
+  const chordless = pieces.every(({ role }) => role === "mark" || role === "untransposed");
   return `[${chordless ? starChordlike(text) : text}]`;
 }
 
@@ -31,6 +32,6 @@ function writeLine({ kind, segments, section }: ChartLine, symbols: ChartSymbol[
 }
 
 /** Each line that the stage shows, unwrapped, with its chords in brackets. */
-export function chartText({ lines, symbols }: Chart): string[] {
-  return lines.flatMap((line) => writeLine(line, symbols));
+export function chartText({ lines, symbols }: Chart): { lines: string[] } {
+  return { lines: lines.flatMap((line) => writeLine(line, symbols)) };
 }

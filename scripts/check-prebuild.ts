@@ -2,7 +2,7 @@
 import assert from "node:assert/strict";
 import { cpSync, existsSync, readFileSync, symlinkSync } from "node:fs";
 import { join, resolve } from "node:path";
-import { LANGUAGES } from "../src/lib/settings/settings";
+import { LANGUAGES } from "@/lib/model/settings";
 import { inTemporaryFolder, npx } from "./run-tool";
 
 const INPUTS = ["package.json", "app.json", "assets", "modules", "plugins"];

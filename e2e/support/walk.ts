@@ -1,4 +1,4 @@
-import { LANGUAGES } from "../../src/lib/settings/settings";
+import { LANGUAGES } from "../../src/lib/model/settings";
 import { expect, test, wordsIn } from "./app";
 
 /** Runs in the page. Lists text that is clipped, off the screen, split mid-word or over other text. */

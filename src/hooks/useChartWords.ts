@@ -14,8 +14,8 @@ export function chartWords(t: TFunction): ChartWords {
     section: (kind, number) =>
       number ? t("stage.section.numbered", { section: sections[kind], number }) : sections[kind],
     keyChange: (key) => t("stage.keyChange", { key }),
-    leftBehind: (chords) => t("stage.leftBehind", { chords }),
-    tabLeftBehind: t("stage.tabLeftBehind"),
+    untransposed: (chords) => t("stage.untransposed", { chords }),
+    tabUntransposed: t("stage.tabUntransposed"),
   };
 }
 

@@ -1,14 +1,14 @@
 import { useShallow } from "zustand/react/shallow";
-import type { Notation } from "@/lib/chart/chart";
+import type { Notation } from "@/lib/music/notation";
 import { useSettings } from "@/stores/settings";
 
 /** How the user wants chords and keys named. The object changes only when a setting does. */
 export function useNotation(): Notation {
   return useSettings(
-    useShallow(({ notation, noteNames, capoDisplay }) => ({
+    useShallow(({ notation, noteNames, part }) => ({
       spelling: notation,
       names: noteNames,
-      capoDisplay,
+      part,
     })),
   );
 }

@@ -6,7 +6,7 @@ import {
   PEDAL_ACTIONS,
   type PedalAction,
   type PedalMapping,
-} from "@/lib/pedal/mapping";
+} from "@/lib/stage/pedalMapping";
 import { useSettings } from "@/stores/settings";
 import { useKeys } from "./useKeys";
 

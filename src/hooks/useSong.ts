@@ -1,5 +1,5 @@
 import { useEffect } from "react";
-import type { Song } from "@/lib/song/song";
+import type { Song } from "@/lib/model/song";
 import { holdSong, openSong, useSongs } from "@/stores/songs";
 
 /** A song with its text: at once if it has been opened, else once it is read. It follows saves. */

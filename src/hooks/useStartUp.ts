@@ -1,8 +1,7 @@
 import { useLocales } from "expo-localization";
 import { hide as hideSplash } from "expo-splash-screen";
 import { useEffect, useState } from "react";
-import { applyLanguage } from "@/stores/language";
-import { useSettings } from "@/stores/settings";
+import { applyLanguage, useSettings } from "@/stores/settings";
 import { startUp } from "@/stores/startUp";
 
 /** Loads the app, and keeps its language in step from then on. True once a frame can be drawn. */

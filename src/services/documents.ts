@@ -1,8 +1,8 @@
 import * as v from "valibot";
-import { createQueue } from "@/lib/async/queue";
+import { FORMAT, type Upgrade } from "@/lib/model/migrations";
+import { createQueue } from "./queue";
 import { openSafeFolder } from "./safeFolder";
 
-const FORMAT = 1;
 const envelopeSchema = v.object({ format: v.number(), data: v.optional(v.unknown()) });
 
 /** Why a document that is on the disk can't be used. */
@@ -33,6 +33,7 @@ export interface Collection<T> {
 export function openCollection<T extends { id: string }>(
   name: string,
   schema: v.GenericSchema<unknown, T>,
+  upgrade: Upgrade = (data) => data,
 ): Collection<T> {
   const folder = openSafeFolder(name);
   const inTurn = createQueue();
@@ -42,7 +43,7 @@ export function openCollection<T extends { id: string }>(
     if (text === null) return { problem: "missing" };
     const { format, data } = v.parse(envelopeSchema, JSON.parse(text));
     if (format > FORMAT) return { problem: "newer" };
-    const document = v.parse(schema, data);
+    const document = v.parse(schema, format < FORMAT ? upgrade(data) : data);
     return document.id === id ? { document } : { problem: "damaged" };
   }
 

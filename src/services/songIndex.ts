@@ -1,6 +1,6 @@
 import * as v from "valibot";
-import { LANGUAGES } from "@/lib/settings/settings";
-import { summarySchema } from "@/lib/song/summary";
+import { LANGUAGES } from "@/lib/model/settings";
+import { summarySchema } from "@/lib/songbook/summary";
 import { openCollection } from "./documents";
 
 const ID = "songs";

@@ -1,11 +1,11 @@
 import { create } from "zustand";
-import { BillingError, type ProductId } from "@/lib/billing/billing";
+import { BillingError, type ProductId } from "@/lib/model/billing";
 import {
   entitlementAt,
   FREE_SONG_LIMIT,
   noEntitlement,
   type Entitlement,
-} from "@/lib/billing/entitlement";
+} from "@/lib/model/entitlement";
 import { billing } from "@/services/billing";
 import { announce } from "./notices";
 

@@ -7,7 +7,7 @@ import {
   joinLogs,
   type InsightLog,
   type TimingKind,
-} from "@/lib/insights/log";
+} from "@/lib/model/insights";
 import { msSinceLaunch } from "@/services/launchClock";
 
 const LOG_KEY = "insights";

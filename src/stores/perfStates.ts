@@ -1,5 +1,5 @@
 import * as v from "valibot";
-import { perfStateSchema, UNTOUCHED, type PerfState } from "@/lib/song/perfState";
+import { perfStateSchema, UNTOUCHED, type PerfState } from "@/lib/model/perfState";
 import { persistedStore } from "./persisted";
 
 /** By song id. A song that was never adjusted has no record. */

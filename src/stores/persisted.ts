@@ -1,9 +1,8 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import * as v from "valibot";
 import { create, type StoreApi, type UseBoundStore } from "zustand";
+import { FORMAT, type Upgrade } from "@/lib/model/migrations";
 import { announce } from "./notices";
-
-const FORMAT = 1;
 
 export type PersistedStore<T> = UseBoundStore<StoreApi<T>> & {
   /** Reads the stored state. Nothing is written before this has finished. */
@@ -19,12 +18,15 @@ export function persistedStore<T extends object>(
   key: string,
   schema: v.GenericSchema<unknown, T>,
   initial: T,
+  upgrade: Upgrade = (data) => data,
 ): PersistedStore<T> {
   const store = create<T>(() => initial);
   const stored = v.pipe(
     v.string(),
     v.parseJson(),
-    v.object({ format: v.literal(FORMAT), data: schema }),
+    v.object({ format: v.pipe(v.number(), v.maxValue(FORMAT)), data: v.unknown() }),
+    v.transform(({ format, data }) => (format < FORMAT ? upgrade(data) : data)),
+    schema,
   );
   let writable = false;
   let pending = false;
@@ -46,7 +48,7 @@ export function persistedStore<T extends object>(
   async function read(): Promise<boolean> {
     const text = await AsyncStorage.getItem(key);
     const result = v.safeParse(stored, text);
-    if (result.success) store.setState(result.output.data, true);
+    if (result.success) store.setState(result.output, true);
     else if (text !== null) await AsyncStorage.setItem(`${key}.unreadable`, text);
     writable = true;
     return result.success || text === null;

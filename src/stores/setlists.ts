@@ -1,15 +1,14 @@
 import { randomUUID } from "expo-crypto";
 import { create } from "zustand";
-import { createQueue } from "@/lib/async/queue";
-import { withEntryAt } from "@/lib/setlist/entries";
-import { setlistSchema, type Setlist, type SetlistEntry } from "@/lib/setlist/setlist";
+import { upgradeSetlist } from "@/lib/model/migrations";
+import { setlistSchema, songEntries, type Setlist } from "@/lib/model/setlist";
 import { openCollection } from "@/services/documents";
+import { createQueue } from "@/services/queue";
 import { announce } from "./notices";
 
 type SetlistChange = Partial<Pick<Setlist, "name" | "venue" | "date" | "entries">>;
-export type Overrides = Pick<SetlistEntry, "keyOverride" | "capoOverride">;
 
-const documents = openCollection("setlists", setlistSchema);
+const documents = openCollection("setlists", setlistSchema, upgradeSetlist);
 const inTurn = createQueue();
 const onDisk = new Map<string, Setlist>();
 /** New setlists that nobody has changed yet. */
@@ -98,13 +97,6 @@ export async function changeSetlist(id: string, change: SetlistChange): Promise<
   return saveSetlist(id);
 }
 
-function changeEntries(
-  id: string,
-  change: (entries: SetlistEntry[]) => SetlistEntry[],
-): Promise<boolean> {
-  return changeSetlist(id, { entries: change(findSetlist(id)?.entries ?? []) });
-}
-
 /** A new setlist reaches the disk with its first change. Returns its id. */
 export function draftSetlist(name: string): string {
   const now = new Date().toISOString();
@@ -140,40 +132,19 @@ export function deleteSetlist(id: string): Promise<boolean> {
   });
 }
 
-export function addEntry(setlistId: string, songId: string): Promise<boolean> {
-  const entry = { id: randomUUID(), songId, keyOverride: null, capoOverride: null };
-  return changeEntries(setlistId, (entries) => [...entries, entry]);
-}
-
-export function changeEntry(
-  setlistId: string,
-  entryId: string,
-  patch: Partial<Overrides>,
-): Promise<boolean> {
-  return changeEntries(setlistId, (entries) =>
-    entries.map((entry) => (entry.id === entryId ? { ...entry, ...patch } : entry)),
-  );
-}
-
-export function moveEntry(setlistId: string, entryId: string, position: number): Promise<boolean> {
-  return changeEntries(setlistId, (entries) => withEntryAt(entries, entryId, position));
-}
-
-export function removeEntry(setlistId: string, entryId: string): Promise<boolean> {
-  return changeEntries(setlistId, (entries) => entries.filter((entry) => entry.id !== entryId));
-}
-
 export function setlistsUsing(songId: string): Setlist[] {
   return useSetlists
     .getState()
-    .setlists.filter(({ entries }) => entries.some((entry) => entry.songId === songId));
+    .setlists.filter(({ entries }) =>
+      songEntries(entries).some((entry) => entry.songId === songId),
+    );
 }
 
 /** False when a save failed. That setlist then keeps the song, and the caller says so. */
 export async function dropSongEverywhere(songId: string): Promise<boolean> {
   const results = setlistsUsing(songId).map(async (before) => {
     const after = changed(before, {
-      entries: before.entries.filter((entry) => entry.songId !== songId),
+      entries: before.entries.filter((item) => item.kind === "break" || item.songId !== songId),
     });
     put(after);
     const saved = await saveLatest(before.id);

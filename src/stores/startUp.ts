@@ -1,11 +1,10 @@
 import { loadBundledFonts } from "@/services/fonts";
 import { loadEntitlement } from "./entitlement";
 import { loadInsights } from "./insights";
-import { applyLanguage } from "./language";
 import { usePerfStates } from "./perfStates";
 import { useSetInPlay } from "./setInPlay";
 import { loadSetlists } from "./setlists";
-import { useSettings } from "./settings";
+import { applyLanguage, useSettings } from "./settings";
 import { loadSongs } from "./songs";
 
 /** Everything that the first frame needs. A part that fails reports itself and stops no other. */

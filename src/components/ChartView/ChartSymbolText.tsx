@@ -24,7 +24,7 @@ export function ChartSymbolText({ index, palette }: ChartSymbolTextProps): React
   const row = useContext(RowContext);
   const cell = row?.cells[index];
   if (!row || !cell?.symbol) return null;
-  const { pieces, grips } = cell.symbol;
+  const { pieces, chordShapes } = cell.symbol;
   const height = row.symbolHeight || row.textHeight;
   // Keeps chords apart even over letters that the fonts lack, whose widths are guessed.
   const gap = row.symbolHeight > 0 ? Math.floor(row.size * LEAST_SYMBOL_GAP) : 0;
@@ -39,7 +39,7 @@ export function ChartSymbolText({ index, palette }: ChartSymbolTextProps): React
     );
 
   const [first, second] = pieces;
-  const testID = grips.length > 0 ? "chart-chord" : "chart-mark";
+  const testID = chordShapes.length > 0 ? "chart-chord" : "chart-mark";
   if (first && !second) return <ChartText testID={testID} text={first.text} look={lookOf(first)} />;
   return (
     <View testID={testID} style={styles.pieces}>

@@ -24,7 +24,7 @@ export const ROLE_INK: Record<PieceRole, StageInk> = {
   raised: "chord",
   sounding: "aside",
   mark: "aside",
-  stuck: "alarm",
+  untransposed: "alarm",
 };
 
 const looks = new Map<string, TextStyle>();

@@ -6,7 +6,8 @@ import { AppText } from "@/components/ui/AppText";
 import { Card } from "@/components/ui/Card";
 import { Choices } from "@/components/ui/Choices";
 import { Group } from "@/components/ui/Group";
-import type { Grip, OwnFingering } from "@/lib/chart/chart";
+import type { ChordShape } from "@/lib/chart/chart";
+import type { OwnFingering } from "@/lib/chordpro/parsedSong";
 import { type Diagram, diagramsFor } from "@/lib/fingering/diagrams";
 import { readingsOf } from "@/lib/fingering/formula";
 import { useSettings } from "@/stores/settings";
@@ -27,17 +28,17 @@ function Remark({ diagram: { remark } }: { diagram: Diagram }): ReactElement | n
 }
 
 interface PositionsProps {
-  grip: Grip;
+  chordShape: ChordShape;
   fingerings: OwnFingering[];
 }
 
 /** One chord's usual fingering, large, and then its other positions. */
-export function Positions({ grip, fingerings }: PositionsProps): ReactElement {
+export function Positions({ chordShape, fingerings }: PositionsProps): ReactElement {
   const { t } = useTranslation();
   const instrument = useSettings((settings) => settings.instrument);
-  const readings = readingsOf(grip.suffix);
+  const readings = readingsOf(chordShape.suffix);
   const [reading, setReading] = useState(readings[0]);
-  const [first, ...others] = diagramsFor(grip, reading, instrument, fingerings);
+  const [first, ...others] = diagramsFor(chordShape, reading, instrument, fingerings);
   return (
     <>
       {readings.length > 1 && (
@@ -55,12 +56,12 @@ export function Positions({ grip, fingerings }: PositionsProps): ReactElement {
         {first ? (
           <>
             <View style={styles.first}>
-              <Position name={grip.name} diagram={first} />
+              <Position name={chordShape.name} diagram={first} />
             </View>
             <Remark diagram={first} />
           </>
         ) : (
-          <AppText>{t(`diagram.none.${instrument}`, { name: grip.name })}</AppText>
+          <AppText>{t(`diagram.none.${instrument}`, { name: chordShape.name })}</AppText>
         )}
       </Card>
       {others.length > 0 && (
@@ -68,7 +69,7 @@ export function Positions({ grip, fingerings }: PositionsProps): ReactElement {
           <View style={styles.others}>
             {others.map((diagram) => (
               <View key={diagram.frets.join()} style={styles.other}>
-                <Position name={grip.name} diagram={diagram} />
+                <Position name={chordShape.name} diagram={diagram} />
                 {diagram.remark !== first?.remark && <Remark diagram={diagram} />}
               </View>
             ))}

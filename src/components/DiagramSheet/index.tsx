@@ -5,14 +5,15 @@ import { Choices } from "@/components/ui/Choices";
 import { Segments } from "@/components/ui/Segments";
 import { Sheet } from "@/components/ui/Sheet";
 import { SwitchRow } from "@/components/ui/SwitchRow";
-import type { Grip, OwnFingering } from "@/lib/chart/chart";
-import { INSTRUMENTS } from "@/lib/settings/settings";
+import type { ChordShape } from "@/lib/chart/chart";
+import type { OwnFingering } from "@/lib/chordpro/parsedSong";
+import { INSTRUMENTS } from "@/lib/model/settings";
 import { changeSettings, useSettings } from "@/stores/settings";
 import { Positions } from "./Positions";
 
 interface DiagramSheetProps {
   /** The chords of the symbol that was pressed. Null keeps the sheet closed. */
-  grips: Grip[] | null;
+  chordShapes: ChordShape[] | null;
   fingerings: OwnFingering[];
   capo: number;
   onClose: () => void;
@@ -20,7 +21,7 @@ interface DiagramSheetProps {
 
 /** How to finger a chord's shape, and what it sounds as behind the capo. */
 export function DiagramSheet({
-  grips,
+  chordShapes,
   fingerings,
   capo,
   onClose,
@@ -29,21 +30,21 @@ export function DiagramSheet({
   const instrument = useSettings((settings) => settings.instrument);
   const leftHanded = useSettings((settings) => settings.leftHanded);
   const [chosenName, setChosenName] = useState<string | null>(null);
-  const grip = grips?.find(({ name }) => name === chosenName) ?? grips?.[0];
-  if (!grip) return null;
-  const names = [...new Set(grips?.map(({ name }) => name))];
+  const chordShape = chordShapes?.find(({ name }) => name === chosenName) ?? chordShapes?.[0];
+  if (!chordShape) return null;
+  const names = [...new Set(chordShapes?.map(({ name }) => name))];
   return (
-    <Sheet title={grip.name} onClose={onClose}>
+    <Sheet title={chordShape.name} onClose={onClose}>
       {names.length > 1 && (
         <Choices
           label={t("diagram.chord")}
           options={names.map((value) => ({ value, label: value }))}
-          value={grip.name}
+          value={chordShape.name}
           onChange={setChosenName}
         />
       )}
-      {capo > 0 && <AppText>{t("diagram.soundsAs", { capo, name: grip.soundsAs })}</AppText>}
-      <Positions key={grip.name} grip={grip} fingerings={fingerings} />
+      {capo > 0 && <AppText>{t("diagram.soundsAs", { capo, name: chordShape.soundsAs })}</AppText>}
+      <Positions key={chordShape.name} chordShape={chordShape} fingerings={fingerings} />
       <Segments
         label={t("diagram.instrument")}
         options={INSTRUMENTS.map((value) => ({ value, label: t(`diagram.${value}`) }))}

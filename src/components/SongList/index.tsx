@@ -1,7 +1,7 @@
 import { useMemo, useRef, useState, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { FlatList, Keyboard, StyleSheet, View, type ListRenderItem } from "react-native";
-import { Vacancy } from "@/components/ui/Vacancy";
+import { EmptyState } from "@/components/ui/EmptyState";
 import { searchFor } from "@/lib/language/search";
 import { useSongs, type SongSummary } from "@/stores/songs";
 import { GUTTER } from "@/themes/metrics";
@@ -40,7 +40,7 @@ export function SongList({ renderItem, besideSearch }: SongListProps): ReactElem
         {besideSearch}
       </View>
       {matches.length === 0 ? (
-        <Vacancy icon="search" title={t("songs.noMatch")} hint={t("songs.noMatchHint")} />
+        <EmptyState icon="search" title={t("songs.noMatch")} hint={t("songs.noMatchHint")} />
       ) : (
         <FlatList
           ref={list}

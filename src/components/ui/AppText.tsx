@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { StyleSheet, Text, type TextProps } from "react-native";
 import { usePalette } from "@/hooks/usePalette";
-import { BOLD } from "@/lib/chart/chart";
+import { BOLD } from "@/lib/chordpro/lines";
 import { faceFor, hasJapanese } from "@/lib/layout/faces";
 import { FONT_FAMILY } from "@/themes/fonts";
 import type { Palette } from "@/themes/palette";

@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { clamp, type Range } from "@/lib/song/song";
+import { clamp, type Range } from "@/lib/model/song";
 import { lightHaptic } from "@/services/haptics";
 import { AppText } from "./AppText";
 import { RoundButton } from "./RoundButton";

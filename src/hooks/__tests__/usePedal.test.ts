@@ -1,6 +1,6 @@
 import { pedalKeys } from "@modules/pedal-keys";
 import { act, renderHook } from "@testing-library/react-native";
-import { DEFAULT_MAPPING } from "@/lib/pedal/mapping";
+import { DEFAULT_MAPPING } from "@/lib/stage/pedalMapping";
 import { changeSettings } from "@/stores/settings";
 import { usePedal } from "../usePedal";
 

@@ -1,49 +1,14 @@
-import type { CapoDisplay, NamingSystem, Spelling } from "@/lib/settings/settings";
-
-export const NO_SYMBOL = -1;
-export const BOLD = 1;
-export const ITALIC = 2;
-
-/** A run of text, and the chord or mark that starts with it. */
-export interface Segment {
-  /** An index into `Chart.symbols`, or NO_SYMBOL. */
-  symbol: number;
-  /** May be empty. Outside tabs its only white space is the plain space. */
-  text: string;
-  /** BOLD and ITALIC, as bits. */
-  style: number;
-}
-
-/** The sections that the app names itself, in the user's language, when the text gives no label. */
-export type SectionKind = "chorus" | "verse" | "bridge";
-
-/**
- * - `sung`: each symbol is drawn above its text. Plain lyrics and lines of chords alone are sung too.
- * - `bars`: a grid or bar line. Each symbol is drawn in the line, before its text.
- * - `comment`: in italics, with symbols in the line.
- * - `label`: a section's name, with symbols in the line. It has no segments when `section` names it.
- * - `tab`: a whole tablature block, one segment a line, with no symbols.
- * - `key`: a key change. Its one segment's symbol is the new sounding key's name.
- * - `gap`: the space between stanzas. Never first, last or twice in a row.
- */
-export type LineKind = "sung" | "bars" | "comment" | "label" | "tab" | "key" | "gap";
-
-export interface ChartLine {
-  kind: LineKind;
-  segments: Segment[];
-  inChorus: boolean;
-  /** On a label that the app supplies. Segments beside it hold its number, as in "Verse 2". */
-  section: SectionKind | null;
-}
+import type { ChartLine } from "@/lib/chordpro/lines";
+import type { OwnFingering } from "@/lib/chordpro/parsedSong";
 
 /**
  * - `chord`: a chord's name, or the part of it that stands on the baseline.
  * - `raised`: the suffix of a Nashville number.
  * - `sounding`: the sounding chord beside its shape, drawn smaller.
  * - `mark`: an annotation, N.C., a repeat or a bar line.
- * - `stuck`: looks like a chord, cannot be read, and so was left behind when the chart moved.
+ * - `untransposed`: looks like a chord, cannot be read, and so was left behind when the chart moved.
  */
-export type PieceRole = "chord" | "raised" | "sounding" | "mark" | "stuck";
+export type PieceRole = "chord" | "raised" | "sounding" | "mark" | "untransposed";
 
 export interface SymbolPiece {
   role: PieceRole;
@@ -51,7 +16,7 @@ export interface SymbolPiece {
 }
 
 /** A chord as the fingers make it, whatever names the screen uses. */
-export interface Grip {
+export interface ChordShape {
   /** Pitch classes, with C as 0. */
   root: number;
   bass: number | null;
@@ -68,29 +33,11 @@ export interface ChartSymbol {
   text: string;
   pieces: SymbolPiece[];
   /** One for each chord in it. */
-  grips: Grip[];
+  chordShapes: ChordShape[];
   /** How many times the chart shows it. */
   uses: number;
   /** It only flags a stretch of the text, which had no brackets, as a possible chord. */
   bare?: boolean;
-}
-
-/** A `{define}` from the song's text. */
-export interface OwnFingering {
-  root: number;
-  bass: number | null;
-  suffix: string;
-  baseFret: number;
-  /** From the lowest string: -1 is muted, 0 is open, 1 is `baseFret`. */
-  frets: number[];
-  fingers: number[] | null;
-}
-
-/** How the user wants chords named. */
-export interface Notation {
-  spelling: Spelling;
-  names: NamingSystem;
-  capoDisplay: CapoDisplay;
 }
 
 /**

@@ -1,10 +1,11 @@
 import { fullSuffix, type Chord, type Dialect } from "@/lib/music/dialect";
 import { alphabetFor, type Key } from "@/lib/music/key";
+import type { Notation } from "@/lib/music/notation";
 import type { Note } from "@/lib/music/note";
 import type { WrittenNote } from "@/lib/music/readNote";
 import { intervalInKey, moveNote } from "@/lib/music/spelling";
 import { writeDegree, writeNote } from "@/lib/music/writeNote";
-import type { Notation, SymbolPiece } from "./chart";
+import type { SymbolPiece } from "./chart";
 
 /** What a chord's name depends on, beside the chord and how far it moves. */
 export interface Naming {

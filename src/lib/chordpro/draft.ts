@@ -1,11 +1,5 @@
-import {
-  NO_SYMBOL,
-  type ChartLine,
-  type LineKind,
-  type SectionKind,
-  type Segment,
-} from "@/lib/chart/chart";
 import type { Habits } from "./habits";
+import { NO_SYMBOL, type ChartLine, type LineKind, type SectionKind, type Segment } from "./lines";
 import type { TextFields } from "./parsedSong";
 import { SymbolTable } from "./symbolTable";
 

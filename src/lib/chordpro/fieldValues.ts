@@ -1,6 +1,6 @@
+import { CAPO_FRET, DURATION_SEC, TEMPO_BPM, type Range } from "@/lib/model/song";
 import { toHalfWidth } from "@/lib/music/characters";
 import { readWrittenKey, type WrittenKey } from "@/lib/music/key";
-import { CAPO_FRET, DURATION_SEC, TEMPO_BPM, type Range } from "@/lib/song/song";
 
 const ROMAN_FRETS = ["i", "ii", "iii", "iv", "v", "vi", "vii", "viii", "ix", "x", "xi"];
 const FRET_WORD =

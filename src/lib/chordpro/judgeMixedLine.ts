@@ -83,7 +83,7 @@ function judgeStragglers(text: string, words: LooseWord[], setting: Setting): vo
     const closes = words[index + 1]?.kind !== "prose";
     const chordlike = word.kind === "plain" && word.chord?.root?.casing === "title" && index > 0;
     if (chordlike && word.verdict === "text" && (!isAlsoAWord(word) || closes || inRemark)) {
-      word.verdict = amongChords ? "chords" : "stuck";
+      word.verdict = amongChords ? "chords" : "untransposed";
     }
     inRemark = (inRemark || word.text.startsWith("(")) && !word.text.endsWith(")");
   });

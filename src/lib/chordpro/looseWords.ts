@@ -5,7 +5,7 @@ export interface LooseWord extends Word {
   text: string;
   start: number;
   /** It is drawn as chords, or marked as a chord that may have been left behind, or is just text. */
-  verdict: "chords" | "stuck" | "text";
+  verdict: "chords" | "untransposed" | "text";
 }
 
 /** Where text stands. In a `grid`, and after a section's `label`, chords are expected. */

@@ -1,4 +1,4 @@
-import { BOLD, ITALIC, NO_SYMBOL, type Segment } from "@/lib/chart/chart";
+import { BOLD, ITALIC, NO_SYMBOL, type Segment } from "./lines";
 
 const TAG =
   /<(\/?)(b|i|span|u|s|big|small|sub|sup|tt|em|strong|strut|sym|img)(?: ((?:[\w-]+=|[\w-]+\/)[^<>]{0,200}))?\/?>/gi;

@@ -1,8 +1,8 @@
-import type { ChartLine, OwnFingering } from "@/lib/chart/chart";
+import type { SongFields } from "@/lib/model/song";
 import type { Chord, Dialect } from "@/lib/music/dialect";
 import type { Key } from "@/lib/music/key";
 import type { Remark } from "@/lib/music/readWord";
-import type { SongFields } from "@/lib/song/song";
+import type { ChartLine } from "./lines";
 
 /** What the text says about itself. A field is null when absent, unreadable or out of range. */
 export interface TextFields {
@@ -42,4 +42,15 @@ export interface ParsedSong {
   fingerings: OwnFingering[];
   /** The lines of the text, counted from 0, that do nothing but state a field. */
   fieldLines: number[];
+}
+
+/** A `{define}` from the song's text. */
+export interface OwnFingering {
+  root: number;
+  bass: number | null;
+  suffix: string;
+  baseFret: number;
+  /** From the lowest string: -1 is muted, 0 is open, 1 is `baseFret`. */
+  frets: number[];
+  fingers: number[] | null;
 }

@@ -1,5 +1,5 @@
-import { NO_SYMBOL, type Segment } from "@/lib/chart/chart";
 import { textSegment } from "./draft";
+import { NO_SYMBOL, type Segment } from "./lines";
 import type { LooseWord } from "./looseWords";
 import type { SymbolTable } from "./symbolTable";
 
@@ -25,7 +25,7 @@ function columnsOf(text: string): number[] | null {
 }
 
 function symbolFor(word: LooseWord, table: SymbolTable): number {
-  if (word.verdict === "stuck") return table.useStuck(word.text);
+  if (word.verdict === "untransposed") return table.useStuck(word.text);
   return table.usePieces(
     word.verdict === "chords" ? word.pieces : [{ kind: "mark", text: word.text }],
   );

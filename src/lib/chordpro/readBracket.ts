@@ -38,7 +38,7 @@ function piecesOfWord(word: Word, text: string): WrittenPiece[] {
   if (word.kind !== "doubtful" || !isRunTogether(word.pieces) || !/^[A-H]+$/.test(text)) {
     return word.pieces;
   }
-  return [{ kind: text.length > 3 ? "mark" : "stuck", text }];
+  return [{ kind: text.length > 3 ? "mark" : "untransposed", text }];
 }
 
 /** What stands between a pair of brackets: chords, an annotation, or a mixture of chords and marks. */
@@ -48,7 +48,7 @@ export const readBracket = remembering((typed): WrittenPiece[] => {
   const chord = readChord(toHalfWidth(text));
   if (chord) return [chord];
   if (isSectionName(text)) return [{ kind: "mark", text }];
-  if (MISTYPED_CHORD.test(text) && !readWord(text).chord) return [{ kind: "stuck", text }];
+  if (MISTYPED_CHORD.test(text) && !readWord(text).chord) return [{ kind: "untransposed", text }];
   const texts = text.split(/ +/);
   const words = texts.map(readWord);
   const pieces: WrittenPiece[] = [];

@@ -1,6 +1,6 @@
-import { NO_SYMBOL } from "@/lib/chart/chart";
 import { LETTER } from "@/lib/music/characters";
 import type { Draft } from "./draft";
+import { NO_SYMBOL } from "./lines";
 import { findLooseChords } from "./looseChords";
 import { isBar, isProse, isSpreadOut, type LooseWord, type Setting } from "./looseWords";
 import { applyMarkup } from "./markup";

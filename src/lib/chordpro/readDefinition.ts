@@ -1,8 +1,8 @@
-import type { OwnFingering } from "@/lib/chart/chart";
 import { toHalfWidth } from "@/lib/music/characters";
 import { readChord } from "@/lib/music/chordGrammar";
 import { fullSuffix, settleChord, type Dialect } from "@/lib/music/dialect";
 import { pitchOf } from "@/lib/music/note";
+import type { OwnFingering } from "./parsedSong";
 
 const POSITION = /^(?:-1|\d{1,2}|[xn-])$/;
 

@@ -1,7 +1,7 @@
-import { ITALIC, type Segment } from "@/lib/chart/chart";
 import { LETTER } from "@/lib/music/characters";
 import { readWord } from "@/lib/music/readWord";
 import { textSegment, type Draft } from "./draft";
+import { ITALIC, type Segment } from "./lines";
 import { findLooseChords } from "./looseChords";
 import type { Setting } from "./looseWords";
 import { stripMarkup } from "./markup";

@@ -18,7 +18,7 @@ function readWithHabits(source: string[]): Draft {
 }
 
 /** Reads a song's text. It never throws, and it keeps every sung word, whatever the text. */
-export function readSong(body: string, germanNames: boolean): ParsedSong {
+export function readSong(body: string, germanNames: boolean | null): ParsedSong {
   const draft = readWithHabits(splitLines(body));
   const { table, fields } = draft;
   const dialect = dialectOf(table, germanNames);

@@ -1,5 +1,5 @@
-import { NO_SYMBOL, type ChartLine, type SectionKind, type Segment } from "@/lib/chart/chart";
 import { textSegment, type Draft } from "./draft";
+import { NO_SYMBOL, type ChartLine, type SectionKind, type Segment } from "./lines";
 import { isSectionName, withoutColon } from "./sectionNames";
 import { splitAtBrackets } from "./splitAtBrackets";
 import { splitAtChords } from "./splitAtChords";

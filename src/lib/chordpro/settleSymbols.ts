@@ -6,14 +6,14 @@ import type { SongSymbol } from "./parsedSong";
 import { recallDistance, type SettledKeys } from "./settleKeys";
 import type { DraftSymbol, SymbolTable } from "./symbolTable";
 
-export function dialectOf({ symbols, parts }: SymbolTable, germanNames: boolean): Dialect {
+export function dialectOf({ symbols, parts }: SymbolTable, germanNames: boolean | null): Dialect {
   const chords: WrittenChord[] = [];
   const tonics: WrittenNote[] = [];
   for (const { pieces } of symbols) {
     for (const piece of pieces) if (piece.kind === "chord") chords.push(piece);
   }
   for (const { named } of parts) if (named) tonics.push(named.tonic);
-  return findDialect(chords, tonics, germanNames);
+  return findDialect(chords, tonics, germanNames === true);
 }
 
 /** Settles each symbol's notes, and counts its uses. */

@@ -1,4 +1,4 @@
-import { NO_SYMBOL, type Segment } from "@/lib/chart/chart";
+import { NO_SYMBOL, type Segment } from "./lines";
 import { applyMarkup } from "./markup";
 import type { SymbolTable } from "./symbolTable";
 

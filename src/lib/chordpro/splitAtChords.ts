@@ -1,6 +1,6 @@
-import { NO_SYMBOL, type Segment } from "@/lib/chart/chart";
 import { LETTER } from "@/lib/music/characters";
 import type { Draft } from "./draft";
+import { NO_SYMBOL, type Segment } from "./lines";
 import { findLooseChords } from "./looseChords";
 import { isSure, type LooseWord, type Setting } from "./looseWords";
 import { placeInLine } from "./placeChords";
@@ -40,7 +40,7 @@ export function splitAtChords(
     for (const word of words) {
       if (!convincing || touchesBracket(word, segment, index < segments.length - 1))
         word.verdict = "text";
-      else if (lyric && word.verdict === "chords") word.verdict = "stuck";
+      else if (lyric && word.verdict === "chords") word.verdict = "untransposed";
     }
     const parts = placeInLine(segment.text, words, draft.table).map((part) => ({
       ...part,

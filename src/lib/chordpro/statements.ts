@@ -1,4 +1,4 @@
-import { ARTIST_LENGTH, TITLE_LENGTH } from "@/lib/song/song";
+import { ARTIST_LENGTH, TITLE_LENGTH } from "@/lib/model/song";
 import type { Draft } from "./draft";
 import { readCapo, readDuration, readKeyValue, readTempo, readText } from "./fieldValues";
 import { stripMarkup } from "./markup";

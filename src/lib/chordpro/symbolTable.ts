@@ -71,7 +71,7 @@ export class SymbolTable {
 
   /** Flags text that looks like a chord, but that cannot be moved with any confidence. */
   useStuck(text: string): number {
-    const symbol = this.add([{ kind: "stuck", text }], true);
+    const symbol = this.add([{ kind: "untransposed", text }], true);
     this.played.push(symbol);
     return symbol;
   }

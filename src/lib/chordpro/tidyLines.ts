@@ -1,6 +1,6 @@
-import type { ChartLine } from "@/lib/chart/chart";
 import { isSameKey, shiftKey, type Key } from "@/lib/music/key";
 import type { Draft } from "./draft";
+import type { ChartLine } from "./lines";
 import type { SongSymbol } from "./parsedSong";
 
 /** A key is announced where it differs from the one before, and chords follow in it. */

@@ -1,7 +1,7 @@
 import type { ChartSymbol } from "@/lib/chart/chart";
+import type { Instrument } from "@/lib/model/settings";
+import { CAPO_FRET } from "@/lib/model/song";
 import { wrapOctave } from "@/lib/music/note";
-import type { Instrument } from "@/lib/settings/settings";
-import { CAPO_FRET } from "@/lib/song/song";
 import { effortOf, needsBarre } from "./effort";
 import { findFingerings } from "./findFingerings";
 import { formulaOf, readingsOf } from "./formula";
@@ -32,8 +32,8 @@ function fretCost(fret: number): number {
 
 function usedChords(symbols: ChartSymbol[]): UsedChord[] {
   const chords = new Map<string, UsedChord>();
-  for (const { grips, uses } of symbols) {
-    for (const { root, bass, suffix } of grips) {
+  for (const { chordShapes, uses } of symbols) {
+    for (const { root, bass, suffix } of chordShapes) {
       const formula = formulaOf(suffix);
       if (!formula || uses === 0) continue;
       const key = [root, bass, formula.id].join();

@@ -1,5 +1,5 @@
-import type { OwnFingering } from "@/lib/chart/chart";
-import type { Instrument } from "@/lib/settings/settings";
+import type { OwnFingering } from "@/lib/chordpro/parsedSong";
+import type { Instrument } from "@/lib/model/settings";
 import { findFingerings } from "./findFingerings";
 import { absoluteFrets, type Fingering, holdFrets, notesOf, TUNINGS } from "./fingering";
 import { formulaOf, readingsOf } from "./formula";

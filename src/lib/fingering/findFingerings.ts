@@ -1,4 +1,4 @@
-import type { Instrument } from "@/lib/settings/settings";
+import type { Instrument } from "@/lib/model/settings";
 import { effortOf } from "./effort";
 import { type Fingering, reachOf } from "./fingering";
 import { libraryFingerings } from "./library";

@@ -1,4 +1,4 @@
-import type { Instrument } from "@/lib/settings/settings";
+import type { Instrument } from "@/lib/model/settings";
 
 export const MUTED = -1;
 export const OPEN = 0;

@@ -1,6 +1,6 @@
+import type { Instrument } from "@/lib/model/settings";
 import { wrapOctave } from "@/lib/music/note";
 import { remembering } from "@/lib/music/remember";
-import type { Instrument } from "@/lib/settings/settings";
 import {
   absoluteFrets,
   FEWEST_STRINGS,

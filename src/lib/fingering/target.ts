@@ -1,11 +1,11 @@
-import type { Grip } from "@/lib/chart/chart";
+import type { ChordShape } from "@/lib/chart/chart";
+import type { Instrument } from "@/lib/model/settings";
 import { wrapOctave } from "@/lib/music/note";
-import type { Instrument } from "@/lib/settings/settings";
 import { notesOf, TUNINGS } from "./fingering";
 import { formulaOf } from "./formula";
 import { hasAll, type NoteSet, noteSet } from "./noteSet";
 
-export type Shape = Pick<Grip, "root" | "bass" | "suffix">;
+export type Shape = Pick<ChordShape, "root" | "bass" | "suffix">;
 
 /** What a fingering must sound to be a given chord on a given instrument. */
 export interface Target {

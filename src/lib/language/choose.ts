@@ -1,4 +1,4 @@
-import { LANGUAGES, type Language, type Settings } from "@/lib/settings/settings";
+import { LANGUAGES, type Language, type Settings } from "@/lib/model/settings";
 
 export const OWN_NAMES: Record<Language, string> = {
   en: "English",

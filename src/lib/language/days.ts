@@ -10,7 +10,7 @@ import { ja } from "date-fns/locale/ja";
 import { ptBR } from "date-fns/locale/pt-BR";
 import { parse } from "date-fns/parse";
 import { parseISO } from "date-fns/parseISO";
-import type { Language } from "@/lib/settings/settings";
+import type { Language } from "@/lib/model/settings";
 
 const DATE_LOCALES: Record<Language, Locale> = { en: enUS, es, pt: ptBR, de, fr, it, ja, id };
 const ISO_DAY = "yyyy-MM-dd";

@@ -1,3 +1,4 @@
+import type { Language } from "@/lib/model/settings";
 const PLAIN: Record<string, string> = {
   ß: "ss",
   æ: "ae",
@@ -24,4 +25,9 @@ export function foldForSearch(text: string): string {
 export function searchFor(query: string): (folded: string) => boolean {
   const words = foldForSearch(query).split(/\s+/).filter(Boolean);
   return (folded) => words.every((word) => folded.includes(word));
+}
+
+/** Dictionary order in a language, with "Psalm 9" before "Psalm 23". */
+export function alphabeticalIn(language: Language): (a: string, b: string) => number {
+  return new Intl.Collator(language, { numeric: true }).compare;
 }

@@ -1,5 +1,5 @@
 import type { Chart } from "@/lib/chart/chart";
-import { FONT_SCALE } from "@/lib/song/perfState";
+import { FONT_SCALE } from "@/lib/model/perfState";
 import { blocksOf } from "./blocks";
 import { layOutChart } from "./layOutChart";
 import { COLUMN_GAP_PX, sizeAt, TOP_MARGIN_PX } from "./proportions";

@@ -1,4 +1,4 @@
-import { BOLD, ITALIC } from "@/lib/chart/chart";
+import { BOLD, ITALIC } from "@/lib/chordpro/lines";
 import { toPixels, type Type } from "./cells";
 import {
   CHORUS_INDENT_PX,

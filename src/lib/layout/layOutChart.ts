@@ -1,4 +1,5 @@
-import { NO_SYMBOL, type Chart, type ChartLine, type Segment } from "@/lib/chart/chart";
+import { type Chart } from "@/lib/chart/chart";
+import { NO_SYMBOL, type ChartLine, type Segment } from "@/lib/chordpro/lines";
 import { formatOf, isBoxed, type Format } from "./formats";
 import { lineMeasurer } from "./measureLine";
 import { LINE_SPACING, TOP_MARGIN_PX } from "./proportions";
@@ -29,10 +30,10 @@ export function segmentsShown(line: ChartLine, chart: Chart, words: ChartWords):
   return plain(words.keyChange(chart.symbols[segments[0]?.symbol ?? NO_SYMBOL]?.text ?? ""));
 }
 
-function stuckIn({ segments }: ChartLine, chart: Chart): string[] {
+function untransposedIn({ segments }: ChartLine, chart: Chart): string[] {
   return segments
     .flatMap(({ symbol }) => chart.symbols[symbol]?.pieces ?? [])
-    .filter(({ role }) => role === "stuck")
+    .filter(({ role }) => role === "untransposed")
     .map(({ text }) => text);
 }
 
@@ -40,7 +41,9 @@ function stuckIn({ segments }: ChartLine, chart: Chart): string[] {
 export function layOutChart(chart: Chart, options: LayoutOptions): ChartLayout {
   const { words, measurer } = options;
   const measure = lineMeasurer(chart.symbols, measurer);
-  const anyStuck = chart.symbols.some(({ pieces }) => pieces.some(({ role }) => role === "stuck"));
+  const anyUntransposed = chart.symbols.some(({ pieces }) =>
+    pieces.some(({ role }) => role === "untransposed"),
+  );
   const spacing = Math.round(options.size * LINE_SPACING);
   const formats: Partial<Record<RowKind, Format>>[] = [{}, {}];
   const rows: Row[] = [];
@@ -104,13 +107,14 @@ export function layOutChart(chart: Chart, options: LayoutOptions): ChartLayout {
     if (kind === "gap") {
       add(format, EMPTY_RUN, 0, format.size - spacing);
     } else if (kind === "tab") {
-      if (chart.shifted) addText(formatFor("note", inChorus), plain(words.tabLeftBehind));
+      if (chart.shifted) addText(formatFor("note", inChorus), plain(words.tabUntransposed));
       for (const stave of staves(source.segments, format.size, measurer)) {
         add(format, stave, 0, stave.cells.length * format.textHeight);
       }
     } else {
-      const stuck = anyStuck ? stuckIn(source, chart).join(" ") : "";
-      if (stuck) addText(formatFor("note", inChorus), plain(words.leftBehind(stuck)));
+      const untransposed = anyUntransposed ? untransposedIn(source, chart).join(" ") : "";
+      if (untransposed)
+        addText(formatFor("note", inChorus), plain(words.untransposed(untransposed)));
       addText(format, segmentsShown(source, chart, words));
     }
   }

@@ -1,4 +1,5 @@
-import { NO_SYMBOL, type ChartSymbol, type Segment } from "@/lib/chart/chart";
+import { type ChartSymbol } from "@/lib/chart/chart";
+import { NO_SYMBOL, type Segment } from "@/lib/chordpro/lines";
 import { crown, makeRoom, textCell, toPixels, type MeasuredLine, type Type } from "./cells";
 import { faceFor, hasJapanese } from "./faces";
 import type { Cell, Measurer } from "./rows";

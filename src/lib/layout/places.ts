@@ -42,7 +42,7 @@ export function chordAt(
   let left = row ? row.left + row.indent : 0;
   for (const { symbol, symbolWidth, width } of row?.cells ?? []) {
     const distance = Math.max(0, left - x, x - left - symbolWidth);
-    if (symbol?.grips.length && distance < least) [nearest, least] = [symbol, distance];
+    if (symbol?.chordShapes.length && distance < least) [nearest, least] = [symbol, distance];
     left += width;
   }
   return nearest;

@@ -1,4 +1,5 @@
-import type { ChartSymbol, LineKind, SectionKind } from "@/lib/chart/chart";
+import type { ChartSymbol } from "@/lib/chart/chart";
+import type { LineKind, SectionKind } from "@/lib/chordpro/lines";
 import type { Face } from "./faces";
 
 /** A chord over the text that starts with it. Either may be missing. Lengths are in pixels. */
@@ -61,8 +62,8 @@ export interface ChartLayout {
 export interface ChartWords {
   section: (kind: SectionKind, number: string) => string;
   keyChange: (key: string) => string;
-  leftBehind: (chords: string) => string;
-  tabLeftBehind: string;
+  untransposed: (chords: string) => string;
+  tabUntransposed: string;
 }
 
 /** For a face, the width of each UTF-16 code unit, in thousandths of an em. */

@@ -1,4 +1,4 @@
-import type { Segment } from "@/lib/chart/chart";
+import type { Segment } from "@/lib/chordpro/lines";
 import { textCell } from "./cells";
 import { widthOf } from "./measurer";
 import type { Cell, Measurer } from "./rows";

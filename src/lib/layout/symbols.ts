@@ -1,11 +1,12 @@
-import { BOLD, type ChartSymbol, type PieceRole, type SymbolPiece } from "@/lib/chart/chart";
+import { type ChartSymbol, type PieceRole, type SymbolPiece } from "@/lib/chart/chart";
+import { BOLD } from "@/lib/chordpro/lines";
 import { faceFor, hasJapanese, type Face } from "./faces";
 import { widthOf } from "./measurer";
 import type { Measurer } from "./rows";
 
 const ROLE_SCALE: Record<PieceRole, number> = {
   chord: 1,
-  stuck: 1,
+  untransposed: 1,
   mark: 1,
   raised: 0.68,
   sounding: 0.72,
@@ -36,7 +37,8 @@ const PARTS = new RegExp(` +|[^ ]{1,${LONGEST_PART}}`, "gu");
 export function wordsOf(symbol: ChartSymbol): ChartSymbol[] {
   const words: SymbolPiece[][] = [[]];
   for (const { role, text } of symbol.pieces) {
-    const parts = text.match(role === "mark" || role === "stuck" ? PARTS : / +|[^ ]+/g) ?? [];
+    const parts =
+      text.match(role === "mark" || role === "untransposed" ? PARTS : / +|[^ ]+/g) ?? [];
     parts.forEach((part, index) => {
       if (index > 0 || part.startsWith(" ")) words.push([]);
       if (!part.startsWith(" ")) words.at(-1)?.push({ role, text: part });

@@ -1,6 +1,5 @@
-import type { Notation } from "@/lib/chart/chart";
-import type { NamingSystem, Spelling } from "@/lib/settings/settings";
 import { toHalfWidth } from "./characters";
+import type { NamingSystem, Notation, Spelling } from "./notation";
 import { pitchOf, simplify, spellFrom, withFlats, withSharps, wrapOctave, type Note } from "./note";
 import { NOTE_PATTERN, readNote, type WrittenNote } from "./readNote";
 import { DO_RE_MI, GERMAN, LETTERS, writeNote, type Alphabet } from "./writeNote";

@@ -51,3 +51,8 @@ export function letterOf(note: Note): number {
 export function accidentalOf(note: Note): number {
   return Math.floor((note + 1) / 7);
 }
+
+/** A distance in semitones as musicians write it: +2, −3 or 0. */
+export function signed(semitones: number): string {
+  return semitones > 0 ? `+${semitones}` : String(semitones).replace("-", "−");
+}

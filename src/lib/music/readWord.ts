@@ -2,9 +2,9 @@ import { LETTER_RANGES, toHalfWidth } from "./characters";
 import { matchChord, matchLoneBass, readChord, type WrittenChord } from "./chordGrammar";
 import { remembering } from "./remember";
 
-/** Text beside a chord. A `stuck` one looks like a chord, but cannot be read and so cannot move. */
+/** Text beside a chord. A `untransposed` one looks like a chord, but cannot be read and so cannot move. */
 export interface Remark {
-  kind: "mark" | "stuck";
+  kind: "mark" | "untransposed";
   text: string;
 }
 
@@ -17,7 +17,7 @@ export type WrittenPiece = WrittenChord | Remark;
  * - `doubtful`: reads as chords, but is as likely a word (La, es, a, FACE).
  * - `sign`: a bar line, a repeat count, N.C. or the like.
  */
-type WordKind = "sure" | "plain" | "doubtful" | "stuck" | "sign" | "prose";
+type WordKind = "sure" | "plain" | "doubtful" | "untransposed" | "sign" | "prose";
 
 export interface Word {
   kind: WordKind;
@@ -90,9 +90,9 @@ function scan(text: string): { pieces: WrittenPiece[]; prose: boolean } {
     }
     if (run.length > 0) continue;
     const part = text.slice(at, at + (sign || lengthAt(PROSE_HERE, text, at)));
-    const stuck = sign === 0 && LOOKS_LIKE_CHORD.test(part);
-    prose ||= sign === 0 && !stuck;
-    addPiece(pieces, { kind: stuck ? "stuck" : "mark", text: part });
+    const untransposed = sign === 0 && LOOKS_LIKE_CHORD.test(part);
+    prose ||= sign === 0 && !untransposed;
+    addPiece(pieces, { kind: untransposed ? "untransposed" : "mark", text: part });
     at += part.length;
   }
   return { pieces, prose };
@@ -111,7 +111,7 @@ function kindOf(pieces: WrittenPiece[], chords: WrittenChord[], prose: boolean):
   const certainties = chords.map(certaintyOf);
   if (certainties.includes("sure")) return "sure";
   if (prose) return "prose";
-  if (pieces.some(({ kind }) => kind === "stuck")) return "stuck";
+  if (pieces.some(({ kind }) => kind === "untransposed")) return "untransposed";
   if (chords.length === 0) return "sign";
   return certainties.includes("doubtful") || isRunTogether(pieces) ? "doubtful" : "plain";
 }
@@ -123,7 +123,7 @@ export function isRunTogether(pieces: WrittenPiece[]): boolean {
 /** Reads text with no spaces in it. */
 export const readWord = remembering((typed): Word => {
   if (typed.length > LONGEST_WORD)
-    return { kind: "prose", pieces: [{ kind: "stuck", text: typed }], chord: null };
+    return { kind: "prose", pieces: [{ kind: "untransposed", text: typed }], chord: null };
   const text = toHalfWidth(typed).replace(CYRILLIC_TWIN, (twin) =>
     "ABCEH".charAt("АВСЕН".indexOf(twin)),
   );
@@ -138,8 +138,8 @@ export const readWord = remembering((typed): Word => {
   const chords = pieces.filter((piece) => piece.kind === "chord");
   const kind = kindOf(pieces, chords, scanned.prose);
   // A bass that moved under a root that did not would make a chord that nobody wrote.
-  if (pieces[0]?.kind === "stuck" && pieces[1]?.text === "/") {
-    return { kind: "stuck", pieces: [{ kind: "stuck", text: typed }], chord: null };
+  if (pieces[0]?.kind === "untransposed" && pieces[1]?.text === "/") {
+    return { kind: "untransposed", pieces: [{ kind: "untransposed", text: typed }], chord: null };
   }
   const untouched = pieces.every((piece) => piece.kind === "mark");
   return {

@@ -1,5 +1,5 @@
-import type { Spelling } from "@/lib/settings/settings";
 import { applySpelling, usualKey, type Key } from "./key";
+import type { Spelling } from "./notation";
 import { pitchOf, simplify, spellFrom, wrapOctave, type Note } from "./note";
 
 /** A scale is seven neighbours on the line of fifths, starting this far from its tonic. */

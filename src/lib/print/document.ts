@@ -37,7 +37,7 @@ header{padding-bottom:4px;margin-bottom:10px;border-bottom:1px solid #000}
 .chord,.raised{color:#0a2f8c}
 .raised{margin-top:-.25em}
 .comment,.mark,.sounding{color:#333}
-.stuck{text-decoration:underline}`;
+.untransposed{text-decoration:underline}`;
 
 function fontRules({ face, base64 }: EmbeddedFont): string {
   return `@font-face{font-family:songbook-${face};src:url(data:font/otf;base64,${base64})}

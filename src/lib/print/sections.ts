@@ -1,4 +1,5 @@
-import { BOLD, type Chart } from "@/lib/chart/chart";
+import { type Chart } from "@/lib/chart/chart";
+import { BOLD } from "@/lib/chordpro/lines";
 import { faceFor, hasJapanese, type Face } from "@/lib/layout/faces";
 import { bundledFonts, widthOf } from "@/lib/layout/measurer";
 import type { ChartWords } from "@/lib/layout/rows";

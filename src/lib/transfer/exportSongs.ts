@@ -1,19 +1,15 @@
-import { capoLift, keyOfText, writtenKey } from "@/lib/chart/pitch";
+import { capoLift, keyOfText, writtenKey } from "@/lib/chart/keyAndCapo";
 import type { ParsedSong } from "@/lib/chordpro/parsedSong";
 import { readSong } from "@/lib/chordpro/readSong";
+import { asClock, type SongFields } from "@/lib/model/song";
 import { readKey, storedKey } from "@/lib/music/key";
-import type { SongFields } from "@/lib/song/song";
-import { seal } from "./envelope";
+import { writeExport } from "./envelope";
 
 function asDirectiveText(text: string): string {
   return text
     .replace(/[^ -~\u00a0-\u2027\u202a-\uffff]+/g, " ")
     .replace(/[{}\\]/g, "\\$&")
     .trim();
-}
-
-export function asClock(seconds: number): string {
-  return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, "0")}`;
 }
 
 /** In standard ChordPro the key is that of the written chords, and a capo raises both. */
@@ -38,7 +34,7 @@ export function exportSongs(songs: SongFields[]): string {
   return songs
     .map((song) => {
       const parsed = readSong(song.body, song.germanNames);
-      return seal(headerOf(song, parsed), song, parsed.fieldLines);
+      return writeExport(headerOf(song, parsed), song, parsed.fieldLines);
     })
     .join("{new_song}\n");
 }

@@ -1,8 +1,14 @@
 import * as v from "valibot";
+import { fieldsFromText } from "@/lib/chart/fieldsFromText";
 import { readSong } from "@/lib/chordpro/readSong";
-import { MAX_BODY_BYTES, songFieldsSchema, TITLE_LENGTH, type SongFields } from "@/lib/song/song";
-import { BLANK_DETAILS, isSealed, NEW_SONG, unseal } from "./envelope";
-import { fieldsFromText } from "./fieldsFromText";
+import {
+  BLANK_DETAILS,
+  MAX_BODY_BYTES,
+  songFieldsSchema,
+  TITLE_LENGTH,
+  type SongFields,
+} from "@/lib/model/song";
+import { isSealed, NEW_SONG, readExport } from "./envelope";
 
 export const MAX_FILE_BYTES = 20 * 1024 * 1024;
 
@@ -51,12 +57,12 @@ function titleFromName(name: string): string {
 
 /** Null when the text holds nothing: no line to show, and no title. */
 function importSong(name: string, text: string): Imported | null {
-  const sealed = text.length <= MAX_SEALED_LENGTH ? unseal(text) : null;
+  const sealed = text.length <= MAX_SEALED_LENGTH ? readExport(text) : null;
   const body = sealed?.body ?? text;
   if (body.length > MAX_BODY_BYTES || !v.is(songFieldsSchema.entries.body, body)) {
     return { failure: "songTooLarge" };
   }
-  const parsed = readSong(body, false);
+  const parsed = readSong(body, null);
   const namesCapo = (parsed.fields.capo ?? 0) > 0;
   if (sealed) return { song: { ...sealed, title: sealed.title || titleFromName(name) }, namesCapo };
   if (parsed.lines.length === 0 && parsed.fields.title === null) return null;

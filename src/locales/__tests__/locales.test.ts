@@ -1,7 +1,7 @@
 import { readdirSync, readFileSync } from "node:fs";
 import { parse } from "opentype.js";
 import { hasJapanese } from "@/lib/layout/faces";
-import { LANGUAGES } from "@/lib/settings/settings";
+import { LANGUAGES } from "@/lib/model/settings";
 import { TRANSLATIONS } from "..";
 import SAME_AS_ENGLISH from "./sameAsEnglish.json";
 

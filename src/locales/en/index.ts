@@ -1,12 +1,33 @@
+import backup from "./backup.json";
+import chart from "./chart.json";
 import common from "./common.json";
-import stage from "./stage.json";
-import songs from "./songs.json";
+import diagram from "./diagram.json";
 import editor from "./editor.json";
 import importing from "./importing.json";
-import setlists from "./setlists.json";
-import settings from "./settings.json";
+import keys from "./keys.json";
 import pedal from "./pedal.json";
 import pro from "./pro.json";
-import diagram from "./diagram.json";
+import rehearsal from "./rehearsal.json";
+import set from "./set.json";
+import setlists from "./setlists.json";
+import settings from "./settings.json";
+import songs from "./songs.json";
+import stage from "./stage.json";
 
-export default { common, stage, songs, editor, importing, setlists, settings, pedal, pro, diagram };
+export default {
+  backup,
+  chart,
+  common,
+  diagram,
+  editor,
+  importing,
+  keys,
+  pedal,
+  pro,
+  rehearsal,
+  set,
+  setlists,
+  settings,
+  songs,
+  stage,
+};

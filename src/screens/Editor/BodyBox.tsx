@@ -2,7 +2,7 @@ import { memo, type ReactElement, type Ref } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, type TextInput } from "react-native";
 import { Field } from "@/components/ui/Field";
-import { MAX_BODY_BYTES } from "@/lib/song/song";
+import { MAX_BODY_BYTES } from "@/lib/model/song";
 import { fontStack } from "@/services/fontStack";
 import { FONT_FAMILY } from "@/themes/fonts";
 

@@ -3,9 +3,15 @@ import type { ReactElement, Ref } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View, type TextInput, type TextInputProps } from "react-native";
 import { Field } from "@/components/ui/Field";
-import { ARTIST_LENGTH, CAPO_FRET, DURATION_SEC, TEMPO_BPM, TITLE_LENGTH } from "@/lib/song/song";
-import { BOXES, type Box } from "@/lib/song/songForm";
-import { asClock } from "@/lib/transfer/exportSongs";
+import { BOXES, type Box } from "@/lib/editing/songForm";
+import {
+  ARTIST_LENGTH,
+  asClock,
+  CAPO_FRET,
+  DURATION_SEC,
+  TEMPO_BPM,
+  TITLE_LENGTH,
+} from "@/lib/model/song";
 import type { SongDraft } from "./useSongDraft";
 
 const KEYPADS: Record<Box, TextInputProps> = {

@@ -6,9 +6,9 @@ import { AppText } from "@/components/ui/AppText";
 import { useNotation } from "@/hooks/useNotation";
 import { themedStyles } from "@/hooks/usePalette";
 import { buildChart } from "@/lib/chart/buildChart";
-import { pitchInForce, type ChartSource } from "@/lib/chart/pitch";
+import { resolveKeyAndCapo, type ChartSource } from "@/lib/chart/keyAndCapo";
 import type { ParsedSong } from "@/lib/chordpro/parsedSong";
-import { FONT_SCALE, UNTOUCHED } from "@/lib/song/perfState";
+import { FONT_SCALE, UNTOUCHED } from "@/lib/model/perfState";
 import { corners } from "@/themes/metrics";
 
 interface PreviewProps extends Omit<ChartSource, "key"> {
@@ -30,7 +30,7 @@ export const Preview = memo(function Preview({
   const notation = useNotation();
   const chart = useMemo(() => {
     const song = { key, defaultCapo, writtenChords };
-    return buildChart(parsed, song, pitchInForce(parsed, song, UNTOUCHED, null), notation);
+    return buildChart(parsed, song, resolveKeyAndCapo(parsed, song, UNTOUCHED, null), notation);
   }, [parsed, key, defaultCapo, writtenChords, notation]);
   return (
     <View style={styles.pane}>

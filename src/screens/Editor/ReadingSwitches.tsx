@@ -20,7 +20,7 @@ export function ReadingSwitches({ draft }: { draft: SongDraft }): ReactElement {
       <SwitchRow
         label={t("editor.german.label")}
         hint={t("editor.german.hint")}
-        value={draft.germanNames}
+        value={draft.germanNames === true}
         onChange={draft.setGermanNames}
       />
     </>

@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { useSong } from "@/hooks/useSong";
-import type { Song } from "@/lib/song/song";
+import type { Song } from "@/lib/model/song";
 import type { RouteProps } from "@/screens/Root/routes";
 import { announce } from "@/stores/notices";
 import { openSong } from "@/stores/songs";

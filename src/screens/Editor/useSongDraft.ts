@@ -1,9 +1,9 @@
 import { useEffect, useMemo, useState } from "react";
+import { fieldsFromText } from "@/lib/chart/fieldsFromText";
 import type { ParsedSong } from "@/lib/chordpro/parsedSong";
 import { readSong } from "@/lib/chordpro/readSong";
-import { MAX_BODY_BYTES, type SongFields } from "@/lib/song/song";
-import { BOXES, fillForm, fitsBody, type Edits, type SongForm } from "@/lib/song/songForm";
-import { fieldsFromText } from "@/lib/transfer/fieldsFromText";
+import { BOXES, fillForm, fitsBody, type Edits, type SongForm } from "@/lib/editing/songForm";
+import { BLANK_DETAILS, MAX_BODY_BYTES, type SongFields } from "@/lib/model/song";
 
 /** A text longer than this is read again only when typing pauses, so that no keystroke waits. */
 const LIVE_LENGTH = 6000;
@@ -13,17 +13,17 @@ export type FieldName = keyof SongForm["boxes"] | "body";
 
 export interface SongDraft extends SongForm {
   parsed: ParsedSong;
-  germanNames: boolean;
+  germanNames: boolean | null;
   bodyFits: boolean;
   changed: boolean;
   edit: (edits: Edits) => void;
   setBody: (body: string) => void;
-  setGermanNames: (germanNames: boolean) => void;
+  setGermanNames: (germanNames: boolean | null) => void;
   /** The song as typed up to this moment, or the first field that is wrong. */
   finish: () => { fields: SongFields } | { invalid: FieldName };
 }
 
-function readBody(body: string, germanNames: boolean): ParsedSong {
+function readBody(body: string, germanNames: boolean | null): ParsedSong {
   return readSong(body.slice(0, MAX_BODY_BYTES), germanNames);
 }
 
@@ -40,7 +40,7 @@ function useSettledText(text: string): string {
 /** The editor's state. `song` is read once: give the caller a new `key` for another song. */
 export function useSongDraft(song: SongFields | undefined): SongDraft {
   const [start] = useState(() => {
-    const { body = "", germanNames = false } = song ?? {};
+    const { body = "", germanNames = null } = song ?? {};
     const parsed = readBody(body, germanNames);
     const origin = song ? { song, stated: fieldsFromText(parsed, song.writtenChords) } : null;
     return { body, germanNames, origin, details: fillForm(parsed, {}, origin).details };
@@ -56,7 +56,9 @@ export function useSongDraft(song: SongFields | undefined): SongDraft {
   function finish(): ReturnType<SongDraft["finish"]> {
     const { boxes, details } = fillForm(readBody(body, germanNames), edits, start.origin);
     const invalid = BOXES.find((box) => !boxes[box].valid) ?? (fitsBody(body) ? null : "body");
-    return invalid ? { invalid } : { fields: { ...details, body, germanNames } };
+    return invalid
+      ? { invalid }
+      : { fields: { ...BLANK_DETAILS, ...song, ...details, body, germanNames } };
   }
 
   const changed =

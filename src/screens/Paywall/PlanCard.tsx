@@ -5,7 +5,7 @@ import { AppText } from "@/components/ui/AppText";
 import { Icon } from "@/components/ui/Icon";
 import { Touchable } from "@/components/ui/Touchable";
 import { themedStyles } from "@/hooks/usePalette";
-import type { Product } from "@/lib/billing/billing";
+import type { Product } from "@/lib/model/billing";
 import { corners, GUTTER } from "@/themes/metrics";
 
 interface PlanCardProps {

@@ -7,8 +7,8 @@ import { Button } from "@/components/ui/Button";
 import { Icon } from "@/components/ui/Icon";
 import { Page, PageScroll } from "@/components/ui/Page";
 import { usePalette } from "@/hooks/usePalette";
-import type { ProductId } from "@/lib/billing/billing";
-import { FREE_SONG_LIMIT } from "@/lib/billing/entitlement";
+import type { ProductId } from "@/lib/model/billing";
+import { FREE_SONG_LIMIT } from "@/lib/model/entitlement";
 import type { RouteProps } from "@/screens/Root/routes";
 import {
   buyPro,

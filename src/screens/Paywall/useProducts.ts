@@ -1,5 +1,5 @@
 import { useEffect, useState } from "react";
-import type { Product } from "@/lib/billing/billing";
+import type { Product } from "@/lib/model/billing";
 import { billing } from "@/services/billing";
 
 interface Products {

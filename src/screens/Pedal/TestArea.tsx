@@ -5,7 +5,7 @@ import Animated, { FadeIn } from "react-native-reanimated";
 import { AppText } from "@/components/ui/AppText";
 import { Card } from "@/components/ui/Card";
 import { Group } from "@/components/ui/Group";
-import { actionFor, type PedalMapping } from "@/lib/pedal/mapping";
+import { actionFor, type PedalMapping } from "@/lib/stage/pedalMapping";
 import { GUTTER } from "@/themes/metrics";
 import { keyLabel } from "./keyLabel";
 

@@ -10,7 +10,7 @@ import { Page, PageScroll } from "@/components/ui/Page";
 import { Sheet } from "@/components/ui/Sheet";
 import { useKeys } from "@/hooks/useKeys";
 import { usePedalMapping } from "@/hooks/usePedal";
-import { PEDAL_KEYS } from "@/lib/pedal/keys";
+import { PEDAL_KEYS } from "@/lib/stage/pedalKeys";
 import {
   assignKey,
   DEFAULT_MAPPING,
@@ -19,7 +19,7 @@ import {
   unassign,
   type PedalAction,
   type PedalMapping,
-} from "@/lib/pedal/mapping";
+} from "@/lib/stage/pedalMapping";
 import type { RouteProps } from "@/screens/Root/routes";
 import { lightHaptic } from "@/services/haptics";
 import { changeSettings } from "@/stores/settings";

@@ -5,6 +5,7 @@ import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
 import { Sheet } from "@/components/ui/Sheet";
 import { useSong } from "@/hooks/useSong";
+import { songEntries } from "@/lib/model/setlist";
 import { markSetPlace, useSetInPlay } from "@/stores/setInPlay";
 import { findSetlist } from "@/stores/setlists";
 
@@ -14,8 +15,9 @@ export function ResumeOffer(): ReactElement | null {
   const navigation = useNavigation();
   const [place, setPlace] = useState(() => useSetInPlay.getState().place);
   const setlist = place && findSetlist(place.setlistId);
-  const index = setlist?.entries.findIndex(({ id }) => id === place?.entryId) ?? -1;
-  const song = useSong(setlist?.entries[index]?.songId);
+  const index =
+    songEntries(setlist?.entries ?? []).findIndex(({ id }) => id === place?.entryId) ?? -1;
+  const song = useSong(songEntries(setlist?.entries ?? [])[index]?.songId);
   if (!place || !setlist || !song) return null;
 
   function decline(): void {

@@ -8,10 +8,10 @@ import { AppText } from "@/components/ui/AppText";
 import { Card } from "@/components/ui/Card";
 import { Icon } from "@/components/ui/Icon";
 import { Touchable } from "@/components/ui/Touchable";
-import { useEntrySong } from "@/hooks/useRendition";
 import { themedStyles } from "@/hooks/usePalette";
-import { soundingName, type Rendition } from "@/lib/setlist/rendition";
-import type { SetlistEntry } from "@/lib/setlist/setlist";
+import { useEntrySong } from "@/hooks/useSongInKey";
+import { soundingName, type SongInKey } from "@/lib/chart/songInKey";
+import type { SetlistEntry } from "@/lib/model/setlist";
 import { lightHaptic } from "@/services/haptics";
 import { corners, GUTTER, TOUCH_TARGET } from "@/themes/metrics";
 
@@ -24,8 +24,8 @@ interface EntryRowProps {
   onMove: (position: number) => void;
 }
 
-function detailOf({ song, pitch }: Rendition, t: TFunction): string {
-  const capo = pitch.capo > 0 && t("stage.capo.at", { fret: pitch.capo });
+function detailOf({ song, keyAndCapo }: SongInKey, t: TFunction): string {
+  const capo = keyAndCapo.capo > 0 && t("stage.capo.at", { fret: keyAndCapo.capo });
   return [capo, song.artist].filter(Boolean).join(" · ");
 }
 
@@ -41,10 +41,10 @@ export function EntryRow({
   const styles = useStyles();
   const lifted = useIsActive();
   const drag = useReorderableDrag();
-  const { title: known, rendition } = useEntrySong(entry);
+  const { title: known, songInKey } = useEntrySong(entry);
   const title = known ?? t("setlists.entry.missing");
-  const detail = rendition && detailOf(rendition, t);
-  const key = rendition && soundingName(rendition);
+  const detail = songInKey && detailOf(songInKey, t);
+  const key = songInKey && soundingName(songInKey);
   const overridden = entry.keyOverride !== null;
 
   function lift(): void {
@@ -104,7 +104,7 @@ export function EntryRow({
             <Icon name="grip" ink="faintInk" />
           </Touchable>
         </View>
-        {rendition && <KeySum rendition={rendition} style={styles.sum} />}
+        {songInKey && <KeySum songInKey={songInKey} style={styles.sum} />}
       </Card>
     </View>
   );

@@ -9,38 +9,38 @@ import { Group } from "@/components/ui/Group";
 import { RoundButton } from "@/components/ui/RoundButton";
 import { Sheet } from "@/components/ui/Sheet";
 import { Stepper } from "@/components/ui/Stepper";
-import { useEntrySong } from "@/hooks/useRendition";
-import { overrideFor } from "@/lib/chart/pitch";
-import type { Rendition } from "@/lib/setlist/rendition";
-import type { Setlist, SetlistEntry } from "@/lib/setlist/setlist";
-import { CAPO_FRET } from "@/lib/song/song";
-import { changeEntry, moveEntry, removeEntry, type Overrides } from "@/stores/setlists";
+import { useEntrySong } from "@/hooks/useSongInKey";
+import { overrideFor } from "@/lib/chart/keyAndCapo";
+import type { SongInKey } from "@/lib/chart/songInKey";
+import type { Setlist, SetlistEntry } from "@/lib/model/setlist";
+import { CAPO_FRET } from "@/lib/model/song";
+import { changeEntry, moveEntry, removeEntry, type Overrides } from "@/stores/runningOrder";
 
-interface PitchControlsProps {
-  rendition: Rendition;
+interface KeyAndCapoControlsProps {
+  songInKey: SongInKey;
   onChange: (overrides: Partial<Overrides>) => void;
 }
 
-function PitchControls({ rendition, onChange }: PitchControlsProps): ReactElement {
+function KeyAndCapoControls({ songInKey, onChange }: KeyAndCapoControlsProps): ReactElement {
   const { t } = useTranslation();
-  const { pitch, nameOf } = rendition;
+  const { keyAndCapo, nameOf } = songInKey;
   return (
     <>
       <Group label={t("setlists.entry.key")}>
-        {pitch.original && pitch.sounding ? (
+        {keyAndCapo.original && keyAndCapo.sounding ? (
           <>
             <KeyGrid
               label={t("setlists.entry.key")}
-              selected={pitch.sounding}
+              selected={keyAndCapo.sounding}
               nameOf={nameOf}
-              onPick={(key) => onChange({ keyOverride: overrideFor(pitch, key) })}
+              onPick={(key) => onChange({ keyOverride: overrideFor(keyAndCapo, key) })}
             />
             <AppText variant="secondary">
-              {pitch.guessed
+              {keyAndCapo.guessed
                 ? t("setlists.entry.guessed")
-                : t("stage.key.original", { key: nameOf(pitch.original) })}
+                : t("stage.key.original", { key: nameOf(keyAndCapo.original) })}
             </AppText>
-            <KeySum rendition={rendition} />
+            <KeySum songInKey={songInKey} />
           </>
         ) : (
           <AppText variant="secondary">{t("setlists.entry.noKey")}</AppText>
@@ -48,10 +48,14 @@ function PitchControls({ rendition, onChange }: PitchControlsProps): ReactElemen
       </Group>
       <Group label={t("setlists.entry.capo")}>
         <Stepper
-          value={pitch.capo}
+          value={keyAndCapo.capo}
           range={CAPO_FRET}
           step={1}
-          text={pitch.capo > 0 ? t("stage.capo.at", { fret: pitch.capo }) : t("stage.capo.none")}
+          text={
+            keyAndCapo.capo > 0
+              ? t("stage.capo.at", { fret: keyAndCapo.capo })
+              : t("stage.capo.none")
+          }
           lessLabel={t("stage.capo.down")}
           moreLabel={t("stage.capo.up")}
           onChange={(capoOverride) => onChange({ capoOverride })}
@@ -73,15 +77,15 @@ export function EntrySheet({
   onClose,
 }: EntrySheetProps): ReactElement {
   const { t } = useTranslation();
-  const { title, rendition } = useEntrySong(entry);
+  const { title, songInKey } = useEntrySong(entry);
   const index = entries.indexOf(entry);
   const override = (overrides: Partial<Overrides>): void =>
     void changeEntry(id, entry.id, overrides);
   return (
     <Sheet title={title ?? t("setlists.entry.missing")} onClose={onClose}>
-      {rendition ? (
+      {songInKey ? (
         <>
-          <PitchControls rendition={rendition} onChange={override} />
+          <KeyAndCapoControls songInKey={songInKey} onChange={override} />
           <Button
             icon="reset"
             label={t("setlists.entry.useSongs")}

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
-import type { Setlist } from "@/lib/setlist/setlist";
+import type { Setlist } from "@/lib/model/setlist";
 import { saveSetlist, useSetlists } from "@/stores/setlists";
 import { GUTTER } from "@/themes/metrics";
 import { ShowFields } from "./ShowFields";

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Field } from "@/components/ui/Field";
-import { SETLIST_NAME_LENGTH, VENUE_LENGTH, type Setlist } from "@/lib/setlist/setlist";
+import { SETLIST_NAME_LENGTH, VENUE_LENGTH, type Setlist } from "@/lib/model/setlist";
 import { changeSetlist } from "@/stores/setlists";
 import { DateField } from "./DateField";
 

@@ -3,13 +3,15 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { SongList } from "@/components/SongList";
 import { Button } from "@/components/ui/Button";
+import { EmptyState } from "@/components/ui/EmptyState";
 import { Icon } from "@/components/ui/Icon";
 import { ListRow } from "@/components/ui/ListRow";
 import { RoundButton } from "@/components/ui/RoundButton";
 import { Sheet } from "@/components/ui/Sheet";
-import { Vacancy } from "@/components/ui/Vacancy";
+import { songEntries } from "@/lib/model/setlist";
 import { lightHaptic } from "@/services/haptics";
-import { addEntry, removeEntry, useSetlist } from "@/stores/setlists";
+import { addEntry, removeEntry } from "@/stores/runningOrder";
+import { useSetlist } from "@/stores/setlists";
 import { useSongs, type SongSummary } from "@/stores/songs";
 import { GUTTER } from "@/themes/metrics";
 
@@ -21,7 +23,7 @@ function PickerRow({
   song: SongSummary;
 }): ReactElement {
   const { t } = useTranslation();
-  const entries = useSetlist(setlistId)?.entries ?? [];
+  const entries = songEntries(useSetlist(setlistId)?.entries ?? []);
   const places = entries.flatMap(({ songId }, index) => (songId === id ? [index + 1] : []));
   const last = entries.filter(({ songId }) => songId === id).at(-1);
   const detail = [last && t("setlists.picker.places", { places: places.join(", ") }), artist]
@@ -67,7 +69,7 @@ export function SongPicker({
         {anySongs ? (
           <SongList renderItem={({ item }) => <PickerRow setlistId={setlistId} song={item} />} />
         ) : (
-          <Vacancy icon="song" title={t("songs.empty")} hint={t("setlists.picker.noSongs")} />
+          <EmptyState icon="song" title={t("songs.empty")} hint={t("setlists.picker.noSongs")} />
         )}
       </View>
       <Button kind="primary" label={t("common.done")} style={styles.done} onPress={onClose} />

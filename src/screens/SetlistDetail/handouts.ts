@@ -1,20 +1,20 @@
 import type { TFunction } from "i18next";
 import { chartWords } from "@/hooks/useChartWords";
 import { buildChart } from "@/lib/chart/buildChart";
-import type { Notation } from "@/lib/chart/chart";
+import { soundingName, type SongInKey } from "@/lib/chart/songInKey";
+import { parsedOf } from "@/lib/chordpro/parsedOf";
 import { formatDay } from "@/lib/language/days";
+import type { Setlist } from "@/lib/model/setlist";
+import type { Language } from "@/lib/model/settings";
+import type { Notation } from "@/lib/music/notation";
 import type { Paper } from "@/lib/print/paper";
 import type { PrintedSetlist, PrintedSong } from "@/lib/print/sections";
-import { soundingName, type Rendition } from "@/lib/setlist/rendition";
-import type { Setlist } from "@/lib/setlist/setlist";
-import type { Language } from "@/lib/settings/settings";
-import { parsedOf } from "@/lib/song/parsedOf";
 
 /** What the shared text and the PDF are made from. */
 export interface Handout {
   setlist: Pick<Setlist, "name" | "date" | "venue">;
   /** In running order. Null stands for a song that is gone or can't be read. */
-  renditions: (Rendition | null)[];
+  songsInKey: (SongInKey | null)[];
   notation: Notation;
   language: Language;
   t: TFunction;
@@ -28,41 +28,41 @@ function showLines({ setlist: { name, date, venue }, language, t }: Handout): st
   ].filter((line): line is string => Boolean(line));
 }
 
-function numberedTitle(rendition: Rendition | null, index: number, t: TFunction): string {
-  return `${index + 1}. ${rendition?.song.title ?? t("setlists.entry.missing")}`;
+function numberedTitle(songInKey: SongInKey | null, index: number, t: TFunction): string {
+  return `${index + 1}. ${songInKey?.song.title ?? t("setlists.entry.missing")}`;
 }
 
 export function runningOrderText(handout: Handout): string {
-  const songs = handout.renditions.map((rendition, index) => {
-    const key = rendition && soundingName(rendition);
-    return numberedTitle(rendition, index, handout.t) + (key ? ` (${key})` : "");
+  const songs = handout.songsInKey.map((songInKey, index) => {
+    const key = songInKey && soundingName(songInKey);
+    return numberedTitle(songInKey, index, handout.t) + (key ? ` (${key})` : "");
   });
   return [...showLines(handout), "", ...songs].join("\n").trimEnd();
 }
 
-function pitchNote(rendition: Rendition, t: TFunction): string | null {
-  const key = soundingName(rendition);
-  const fret = rendition.pitch.capo;
+function pitchNote(songInKey: SongInKey, t: TFunction): string | null {
+  const key = soundingName(songInKey);
+  const fret = songInKey.keyAndCapo.capo;
   if (!key) return fret > 0 ? t("stage.capo.at", { fret }) : null;
   return fret > 0 ? t("stage.capo.note", { fret, key }) : t("setlists.text.key", { key });
 }
 
-function printedSong(rendition: Rendition | null, index: number, handout: Handout): PrintedSong {
+function printedSong(songInKey: SongInKey | null, index: number, handout: Handout): PrintedSong {
   const { notation, t } = handout;
-  const title = numberedTitle(rendition, index, t);
-  if (!rendition) return { title, facts: t("setlists.entry.missingHint"), chart: null };
-  const { song, pitch } = rendition;
+  const title = numberedTitle(songInKey, index, t);
+  if (!songInKey) return { title, facts: t("setlists.entry.missingHint"), chart: null };
+  const { song, keyAndCapo } = songInKey;
   return {
     title,
-    facts: [pitchNote(rendition, t), song.artist].filter(Boolean).join(" · "),
-    chart: buildChart(parsedOf(song), song, pitch, notation),
+    facts: [pitchNote(songInKey, t), song.artist].filter(Boolean).join(" · "),
+    chart: buildChart(parsedOf(song), song, keyAndCapo, notation),
   };
 }
 
 export function printedSetlist(handout: Handout, paper: Paper): PrintedSetlist {
   return {
     header: showLines(handout).join(" · "),
-    songs: handout.renditions.map((rendition, index) => printedSong(rendition, index, handout)),
+    songs: handout.songsInKey.map((songInKey, index) => printedSong(songInKey, index, handout)),
     words: chartWords(handout.t),
     paper,
   };

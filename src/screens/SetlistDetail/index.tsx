@@ -5,8 +5,10 @@ import { Keyboard, StyleSheet } from "react-native";
 import ReorderableList from "react-native-reorderable-list";
 import { Button } from "@/components/ui/Button";
 import { Page } from "@/components/ui/Page";
+import { songEntries } from "@/lib/model/setlist";
 import type { RouteProps } from "@/screens/Root/routes";
-import { discardIfUntouched, moveEntry, useSetlist } from "@/stores/setlists";
+import { moveEntry } from "@/stores/runningOrder";
+import { discardIfUntouched, useSetlist } from "@/stores/setlists";
 import { EntryRow } from "./EntryRow";
 import { EntrySheet } from "./EntrySheet";
 import { Overview } from "./Overview";
@@ -26,7 +28,7 @@ export function SetlistDetailScreen({
   useEffect(() => () => discardIfUntouched(setlistId), [setlistId]);
   if (!setlist) return null;
 
-  const { entries } = setlist;
+  const entries = songEntries(setlist.entries);
   const [first] = entries;
   const adjusting = entries.find(({ id }) => id === adjustingId);
 

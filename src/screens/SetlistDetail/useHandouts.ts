@@ -4,12 +4,12 @@ import { useTranslation } from "react-i18next";
 import { useLanguage } from "@/hooks/useLanguage";
 import { useNotation } from "@/hooks/useNotation";
 import { usePaywall } from "@/hooks/usePaywall";
+import { putSongInKey } from "@/lib/chart/songInKey";
+import { songEntries, type Setlist } from "@/lib/model/setlist";
 import { printDocument } from "@/lib/print/document";
 import { plainFileName } from "@/lib/print/fileName";
 import { paperFor } from "@/lib/print/paper";
 import { setlistSections } from "@/lib/print/sections";
-import { renditionOf } from "@/lib/setlist/rendition";
-import type { Setlist } from "@/lib/setlist/setlist";
 import { assetAsBase64, sharePdf } from "@/services/print";
 import type { PrintJob } from "@/services/print.types";
 import { isProNow } from "@/stores/entitlement";
@@ -48,11 +48,11 @@ export function useHandouts(setlist: Setlist): Handouts {
   const [exporting, setExporting] = useState(false);
 
   async function gather(): Promise<Handout> {
-    const renditions = setlist.entries.map(async (entry) => {
+    const songsInKey = songEntries(setlist.entries).map(async (entry) => {
       const song = await openSong(entry.songId);
-      return song && renditionOf(song, perfStateOf(song.id), entry, notation);
+      return song && putSongInKey(song, perfStateOf(song.id), entry, notation);
     });
-    return { setlist, renditions: await Promise.all(renditions), notation, language, t };
+    return { setlist, songsInKey: await Promise.all(songsInKey), notation, language, t };
   }
 
   async function exportPdf(): Promise<void> {

@@ -8,7 +8,7 @@ import { SwipeToDelete } from "@/components/ui/SwipeToDelete";
 import { Touchable } from "@/components/ui/Touchable";
 import { useLanguage } from "@/hooks/useLanguage";
 import { formatDay } from "@/lib/language/days";
-import type { Setlist } from "@/lib/setlist/setlist";
+import type { Setlist } from "@/lib/model/setlist";
 import { STAGE_TOUCH_TARGET } from "@/themes/metrics";
 
 interface SetlistRowProps {

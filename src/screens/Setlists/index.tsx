@@ -5,11 +5,11 @@ import { SectionList, StyleSheet } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
 import { ConfirmSheet } from "@/components/ui/ConfirmSheet";
+import { EmptyState } from "@/components/ui/EmptyState";
 import { Page } from "@/components/ui/Page";
 import { RoundButton } from "@/components/ui/RoundButton";
-import { Vacancy } from "@/components/ui/Vacancy";
-import { groupByPeriod } from "@/lib/setlist/order";
-import type { Setlist } from "@/lib/setlist/setlist";
+import type { Setlist } from "@/lib/model/setlist";
+import { groupByPeriod } from "@/lib/model/setlistPeriods";
 import { deleteSetlist, draftSetlist, useSetlists } from "@/stores/setlists";
 import { GUTTER } from "@/themes/metrics";
 import { SetlistRow } from "./SetlistRow";
@@ -37,9 +37,9 @@ export function SetlistsTab(): ReactElement {
   if (setlists.length === 0) {
     return (
       <Page title={t("common.tabs.setlists")}>
-        <Vacancy icon="list" title={t("setlists.empty")} hint={t("setlists.emptyHint")}>
+        <EmptyState icon="list" title={t("setlists.empty")} hint={t("setlists.emptyHint")}>
           <Button kind="primary" icon="plus" label={t("setlists.new")} onPress={create} />
-        </Vacancy>
+        </EmptyState>
       </Page>
     );
   }

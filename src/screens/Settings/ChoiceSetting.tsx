@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { Choices, type Choice } from "@/components/ui/Choices";
 import { Segments } from "@/components/ui/Segments";
-import type { Settings } from "@/lib/settings/settings";
+import type { Settings } from "@/lib/model/settings";
 import { changeSettings, useSettings } from "@/stores/settings";
 import { Setting } from "./Setting";
 

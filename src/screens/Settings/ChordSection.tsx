@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Group } from "@/components/ui/Group";
-import { CAPO_DISPLAYS, NAMING_SYSTEMS, SPELLINGS } from "@/lib/settings/settings";
+import { NAMING_SYSTEMS, SPELLINGS } from "@/lib/music/notation";
 import { ChoiceSetting } from "./ChoiceSetting";
 
 const SPELLING_SAMPLES = { sharp: "C♯ D♯ F♯ G♯ A♯", flat: "D♭ E♭ G♭ A♭ B♭" };
@@ -35,9 +35,9 @@ export function ChordSection(): ReactElement {
         }))}
       />
       <ChoiceSetting
-        name="capoDisplay"
+        name="part"
         label={t("settings.capo.label")}
-        options={CAPO_DISPLAYS.map((value) => ({
+        options={(["guitar", "sounding", "both"] as const).map((value) => ({
           value,
           label: t(`settings.capo.${value}`),
           hint: t(`settings.capo.${value}Hint`),

@@ -5,8 +5,12 @@ import { Platform, View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
 import { Sheet } from "@/components/ui/Sheet";
-import { TIMING_KINDS, type InsightLog } from "@/lib/insights/log";
-import { summarizeTimings, totalScrolling } from "@/lib/insights/summary";
+import {
+  summarizeTimings,
+  TIMING_KINDS,
+  totalScrolling,
+  type InsightLog,
+} from "@/lib/model/insights";
 import { clearInsights, useInsights } from "@/stores/insights";
 import { shareOrCopy } from "@/stores/shareOrCopy";
 

@@ -5,8 +5,8 @@ import { Button } from "@/components/ui/Button";
 import { Group } from "@/components/ui/Group";
 import { useLanguage } from "@/hooks/useLanguage";
 import { usePaywall } from "@/hooks/usePaywall";
-import { FREE_SONG_LIMIT } from "@/lib/billing/entitlement";
 import { dayOf, formatDay } from "@/lib/language/days";
+import { FREE_SONG_LIMIT } from "@/lib/model/entitlement";
 import { restorePro, useEntitlement, type StoreOutcome } from "@/stores/entitlement";
 import { Setting } from "./Setting";
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { AppText } from "@/components/ui/AppText";
-import { FREE_SONG_LIMIT } from "@/lib/billing/entitlement";
+import { FREE_SONG_LIMIT } from "@/lib/model/entitlement";
 import { useIsPro } from "@/stores/entitlement";
 import { useSongs } from "@/stores/songs";
 

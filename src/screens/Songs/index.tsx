@@ -2,9 +2,9 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Button } from "@/components/ui/Button";
+import { EmptyState } from "@/components/ui/EmptyState";
 import { Page } from "@/components/ui/Page";
 import { RoundButton } from "@/components/ui/RoundButton";
-import { Vacancy } from "@/components/ui/Vacancy";
 import { usePaywall } from "@/hooks/usePaywall";
 import { songRoom } from "@/stores/entitlement";
 import { pickAndImport } from "@/stores/importing";
@@ -38,10 +38,10 @@ export function SongsTab(): ReactElement {
       <ReadProblems />
       <ImportStatus />
       {empty ? (
-        <Vacancy icon="song" title={t("songs.empty")} hint={t("songs.emptyHint")}>
+        <EmptyState icon="song" title={t("songs.empty")} hint={t("songs.emptyHint")}>
           <Button kind="primary" {...creating} />
           <Button {...importing} />
-        </Vacancy>
+        </EmptyState>
       ) : (
         <SongRows />
       )}

@@ -5,26 +5,26 @@ import { AppText } from "@/components/ui/AppText";
 import { Card } from "@/components/ui/Card";
 import { Touchable } from "@/components/ui/Touchable";
 import { themedStyles } from "@/hooks/usePalette";
-import type { Grip } from "@/lib/chart/chart";
-import type { Rendition } from "@/lib/setlist/rendition";
+import type { ChordShape } from "@/lib/chart/chart";
+import type { SongInKey } from "@/lib/chart/songInKey";
 import type { CapoChoice } from "@/lib/stage/capoChoices";
 import { corners, MOST_GROWTH, STAGE_TOUCH_TARGET } from "@/themes/metrics";
 
-interface CapoRowProps extends Pick<Rendition, "nameOf"> {
+interface CapoRowProps extends Pick<SongInKey, "nameOf"> {
   choice: CapoChoice;
   selected: boolean;
   /** The frets differ in what they sound like, and not in their shapes. */
   namesSound: boolean;
   onPick: () => void;
-  onChord: (grip: Grip) => void;
+  onChord: (chordShape: ChordShape) => void;
 }
 
 export function CapoRow(props: CapoRowProps): ReactElement {
   const { choice, selected, namesSound, nameOf, onPick, onChord } = props;
-  const { fret, pitch, chords, barres, easiest } = choice;
+  const { fret, keyAndCapo, chords, barres, easiest } = choice;
   const { t } = useTranslation();
   const styles = useStyles();
-  const key = namesSound ? pitch.sounding : pitch.shapes;
+  const key = namesSound ? keyAndCapo.sounding : keyAndCapo.shapes;
   const fretName = fret === 0 ? t("stage.capo.none") : t("stage.capo.at", { fret });
   const heading = key
     ? t(namesSound ? "stage.capo.soundsIn" : "stage.capo.shapes", { key: nameOf(key) })
@@ -63,15 +63,15 @@ export function CapoRow(props: CapoRowProps): ReactElement {
         </View>
       </Touchable>
       <View style={styles.chords}>
-        {chords.map((grip) => (
+        {chords.map((chordShape) => (
           <Touchable
-            key={grip.name}
-            aria-label={t("stage.capo.showDiagram", { chord: grip.name })}
+            key={chordShape.name}
+            aria-label={t("stage.capo.showDiagram", { chord: chordShape.name })}
             style={styles.chord}
-            onPress={() => onChord(grip)}
+            onPress={() => onChord(chordShape)}
           >
             <AppText variant="control" ink="chord">
-              {grip.name.replaceAll(" ", "")}
+              {chordShape.name.replaceAll(" ", "")}
             </AppText>
           </Touchable>
         ))}

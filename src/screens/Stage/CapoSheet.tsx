@@ -5,8 +5,8 @@ import { DiagramSheet } from "@/components/DiagramSheet";
 import { Sheet } from "@/components/ui/Sheet";
 import { SwitchRow } from "@/components/ui/SwitchRow";
 import { useNotation } from "@/hooks/useNotation";
-import type { Grip } from "@/lib/chart/chart";
-import { parsedOf } from "@/lib/song/parsedOf";
+import type { ChordShape } from "@/lib/chart/chart";
+import { parsedOf } from "@/lib/chordpro/parsedOf";
 import { capoChoices } from "@/lib/stage/capoChoices";
 import { useSettings } from "@/stores/settings";
 import { CapoRow } from "./CapoRow";
@@ -22,11 +22,11 @@ export function CapoSheet({ tuning, onClose }: CapoSheetProps): ReactElement {
   const notation = useNotation();
   const instrument = useSettings((settings) => settings.instrument);
   const [keepShapes, setKeepShapes] = useState(false);
-  const [diagram, setDiagram] = useState<{ grip: Grip; fret: number } | null>(null);
-  const { song, pitch, nameOf } = tuning;
+  const [diagram, setDiagram] = useState<{ chordShape: ChordShape; fret: number } | null>(null);
+  const { song, keyAndCapo, nameOf } = tuning;
   const choices = useMemo(
-    () => capoChoices(song, pitch, { notation, instrument, keepShapes }),
-    [song, pitch, notation, instrument, keepShapes],
+    () => capoChoices(song, keyAndCapo, { notation, instrument, keepShapes }),
+    [song, keyAndCapo, notation, instrument, keepShapes],
   );
 
   return (
@@ -43,12 +43,12 @@ export function CapoSheet({ tuning, onClose }: CapoSheetProps): ReactElement {
             <CapoRow
               key={choice.fret}
               choice={choice}
-              selected={choice.fret === pitch.capo}
+              selected={choice.fret === keyAndCapo.capo}
               namesSound={keepShapes}
               nameOf={nameOf}
-              onChord={(grip) => setDiagram({ grip, fret: choice.fret })}
+              onChord={(chordShape) => setDiagram({ chordShape, fret: choice.fret })}
               onPick={() => {
-                retune(tuning, keepShapes ? choice.pitch.sounding : null, choice.fret);
+                retune(tuning, keepShapes ? choice.keyAndCapo.sounding : null, choice.fret);
                 onClose();
               }}
             />
@@ -57,7 +57,7 @@ export function CapoSheet({ tuning, onClose }: CapoSheetProps): ReactElement {
       </Sheet>
       {diagram && (
         <DiagramSheet
-          grips={[diagram.grip]}
+          chordShapes={[diagram.chordShape]}
           fingerings={parsedOf(song).fingerings}
           capo={diagram.fret}
           onClose={() => setDiagram(null)}

@@ -6,7 +6,7 @@ import { Button } from "@/components/ui/Button";
 import { Segments } from "@/components/ui/Segments";
 import { Sheet } from "@/components/ui/Sheet";
 import type { Key } from "@/lib/music/key";
-import type { Spelling } from "@/lib/settings/settings";
+import type { Spelling } from "@/lib/music/notation";
 import { changeSettings, useSettings } from "@/stores/settings";
 import { STAGE_TOUCH_TARGET } from "@/themes/metrics";
 import { retune, type Tuning } from "./retune";
@@ -19,8 +19,8 @@ interface KeySheetProps {
 export function KeySheet({ tuning, onClose }: KeySheetProps): ReactElement {
   const { t } = useTranslation();
   const spelling = useSettings((settings) => settings.notation);
-  const { pitch, nameOf } = tuning;
-  const { original, sounding, guessed } = pitch;
+  const { keyAndCapo, nameOf } = tuning;
+  const { original, sounding, guessed } = keyAndCapo;
   const title = t(tuning.show ? "setlists.entry.key" : "stage.key.title");
 
   function pick(key: Key): void {

@@ -5,10 +5,10 @@ import { useChartScroll } from "@/hooks/useChartScroll";
 import { useNotation } from "@/hooks/useNotation";
 import { usePedal } from "@/hooks/usePedal";
 import { buildChart } from "@/lib/chart/buildChart";
+import type { SongInKey } from "@/lib/chart/songInKey";
+import { parsedOf } from "@/lib/chordpro/parsedOf";
 import { chordAt, rowOf } from "@/lib/layout/places";
-import type { Rendition } from "@/lib/setlist/rendition";
-import { parsedOf } from "@/lib/song/parsedOf";
-import { UNTOUCHED } from "@/lib/song/perfState";
+import { UNTOUCHED } from "@/lib/model/perfState";
 import { takeBackButton } from "@/services/backButton";
 import { lightHaptic } from "@/services/haptics";
 import { announce } from "@/stores/notices";
@@ -32,7 +32,7 @@ import { resize, useToolbarActions } from "./useToolbarActions";
 const FINGER_REACH = 24;
 
 interface PerformanceProps {
-  rendition: Rendition;
+  songInKey: SongInKey;
   programme: Programme;
   /** Inside the safe area. */
   width: number;
@@ -42,13 +42,13 @@ interface PerformanceProps {
 
 /** One song on stage. It stays mounted from song to song, so that the next one is drawn at once. */
 export function Performance({
-  rendition,
+  songInKey,
   programme,
   width,
   height,
   onClose,
 }: PerformanceProps): ReactElement {
-  const { song, pitch } = rendition;
+  const { song, keyAndCapo } = songInKey;
   const { show, visit, opensAt } = programme;
   const [toolsShown, setToolsShown] = useState(true);
   const [sheet, setSheet] = useState<OpenSheet | null>(null);
@@ -64,8 +64,8 @@ export function Performance({
 
   const notation = useNotation();
   const chart = useMemo(
-    () => buildChart(parsedOf(song), song, pitch, notation),
-    [song, pitch, notation],
+    () => buildChart(parsedOf(song), song, keyAndCapo, notation),
+    [song, keyAndCapo, notation],
   );
   const { layout, fontScale, fitted, toggleFit } = useStageLayout(
     song.id,
@@ -93,7 +93,7 @@ export function Performance({
   });
   usePedal((action) => (action === "scroll" ? toggle() : turn(action === "next" ? 1 : -1)), true);
 
-  const tuning = { ...rendition, show };
+  const tuning = { ...songInKey, show };
   const actions = useToolbarActions({
     ...tuning,
     fontScale,
@@ -112,7 +112,7 @@ export function Performance({
       const symbol = chordAt(layout, x - GUTTER, y, FINGER_REACH);
       if (!symbol) return;
       lightHaptic();
-      setSheet({ name: "diagram", visit, grips: symbol.grips });
+      setSheet({ name: "diagram", visit, chordShapes: symbol.chordShapes });
     },
   });
 
@@ -128,8 +128,8 @@ export function Performance({
 
   return (
     <>
-      <StageHeader rendition={rendition} onPressKey={actions.openKeys} />
-      <KeySum rendition={rendition} style={styles.sum} />
+      <StageHeader songInKey={songInKey} onPressKey={actions.openKeys} />
+      <KeySum songInKey={songInKey} style={styles.sum} />
       <ProgressLine offset={scroller.offset} furthest={furthest} />
       <View
         style={styles.fill}
@@ -150,8 +150,8 @@ export function Performance({
         {toolsShown && (
           <Toolbar
             width={width}
-            shift={pitch.shift}
-            capo={pitch.capo}
+            shift={keyAndCapo.shift}
+            capo={keyAndCapo.capo}
             fitted={fitted}
             scrolling={startsAt !== null}
             speed={factor}

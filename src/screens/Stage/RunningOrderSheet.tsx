@@ -3,10 +3,10 @@ import { useTranslation } from "react-i18next";
 import { AppText } from "@/components/ui/AppText";
 import { Icon } from "@/components/ui/Icon";
 import { ListRow } from "@/components/ui/ListRow";
-import { useEntrySong } from "@/hooks/useRendition";
-import type { SetlistEntry } from "@/lib/setlist/setlist";
+import { useEntrySong } from "@/hooks/useSongInKey";
+import { songEntries, type SetlistEntry } from "@/lib/model/setlist";
+import { describeKeyAndCapo } from "./describeKeyAndCapo";
 import { JumpList } from "./JumpList";
-import { keyAndCapo } from "./keyAndCapo";
 import type { Show } from "./useProgramme";
 
 interface OrderRowProps {
@@ -18,7 +18,7 @@ interface OrderRowProps {
 
 function OrderRow({ entry, place, playing, onPress }: OrderRowProps): ReactElement {
   const { t } = useTranslation();
-  const { title, rendition } = useEntrySong(entry);
+  const { title, songInKey } = useEntrySong(entry);
   return (
     <ListRow
       title={title ?? t("setlists.entry.missing")}
@@ -32,7 +32,7 @@ function OrderRow({ entry, place, playing, onPress }: OrderRowProps): ReactEleme
           </AppText>
         )
       }
-      detail={keyAndCapo(rendition, t)}
+      detail={describeKeyAndCapo(songInKey, t)}
       onPress={onPress}
     />
   );
@@ -51,7 +51,7 @@ export function RunningOrderSheet({ show, onPick, onClose }: RunningOrderSheetPr
   return (
     <JumpList
       title={t("setlists.runningOrder")}
-      items={show.setlist.entries}
+      items={songEntries(show.setlist.entries)}
       onClose={onClose}
       draw={(entry, index) => (
         <OrderRow

@@ -5,10 +5,11 @@ import { AppText } from "@/components/ui/AppText";
 import { Icon } from "@/components/ui/Icon";
 import { Touchable } from "@/components/ui/Touchable";
 import { themedStyles } from "@/hooks/usePalette";
-import { useEntrySong } from "@/hooks/useRendition";
 import { useSong } from "@/hooks/useSong";
+import { useEntrySong } from "@/hooks/useSongInKey";
+import { songEntries } from "@/lib/model/setlist";
 import { GUTTER, MOST_GROWTH, STAGE_TOUCH_TARGET } from "@/themes/metrics";
-import { keyAndCapo } from "./keyAndCapo";
+import { describeKeyAndCapo } from "./describeKeyAndCapo";
 import type { Show } from "./useProgramme";
 
 export const SET_BAR_HEIGHT = STAGE_TOUCH_TARGET;
@@ -18,10 +19,10 @@ export function SetBar({ show, onPress }: { show: Show; onPress: () => void }): 
   const { t } = useTranslation();
   const styles = useStyles();
   const { setlist, index, over } = show;
-  const next = over ? undefined : setlist.entries[index + 1];
-  const { title, rendition } = useEntrySong(next ?? null);
+  const next = over ? undefined : songEntries(setlist.entries)[index + 1];
+  const { title, songInKey } = useEntrySong(next ?? null);
   // Like the next song, the one before is read ahead of the pedal.
-  useSong(setlist.entries[index - 1]?.songId);
+  useSong(songEntries(setlist.entries)[index - 1]?.songId);
   const ink = over ? "page" : "lyric";
   const ending = t(over ? "stage.set.over" : "stage.set.last");
   return (
@@ -46,7 +47,7 @@ export function SetBar({ show, onPress }: { show: Show; onPress: () => void }): 
         </AppText>
         {next && (
           <AppText variant="control" ink="chord" maxFontSizeMultiplier={MOST_GROWTH}>
-            {keyAndCapo(rendition, t) || " "}
+            {describeKeyAndCapo(songInKey, t) || " "}
           </AppText>
         )}
       </View>

@@ -4,21 +4,21 @@ import { View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { Touchable } from "@/components/ui/Touchable";
 import { themedStyles } from "@/hooks/usePalette";
-import type { Rendition } from "@/lib/setlist/rendition";
-import { signed } from "@/lib/stage/signed";
+import type { SongInKey } from "@/lib/chart/songInKey";
+import { signed } from "@/lib/music/note";
 import { corners, GUTTER, MOST_GROWTH, STAGE_TOUCH_TARGET } from "@/themes/metrics";
 
 export const HEADER_HEIGHT = 58;
 
 interface StageHeaderProps {
-  rendition: Rendition;
+  songInKey: SongInKey;
   onPressKey: () => void;
 }
 
 const TitleLine = memo(function TitleLine({
   title,
   tempoBpm,
-}: Pick<Rendition["song"], "title" | "tempoBpm">): ReactElement {
+}: Pick<SongInKey["song"], "title" | "tempoBpm">): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   return (
@@ -49,12 +49,12 @@ const TitleLine = memo(function TitleLine({
 });
 
 export const StageHeader = memo(function StageHeader({
-  rendition: { song, pitch, nameOf },
+  songInKey: { song, keyAndCapo, nameOf },
   onPressKey,
 }: StageHeaderProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { original, sounding, shift, capo, guessed } = pitch;
+  const { original, sounding, shift, capo, guessed } = keyAndCapo;
   const key = sounding && nameOf(sounding);
   const from =
     original && shift !== 0 && `${nameOf(original)}${guessed ? "?" : ""} ${signed(shift)}`;

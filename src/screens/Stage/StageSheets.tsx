@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { DiagramSheet } from "@/components/DiagramSheet";
-import type { Chart, Grip } from "@/lib/chart/chart";
+import type { Chart, ChordShape } from "@/lib/chart/chart";
 import { CapoSheet } from "./CapoSheet";
 import { KeySheet } from "./KeySheet";
 import type { Tuning } from "./retune";
@@ -12,7 +12,7 @@ export type SheetName = "key" | "capo" | "sections" | "order";
 /** A sheet belongs to one visit to a song, and goes when the pedal moves on. */
 export type OpenSheet = { visit: string } & (
   | { name: SheetName }
-  | { name: "diagram"; grips: Grip[] }
+  | { name: "diagram"; chordShapes: ChordShape[] }
 );
 
 interface StageSheetsProps {
@@ -40,9 +40,9 @@ export function StageSheets(props: StageSheetsProps): ReactElement | null {
     case "diagram":
       return (
         <DiagramSheet
-          grips={sheet.grips}
+          chordShapes={sheet.chordShapes}
           fingerings={chart.fingerings}
-          capo={tuning.pitch.capo}
+          capo={tuning.keyAndCapo.capo}
           onClose={onClose}
         />
       );

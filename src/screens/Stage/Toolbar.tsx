@@ -2,7 +2,7 @@ import { memo, useMemo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { themedStyles } from "@/hooks/usePalette";
-import { signed } from "@/lib/stage/signed";
+import { signed } from "@/lib/music/note";
 import { STAGE_TOUCH_TARGET } from "@/themes/metrics";
 import { Pill, Slot, ToolbarRow } from "./ToolbarParts";
 

@@ -17,12 +17,12 @@ interface Size {
 export function StageScreen({ route, navigation }: RouteProps<"Stage">): ReactElement {
   const { askedAt } = route.params;
   const programme = useProgramme(route.params, navigation.goBack);
-  const { rendition } = programme;
+  const { songInKey } = programme;
   const { page } = usePalette();
   const { top, right, bottom, left } = useSafeAreaInsets();
   const [frame, setFrame] = useState<Size>(() => Dimensions.get("window"));
   const size = { width: frame.width - left - right, height: frame.height - top - bottom };
-  const shown = rendition !== null;
+  const shown = songInKey !== null;
 
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   useEffect(() => {
@@ -44,9 +44,9 @@ export function StageScreen({ route, navigation }: RouteProps<"Stage">): ReactEl
     >
       <StatusBar hidden />
       <View style={{ position: "absolute", top, left, ...size }}>
-        {rendition && (
+        {songInKey && (
           <Performance
-            rendition={rendition}
+            songInKey={songInKey}
             programme={programme}
             {...size}
             onClose={navigation.goBack}

@@ -1,38 +1,39 @@
-import { distance, overrideFor } from "@/lib/chart/pitch";
+import { distance, overrideFor } from "@/lib/chart/keyAndCapo";
+import type { SongInKey } from "@/lib/chart/songInKey";
+import { TRANSPOSE_STEPS } from "@/lib/model/perfState";
+import { CAPO_FRET, clamp } from "@/lib/model/song";
 import { shiftKey, type Key } from "@/lib/music/key";
-import type { Rendition } from "@/lib/setlist/rendition";
-import { TRANSPOSE_STEPS } from "@/lib/song/perfState";
-import { CAPO_FRET, clamp } from "@/lib/song/song";
 import { rememberForSong } from "@/stores/perfStates";
-import { changeEntry } from "@/stores/setlists";
+import { changeEntry } from "@/stores/runningOrder";
 import type { Show } from "./useProgramme";
 
 /** What a change of key or capo is made to: a setlist's entry if there is one, else the song. */
-export interface Tuning extends Rendition {
+export interface Tuning extends SongInKey {
   show: Show | null;
 }
 
 /** Makes `key` the key that sounds, and `capo` the fret, each if it is given. */
-export function retune({ song, show, pitch }: Tuning, key: Key | null, capo?: number): void {
+export function retune({ song, show, keyAndCapo }: Tuning, key: Key | null, capo?: number): void {
   if (show) {
     void changeEntry(show.setlist.id, show.entry.id, {
-      ...(key && { keyOverride: overrideFor(pitch, key) }),
+      ...(key && { keyOverride: overrideFor(keyAndCapo, key) }),
       ...(capo !== undefined && { capoOverride: capo }),
     });
   } else {
     rememberForSong(song.id, {
-      ...(key && pitch.original && { transpose: distance(pitch.original, key) }),
+      ...(key && keyAndCapo.original && { transpose: distance(keyAndCapo.original, key) }),
       ...(capo !== undefined && { capo }),
     });
   }
 }
 
 export function stepTranspose(tuning: Tuning, step: number): void {
-  const { song, show, pitch } = tuning;
-  if (show) retune(tuning, pitch.sounding && shiftKey(pitch.sounding, step));
-  else rememberForSong(song.id, { transpose: clamp(pitch.remembered + step, TRANSPOSE_STEPS) });
+  const { song, show, keyAndCapo } = tuning;
+  if (show) retune(tuning, keyAndCapo.sounding && shiftKey(keyAndCapo.sounding, step));
+  else
+    rememberForSong(song.id, { transpose: clamp(keyAndCapo.remembered + step, TRANSPOSE_STEPS) });
 }
 
 export function stepCapo(tuning: Tuning, step: number): void {
-  retune(tuning, null, clamp(tuning.pitch.capo + step, CAPO_FRET));
+  retune(tuning, null, clamp(tuning.keyAndCapo.capo + step, CAPO_FRET));
 }

@@ -1,9 +1,9 @@
 import { useEffect, useEffectEvent, useMemo, useState } from "react";
 import useLatestCallback from "use-latest-callback";
-import { useRendition } from "@/hooks/useRendition";
 import { useSong } from "@/hooks/useSong";
-import type { Rendition } from "@/lib/setlist/rendition";
-import type { Setlist, SetlistEntry } from "@/lib/setlist/setlist";
+import { useSongInKey } from "@/hooks/useSongInKey";
+import type { SongInKey } from "@/lib/chart/songInKey";
+import { songEntries, type Setlist, type SetlistEntry } from "@/lib/model/setlist";
 import { END, START, type Bookmark } from "@/lib/stage/bookmark";
 import type { StageParams } from "@/screens/Root/routes";
 import { announce } from "@/stores/notices";
@@ -22,7 +22,7 @@ export interface Show {
 
 export interface Programme {
   /** Null until the first song has been read. */
-  rendition: Rendition | null;
+  songInKey: SongInKey | null;
   /** Null for a song opened on its own. */
   show: Show | null;
   /** Changes whenever a song is opened, even the same one again. */
@@ -43,11 +43,11 @@ export function useProgramme(params: StageParams, onNothingToPlay: () => void): 
     opensAt: START,
     over: false,
   });
-  const entries = setlist?.entries ?? [];
+  const entries = songEntries(setlist?.entries ?? []);
   const index = entries.findIndex(({ id }) => id === at.entryId);
   const entry = entries[index];
   const songId = "songId" in params ? params.songId : entry?.songId;
-  const rendition = useRendition(useSong(songId), entry ?? null);
+  const songInKey = useSongInKey(useSong(songId), entry ?? null);
 
   /** Opens the first song that can be read, going from `first` in a direction. */
   async function openFrom(first: number, direction: 1 | -1, opensAt: Bookmark): Promise<boolean> {
@@ -88,5 +88,5 @@ export function useProgramme(params: StageParams, onNothingToPlay: () => void): 
     () => (setlist && entry ? { setlist, entry, index, over: at.over } : null),
     [setlist, entry, index, at.over],
   );
-  return { rendition, show, visit: String(at.visits), opensAt: at.opensAt, step, jumpTo };
+  return { songInKey, show, visit: String(at.visits), opensAt: at.opensAt, step, jumpTo };
 }

@@ -1,7 +1,7 @@
 import { useMemo } from "react";
 import useLatestCallback from "use-latest-callback";
-import { FONT_SCALE, SCROLL_FACTOR } from "@/lib/song/perfState";
-import { clamp } from "@/lib/song/song";
+import { FONT_SCALE, SCROLL_FACTOR } from "@/lib/model/perfState";
+import { clamp } from "@/lib/model/song";
 import { perfStateOf, rememberForSong } from "@/stores/perfStates";
 import { stepCapo, stepTranspose, type Tuning } from "./retune";
 import type { SheetName } from "./StageSheets";

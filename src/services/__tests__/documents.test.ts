@@ -114,7 +114,7 @@ test.each([
   ["empty", "", "damaged"],
   ["of the wrong shape", '{"format":1,"data":{"id":"a","text":7}}', "damaged"],
   ["under another's name", JSON.stringify({ format: 1, data: OTHER }), "damaged"],
-  ["from a newer version", '{"format":2,"pages":[]}', "newer"],
+  ["from a newer version", '{"format":3,"pages":[]}', "newer"],
 ])("a document %s costs only itself and is never replaced", async (_, text, problem) => {
   await restart().save(OTHER);
   putFile(PATH, text);

@@ -1,6 +1,6 @@
 /** @jest-environment jsdom */
 import { readFileSync } from "node:fs";
-import { NAMED_KEYS, PEDAL_KEYS } from "@/lib/pedal/keys";
+import { NAMED_KEYS, PEDAL_KEYS } from "@/lib/stage/pedalKeys";
 import { listenForKeys } from "../pedal.web";
 
 const ANDROID = "android/src/main/java/app/chordchart/pedalkeys";

@@ -5,7 +5,7 @@ import {
   entitlementSchema,
   noEntitlement,
   type Entitlement,
-} from "@/lib/billing/entitlement";
+} from "@/lib/model/entitlement";
 
 const CACHE_KEY = "entitlement";
 const cachedSchema = v.nullable(v.pipe(v.string(), v.parseJson(), entitlementSchema));

@@ -1,4 +1,4 @@
-import { BillingError, type Billing } from "@/lib/billing/billing";
+import { BillingError, type Billing } from "@/lib/model/billing";
 import { cacheEntitlement, readCachedEntitlement } from "./cache";
 import { connectToTestStore, ownedNow, productsFor, sell, type TestAccount } from "./testStore";
 

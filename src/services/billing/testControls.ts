@@ -1,4 +1,4 @@
-import { entitlementAt, noEntitlement } from "@/lib/billing/entitlement";
+import { entitlementAt, noEntitlement } from "@/lib/model/entitlement";
 import { cacheEntitlement } from "./cache";
 import { changeTestAccount, readTestAccount } from "./testStore";
 

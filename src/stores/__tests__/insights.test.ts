@@ -1,5 +1,5 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { EMPTY_LOG } from "@/lib/insights/log";
+import { EMPTY_LOG } from "@/lib/model/insights";
 import {
   clearInsights,
   holdInsightWrites,

@@ -26,7 +26,7 @@ it("keeps a change over a restart", async () => {
   expect(useNotices.getState().notices).toEqual([]);
 });
 
-it.each(['{"format":1,"da', '{"format":2,"data":{"fret":5}}'])(
+it.each(['{"format":1,"da', '{"format":3,"data":{"fret":5}}'])(
   "sets %s aside, and says so",
   async (text) => {
     await AsyncStorage.setItem("tuning", text);
@@ -60,6 +60,7 @@ it("opens the preferences that format 1 stored", async () => {
   for (const [key, stored] of Object.entries(FORMAT_ONE))
     await AsyncStorage.setItem(key, JSON.stringify(stored));
   await Promise.all([useSettings.load(), usePerfStates.load()]);
-  expect(useSettings.getState()).toMatchObject(FORMAT_ONE.settings.data);
+  const { capoDisplay, ...unchanged } = FORMAT_ONE.settings.data;
+  expect(useSettings.getState()).toMatchObject({ ...unchanged, part: capoDisplay });
   expect(usePerfStates.getState()).toMatchObject(FORMAT_ONE.perfStates.data);
 });

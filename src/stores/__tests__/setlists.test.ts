@@ -14,6 +14,7 @@ async function restart() {
   await store.loadSetlists();
   return {
     ...store,
+    ...require("../runningOrder"),
     all: () => store.useSetlists.getState().setlists,
     notices: () => useNotices.getState().notices.map(({ words }) => words(String)),
   };

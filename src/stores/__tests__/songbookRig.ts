@@ -1,5 +1,5 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { BLANK_DETAILS } from "@/lib/transfer/envelope";
+import { BLANK_DETAILS } from "@/lib/model/song";
 import { device, wipeDevice } from "@/services/__tests__/fakeFileSystem";
 
 jest.mock("expo-file-system", () => require("@/services/__tests__/fakeFileSystem"));
@@ -28,12 +28,13 @@ export async function restart({ pro = false } = {}) {
   const app = {
     ...require("../songs"),
     ...require("../setlists"),
+    ...require("../runningOrder"),
     ...require("../deleteSong"),
     ...require("../importing"),
     ...require("../entitlement"),
     ...require("../perfStates"),
     ...require("../settings"),
-    ...require("../language"),
+    ...require("@/stores/settings"),
     titles: () => app.useSongs.getState().summaries.map(({ title }) => title),
     notices: () =>
       require("../notices")

@@ -1,4 +1,4 @@
-import { songFieldsSchema, type SongFields } from "@/lib/song/song";
+import { songFieldsSchema, type SongFields } from "@/lib/model/song";
 import { importFile, MAX_FILE_BYTES, type ImportFailure } from "@/lib/transfer/importFile";
 import type { PickedFile } from "@/services/picker.types";
 import { songDocuments, useSongs, type AddSong } from "@/stores/songs";

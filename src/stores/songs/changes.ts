@@ -1,6 +1,6 @@
 import { randomUUID } from "expo-crypto";
-import type { Song, SongFields } from "@/lib/song/song";
-import { insertSorted, summarise, type SongSummary } from "@/lib/song/summary";
+import type { Song, SongFields } from "@/lib/model/song";
+import { insertSorted, summarise, type SongSummary } from "@/lib/songbook/summary";
 import { songRoom } from "@/stores/entitlement";
 import { rememberForSong } from "@/stores/perfStates";
 import { changeSongs, songOrder } from "./listing";

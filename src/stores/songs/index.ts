@@ -1,4 +1,4 @@
-export type { SongSummary } from "@/lib/song/summary";
+export type { SongSummary } from "@/lib/songbook/summary";
 export { addSongs, createSong, removeSong, updateSong, type AddSong, type Saving } from "./changes";
 export { exportSongbook } from "./exporting";
 export { loadSongs } from "./listing";

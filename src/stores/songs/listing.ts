@@ -1,9 +1,9 @@
 import { i18n } from "@/i18n";
-import { createQueue } from "@/lib/async/queue";
-import type { Language } from "@/lib/settings/settings";
-import { songOrderIn, summarise, type SongOrder } from "@/lib/song/summary";
+import type { Language } from "@/lib/model/settings";
+import { songOrderIn, summarise, type SongOrder } from "@/lib/songbook/summary";
+import { createQueue } from "@/services/queue";
 import { dropIndex, readIndex, writeIndex, type SongIndex } from "@/services/songIndex";
-import { languageInForce } from "@/stores/language";
+import { languageInForce } from "@/stores/settings";
 import { songDocuments, useSongs } from "./state";
 
 /** Index work waits this long, so that it delays neither the first screen nor a save. */

@@ -1,4 +1,4 @@
-import type { Song } from "@/lib/song/song";
+import type { Song } from "@/lib/model/song";
 import { announce } from "@/stores/notices";
 import { songDocuments, useSongs } from "./state";
 

@@ -1,6 +1,7 @@
 import { create } from "zustand";
-import { songSchema, type Song } from "@/lib/song/song";
-import type { SongSummary } from "@/lib/song/summary";
+import { upgradeSong } from "@/lib/model/migrations";
+import { songSchema, type Song } from "@/lib/model/song";
+import type { SongSummary } from "@/lib/songbook/summary";
 import { openCollection, type Unreadable } from "@/services/documents";
 
 interface SongsState {
@@ -21,4 +22,4 @@ export const useSongs = create<SongsState>(() => ({
   opened: new Map(),
 }));
 
-export const songDocuments = openCollection("songs", songSchema);
+export const songDocuments = openCollection("songs", songSchema, upgradeSong);

@@ -1,29 +1,29 @@
 import { buildChart } from "@/lib/chart/buildChart";
-import { pitchInForce } from "@/lib/chart/pitch";
+import { fieldsFromText } from "@/lib/chart/fieldsFromText";
+import { resolveKeyAndCapo } from "@/lib/chart/keyAndCapo";
 import { readSong } from "@/lib/chordpro/readSong";
 import { storedKey } from "@/lib/music/key";
-import { fieldsFromText } from "@/lib/transfer/fieldsFromText";
 
 export const ascii = (text) => text.replaceAll("♯", "#").replaceAll("♭", "b");
 
 /** Opens text as a newly imported song. `song` replaces the fields that the text would give. */
 export function open(body, options = {}) {
   const { transpose = 0, capo = null, entry = null, song: own = {}, ...notation } = options;
-  const parsed = readSong(body, own.germanNames ?? false);
+  const parsed = readSong(body, own.germanNames ?? null);
   const writtenChords = own.writtenChords ?? parsed.writtenChords;
   const stated = fieldsFromText(parsed, writtenChords);
   const song = { key: null, defaultCapo: 0, writtenChords, ...stated, ...own };
-  const pitch = pitchInForce(parsed, song, { transpose, capo }, entry);
-  const defaults = { spelling: "key", names: "written", capoDisplay: "shapes" };
-  const chart = buildChart(parsed, song, pitch, { ...defaults, ...notation });
-  return { parsed, pitch, chart, key: pitch.sounding && storedKey(pitch.sounding) };
+  const keyAndCapo = resolveKeyAndCapo(parsed, song, { transpose, capo }, entry);
+  const defaults = { spelling: "key", names: "written", part: "guitar" };
+  const chart = buildChart(parsed, song, keyAndCapo, { ...defaults, ...notation });
+  return { parsed, keyAndCapo, chart, key: keyAndCapo.sounding && storedKey(keyAndCapo.sounding) };
 }
 
 function writeSymbol({ pieces }) {
-  return `[${pieces.map(({ role, text }) => (role === "stuck" ? `!${text}` : text)).join("")}]`;
+  return `[${pieces.map(({ role, text }) => (role === "untransposed" ? `!${text}` : text)).join("")}]`;
 }
 
-/** The chart's lines. Any but a sung line starts with its kind, and a stuck chord with "!". */
+/** The chart's lines. Any but a sung line starts with its kind, and a untransposed chord with "!". */
 export function show(body, options) {
   const { lines, symbols } = open(body, options).chart;
   return lines.map(({ kind, section, segments }) => {

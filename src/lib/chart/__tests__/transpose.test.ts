@@ -169,7 +169,7 @@ describe("key changes", () => {
       "[C]c",
       "[G]d",
     ]);
-    expect(open("[C]a [G]b\n{key: G}").pitch.guessed).toBe(false);
+    expect(open("[C]a [G]b\n{key: G}").keyAndCapo.guessed).toBe(false);
   });
 });
 

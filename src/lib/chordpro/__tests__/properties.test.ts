@@ -59,7 +59,7 @@ it("stops writing out a large chorus, and goes on showing its label", () => {
 it("counts a long bracket towards the size of a recalled chorus", () => {
   const chorus = `{soc}\n[${"G ".repeat(9000)}]\n{eoc}\n`;
   const { symbols } = open(chorus + "{transpose: 1}\n{chorus}\n".repeat(3000)).chart;
-  expect(symbols.filter(({ grips }) => grips.length > 0).length).toBeLessThan(10);
+  expect(symbols.filter(({ chordShapes }) => chordShapes.length > 0).length).toBeLessThan(10);
 });
 
 it.each(["[", "]", "{", "[G", "7", "G7 ", "C-", "(G)", "<b ", "\t"])(

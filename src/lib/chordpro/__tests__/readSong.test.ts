@@ -1,8 +1,8 @@
 import { chords, open, show } from "@/lib/chart/__tests__/show";
-import { BOLD, ITALIC } from "@/lib/chart/chart";
+import { BOLD, ITALIC } from "@/lib/chordpro/lines";
 import { readSong } from "../readSong";
 
-const fields = (text) => readSong(text, false).fields;
+const fields = (text) => readSong(text, null).fields;
 
 describe("fields", () => {
   it.each([
@@ -92,7 +92,7 @@ describe("lines", () => {
   });
 
   it("carries bold and italic across chords", () => {
-    const [line] = readSong("<i>a [C]b <b>c</b></i> d", false).lines;
+    const [line] = readSong("<i>a [C]b <b>c</b></i> d", null).lines;
     expect(line.segments.map(({ text, style }) => [text, style])).toEqual([
       ["a ", ITALIC],
       ["b ", ITALIC],
@@ -103,7 +103,7 @@ describe("lines", () => {
 
   it("reads a fingering", () => {
     const text = "{define: Hm7/F# base-fret 2 frets 1 x 3 1 2 1 fingers 1 - 3 1 2 1}";
-    expect(readSong(text, false).fingerings).toEqual([
+    expect(readSong(text, null).fingerings).toEqual([
       {
         root: 11,
         bass: 6,

@@ -5,8 +5,8 @@ import { shape } from "./chords";
 const chart = (chords: string) =>
   chords.split(" ").map((entry) => {
     const [text, uses = 1] = entry.split("*");
-    const grips = [{ ...shape(text), name: text, soundsAs: text }];
-    return { text, pieces: [], grips, uses: Number(uses) };
+    const chordShapes = [{ ...shape(text), name: text, soundsAs: text }];
+    return { text, pieces: [], chordShapes, uses: Number(uses) };
   });
 
 const best = (chords: string, instrument = "guitar") =>

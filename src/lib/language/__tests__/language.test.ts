@@ -1,8 +1,7 @@
-import { LANGUAGES } from "@/lib/settings/settings";
+import { LANGUAGES } from "@/lib/model/settings";
 import { chooseLanguage } from "../choose";
 import { formatDay, parseDay } from "../days";
-import { alphabeticalIn } from "../order";
-import { foldForSearch, searchFor } from "../search";
+import { alphabeticalIn, foldForSearch, searchFor } from "../search";
 
 it.each([
   [["pt-PT"], "pt"],

@@ -1,5 +1,5 @@
 import { buildChart } from "@/lib/chart/buildChart";
-import { pitchInForce } from "@/lib/chart/pitch";
+import { resolveKeyAndCapo } from "@/lib/chart/keyAndCapo";
 import { readSong } from "@/lib/chordpro/readSong";
 import { layOutChart } from "../layOutChart";
 import { bundledFonts } from "../measurer";
@@ -7,19 +7,19 @@ import { bundledFonts } from "../measurer";
 export const WORDS = {
   section: (kind, number) => `${kind} ${number}`.trim(),
   keyChange: (key) => `Key change: ${key}`,
-  leftBehind: (chords) => `Not transposed: ${chords}`,
-  tabLeftBehind: "Tab not transposed",
+  untransposed: (chords) => `Not transposed: ${chords}`,
+  tabUntransposed: "Tab not transposed",
 };
 
 const SONG = { key: null, defaultCapo: 0, writtenChords: "shapes" };
-const NOTATION = { spelling: "key", names: "written", capoDisplay: "shapes" };
+const NOTATION = { spelling: "key", names: "written", part: "guitar" };
 
 export function chartFrom(text, transpose = 0) {
-  const parsed = readSong(text, false);
+  const parsed = readSong(text, null);
   return buildChart(
     parsed,
     SONG,
-    pitchInForce(parsed, SONG, { transpose, capo: null }, null),
+    resolveKeyAndCapo(parsed, SONG, { transpose, capo: null }, null),
     NOTATION,
   );
 }

@@ -53,6 +53,6 @@ it.each([
   ["Gb Cb Db Gb", "Gb"],
   ["Cdim", "Cm"],
 ])("guesses that %s is in %s", (progression, expected) => {
-  const { key, pitch } = open(bracket(progression));
-  expect([key, pitch.guessed]).toEqual([expected, true]);
+  const { key, keyAndCapo } = open(bracket(progression));
+  expect([key, keyAndCapo.guessed]).toEqual([expected, true]);
 });

@@ -1,24 +1,24 @@
 import fc from "fast-check";
 import { buildChart } from "@/lib/chart/buildChart";
-import { pitchInForce } from "@/lib/chart/pitch";
+import { resolveKeyAndCapo } from "@/lib/chart/keyAndCapo";
 import { readSong } from "@/lib/chordpro/readSong";
 import { layOutChart } from "@/lib/layout/layOutChart";
 import { bundledFonts, widthOf } from "@/lib/layout/measurer";
-import { UNTOUCHED } from "@/lib/song/perfState";
+import { UNTOUCHED } from "@/lib/model/perfState";
 import { plainFileName } from "../fileName";
 import { chartPages } from "../pages";
 import { A4, LETTER, paperFor } from "../paper";
 import { setlistSections } from "../sections";
 
-const words = { section: String, keyChange: String, leftBehind: String, tabLeftBehind: "" };
+const words = { section: String, keyChange: String, untransposed: String, tabUntransposed: "" };
 const options = { width: 680, words, measurer: bundledFonts };
 const HEIGHT = 880;
 
 function chartOf(body) {
   const song = { key: null, defaultCapo: 0, writtenChords: "shapes" };
-  const parsed = readSong(body, false);
-  const notation = { spelling: "key", names: "written", capoDisplay: "shapes" };
-  return buildChart(parsed, song, pitchInForce(parsed, song, UNTOUCHED, null), notation);
+  const parsed = readSong(body, null);
+  const notation = { spelling: "key", names: "written", part: "guitar" };
+  return buildChart(parsed, song, resolveKeyAndCapo(parsed, song, UNTOUCHED, null), notation);
 }
 
 const inked = (rows) =>

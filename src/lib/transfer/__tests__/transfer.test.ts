@@ -3,8 +3,7 @@ import { ChordProParser } from "chordsheetjs";
 import fc from "fast-check";
 import * as v from "valibot";
 import { anyText } from "@/lib/chordpro/__tests__/anyText";
-import { MAX_BODY_BYTES, songFieldsSchema } from "@/lib/song/song";
-import { BLANK_DETAILS } from "../envelope";
+import { BLANK_DETAILS, MAX_BODY_BYTES, songFieldsSchema } from "@/lib/model/song";
 import { exportSongs } from "../exportSongs";
 import { importFile, MAX_FILE_BYTES } from "../importFile";
 
@@ -86,7 +85,10 @@ describe("export", () => {
       defaultCapo: fc.integer({ min: 0, max: 11 }),
       body: anyText,
       writtenChords: fc.constantFrom("shapes", "sounding"),
-      germanNames: fc.boolean(),
+      germanNames: fc.option(fc.boolean()),
+      keyConfirmed: fc.boolean(),
+      order: fc.option(fc.array(shortText, { maxLength: 3 })),
+      note: shortText,
     },
     { noNullPrototype: true },
   );

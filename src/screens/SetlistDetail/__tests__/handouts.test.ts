@@ -1,10 +1,10 @@
 import { i18n } from "@/i18n";
+import { putSongInKey } from "@/lib/chart/songInKey";
+import { UNTOUCHED } from "@/lib/model/perfState";
 import { A4 } from "@/lib/print/paper";
-import { renditionOf } from "@/lib/setlist/rendition";
-import { UNTOUCHED } from "@/lib/song/perfState";
 import { printedSetlist, runningOrderText } from "../handouts";
 
-const notation = { spelling: "key", names: "written", capoDisplay: "shapes" };
+const notation = { spelling: "key", names: "written", part: "guitar" };
 const SHOW = { name: "Spring fair", date: "2027-03-05", venue: "Corn Exchange" };
 
 function played(fields, remembered = UNTOUCHED, entry = {}) {
@@ -18,7 +18,7 @@ function played(fields, remembered = UNTOUCHED, entry = {}) {
     germanNames: false,
     ...fields,
   };
-  return renditionOf(
+  return putSongInKey(
     song,
     remembered,
     { keyOverride: null, capoOverride: null, ...entry },
@@ -26,22 +26,22 @@ function played(fields, remembered = UNTOUCHED, entry = {}) {
   );
 }
 
-const handout = (renditions, setlist = SHOW, language = "en") => ({
+const handout = (songsInKey, setlist = SHOW, language = "en") => ({
   setlist,
-  renditions,
+  songsInKey,
   notation,
   language,
   t: i18n.getFixedT(language),
 });
 
 test("the text names the show, then each song with the key that sounds", () => {
-  const renditions = [
+  const songsInKey = [
     played({}, UNTOUCHED, { keyOverride: "Bb" }),
     played({ title: "Lanterns", key: null, body: "[Em]a [Am]b [B7]c [Em]d" }),
     played({ title: "Spoken intro", key: null, body: "Good evening" }),
     null,
   ];
-  expect(runningOrderText(handout(renditions))).toBe(`Spring fair
+  expect(runningOrderText(handout(songsInKey))).toBe(`Spring fair
 Date: Friday, March 5th, 2027
 Venue: Corn Exchange
 

@@ -1,0 +1,54 @@
+import { parsedOf } from "@/lib/chordpro/parsedOf";
+import type { PerfState } from "@/lib/model/perfState";
+import type { SetlistEntry } from "@/lib/model/setlist";
+import type { Song, SongFields } from "@/lib/model/song";
+import type { Key } from "@/lib/music/key";
+import type { Notation } from "@/lib/music/notation";
+import { signed } from "@/lib/music/note";
+import { buildChart } from "./buildChart";
+import type { Chart } from "./chart";
+import { resolveKeyAndCapo, songKeyName, type KeyAndCapo } from "./keyAndCapo";
+
+/** A song as it is played, in a setlist or alone. The stage, the row, the shared text and the PDF all start here. */
+export interface SongInKey<Fields extends SongFields = Song> {
+  song: Fields;
+  /** Null for a song opened on its own. */
+  entry: SetlistEntry | null;
+  notation: Notation;
+  keyAndCapo: KeyAndCapo;
+  /** Names a key as this song's chart does. */
+  nameOf: (key: Key) => string;
+}
+
+export function putSongInKey<Fields extends SongFields>(
+  song: Fields,
+  remembered: Pick<PerfState, "transpose" | "capo">,
+  entry: SetlistEntry | null,
+  notation: Notation,
+): SongInKey<Fields> {
+  const parsed = parsedOf(song);
+  return {
+    song,
+    entry,
+    notation,
+    keyAndCapo: resolveKeyAndCapo(parsed, song, remembered, entry),
+    nameOf: (key) => songKeyName(parsed, key, notation),
+  };
+}
+
+/** The one way from a song to its chart, for the preview, the stage, the PDF and the `chart` command. */
+export function chartOf({ song, keyAndCapo, notation }: SongInKey<SongFields>): Chart {
+  return buildChart(parsedOf(song), song, keyAndCapo, notation);
+}
+
+/** The key that the audience will hear. One that rests on a guess ends in a question mark. */
+export function soundingName({ keyAndCapo, nameOf }: SongInKey): string | null {
+  return keyAndCapo.sounding && nameOf(keyAndCapo.sounding) + (keyAndCapo.guessed ? "?" : "");
+}
+
+/** "B +2 → C♯" when a remembered transpose adds to the entry's own key, and otherwise null. */
+export function sumOfParts({ keyAndCapo, nameOf }: SongInKey): string | null {
+  const { override, remembered, sounding } = keyAndCapo;
+  if (!override || !sounding || remembered === 0) return null;
+  return `${nameOf(override)} ${signed(remembered)} → ${nameOf(sounding)}`;
+}

@@ -1,0 +1,120 @@
+import fc from "fast-check";
+import { fieldsFromText } from "@/lib/chart/fieldsFromText";
+import { readSong } from "@/lib/chordpro/readSong";
+import { copyTitle } from "@/lib/editing/copyTitle";
+import { BOXES, fillForm, fitsBody } from "@/lib/editing/songForm";
+import { BLANK_DETAILS } from "@/lib/model/song";
+
+function formOf(body: string, edits = {}, saved = null) {
+  const song = saved && { ...BLANK_DETAILS, title: "Saved", ...saved };
+  const german = song?.germanNames ?? null;
+  const origin = song && {
+    song,
+    stated: fieldsFromText(readSong(song.body, german), song.writtenChords),
+  };
+  return fillForm(readSong(body, german), edits, origin);
+}
+
+test.each([
+  ["title", "  Tin Roof ", "Tin Roof"],
+  ["title", "x".repeat(120), "x".repeat(120)],
+  ["key", "b♭ minor", "Bbm"],
+  ["key", "Sol", "G"],
+  ["key", " ", null],
+  ["tempoBpm", "２０", 20],
+  ["tempoBpm", "300", 300],
+  ["durationSec", "0:10", 10],
+  ["durationSec", "０３：０５", 185],
+  ["durationSec", "60:00", 3600],
+  ["defaultCapo", "11", 11],
+  ["defaultCapo", "", 0],
+])("%s reads %j as %j", (box, text, value) => {
+  const { boxes, details } = formOf("", { [box]: text });
+  expect([boxes[box].valid, details[box]]).toEqual([true, value]);
+});
+
+test.each([
+  ["title", ["", "  ", "x".repeat(121)]],
+  ["artist", ["x".repeat(121)]],
+  ["key", ["X", "G7sus"]],
+  ["tempoBpm", ["19", "301", "96.5", "1e2", "fast"]],
+  ["durationSec", ["0:09", "60:01", "3:75", "3:5", "45", "3.50"]],
+  ["defaultCapo", ["12", "-1", "two"]],
+])("%s refuses %j", (box, texts) => {
+  expect(texts.filter((text) => formOf("", { [box]: text }).boxes[box].valid)).toEqual([]);
+});
+
+test("the text fills only what is empty, also a box that was cleared", () => {
+  const body = "{title: Text}\n{artist: The Gulls}\n{tempo: 90}";
+  const { details, boxes } = formOf(body, { title: "Typed", tempoBpm: "" });
+  expect(details).toMatchObject({ title: "Typed", artist: "The Gulls", tempoBpm: 90 });
+  expect(boxes.tempoBpm).toEqual({ text: "", fallback: "90", valid: true });
+  expect(formOf(body, {}, { body: "", tempoBpm: 70 }).details).toMatchObject({
+    title: "Saved",
+    artist: "The Gulls",
+    tempoBpm: 70,
+  });
+});
+
+describe("a song whose text names a capo", () => {
+  const text = (capo: number) => `{key: G}\n{capo: ${capo}}\n[G]la [C]la [D]la [G]la`;
+  const imported = { body: text(2), key: "A", defaultCapo: 2 };
+
+  test("moves its key and capo with the text's capo", () => {
+    expect(formOf(text(3), {}, imported).details).toMatchObject({ key: "Bb", defaultCapo: 3 });
+    expect(formOf("{key: G}\n[G]la", {}, imported).details).toMatchObject({
+      key: "G",
+      defaultCapo: 0,
+    });
+  });
+
+  test("moves its key with the reading", () => {
+    const { details } = formOf(text(2), { writtenChords: "sounding" }, imported);
+    expect(details).toMatchObject({ key: "G", defaultCapo: 2 });
+  });
+
+  test("keeps a key and capo that the user chose", () => {
+    const chosen = { key: "F#m", defaultCapo: 0 };
+    expect(formOf(text(3), {}, { ...imported, ...chosen }).details).toMatchObject(chosen);
+  });
+});
+
+test("in German names a typed B is flat, and B natural is shown as H", () => {
+  const saved = { body: "[H]la", key: "B", germanNames: true };
+  expect(formOf(saved.body, {}, saved).boxes.key.text).toBe("H");
+  expect(formOf(saved.body, { key: "B" }, saved).details.key).toBe("Bb");
+});
+
+test("a song that is opened and saved untouched does not change", () => {
+  const key = fc.tuple(
+    fc.constantFrom(..."C C# Db D Eb E F F# Gb G G# Ab A A# Bb B".split(" ")),
+    fc.constantFrom("", "m"),
+  );
+  const details = fc.record({
+    title: fc.constant("Saved"),
+    artist: fc.constantFrom("", "The Gulls"),
+    key: fc.option(key.map((parts) => parts.join(""))),
+    tempoBpm: fc.option(fc.integer({ min: 20, max: 300 })),
+    durationSec: fc.option(fc.integer({ min: 10, max: 3600 })),
+    defaultCapo: fc.integer({ min: 0, max: 11 }),
+    writtenChords: fc.constantFrom("shapes", "sounding"),
+  });
+  const bodies = fc.constantFrom("[G]la", "{title: Text}\n{capo: 2}\n[H]la [B]la");
+  fc.assert(
+    fc.property(details, bodies, fc.boolean(), (saved, body, germanNames) => {
+      const form = formOf(body, {}, { ...saved, body, germanNames });
+      expect(form.details).toEqual(saved);
+      expect(BOXES.filter((box) => !form.boxes[box].valid)).toEqual([]);
+    }),
+  );
+});
+
+test("the body's limit is in bytes", () => {
+  expect(["é".repeat(51_200), "é".repeat(51_201)].map(fitsBody)).toEqual([true, false]);
+});
+
+test("a copy's title keeps its mark within the limit, and splits no character", () => {
+  const mark = (title: string) => `${title} (copy)`;
+  expect(copyTitle("Tin Roof", mark)).toBe("Tin Roof (copy)");
+  expect(copyTitle("🎸".repeat(60), mark)).toBe(`${"🎸".repeat(56)} (copy)`);
+});

@@ -1,0 +1,76 @@
+import * as v from "valibot";
+import {
+  CAPO_FRET,
+  integerWithin,
+  NOTE_LENGTH,
+  sectionOrderSchema,
+  storedKeySchema,
+  textWithin,
+  type Range,
+} from "./song";
+
+/** An empty name is shown as "untitled", in the language in force. */
+export const SETLIST_NAME_LENGTH: Range = { min: 0, max: 80 };
+export const VENUE_LENGTH: Range = { min: 0, max: 120 };
+export const BREAK_NAME_LENGTH: Range = { min: 0, max: 80 };
+export const BREAK_MINUTES: Range = { min: 1, max: 240 };
+
+const entrySchema = v.object({
+  kind: v.literal("song"),
+  id: v.pipe(v.string(), v.uuid()),
+  songId: v.pipe(v.string(), v.uuid()),
+  keyOverride: v.nullable(storedKeySchema),
+  /** The key that sounded when the user picked it. A later transpose of the song moves the entry away from it. */
+  pickedKey: v.nullable(storedKeySchema),
+  capoOverride: v.nullable(integerWithin(CAPO_FRET)),
+  /** Null for the song's own order. */
+  order: v.nullable(sectionOrderSchema),
+  note: textWithin(NOTE_LENGTH),
+});
+
+const breakSchema = v.object({
+  kind: v.literal("break"),
+  id: v.pipe(v.string(), v.uuid()),
+  name: textWithin(BREAK_NAME_LENGTH),
+  minutes: v.nullable(integerWithin(BREAK_MINUTES)),
+});
+
+export const setlistSchema = v.object({
+  id: v.pipe(v.string(), v.uuid()),
+  name: textWithin(SETLIST_NAME_LENGTH),
+  venue: textWithin(VENUE_LENGTH),
+  /** A calendar day, the same in every time zone. */
+  date: v.nullable(v.pipe(v.string(), v.isoDate())),
+  /** In running order. They live in their setlist's document, so one save changes them all or none. */
+  entries: v.array(v.variant("kind", [entrySchema, breakSchema])),
+  createdAt: v.pipe(v.string(), v.isoTimestamp()),
+  updatedAt: v.pipe(v.string(), v.isoTimestamp()),
+});
+
+export type SetlistEntry = v.InferOutput<typeof entrySchema>;
+export type SetBreak = v.InferOutput<typeof breakSchema>;
+export type SetlistItem = SetlistEntry | SetBreak;
+export type Setlist = v.InferOutput<typeof setlistSchema>;
+
+/** The running order with one entry taken out and put back at `position`, counted from 0. */
+export function withEntryAt(
+  entries: SetlistItem[],
+  entryId: string,
+  position: number,
+): SetlistItem[] {
+  const moved = entries.filter((entry) => entry.id === entryId);
+  const others = entries.filter((entry) => entry.id !== entryId);
+  const cut = Math.max(0, position);
+  return [...others.slice(0, cut), ...moved, ...others.slice(cut)];
+}
+
+/** An entry that plays a song as the song itself is set. */
+export function plainEntry(id: string, songId: string): SetlistEntry {
+  const overrides = { keyOverride: null, pickedKey: null, capoOverride: null, order: null };
+  return { kind: "song", id, songId, ...overrides, note: "" };
+}
+
+/** A running order without its breaks. */
+export function songEntries(items: SetlistItem[]): SetlistEntry[] {
+  return items.filter((item) => item.kind === "song");
+}

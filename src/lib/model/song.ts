@@ -1,0 +1,87 @@
+import * as v from "valibot";
+
+export interface Range {
+  min: number;
+  max: number;
+}
+
+export const TITLE_LENGTH: Range = { min: 1, max: 120 };
+export const ARTIST_LENGTH: Range = { min: 0, max: 120 };
+export const TEMPO_BPM: Range = { min: 20, max: 300 };
+export const DURATION_SEC: Range = { min: 10, max: 3600 };
+export const CAPO_FRET: Range = { min: 0, max: 11 };
+export const NOTE_LENGTH: Range = { min: 0, max: 200 };
+export const MAX_BODY_BYTES = 100 * 1024;
+
+export function clamp(value: number, { min, max }: Range): number {
+  return Math.min(max, Math.max(min, value));
+}
+
+export function textWithin({ min, max }: Range): v.GenericSchema<string> {
+  return v.pipe(v.string(), v.minLength(min), v.maxLength(max));
+}
+
+export function integerWithin({ min, max }: Range): v.GenericSchema<number> {
+  return v.pipe(v.number(), v.integer(), v.minValue(min), v.maxValue(max));
+}
+
+/** A key as it is stored: English letters and ASCII signs, such as "G" or "Bbm". */
+export const storedKeySchema = v.pipe(v.string(), v.regex(/^[A-G][#b]?m?$/));
+
+/** The ids of a song's sections, in the order played. An id may come more than once. */
+export const sectionOrderSchema = v.array(v.string());
+
+export const songFieldsSchema = v.object({
+  title: textWithin(TITLE_LENGTH),
+  artist: textWithin(ARTIST_LENGTH),
+  /** The key that the audience hears. */
+  key: v.nullable(storedKeySchema),
+  tempoBpm: v.nullable(integerWithin(TEMPO_BPM)),
+  durationSec: v.nullable(integerWithin(DURATION_SEC)),
+  defaultCapo: integerWithin(CAPO_FRET),
+  body: v.pipe(v.string(), v.maxBytes(MAX_BODY_BYTES)),
+  /** When the text names a capo: whether its chords are the shapes to finger or what sounds. */
+  writtenChords: v.picklist(["shapes", "sounding"]),
+  /** Whether a bare B in the text is B flat. Null leaves that to the chart's own chords. */
+  germanNames: v.nullable(v.boolean()),
+  /** The user has said that `key` is right, although the text or its chords suggest another. */
+  keyConfirmed: v.boolean(),
+  /** Null for the text's own order. */
+  order: v.nullable(sectionOrderSchema),
+  note: textWithin(NOTE_LENGTH),
+});
+
+export const songSchema = v.object({
+  id: v.pipe(v.string(), v.uuid()),
+  ...songFieldsSchema.entries,
+  createdAt: v.pipe(v.string(), v.isoTimestamp()),
+  updatedAt: v.pipe(v.string(), v.isoTimestamp()),
+});
+
+/** What an import or the editor supplies. */
+export type SongFields = v.InferOutput<typeof songFieldsSchema>;
+export type Song = v.InferOutput<typeof songSchema>;
+
+export function asClock(seconds: number): string {
+  return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, "0")}`;
+}
+
+export type SongDetails = Omit<SongFields, "body">;
+
+export const BLANK_DETAILS: SongDetails = {
+  title: "",
+  artist: "",
+  key: null,
+  tempoBpm: null,
+  durationSec: null,
+  defaultCapo: 0,
+  writtenChords: "shapes",
+  germanNames: null,
+  keyConfirmed: false,
+  order: null,
+  note: "",
+};
+
+export function numberWithin({ min, max }: Range): v.GenericSchema<number> {
+  return v.pipe(v.number(), v.minValue(min), v.maxValue(max));
+}

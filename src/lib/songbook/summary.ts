@@ -1,0 +1,69 @@
+import * as v from "valibot";
+import { keyOfText } from "@/lib/chart/keyAndCapo";
+import { readSong } from "@/lib/chordpro/readSong";
+import { alphabeticalIn, foldForSearch } from "@/lib/language/search";
+import type { Language } from "@/lib/model/settings";
+import type { Song } from "@/lib/model/song";
+import { storedKey } from "@/lib/music/key";
+import { LETTERS } from "@/lib/music/writeNote";
+
+export const summarySchema = v.object({
+  id: v.string(),
+  title: v.string(),
+  artist: v.string(),
+  key: v.nullable(v.string()),
+  /** From the chords, for a song that names no key. */
+  guessedKey: v.nullable(v.string()),
+  /** How the song writes notes, if not in plain letters, so that a list names its key as the stage does. */
+  alphabet: v.nullable(
+    v.object({
+      naturals: v.pipe(v.array(v.string()), v.readonly()),
+      spelt: v.boolean(),
+      bFlat: v.string(),
+    }),
+  ),
+  /** Title and artist, folded ahead of time so that a search keystroke folds only the query. */
+  searchText: v.string(),
+});
+
+/** What a list needs of a song, without its text. */
+export type SongSummary = v.InferOutput<typeof summarySchema>;
+type Titled = Pick<Song, "title" | "artist">;
+export type SongOrder = (a: Titled, b: Titled) => number;
+
+export function summarise(song: Song): SongSummary {
+  const { id, title, artist, key, body, germanNames, writtenChords } = song;
+  const parsed = readSong(body, germanNames);
+  const guess = key === null ? keyOfText(parsed, writtenChords) : null;
+  const own = parsed.dialect.main;
+  return {
+    id,
+    title,
+    artist,
+    key,
+    guessedKey: guess && storedKey(guess),
+    alphabet: own.naturals === LETTERS.naturals && !own.spelt ? null : own,
+    searchText: foldForSearch(`${title} ${artist}`),
+  };
+}
+
+/** By title, then by artist. */
+export function songOrderIn(language: Language): SongOrder {
+  const compare = alphabeticalIn(language);
+  return (a, b) => compare(a.title, b.title) || compare(a.artist, b.artist);
+}
+
+/**
+ * Adds a summary to a sorted list, in place. A binary search, because each comparison by a
+ * language's rules is a call into the system on Hermes.
+ */
+export function insertSorted(list: SongSummary[], summary: SongSummary, order: SongOrder): void {
+  let low = 0;
+  let high = list.length;
+  while (low < high) {
+    const middle = (low + high) >>> 1;
+    if (order(list[middle] as SongSummary, summary) <= 0) low = middle + 1;
+    else high = middle;
+  }
+  list.splice(low, 0, summary);
+}

@@ -1,0 +1,35 @@
+import { randomUUID } from "expo-crypto";
+import { plainEntry, withEntryAt, type SetlistEntry, type SetlistItem } from "@/lib/model/setlist";
+import { changeSetlist, findSetlist } from "./setlists";
+
+export type Overrides = Omit<SetlistEntry, "kind" | "id" | "songId">;
+
+function changeEntries(
+  id: string,
+  change: (entries: SetlistItem[]) => SetlistItem[],
+): Promise<boolean> {
+  return changeSetlist(id, { entries: change(findSetlist(id)?.entries ?? []) });
+}
+
+export function addEntry(setlistId: string, songId: string): Promise<boolean> {
+  const entry = plainEntry(randomUUID(), songId);
+  return changeEntries(setlistId, (entries) => [...entries, entry]);
+}
+
+export function changeEntry(
+  setlistId: string,
+  entryId: string,
+  patch: Partial<Overrides>,
+): Promise<boolean> {
+  return changeEntries(setlistId, (entries) =>
+    entries.map((entry) => (entry.id === entryId ? { ...entry, ...patch } : entry)),
+  );
+}
+
+export function moveEntry(setlistId: string, entryId: string, position: number): Promise<boolean> {
+  return changeEntries(setlistId, (entries) => withEntryAt(entries, entryId, position));
+}
+
+export function removeEntry(setlistId: string, entryId: string): Promise<boolean> {
+  return changeEntries(setlistId, (entries) => entries.filter((entry) => entry.id !== entryId));
+}
