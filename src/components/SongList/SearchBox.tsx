@@ -9,9 +9,10 @@ import { TOUCH_TARGET } from "@/themes/metrics";
 interface SearchBoxProps {
   query: string;
   onChange: (query: string) => void;
+  onFocus: () => void;
 }
 
-export function SearchBox({ query, onChange }: SearchBoxProps): ReactElement {
+export function SearchBox({ query, onChange, onFocus }: SearchBoxProps): ReactElement {
   const { t } = useTranslation();
   return (
     <View style={styles.box}>
@@ -20,6 +21,7 @@ export function SearchBox({ query, onChange }: SearchBoxProps): ReactElement {
         placeholder={t("songs.searchHint")}
         value={query}
         onChangeText={onChange}
+        onFocus={onFocus}
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"

@@ -1,9 +1,19 @@
-import { useMemo, useRef, useState, type ReactElement, type ReactNode } from "react";
+import {
+  useEffect,
+  useImperativeHandle,
+  useMemo,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+} from "react";
 import { useTranslation } from "react-i18next";
 import { FlatList, Keyboard, StyleSheet, View, type ListRenderItem } from "react-native";
 import { EmptyState } from "@/components/ui/EmptyState";
-import { searchFor } from "@/lib/language/search";
-import { useSongs, type SongSummary } from "@/stores/songs";
+import { searchSongs, type SongMatch } from "@/lib/songbook/searchSongs";
+import { readLyrics, useLyrics } from "@/stores/lyrics";
+import { useSongs } from "@/stores/songs";
 import { GUTTER } from "@/themes/metrics";
 import { SearchBox } from "./SearchBox";
 
@@ -12,55 +22,84 @@ const MOUNTED_SCREENS = 5;
 const FIRST_ROWS = 12;
 
 interface SongListProps {
-  renderItem: ListRenderItem<SongSummary>;
+  /** A row shows why it was found with `MatchedLine`. */
+  renderItem: ListRenderItem<SongMatch>;
   /** Shown at the end of the search box's line. */
   besideSearch?: ReactNode;
+  /** Shown in place of the whole songbook while nothing is typed. */
+  whenBlank?: ReactNode;
+  /** Its `clearSearch` shows every song again. */
+  ref?: Ref<SongListHandle>;
 }
 
-/** Every song, sorted by title, under a search box. It fills its parent. */
-export function SongList({ renderItem, besideSearch }: SongListProps): ReactElement {
+export interface SongListHandle {
+  clearSearch: () => void;
+}
+
+/** Every song, sorted by title, under a box that searches titles, artists and words. It fills its parent. */
+export function SongList({
+  renderItem,
+  besideSearch,
+  whenBlank,
+  ref,
+}: SongListProps): ReactElement {
   const { t } = useTranslation();
   const summaries = useSongs((state) => state.summaries);
+  const { knownLyrics, reading } = useLyrics();
   const [query, setQuery] = useState("");
-  const list = useRef<FlatList<SongSummary>>(null);
-  const matches = useMemo(() => {
-    const holdsQuery = searchFor(query);
-    return summaries.filter(({ searchText }) => holdsQuery(searchText));
-  }, [summaries, query]);
+  const list = useRef<FlatList<SongMatch>>(null);
+  const searching = query.trim() !== "";
+  const matches = useMemo(
+    () => searchSongs(summaries, query, knownLyrics),
+    [summaries, query, knownLyrics],
+  );
+  useEffect(() => {
+    if (searching) void readLyrics();
+  }, [searching, summaries]);
+  useImperativeHandle(ref, () => ({ clearSearch: () => setQuery("") }), []);
 
   function search(text: string): void {
     list.current?.scrollToOffset({ offset: 0, animated: false });
     setQuery(text);
   }
 
+  function results(): ReactNode {
+    if (!searching && whenBlank) return whenBlank;
+    if (matches.length === 0 && reading) {
+      return <EmptyState icon="search" title={t("songs.searchingWords")} />;
+    }
+    if (matches.length === 0) {
+      return <EmptyState icon="search" title={t("songs.noMatch")} hint={t("songs.noMatchHint")} />;
+    }
+    return (
+      <FlatList
+        ref={list}
+        data={matches}
+        renderItem={renderItem}
+        keyExtractor={keyByPosition}
+        initialNumToRender={FIRST_ROWS}
+        windowSize={MOUNTED_SCREENS}
+        keyboardShouldPersistTaps="handled"
+        onScrollBeginDrag={Keyboard.dismiss}
+        contentContainerStyle={styles.rows}
+        ItemSeparatorComponent={RowGap}
+      />
+    );
+  }
+
   return (
     <>
       <View style={styles.search}>
-        <SearchBox query={query} onChange={search} />
+        <SearchBox query={query} onChange={search} onFocus={readLyrics} />
         {besideSearch}
       </View>
-      {matches.length === 0 ? (
-        <EmptyState icon="search" title={t("songs.noMatch")} hint={t("songs.noMatchHint")} />
-      ) : (
-        <FlatList
-          ref={list}
-          data={matches}
-          renderItem={renderItem}
-          keyExtractor={placeOf}
-          initialNumToRender={FIRST_ROWS}
-          windowSize={MOUNTED_SCREENS}
-          keyboardShouldPersistTaps="handled"
-          onScrollBeginDrag={Keyboard.dismiss}
-          contentContainerStyle={styles.rows}
-          ItemSeparatorComponent={RowGap}
-        />
-      )}
+      {results()}
     </>
   );
 }
 
-/** Rows are keyed by place, so a keystroke refills the mounted rows and builds no new gestures. */
-function placeOf(_: SongSummary, index: number): string {
+/** Rows are keyed by position, so a keystroke refills the mounted rows and builds no new gestures. */
+function keyByPosition(_: SongMatch, index: number): string {
   return String(index);
 }
 

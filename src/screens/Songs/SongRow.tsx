@@ -1,6 +1,7 @@
 import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
+import { MatchedLine } from "@/components/SongList/MatchedLine";
 import { AppText } from "@/components/ui/AppText";
 import { Icon } from "@/components/ui/Icon";
 import { ListRow } from "@/components/ui/ListRow";
@@ -8,6 +9,7 @@ import { SwipeToDelete } from "@/components/ui/SwipeToDelete";
 import { Touchable } from "@/components/ui/Touchable";
 import { useNotation } from "@/hooks/useNotation";
 import { keyName, readKey } from "@/lib/music/key";
+import type { SongMatch } from "@/lib/songbook/searchSongs";
 import type { SongSummary } from "@/stores/songs";
 import { TOUCH_TARGET } from "@/themes/metrics";
 
@@ -16,7 +18,7 @@ const GUESS_MARK = "?";
 export type SongAction = "play" | "edit" | "menu" | "delete";
 
 interface SongRowProps {
-  song: SongSummary;
+  song: SongMatch;
   onAction: (action: SongAction, song: SongSummary) => void;
 }
 
@@ -37,6 +39,7 @@ export const SongRow = memo(function SongRow({ song, onAction }: SongRowProps): 
         testID="song-row"
         title={song.title}
         detail={song.artist}
+        below={<MatchedLine song={song} />}
         trailing={<RowKey song={song} />}
         onPress={() => onAction("play", song)}
         onLongPress={() => onAction("edit", song)}

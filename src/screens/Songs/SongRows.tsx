@@ -1,10 +1,11 @@
 import { useNavigation } from "@react-navigation/native";
-import { useCallback, useState, type ReactElement } from "react";
+import { useCallback, useEffect, useRef, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { SongList } from "@/components/SongList";
+import { SongList, type SongListHandle } from "@/components/SongList";
 import { Button } from "@/components/ui/Button";
 import { Sheet } from "@/components/ui/Sheet";
-import { openSong, type SongSummary } from "@/stores/songs";
+import type { SongMatch } from "@/lib/songbook/searchSongs";
+import { openSong, useSongs, type SongSummary } from "@/stores/songs";
 import { DeleteSongSheet } from "./DeleteSongSheet";
 import { FreeCounter } from "./FreeCounter";
 import { SongRow, type SongAction } from "./SongRow";
@@ -14,6 +15,16 @@ export function SongRows(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [sheet, setSheet] = useState<{ kind: "menu" | "delete"; song: SongSummary } | null>(null);
+  const list = useRef<SongListHandle>(null);
+
+  // A search typed earlier would hide a song that has just been saved or imported.
+  useEffect(
+    () =>
+      useSongs.subscribe((now, before) => {
+        if (now.summaries.length > before.summaries.length) list.current?.clearSearch();
+      }),
+    [],
+  );
 
   const act = useCallback(
     async (action: SongAction, song: SongSummary) => {
@@ -28,13 +39,13 @@ export function SongRows(): ReactElement {
     [navigation],
   );
   const renderRow = useCallback(
-    ({ item }: { item: SongSummary }) => <SongRow song={item} onAction={act} />,
+    ({ item }: { item: SongMatch }) => <SongRow song={item} onAction={act} />,
     [act],
   );
 
   return (
     <>
-      <SongList renderItem={renderRow} besideSearch={<FreeCounter />} />
+      <SongList ref={list} renderItem={renderRow} besideSearch={<FreeCounter />} />
       {sheet?.kind === "menu" && (
         <Sheet title={sheet.song.title} onClose={() => setSheet(null)}>
           <Button icon="edit" label={t("songs.edit")} onPress={() => act("edit", sheet.song)} />

@@ -1,0 +1,70 @@
+import { readSong } from "@/lib/chordpro/readSong";
+import { foldForSearch, queryWords, searchFor } from "@/lib/language/search";
+import type { SongFields } from "@/lib/model/song";
+import type { SongSummary } from "./summary";
+
+/** Fewer letters than this are in the words of nearly every song. One kanji or two kana are not. */
+const WORTH_SEARCHING = /.{3}|[ぁ-ゖ]{2}|[一-鿿]/;
+
+/** A song's sung lines, without chords, labels or comments. */
+export interface Lyrics {
+  lines: string[];
+  /** The same lines, folded for search, each after a space. */
+  foldedLines: string[];
+  /** The folded lines as one text, in which a phrase may run on into the next line. */
+  foldedText: string;
+}
+
+/** A row of the list. `matchedLine` is set on a song that was found by its words. */
+export type SongMatch = SongSummary & { matchedLine?: string };
+
+export function lyricsOf({ body, germanNames }: Pick<SongFields, "body" | "germanNames">): Lyrics {
+  const sung = readSong(body, germanNames).lines.filter(({ kind }) => kind === "sung");
+  const lines = sung
+    .map(({ segments }) => segments.map(({ text }) => text).join(""))
+    .map((line) => line.replace(/\s+/g, " ").trim())
+    .filter(Boolean);
+  // Charts stretch a word under its chords, as in "glo - ry".
+  const foldedLines = foldForSearch(lines.join("\n").replace(/ ?- /g, "-"))
+    .split("\n")
+    .map((line) => ` ${line.trim()}`);
+  return { lines, foldedLines, foldedText: foldedLines.join("") };
+}
+
+/** The index of the line in which `phrase` starts, or -1. */
+function lineWithPhrase({ foldedLines, foldedText }: Lyrics, phrase: string): number {
+  let offset = foldedText.indexOf(phrase);
+  return offset < 0 ? -1 : foldedLines.findIndex(({ length }) => (offset -= length) < 0);
+}
+
+/**
+ * Matches of title and artist come first. Then come songs that have the query as a phrase, and
+ * last those with all its words somewhere in one line: "rain" lists "rain" before "train".
+ */
+export function searchSongs(
+  songs: SongSummary[],
+  query: string,
+  knownLyrics: (song: SongSummary) => Lyrics | undefined,
+): SongMatch[] {
+  const words = queryWords(query);
+  if (words.length === 0) return songs;
+  const holdsWords = searchFor(query);
+  const phrase = ` ${words.join(" ")}`;
+  const searchesLyrics = WORTH_SEARCHING.test(phrase.trim());
+  const byName: SongMatch[] = [];
+  const byPhrase: SongMatch[] = [];
+  const byWords: SongMatch[] = [];
+  for (const song of songs) {
+    if (holdsWords(song.searchText)) {
+      byName.push(song);
+      continue;
+    }
+    const lyrics = searchesLyrics ? knownLyrics(song) : undefined;
+    if (!lyrics || !holdsWords(lyrics.foldedText)) continue;
+    const phraseLine = lineWithPhrase(lyrics, phrase);
+    const line = phraseLine < 0 ? lyrics.foldedLines.findIndex(holdsWords) : phraseLine;
+    const matchedLine = lyrics.lines[line];
+    if (matchedLine) (phraseLine < 0 ? byWords : byPhrase).push({ ...song, matchedLine });
+  }
+  return [...byName, ...byPhrase, ...byWords];
+}
