@@ -1,10 +1,20 @@
 import type { TFunction } from "i18next";
 import { create } from "zustand";
 
-export interface Notice {
+/** A function, so that a notice raised before the language is known, or left up, follows it. */
+type Words = (t: TFunction) => string;
+
+interface NoticeOptions {
+  /** A button in the notice, such as Undo. Pressing it also dismisses the notice. */
+  action?: { label: Words; onPress: () => void };
+  /** Notices with the same topic replace each other, and `withdrawNotice` takes one back. */
+  topic?: string;
+}
+
+export interface Notice extends NoticeOptions {
+  /** A later notice has a higher id. */
   id: number;
-  /** A function, so that a notice raised before the language is known, or left up, follows it. */
-  words: (t: TFunction) => string;
+  words: Words;
   /** An error stays until it is dismissed. */
   tone: "info" | "error";
 }
@@ -13,14 +23,31 @@ export const useNotices = create<{ notices: Notice[] }>(() => ({ notices: [] }))
 
 let lastId = 0;
 
-/** Shows a message over whatever screen is open. */
-export function announce(words: Notice["words"], tone: Notice["tone"] = "info"): void {
-  const notice = { id: ++lastId, words, tone };
-  useNotices.setState(({ notices }) => ({ notices: [...notices, notice] }));
+export function lastNoticeId(): number {
+  return lastId;
+}
+
+/** Shows a message on the open screen. An error that is still up keeps its id, and so is not news. */
+export function announce(
+  words: Words,
+  tone: Notice["tone"] = "info",
+  options: NoticeOptions = {},
+): void {
+  const { notices } = useNotices.getState();
+  const earlier = notices.find(({ topic }) => topic !== undefined && topic === options.topic);
+  const id = earlier?.tone === "error" && tone === "error" ? earlier.id : ++lastId;
+  const others = notices.filter((notice) => notice !== earlier);
+  const all = [...others, { id, words, tone, ...options }];
+  useNotices.setState({ notices: all.sort((a, b) => a.id - b.id) });
 }
 
 export function dismissNotices(dismissed: Notice[]): void {
+  if (dismissed.length === 0) return;
   useNotices.setState(({ notices }) => ({
     notices: notices.filter((notice) => !dismissed.includes(notice)),
   }));
+}
+
+export function withdrawNotice(topic: string): void {
+  dismissNotices(useNotices.getState().notices.filter((notice) => notice.topic === topic));
 }

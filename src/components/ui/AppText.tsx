@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { StyleSheet, Text, type TextProps } from "react-native";
 import { usePalette } from "@/hooks/usePalette";
+import { useSpoken } from "@/hooks/useSpoken";
 import { BOLD } from "@/lib/chordpro/lines";
 import { faceFor, hasJapanese } from "@/lib/layout/faces";
 import { FONT_FAMILY } from "@/themes/fonts";
@@ -29,6 +30,12 @@ export function familyFor(text: string, bold: boolean): string {
   return FONT_FAMILY[faceFor(bold ? BOLD : 0, hasJapanese(text))];
 }
 
+/** Text that a screen reader speaks when it appears or changes. */
+function LiveText(text: TextProps): ReactElement {
+  useSpoken(String(text.children ?? ""));
+  return <Text aria-live="polite" {...text} />;
+}
+
 /** All text outside the chart. It follows the system's text size. */
 export function AppText({ variant = "body", ink, style, ...text }: AppTextProps): ReactElement {
   const palette = usePalette();
@@ -38,5 +45,6 @@ export function AppText({ variant = "body", ink, style, ...text }: AppTextProps)
     color: palette[ink ?? (faint ? "faintInk" : "ink")],
     fontFamily: familyFor(String(text.children), bold),
   };
-  return <Text {...text} style={[styles[variant], look, style]} />;
+  const Drawn = text.role === "alert" || text["aria-live"] ? LiveText : Text;
+  return <Drawn {...text} style={[styles[variant], look, style]} />;
 }

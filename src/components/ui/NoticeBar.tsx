@@ -1,48 +1,75 @@
-import { useEffect, type ReactElement } from "react";
+import { useIsFocused } from "@react-navigation/native";
+import { useEffect, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { AccessibilityInfo, View } from "react-native";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { View } from "react-native";
 import { themedStyles } from "@/hooks/usePalette";
-import { dismissNotices, useNotices } from "@/stores/notices";
+import { useSpoken } from "@/hooks/useSpoken";
+import { dismissNotices, lastNoticeId, useNotices, type Notice } from "@/stores/notices";
+import { useAnySheetOpen } from "@/stores/sheets";
+import { guardNextTap } from "@/stores/tapGuard";
 import { corners, GUTTER, READING_COLUMN, STAGE_TOUCH_TARGET } from "@/themes/metrics";
 import { AppText } from "./AppText";
 import { Icon } from "./Icon";
 import { Touchable } from "./Touchable";
 
-const INFO_MS = 4000;
+const READING_MS = 4000;
+const DECIDING_MS = 10_000;
 
-/** Shows the newest notice. Older errors wait beneath it. */
-export function NoticeBar(): ReactElement | null {
+interface NoticeBarProps {
+  /** Shows only notices with a higher id. */
+  after?: number;
+  /** Called for an error that has been up long enough to read. Without it, an error stays. */
+  onErrorRead?: (id: number) => void;
+}
+
+/** The newest notice, in the flow of its parent, so that it covers nothing. Older errors wait beneath it. */
+export function NoticeBar({ after = 0, onErrorRead }: NoticeBarProps): ReactElement | null {
   const { t } = useTranslation();
   const styles = useStyles();
-  const insets = useSafeAreaInsets();
-  const notices = useNotices((state) => state.notices);
-  const notice = notices.at(-1);
+  const notice = useNotices(({ notices }) => notices.findLast(({ id }) => id > after));
   const message = notice?.words(t);
+  useSpoken(message);
 
   useEffect(() => {
-    if (message) AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
-
-  useEffect(() => {
-    const passing = notices.filter(({ tone }) => tone === "info");
-    if (passing.length === 0) return undefined;
-    const timer = setTimeout(() => dismissNotices(passing), INFO_MS);
+    if (!notice) return undefined;
+    const timer = setTimeout(
+      () => {
+        dismissWhere(({ id, tone }) => tone === "info" && id <= notice.id);
+        if (notice.tone === "error") onErrorRead?.(notice.id);
+      },
+      notice.action ? DECIDING_MS : READING_MS,
+    );
     return () => clearTimeout(timer);
-  }, [notices]);
+  }, [notice, onErrorRead]);
 
   if (!notice) return null;
+  const { action, tone } = notice;
+
+  function dismiss(): void {
+    guardNextTap();
+    dismissWhere((other) => other === notice || (!other.action && other.words(t) === message));
+  }
+
   return (
-    <View style={[styles.place, { top: insets.top + 8 }]}>
-      <View role="alert" style={[styles.bar, notice.tone === "error" && styles.error]}>
+    <View style={styles.place}>
+      <View role="alert" aria-live="polite" style={[styles.bar, tone === "error" && styles.error]}>
         <AppText variant="control" ink="reversedInk" style={styles.message}>
           {message}
         </AppText>
-        <Touchable
-          aria-label={t("common.dismiss")}
-          style={styles.dismiss}
-          onPress={() => dismissNotices(notices.filter(({ words }) => words(t) === message))}
-        >
+        {action && (
+          <Touchable
+            style={[styles.button, styles.action]}
+            onPress={() => {
+              dismiss();
+              action.onPress();
+            }}
+          >
+            <AppText variant="control" ink="reversedInk" style={styles.actionLabel}>
+              {action.label(t)}
+            </AppText>
+          </Touchable>
+        )}
+        <Touchable aria-label={t("common.dismiss")} style={styles.button} onPress={dismiss}>
           <Icon name="close" ink="reversedInk" />
         </Touchable>
       </View>
@@ -50,8 +77,28 @@ export function NoticeBar(): ReactElement | null {
   );
 }
 
+function dismissWhere(test: (notice: Notice) => boolean): void {
+  dismissNotices(useNotices.getState().notices.filter(test));
+}
+
+/** A screen's notices. They wait while a sheet or another screen is in front. */
+export function ScreenNotices(props: NoticeBarProps): ReactElement | null {
+  const focused = useIsFocused();
+  const covered = useAnySheetOpen();
+  return focused && !covered ? <NoticeBar {...props} /> : null;
+}
+
+/**
+ * For a player with no hand free: only notices raised from now on, and each for a few seconds. An
+ * error is shown again, until it is dismissed, on the screen that comes after.
+ */
+export function PassingNotices(): ReactElement {
+  const [seen, setSeen] = useState(lastNoticeId);
+  return <ScreenNotices after={seen} onErrorRead={setSeen} />;
+}
+
 const useStyles = themedStyles((palette) => ({
-  place: { position: "absolute", left: GUTTER, right: GUTTER, pointerEvents: "box-none" },
+  place: { paddingHorizontal: GUTTER, paddingVertical: 6 },
   bar: {
     ...READING_COLUMN,
     ...corners("large"),
@@ -60,11 +107,13 @@ const useStyles = themedStyles((palette) => ({
     backgroundColor: palette.ink,
   },
   error: { backgroundColor: palette.danger },
-  message: { flex: 1, paddingLeft: GUTTER, paddingVertical: 12 },
-  dismiss: {
-    width: STAGE_TOUCH_TARGET,
-    height: STAGE_TOUCH_TARGET,
+  message: { flex: 1, paddingLeft: GUTTER, paddingVertical: 10 },
+  button: {
+    minWidth: STAGE_TOUCH_TARGET,
+    minHeight: STAGE_TOUCH_TARGET,
     alignItems: "center",
     justifyContent: "center",
   },
+  action: { maxWidth: "40%", paddingLeft: 12 },
+  actionLabel: { textAlign: "center", textDecorationLine: "underline" },
 }));

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { themedStyles } from "@/hooks/usePalette";
 import { GUTTER, READING_COLUMN } from "@/themes/metrics";
 import { AppText } from "./AppText";
+import { ScreenNotices } from "./NoticeBar";
 import { RoundButton } from "./RoundButton";
 
 interface PageProps {
@@ -44,7 +45,8 @@ export function Page({ title, onBack, actions, wide, children }: PageProps): Rea
           </AppText>
           {actions}
         </View>
-        {children}
+        <View style={styles.fill}>{children}</View>
+        <ScreenNotices />
       </View>
     </KeyboardAvoidingView>
   );

@@ -1,5 +1,6 @@
 import SegmentedControl from "@react-native-segmented-control/segmented-control";
 import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { usePalette } from "@/hooks/usePalette";
 import { lightHaptic } from "@/services/haptics";
@@ -9,6 +10,7 @@ import type { ChoicesProps } from "./Choices";
 
 /** One of two or three short words. They cannot wrap, so longer ones belong in `Choices`. */
 export function Segments<T>({ label, options, value, onChange }: ChoicesProps<T>): ReactElement {
+  const { t } = useTranslation();
   const palette = usePalette();
   const labels = options.map((option) => option.label);
   const font = {
@@ -16,9 +18,12 @@ export function Segments<T>({ label, options, value, onChange }: ChoicesProps<T>
     fontSize: 15,
     fontWeight: "normal",
   } as const;
+  // Android reads "1 out of 3" with this word. The library's types leave the prop out.
+  const spoken = { accessibilityHintSeperator: t("common.outOf") };
   return (
     <SegmentedControl
       aria-label={label}
+      {...spoken}
       values={labels}
       selectedIndex={options.findIndex((option) => option.value === value)}
       appearance={palette.scheme}

@@ -4,14 +4,32 @@ import BottomSheet, {
   type BottomSheetBackdropProps,
 } from "@gorhom/bottom-sheet";
 import { Portal } from "@gorhom/portal";
-import { useEffect, useEffectEvent, type ReactElement, type ReactNode } from "react";
+import {
+  useEffect,
+  useEffectEvent,
+  useId,
+  useLayoutEffect,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from "react";
 import { useTranslation } from "react-i18next";
-import { Keyboard, StyleSheet, useWindowDimensions, View } from "react-native";
+import {
+  Keyboard,
+  KeyboardAvoidingView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { themedStyles } from "@/hooks/usePalette";
 import { takeBackButton } from "@/services/backButton";
+import { lastNoticeId } from "@/stores/notices";
+import { registerSheet, useOpenSheets } from "@/stores/sheets";
+import { guardNextTap } from "@/stores/tapGuard";
 import { corners, GUTTER, STAGE_TOUCH_TARGET } from "@/themes/metrics";
 import { AppText } from "./AppText";
+import { NoticeBar } from "./NoticeBar";
 import { RoundButton } from "./RoundButton";
 
 const WIDEST = 560;
@@ -54,14 +72,25 @@ export function Sheet({ title, onClose, tall = false, children }: SheetProps): R
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const { width, height } = useWindowDimensions();
-  const topInset = insets.top + GUTTER;
+  const { width } = useWindowDimensions();
+  const id = useId();
+  const topmost = useOpenSheets(({ ids }) => ids.at(-1) === id);
+  const [earlierNotices] = useState(lastNoticeId);
   const close = useEffectEvent(onClose);
   useEffect(() => {
     Keyboard.dismiss();
     return takeBackButton(() => close());
   }, []);
+  useLayoutEffect(() => {
+    const unregister = registerSheet(id);
+    guardNextTap();
+    return () => {
+      unregister();
+      guardNextTap();
+    };
+  }, [id]);
 
+  const notices = topmost && <NoticeBar after={earlierNotices} />;
   const header = (
     <View style={[styles.header, tall && styles.inset]}>
       <AppText variant="heading" role="heading" style={styles.fill}>
@@ -77,40 +106,51 @@ export function Sheet({ title, onClose, tall = false, children }: SheetProps): R
   );
   return (
     <Portal>
-      <View role="dialog" aria-modal aria-label={title} style={StyleSheet.absoluteFill}>
-        <BottomSheet
-          accessible={false}
-          accessibilityRole={null}
-          accessibilityLabel={null}
-          enablePanDownToClose
-          overDragResistanceFactor={0}
-          enableDynamicSizing={!tall}
-          enableContentPanningGesture={!tall}
-          snapPoints={tall ? TALL : undefined}
-          maxDynamicContentSize={height - topInset}
-          topInset={topInset}
-          animationConfigs={MOTION}
-          backdropComponent={Scrim}
-          backgroundComponent={null}
-          handleComponent={Handle}
-          style={[styles.sheet, { marginHorizontal: Math.max(0, (width - WIDEST) / 2) }]}
-          onClose={onClose}
+      <KeyboardAvoidingView behavior="padding" style={StyleSheet.absoluteFill}>
+        <View
+          role="dialog"
+          aria-modal
+          aria-label={title}
+          importantForAccessibility={topmost ? "auto" : "no-hide-descendants"}
+          style={styles.fill}
         >
-          {tall ? (
-            <View style={[styles.fill, { paddingBottom: insets.bottom }]}>
-              {header}
-              {children}
-            </View>
-          ) : (
-            <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-              <View style={[styles.body, styles.inset, { paddingBottom: insets.bottom + GUTTER }]}>
+          <BottomSheet
+            accessible={false}
+            accessibilityRole={null}
+            accessibilityLabel={null}
+            enablePanDownToClose
+            overDragResistanceFactor={0}
+            enableDynamicSizing={!tall}
+            enableContentPanningGesture={!tall}
+            snapPoints={tall ? TALL : undefined}
+            topInset={insets.top + GUTTER}
+            animationConfigs={MOTION}
+            backdropComponent={Scrim}
+            backgroundComponent={null}
+            handleComponent={Handle}
+            style={[styles.sheet, { marginHorizontal: Math.max(0, (width - WIDEST) / 2) }]}
+            onClose={onClose}
+          >
+            {tall ? (
+              <View style={[styles.fill, { paddingBottom: insets.bottom }]}>
                 {header}
                 {children}
+                {notices}
               </View>
-            </BottomSheetScrollView>
-          )}
-        </BottomSheet>
-      </View>
+            ) : (
+              <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+                {notices}
+                <View
+                  style={[styles.body, styles.inset, { paddingBottom: insets.bottom + GUTTER }]}
+                >
+                  {header}
+                  {children}
+                </View>
+              </BottomSheetScrollView>
+            )}
+          </BottomSheet>
+        </View>
+      </KeyboardAvoidingView>
     </Portal>
   );
 }

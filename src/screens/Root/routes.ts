@@ -8,7 +8,14 @@ export type StageParams = ({ songId: string } | { setlistId: string; entryId: st
 
 export type Routes = {
   Tabs: undefined;
-  Editor: { songId?: string };
+  Editor: {
+    /** Absent for a new song. */
+    songId?: string;
+    /** The line of the song's text, counted from 0, to put the cursor on. */
+    line?: number;
+    /** Starts a new song from the clipboard. */
+    paste?: boolean;
+  };
   SetlistDetail: { setlistId: string };
   Paywall: { reason: PaywallReason };
   Stage: StageParams;
