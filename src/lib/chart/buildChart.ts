@@ -6,11 +6,11 @@ import { pitchOf, wrapOctave } from "@/lib/music/note";
 import type { Chart, ChartSymbol, ChordShape, SymbolPiece } from "./chart";
 import { capoLift, songKeyName, writtenKey, type ChartSource, type KeyAndCapo } from "./keyAndCapo";
 import { nameChord, numberChord, type Naming } from "./nameChord";
+import { isTransposingPart, partShift } from "./parts";
 
-/** How far a written chord is from what sounds, from what is fingered, and from what is shown. */
+/** How far a written chord is from what sounds, and from what the part reads. */
 interface Moves {
   sounding: number;
-  shape: number;
   shown: number;
 }
 
@@ -25,8 +25,8 @@ function shapeOf(
   soundsAs: string,
 ): ChordShape {
   return {
-    root: wrapOctave(pitchOf(root) + moves.shape),
-    bass: chord.bass === null ? null : wrapOctave(pitchOf(chord.bass) + moves.shape),
+    root: wrapOctave(pitchOf(root) + moves.shown),
+    bass: chord.bass === null ? null : wrapOctave(pitchOf(chord.bass) + moves.shown),
     suffix: fullSuffix(chord) + (chord.written.tail.length > 1 ? chord.written.tail : ""),
     name,
     soundsAs,
@@ -35,7 +35,7 @@ function shapeOf(
 
 function drawSymbol(symbol: SongSymbol, moves: Moves, naming: Naming): ChartSymbol {
   const { names, part } = naming.notation;
-  const capoOn = moves.sounding !== moves.shape;
+  const apart = moves.sounding !== moves.shown;
   const pieces: SymbolPiece[] = [];
   const chordShapes: ChordShape[] = [];
   for (const piece of symbol.pieces) {
@@ -44,13 +44,13 @@ function drawSymbol(symbol: SongSymbol, moves: Moves, naming: Naming): ChartSymb
       pieces.push({ role: untransposed ? "untransposed" : "mark", text: piece.text });
       continue;
     }
-    const name = nameChord(piece, moves.shape, naming);
-    const soundsAs = capoOn ? nameChord(piece, moves.sounding, naming) : name;
+    const name = nameChord(piece, moves.shown, naming);
+    const soundsAs = apart ? nameChord(piece, moves.sounding, naming) : name;
     if (piece.root !== null) chordShapes.push(shapeOf(piece, piece.root, moves, name, soundsAs));
     if (names === "nashville") pieces.push(...numberChord(piece, naming.key));
     else {
-      pieces.push({ role: "chord", text: part === "sounding" ? soundsAs : name });
-      if (capoOn && part === "both") pieces.push({ role: "sounding", text: ` ${soundsAs}` });
+      pieces.push({ role: "chord", text: name });
+      if (apart && part === "both") pieces.push({ role: "sounding", text: ` ${soundsAs}` });
     }
   }
   let text = "";
@@ -70,21 +70,17 @@ export function buildChart(
     ? writtenKey(parsed, song.writtenChords, keyAndCapo.original)
     : ANY_KEY;
   const toSounding = capoLift(parsed, song.writtenChords) + keyAndCapo.shift;
-  const toShown = notation.part === "sounding" ? toSounding : toSounding - keyAndCapo.capo;
+  const toShown = toSounding + partShift(notation.part, keyAndCapo.capo);
   let shifted = (parsed.openingMove + toShown) % 12 !== 0;
   const symbols = parsed.symbols.map((symbol): ChartSymbol => {
     const key = symbol.key ?? opening;
     const sounding = symbol.move + toSounding;
     const shown = symbol.move + toShown;
     shifted ||= shown % 12 !== 0;
-    if (symbol.pieces.length > 0) {
-      return drawSymbol(
-        symbol,
-        { sounding, shape: sounding - keyAndCapo.capo, shown },
-        { key, dialect, notation },
-      );
-    }
-    const text = songKeyName(parsed, shiftKey(key, sounding), notation);
+    if (symbol.pieces.length > 0)
+      return drawSymbol(symbol, { sounding, shown }, { key, dialect, notation });
+    const announced = isTransposingPart(notation.part) ? shown : sounding;
+    const text = songKeyName(parsed, shiftKey(key, announced), notation);
     return { text, pieces: [{ role: "chord", text }], chordShapes: [], uses: 0 };
   });
   return { lines: parsed.lines, symbols, shifted, fingerings: parsed.fingerings };

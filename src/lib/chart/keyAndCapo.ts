@@ -7,7 +7,7 @@ import type { Notation } from "@/lib/music/notation";
 import { wrapOctave } from "@/lib/music/note";
 
 export type ChartSource = Pick<SongFields, "key" | "defaultCapo" | "writtenChords">;
-type Reading = SongFields["writtenChords"];
+type WrittenChords = SongFields["writtenChords"];
 
 /** The key and capo in force. The keys are null only for a song with no key and no chords. */
 export interface KeyAndCapo {
@@ -16,6 +16,8 @@ export interface KeyAndCapo {
   guessed: boolean;
   override: Key | null;
   remembered: number;
+  /** The key that was picked for the entry, if the song's transpose has since moved it to another. */
+  driftedFrom: Key | null;
   /** The distance to the override plus the remembered transpose, from -11 to 11. */
   shift: number;
   sounding: Key | null;
@@ -24,16 +26,16 @@ export interface KeyAndCapo {
 }
 
 /** How far the text's own capo raises its written chords. */
-export function capoLift(parsed: ParsedSong, reading: Reading): number {
+export function capoLift(parsed: ParsedSong, reading: WrittenChords): number {
   return reading === "shapes" ? (parsed.fields.capo ?? 0) : 0;
 }
 
-function openingLift(parsed: ParsedSong, reading: Reading): number {
+function openingLift(parsed: ParsedSong, reading: WrittenChords): number {
   return parsed.openingMove + capoLift(parsed, reading);
 }
 
 /** The key that the text sounds in, named or guessed. */
-export function keyOfText(parsed: ParsedSong, reading: Reading): Key | null {
+export function keyOfText(parsed: ParsedSong, reading: WrittenChords): Key | null {
   const lift = openingLift(parsed, reading);
   const heard = parsed.key && shiftKey(parsed.key, lift);
   const named = lift === 0 || parsed.fields.key === null ? null : readKey(parsed.fields.key);
@@ -41,9 +43,19 @@ export function keyOfText(parsed: ParsedSong, reading: Reading): Key | null {
 }
 
 /** The key that the opening chords are written in, given the key that they sound in. */
-export function writtenKey(parsed: ParsedSong, reading: Reading, original: Key): Key {
+export function writtenKey(parsed: ParsedSong, reading: WrittenChords, original: Key): Key {
   const key = shiftKey(original, -openingLift(parsed, reading));
   return key !== original && parsed.key && isSameKey(key, parsed.key) ? parsed.key : key;
+}
+
+/** The key of the chords on screen, when they are `semitones` above the song's original key. */
+export function shownKey(
+  parsed: ParsedSong,
+  reading: WrittenChords,
+  original: Key,
+  semitones: number,
+): Key {
+  return shiftKey(writtenKey(parsed, reading, original), openingLift(parsed, reading) + semitones);
 }
 
 /** The shorter way from one tonic to another, from 5 down to 6 up. */
@@ -56,7 +68,7 @@ export function resolveKeyAndCapo(
   parsed: ParsedSong,
   song: ChartSource,
   remembered: Pick<PerfState, "transpose" | "capo">,
-  entry: Pick<SetlistEntry, "keyOverride" | "capoOverride"> | null,
+  entry: Pick<SetlistEntry, "keyOverride" | "pickedKey" | "capoOverride"> | null,
 ): KeyAndCapo {
   const stored = song.key === null ? null : readKey(song.key);
   const original = stored ?? keyOfText(parsed, song.writtenChords);
@@ -64,15 +76,16 @@ export function resolveKeyAndCapo(
   const step = original && wanted ? distance(original, wanted) : 0;
   const shift = (step + remembered.transpose) % 12 || 0;
   const capo = entry?.capoOverride ?? remembered.capo ?? song.defaultCapo;
-  const written = original && writtenKey(parsed, song.writtenChords, original);
-  const shapes =
-    written && shiftKey(written, openingLift(parsed, song.writtenChords) + shift - capo);
+  const shapes = original && shownKey(parsed, song.writtenChords, original, shift - capo);
   const heard = original && shiftKey(original, shift);
+  const picked = entry?.pickedKey ? readKey(entry.pickedKey) : null;
+  const drift = heard && picked ? distance(heard, picked) : 0;
   return {
     original,
     guessed: original !== null && stored === null && parsed.fields.key === null,
     override: original && wanted && shiftKey(original, step),
     remembered: remembered.transpose,
+    driftedFrom: original && drift !== 0 ? shiftKey(original, shift + drift) : null,
     shift,
     sounding: capo === 0 ? shapes : heard,
     capo,
@@ -85,6 +98,17 @@ export function overrideFor({ original, remembered }: KeyAndCapo, sounding: Key)
   if (!original) return null;
   const override = shiftKey(original, sounding.pitch - remembered - original.pitch);
   return override === original ? null : storedKey(override);
+}
+
+/**
+ * What an entry stores so that `picked` sounds, given the song's remembered transpose. The override
+ * is kept even when it is the song's own key, so that the entry holds if that key is changed.
+ */
+export function entryKeys(
+  picked: Key,
+  remembered: number,
+): Pick<SetlistEntry, "keyOverride" | "pickedKey"> {
+  return { keyOverride: storedKey(shiftKey(picked, -remembered)), pickedKey: storedKey(picked) };
 }
 
 /** As `keyName`, but names "as written" follow the song's own system, such as Sol or H. */

@@ -17,9 +17,14 @@ export interface Naming {
 
 const MINOR_SIGN = /^(?:min|mi|m(?!a)|m(?=add)|-)/;
 
-function withMusicSigns(name: string): string {
-  if (name.length === 1) return name;
-  return name.charAt(0) + name.slice(1).replace(/[#bB]/g, (sign) => (sign === "#" ? "♯" : "♭"));
+/** No word of a suffix has a b in it, so "m7b5" is safely drawn as "m7♭5". */
+function withMusicSigns(suffix: string): string {
+  return suffix.replaceAll("#", "♯").replaceAll("b", "♭");
+}
+
+/** A note's name as typed, with real signs: "bb" is b♭, and "SIB" is SI♭. */
+function typedName({ text }: WrittenNote): string {
+  return text.charAt(0) + withMusicSigns(text.slice(1).replace("B", "b"));
 }
 
 function nameNote(
@@ -30,7 +35,7 @@ function nameNote(
 ): string {
   const moved = moveNote(note, key, semitones, notation.spelling);
   if (notation.names !== "written") return writeNote(moved, alphabetFor(notation.names));
-  if (moved === note) return withMusicSigns(written.text);
+  if (moved === note) return typedName(written);
   return writeNote(
     moved,
     written.family === "solfege" ? dialect.solfege : dialect.letters,
@@ -41,23 +46,33 @@ function nameNote(
 /** Moves the root and the bass, and keeps the rest as typed. Numbers get letters here. */
 export function nameChord(chord: Chord, semitones: number, naming: Naming): string {
   const { written, root, bass } = chord;
-  const suffix = naming.notation.names === "written" ? written.suffix : fullSuffix(chord);
+  const suffix = withMusicSigns(
+    naming.notation.names === "written" ? written.suffix : fullSuffix(chord),
+  );
   const head =
     written.root && root !== null ? nameNote(root, written.root, semitones, naming) + suffix : "";
   if (!written.bass || bass === null) return head;
-  return head + written.link + nameNote(bass, written.bass, semitones, naming) + written.tail;
+  return (
+    head +
+    written.link +
+    nameNote(bass, written.bass, semitones, naming) +
+    withMusicSigns(written.tail)
+  );
 }
 
 /** A Nashville number. The sign for minor stays on the baseline, and the rest is raised. */
 export function numberChord(chord: Chord, key: Key): SymbolPiece[] {
   const { written, root, bass } = chord;
   const degree = (note: Note): string => writeDegree(intervalInKey(note, key));
-  const suffix = fullSuffix(chord);
+  const suffix = withMusicSigns(fullSuffix(chord));
   const minor = MINOR_SIGN.exec(suffix)?.[0] ?? "";
   const pieces: SymbolPiece[] = [
     { role: "chord", text: root === null ? "" : degree(root) + minor },
     { role: "raised", text: suffix.slice(minor.length) },
-    { role: "chord", text: bass === null ? "" : written.link + degree(bass) + written.tail },
+    {
+      role: "chord",
+      text: bass === null ? "" : written.link + degree(bass) + withMusicSigns(written.tail),
+    },
   ];
   return pieces.filter(({ text }) => text !== "");
 }

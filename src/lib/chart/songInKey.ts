@@ -7,7 +7,8 @@ import type { Notation } from "@/lib/music/notation";
 import { signed } from "@/lib/music/note";
 import { buildChart } from "./buildChart";
 import type { Chart } from "./chart";
-import { resolveKeyAndCapo, songKeyName, type KeyAndCapo } from "./keyAndCapo";
+import { resolveKeyAndCapo, shownKey, songKeyName, type KeyAndCapo } from "./keyAndCapo";
+import { partShift } from "./parts";
 
 /** A song as it is played, in a setlist or alone. The stage, the row, the shared text and the PDF all start here. */
 export interface SongInKey<Fields extends SongFields = Song> {
@@ -16,6 +17,8 @@ export interface SongInKey<Fields extends SongFields = Song> {
   entry: SetlistEntry | null;
   notation: Notation;
   keyAndCapo: KeyAndCapo;
+  /** The key of the chords that the part reads: the shapes, what sounds, or a horn's written key. */
+  partKey: Key | null;
   /** Names a key as this song's chart does. */
   nameOf: (key: Key) => string;
 }
@@ -27,11 +30,15 @@ export function putSongInKey<Fields extends SongFields>(
   notation: Notation,
 ): SongInKey<Fields> {
   const parsed = parsedOf(song);
+  const keyAndCapo = resolveKeyAndCapo(parsed, song, remembered, entry);
+  const { original, shift, capo } = keyAndCapo;
+  const toPart = shift + partShift(notation.part, capo);
   return {
     song,
     entry,
     notation,
-    keyAndCapo: resolveKeyAndCapo(parsed, song, remembered, entry),
+    keyAndCapo,
+    partKey: original && shownKey(parsed, song.writtenChords, original, toPart),
     nameOf: (key) => songKeyName(parsed, key, notation),
   };
 }

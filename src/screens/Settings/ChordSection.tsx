@@ -1,8 +1,11 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { PartChoices } from "@/components/PartSheet/PartChoices";
 import { Group } from "@/components/ui/Group";
 import { NAMING_SYSTEMS, SPELLINGS } from "@/lib/music/notation";
+import { changeSettings, useSettings } from "@/stores/settings";
 import { ChoiceSetting } from "./ChoiceSetting";
+import { Setting } from "./Setting";
 
 const SPELLING_SAMPLES = { sharp: "C♯ D♯ F♯ G♯ A♯", flat: "D♭ E♭ G♭ A♭ B♭" };
 const NAME_SAMPLES = {
@@ -14,8 +17,12 @@ const NAME_SAMPLES = {
 
 export function ChordSection(): ReactElement {
   const { t } = useTranslation();
+  const part = useSettings((settings) => settings.part);
   return (
     <Group label={t("settings.section.chords")}>
+      <Setting label={t("keys.part.label")} hint={t(`keys.partHint.${part}`)}>
+        <PartChoices value={part} onChange={(chosen) => changeSettings({ part: chosen })} />
+      </Setting>
       <ChoiceSetting
         name="notation"
         label={t("settings.notation.label")}
@@ -32,15 +39,6 @@ export function ChordSection(): ReactElement {
           value,
           label: t(`settings.names.${value}`),
           hint: value === "written" ? t("settings.names.writtenHint") : NAME_SAMPLES[value],
-        }))}
-      />
-      <ChoiceSetting
-        name="part"
-        label={t("settings.capo.label")}
-        options={(["guitar", "sounding", "both"] as const).map((value) => ({
-          value,
-          label: t(`settings.capo.${value}`),
-          hint: t(`settings.capo.${value}Hint`),
         }))}
       />
     </Group>

@@ -1,70 +1,7 @@
-import { useMemo, useState, type ReactElement } from "react";
-import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
-import { DiagramSheet } from "@/components/DiagramSheet";
-import { Sheet } from "@/components/ui/Sheet";
-import { SwitchRow } from "@/components/ui/SwitchRow";
-import { useNotation } from "@/hooks/useNotation";
-import type { ChordShape } from "@/lib/chart/chart";
-import { parsedOf } from "@/lib/chordpro/parsedOf";
-import { capoChoices } from "@/lib/stage/capoChoices";
-import { useSettings } from "@/stores/settings";
-import { CapoRow } from "./CapoRow";
-import { retune, type Tuning } from "./retune";
+import type { ReactElement } from "react";
+import { CapoSheet as Shared } from "@/components/CapoSheet";
+import { targetOf, type Tuning } from "./retune";
 
-interface CapoSheetProps {
-  tuning: Tuning;
-  onClose: () => void;
+export function CapoSheet(props: { tuning: Tuning; onClose: () => void }): ReactElement {
+  return <Shared {...targetOf(props.tuning)} onClose={props.onClose} />;
 }
-
-export function CapoSheet({ tuning, onClose }: CapoSheetProps): ReactElement {
-  const { t } = useTranslation();
-  const notation = useNotation();
-  const instrument = useSettings((settings) => settings.instrument);
-  const [keepShapes, setKeepShapes] = useState(false);
-  const [diagram, setDiagram] = useState<{ chordShape: ChordShape; fret: number } | null>(null);
-  const { song, keyAndCapo, nameOf } = tuning;
-  const choices = useMemo(
-    () => capoChoices(song, keyAndCapo, { notation, instrument, keepShapes }),
-    [song, keyAndCapo, notation, instrument, keepShapes],
-  );
-
-  return (
-    <>
-      <Sheet title={t(tuning.show ? "setlists.entry.capo" : "stage.capo.title")} onClose={onClose}>
-        <SwitchRow
-          label={t("stage.capo.keepShapes")}
-          hint={t("stage.capo.keepShapesHint")}
-          value={keepShapes}
-          onChange={setKeepShapes}
-        />
-        <View style={styles.frets}>
-          {choices.map((choice) => (
-            <CapoRow
-              key={choice.fret}
-              choice={choice}
-              selected={choice.fret === keyAndCapo.capo}
-              namesSound={keepShapes}
-              nameOf={nameOf}
-              onChord={(chordShape) => setDiagram({ chordShape, fret: choice.fret })}
-              onPick={() => {
-                retune(tuning, keepShapes ? choice.keyAndCapo.sounding : null, choice.fret);
-                onClose();
-              }}
-            />
-          ))}
-        </View>
-      </Sheet>
-      {diagram && (
-        <DiagramSheet
-          chordShapes={[diagram.chordShape]}
-          fingerings={parsedOf(song).fingerings}
-          capo={diagram.fret}
-          onClose={() => setDiagram(null)}
-        />
-      )}
-    </>
-  );
-}
-
-const styles = StyleSheet.create({ frets: { gap: 8 } });
