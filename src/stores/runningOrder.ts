@@ -1,5 +1,6 @@
 import { randomUUID } from "expo-crypto";
 import { plainEntry, withEntryAt, type SetlistEntry, type SetlistItem } from "@/lib/model/setlist";
+import { changeRequest, isRequest } from "./setInPlay";
 import { changeSetlist, findSetlist } from "./setlists";
 
 export type Overrides = Omit<SetlistEntry, "kind" | "id" | "songId">;
@@ -16,11 +17,16 @@ export function addEntry(setlistId: string, songId: string): Promise<boolean> {
   return changeEntries(setlistId, (entries) => [...entries, entry]);
 }
 
-export function changeEntry(
+/** Changes a saved entry, or the temporary entry of a request on stage. */
+export async function changeEntry(
   setlistId: string,
   entryId: string,
   patch: Partial<Overrides>,
 ): Promise<boolean> {
+  if (isRequest(entryId)) {
+    changeRequest(entryId, patch);
+    return true;
+  }
   return changeEntries(setlistId, (entries) =>
     entries.map((entry) => (entry.id === entryId ? { ...entry, ...patch } : entry)),
   );

@@ -1,49 +1,81 @@
-import { useNavigation } from "@react-navigation/native";
-import { useState, type ReactElement } from "react";
+import { CommonActions, useNavigation } from "@react-navigation/native";
+import { useEffect, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
 import { Sheet } from "@/components/ui/Sheet";
-import { useSong } from "@/hooks/useSong";
-import { songEntries } from "@/lib/model/setlist";
-import { markSetPlace, useSetInPlay } from "@/stores/setInPlay";
+import { describeBreak, setlistName } from "@/hooks/setlistWords";
+import { usePedal } from "@/hooks/usePedal";
+import { useEntrySong } from "@/hooks/useSongInKey";
+import { songEntries, type Setlist, type SetlistItem } from "@/lib/model/setlist";
+import { songNumbers, withRequests } from "@/lib/model/sets";
+import { leaveSet, useSetInPlay } from "@/stores/setInPlay";
 import { findSetlist } from "@/stores/setlists";
 
-/** After the app was killed mid-set, offers to go back to the song that was on stage. */
-export function ResumeOffer(): ReactElement | null {
+interface InterruptedSet {
+  setlist: Setlist;
+  item: SetlistItem;
+}
+
+function findInterruptedSet(): InterruptedSet | null {
+  const { place, requests } = useSetInPlay.getState();
+  const setlist = place && findSetlist(place.setlistId);
+  if (!setlist) return null;
+  const item = withRequests(setlist.entries, requests).find(({ id }) => id === place.entryId);
+  return item ? { setlist, item } : null;
+}
+
+function OfferSheet({
+  setlist,
+  item,
+  onDone,
+}: InterruptedSet & { onDone: () => void }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const [place, setPlace] = useState(() => useSetInPlay.getState().place);
-  const setlist = place && findSetlist(place.setlistId);
-  const index =
-    songEntries(setlist?.entries ?? []).findIndex(({ id }) => id === place?.entryId) ?? -1;
-  const song = useSong(songEntries(setlist?.entries ?? [])[index]?.songId);
-  if (!place || !setlist || !song) return null;
+  const { title } = useEntrySong(item.kind === "song" ? item : null);
+  const where = {
+    name: setlistName(setlist, t),
+    title: item.kind === "break" ? describeBreak(item, t) : (title ?? t("setlists.entry.missing")),
+    place: songNumbers(setlist.entries).get(item.id),
+    total: songEntries(setlist.entries).length,
+  };
 
-  function decline(): void {
-    setPlace(null);
-    markSetPlace(null);
+  /** Builds the screens that lead to the stage, so that Close and Back go where they would have gone. */
+  function accept(): void {
+    const setlistId = setlist.id;
+    const routes = [
+      { name: "Tabs", params: { screen: "Setlists" } },
+      { name: "SetlistDetail", params: { setlistId } },
+      { name: "Stage", params: { setlistId, entryId: item.id } },
+    ];
+    navigation.dispatch(CommonActions.reset({ index: routes.length - 1, routes }));
+    onDone();
   }
 
-  const where = {
-    name: setlist.name,
-    title: song.title,
-    place: index + 1,
-    total: setlist.entries.length,
-  };
+  function decline(): void {
+    leaveSet();
+    onDone();
+  }
+
+  // Either pedal accepts, since a stray press must not throw the place away.
+  usePedal(accept, true);
+
   return (
-    <Sheet title={t("stage.resume.title")} onClose={decline}>
-      <AppText>{t("stage.resume.where", where)}</AppText>
-      <Button
-        kind="primary"
-        icon="play"
-        label={t("stage.resume.accept")}
-        onPress={() => {
-          setPlace(null);
-          navigation.navigate("Stage", place);
-        }}
-      />
-      <Button label={t("stage.resume.decline")} onPress={decline} />
+    <Sheet title={t("set.resume.title")} onClose={decline}>
+      <AppText>{t(where.place ? "set.resume.atSong" : "set.resume.at", where)}</AppText>
+      <Button kind="primary" icon="play" label={t("set.resume.accept")} onPress={accept} />
+      <Button label={t("set.resume.decline")} onPress={decline} />
     </Sheet>
   );
+}
+
+/** After the app was killed mid-set, offers to go back to the line that was being read. */
+export function ResumeOffer(): ReactElement | null {
+  const [interrupted, setInterrupted] = useState(findInterruptedSet);
+  const [offered] = useState(interrupted !== null);
+  useEffect(() => {
+    // The stored place may be in a setlist that has gone since.
+    if (!offered) leaveSet();
+  }, [offered]);
+  return interrupted && <OfferSheet {...interrupted} onDone={() => setInterrupted(null)} />;
 }

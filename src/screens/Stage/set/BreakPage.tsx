@@ -1,0 +1,68 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { ScrollView, StyleSheet, View } from "react-native";
+import { AppText } from "@/components/ui/AppText";
+import { RoundButton } from "@/components/ui/RoundButton";
+import { Touchable } from "@/components/ui/Touchable";
+import { describeBreak, joinFacts } from "@/hooks/setlistWords";
+import { useEntrySong } from "@/hooks/useSongInKey";
+import { GUTTER, STAGE_TOUCH_TARGET } from "@/themes/metrics";
+import { describeKeyAndCapo } from "../describeKeyAndCapo";
+import type { StageQueue } from "./useStageQueue";
+
+interface BreakPageProps {
+  queue: StageQueue;
+  onClose: () => void;
+}
+
+/** What the stage shows during a break: its name, and the song to get ready for. */
+export function BreakPage({ queue, onClose }: BreakPageProps): ReactElement | null {
+  const { t } = useTranslation();
+  const { item, next } = queue.position ?? {};
+  const { title, songInKey } = useEntrySong(next?.kind === "song" ? next : null);
+  if (item?.kind !== "break") return null;
+  const note = joinFacts(songInKey?.song.note, songInKey?.entry?.note);
+  return (
+    <View testID="break-page" style={styles.fill}>
+      <ScrollView contentContainerStyle={styles.page}>
+        <AppText variant="heading" role="heading" ink="aside" style={styles.centred}>
+          {describeBreak(item, t)}
+        </AppText>
+        {title !== null && (
+          <Touchable style={styles.next} onPress={() => queue.step(1)}>
+            <AppText variant="label" ink="aside" style={styles.centred}>
+              {t("set.afterBreak")}
+            </AppText>
+            <AppText variant="title" ink="lyric" style={styles.centred}>
+              {title}
+            </AppText>
+            <AppText variant="title" ink="chord" style={styles.centred}>
+              {describeKeyAndCapo(songInKey, t)}
+            </AppText>
+            {note !== "" && (
+              <AppText ink="aside" style={[styles.centred, styles.note]}>
+                {note}
+              </AppText>
+            )}
+          </Touchable>
+        )}
+      </ScrollView>
+      <RoundButton
+        icon="close"
+        label={t("stage.close")}
+        size={STAGE_TOUCH_TARGET}
+        style={styles.close}
+        onPress={onClose}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  page: { flexGrow: 1, padding: GUTTER, justifyContent: "center", gap: 32 },
+  next: { gap: 6 },
+  centred: { textAlign: "center" },
+  note: { fontSize: 21, lineHeight: 27 },
+  close: { alignSelf: "flex-start", margin: 8 },
+});

@@ -1,0 +1,99 @@
+import type { TFunction } from "i18next";
+import { memo, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { AppText } from "@/components/ui/AppText";
+import { Icon } from "@/components/ui/Icon";
+import { Touchable } from "@/components/ui/Touchable";
+import { describeBreak, joinFacts } from "@/hooks/setlistWords";
+import { themedStyles } from "@/hooks/usePalette";
+import { useEntrySong } from "@/hooks/useSongInKey";
+import { songEntries } from "@/lib/model/setlist";
+import { GUTTER, STAGE_TOUCH_TARGET } from "@/themes/metrics";
+import { describeKeyAndCapo } from "../describeKeyAndCapo";
+import type { SetPosition } from "./useStageQueue";
+
+const FONT_SIZE = 16;
+const LINE_HEIGHT = 21;
+const PADDING = 3;
+
+/** The bar's height while the next song has no note. A note adds one line. */
+export function setBarHeight(growth: number): number {
+  return Math.max(STAGE_TOUCH_TARGET, 2 * (Math.round(LINE_HEIGHT * growth) + PADDING) + 1);
+}
+
+/** "3 / 12" for a song of the setlist. A request and a break have no number. */
+function describePlace({ setlist, item }: SetPosition, t: TFunction): string {
+  if (item.kind === "break") return t("set.break");
+  const entries = songEntries(setlist.entries);
+  const place = entries.findIndex(({ id }) => id === item.id) + 1;
+  return place === 0 ? t("set.request") : t("set.place", { place, total: entries.length });
+}
+
+interface SetBarProps {
+  position: SetPosition;
+  /** How much larger than usual the text is, so that it keeps up with the chart. */
+  growth: number;
+  onPress: () => void;
+}
+
+/** The place in the set and what comes next. A tap opens the running order. */
+export const SetBar = memo(function SetBar({
+  position,
+  growth,
+  onPress,
+}: SetBarProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { next, over } = position;
+  const { title, songInKey } = useEntrySong(next?.kind === "song" ? next : null);
+  const nextName = next?.kind === "break" ? describeBreak(next, t) : (title ?? "");
+  const note = joinFacts(songInKey?.song.note, songInKey?.entry?.note);
+  const ink = over ? "page" : "lyric";
+  const line = {
+    allowFontScaling: false,
+    style: { fontSize: FONT_SIZE * growth, lineHeight: Math.round(LINE_HEIGHT * growth) },
+  };
+  return (
+    <Touchable
+      testID="set-bar"
+      accessibilityHint={t("setlists.runningOrder")}
+      style={[styles.bar, { minHeight: setBarHeight(growth) }, over && styles.over]}
+      onPress={onPress}
+    >
+      <AppText variant="strong" ink={ink} allowFontScaling={false}>
+        {describePlace(position, t)}
+      </AppText>
+      <View testID={next ? "user-text" : undefined} aria-live="polite" style={styles.next}>
+        <AppText variant="control" ink={ink} numberOfLines={next ? 1 : 2} {...line}>
+          {next ? t("set.next", { title: nextName }) : t(over ? "set.over" : "set.last")}
+        </AppText>
+        {next?.kind === "song" && (
+          <AppText variant="control" ink="chord" numberOfLines={1} {...line}>
+            {describeKeyAndCapo(songInKey, t) || " "}
+          </AppText>
+        )}
+        {note !== "" && (
+          <AppText ink="aside" numberOfLines={1} {...line}>
+            {note}
+          </AppText>
+        )}
+      </View>
+      <Icon name="up" ink={ink} />
+    </Touchable>
+  );
+});
+
+const useStyles = themedStyles((palette) => ({
+  bar: {
+    paddingHorizontal: GUTTER,
+    paddingVertical: PADDING,
+    borderTopWidth: 1,
+    borderTopColor: palette.outline,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 14,
+  },
+  over: { backgroundColor: palette.chord },
+  next: { flex: 1 },
+}));
