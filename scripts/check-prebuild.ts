@@ -93,6 +93,33 @@ function checkIos(project: string): void {
   console.log("iOS: the only usage text is the development launcher's, which a release strips.");
 }
 
+/** Built with the iOS 27 SDK, an app that has no scene manifest stops at launch. */
+function checkSceneLifeCycle(project: string): void {
+  const folder = join(project, "ios/ChordChartSongbook");
+  assert.match(
+    read(folder, "Info.plist"),
+    /<key>UIApplicationSceneManifest<.*<key>UISceneDelegateClassName<\/key>\s*<string>EXExpoAppSceneDelegate</s,
+  );
+  const delegate = read(folder, "AppDelegate.swift");
+  assert.match(delegate, /class AppDelegate: ExpoAppDelegate, ExpoReactNativeFactoryProvider/);
+  assert.doesNotMatch(delegate, /startReactNative/);
+  assert.match(linking(project, "resolve", "apple"), /PlainTypingSubscriber/);
+  console.log("iOS: the app starts from a scene.");
+}
+
+/** A right-to-left phone would mirror the cells of a lyric. */
+function checkText(project: string): void {
+  const android = join(project, "android/app/src/main");
+  const plist = read(project, "ios/ChordChartSongbook/Info.plist");
+  assert.match(read(android, "res/values/strings.xml"), /ExpoLocalization_supportsRTL[^>]*>false</);
+  assert.match(plist, /ExpoLocalization_supportsRTL<\/key>\s*<false/);
+  for (const font of ["NotoSansJP_500Medium.ttf", "NotoSansJP_700Bold.ttf"]) {
+    assert.ok(existsSync(join(android, "assets/fonts", font)), `Android lacks ${font}.`);
+    assert.ok(plist.includes(font), `iOS lacks ${font}.`);
+  }
+  console.log("Text runs left to right, and the Japanese fonts are part of both apps.");
+}
+
 inTemporaryFolder((project) => {
   for (const input of INPUTS) cpSync(input, join(project, input), { recursive: true });
   symlinkSync(resolve("node_modules"), join(project, "node_modules"));
@@ -100,4 +127,6 @@ inTemporaryFolder((project) => {
   checkLinks(project);
   checkAndroid(project);
   checkIos(project);
+  checkSceneLifeCycle(project);
+  checkText(project);
 });

@@ -1,17 +1,39 @@
 import { useLocales } from "expo-localization";
 import { hide as hideSplash } from "expo-splash-screen";
 import { useEffect, useState } from "react";
+import { loadBundledFonts } from "@/services/fonts";
+import { applySystemTheme } from "@/services/systemTheme";
+import { loadEntitlement } from "@/stores/entitlement";
+import { loadInsights } from "@/stores/insights";
+import { usePerfStates } from "@/stores/perfStates";
+import { useSetInPlay } from "@/stores/setInPlay";
+import { loadSetlists } from "@/stores/setlists";
 import { applyLanguage, useSettings } from "@/stores/settings";
-import { startUp } from "@/stores/startUp";
+import { loadSongs } from "@/stores/songs";
 
-/** Loads the app, and keeps its language in step from then on. True once a frame can be drawn. */
+/** Everything that the first frame needs. A part that fails reports itself and stops no other. */
+async function startUp(): Promise<void> {
+  await Promise.allSettled([
+    loadBundledFonts(),
+    useSettings.load().then(applyLanguage).then(loadSongs),
+    usePerfStates.load(),
+    useSetInPlay.load(),
+    loadEntitlement(),
+    loadInsights(),
+    loadSetlists(),
+  ]);
+}
+
+/** Loads the app, and keeps its language and theme in step from then on. True once a frame can be drawn. */
 export function useStartUp(): boolean {
   const [ready, setReady] = useState(false);
   const phoneLocales = useLocales();
   const choice = useSettings((settings) => settings.language);
+  const theme = useSettings((settings) => settings.theme);
 
   useEffect(() => void startUp().then(() => setReady(true)), []);
   useEffect(() => applyLanguage(), [phoneLocales, choice]);
+  useEffect(() => applySystemTheme(theme), [theme]);
   useEffect(() => (ready ? hideSplash() : undefined), [ready]);
   return ready;
 }

@@ -1,8 +1,14 @@
 import { loadAsync } from "expo-font";
-import type { Face } from "@/lib/layout/faces";
 import { FONT_ASSET, FONT_FAMILY } from "@/themes/fonts";
 
+const LATIN_FACES = ["regular", "bold", "italic", "boldItalic", "mono"] as const;
+
+/**
+ * The Japanese fonts are 11 MB, and loading them here would hash them at every launch. `app.json`
+ * builds them into the app instead, and the system opens each when a text first needs it.
+ */
 export function loadBundledFonts(): Promise<void> {
-  const faces = Object.keys(FONT_FAMILY) as Face[];
-  return loadAsync(Object.fromEntries(faces.map((face) => [FONT_FAMILY[face], FONT_ASSET[face]])));
+  return loadAsync(
+    Object.fromEntries(LATIN_FACES.map((face) => [FONT_FAMILY[face], FONT_ASSET[face]])),
+  );
 }

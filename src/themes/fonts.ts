@@ -1,5 +1,5 @@
 import { NotoSansJP_500Medium } from "@expo-google-fonts/noto-sans-jp/500Medium";
-import { NotoSansJP_700Bold } from "@expo-google-fonts/noto-sans-jp/700Bold";
+import { Platform } from "react-native";
 import type { Face } from "@/lib/layout/faces";
 
 /**
@@ -12,10 +12,12 @@ export const FONT_FAMILY: Record<Face, string> = {
   italic: "Songbook-Italic",
   boldItalic: "Songbook-BoldItalic",
   mono: "Songbook-Mono",
-  japanese: "NotoSansJP-Medium",
-  japaneseBold: "NotoSansJP-Bold",
+  // These two are built into the app. Android knows such a font by its file, and iOS by its own name.
+  japanese: Platform.OS === "android" ? "NotoSansJP_500Medium" : "NotoSansJP-Medium",
+  japaneseBold: Platform.OS === "android" ? "NotoSansJP_700Bold" : "NotoSansJP-Bold",
 };
 
+/** The files that are loaded at run time or put into a PDF, which has one Japanese weight only. */
 export const FONT_ASSET: Record<Face, number> = {
   regular: require("@assets/fonts/Songbook-Regular.otf"),
   bold: require("@assets/fonts/Songbook-Bold.otf"),
@@ -23,5 +25,5 @@ export const FONT_ASSET: Record<Face, number> = {
   boldItalic: require("@assets/fonts/Songbook-BoldItalic.otf"),
   mono: require("@assets/fonts/Songbook-Mono.otf"),
   japanese: NotoSansJP_500Medium,
-  japaneseBold: NotoSansJP_700Bold,
+  japaneseBold: NotoSansJP_500Medium,
 };

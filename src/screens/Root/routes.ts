@@ -15,6 +15,8 @@ export type Routes = {
     line?: number;
     /** Starts a new song from the clipboard. */
     paste?: boolean;
+    /** An unsaved draft to carry on with. */
+    draftId?: string;
   };
   SetlistDetail: { setlistId: string };
   Paywall: { reason: PaywallReason };

@@ -1,0 +1,7 @@
+import { Appearance } from "react-native";
+import type { Settings } from "@/lib/model/settings";
+
+/** Gives the app's theme to what the system draws: the navigation bar, pickers and the keyboard. */
+export function applySystemTheme(theme: Settings["theme"]): void {
+  Appearance.setColorScheme(theme === "system" ? "unspecified" : theme);
+}
