@@ -1,4 +1,5 @@
 import { pedalKeys } from "@modules/pedal-keys";
+import { ANY_KEY } from "@/lib/stage/pedalKeys";
 
 const claims = new Set<{ keys: readonly string[] }>();
 
@@ -13,7 +14,7 @@ function takeClaimedKeys(): void {
 export function listenForKeys(keys: readonly string[], onKey: (key: string) => void): () => void {
   const claim = { keys };
   const subscription = pedalKeys?.addListener("onKey", ({ key }) => {
-    if (keys.includes(key)) onKey(key);
+    if (keys.includes(key) || keys.includes(ANY_KEY)) onKey(key);
   });
   claims.add(claim);
   takeClaimedKeys();

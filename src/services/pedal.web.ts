@@ -1,3 +1,5 @@
+import { ANY_KEY } from "@/lib/stage/pedalKeys";
+
 function keyName({ key }: KeyboardEvent): string {
   if (key === " ") return "Space";
   return key.length === 1 ? key.toUpperCase() : key;
@@ -15,11 +17,14 @@ export function listenForKeys(keys: readonly string[], onKey: (key: string) => v
   function take(event: KeyboardEvent): void {
     if (isTyping(event) || event.ctrlKey || event.altKey || event.metaKey) return;
     const key = keyName(event);
-    if (!keys.includes(key)) return;
-    // The release is taken too, or Space would also press whichever button has the focus.
-    event.preventDefault();
-    event.stopPropagation();
-    if (event.type === "keydown" && !event.repeat) onKey(key);
+    const taken = key !== ANY_KEY && keys.includes(key);
+    if (taken) {
+      // The release is taken too, or Space would also press whichever button has the focus.
+      event.preventDefault();
+      event.stopPropagation();
+    }
+    const pressed = event.type === "keydown" && !event.repeat;
+    if (pressed && (taken || keys.includes(ANY_KEY))) onKey(key);
   }
 
   window.addEventListener("keydown", take, true);

@@ -27,3 +27,6 @@ export const PEDAL_KEYS: readonly string[] = [
 export function isNamedKey(key: string): key is NamedKey {
   return NAMED_KEYS.some((named) => named === key);
 }
+
+/** Among the keys listened for, this also reports every other key, and leaves it to the system. */
+export const ANY_KEY = "*";

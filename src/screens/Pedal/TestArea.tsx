@@ -5,6 +5,8 @@ import Animated, { FadeIn } from "react-native-reanimated";
 import { AppText } from "@/components/ui/AppText";
 import { Card } from "@/components/ui/Card";
 import { Group } from "@/components/ui/Group";
+import { useSpoken } from "@/hooks/useSpoken";
+import { PEDAL_KEYS } from "@/lib/stage/pedalKeys";
 import { actionFor, type PedalMapping } from "@/lib/stage/pedalMapping";
 import { GUTTER } from "@/themes/metrics";
 import { keyLabel } from "./keyLabel";
@@ -23,6 +25,11 @@ interface TestAreaProps {
 export function TestArea({ press, mapping }: TestAreaProps): ReactElement {
   const { t } = useTranslation();
   const action = press && actionFor(mapping, press.key);
+  const usable = press !== null && PEDAL_KEYS.includes(press.key);
+  const job = t(
+    action ? `pedal.action.${action}` : usable ? "pedal.test.unused" : "pedal.test.unusable",
+  );
+  useSpoken(press && `${keyLabel(t, press.key)}. ${job}`);
   return (
     <Group label={t("pedal.test.label")}>
       <Card role="status" aria-live="polite" style={styles.card}>
@@ -31,8 +38,8 @@ export function TestArea({ press, mapping }: TestAreaProps): ReactElement {
             <AppText variant="heading" style={styles.centred}>
               {keyLabel(t, press.key)}
             </AppText>
-            <AppText ink="faintInk" style={styles.centred}>
-              {action ? t(`pedal.action.${action}`) : t("pedal.test.unused")}
+            <AppText ink={usable ? "faintInk" : "danger"} style={styles.centred}>
+              {job}
             </AppText>
           </Animated.View>
         ) : (

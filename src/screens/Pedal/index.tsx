@@ -10,7 +10,7 @@ import { Page, PageScroll } from "@/components/ui/Page";
 import { Sheet } from "@/components/ui/Sheet";
 import { useKeys } from "@/hooks/useKeys";
 import { usePedalMapping } from "@/hooks/usePedal";
-import { PEDAL_KEYS } from "@/lib/stage/pedalKeys";
+import { ANY_KEY, PEDAL_KEYS } from "@/lib/stage/pedalKeys";
 import {
   assignKey,
   DEFAULT_MAPPING,
@@ -26,11 +26,14 @@ import { changeSettings } from "@/stores/settings";
 import { keyLabel } from "./keyLabel";
 import { TestArea, type Press } from "./TestArea";
 
+const EVERY_KEY = [...PEDAL_KEYS, ANY_KEY];
+
 export function PedalScreen({ navigation }: RouteProps<"Pedal">): ReactElement {
   const { t } = useTranslation();
   const mapping = usePedalMapping();
   const [press, setPress] = useState<Press | null>(null);
   const [assigning, setAssigning] = useState<PedalAction | null>(null);
+  const [refused, setRefused] = useState<string | null>(null);
 
   function finishAssigning(changed: PedalMapping): void {
     changeSettings(changed);
@@ -40,10 +43,12 @@ export function PedalScreen({ navigation }: RouteProps<"Pedal">): ReactElement {
   function receive(key: string): void {
     lightHaptic();
     setPress((last) => ({ key, serial: (last?.serial ?? 0) + 1 }));
-    if (assigning) finishAssigning(assignKey(mapping, assigning, key));
+    const usable = PEDAL_KEYS.includes(key);
+    setRefused(usable ? null : key);
+    if (assigning && usable) finishAssigning(assignKey(mapping, assigning, key));
   }
 
-  useKeys(PEDAL_KEYS, receive, useIsFocused());
+  useKeys(EVERY_KEY, receive, useIsFocused());
 
   function keysText(action: PedalAction): string {
     const labels = keysFor(mapping, action).map((key) => keyLabel(t, key));
@@ -62,7 +67,10 @@ export function PedalScreen({ navigation }: RouteProps<"Pedal">): ReactElement {
               title={t(`pedal.action.${action}`)}
               detail={keysText(action)}
               trailing={<Icon name="edit" ink="faintInk" />}
-              onPress={() => setAssigning(action)}
+              onPress={() => {
+                setRefused(null);
+                setAssigning(action);
+              }}
             />
           ))}
         </Group>
@@ -75,6 +83,11 @@ export function PedalScreen({ navigation }: RouteProps<"Pedal">): ReactElement {
       {assigning && (
         <Sheet title={t(`pedal.action.${assigning}`)} onClose={() => setAssigning(null)}>
           <AppText>{t("pedal.pressNow")}</AppText>
+          {refused && (
+            <AppText role="alert" ink="danger">
+              {[refused, t("pedal.test.unusable")].join(" · ")}
+            </AppText>
+          )}
           <Button
             label={assigning === "scroll" ? t("pedal.noKey") : t("pedal.useDefaults")}
             onPress={() => finishAssigning(unassign(mapping, assigning))}

@@ -1,6 +1,6 @@
 /** @jest-environment jsdom */
 import { readFileSync } from "node:fs";
-import { NAMED_KEYS, PEDAL_KEYS } from "@/lib/stage/pedalKeys";
+import { ANY_KEY, NAMED_KEYS, PEDAL_KEYS } from "@/lib/stage/pedalKeys";
 import { listenForKeys } from "../pedal.web";
 
 const ANDROID = "android/src/main/java/app/chordchart/pedalkeys";
@@ -73,6 +73,14 @@ describe("the web listener", () => {
   test("leaves unmapped keys and shortcuts alone", () => {
     const events = [{ key: "End" }, { key: "ArrowLeft", altKey: true }];
     expect(heard(events, document.body, ["ArrowLeft"])).toEqual({ reported: [], passedOn: 2 });
+  });
+
+  test("reports any key when asked to, and takes only those listed", () => {
+    const events = [{ key: "." }, { key: "F5" }, { key: "*" }, { key: "End" }];
+    expect(heard(events, document.body, ["End", ANY_KEY])).toEqual({
+      reported: [".", "F5", "*", "End"],
+      passedOn: 3,
+    });
   });
 
   test.each(["input", "textarea"])("leaves every key to an %s", (tag) => {
