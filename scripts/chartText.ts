@@ -17,7 +17,11 @@ function writeSymbol({ text, pieces, bare }: ChartSymbol): string {
   return `[${chordless ? starChordlike(text) : text}]`;
 }
 
-function writeLine({ kind, segments, section }: ChartLine, symbols: ChartSymbol[]): string[] {
+/** One string for a line, and one for each string of a tab. */
+export function writeLine(
+  { kind, segments, section }: ChartLine,
+  symbols: ChartSymbol[],
+): string[] {
   if (kind === "tab") {
     return segments.map(({ text }) =>
       text.replace(/\[([^[\]]*)\]/g, (_, inner: string) => `[${starChordlike(inner)}]`),
@@ -31,7 +35,20 @@ function writeLine({ kind, segments, section }: ChartLine, symbols: ChartSymbol[
   return [`${section ? SECTION_NAMES[section] : ""} ${parts.join("")}`.trim()];
 }
 
+function isFlagged({ kind, segments }: ChartLine, { symbols, shifted }: Chart): boolean {
+  if (kind === "tab") return shifted;
+  return segments.some(({ symbol }) =>
+    symbols[symbol]?.pieces.some(({ role }) => role === "untransposed"),
+  );
+}
+
 /** Each line that the stage shows, unwrapped, with its chords in brackets. */
-export function chartText({ lines, symbols }: Chart): { lines: string[] } {
-  return { lines: lines.flatMap((line) => writeLine(line, symbols)) };
+export function chartText(chart: Chart): { lines: string[]; flagged: number[] } {
+  const written = chart.lines.flatMap((line) =>
+    writeLine(line, chart.symbols).map((text) => ({ text, flagged: isFlagged(line, chart) })),
+  );
+  return {
+    lines: written.map(({ text }) => text),
+    flagged: written.flatMap(({ flagged }, index) => (flagged ? [index] : [])),
+  };
 }

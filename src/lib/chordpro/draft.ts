@@ -53,7 +53,13 @@ export class Draft {
   }
 
   add(kind: LineKind, segments: Segment[], section: SectionKind | null = null): void {
-    this.lines.push({ kind, segments, inChorus: this.chorusStart !== null, section });
+    this.lines.push({
+      kind,
+      segments,
+      inChorus: this.chorusStart !== null,
+      section,
+      sourceLine: this.at,
+    });
   }
 
   /** A label stays with its first line, so no gap follows it. */

@@ -1,6 +1,15 @@
 export const NO_SYMBOL = -1;
 export const BOLD = 1;
 export const ITALIC = 2;
+export const HIGHLIGHT = 4;
+
+/** Where a symbol is typed in the song's stored text, without its brackets: `body.slice(start, end)`. */
+export interface SourcePlace {
+  start: number;
+  end: number;
+  /** It stands in a row of chords, whose columns say which syllable each belongs to. */
+  aboveWords: boolean;
+}
 
 /** A run of text, and the chord or mark that starts with it. */
 export interface Segment {
@@ -8,8 +17,10 @@ export interface Segment {
   symbol: number;
   /** May be empty. Outside tabs its only white space is the plain space. */
   text: string;
-  /** BOLD and ITALIC, as bits. */
+  /** BOLD, ITALIC and HIGHLIGHT, as bits. */
   style: number;
+  /** Absent where there is no symbol, and on a key change. */
+  source?: SourcePlace;
 }
 
 /** The sections that the app names itself, in the user's language, when the text gives no label. */
@@ -32,4 +43,6 @@ export interface ChartLine {
   inChorus: boolean;
   /** On a label that the app supplies. Segments beside it hold its number, as in "Verse 2". */
   section: SectionKind | null;
+  /** Its line in the stored text, counted from 0. Words under a row of chords give the row's line. */
+  sourceLine: number;
 }

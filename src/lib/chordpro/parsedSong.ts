@@ -1,5 +1,6 @@
 import type { SongFields } from "@/lib/model/song";
 import type { Chord, Dialect } from "@/lib/music/dialect";
+import type { Harmony } from "@/lib/music/guessKey";
 import type { Key } from "@/lib/music/key";
 import type { Remark } from "@/lib/music/readWord";
 import type { ChartLine } from "./lines";
@@ -15,6 +16,56 @@ export interface TextFields {
   capo: number | null;
 }
 
+/** What the text says about the song that is neither a field nor part of the chart. */
+export interface TextDetails {
+  subtitle: string | null;
+  copyright: string | null;
+  /** "Book", "Original Key", "Composer" and so on, named as the text names them. A footer has no name. */
+  others: { name: string; value: string }[];
+}
+
+export const SECTION_ROLES = [
+  "intro",
+  "verse",
+  "prechorus",
+  "chorus",
+  "bridge",
+  "instrumental",
+  "solo",
+  "tag",
+  "outro",
+  "other",
+] as const;
+export type SectionRole = (typeof SECTION_ROLES)[number];
+
+/** A stretch of the song with one key and one `{transpose}`. */
+export interface KeyRegion {
+  /** The key that its chords are written in, or null for the song's opening key. */
+  key: Key | null;
+  move: number;
+}
+
+export interface Section {
+  /** What a stored order holds. `arrangeSong` finds the section by it even after the text is edited. */
+  id: string;
+  /** An unlabelled stanza is a verse if it has words, and else an intro or an instrumental. */
+  kind: SectionRole;
+  /** The author's label. Empty if there is none, or if the app supplies one for `{soc}` or the like. */
+  label: string;
+  /** The number in its label. A verse that has none is counted, if the song has several. */
+  number: number | null;
+  /** Its first words, to tell it by. */
+  opening: string;
+  /** Its label, if it has one, and what follows. */
+  lines: ChartLine[];
+  /** The gap, remarks and rules between it and the section before. A repeat leaves them out. */
+  lead: ChartLine[];
+  /** Indexes into `keyRegions`. `playedIn` differs from `writtenIn` for a repeat after a key change. */
+  writtenIn: number;
+  playedIn: number;
+  endsIn: number;
+}
+
 /** A distinct bracket or unbracketed chord. With no pieces, it announces a new key. */
 export interface SongSymbol {
   pieces: (Chord | Remark)[];
@@ -22,6 +73,8 @@ export interface SongSymbol {
   bare: boolean;
   /** The key that it is written in, or null for the song's opening key. */
   key: Key | null;
+  /** The key that its section has plainly moved to, unannounced. It decides spelling, not numbers. */
+  spellingKey: Key | null;
   /** The semitones that the text itself moves it by. */
   move: number;
   uses: number;
@@ -30,7 +83,18 @@ export interface SongSymbol {
 /** A song's text, read once. Nothing in it depends on the key, capo or notation in force. */
 export interface ParsedSong {
   fields: TextFields;
+  details: TextDetails;
   lines: ChartLine[];
+  /** Remarks and tabs above the first section and below the last. They stay there in any order. */
+  preamble: ChartLine[];
+  postscript: ChartLine[];
+  /** Each section once, as the text has them. `arrangeSong` puts them in playing order. */
+  sections: Section[];
+  /** The sections' ids in the text's own order: its flow, else as written, with its repeats. */
+  order: string[];
+  keyRegions: KeyRegion[];
+  /** What the chords in the opening key say about it. */
+  harmony: Harmony;
   symbols: SongSymbol[];
   dialect: Dialect;
   /** The key that the opening chords are written in. It is a guess when `fields.key` is null. */

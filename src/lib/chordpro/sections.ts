@@ -110,7 +110,13 @@ function repeatLine(draft: Draft, line: ChartLine): ChartLine {
     return { symbol: symbol === NO_SYMBOL ? symbol : draft.table.useAgain(symbol), text, style };
   });
   draft.recalledSize += SEGMENT_SIZE;
-  return { kind: line.kind, segments, inChorus: true, section: line.section };
+  return {
+    kind: line.kind,
+    segments,
+    inChorus: true,
+    section: line.section,
+    sourceLine: line.sourceLine,
+  };
 }
 
 /** Writes out the chorus of that label, else the last one, in the key in force here. */

@@ -22,6 +22,7 @@ export function settleSymbols({ symbols, played }: SymbolTable, dialect: Dialect
     pieces: pieces.map((piece) => (piece.kind === "chord" ? settleChord(piece, dialect) : piece)),
     bare,
     key: null,
+    spellingKey: null,
     move: 0,
     uses: 0,
   }));

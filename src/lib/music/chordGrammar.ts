@@ -1,5 +1,6 @@
 import { LETTER_RANGES } from "./characters";
 import { NOTE_PATTERN, readNote, type WrittenNote } from "./readNote";
+import { SUFFIX_WORD_PATTERN } from "./suffixes";
 
 /** A chord as typed. Its text is root + suffix + link + bass + tail. */
 export interface WrittenChord {
@@ -17,17 +18,11 @@ export interface WrittenChord {
 }
 
 const NEXT_NOTE = "[A-H]|Re|RE|Mi|MI|Sol|SOL|La|LA|Si|SI";
-const QUALITY_WORD = [
-  "[Mm]aj(?:or)?|MAJ|[Mm]in(?:or)?|MIN|[Dd]im|DIM|[Aa]ug|AUG|[Ss]us|SUS|[Aa]dd|ADD|alt",
-  "aum|dis(?=\\d)|moll|dur|verm",
-  "(?:ma|Ma|MA|dom|ad|no|omit|j|s)(?=[#b♯♭]?\\d)",
-].join("|");
 const ATOM = [
-  QUALITY_WORD,
-  "mi(?![a-z])|[mM]",
+  SUFFIX_WORD_PATTERN,
   String.raw`\d(?![xX](?!\d))(?:rd|th|[#b♯♭](?!\d))?`,
   String.raw`[#b♯♭](?=\d)|(?<=#)b`,
-  "[+Δ△∆^º°˚øØ²⁴⁵⁶⁷⁹]",
+  "[²⁴⁵⁶⁷⁹]",
   `[-−–](?![-−–>]|${NEXT_NOTE})`,
   String.raw`/(?=[#b♯♭+-]?\d|maj|M7|add|sus)`,
 ].join("|");

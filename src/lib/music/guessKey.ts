@@ -32,6 +32,7 @@ const IN_MINOR = {
 const OPENS_ON_TONIC = 2;
 const CLOSES_ON_TONIC = 0.7;
 const MOST_FOREIGN_SHARE = 0.1;
+const PLAINLY_WORSE = 6;
 
 /** A diminished chord or a lone bass could belong to any key, so it counts only when nothing else does. */
 const HARDLY_ANY = 1e-6;
@@ -89,15 +90,21 @@ export function fitsKey({ triads }: Harmony, key: Key): boolean {
   );
 }
 
-/** The likeliest key among those whose own chord is played, spelt as that chord is. */
+/** The keys whose own chord is played, the likeliest first, each spelt as that chord is. */
+export function rankKeys(harmony: Harmony): Key[] {
+  return harmony.triads
+    .map((triad) => ({ triad, score: scoreKey(harmony, triad) }))
+    .sort((one, other) => other.score - one.score)
+    .map(({ triad }) => keyOf(simplify(triad.root), triad.minor));
+}
+
+/** Whether a key is plainly not that of the chords: D over G C D Em is possible, and B♭ is not. */
+export function clashesWithKey(harmony: Harmony, key: Key): boolean {
+  const [best] = rankKeys(harmony);
+  if (!best || fitsKey(harmony, key)) return false;
+  return scoreKey(harmony, best) - scoreKey(harmony, key) > PLAINLY_WORSE;
+}
+
 export function guessKey(harmony: Harmony): Key | null {
-  let best: Triad | null = null;
-  let bestScore = -Infinity;
-  for (const triad of harmony.triads) {
-    const score = scoreKey(harmony, triad);
-    if (score <= bestScore) continue;
-    best = triad;
-    bestScore = score;
-  }
-  return best && keyOf(simplify(best.root), best.minor);
+  return rankKeys(harmony)[0] ?? null;
 }

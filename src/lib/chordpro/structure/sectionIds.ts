@@ -1,0 +1,77 @@
+import type { Section } from "../parsedSong";
+
+/*
+ * An id holds three clues, as in "chorus:2:row it home": the section's name, its place among the
+ * sections of that name, and its first words. An edit seldom changes more than one of them.
+ */
+
+interface Clues {
+  name: string;
+  place: string;
+  words: string;
+}
+
+const NOT_A_WORD = /[\s!-/:-@[-`{-~’“”¡¿、。]+/g;
+const MAX_WORDS_LENGTH = 32;
+/** The share of letter pairs that two openings must have in common to count as the same words. */
+const SIMILAR = 0.6;
+
+function plain(text: string): string {
+  return text.toLowerCase().replace(NOT_A_WORD, " ").trim();
+}
+
+export function sectionId(name: string, place: number, opening: string): string {
+  const words = plain(opening).slice(0, MAX_WORDS_LENGTH);
+  return `${plain(name)}:${place}:${words.replace(/[\ud800-\udbff]$/, "")}`;
+}
+
+function cluesIn(id: string): Clues {
+  const [name = "", place = "", words = ""] = id.split(":");
+  return { name, place, words };
+}
+
+function areSimilar(one: string, other: string): boolean {
+  let shared = 0;
+  for (let at = 0; at < one.length - 1; at++) if (other.includes(one.slice(at, at + 2))) shared++;
+  return shared > SIMILAR * (one.length - 1);
+}
+
+/** From the surest match to the least sure. `alone` says that no other section has that name. */
+const MATCHES: ((old: Clues, now: Clues, alone: boolean) => boolean)[] = [
+  (old, now) => old.name === now.name && old.words === now.words,
+  (old, now) => old.words !== "" && old.words === now.words,
+  (old, now) =>
+    old.name === now.name && old.place === now.place && areSimilar(old.words, now.words),
+  (old, now, alone) => old.name !== "" && old.name === now.name && alone && old.place === "1",
+  (old, now) => old.name === now.name && areSimilar(old.words, now.words),
+];
+
+/** The section that each stored id now means. An id whose section has gone is left out. */
+export function findSections(ids: string[], sections: Section[]): Map<string, Section> {
+  const unclaimed = new Map(sections.map((section) => [section.id, section]));
+  const found = new Map<string, Section>();
+  const claim = (id: string, section: Section | undefined): void => {
+    if (!section) return;
+    found.set(id, section);
+    unclaimed.delete(section.id);
+  };
+  for (const id of ids) claim(id, unclaimed.get(id));
+  const edited = [...new Set(ids)].filter((id) => !found.has(id));
+  if (edited.length === 0) return found;
+
+  const clues = new Map(sections.map((section) => [section, cluesIn(section.id)]));
+  const shared = new Set(
+    [...clues.values()].filter(({ place }) => place !== "1").map(({ name }) => name),
+  );
+  for (const matches of MATCHES) {
+    for (const id of edited.filter((each) => !found.has(each))) {
+      const old = cluesIn(id);
+      const section = [...unclaimed.values()].find((candidate) => {
+        const now = clues.get(candidate) as Clues;
+        return matches(old, now, !shared.has(now.name));
+      });
+      claim(id, section);
+    }
+  }
+  return found;
+}
