@@ -1,18 +1,26 @@
-import AsyncStorage from "@react-native-async-storage/async-storage";
 import * as v from "valibot";
 import { create, type StoreApi, type UseBoundStore } from "zustand";
-import { FORMAT, type Upgrade } from "@/lib/model/migrations";
+import { FORMAT, versionedSchema, type Upgrade } from "@/lib/model/migrations";
+import { readPreference, writePreference } from "@/services/preferences";
 import { announce } from "./notices";
 
 export type PersistedStore<T> = UseBoundStore<StoreApi<T>> & {
   /** Reads the stored state. Nothing is written before this has finished. */
   load: () => Promise<void>;
+  /** Writes the state now, and resolves to whether it was saved. */
+  save: () => Promise<boolean>;
 };
 
+const fieldsSchema = v.record(v.string(), v.unknown());
+
+/** The keys whose last save failed. A full disk is reported when the first one is added. */
+const unsavedKeys = new Set<string>();
+
 /**
- * A store that is kept in AsyncStorage under `key`, as `{ format, data }`. Text that is damaged or
- * from a newer version is copied to `<key>.unreadable` before anything replaces it. When storage
- * cannot be read at all, changes last for this run only.
+ * A store that is kept in the preferences under `key`, as `{ format, data }`. A field that is absent
+ * or damaged takes its value from `initial`, and the others stay. Text that could not be used whole
+ * is copied to `<key>.unreadable` before anything replaces it. When storage cannot be read at all,
+ * changes last for this run only.
  */
 export function persistedStore<T extends object>(
   key: string,
@@ -21,37 +29,47 @@ export function persistedStore<T extends object>(
   upgrade: Upgrade = (data) => data,
 ): PersistedStore<T> {
   const store = create<T>(() => initial);
-  const stored = v.pipe(
-    v.string(),
-    v.parseJson(),
-    v.object({ format: v.pipe(v.number(), v.maxValue(FORMAT)), data: v.unknown() }),
-    v.transform(({ format, data }) => (format < FORMAT ? upgrade(data) : data)),
-    schema,
-  );
   let writable = false;
-  let pending = false;
+  let scheduled = false;
 
-  function save(): void {
-    pending = false;
-    AsyncStorage.setItem(key, JSON.stringify({ format: FORMAT, data: store.getState() })).catch(
-      () => announce((t) => t("common.preferencesNotSaved"), "error"),
-    );
+  async function save(): Promise<boolean> {
+    scheduled = false;
+    if (!writable) return false;
+    try {
+      await writePreference(key, JSON.stringify({ format: FORMAT, data: store.getState() }));
+      unsavedKeys.delete(key);
+      return true;
+    } catch {
+      if (unsavedKeys.size === 0) announce((t) => t("common.preferencesNotSaved"), "error");
+      unsavedKeys.add(key);
+      return false;
+    }
   }
 
   // The write waits for the next task, so that a tap is painted first.
   store.subscribe(() => {
-    if (!writable || pending) return;
-    pending = true;
+    if (!writable || scheduled) return;
+    scheduled = true;
     setTimeout(save);
   });
 
+  /** Puts the usable fields in the store, and returns whether that was all of them. */
+  async function adopt(text: string): Promise<boolean> {
+    const { format, data } = v.parse(versionedSchema, text);
+    if (format > FORMAT) return false;
+    const fields = v.parse(fieldsSchema, format < FORMAT ? await upgrade(data) : data);
+    const { issues = [] } = v.safeParse(schema, { ...initial, ...fields });
+    for (const { path } of issues) delete fields[String(path?.[0].key)];
+    store.setState(v.parse(schema, { ...initial, ...fields }), true);
+    return issues.length === 0;
+  }
+
   async function read(): Promise<boolean> {
-    const text = await AsyncStorage.getItem(key);
-    const result = v.safeParse(stored, text);
-    if (result.success) store.setState(result.output, true);
-    else if (text !== null) await AsyncStorage.setItem(`${key}.unreadable`, text);
+    const text = await readPreference(key);
+    const whole = text === null || (await adopt(text).catch(() => false));
+    if (!whole) await writePreference(`${key}.unreadable`, text);
     writable = true;
-    return result.success || text === null;
+    return whole;
   }
 
   async function load(): Promise<void> {
@@ -60,5 +78,5 @@ export function persistedStore<T extends object>(
     if (!whole) announce((t) => t("common.preferencesNotRead"), "error");
   }
 
-  return Object.assign(store, { load });
+  return Object.assign(store, { load, save });
 }

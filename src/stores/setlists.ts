@@ -114,6 +114,20 @@ export function draftSetlist(name: string): string {
   return draft.id;
 }
 
+/** Adds a finished setlist, or replaces the one with its id. */
+export function putSetlist(setlist: Setlist): Promise<boolean> {
+  if (findSetlist(setlist.id)) put(setlist);
+  else useSetlists.setState(({ setlists }) => ({ setlists: [...setlists, setlist] }));
+  return saveSetlist(setlist.id);
+}
+
+/** Adds a setlist with these contents, such as a duplicate, and returns its id. */
+export function addSetlist({ name, venue, date, entries }: Required<SetlistChange>): string {
+  const id = draftSetlist(name);
+  void changeSetlist(id, { venue, date, entries });
+  return id;
+}
+
 export function discardIfUntouched(id: string): void {
   if (drafts.delete(id)) takeOut(id);
 }

@@ -5,6 +5,13 @@ import { BLANK_DETAILS } from "./song";
 /** The version of everything that the app stores. */
 export const FORMAT = 2;
 
+/** The JSON text of a document or a preference: its data, and the format that the data is in. */
+export const versionedSchema = v.pipe(
+  v.string(),
+  v.parseJson(),
+  v.object({ format: v.number(), data: v.optional(v.unknown()) }),
+);
+
 /** Turns data stored in an older format into today's. It throws on data that is damaged. */
 export type Upgrade = (data: unknown) => unknown;
 

@@ -12,6 +12,9 @@ export const summarySchema = v.object({
   title: v.string(),
   artist: v.string(),
   key: v.nullable(v.string()),
+  defaultCapo: v.number(),
+  durationSec: v.nullable(v.number()),
+  note: v.string(),
   /** From the chords, for a song that names no key. */
   guessedKey: v.nullable(v.string()),
   /** How the song writes notes, if not in plain letters, so that a list names its key as the stage does. */
@@ -32,7 +35,18 @@ type Titled = Pick<Song, "title" | "artist">;
 export type SongOrder = (a: Titled, b: Titled) => number;
 
 export function summarise(song: Song): SongSummary {
-  const { id, title, artist, key, body, germanNames, writtenChords } = song;
+  const {
+    id,
+    title,
+    artist,
+    key,
+    defaultCapo,
+    durationSec,
+    note,
+    body,
+    germanNames,
+    writtenChords,
+  } = song;
   const parsed = readSong(body, germanNames);
   const guess = key === null ? keyOfText(parsed, writtenChords) : null;
   const own = parsed.dialect.main;
@@ -41,6 +55,9 @@ export function summarise(song: Song): SongSummary {
     title,
     artist,
     key,
+    defaultCapo,
+    durationSec,
+    note,
     guessedKey: guess && storedKey(guess),
     alphabet: own.naturals === LETTERS.naturals && !own.spelt ? null : own,
     searchText: foldForSearch(`${title} ${artist}`),

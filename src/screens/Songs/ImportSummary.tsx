@@ -6,17 +6,15 @@ import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
 import { Sheet } from "@/components/ui/Sheet";
 import { FREE_SONG_LIMIT } from "@/lib/model/entitlement";
-import { MAX_BODY_BYTES } from "@/lib/model/song";
-import { MAX_FILE_BYTES } from "@/lib/transfer/importFile";
+import { FAILURE_LIMITS } from "@/lib/transfer/importFailure";
 import type { Outcome } from "@/stores/importing";
 import { GUTTER } from "@/themes/metrics";
 
 /** What needs the user's attention comes first, since hundreds of added songs would bury it. */
 const GROUPS = ["failed", "skipped", "added", "present"] as const;
-const SIZE_LIMITS = { songKb: MAX_BODY_BYTES / 1024, fileMb: MAX_FILE_BYTES / 1024 ** 2 };
 
 function noteOn(outcome: Outcome, t: TFunction): string | null {
-  if (outcome.result === "failed") return t(`importing.failure.${outcome.reason}`, SIZE_LIMITS);
+  if (outcome.result === "failed") return t(`importing.failure.${outcome.reason}`, FAILURE_LIMITS);
   const { writtenChords, defaultCapo } = outcome.song;
   if (outcome.result !== "added" || !outcome.namesCapo) return null;
   return t(`importing.reading.${writtenChords}`, { capo: defaultCapo });

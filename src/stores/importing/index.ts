@@ -55,11 +55,14 @@ function reportPickFailure(): PickedFile[] {
   return [];
 }
 
-/** Opens the system's picker and imports the files in the order picked. */
 export async function pickAndImport(): Promise<void> {
   if (useImport.getState().phase !== "idle") return;
   enter({ phase: "picking" });
-  const files = await pickFiles().catch(reportPickFailure);
+  await importFiles(await pickFiles().catch(reportPickFailure));
+}
+
+/** Imports the files in the order given, and releases them. */
+export async function importFiles(files: PickedFile[]): Promise<void> {
   if (files.length === 0) return enter({ phase: "idle" });
   await run(files.map((file) => () => songsIn(file)));
   await Promise.allSettled(files.map((file) => file.release()));

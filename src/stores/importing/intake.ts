@@ -1,5 +1,7 @@
 import { songFieldsSchema, type SongFields } from "@/lib/model/song";
-import { importFile, MAX_FILE_BYTES, type ImportFailure } from "@/lib/transfer/importFile";
+import type { Imported } from "@/lib/transfer/imported";
+import { MAX_FILE_BYTES, type ImportFailure } from "@/lib/transfer/importFailure";
+import { importFile } from "@/lib/transfer/importFile";
 import type { PickedFile } from "@/services/picker.types";
 import { songDocuments, useSongs, type AddSong } from "@/stores/songs";
 
@@ -20,8 +22,16 @@ export type Found = FoundSong | Failure;
 export type Outcome = (FoundSong & { result: "added" | "present" | "skipped" }) | Failure;
 
 function* songsInBytes(file: string, bytes: Uint8Array): Iterable<Found> {
-  for (const item of importFile(file, bytes)) {
-    yield "song" in item ? { file, ...item } : { result: "failed", file, reason: item.failure };
+  const items: Iterable<Imported> = importFile(file, bytes);
+  for (const item of items) {
+    if ("song" in item) yield { file, ...item };
+    if ("failure" in item) {
+      yield {
+        result: "failed",
+        file,
+        reason: item.failure === "incomplete" ? "readFailed" : item.failure,
+      };
+    }
   }
 }
 

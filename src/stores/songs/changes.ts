@@ -4,7 +4,7 @@ import { insertSorted, summarise, type SongSummary } from "@/lib/songbook/summar
 import { songRoom } from "@/stores/entitlement";
 import { rememberForSong } from "@/stores/perfStates";
 import { changeSongs, songOrder } from "./listing";
-import { openedWith, openedWithout } from "./opened";
+import { openedWith, openedWithout, openSong } from "./opened";
 import { songDocuments, useSongs } from "./state";
 
 export type Saving = { song: Song } | { refusal: "overLimit" | "saveFailed" };
@@ -44,18 +44,32 @@ export function createSong(fields: SongFields): Promise<Saving> {
   return addSongs((add) => add(fields));
 }
 
+async function storeChange(before: Song, change: Partial<SongFields>): Promise<Saving> {
+  const song = { ...before, ...change, updatedAt: new Date().toISOString() };
+  const saving = await store(song);
+  if ("refusal" in saving) return saving;
+  const summaries = summariesWithout(song.id);
+  insertSorted(summaries, summarise(song), songOrder());
+  useSongs.setState({ summaries, opened: openedWith(song) });
+  return saving;
+}
+
 /** A new key or default capo replaces what the stage remembered, which would otherwise hide it. */
 export function updateSong(before: Song, fields: SongFields): Promise<Saving> {
   return changeSongs(async () => {
-    const song = { ...before, ...fields, updatedAt: new Date().toISOString() };
-    const saving = await store(song);
+    const saving = await storeChange(before, fields);
     if ("refusal" in saving) return saving;
-    if (song.key !== before.key) rememberForSong(song.id, { transpose: 0 });
-    if (song.defaultCapo !== before.defaultCapo) rememberForSong(song.id, { capo: null });
-    const summaries = summariesWithout(song.id);
-    insertSorted(summaries, summarise(song), songOrder());
-    useSongs.setState({ summaries, opened: openedWith(song) });
+    if (fields.key !== before.key) rememberForSong(before.id, { transpose: 0 });
+    if (fields.defaultCapo !== before.defaultCapo) rememberForSong(before.id, { capo: null });
     return saving;
+  });
+}
+
+/** Saves some fields over the song's latest version. What the stage remembers is left alone. */
+export function changeSong(id: string, change: Partial<SongFields>): Promise<Saving> {
+  return changeSongs(async () => {
+    const before = await openSong(id);
+    return before ? storeChange(before, change) : { refusal: "saveFailed" };
   });
 }
 

@@ -1,5 +1,13 @@
 export type { SongSummary } from "@/lib/songbook/summary";
-export { addSongs, createSong, removeSong, updateSong, type AddSong, type Saving } from "./changes";
+export {
+  addSongs,
+  changeSong,
+  createSong,
+  removeSong,
+  updateSong,
+  type AddSong,
+  type Saving,
+} from "./changes";
 export { exportSongbook } from "./exporting";
 export { loadSongs } from "./listing";
 export { holdSong, openSong } from "./opened";
