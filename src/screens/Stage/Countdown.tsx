@@ -1,20 +1,20 @@
-import { useEffect, useState, type ReactElement } from "react";
+import { memo, useEffect, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { themedStyles } from "@/hooks/usePalette";
 import { corners, GUTTER, MOST_GROWTH } from "@/themes/metrics";
+import { useStage } from "./stageStore";
 
-/** The seconds left of the lead-in. It sits at the foot of the screen, away from the first lines. */
-export function Countdown({ until }: { until: number }): ReactElement | null {
+function Seconds({ until }: { until: number }): ReactElement | null {
   const { t } = useTranslation();
   const styles = useStyles();
-  const [now, setNow] = useState(Date.now);
+  const [now, setNow] = useState(() => performance.now());
   const left = until - now;
 
   useEffect(() => {
     if (left <= 0) return undefined;
-    const timer = setTimeout(() => setNow(Date.now()), left % 1000 || 1000);
+    const timer = setTimeout(() => setNow(performance.now()), left % 1000 || 1000);
     return () => clearTimeout(timer);
   }, [left]);
 
@@ -27,6 +27,12 @@ export function Countdown({ until }: { until: number }): ReactElement | null {
     </View>
   );
 }
+
+/** The seconds left of the lead-in. It sits at the foot of the screen, away from the first lines. */
+export const Countdown = memo(function Countdown(): ReactElement | null {
+  const until = useStage((state) => state.countdownEndsAt);
+  return until === null ? null : <Seconds key={until} until={until} />;
+});
 
 const useStyles = themedStyles((palette) => ({
   badge: {

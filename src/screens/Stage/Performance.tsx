@@ -1,32 +1,29 @@
 import { useEffect, useMemo, useState, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { KeySum } from "@/components/KeySum";
+import { PassingNotices } from "@/components/ui/NoticeBar";
 import { useChartScroll } from "@/hooks/useChartScroll";
-import { useNotation } from "@/hooks/useNotation";
 import { usePedal } from "@/hooks/usePedal";
-import { buildChart } from "@/lib/chart/buildChart";
-import type { SongInKey } from "@/lib/chart/songInKey";
-import { parsedOf } from "@/lib/chordpro/parsedOf";
+import { chartOf, type SongInKey } from "@/lib/chart/songInKey";
 import { chordAt, rowOf } from "@/lib/layout/places";
-import { UNTOUCHED } from "@/lib/model/perfState";
 import { takeBackButton } from "@/services/backButton";
 import { lightHaptic } from "@/services/haptics";
 import { announce } from "@/stores/notices";
-import { usePerfStates } from "@/stores/perfStates";
 import { GUTTER } from "@/themes/metrics";
 import { Countdown } from "./Countdown";
 import { ProgressLine, PROGRESS_HEIGHT } from "./ProgressLine";
 import { SetBar, SET_BAR_HEIGHT } from "./SetBar";
+import { resize, useSpeedFactor } from "./sizeAndSpeed";
 import { StageChart } from "./StageChart";
 import { HEADER_HEIGHT, StageHeader } from "./StageHeader";
-import { StageSheets, type OpenSheet } from "./StageSheets";
+import { StageSheets } from "./StageSheets";
+import { openSheet, showToolbar, toggleAutoScroll, useStage } from "./stageStore";
 import { Toolbar, toolbarHeight } from "./Toolbar";
 import { useAutoScroll } from "./useAutoScroll";
 import { useChartGestures } from "./useChartGestures";
 import { usePaging } from "./usePaging";
 import type { Programme } from "./useProgramme";
 import { useStageLayout } from "./useStageLayout";
-import { resize, useToolbarActions } from "./useToolbarActions";
 
 /** How far from a chord a long press may land, in pixels. */
 const FINGER_REACH = 24;
@@ -48,10 +45,9 @@ export function Performance({
   height,
   onClose,
 }: PerformanceProps): ReactElement {
-  const { song, keyAndCapo } = songInKey;
+  const { song } = songInKey;
   const { show, visit, opensAt } = programme;
-  const [toolsShown, setToolsShown] = useState(true);
-  const [sheet, setSheet] = useState<OpenSheet | null>(null);
+  const toolsShown = useStage((state) => state.toolbarShown);
   /** What the header and the set's bar take. It is measured, since their text may wrap. */
   const [frameHeight, setFrameHeight] = useState(
     HEADER_HEIGHT + PROGRESS_HEIGHT + (show ? SET_BAR_HEIGHT : 0),
@@ -62,11 +58,7 @@ export function Performance({
   const leastViewport = height - frameHeight - toolbarHeight(width);
   const viewport = toolsShown ? leastViewport : height - frameHeight;
 
-  const notation = useNotation();
-  const chart = useMemo(
-    () => buildChart(parsedOf(song), song, keyAndCapo, notation),
-    [song, keyAndCapo, notation],
-  );
+  const chart = useMemo(() => chartOf(songInKey), [songInKey]);
   const { layout, fontScale, fitted, toggleFit } = useStageLayout(
     song.id,
     chart,
@@ -79,9 +71,14 @@ export function Performance({
     opensAt,
   });
 
-  const factor = usePerfStates((states) => (states[song.id] ?? UNTOUCHED).scrollSpeedFactor);
-  const course = { layout, furthest, visit, durationSec: song.durationSec, factor };
-  const { startsAt, toggle, pause, moveTo } = useAutoScroll(scroller, course);
+  const speedFactor = useSpeedFactor(song.id);
+  const moveTo = useAutoScroll(scroller, {
+    layout,
+    furthest,
+    visit,
+    durationSec: song.durationSec,
+    speedFactor,
+  });
   const { position } = scroller;
   const { turn, marker } = usePaging({
     layout,
@@ -91,28 +88,21 @@ export function Performance({
     moveTo,
     onEdge: programme.step,
   });
-  usePedal((action) => (action === "scroll" ? toggle() : turn(action === "next" ? 1 : -1)), true);
+  usePedal(
+    (action) => (action === "scroll" ? toggleAutoScroll() : turn(action === "next" ? 1 : -1)),
+    true,
+  );
 
   const tuning = { ...songInKey, show };
-  const actions = useToolbarActions({
-    ...tuning,
-    fontScale,
-    close: onClose,
-    open: (name) => setSheet({ name, visit }),
-    toggleFit,
-    toggleScroll: toggle,
-  });
   const gestures = useChartGestures({
     fontScale,
-    onTouch: pause,
-    onTap: () => setToolsShown(!toolsShown),
     onSwipe: turn,
-    onPinch: (scale) => resize(song.id, scale),
+    onPinch: (from, wanted) => resize(song.id, from, wanted),
     onHold: (x, y) => {
       const symbol = chordAt(layout, x - GUTTER, y, FINGER_REACH);
       if (!symbol) return;
       lightHaptic();
-      setSheet({ name: "diagram", visit, chordShapes: symbol.chordShapes });
+      openSheet({ name: "diagram", chordShapes: symbol.chordShapes });
     },
   });
 
@@ -120,7 +110,7 @@ export function Performance({
   useEffect(
     () =>
       takeBackButton(() => {
-        setToolsShown(true);
+        showToolbar(true);
         announce((t) => t("stage.useClose"));
       }),
     [],
@@ -128,7 +118,7 @@ export function Performance({
 
   return (
     <>
-      <StageHeader songInKey={songInKey} onPressKey={actions.openKeys} />
+      <StageHeader songInKey={songInKey} />
       <KeySum songInKey={songInKey} style={styles.sum} />
       <ProgressLine offset={scroller.offset} furthest={furthest} />
       <View
@@ -145,33 +135,28 @@ export function Performance({
             gestures={gestures}
             {...marker}
           />
-          {startsAt !== null && <Countdown key={startsAt} until={startsAt} />}
+          <Countdown />
         </View>
+        <PassingNotices />
         {toolsShown && (
           <Toolbar
             width={width}
-            shift={keyAndCapo.shift}
-            capo={keyAndCapo.capo}
+            songInKey={tuning}
+            fontScale={fontScale}
             fitted={fitted}
-            scrolling={startsAt !== null}
-            speed={factor}
-            actions={actions}
+            toggleFit={toggleFit}
+            onClose={onClose}
           />
         )}
       </View>
-      {show && <SetBar show={show} onPress={() => setSheet({ name: "order", visit })} />}
-      {sheet?.visit === visit && (
-        <StageSheets
-          sheet={sheet}
-          chart={chart}
-          tuning={tuning}
-          onLine={(line) =>
-            moveTo(Math.min(furthest, rowOf(layout, { line, offset: 0 })?.top ?? 0))
-          }
-          onEntry={programme.jumpTo}
-          onClose={() => setSheet(null)}
-        />
-      )}
+      {show && <SetBar show={show} onPress={() => openSheet({ name: "runningOrder" })} />}
+      <StageSheets
+        visit={visit}
+        chart={chart}
+        tuning={tuning}
+        onLine={(line) => moveTo(Math.min(furthest, rowOf(layout, { line, offset: 0 })?.top ?? 0))}
+        onEntry={programme.jumpTo}
+      />
     </>
   );
 }

@@ -7,12 +7,12 @@ import { themedStyles } from "@/hooks/usePalette";
 import type { SongInKey } from "@/lib/chart/songInKey";
 import { signed } from "@/lib/music/note";
 import { corners, GUTTER, MOST_GROWTH, STAGE_TOUCH_TARGET } from "@/themes/metrics";
+import { openKeySheet } from "./stageStore";
 
 export const HEADER_HEIGHT = 58;
 
 interface StageHeaderProps {
   songInKey: SongInKey;
-  onPressKey: () => void;
 }
 
 const TitleLine = memo(function TitleLine({
@@ -50,7 +50,6 @@ const TitleLine = memo(function TitleLine({
 
 export const StageHeader = memo(function StageHeader({
   songInKey: { song, keyAndCapo, nameOf },
-  onPressKey,
 }: StageHeaderProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -73,7 +72,7 @@ export const StageHeader = memo(function StageHeader({
         <Touchable
           aria-label={t(guessed ? "stage.key.changeGuess" : "stage.key.change", { key })}
           style={styles.key}
-          onPress={onPressKey}
+          onPress={openKeySheet}
         >
           <AppText variant="heading" ink="chord" maxFontSizeMultiplier={MOST_GROWTH}>
             {key}

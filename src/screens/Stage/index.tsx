@@ -1,12 +1,13 @@
 import { useKeepAwake } from "expo-keep-awake";
 import { StatusBar } from "expo-status-bar";
-import { useEffect, useState, type ReactElement } from "react";
+import { useEffect, useLayoutEffect, useState, type ReactElement } from "react";
 import { Dimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { usePalette } from "@/hooks/usePalette";
 import type { RouteProps } from "@/screens/Root/routes";
 import { holdInsightWrites, recordTiming } from "@/stores/insights";
 import { Performance } from "./Performance";
+import { beginVisit, resetStage } from "./stageStore";
 import { useProgramme } from "./useProgramme";
 
 interface Size {
@@ -24,6 +25,8 @@ export function StageScreen({ route, navigation }: RouteProps<"Stage">): ReactEl
   const size = { width: frame.width - left - right, height: frame.height - top - bottom };
   const shown = songInKey !== null;
 
+  useLayoutEffect(() => beginVisit(programme.visit), [programme.visit]);
+  useLayoutEffect(() => resetStage, []);
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   useEffect(() => {
     holdInsightWrites(true);

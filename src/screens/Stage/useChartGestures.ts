@@ -1,51 +1,66 @@
 import { useMemo } from "react";
-import { Gesture, type ComposedGesture } from "react-native-gesture-handler";
+import { Gesture, type ComposedGesture, type PanGesture } from "react-native-gesture-handler";
 import useLatestCallback from "use-latest-callback";
+import { isAutoScrolling, pauseAutoScroll, showToolbar, toggleToolbar } from "./stageStore";
 
 /** In pixels: sideways travel that makes a drag a swipe, and that makes a swipe turn the page. */
 const SWIPE_STARTS = 16;
 const SWIPE_TURNS = 48;
+/** A flick counts for as far as it would travel in this many seconds. */
+const FLICK_SECONDS = 0.1;
 const TAP_SLOP = 12;
 
 interface ChartTouches {
-  /** The scale that a pinch would start from. */
+  /** The size on screen, which a pinch starts from. */
   fontScale: number;
-  onTouch: () => void;
-  onTap: () => void;
+  onPinch: (from: number, wanted: number) => void;
   /** In the chart's own coordinates. */
   onHold: (x: number, y: number) => void;
   onSwipe: (direction: 1 | -1) => void;
-  onPinch: (fontScale: number) => void;
 }
 
-function gesturesFor(latest: () => ChartTouches): ComposedGesture {
-  let pinchedFrom = 1;
+/** A swipe to the left goes forward. */
+export function swipeGesture(onSwipe: ChartTouches["onSwipe"]): PanGesture {
+  return Gesture.Pan()
+    .runOnJS(true)
+    .maxPointers(1)
+    .activeOffsetX([-SWIPE_STARTS, SWIPE_STARTS])
+    .failOffsetY([-SWIPE_STARTS, SWIPE_STARTS])
+    .onEnd(({ translationX, velocityX }, completed) => {
+      const travel = translationX + velocityX * FLICK_SECONDS;
+      if (completed && Math.abs(travel) > SWIPE_TURNS) onSwipe(travel < 0 ? 1 : -1);
+    });
+}
+
+function chartGestures(latest: () => ChartTouches): ComposedGesture {
+  // The worklets plugin gives each callback its own copy of a variable, so they share an object.
+  const touch = { pinchedFrom: 1, pausedScroll: false };
   return Gesture.Race(
     Gesture.Pinch()
       .runOnJS(true)
-      .onStart(() => void (pinchedFrom = latest().fontScale))
-      .onUpdate(({ scale }) => latest().onPinch(pinchedFrom * scale)),
-    Gesture.Pan()
-      .runOnJS(true)
-      .maxPointers(1)
-      .activeOffsetX([-SWIPE_STARTS, SWIPE_STARTS])
-      .failOffsetY([-SWIPE_STARTS, SWIPE_STARTS])
-      .onEnd(({ translationX, velocityX }, completed) => {
-        const travel = translationX + velocityX * 0.1;
-        if (completed && Math.abs(travel) > SWIPE_TURNS) latest().onSwipe(travel < 0 ? 1 : -1);
-      }),
+      .onStart(() => void (touch.pinchedFrom = latest().fontScale))
+      .onUpdate(({ scale }) => latest().onPinch(touch.pinchedFrom, touch.pinchedFrom * scale)),
+    swipeGesture((direction) => latest().onSwipe(direction)),
     Gesture.LongPress()
       .runOnJS(true)
       .onStart(({ x, y }) => latest().onHold(x, y)),
     Gesture.Tap()
       .runOnJS(true)
       .maxDistance(TAP_SLOP)
-      .onBegin(() => latest().onTouch())
-      .onEnd((_event, completed) => completed && latest().onTap()),
+      .onBegin(() => {
+        touch.pausedScroll = isAutoScrolling();
+        if (!touch.pausedScroll) return;
+        pauseAutoScroll();
+        showToolbar(true);
+      })
+      .onEnd((_event, completed) => {
+        if (completed && !touch.pausedScroll) toggleToolbar();
+      }),
   );
 }
 
+/** Any touch pauses auto-scroll and shows the toolbar. Otherwise a tap shows or hides the toolbar. */
 export function useChartGestures(touches: ChartTouches): ComposedGesture {
   const latest = useLatestCallback(() => touches);
-  return useMemo(() => gesturesFor(latest), [latest]);
+  return useMemo(() => chartGestures(latest), [latest]);
 }

@@ -1,6 +1,5 @@
 import { memo, type ReactElement, type ReactNode } from "react";
-import { View } from "react-native";
-import { AppText } from "@/components/ui/AppText";
+import { AppText, type Ink } from "@/components/ui/AppText";
 import { Glass } from "@/components/ui/Glass";
 import { Icon, type Glyph } from "@/components/ui/Icon";
 import { Touchable, type TouchableProps } from "@/components/ui/Touchable";
@@ -8,40 +7,47 @@ import { themedStyles } from "@/hooks/usePalette";
 import { lightHaptic } from "@/services/haptics";
 import { corners, MOST_GROWTH, STAGE_TOUCH_TARGET } from "@/themes/metrics";
 
-interface SlotProps extends Omit<TouchableProps, "children" | "onPress" | "style"> {
+interface PillButtonProps extends Omit<TouchableProps, "children" | "onPress" | "style"> {
   label: string;
   /** An icon or a value, over an optional small caption. */
   icon?: Glyph;
+  /** A small − or + after the icon. */
+  sign?: "minus" | "plus";
   value?: string;
   caption?: string;
+  ink?: Ink;
   inverted?: boolean;
+  /** Buttons are memoised, so pass the same function at each render. */
   onPress: () => void;
 }
 
 /** One round control in a pill. */
-export const Slot = memo(function Slot({
+export const PillButton = memo(function PillButton({
   label,
   icon,
+  sign,
   value,
   caption,
+  ink = "lyric",
   inverted,
   onPress,
   ...touchable
-}: SlotProps): ReactElement {
+}: PillButtonProps): ReactElement {
   const styles = useStyles();
   return (
     <Touchable
       aria-label={label}
       {...touchable}
-      style={[styles.slot, inverted && styles.inverted]}
+      style={[styles.button, sign && styles.signed, inverted && styles.inverted]}
       onPress={() => {
         lightHaptic();
         onPress();
       }}
     >
-      {icon && <Icon name={icon} size={caption ? 20 : 22} ink={inverted ? "page" : "lyric"} />}
+      {icon && <Icon name={icon} size={caption ? 20 : 22} ink={inverted ? "page" : ink} />}
+      {sign && <Icon name={sign} size={14} ink={ink} />}
       {value !== undefined && (
-        <AppText variant="control" ink="lyric" maxFontSizeMultiplier={MOST_GROWTH}>
+        <AppText variant="control" ink={ink} maxFontSizeMultiplier={MOST_GROWTH}>
           {value}
         </AppText>
       )}
@@ -62,19 +68,15 @@ export function Pill({ children }: { children: ReactNode }): ReactElement {
   return <Glass style={useStyles().pill}>{children}</Glass>;
 }
 
-export function ToolbarRow({ children }: { children: ReactNode }): ReactElement {
-  return <View style={useStyles().row}>{children}</View>;
-}
-
 const useStyles = themedStyles((palette) => ({
-  row: { flexDirection: "row", justifyContent: "space-evenly" },
   pill: { flexDirection: "row" },
-  slot: {
+  button: {
     ...corners("round"),
     width: STAGE_TOUCH_TARGET,
     height: STAGE_TOUCH_TARGET,
     alignItems: "center",
     justifyContent: "center",
   },
+  signed: { flexDirection: "row" },
   inverted: { backgroundColor: palette.lyric },
 }));

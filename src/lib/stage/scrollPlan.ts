@@ -1,0 +1,37 @@
+/** A steady movement of the chart. Its times are milliseconds since the plan was made. */
+export interface ScrollPlan {
+  from: number;
+  to: number;
+  startsAfter: number;
+  endsAfter: number;
+}
+
+export interface Pace {
+  durationSec: number | null;
+  speedFactor: number;
+}
+
+const LEAD_IN_MS = 10_000;
+const FALLBACK_PX_PER_MS = 30 / 1000;
+
+/** Ten seconds, or half of a song that is shorter than twenty. A song with no duration has none. */
+export function leadInMs(durationSec: number | null): number {
+  return durationSec === null ? 0 : Math.min(LEAD_IN_MS, (durationSec * 1000) / 2);
+}
+
+/** Scrolls from `from` to `to`, the chart's furthest scroll position, at the song's pace. */
+export function planScroll(from: number, to: number, startsAfter: number, pace: Pace): ScrollPlan {
+  const { durationSec, speedFactor } = pace;
+  const speed =
+    durationSec === null ? FALLBACK_PX_PER_MS : to / (durationSec * 1000 - leadInMs(durationSec));
+  const travelMs = to > from ? (to - from) / (speed * speedFactor) : 0;
+  return { from, to, startsAfter, endsAfter: startsAfter + travelMs };
+}
+
+export function plannedPosition(plan: ScrollPlan, elapsed: number): number {
+  "worklet";
+  const { from, to, startsAfter, endsAfter } = plan;
+  if (elapsed >= endsAfter) return to;
+  if (elapsed <= startsAfter) return from;
+  return from + ((to - from) * (elapsed - startsAfter)) / (endsAfter - startsAfter);
+}

@@ -1,0 +1,133 @@
+import { memo, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import useLatestCallback from "use-latest-callback";
+import { signed } from "@/lib/music/note";
+import { stepCapo, stepTranspose, type Tuning } from "../retune";
+import { nudgeSpeed, resize, STEP, useSpeedFactor } from "../sizeAndSpeed";
+import { openKeySheet, openSheet, toggleAutoScroll, useStage } from "../stageStore";
+import { Pill, PillButton } from "./Pill";
+
+const openCapoSheet = (): void => openSheet({ name: "capo" });
+const openMenu = (): void => openSheet({ name: "menu" });
+
+export const ClosePill = memo(function ClosePill(props: { onClose: () => void }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Pill>
+      <PillButton icon="close" label={t("stage.close")} onPress={props.onClose} />
+    </Pill>
+  );
+});
+
+export const MenuPill = memo(function MenuPill(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Pill>
+      <PillButton icon="more" label={t("common.more")} onPress={openMenu} />
+    </Pill>
+  );
+});
+
+/** It has the colour of the chords and the key, which are what it changes. */
+export function TransposePill({ songInKey }: { songInKey: Tuning }): ReactElement {
+  const { t } = useTranslation();
+  const down = useLatestCallback(() => stepTranspose(songInKey, -1));
+  const up = useLatestCallback(() => stepTranspose(songInKey, 1));
+  return (
+    <Pill>
+      <PillButton
+        testID="transpose-down"
+        icon="flat"
+        sign="minus"
+        ink="chord"
+        label={t("stage.key.down")}
+        onPress={down}
+      />
+      <PillButton
+        value={signed(songInKey.keyAndCapo.shift)}
+        caption={t("stage.key.transpose")}
+        ink="chord"
+        label={t("stage.key.choose")}
+        onPress={openKeySheet}
+      />
+      <PillButton
+        testID="transpose-up"
+        icon="sharp"
+        sign="plus"
+        ink="chord"
+        label={t("stage.key.up")}
+        onPress={up}
+      />
+    </Pill>
+  );
+}
+
+export function CapoPill({ songInKey }: { songInKey: Tuning }): ReactElement {
+  const { t } = useTranslation();
+  const down = useLatestCallback(() => stepCapo(songInKey, -1));
+  const up = useLatestCallback(() => stepCapo(songInKey, 1));
+  return (
+    <Pill>
+      <PillButton testID="capo-down" icon="minus" label={t("stage.capo.down")} onPress={down} />
+      <PillButton
+        value={String(songInKey.keyAndCapo.capo)}
+        caption={t("stage.capo.short")}
+        label={t("stage.capo.choose")}
+        onPress={openCapoSheet}
+      />
+      <PillButton testID="capo-up" icon="plus" label={t("stage.capo.up")} onPress={up} />
+    </Pill>
+  );
+}
+
+export interface ChartSize {
+  /** The size on screen, fitted or not. */
+  fontScale: number;
+  fitted: boolean;
+  toggleFit: () => void;
+}
+
+export const SizePill = memo(function SizePill(
+  props: ChartSize & { songId: string },
+): ReactElement {
+  const { songId, fontScale, fitted, toggleFit } = props;
+  const { t } = useTranslation();
+  const smaller = useLatestCallback(() => resize(songId, fontScale, fontScale - STEP));
+  const larger = useLatestCallback(() => resize(songId, fontScale, fontScale + STEP));
+  return (
+    <Pill>
+      <PillButton icon="smaller" label={t("stage.size.smaller")} onPress={smaller} />
+      <PillButton
+        icon="fit"
+        role="switch"
+        aria-checked={fitted}
+        inverted={fitted}
+        label={t("stage.size.fit")}
+        onPress={toggleFit}
+      />
+      <PillButton icon="larger" label={t("stage.size.larger")} onPress={larger} />
+    </Pill>
+  );
+});
+
+export const ScrollPill = memo(function ScrollPill({ songId }: { songId: string }): ReactElement {
+  const { t } = useTranslation();
+  const playing = useStage(({ autoScroll }) => autoScroll === "playing");
+  const speed = useSpeedFactor(songId);
+  const slower = useLatestCallback(() => nudgeSpeed(songId, -STEP));
+  const faster = useLatestCallback(() => nudgeSpeed(songId, STEP));
+  return (
+    <Pill>
+      <PillButton icon="slower" label={t("stage.scroll.slower")} onPress={slower} />
+      <PillButton
+        testID="auto-scroll"
+        icon={playing ? "pause" : "play"}
+        inverted={playing}
+        caption={t("stage.scroll.speed", { speed })}
+        label={t(playing ? "stage.scroll.pause" : "stage.scroll.play")}
+        onPress={toggleAutoScroll}
+      />
+      <PillButton icon="faster" label={t("stage.scroll.faster")} onPress={faster} />
+    </Pill>
+  );
+});
