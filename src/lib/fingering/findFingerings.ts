@@ -1,9 +1,9 @@
 import type { Instrument } from "@/lib/model/settings";
 import { effortOf } from "./effort";
-import { type Fingering, reachOf } from "./fingering";
+import { type Fingering, MUTED, OPEN, reachOf } from "./fingering";
 import { libraryFingerings } from "./library";
 import { searchFingerings } from "./search";
-import { type Shape, type Target, targetOf } from "./target";
+import { isPowerChord, type Shape, type Target, targetOf } from "./target";
 
 const MOST_POSITIONS = 3;
 /** The cost of each place down the database's list, which starts with the best known. */
@@ -31,7 +31,16 @@ function easiestFirst(
     .map(({ fingering }) => fingering);
 }
 
+/** Guitarists play a power chord from its open string, or else low on the two bass strings. */
+function powerChordRank({ frets }: Fingering): number {
+  const string = frets.findIndex((fret) => fret !== MUTED);
+  const fret = frets[string] ?? OPEN;
+  return fret + (string > 1 && fret !== OPEN ? 12 : 0);
+}
+
 function candidates(shape: Shape, target: Target): Fingering[] {
+  if (isPowerChord(target) && target.lowest === target.root)
+    return searchFingerings(target).sort((a, b) => powerChordRank(a) - powerChordRank(b));
   const slash = shape.bass !== null && shape.bass !== shape.root;
   const printed = slash && target.lowest !== null ? [] : libraryFingerings(target);
   if (printed.length > 0) return easiestFirst(printed, (_, index) => index * LESS_USUAL);

@@ -11,6 +11,7 @@ export interface Formula {
 }
 
 const SEMITONES: Record<number, number> = { 2: 2, 3: 4, 4: 5, 5: 7, 6: 9, 9: 2, 11: 5, 13: 9 };
+const MAJOR_THIRD = 4;
 const PERFECT_FIFTH = 7;
 
 /** Names that mean one chord to some players and another to others. The commoner comes first. */
@@ -28,20 +29,20 @@ export function readingsOf(suffix: string): [string, ...string[]] {
 }
 
 /** A degree, and the word that governs it. */
-interface Named extends Degree {
+interface NamedDegree extends Degree {
   after: Word | null;
 }
 
 /** A suffix, sorted into what each part of the chord asks of it. */
-interface Parts {
+interface SuffixParts {
   says: (word: Word) => boolean;
-  degrees: Named[];
+  degrees: NamedDegree[];
   omitted: number[];
   /** The first number, where it stands for the whole stack of thirds up to it, as in "13". */
-  stack: Named | undefined;
+  stack: NamedDegree | undefined;
 }
 
-function nameDegrees(terms: Term[]): Named[] {
+function nameDegrees(terms: Term[]): NamedDegree[] {
   return terms.flatMap((term, index) => {
     if (typeof term === "string") return [];
     const before = terms[index - 1];
@@ -49,11 +50,11 @@ function nameDegrees(terms: Term[]): Named[] {
   });
 }
 
-function isStack({ degree, shift, after }: Named): boolean {
+function isStack({ degree, shift, after }: NamedDegree): boolean {
   return degree >= 9 && shift === 0 && after !== "add" && after !== "separator" && after !== "sus";
 }
 
-function partsOf(terms: Term[]): Parts {
+function partsOf(terms: Term[]): SuffixParts {
   const named = nameDegrees(terms);
   const degrees = named.filter(({ after }) => after !== "omit");
   const sixth = degrees.some(({ degree, after }) => degree === 6 && after !== "add");
@@ -65,14 +66,14 @@ function partsOf(terms: Term[]): Parts {
   };
 }
 
-function isPowerChord({ degrees, says }: Parts): boolean {
+function isPowerChord({ degrees, says }: SuffixParts): boolean {
   const [first] = degrees;
   const bare = first?.degree === 5 && first.shift === 0 && first.after === null;
   return bare && !says("minor");
 }
 
 /** The third, or the note that a bare "sus" puts in its place. A suspended 2 or 4 is a colour. */
-function thirdOf(parts: Parts): number[] {
+function thirdOf(parts: SuffixParts): number[] {
   const { says, degrees, omitted } = parts;
   if (says("sus")) {
     const named = degrees.some(
@@ -85,10 +86,12 @@ function thirdOf(parts: Parts): number[] {
   const suspended = degrees.some(
     ({ degree, shift, after }) => (degree === 2 || degree === 4) && shift === 0 && after !== "add",
   );
-  return suspended ? [] : [4];
+  // An eleventh chord leaves out the major third, which would clash with its top: C11 has no E.
+  const eleventh = parts.stack?.degree === 11;
+  return suspended || eleventh ? [] : [MAJOR_THIRD];
 }
 
-function fifthsOf({ says, degrees, omitted }: Parts): number[] {
+function fifthsOf({ says, degrees, omitted }: SuffixParts): number[] {
   const altered = degrees
     .filter(({ degree, shift }) => degree === 5 && shift !== 0)
     .map(({ shift }) => PERFECT_FIFTH + shift);
@@ -97,7 +100,7 @@ function fifthsOf({ says, degrees, omitted }: Parts): number[] {
   return altered.length > 0 || omitted.includes(5) ? altered : [PERFECT_FIFTH];
 }
 
-function seventhOf({ says, degrees, stack }: Parts): number[] {
+function seventhOf({ says, degrees, stack }: SuffixParts): number[] {
   const seventh = degrees.find(({ degree }) => degree === 7);
   const implied = says("halfDiminished") || says("altered") || says("triangle");
   if (!seventh && !stack && !implied) return [];
@@ -105,7 +108,7 @@ function seventhOf({ says, degrees, stack }: Parts): number[] {
   return [says("diminished") ? 9 : 10];
 }
 
-function coloursOf({ degrees }: Parts): number[] {
+function coloursOf({ degrees }: SuffixParts): number[] {
   return degrees.flatMap(({ degree, shift, after }) => {
     const semitones = SEMITONES[degree];
     if (semitones === undefined || degree === 5 || (degree === 3 && after !== "add")) return [];
@@ -113,10 +116,14 @@ function coloursOf({ degrees }: Parts): number[] {
   });
 }
 
-/** What a stack holds below its top, unless the suffix alters it, and the tensions of "alt". */
-function fillersOf({ says, degrees, stack }: Parts): number[] {
+/**
+ * What a stack holds below its top, unless the suffix alters it, and the tensions of "alt". An
+ * eleventh would clash with a major third, so Cm13 may have an F and Cmaj13 may not.
+ */
+function fillersOf(parts: SuffixParts): number[] {
+  const { says, degrees, stack } = parts;
   if (says("altered")) return [1, 3, 6];
-  return [9, 11]
+  return (thirdOf(parts).includes(MAJOR_THIRD) ? [9] : [9, 11])
     .filter((inner) => inner < (stack?.degree ?? 0))
     .filter((inner) => !degrees.some(({ degree }) => degree === inner))
     .flatMap((inner) => SEMITONES[inner] ?? []);
@@ -139,10 +146,7 @@ export function formulaOf(suffix: string): Formula | null {
     ...seventhOf(parts),
     ...coloursOf(parts),
   ]);
-  const spare = notes.length > 3 ? [PERFECT_FIFTH] : [];
-  // The major third clashes with the top of an eleventh chord.
-  if (parts.stack?.degree === 11) spare.push(4);
-  const needed = notes.filter((note) => !spare.includes(note));
+  const needed = notes.filter((note) => note !== PERFECT_FIFTH || notes.length <= 3);
   const optional = rising([...notes, ...fillersOf(parts)]).filter((note) => !needed.includes(note));
   return { id: `${needed.join()}(${optional.join()})`, needed, optional };
 }

@@ -1,6 +1,5 @@
 import type { Instrument } from "@/lib/model/settings";
 import { wrapOctave } from "@/lib/music/note";
-import { remembering } from "@/lib/music/remember";
 import {
   absoluteFrets,
   FEWEST_STRINGS,
@@ -31,14 +30,19 @@ function database(instrument: Instrument): Database {
     : require("@tombatossals/chords-db/lib/ukulele.json");
 }
 
-/** The same few dozen suffixes are filed under every root. */
-const filedAs = remembering((suffix) => ({ formula: formulaOf(suffix)?.id }));
+/** The formula's id for each of the few dozen suffixes that are filed under every root. */
+const filedFormulas = new Map<string, string | undefined>();
+
+function filedAs(suffix: string): string | undefined {
+  if (!filedFormulas.has(suffix)) filedFormulas.set(suffix, formulaOf(suffix)?.id);
+  return filedFormulas.get(suffix);
+}
 
 function filedPositions({ root, formula, instrument }: Target): Position[] {
   const { keys, chords } = database(instrument);
   const onRoot = chords[keys[root]?.replace("#", "sharp") ?? ""] ?? [];
   return onRoot
-    .filter(({ suffix }) => filedAs(suffix).formula === formula)
+    .filter(({ suffix }) => filedAs(suffix) === formula)
     .flatMap(({ positions }) => positions);
 }
 

@@ -14,3 +14,13 @@ export function hasNote(set: NoteSet, note: number): boolean {
 export function hasAll(set: NoteSet, others: NoteSet): boolean {
   return (others & ~set) === 0;
 }
+
+export function withoutNote(set: NoteSet, note: number): NoteSet {
+  return set & ~(1 << wrapOctave(note));
+}
+
+export function sizeOf(set: NoteSet): number {
+  let size = 0;
+  for (let rest = set; rest !== 0; rest &= rest - 1) size++;
+  return size;
+}

@@ -5,14 +5,14 @@ import {
   MUTED,
   notesOf,
   OPEN,
-  reachOf,
   TUNINGS,
 } from "./fingering";
-import { hasNote, type NoteSet, noteSet } from "./noteSet";
-import { soundsTarget, type Target } from "./target";
+import { hasNote, type NoteSet, noteSet, sizeOf, withoutNote } from "./noteSet";
+import { isPowerChord, soundsTarget, type Target } from "./target";
 
 const FRETS = Array.from({ length: 13 }, (_, fret) => fret);
-const WIDEST_REACH = 3;
+/** How many frets apart two fingers can be. */
+const REACH = 3;
 /** A guitar chord's bass is on one of its three lowest strings. */
 const LAST_BASS_STRING = 2;
 
@@ -20,35 +20,50 @@ function fretsSounding(open: number, notes: NoteSet): number[] {
   return FRETS.filter((fret) => hasNote(notes, open + fret));
 }
 
-/** The finger on the bass can damp the string beside it, and the strum can stop short. */
-function mayMute(frets: number[], { lowest }: Target): boolean {
-  if (lowest === null) return false;
+/**
+ * On a guitar, the finger on the bass can damp the string beside it, and the strum can stop short.
+ * A ukulele sounds every string, but may damp one in a power chord, as in 3x11 for B♭5.
+ */
+function mayMute(frets: number[], target: Target): boolean {
+  if (target.lowest === null) return isPowerChord(target) && !frets.includes(MUTED);
   const sounding = frets.filter((fret) => fret !== MUTED);
   const besideBass = sounding.length === 1 && (frets[frets.length - 1] ?? OPEN) > OPEN;
   return besideBass || sounding.length >= FEWEST_STRINGS;
 }
 
-/** Every way to carry on from `frets` to the last string, with the chord's notes in one reach. */
+/** Every way to carry on from `start` to the last string that sounds the chord within one reach. */
 function completions(start: number[], target: Target): number[][] {
   const tuning = TUNINGS[target.instrument];
-  let partial = [start];
-  for (const open of tuning.slice(start.length)) {
-    const choices = fretsSounding(open, target.allowed);
-    partial = partial.flatMap((frets) => {
-      const { lowest, highest } = reachOf(frets);
-      const stopped = frets.length > start.length + 1 && frets[frets.length - 1] === MUTED;
-      const next = choices.filter(
-        (fret) =>
-          !stopped &&
-          (fret === OPEN ||
-            lowest === 0 ||
-            (fret >= highest - WIDEST_REACH && fret <= lowest + WIDEST_REACH)),
-      );
-      if (mayMute(frets, target)) next.push(MUTED);
-      return next.map((fret) => [...frets, fret]);
-    });
+  const choices = tuning.map((open) => fretsSounding(open, target.allowed));
+  const frets = [...start];
+  const found: number[][] = [];
+
+  /** `missing` is the needed notes not yet sounded. No fret outside `from` to `to` is in reach. */
+  function carryOn(missing: NoteSet, from: number, to: number): void {
+    const string = frets.length;
+    if (sizeOf(missing) > tuning.length - string) return;
+    if (string === tuning.length) return void found.push([...frets]);
+    const strumEnded =
+      target.lowest !== null && string > start.length + 1 && frets[string - 1] === MUTED;
+    for (const fret of strumEnded ? [] : (choices[string] as number[])) {
+      if (fret !== OPEN && (fret < from || fret > to)) continue;
+      const stillMissing = withoutNote(missing, (tuning[string] as number) + fret);
+      frets.push(fret);
+      if (fret === OPEN) carryOn(stillMissing, from, to);
+      else carryOn(stillMissing, Math.max(from, fret - REACH), Math.min(to, fret + REACH));
+      frets.pop();
+    }
+    if (!mayMute(frets, target)) return;
+    frets.push(MUTED);
+    carryOn(missing, from, to);
+    frets.pop();
   }
-  return partial;
+
+  const bassFret = start[start.length - 1] ?? OPEN;
+  const missing = target.needed & ~noteSet(notesOf(start, target.instrument));
+  if (bassFret === OPEN) carryOn(missing, 0, FRETS.length);
+  else carryOn(missing, bassFret - REACH, bassFret + REACH);
+  return found;
 }
 
 /** Each place for the bass note, with the strings below it muted. */
@@ -59,10 +74,6 @@ function bassStarts({ instrument, lowest }: Target): number[][] {
     .flatMap((open, string) =>
       fretsSounding(open, noteSet([lowest])).map((fret) => [...Array(string).fill(MUTED), fret]),
     );
-}
-
-function isPowerChord({ root, lowest, allowed }: Target): boolean {
-  return lowest === root && allowed === noteSet([root, root + 7]);
 }
 
 /** The root, then its fifth and its octave on the next two strings, and nothing else. */
@@ -79,7 +90,9 @@ function powerChord(start: number[], { instrument }: Target): number[] {
 export function searchFingerings(target: Target): Fingering[] {
   return bassStarts(target)
     .flatMap((start) =>
-      isPowerChord(target) ? [powerChord(start, target)] : completions(start, target),
+      isPowerChord(target) && target.lowest === target.root
+        ? [powerChord(start, target)]
+        : completions(start, target),
     )
     .filter((frets) => soundsTarget(frets, target))
     .flatMap((frets) => holdFrets(frets, null) ?? []);

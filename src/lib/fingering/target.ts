@@ -52,3 +52,7 @@ export function soundsTarget(frets: number[], target: Target): boolean {
 export function hasOnly(sounded: NoteSet, { allowed, needed }: Target): boolean {
   return hasAll(allowed | needed, sounded);
 }
+
+export function isPowerChord({ root, allowed }: Target): boolean {
+  return allowed === noteSet([root, root + 7]);
+}

@@ -96,6 +96,9 @@ test.each(
     "C#m": "x46654",
     B7: "x21202",
     A5: "x022xx",
+    G5: "355xxx",
+    F5: "133xxx",
+    Eb5: "x688xx",
     "D/F#": "200232",
     "G/B": "x20003",
     "C/G": "332010",
@@ -111,6 +114,21 @@ test.each(Object.entries({ C: "0003", G: "0232", Am: "2000", F: "2010", Bb: "321
   "a ukulele's first %s is %s",
   (name, frets) => expect(written(findFingerings(shape(name), "ukulele")[0])).toBe(frets),
 );
+
+test.each(["guitar", "ukulele"] as const)("every power chord has a %s fingering", (instrument) => {
+  const lacking = ROOTS.filter((root) => !findFingerings(shape(`${root}5`), instrument)[0]);
+  expect(lacking).toEqual([]);
+});
+
+test.each(["maj13", "13", "11", "maj11"])("no %s sets a fourth against its third", (suffix) => {
+  const clashing = ROOTS.filter((root) =>
+    findFingerings(shape(root + suffix), "guitar").some(({ frets }) => {
+      const steps = midi(frets, "guitar").map((note) => (note - Note.chroma(root)) % 12);
+      return steps.includes(4) && steps.includes(5);
+    }),
+  );
+  expect(clashing).toEqual([]);
+});
 
 test("a suffix that is not understood has no fingering, not the plain chord's", () => {
   expect(findFingerings(shape("Cxyz"), "guitar")).toEqual([]);
