@@ -1,62 +1,52 @@
-import { useEffect, useMemo, useState, type ReactElement } from "react";
+import { useMemo, useRef, useState, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { KeySum } from "@/components/KeySum";
+import { KeyDrift } from "@/components/KeyDrift";
 import { PassingNotices } from "@/components/ui/NoticeBar";
+import { joinFacts } from "@/hooks/setlistWords";
 import { useChartScroll } from "@/hooks/useChartScroll";
-import { usePedal } from "@/hooks/usePedal";
 import { chartOf, type SongInKey } from "@/lib/chart/songInKey";
 import { chordAt, rowOf } from "@/lib/layout/places";
-import { takeBackButton } from "@/services/backButton";
 import { lightHaptic } from "@/services/haptics";
-import { announce } from "@/stores/notices";
 import { GUTTER } from "@/themes/metrics";
 import { Countdown } from "./Countdown";
 import { ProgressLine, PROGRESS_HEIGHT } from "./ProgressLine";
-import { SetBar, SET_BAR_HEIGHT } from "./SetBar";
+import type { StageQueue } from "./set/useStageQueue";
 import { resize, useSpeedFactor } from "./sizeAndSpeed";
+import { SongSheets } from "./SongSheets";
 import { StageChart } from "./StageChart";
-import { HEADER_HEIGHT, StageHeader } from "./StageHeader";
-import { StageSheets } from "./StageSheets";
-import { openSheet, showToolbar, toggleAutoScroll, useStage } from "./stageStore";
+import { headerHeight, PlayerNotes, StageHeader } from "./StageHeader";
+import { openSheet, toggleAutoScroll, useStage } from "./stageStore";
 import { Toolbar, toolbarHeight } from "./Toolbar";
 import { useAutoScroll } from "./useAutoScroll";
 import { useChartGestures } from "./useChartGestures";
 import { usePaging } from "./usePaging";
-import type { Programme } from "./useProgramme";
 import { useStageLayout } from "./useStageLayout";
+import { useStagePedal } from "./useStagePedal";
 
 /** How far from a chord a long press may land, in pixels. */
 const FINGER_REACH = 24;
 
 interface PerformanceProps {
   songInKey: SongInKey;
-  programme: Programme;
-  /** Inside the safe area. */
+  queue: StageQueue;
   width: number;
   height: number;
+  growth: number;
   onClose: () => void;
 }
 
 /** One song on stage. It stays mounted from song to song, so that the next one is drawn at once. */
-export function Performance({
-  songInKey,
-  programme,
-  width,
-  height,
-  onClose,
-}: PerformanceProps): ReactElement {
-  const { song } = songInKey;
-  const { show, visit, opensAt } = programme;
+export function Performance(props: PerformanceProps): ReactElement {
+  const { songInKey, queue, width, height, growth, onClose } = props;
+  const { song, entry } = songInKey;
+  const { visit, opensAt, step } = queue;
+  const target = { songInKey, setlistId: queue.position?.setlist.id ?? null };
   const toolsShown = useStage((state) => state.toolbarShown);
-  /** What the header and the set's bar take. It is measured, since their text may wrap. */
-  const [frameHeight, setFrameHeight] = useState(
-    HEADER_HEIGHT + PROGRESS_HEIGHT + (show ? SET_BAR_HEIGHT : 0),
-  );
-
-  // The toolbar covers nothing. Hiding it adds as much below the chart as it adds to the screen, so
-  // the furthest position stays the same and the chart never moves.
-  const leastViewport = height - frameHeight - toolbarHeight(width);
-  const viewport = toolsShown ? leastViewport : height - frameHeight;
+  const notes = joinFacts(song.note, entry?.note);
+  const [taken, setTaken] = useState(0);
+  const room = height - headerHeight(growth) - PROGRESS_HEIGHT;
+  const leastViewport = room - taken - toolbarHeight(width);
+  const viewport = toolsShown ? leastViewport : room - taken;
 
   const chart = useMemo(() => chartOf(songInKey), [songInKey]);
   const { layout, fontScale, fitted, toggleFit } = useStageLayout(
@@ -80,23 +70,25 @@ export function Performance({
     speedFactor,
   });
   const { position } = scroller;
+  const atEdge = useRef(false);
   const { turn, marker } = usePaging({
     layout,
     viewport,
     furthest,
     position,
     moveTo,
-    onEdge: programme.step,
+    onEdge: () => void (atEdge.current = true),
   });
-  usePedal(
-    (action) => (action === "scroll" ? toggleAutoScroll() : turn(action === "next" ? 1 : -1)),
-    true,
-  );
+  function turnPage(direction: 1 | -1): boolean {
+    atEdge.current = false;
+    turn(direction);
+    return !atEdge.current;
+  }
+  useStagePedal({ turnPage, changeSong: step, toggleScroll: toggleAutoScroll });
 
-  const tuning = { ...songInKey, show };
   const gestures = useChartGestures({
     fontScale,
-    onSwipe: turn,
+    onSwipe: (direction) => turnPage(direction) || step(direction),
     onPinch: (from, wanted) => resize(song.id, from, wanted),
     onHold: (x, y) => {
       const symbol = chordAt(layout, x - GUTTER, y, FINGER_REACH);
@@ -106,56 +98,43 @@ export function Performance({
     },
   });
 
-  // Android's back gesture starts at the screen's edge, where a swipe for a page may start too.
-  useEffect(
-    () =>
-      takeBackButton(() => {
-        showToolbar(true);
-        announce((t) => t("stage.useClose"));
-      }),
-    [],
-  );
-
   return (
     <>
-      <StageHeader songInKey={songInKey} />
-      <KeySum songInKey={songInKey} style={styles.sum} />
+      <StageHeader songInKey={songInKey} growth={growth} />
+      {notes !== "" && <PlayerNotes text={notes} growth={growth} mostLines={3} />}
+      <KeyDrift {...target} style={styles.sum} />
       <ProgressLine offset={scroller.offset} furthest={furthest} />
       <View
         style={styles.fill}
         onLayout={({ nativeEvent }) =>
-          setFrameHeight(Math.round(height - nativeEvent.layout.height))
+          setTaken(Math.round(viewport + taken - nativeEvent.layout.height))
         }
       >
-        <View style={styles.fill}>
-          <StageChart
-            drawing={{ layout, drawnAt, viewport, height: furthest + viewport }}
-            scroller={scroller}
-            onScroll={onScroll}
-            gestures={gestures}
-            {...marker}
-          />
-          <Countdown />
-        </View>
-        <PassingNotices />
-        {toolsShown && (
-          <Toolbar
-            width={width}
-            songInKey={tuning}
-            fontScale={fontScale}
-            fitted={fitted}
-            toggleFit={toggleFit}
-            onClose={onClose}
-          />
-        )}
+        <StageChart
+          drawing={{ layout, drawnAt, viewport, height: furthest + viewport }}
+          scroller={scroller}
+          onScroll={onScroll}
+          gestures={gestures}
+          {...marker}
+        />
+        <Countdown />
       </View>
-      {show && <SetBar show={show} onPress={() => openSheet({ name: "runningOrder" })} />}
-      <StageSheets
+      <PassingNotices />
+      {toolsShown && (
+        <Toolbar
+          width={width}
+          target={target}
+          fontScale={fontScale}
+          fitted={fitted}
+          toggleFit={toggleFit}
+          onClose={onClose}
+        />
+      )}
+      <SongSheets
         visit={visit}
         chart={chart}
-        tuning={tuning}
+        target={target}
         onLine={(line) => moveTo(Math.min(furthest, rowOf(layout, { line, offset: 0 })?.top ?? 0))}
-        onEntry={programme.jumpTo}
       />
     </>
   );

@@ -1,47 +1,60 @@
 import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { View, type TextProps } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { Touchable } from "@/components/ui/Touchable";
+import { keyWords } from "@/hooks/keyWords";
 import { themedStyles } from "@/hooks/usePalette";
 import type { SongInKey } from "@/lib/chart/songInKey";
+import type { Song } from "@/lib/model/song";
 import { signed } from "@/lib/music/note";
 import { corners, GUTTER, MOST_GROWTH, STAGE_TOUCH_TARGET } from "@/themes/metrics";
 import { openKeySheet } from "./stageStore";
 
-export const HEADER_HEIGHT = 58;
+const PADDING = 4;
+const LEADING = 1.24;
+const FONT_SIZE = { title: 19, tempo: 14, capo: 16, key: 24, caption: 11, note: 16 };
 
-interface StageHeaderProps {
-  songInKey: SongInKey;
+/** The header's height while no line of it wraps. The player's notes are below it. */
+export function headerHeight(growth: number): number {
+  return Math.round(STAGE_TOUCH_TARGET * growth) + 2 * PADDING;
 }
 
-const TitleLine = memo(function TitleLine({
-  title,
-  tempoBpm,
-}: Pick<SongInKey["song"], "title" | "tempoBpm">): ReactElement {
+/** Text grows with the chart or with the system's text size, but not by both at once. */
+function grown(text: keyof typeof FONT_SIZE, growth: number): TextProps {
+  const fontSize = Math.round(FONT_SIZE[text] * growth);
+  return {
+    maxFontSizeMultiplier: Math.max(1, MOST_GROWTH / growth),
+    style: { fontSize, lineHeight: Math.round(fontSize * LEADING) },
+  };
+}
+
+interface HeaderProps {
+  songInKey: SongInKey;
+  growth: number;
+}
+
+const TitleLine = memo(function TitleLine(props: { song: Song; growth: number }): ReactElement {
+  const { song, growth } = props;
   const { t } = useTranslation();
   const styles = useStyles();
   return (
     <View style={styles.titleLine}>
-      <AppText
-        variant="strong"
-        ink="lyric"
-        role="heading"
-        testID="user-text"
-        numberOfLines={1}
-        maxFontSizeMultiplier={MOST_GROWTH}
-        style={styles.title}
-      >
-        {title}
-      </AppText>
-      {tempoBpm !== null && (
+      <View style={styles.title}>
         <AppText
-          variant="secondary"
-          ink="aside"
-          maxFontSizeMultiplier={MOST_GROWTH}
-          style={styles.tempo}
+          variant="strong"
+          ink="lyric"
+          role="heading"
+          testID="user-text"
+          numberOfLines={1}
+          {...grown("title", growth)}
         >
-          {t("stage.tempo", { bpm: tempoBpm })}
+          {song.title}
+        </AppText>
+      </View>
+      {song.tempoBpm !== null && (
+        <AppText ink="aside" {...grown("tempo", 1)}>
+          {t("stage.tempo", { bpm: song.tempoBpm })}
         </AppText>
       )}
     </View>
@@ -49,22 +62,25 @@ const TitleLine = memo(function TitleLine({
 });
 
 export const StageHeader = memo(function StageHeader({
-  songInKey: { song, keyAndCapo, nameOf },
-}: StageHeaderProps): ReactElement {
+  songInKey,
+  growth,
+}: HeaderProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { original, sounding, shift, capo, guessed } = keyAndCapo;
-  const key = sounding && nameOf(sounding);
+  const { song, keyAndCapo, nameOf } = songInKey;
+  const { original, shift, guessed } = keyAndCapo;
+  const words = keyWords(songInKey, t);
+  // The caption says that the key is a guess, in place of the question mark.
+  const key = words.key?.replace("?", "");
   const from =
     original && shift !== 0 && `${nameOf(original)}${guessed ? "?" : ""} ${signed(shift)}`;
-  const caption = from || t(guessed ? "stage.key.guess" : "stage.key.short");
   return (
-    <View testID="stage-header" style={styles.header}>
+    <View testID="stage-header" style={[styles.header, { minHeight: headerHeight(growth) }]}>
       <View style={styles.lines}>
-        <TitleLine title={song.title} tempoBpm={song.tempoBpm} />
-        {capo > 0 && (
-          <AppText variant="control" ink="chord" maxFontSizeMultiplier={MOST_GROWTH}>
-            {key ? t("stage.capo.note", { fret: capo, key }) : t("stage.capo.at", { fret: capo })}
+        <TitleLine song={song} growth={growth} />
+        {words.note && (
+          <AppText variant="control" ink="chord" {...grown("capo", growth)}>
+            {words.note}
           </AppText>
         )}
       </View>
@@ -74,11 +90,11 @@ export const StageHeader = memo(function StageHeader({
           style={styles.key}
           onPress={openKeySheet}
         >
-          <AppText variant="heading" ink="chord" maxFontSizeMultiplier={MOST_GROWTH}>
+          <AppText variant="heading" ink="chord" {...grown("key", growth)}>
             {key}
           </AppText>
-          <AppText variant="caption" ink="aside" maxFontSizeMultiplier={MOST_GROWTH}>
-            {caption}
+          <AppText variant="caption" ink="aside" {...grown("caption", growth)}>
+            {from || t(guessed ? "stage.key.guess" : "stage.key.short")}
           </AppText>
         </Touchable>
       )}
@@ -86,12 +102,29 @@ export const StageHeader = memo(function StageHeader({
   );
 });
 
+interface PlayerNotesProps {
+  text: string;
+  growth: number;
+  mostLines: number;
+}
+
+/** The song's note and the entry's, such as "Drums count in". */
+export const PlayerNotes = memo(function PlayerNotes(props: PlayerNotesProps): ReactElement {
+  const { text, growth, mostLines } = props;
+  return (
+    <View testID="stage-notes" style={useStyles().notes}>
+      <AppText ink="lyric" testID="user-text" numberOfLines={mostLines} {...grown("note", growth)}>
+        {text}
+      </AppText>
+    </View>
+  );
+});
+
 const useStyles = themedStyles((palette) => ({
   header: {
-    minHeight: HEADER_HEIGHT,
     paddingLeft: GUTTER,
     paddingRight: 8,
-    paddingVertical: 4,
+    paddingVertical: PADDING,
     flexDirection: "row",
     alignItems: "center",
     gap: 8,
@@ -99,7 +132,6 @@ const useStyles = themedStyles((palette) => ({
   lines: { flex: 1 },
   titleLine: { flexDirection: "row", alignItems: "center", gap: 10 },
   title: { flexShrink: 1 },
-  tempo: { flexShrink: 0 },
   key: {
     ...corners("medium"),
     minWidth: 64,
@@ -109,4 +141,5 @@ const useStyles = themedStyles((palette) => ({
     justifyContent: "center",
     backgroundColor: palette.well,
   },
+  notes: { paddingHorizontal: GUTTER, paddingBottom: PADDING },
 }));

@@ -1,3 +1,4 @@
+import { useIsFocused } from "@react-navigation/native";
 import { useKeepAwake } from "expo-keep-awake";
 import { StatusBar } from "expo-status-bar";
 import { useEffect, useLayoutEffect, useState, type ReactElement } from "react";
@@ -5,27 +6,61 @@ import { Dimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { usePalette } from "@/hooks/usePalette";
 import type { RouteProps } from "@/screens/Root/routes";
+import { takeBackButton } from "@/services/backButton";
 import { holdInsightWrites, recordTiming } from "@/stores/insights";
+import { announce } from "@/stores/notices";
 import { Performance } from "./Performance";
-import { beginVisit, resetStage } from "./stageStore";
-import { useProgramme } from "./useProgramme";
+import { RunningOrderSheet } from "./set/RunningOrderSheet";
+import { SetBar, setBarHeight } from "./set/SetBar";
+import { useStageQueue, type StageQueue } from "./set/useStageQueue";
+import { useTextGrowth, type Size } from "./sizeAndSpeed";
+import { StageBreak } from "./StageBreak";
+import {
+  beginVisit,
+  closeSheet,
+  openSheet,
+  pauseAutoScroll,
+  resetStage,
+  showToolbar,
+  useVisit,
+} from "./stageStore";
 
-interface Size {
-  width: number;
-  height: number;
+const openRunningOrder = (): void => openSheet({ name: "runningOrder" });
+
+function RunningOrder({ queue }: { queue: StageQueue }): ReactElement | null {
+  const open = useVisit(queue.visit, ({ sheet }) => sheet?.name === "runningOrder");
+  return open ? <RunningOrderSheet queue={queue} onClose={closeSheet} /> : null;
+}
+
+/** Holds the system's status bar and back button. It is mounted while no screen covers the stage. */
+function InFront(): ReactElement {
+  // Android's back gesture starts at the screen's edge, where a swipe for a page may start too.
+  useEffect(
+    () =>
+      takeBackButton(() => {
+        showToolbar(true);
+        announce((t) => t("stage.useClose"));
+      }),
+    [],
+  );
+  useEffect(() => pauseAutoScroll, []);
+  return <StatusBar hidden />;
 }
 
 export function StageScreen({ route, navigation }: RouteProps<"Stage">): ReactElement {
   const { askedAt } = route.params;
-  const programme = useProgramme(route.params, navigation.goBack);
-  const { songInKey } = programme;
+  const queue = useStageQueue(route.params, navigation.goBack);
+  const { songInKey, position, visit } = queue;
+  const focused = useIsFocused();
   const { page } = usePalette();
   const { top, right, bottom, left } = useSafeAreaInsets();
   const [frame, setFrame] = useState<Size>(() => Dimensions.get("window"));
   const size = { width: frame.width - left - right, height: frame.height - top - bottom };
-  const shown = songInKey !== null;
+  const growth = useTextGrowth(songInKey?.song.id, size);
+  const [firstVisit] = useState(visit);
+  const firstSongShown = songInKey !== null && visit === firstVisit;
 
-  useLayoutEffect(() => beginVisit(programme.visit), [programme.visit]);
+  useLayoutEffect(() => beginVisit(visit), [visit]);
   useLayoutEffect(() => resetStage, []);
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   useEffect(() => {
@@ -33,9 +68,9 @@ export function StageScreen({ route, navigation }: RouteProps<"Stage">): ReactEl
     return () => holdInsightWrites(false);
   }, []);
   useEffect(() => {
-    if (!shown || askedAt === undefined) return;
+    if (!firstSongShown || askedAt === undefined) return;
     requestAnimationFrame(() => recordTiming("openChart", performance.now() - askedAt));
-  }, [shown, askedAt]);
+  }, [firstSongShown, askedAt]);
 
   return (
     <View
@@ -45,17 +80,24 @@ export function StageScreen({ route, navigation }: RouteProps<"Stage">): ReactEl
           setFrame(layout);
       }}
     >
-      <StatusBar hidden />
-      <View style={{ position: "absolute", top, left, ...size }}>
+      {focused && <InFront />}
+      <View style={{ position: "absolute", top, left, justifyContent: "flex-end", ...size }}>
         {songInKey && (
           <Performance
             songInKey={songInKey}
-            programme={programme}
-            {...size}
+            queue={queue}
+            width={size.width}
+            height={size.height - (position ? setBarHeight(growth) : 0)}
+            growth={growth}
             onClose={navigation.goBack}
           />
         )}
+        {position?.item.kind === "break" && (
+          <StageBreak queue={queue} onClose={navigation.goBack} />
+        )}
+        {position && <SetBar position={position} growth={growth} onPress={openRunningOrder} />}
       </View>
+      <RunningOrder queue={queue} />
     </View>
   );
 }

@@ -1,7 +1,8 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
+import { usesCapo } from "@/lib/chart/parts";
+import type { KeyTarget } from "@/stores/keyActions";
 import { STAGE_TOUCH_TARGET } from "@/themes/metrics";
-import type { Tuning } from "../retune";
 import {
   CapoPill,
   ClosePill,
@@ -43,19 +44,19 @@ export function toolbarHeight(width: number): number {
 }
 
 interface ToolbarProps extends ChartSize {
-  songInKey: Tuning;
+  target: KeyTarget;
   width: number;
   onClose: () => void;
 }
 
-export function Toolbar({ songInKey, width, onClose, ...size }: ToolbarProps): ReactElement {
-  const songId = songInKey.song.id;
+export function Toolbar({ target, width, onClose, ...size }: ToolbarProps): ReactElement {
+  const { song, notation } = target.songInKey;
   const pills = {
     close: <ClosePill key="close" onClose={onClose} />,
-    transpose: <TransposePill key="transpose" songInKey={songInKey} />,
-    capo: <CapoPill key="capo" songInKey={songInKey} />,
-    size: <SizePill key="size" songId={songId} {...size} />,
-    scroll: <ScrollPill key="scroll" songId={songId} />,
+    transpose: <TransposePill key="transpose" {...target} />,
+    capo: usesCapo(notation.part) && <CapoPill key="capo" {...target} />,
+    size: <SizePill key="size" songId={song.id} {...size} />,
+    scroll: <ScrollPill key="scroll" songId={song.id} />,
     menu: <MenuPill key="menu" />,
   };
   return (

@@ -2,7 +2,7 @@ import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import useLatestCallback from "use-latest-callback";
 import { signed } from "@/lib/music/note";
-import { stepCapo, stepTranspose, type Tuning } from "../retune";
+import { stepCapo, stepTranspose, type KeyTarget } from "@/stores/keyActions";
 import { nudgeSpeed, resize, STEP, useSpeedFactor } from "../sizeAndSpeed";
 import { openKeySheet, openSheet, toggleAutoScroll, useStage } from "../stageStore";
 import { Pill, PillButton } from "./Pill";
@@ -29,10 +29,10 @@ export const MenuPill = memo(function MenuPill(): ReactElement {
 });
 
 /** It has the colour of the chords and the key, which are what it changes. */
-export function TransposePill({ songInKey }: { songInKey: Tuning }): ReactElement {
+export function TransposePill(target: KeyTarget): ReactElement {
   const { t } = useTranslation();
-  const down = useLatestCallback(() => stepTranspose(songInKey, -1));
-  const up = useLatestCallback(() => stepTranspose(songInKey, 1));
+  const down = useLatestCallback(() => stepTranspose(target, -1));
+  const up = useLatestCallback(() => stepTranspose(target, 1));
   return (
     <Pill>
       <PillButton
@@ -44,7 +44,7 @@ export function TransposePill({ songInKey }: { songInKey: Tuning }): ReactElemen
         onPress={down}
       />
       <PillButton
-        value={signed(songInKey.keyAndCapo.shift)}
+        value={signed(target.songInKey.keyAndCapo.shift)}
         caption={t("stage.key.transpose")}
         ink="chord"
         label={t("stage.key.choose")}
@@ -62,15 +62,15 @@ export function TransposePill({ songInKey }: { songInKey: Tuning }): ReactElemen
   );
 }
 
-export function CapoPill({ songInKey }: { songInKey: Tuning }): ReactElement {
+export function CapoPill(target: KeyTarget): ReactElement {
   const { t } = useTranslation();
-  const down = useLatestCallback(() => stepCapo(songInKey, -1));
-  const up = useLatestCallback(() => stepCapo(songInKey, 1));
+  const down = useLatestCallback(() => stepCapo(target, -1));
+  const up = useLatestCallback(() => stepCapo(target, 1));
   return (
     <Pill>
       <PillButton testID="capo-down" icon="minus" label={t("stage.capo.down")} onPress={down} />
       <PillButton
-        value={String(songInKey.keyAndCapo.capo)}
+        value={String(target.songInKey.keyAndCapo.capo)}
         caption={t("stage.capo.short")}
         label={t("stage.capo.choose")}
         onPress={openCapoSheet}
