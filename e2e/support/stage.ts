@@ -1,4 +1,4 @@
-import { button, expect, wordsIn } from "./app";
+import { button, expect, openSheet, wordsIn } from "./app";
 import { importSongs, songRow } from "./songs";
 
 export const chart = (page) => page.getByTestId("chart");
@@ -34,7 +34,28 @@ export async function press(control, times) {
   for (let count = 0; count < times; count++) await control.click();
 }
 
-export const closeStage = (page) => button(page, "Close").click();
+export const toolbar = (page) => page.getByRole("toolbar");
+
+/** Taps the chart's margin. Unlike a raw touch, it waits for a new screen to take taps. */
+export const tapChart = (page) => chart(page).click({ position: { x: 4, y: 20 } });
+
+/** Brings back the toolbar, which hides at the first press of the pedal. */
+export async function showToolbar(page) {
+  if (!(await toolbar(page).isVisible())) await tapChart(page);
+  await expect(toolbar(page)).toBeVisible();
+}
+
+export async function closeStage(page) {
+  await showToolbar(page);
+  await button(page, "Close").click();
+}
+
+/** Chooses an item behind the toolbar's ⋯ button. */
+export async function chooseFromMenu(page, item, t = wordsIn("en")) {
+  await showToolbar(page);
+  await button(toolbar(page), t("common.more")).click();
+  await button(await openSheet(page), item).click();
+}
 
 /** Runs in the page: the words of the first row that starts on screen, and how far down it is. */
 function firstRow(view) {
@@ -91,6 +112,7 @@ export const faultsDrawn = (page) => chart(page).evaluate(drawingFaults);
 
 /** Moves fingers over the screen, each from one [x, y] to another. */
 export async function touch(page, ...fingers) {
+  await expect(page.getByTestId("tap-guard")).toBeHidden();
   const session = await page.context().newCDPSession(page);
   const at = (share) =>
     fingers.map(([[x0, y0], [x1, y1]], id) => ({
