@@ -1,4 +1,5 @@
 import type { Chart, ChartSymbol } from "@/lib/chart/chart";
+import type { PlayedSection } from "@/lib/chordpro/arrangeSong";
 import type { ChartLine } from "@/lib/chordpro/lines";
 import { readChord } from "@/lib/music/chordGrammar";
 
@@ -11,8 +12,8 @@ function starChordlike(text: string): string {
   );
 }
 
-function writeSymbol({ text, pieces, bare }: ChartSymbol): string {
-  if (bare) return text;
+function writeSymbol({ text, pieces, unbracketed }: ChartSymbol): string {
+  if (unbracketed) return text;
   const chordless = pieces.every(({ role }) => role === "mark" || role === "untransposed");
   return `[${chordless ? starChordlike(text) : text}]`;
 }
@@ -27,6 +28,7 @@ export function writeLine(
       text.replace(/\[([^[\]]*)\]/g, (_, inner: string) => `[${starChordlike(inner)}]`),
     );
   }
+  if (kind === "sung" && segments.length === 0) return [];
   const parts = segments.map(({ symbol, text }) => {
     const drawn = symbols[symbol];
     if (!drawn) return text;
@@ -42,13 +44,24 @@ function isFlagged({ kind, segments }: ChartLine, { symbols, shifted }: Chart): 
   );
 }
 
+/** The author's label, or the English name of one that the app supplies, as for `{soc}`. */
+function labelOf({ label, firstLine }: PlayedSection, { lines, symbols }: Chart): string {
+  const first = lines.slice(firstLine, firstLine + 2).find(({ kind }) => kind !== "key");
+  return label || (first?.section ? writeLine(first, symbols).join("") : "");
+}
+
 /** Each line that the stage shows, unwrapped, with its chords in brackets. */
-export function chartText(chart: Chart): { lines: string[]; flagged: number[] } {
+export function chartText(chart: Chart): {
+  lines: string[];
+  flagged: number[];
+  sections: string[];
+} {
   const written = chart.lines.flatMap((line) =>
     writeLine(line, chart.symbols).map((text) => ({ text, flagged: isFlagged(line, chart) })),
   );
   return {
     lines: written.map(({ text }) => text),
     flagged: written.flatMap(({ flagged }, index) => (flagged ? [index] : [])),
+    sections: chart.sections.map((section) => labelOf(section, chart)),
   };
 }

@@ -1,61 +1,91 @@
+import { arrangeSong } from "@/lib/chordpro/arrangeSong";
 import type { ParsedSong, SongSymbol } from "@/lib/chordpro/parsedSong";
 import { fullSuffix, type Chord } from "@/lib/music/dialect";
 import { keyOf, shiftKey } from "@/lib/music/key";
 import type { Notation } from "@/lib/music/notation";
-import { pitchOf, wrapOctave } from "@/lib/music/note";
+import { pitchOf, type Note } from "@/lib/music/note";
 import type { Chart, ChartSymbol, ChordShape, SymbolPiece } from "./chart";
 import { capoLift, songKeyName, writtenKey, type ChartSource, type KeyAndCapo } from "./keyAndCapo";
-import { nameChord, numberChord, type Naming } from "./nameChord";
+import { nameChord, numberChord, spellNote, type Naming } from "./nameChord";
 import { isTransposingPart, partShift } from "./parts";
+import { wordsOnly } from "./wordsOnly";
 
-/** How far a written chord is from what sounds, and from what the part reads. */
-interface Moves {
-  sounding: number;
-  shown: number;
+/** How a symbol's chords are named, and how far they are from what sounds and from what is shown. */
+export interface SymbolNaming extends Naming {
+  toSounding: number;
+  toShown: number;
 }
 
 /** Never seen: a song with a chord always has a key. */
 const ANY_KEY = keyOf(0, false);
 
-function shapeOf(
-  chord: Chord,
-  root: number,
-  moves: Moves,
-  name: string,
-  soundsAs: string,
-): ChordShape {
+/** Returns the function that says how each of a song's symbols is named in this key and capo. */
+export function symbolNamer(
+  parsed: ParsedSong,
+  song: ChartSource,
+  { original, shift, capo }: KeyAndCapo,
+  notation: Notation,
+): (symbol: Pick<SongSymbol, "key" | "spellingKey" | "move">) => SymbolNaming {
+  const opening = original ? writtenKey(parsed, song.writtenChords, original) : ANY_KEY;
+  const toSounding = capoLift(parsed, song.writtenChords) + shift;
+  const toShown = toSounding + partShift(notation.part, capo);
+  return ({ key, spellingKey, move }) => ({
+    key: key ?? opening,
+    spellingKey: spellingKey ?? key ?? opening,
+    dialect: parsed.dialect,
+    notation,
+    toSounding: move + toSounding,
+    toShown: move + toShown,
+  });
+}
+
+export function shapeOf(chord: Chord, root: Note, naming: SymbolNaming): ChordShape {
+  const { toShown, toSounding } = naming;
+  const rootNote = spellNote(root, toShown, naming);
+  const bassNote = chord.bass === null ? null : spellNote(chord.bass, toShown, naming);
+  const name = nameChord(chord, toShown, naming);
   return {
-    root: wrapOctave(pitchOf(root) + moves.shown),
-    bass: chord.bass === null ? null : wrapOctave(pitchOf(chord.bass) + moves.shown),
+    root: pitchOf(rootNote),
+    bass: bassNote === null ? null : pitchOf(bassNote),
+    rootNote,
+    bassNote,
     suffix: fullSuffix(chord) + (chord.written.tail.length > 1 ? chord.written.tail : ""),
     name,
-    soundsAs,
+    soundsAs: toSounding === toShown ? name : nameChord(chord, toSounding, naming),
   };
 }
 
-function drawSymbol(symbol: SongSymbol, moves: Moves, naming: Naming): ChartSymbol {
-  const { names, part } = naming.notation;
-  const apart = moves.sounding !== moves.shown;
+function drawSymbol(symbol: SongSymbol, naming: SymbolNaming): ChartSymbol {
+  const { notation, toShown, toSounding } = naming;
   const pieces: SymbolPiece[] = [];
   const chordShapes: ChordShape[] = [];
   for (const piece of symbol.pieces) {
     if (piece.kind !== "chord") {
-      const untransposed = piece.kind === "untransposed" && moves.shown % 12 !== 0;
+      const untransposed = piece.kind === "untransposed" && toShown % 12 !== 0;
       pieces.push({ role: untransposed ? "untransposed" : "mark", text: piece.text });
       continue;
     }
-    const name = nameChord(piece, moves.shown, naming);
-    const soundsAs = apart ? nameChord(piece, moves.sounding, naming) : name;
-    if (piece.root !== null) chordShapes.push(shapeOf(piece, piece.root, moves, name, soundsAs));
-    if (names === "nashville") pieces.push(...numberChord(piece, naming.key));
-    else {
-      pieces.push({ role: "chord", text: name });
-      if (apart && part === "both") pieces.push({ role: "sounding", text: ` ${soundsAs}` });
+    const shape = piece.root === null ? null : shapeOf(piece, piece.root, naming);
+    if (shape) chordShapes.push(shape);
+    if (notation.names === "nashville") {
+      pieces.push(...numberChord(piece, naming.key));
+      continue;
     }
+    pieces.push({ role: "chord", text: shape?.name ?? nameChord(piece, toShown, naming) });
+    if (notation.part === "both" && toSounding !== toShown)
+      pieces.push({ role: "sounding", text: ` ${nameChord(piece, toSounding, naming)}` });
   }
   let text = "";
   for (const piece of pieces) text += piece.text;
-  return { text, pieces, chordShapes, uses: symbol.uses, bare: symbol.bare };
+  return { text, pieces, chordShapes, uses: symbol.uses, unbracketed: symbol.bare };
+}
+
+/** A key change names the key that sounds, or for a horn the key that it reads. */
+function drawKeyChange(parsed: ParsedSong, naming: SymbolNaming): ChartSymbol {
+  const { key, notation, toShown, toSounding } = naming;
+  const semitones = isTransposingPart(notation.part) ? toShown : toSounding;
+  const text = songKeyName(parsed, shiftKey(key, semitones), notation);
+  return { text, pieces: [{ role: "chord", text }], chordShapes: [], uses: 0 };
 }
 
 /** Names each distinct chord in the key and capo in force. The song's text is never rewritten. */
@@ -64,24 +94,22 @@ export function buildChart(
   song: ChartSource,
   keyAndCapo: KeyAndCapo,
   notation: Notation,
+  order: string[] | null = null,
 ): Chart {
-  const { dialect } = parsed;
-  const opening = keyAndCapo.original
-    ? writtenKey(parsed, song.writtenChords, keyAndCapo.original)
-    : ANY_KEY;
-  const toSounding = capoLift(parsed, song.writtenChords) + keyAndCapo.shift;
-  const toShown = toSounding + partShift(notation.part, keyAndCapo.capo);
-  let shifted = (parsed.openingMove + toShown) % 12 !== 0;
-  const symbols = parsed.symbols.map((symbol): ChartSymbol => {
-    const key = symbol.key ?? opening;
-    const sounding = symbol.move + toSounding;
-    const shown = symbol.move + toShown;
-    shifted ||= shown % 12 !== 0;
-    if (symbol.pieces.length > 0)
-      return drawSymbol(symbol, { sounding, shown }, { key, dialect, notation });
-    const announced = isTransposingPart(notation.part) ? shown : sounding;
-    const text = songKeyName(parsed, shiftKey(key, announced), notation);
-    return { text, pieces: [{ role: "chord", text }], chordShapes: [], uses: 0 };
+  const arrangement = arrangeSong(parsed, order);
+  const namingOf = symbolNamer(parsed, song, keyAndCapo, notation);
+  let shifted =
+    namingOf({ key: null, spellingKey: null, move: parsed.openingMove }).toShown % 12 !== 0;
+  const symbols = arrangement.symbols.map((symbol) => {
+    const naming = namingOf(symbol);
+    shifted ||= naming.toShown % 12 !== 0;
+    return symbol.pieces.length > 0 ? drawSymbol(symbol, naming) : drawKeyChange(parsed, naming);
   });
-  return { lines: parsed.lines, symbols, shifted, fingerings: parsed.fingerings };
+  return {
+    lines: notation.part === "words" ? wordsOnly(arrangement) : arrangement.lines,
+    symbols,
+    sections: arrangement.sections,
+    shifted,
+    fingerings: parsed.fingerings,
+  };
 }

@@ -1,5 +1,7 @@
+import type { PlayedSection } from "@/lib/chordpro/arrangeSong";
 import type { ChartLine } from "@/lib/chordpro/lines";
 import type { OwnFingering } from "@/lib/chordpro/parsedSong";
+import type { Note } from "@/lib/music/note";
 
 /**
  * - `chord`: a chord's name, or the part of it that stands on the baseline.
@@ -15,11 +17,14 @@ export interface SymbolPiece {
   text: string;
 }
 
-/** A chord as the fingers make it, whatever names the screen uses. */
+/** A chord as the part plays it, whatever names the screen uses. */
 export interface ChordShape {
   /** Pitch classes, with C as 0. */
   root: number;
   bass: number | null;
+  /** The same two notes, as the screen spells them. */
+  rootNote: Note;
+  bassNote: Note | null;
   /** As typed, in half-width characters, with an "m" put first for a lowercase minor. */
   suffix: string;
   /** The shape's name and the sounding chord's name, as the screen spells them. */
@@ -37,16 +42,18 @@ export interface ChartSymbol {
   /** How many times the chart shows it. */
   uses: number;
   /** It only flags a stretch of the text, which had no brackets, as a possible chord. */
-  bare?: boolean;
+  unbracketed?: boolean;
 }
 
 /**
- * A song in the key and capo in force. `lines` belongs to the parsed song and is the same array in
- * every key, so a key change costs one step for each distinct chord, however long the song is.
+ * A song in the key, capo, order and part in force. `lines` is the same array in every key and
+ * capo, so a key change costs one step for each distinct chord, however long the song is.
  */
 export interface Chart {
   lines: ChartLine[];
   symbols: ChartSymbol[];
+  /** In playing order. */
+  sections: PlayedSection[];
   /** The chords shown differ in pitch from the text's, so its tabs no longer match them. */
   shifted: boolean;
   fingerings: OwnFingering[];

@@ -11,6 +11,8 @@ import type { SymbolPiece } from "./chart";
 export interface Naming {
   /** The key that the chord is written in. */
   key: Key;
+  /** The same, unless its section has moved to another key unannounced. Numbers ignore that. */
+  spellingKey: Key;
   dialect: Dialect;
   notation: Notation;
 }
@@ -27,13 +29,13 @@ function typedName({ text }: WrittenNote): string {
   return text.charAt(0) + withMusicSigns(text.slice(1).replace("B", "b"));
 }
 
-function nameNote(
-  note: Note,
-  written: WrittenNote,
-  semitones: number,
-  { key, dialect, notation }: Naming,
-): string {
-  const moved = moveNote(note, key, semitones, notation.spelling);
+export function spellNote(note: Note, semitones: number, { spellingKey, notation }: Naming): Note {
+  return moveNote(note, spellingKey, semitones, notation.spelling);
+}
+
+function nameNote(note: Note, written: WrittenNote, semitones: number, naming: Naming): string {
+  const { dialect, notation } = naming;
+  const moved = spellNote(note, semitones, naming);
   if (notation.names !== "written") return writeNote(moved, alphabetFor(notation.names));
   if (moved === note) return typedName(written);
   return writeNote(

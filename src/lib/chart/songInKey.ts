@@ -43,9 +43,15 @@ export function putSongInKey<Fields extends SongFields>(
   };
 }
 
+/** The entry's order of sections, else the song's. Null for the text's own. */
+export function orderInForce({ song, entry }: SongInKey<SongFields>): string[] | null {
+  return entry?.order ?? song.order;
+}
+
 /** The one way from a song to its chart, for the preview, the stage, the PDF and the `chart` command. */
-export function chartOf({ song, keyAndCapo, notation }: SongInKey<SongFields>): Chart {
-  return buildChart(parsedOf(song), song, keyAndCapo, notation);
+export function chartOf(songInKey: SongInKey<SongFields>): Chart {
+  const { song, keyAndCapo, notation } = songInKey;
+  return buildChart(parsedOf(song), song, keyAndCapo, notation, orderInForce(songInKey));
 }
 
 /** The key that the audience will hear. One that rests on a guess ends in a question mark. */

@@ -1,4 +1,4 @@
-import { type Degree, suffixTerms, type Term, type Word } from "./suffixTerms";
+import { type Degree, suffixTerms, type SuffixTerm, type SuffixWord } from "@/lib/music/suffixes";
 
 /** A chord's notes, in semitones above its root, in rising order. */
 export interface Formula {
@@ -30,19 +30,19 @@ export function readingsOf(suffix: string): [string, ...string[]] {
 
 /** A degree, and the word that governs it. */
 interface NamedDegree extends Degree {
-  after: Word | null;
+  after: SuffixWord | null;
 }
 
 /** A suffix, sorted into what each part of the chord asks of it. */
 interface SuffixParts {
-  says: (word: Word) => boolean;
+  says: (word: SuffixWord) => boolean;
   degrees: NamedDegree[];
   omitted: number[];
   /** The first number, where it stands for the whole stack of thirds up to it, as in "13". */
   stack: NamedDegree | undefined;
 }
 
-function nameDegrees(terms: Term[]): NamedDegree[] {
+function nameDegrees(terms: SuffixTerm[]): NamedDegree[] {
   return terms.flatMap((term, index) => {
     if (typeof term === "string") return [];
     const before = terms[index - 1];
@@ -54,7 +54,7 @@ function isStack({ degree, shift, after }: NamedDegree): boolean {
   return degree >= 9 && shift === 0 && after !== "add" && after !== "separator" && after !== "sus";
 }
 
-function partsOf(terms: Term[]): SuffixParts {
+function partsOf(terms: SuffixTerm[]): SuffixParts {
   const named = nameDegrees(terms);
   const degrees = named.filter(({ after }) => after !== "omit");
   const sixth = degrees.some(({ degree, after }) => degree === 6 && after !== "add");
