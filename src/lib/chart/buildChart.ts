@@ -109,6 +109,7 @@ export function buildChart(
     lines: notation.part === "words" ? wordsOnly(arrangement) : arrangement.lines,
     symbols,
     sections: arrangement.sections,
+    leftOut: arrangement.leftOut,
     shifted,
     fingerings: parsed.fingerings,
   };

@@ -1,6 +1,6 @@
 import type { PlayedSection } from "@/lib/chordpro/arrangeSong";
 import type { ChartLine } from "@/lib/chordpro/lines";
-import type { OwnFingering } from "@/lib/chordpro/parsedSong";
+import type { OwnFingering, Section } from "@/lib/chordpro/parsedSong";
 import type { Note } from "@/lib/music/note";
 
 /**
@@ -54,6 +54,8 @@ export interface Chart {
   symbols: ChartSymbol[];
   /** In playing order. */
   sections: PlayedSection[];
+  /** The sections that the order does not play. */
+  leftOut: Section[];
   /** The chords shown differ in pitch from the text's, so its tabs no longer match them. */
   shifted: boolean;
   fingerings: OwnFingering[];
