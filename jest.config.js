@@ -14,6 +14,6 @@ module.exports = {
     "^@assets/(.*)$": "<rootDir>/assets/$1",
   },
   transformIgnorePatterns: [
-    "/node_modules/(?!(react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|@gorhom|linebreak|unicode-trie))",
+    "/node_modules/(?!(react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|@gorhom|@exodus/bytes|linebreak|unicode-trie))",
   ],
 };
