@@ -1,12 +1,23 @@
-import { readFileSync, statSync } from "node:fs";
+import { createReadStream, statSync } from "node:fs";
 import { basename } from "node:path";
+import { buffer } from "node:stream/consumers";
 import * as v from "valibot";
-import { chartOf, putSongInKey } from "@/lib/chart/songInKey";
+import { overrideFor } from "@/lib/chart/keyAndCapo";
+import { chartOf, putSongInKey, type SongInKey } from "@/lib/chart/songInKey";
 import { TRANSPOSE_STEPS } from "@/lib/model/perfState";
 import { CAPO_FRET, integerWithin, type Range, type SongFields } from "@/lib/model/song";
-import { keyName } from "@/lib/music/key";
+import { keyName, readKey } from "@/lib/music/key";
 import { NAMING_SYSTEMS, PARTS, SPELLINGS } from "@/lib/music/notation";
-import { importFile, MAX_FILE_BYTES, type ImportFailure } from "@/lib/transfer/importFile";
+import type {
+  FailedImport,
+  Imported,
+  ImportedEntry,
+  ImportedSetlist,
+  ImportedSong,
+} from "@/lib/transfer/imported";
+import { FAILURE_LIMITS } from "@/lib/transfer/importFailure";
+import { readAndImport } from "@/lib/transfer/importFile";
+import english from "@/locales/en/importing.json";
 import { chartText } from "./chartText";
 
 const USAGE = `Usage: npm run -s chart -- [options] FILE...
@@ -17,14 +28,6 @@ Prints each song as the stage shows it, as one line of JSON.
   --spelling S    ${SPELLINGS.join(" | ")}
   --names S       ${NAMING_SYSTEMS.join(" | ")}
   --part S        ${PARTS.join(" | ")}`;
-
-const FAILURES: Record<ImportFailure, string> = {
-  empty: "The file is empty.",
-  binary: "The file is not plain text. Save it as UTF-8 text.",
-  encoding: "The file's encoding is not UTF-8. Save it as UTF-8.",
-  songTooLarge: "The song is larger than 100 KB.",
-  fileTooLarge: "The file is larger than 20 MB.",
-};
 
 function wholeNumber(range: Range): v.GenericSchema<string, number> {
   return v.pipe(v.string(), v.nonEmpty(), v.transform(Number), integerWithin(range));
@@ -51,34 +54,102 @@ function splitArguments(args: string[]): { flags: Record<string, string>; files:
   return { flags, files };
 }
 
-function describeSong(song: SongFields, options: Options): object {
-  const { transpose, capo = null, spelling, names, part } = options;
-  const songInKey = putSongInKey(song, { transpose, capo }, null, { spelling, names, part });
-  const { sounding, capo: fret } = songInKey.keyAndCapo;
-  const key = sounding && keyName(sounding, { spelling, names: "letters" });
+/** `--transpose` adds to a transpose that the file remembers, and `--capo` takes the place of its capo. */
+function inKey(
+  { song, remembered }: ImportedSong,
+  entry: ImportedEntry | null,
+  options: Options,
+): SongInKey<SongFields> {
+  const { spelling, names, part } = options;
+  const transpose = (remembered?.transpose ?? 0) + options.transpose;
+  const capo = options.capo ?? remembered?.capo ?? null;
+  return putSongInKey(song, { transpose, capo }, entry, { spelling, names, part });
+}
+
+function describeKey({ keyAndCapo, notation }: SongInKey<SongFields>): object {
+  const { sounding, capo } = keyAndCapo;
+  const key = sounding && keyName(sounding, { spelling: notation.spelling, names: "letters" });
+  return { key: key && key.replace("♯", "#").replace("♭", "b"), capo };
+}
+
+function describeSong(imported: ImportedSong, options: Options): object {
+  const { title, artist, tempoBpm, durationSec } = imported.song;
+  const songInKey = inKey(imported, null, options);
   const chart = chartOf(songInKey);
   return {
-    title: song.title,
-    artist: song.artist,
-    key: key && key.replace("♯", "#").replace("♭", "b"),
-    capo: fret,
-    tempo: song.tempoBpm,
-    duration: song.durationSec,
+    title,
+    artist,
+    ...describeKey(songInKey),
+    tempo: tempoBpm,
+    duration: durationSec,
     ...chartText(chart),
   };
 }
 
-function describeFile(file: string, options: Options): object[] {
-  let bytes: Uint8Array;
-  try {
-    if (statSync(file).size > MAX_FILE_BYTES) return [{ error: FAILURES.fileTooLarge }];
-    bytes = readFileSync(file);
-  } catch (error) {
-    return [{ error: `The file cannot be read (${(error as NodeJS.ErrnoException).code}).` }];
-  }
-  return Array.from(importFile(basename(file), bytes), (result) =>
-    "failure" in result ? { error: FAILURES[result.failure] } : describeSong(result.song, options),
+/** A setlist is printed as the file has it, whatever `--transpose` and `--capo` say. */
+function describeSetlist(
+  { setlist }: ImportedSetlist,
+  songs: Map<string | undefined, ImportedSong>,
+  options: Options,
+): object {
+  const unshifted = { ...options, transpose: 0, capo: undefined };
+  const entries = setlist.entries.flatMap((entry) => {
+    const song = entry.kind === "song" && songs.get(entry.songId);
+    if (!song) return [];
+    const wanted = readKey(entry.soundsIn ?? "");
+    const keyOverride = wanted
+      ? overrideFor(inKey(song, null, unshifted).keyAndCapo, wanted)
+      : entry.keyOverride;
+    return {
+      title: song.song.title,
+      ...describeKey(inKey(song, { ...entry, keyOverride }, unshifted)),
+    };
+  });
+  return { setlist: setlist.name, date: setlist.date, entries };
+}
+
+function describeFailure({ failure, title }: FailedImport): object {
+  const limits: Record<string, number> = FAILURE_LIMITS;
+  const error = english.failure[failure].replace(/\{\{(\w+).*?\}\}/g, (_, name: string) =>
+    String(limits[name]),
   );
+  return { title, error };
+}
+
+async function importPath(path: string): Promise<Iterable<Imported>> {
+  const { size } = statSync(path);
+  const read = (end?: number): Promise<Uint8Array> => buffer(createReadStream(path, { end }));
+  return readAndImport({ name: basename(path), size, read });
+}
+
+function* describeItems(items: Iterable<Imported>, options: Options): Generator<object> {
+  const songs = new Map<string | undefined, ImportedSong>();
+  const setlists: object[] = [];
+  for (const item of items) {
+    const { path } = item;
+    if ("failure" in item) yield { path, ...describeFailure(item) };
+    else if ("setlist" in item) setlists.push({ path, ...describeSetlist(item, songs, options) });
+    else {
+      songs.set(item.ref, item);
+      yield { path, ...describeSong(item, options) };
+    }
+  }
+  yield* setlists;
+}
+
+async function printFiles(files: string[], options: Options): Promise<void> {
+  for (const file of files) {
+    const results = await importPath(file).then(
+      (items) => describeItems(items, options),
+      ({ code = "unknown cause" }: NodeJS.ErrnoException) => [
+        { error: `The file cannot be read (${code}).` },
+      ],
+    );
+    for (const result of results) {
+      console.log(JSON.stringify({ file, ...result }));
+      if ("error" in result) process.exitCode = 1;
+    }
+  }
 }
 
 const { flags, files } = splitArguments(process.argv.slice(2));
@@ -90,10 +161,5 @@ if ("help" in flags) {
   console.error(`${issue ? `Bad option: --${v.getDotPath(issue)}` : "No file given."}\n\n${USAGE}`);
   process.exitCode = 2;
 } else {
-  for (const file of files) {
-    for (const result of describeFile(file, options.output)) {
-      console.log(JSON.stringify({ file, ...result }));
-      if ("error" in result) process.exitCode = 1;
-    }
-  }
+  void printFiles(files, options.output);
 }

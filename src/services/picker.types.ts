@@ -1,8 +1,6 @@
-export interface PickedFile {
-  name: string;
-  /** In bytes, known without reading the file. */
-  size: number;
-  read: () => Promise<Uint8Array>;
-  /** Frees the copy that the picker made. The user's own file is never touched. */
+import type { UnreadFile } from "@/lib/transfer/importFile";
+
+export interface PickedFile extends UnreadFile {
+  /** Frees the app's own copy, if it made one. The user's own file is never touched. */
   release: () => Promise<void>;
 }

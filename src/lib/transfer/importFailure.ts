@@ -1,9 +1,33 @@
 import { MAX_BODY_BYTES } from "@/lib/model/song";
 
-export const MAX_FILE_BYTES = 20 * 1024 * 1024;
+const MEGABYTE = 1024 ** 2;
+
+/** For a file of text. The app's own exports have no limit. */
+export const MAX_FILE_BYTES = 20 * MEGABYTE;
+/** For a ZIP, both as it is and unpacked. */
+export const MAX_ARCHIVE_BYTES = 200 * MEGABYTE;
+export const MAX_ARCHIVE_FILES = 20_000;
 
 /** Why a file, or one song in it, was not read. Each has its words under `importing.failure`. */
-export type ImportFailure = "empty" | "binary" | "encoding" | "songTooLarge" | "fileTooLarge";
+export type ImportFailure =
+  | "empty"
+  | "encoding"
+  | "damaged"
+  | "password"
+  | "songTooLarge"
+  | "fileTooLarge"
+  | "archiveTooLarge"
+  | "pdf"
+  | "wordProcessor"
+  | "picture"
+  | "webPage"
+  | "onSongBackup"
+  | "unknownFormat";
 
 /** The figures that the failures' words may name. */
-export const FAILURE_LIMITS = { songKb: MAX_BODY_BYTES / 1024, fileMb: MAX_FILE_BYTES / 1024 ** 2 };
+export const FAILURE_LIMITS = {
+  songKb: MAX_BODY_BYTES / 1024,
+  fileMb: MAX_FILE_BYTES / MEGABYTE,
+  archiveMb: MAX_ARCHIVE_BYTES / MEGABYTE,
+  archiveFiles: MAX_ARCHIVE_FILES,
+};

@@ -1,97 +1,117 @@
-import * as v from "valibot";
-import { fieldsFromText } from "@/lib/chart/fieldsFromText";
-import { readSong } from "@/lib/chordpro/readSong";
-import {
-  BLANK_DETAILS,
-  MAX_BODY_BYTES,
-  songFieldsSchema,
-  TITLE_LENGTH,
-  type SongFields,
-} from "@/lib/model/song";
-import { isSealed, NEW_SONG, readExport } from "./envelope";
+import { getBOMEncoding, isomorphicDecode, TextDecoder } from "@exodus/bytes/encoding-lite.js";
+import { splitSongs } from "@/lib/chordpro/splitSongs";
+import { isSealed, readExport } from "./envelope";
+import { isMarkup, songFromMarkup } from "./formats/markup";
+import { isSongbookProData, readSongbookPro } from "./formats/songbookPro";
+import { failureByName, failureBySignature } from "./formats/unreadable";
+import { fullAllowance, isZip, SONGBOOK_PRO_DATA, unpackZip, type Allowance } from "./formats/zip";
+import type { Imported } from "./imported";
+import { MAX_ARCHIVE_BYTES, MAX_FILE_BYTES, type ImportFailure } from "./importFailure";
+import { songFromText } from "./songFromText";
 
-export const MAX_FILE_BYTES = 20 * 1024 * 1024;
+/** This much of a file's start tells its kind. */
+const START_BYTES = 4096;
+const ARCHIVE_NAME = /\.(?:zip|sbp|sbpbackup)$/i;
+/** A ZIP may hold a SongbookPro file, which is a ZIP itself. Deeper ones are not opened. */
+const MAX_ARCHIVE_DEPTH = 2;
 
-export type ImportFailure = "empty" | "binary" | "encoding" | "songTooLarge" | "fileTooLarge";
-export type Imported = { song: SongFields; namesCapo: boolean } | { failure: ImportFailure };
-
-/** An exported song is longer than its body, by its header and by the lines that it mutes. */
-const MAX_SEALED_LENGTH = 4 * MAX_BODY_BYTES;
-const UTF_16_MARKS = ["255,254", "254,255"];
-const SONG_BREAK = new RegExp(`${NEW_SONG.source}(?:\\r\\n|\\r|\\n)?`, "gim");
-
+/** UTF-8, or UTF-16 where its mark says so. Null for anything else. */
 function decode(bytes: Uint8Array): string | null {
   try {
-    return new TextDecoder("utf-8", { fatal: true }).decode(bytes);
+    return new TextDecoder(getBOMEncoding(bytes) ?? "utf-8", { fatal: true }).decode(bytes);
   } catch {
     return null;
   }
 }
 
-/** Text has hardly any control bytes, unless it is UTF-16, which says so in its first two. */
-function isBinary(bytes: Uint8Array): boolean {
-  const start = bytes.subarray(0, 4096);
-  if (UTF_16_MARKS.includes(start.subarray(0, 2).join())) return false;
-  return start.filter((byte) => byte < 8).length > start.length / 100;
-}
-
-function* splitSongs(text: string): Generator<string> {
-  let start = 0;
-  for (const match of text.matchAll(SONG_BREAK)) {
-    yield text.slice(start, match.index);
-    start = match.index + match[0].length;
+/** Why a file is too large to be read, judged from its size and its first START_BYTES. */
+function failureBySize(name: string, size: number, start: Uint8Array): ImportFailure | undefined {
+  if (size <= MAX_FILE_BYTES) return undefined;
+  const text = isomorphicDecode(start.subarray(0, START_BYTES));
+  if (isSealed(text)) return undefined;
+  if (!isZip(start) && !isSongbookProData(text)) {
+    return failureBySignature(start) ?? failureByName(name) ?? "fileTooLarge";
   }
-  yield text.slice(start);
+  return size > MAX_ARCHIVE_BYTES ? (failureByName(name) ?? "archiveTooLarge") : undefined;
 }
 
-function titleFromName(name: string): string {
-  const title =
-    name
-      .normalize("NFC")
-      .replace(/\.\w{1,8}$/, "")
-      .trim() ||
-    name.trim() ||
-    "?";
-  return title.slice(0, TITLE_LENGTH.max).replace(/[\ud800-\udbff]$/, "");
-}
-
-/** Null when the text holds nothing: no line to show, and no title. */
-function importSong(name: string, text: string): Imported | null {
-  const sealed = text.length <= MAX_SEALED_LENGTH ? readExport(text) : null;
-  const body = sealed?.body ?? text;
-  if (body.length > MAX_BODY_BYTES || !v.is(songFieldsSchema.entries.body, body)) {
-    return { failure: "songTooLarge" };
-  }
-  const parsed = readSong(body, null);
-  const namesCapo = (parsed.fields.capo ?? 0) > 0;
-  if (sealed) return { song: { ...sealed, title: sealed.title || titleFromName(name) }, namesCapo };
-  if (parsed.lines.length === 0 && parsed.fields.title === null) return null;
-  const writtenChords = /\.onsong$/i.test(name) ? "sounding" : parsed.writtenChords;
-  const stated = fieldsFromText(parsed, writtenChords);
-  return {
-    song: { ...BLANK_DETAILS, title: titleFromName(name), ...stated, writtenChords, body },
-    namesCapo,
-  };
-}
-
-/** Reads a file's songs one at a time, so that the caller can show progress between them. */
-export function* importFile(name: string, bytes: Uint8Array): Generator<Imported> {
-  if (bytes.length > MAX_FILE_BYTES) return yield { failure: "fileTooLarge" };
-  const text = decode(bytes);
-  if (text === null) return yield { failure: isBinary(bytes) ? "binary" : "encoding" };
-  if ((isBinary(bytes) && !isSealed(text)) || /^(?:\{\\rtf|%PDF-)/.test(text))
-    return yield { failure: "binary" };
-  let count = 0;
-  let first = true;
+function* readChordPro(name: string, text: string): Generator<Imported> {
+  const writtenChords = /\.onsong$/i.test(name) ? "sounding" : undefined;
   for (const songText of splitSongs(text)) {
-    const blank = songText.trim() === "";
-    const result = blank ? null : importSong(name, songText);
-    // Comments and settings may stand before the first song.
-    if (result || !(blank || first)) {
-      count++;
-      yield result ?? { failure: "empty" };
-    }
-    first = false;
+    const sealed = readExport(songText);
+    const read = sealed
+      ? { song: sealed, namesCapo: false }
+      : songFromText(name, songText, writtenChords);
+    // Remarks and settings may stand before, between and after the songs.
+    if (!("failure" in read && read.failure === "empty")) yield read;
   }
-  if (count === 0) yield { failure: "empty" };
+}
+
+function* readText(name: string, text: string): Generator<Imported> {
+  if (isSealed(text.slice(0, START_BYTES))) yield* readChordPro(name, text);
+  // UTF-16 without its mark, and UTF-32, decode as letters with zeros between them.
+  else if (/[^\0]\0{1,3}[^\0]\0|^\0/.test(text.slice(0, 200)))
+    yield { failure: failureByName(name) ?? "encoding" };
+  else if (isSongbookProData(text)) yield* readSongbookPro(text);
+  else if (isMarkup(text)) yield songFromMarkup(name, text);
+  else yield* readChordPro(name, text);
+}
+
+function* readArchive(zip: Uint8Array, allowance: Allowance, depth: number): Generator<Imported> {
+  if (depth > MAX_ARCHIVE_DEPTH) return yield { failure: "unknownFormat" };
+  for (const file of unpackZip(zip, allowance)) {
+    if ("failure" in file) {
+      yield file;
+      continue;
+    }
+    const name = file.path.slice(file.path.lastIndexOf("/") + 1);
+    const outer = file.path === SONGBOOK_PRO_DATA ? "" : file.path;
+    for (const item of readFile(name, file.bytes, allowance, depth)) {
+      yield { ...item, path: [outer, item.path].filter(Boolean).join("/") || undefined };
+    }
+  }
+}
+
+function* readFile(
+  name: string,
+  bytes: Uint8Array,
+  allowance: Allowance,
+  depth: number,
+): Generator<Imported> {
+  const refusal = failureBySize(name, bytes.length, bytes) ?? failureBySignature(bytes);
+  if (refusal) return yield { failure: refusal };
+  if (isZip(bytes)) return yield* readArchive(bytes, allowance, depth + 1);
+  const text = decode(bytes);
+  const named = ARCHIVE_NAME.test(name) ? "damaged" : failureByName(name);
+  if (text === null) return yield { failure: named ?? "encoding" };
+  if (named === "damaged" && !isMarkup(text)) return yield { failure: named };
+  let found = false;
+  for (const item of readText(name, text)) {
+    found = true;
+    yield item;
+  }
+  if (!found) yield { failure: "empty" };
+}
+
+/**
+ * What a file holds, judged by its content. Songs are read one at a time, so that the caller can
+ * show progress between them. It yields at least one item.
+ */
+export function importFile(name: string, bytes: Uint8Array): Generator<Imported> {
+  return readFile(name, bytes, fullAllowance(), 0);
+}
+
+/** A file that has not been read yet. */
+export interface UnreadFile {
+  name: string;
+  /** In bytes. */
+  size: number;
+  /** The whole file, or at least its first `length` bytes. */
+  read: (length?: number) => Promise<Uint8Array>;
+}
+
+/** As `importFile`. A file past the limits is refused unread, since a video would not fit in memory. */
+export async function readAndImport({ name, size, read }: UnreadFile): Promise<Iterable<Imported>> {
+  const failure = size > MAX_FILE_BYTES && failureBySize(name, size, await read(START_BYTES));
+  return failure ? [{ failure }] : importFile(name, await read());
 }

@@ -1,0 +1,160 @@
+import * as v from "valibot";
+import { keyOfText } from "@/lib/chart/keyAndCapo";
+import { parsedOf } from "@/lib/chordpro/parsedOf";
+import { plainEntry, SETLIST_NAME_LENGTH } from "@/lib/model/setlist";
+import { asClock, CAPO_FRET, integerWithin, NOTE_LENGTH } from "@/lib/model/song";
+import { readKey, shiftKey, storedKey, usualKey } from "@/lib/music/key";
+import { wrapOctave } from "@/lib/music/note";
+import type {
+  FailedImport,
+  Imported,
+  ImportedEntry,
+  ImportedSetlist,
+  ImportedSong,
+} from "../imported";
+import { shorten, songFromText } from "../songFromText";
+import { writeDirectives } from "./writeChordPro";
+
+/** The data file's first line is its version, and the rest is JSON. */
+const VERSION_LINE = /^\d+\.\d+\r?\n(?=\{")/;
+const TEXT_SONG = 1;
+/** Keys 0 to 11 count up from A, and 12 to 23 from F♯ minor. */
+const FIRST_MAJOR_PITCH = 9;
+const FIRST_MINOR_PITCH = 6;
+
+const text = v.fallback(v.string(), "");
+const whole = v.fallback(v.pipe(v.number(), v.integer()), 0);
+const fret = v.fallback(integerWithin(CAPO_FRET), 0);
+/** True or 1 on a row that the user has deleted. */
+const deleted = v.optional(v.unknown());
+
+const songSchema = v.object({
+  Id: whole,
+  name: text,
+  author: text,
+  subTitle: text,
+  Copyright: text,
+  content: text,
+  type: v.fallback(v.number(), TEXT_SONG),
+  key: v.fallback(v.nullable(integerWithin({ min: 0, max: 23 })), null),
+  KeyShift: whole,
+  Capo: fret,
+  TempoInt: whole,
+  Duration: whole,
+  timeSig: text,
+  SectionOrder: text,
+  NotesText: text,
+  Deleted: deleted,
+});
+const setSchema = v.object({
+  details: v.object({ name: text, date: text, Deleted: deleted }),
+  contents: v.array(
+    v.object({
+      Order: whole,
+      SongId: whole,
+      keyOfset: whole,
+      Capo: fret,
+      NotesText: text,
+      Deleted: deleted,
+    }),
+  ),
+});
+const dataSchema = v.pipe(
+  v.string(),
+  v.parseJson(),
+  v.object({ songs: v.array(songSchema), sets: v.nullish(v.array(setSchema), []) }),
+);
+
+type SongRow = v.InferOutput<typeof songSchema>;
+type SetRow = v.InferOutput<typeof setSchema>;
+
+export function isSongbookProData(start: string): boolean {
+  return VERSION_LINE.test(start);
+}
+
+function keyNumbered(number: number): string {
+  const minor = number >= 12;
+  const pitch = wrapOctave(number + (minor ? FIRST_MINOR_PITCH : FIRST_MAJOR_PITCH));
+  return storedKey(usualKey(pitch, minor));
+}
+
+function writeSong(row: SongRow): string {
+  const header = writeDirectives({
+    title: row.name,
+    artist: row.author,
+    subtitle: row.subTitle,
+    copyright: row.Copyright,
+    key: row.key === null ? "" : keyNumbered(row.key),
+    capo: row.Capo,
+    tempo: row.TempoInt,
+    time: row.timeSig,
+    duration: row.Duration && asClock(row.Duration),
+    flow: row.SectionOrder,
+  });
+  // A note that is too long for its field is kept whole, at the end of the chart.
+  const longNote =
+    row.NotesText.length > NOTE_LENGTH.max ? writeDirectives({ comment: row.NotesText }) : [];
+  return [...header, "", row.content, ...longNote].join("\n");
+}
+
+/** The app lowers the chords that it shows by its own capo setting, so the text holds sounding chords. */
+function readSongRow(row: SongRow): ImportedSong | FailedImport {
+  if (row.type !== TEXT_SONG) return { failure: "pdf", title: row.name };
+  const read = songFromText(row.name, writeSong(row), row.Capo > 0 ? "sounding" : undefined);
+  if ("failure" in read) return read;
+  const transpose = wrapOctave(row.KeyShift + 5) - 5;
+  return {
+    ...read,
+    song: { ...read.song, note: shorten(row.NotesText, NOTE_LENGTH) },
+    ref: String(row.Id),
+    ...(transpose !== 0 && { remembered: { transpose } }),
+  };
+}
+
+/** In a set, `keyOfset` and `Capo` take the place of the song's own `KeyShift` and `Capo`. */
+function readEntry(
+  item: SetRow["contents"][number],
+  row: SongRow,
+  { song }: ImportedSong,
+): ImportedEntry {
+  const original = readKey(song.key ?? "") ?? keyOfText(parsedOf(song), song.writtenChords);
+  return {
+    ...plainEntry(String(item.Order), String(row.Id)),
+    soundsIn: original && storedKey(shiftKey(original, item.keyOfset)),
+    capoOverride: item.Capo === row.Capo ? null : item.Capo,
+    note: shorten(item.NotesText, NOTE_LENGTH),
+  };
+}
+
+function readSet(
+  { details, contents }: SetRow,
+  songs: Map<number, [SongRow, ImportedSong]>,
+): ImportedSetlist {
+  const day = details.date.slice(0, 10);
+  const entries = contents
+    .filter(({ Deleted }) => !Deleted)
+    .sort((a, b) => a.Order - b.Order)
+    .flatMap((item) => {
+      const song = songs.get(item.SongId);
+      return song ? [readEntry(item, ...song)] : [];
+    });
+  const date = v.is(v.pipe(v.string(), v.isoDate()), day) ? day : null;
+  return {
+    setlist: { name: shorten(details.name, SETLIST_NAME_LENGTH), venue: "", date, entries },
+  };
+}
+
+/** The songs of a `dataFile.txt`, and then its sets. */
+export function* readSongbookPro(dataFile: string): Generator<Imported> {
+  const data = v.safeParse(dataSchema, dataFile.replace(VERSION_LINE, ""));
+  if (!data.success) return yield { failure: "damaged" };
+  const songs = new Map<number, [SongRow, ImportedSong]>();
+  for (const row of data.output.songs.filter(({ Deleted }) => !Deleted)) {
+    const read = readSongRow(row);
+    if ("song" in read) songs.set(row.Id, [row, read]);
+    yield read;
+  }
+  for (const set of data.output.sets) {
+    if (!set.details.Deleted) yield readSet(set, songs);
+  }
+}

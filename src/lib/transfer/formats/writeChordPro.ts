@@ -1,0 +1,88 @@
+/** A section of a song in another app's file. */
+export interface CodedSection {
+  /** The file's name for it, such as "V1" or "Interlude". Empty for lines before the first name. */
+  code: string;
+  /** In ChordPro. */
+  lines: string[];
+}
+
+/** What each letter of a code stands for, as in { v: "Verse" }. */
+export type SectionNames = Record<string, string | undefined>;
+
+const SECTION_DIRECTIVES = ["verse", "chorus", "bridge"];
+
+/** Words that ChordPro cannot take for a directive or for a hidden line. */
+export function plainWords(text: string): string {
+  return text
+    .replaceAll("{", "(")
+    .replaceAll("}", ")")
+    .replace(/^( *)#/, "$1＃");
+}
+
+/** One line for each value that is not empty. */
+export function writeDirectives(values: Record<string, string | number>): string[] {
+  return Object.entries(values).flatMap(([name, value]) => {
+    const line = String(value || "")
+      .replace(/\s+/g, " ")
+      .replace(/[{}\\]/g, "\\$&")
+      .trim();
+    return line ? [`{${name}: ${line}}`] : [];
+  });
+}
+
+/** "v2" gives "Verse 2", "3" gives "Verse 3", and "Interlude" stays. A comma would split it in a flow. */
+function labelOf(code: string, names: SectionNames): string {
+  const [isShort, letter, rest] = /^([a-z]?) ?(\d+[a-z]?|[a-d]?)$/i.exec(code) ?? [];
+  const name = isShort && names[letter?.toLowerCase() || "v"];
+  return name ? `${name} ${rest?.toLowerCase()}`.trim() : code.replaceAll(",", " ");
+}
+
+function writeSection({ code, lines }: CodedSection, names: SectionNames): string {
+  const text = lines
+    .join("\n")
+    .replace(/^\s*\n/, "")
+    .trimEnd();
+  if (code === "") return text;
+  const label = labelOf(code, names);
+  const kind = SECTION_DIRECTIVES.find((name) => label.toLowerCase().startsWith(name)) ?? "part";
+  const start = writeDirectives({ [`start_of_${kind}`]: label });
+  return [...start, text, `{end_of_${kind}}`].filter(Boolean).join("\n");
+}
+
+/** An order names a section once for all its pieces, such as its translations. */
+function joinNamesakes(sections: CodedSection[]): CodedSection[] {
+  const byCode = new Map<string, CodedSection>();
+  for (const { code, lines } of sections) {
+    const earlier = byCode.get(code.toLowerCase());
+    if (earlier) earlier.lines = [...earlier.lines, "", ...lines];
+    else byCode.set(code.toLowerCase(), { code, lines });
+  }
+  return [...byCode.values()];
+}
+
+/** The codes that one step of an order plays: "v1" is "V1", or else both "v1a" and "v1b". */
+function codesOfStep(step: string, codes: string[]): string[] {
+  const name = step.toLowerCase();
+  const exact = codes.filter((code) => code.toLowerCase() === name);
+  const parts = codes.filter((code) => code.toLowerCase().slice(0, -1) === name);
+  return [exact, parts].find(({ length }) => length > 0) ?? [step];
+}
+
+/** `order` is the file's own, such as "V1 C V2 C", or empty. */
+export function writeChordPro(
+  fields: Record<string, string>,
+  written: CodedSection[],
+  order: string,
+  names: SectionNames,
+): string {
+  const steps = order.split(/[\s,]+/).filter(Boolean);
+  const sections = steps.length > 0 ? joinNamesakes(written) : written;
+  const codes = sections.map(({ code }) => code);
+  const flow = steps
+    .flatMap((step) => codesOfStep(step, codes))
+    .map((code) => labelOf(code, names))
+    .join(", ");
+  const header = writeDirectives({ ...fields, flow }).join("\n");
+  const blocks = [header, ...sections.map((section) => writeSection(section, names))];
+  return `${blocks.filter(Boolean).join("\n\n")}\n`;
+}

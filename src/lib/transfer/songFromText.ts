@@ -1,0 +1,58 @@
+import * as v from "valibot";
+import { fieldsFromText } from "@/lib/chart/fieldsFromText";
+import { readSong } from "@/lib/chordpro/readSong";
+import {
+  BLANK_DETAILS,
+  MAX_BODY_BYTES,
+  songFieldsSchema,
+  TITLE_LENGTH,
+  type Range,
+  type SongFields,
+} from "@/lib/model/song";
+import type { FailedImport, ImportedSong } from "./imported";
+
+/** Enough of a song's text to hold its title. */
+const HEADER_LENGTH = 2000;
+
+/** Cuts a text to a field's length, and never inside a character. */
+export function shorten(text: string, { max }: Range): string {
+  return text
+    .trim()
+    .slice(0, max)
+    .replace(/[\ud800-\udbff]$/, "");
+}
+
+/** "Tin Roof v1.2.txt" gives "Tin Roof v1.2". "Psalm 23.1" has no extension, and stays. */
+export function titleFromName(name: string): string {
+  const title = name.normalize("NFC").replace(/\.(?!\d+$)\w{1,8}$/, "");
+  return shorten(title, TITLE_LENGTH) || shorten(name, TITLE_LENGTH) || "?";
+}
+
+/**
+ * One song's text as a song. `writtenChords` is given for a format that settles what the chords
+ * beside a capo mean. A text with no title and no line to show is "empty".
+ */
+export function songFromText(
+  fileName: string,
+  body: string,
+  writtenChords?: SongFields["writtenChords"],
+): ImportedSong | FailedImport {
+  if (body.length > MAX_BODY_BYTES || !v.is(songFieldsSchema.entries.body, body)) {
+    const { title } = readSong(body.slice(0, HEADER_LENGTH), null).fields;
+    return { failure: "songTooLarge", title: title ?? undefined };
+  }
+  const parsed = readSong(body, null);
+  if (parsed.sections.length === 0 && parsed.fields.title === null) return { failure: "empty" };
+  const reading = writtenChords ?? parsed.writtenChords;
+  const stated = fieldsFromText(parsed, reading);
+  return {
+    song: {
+      ...BLANK_DETAILS,
+      title: titleFromName(fileName),
+      ...stated,
+      writtenChords: reading,
+      body,
+    },
+    namesCapo: (parsed.fields.capo ?? 0) > 0,
+  };
+}
