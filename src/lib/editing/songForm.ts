@@ -1,30 +1,40 @@
 import * as v from "valibot";
 import { fieldsFromText } from "@/lib/chart/fieldsFromText";
-import type { ParsedSong } from "@/lib/chordpro/parsedSong";
-import { asClock, BLANK_DETAILS, songFieldsSchema, type SongFields } from "@/lib/model/song";
+import { keyOfText } from "@/lib/chart/keyAndCapo";
+import { parsedOf } from "@/lib/chordpro/parsedOf";
+import {
+  asClock,
+  BLANK_DETAILS,
+  songFieldsSchema,
+  TITLE_LENGTH,
+  type SongFields,
+} from "@/lib/model/song";
 import { toHalfWidth } from "@/lib/music/characters";
 import { settleNote, type Dialect } from "@/lib/music/dialect";
-import { keyOf, readWrittenKey, storedKey } from "@/lib/music/key";
+import { isSameKey, keyOf, readWrittenKey, storedKey } from "@/lib/music/key";
 
 /** The editor's one-line text boxes, in the order shown. */
 export const BOXES = ["title", "artist", "key", "tempoBpm", "durationSec", "defaultCapo"] as const;
 export type Box = (typeof BOXES)[number];
-type Values = Partial<Pick<SongFields, Box>>;
+type BoxValues = Partial<Pick<SongFields, Box>>;
+
+export const editsSchema = v.partial(
+  v.object({
+    ...v.entriesFromList(BOXES, v.string()),
+    ...v.pick(songFieldsSchema, ["writtenChords", "germanNames"]).entries,
+  }),
+);
 
 /** What the user has typed or switched, apart from the body. The rest is absent. */
-export type Edits = Partial<Record<Box, string> & Pick<SongFields, "writtenChords">>;
-
-/** The song that the editor opened, and what its text said then. */
-export interface Origin {
-  song: SongFields;
-  stated: Values;
-}
+export type Edits = v.InferOutput<typeof editsSchema>;
 
 export interface SongForm {
   /** `fallback` is what the song's text gives a box that is left empty. */
   boxes: Record<Box, { text: string; fallback: string; valid: boolean }>;
-  /** A box that is not valid counts as empty here, so that the preview can always be drawn. */
-  details: Pick<SongFields, Box | "writtenChords">;
+  /** What Save would store. A box that is not valid counts as empty, so that the preview can be drawn. */
+  fields: SongFields;
+  /** The key that the chords suggest, as the key's box would show it. Empty if there are none. */
+  guessedKey: string;
 }
 
 function wholeNumber(text: string): number | undefined {
@@ -48,7 +58,7 @@ function valueOf(box: Box, text: string, dialect: Dialect): string | number | un
   return (box === "durationSec" ? secondsIn : wholeNumber)(toHalfWidth(text));
 }
 
-function textOf(box: Box, value: Values[Box], dialect: Dialect): string {
+function textOf(box: Box, value: BoxValues[Box], dialect: Dialect): string {
   if (value === undefined || value === null) return "";
   if (box === "durationSec") return asClock(Number(value));
   // Where a bare B is B flat, B natural must be shown as H.
@@ -57,33 +67,38 @@ function textOf(box: Box, value: Values[Box], dialect: Dialect): string {
 }
 
 /**
- * A saved value stays, and the text fills only an empty one. But a key or capo that came from the
- * text follows a change to the text's capo or its reading, or the chart would show wrong chords.
+ * A saved value that the saved text stated follows the text, and any other stays. Deleting a
+ * directive keeps its value, except for the capo: without `{capo: 2}` the chords are what sounds.
  */
-function startingValues(origin: Origin | null, stated: Values, reading: string): Values {
-  if (!origin) return stated;
-  const { song, stated: before } = origin;
-  const pitchMoved = stated.defaultCapo !== before.defaultCapo || reading !== song.writtenChords;
-  const keyFollows = pitchMoved && song.key === before.key;
-  const capoFollows = song.defaultCapo === (before.defaultCapo ?? 0);
+function followText(saved: SongFields, stated: BoxValues): BoxValues {
+  const statedBefore = fieldsFromText(parsedOf(saved), saved.writtenChords);
+  function follow<B extends Box>(box: B): SongFields[B] {
+    const cameFromText = saved[box] === statedBefore[box] || saved[box] === BLANK_DETAILS[box];
+    return (cameFromText ? (stated[box] as SongFields[B]) : undefined) ?? saved[box];
+  }
+  const capoFollows = saved.defaultCapo === (statedBefore.defaultCapo ?? 0);
   return {
-    title: song.title,
-    artist: song.artist || stated.artist,
-    key: keyFollows ? (stated.key ?? song.key) : (song.key ?? stated.key),
-    tempoBpm: song.tempoBpm ?? stated.tempoBpm,
-    durationSec: song.durationSec ?? stated.durationSec,
-    defaultCapo: capoFollows ? stated.defaultCapo : song.defaultCapo,
+    title: follow("title"),
+    artist: follow("artist"),
+    key: follow("key"),
+    tempoBpm: follow("tempoBpm"),
+    durationSec: follow("durationSec"),
+    defaultCapo: capoFollows ? stated.defaultCapo : saved.defaultCapo,
   };
 }
 
-/** Works out what each box shows and what would be saved, by the stored song's own schema. */
-export function fillForm(parsed: ParsedSong, edits: Edits, origin: Origin | null): SongForm {
+/** Works out what each box shows and what would be saved. `saved` is absent for a new song. */
+export function fillForm(body: string, edits: Edits, saved: SongFields | undefined): SongForm {
+  const germanNames = edits.germanNames ?? saved?.germanNames ?? null;
+  const parsed = parsedOf({ body, germanNames });
   const { dialect } = parsed;
-  const writtenChords = edits.writtenChords ?? origin?.song.writtenChords ?? parsed.writtenChords;
+  const switched = saved && saved.writtenChords !== parsedOf(saved).writtenChords;
+  const writtenChords =
+    edits.writtenChords ?? (switched ? saved.writtenChords : parsed.writtenChords);
   const stated = fieldsFromText(parsed, writtenChords);
-  const starting = startingValues(origin, stated, writtenChords);
+  const starting = saved ? followText(saved, stated) : stated;
   const boxes = {} as SongForm["boxes"];
-  const values = {} as Record<Box, unknown>;
+  const values: Record<string, unknown> = {};
   for (const box of BOXES) {
     const text = edits[box] ?? textOf(box, starting[box], dialect);
     const fallback = textOf(box, stated[box], dialect);
@@ -93,9 +108,27 @@ export function fillForm(parsed: ParsedSong, edits: Edits, origin: Origin | null
     boxes[box] = { text, fallback, valid };
     values[box] = valid ? value : BLANK_DETAILS[box];
   }
-  return { boxes, details: { ...(values as Pick<SongFields, Box>), writtenChords } };
+  const { order, note, keyConfirmed } = saved ?? BLANK_DETAILS;
+  const fields = { ...BLANK_DETAILS, ...values, body, writtenChords, germanNames, order, note };
+  const textKey = keyOfText(parsed, writtenChords);
+  // An answer about the key holds only while the key and the text's own key are both unchanged.
+  if (saved && keyConfirmed && fields.key === saved.key) {
+    const textKeyBefore = keyOfText(parsedOf(saved), saved.writtenChords);
+    fields.keyConfirmed = isSameKey(textKey, textKeyBefore);
+  }
+  return { boxes, fields, guessedKey: textOf("key", textKey && storedKey(textKey), dialect) };
 }
 
 export function fitsBody(body: string): boolean {
   return v.is(songFieldsSchema.entries.body, body);
+}
+
+/** A title marked as a copy's. The title is shortened if the mark would not fit. */
+export function copyTitle(
+  title: string,
+  mark: (title: string) => string,
+  maxLength = TITLE_LENGTH.max,
+): string {
+  const room = maxLength - mark("").length;
+  return mark(title.slice(0, room).replace(/[\ud800-\udbff]$/, ""));
 }

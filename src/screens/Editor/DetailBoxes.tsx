@@ -39,10 +39,17 @@ interface DetailBoxesProps {
   /** False until Save is tried, so that a half-typed value is not called wrong. */
   showErrors: boolean;
   refFor: (box: Box) => Ref<TextInput>;
+  onFocus: () => void;
 }
 
-export function DetailBoxes({ draft, showErrors, refFor }: DetailBoxesProps): ReactElement {
+export function DetailBoxes({
+  draft,
+  showErrors,
+  refFor,
+  onFocus,
+}: DetailBoxesProps): ReactElement {
   const { t } = useTranslation();
+  const hints: Partial<Record<Box, string>> = { key: draft.guessedKey && `${draft.guessedKey}?` };
   return (
     <View style={styles.boxes}>
       {BOXES.map((box) => {
@@ -54,10 +61,11 @@ export function DetailBoxes({ draft, showErrors, refFor }: DetailBoxesProps): Re
             {...KEYPADS[box]}
             label={t(`editor.field.${box}`)}
             value={text}
-            placeholder={fallback}
+            placeholder={fallback || hints[box]}
             error={showErrors && !valid ? ERRORS[box](t) : null}
             autoCorrect={false}
             boxStyle={box === "title" || box === "artist" ? styles.whole : styles.half}
+            onFocus={onFocus}
             onChangeText={(typed) => draft.edit({ [box]: typed })}
           />
         );

@@ -1,53 +1,79 @@
-import { useRef, type ReactElement, type ReactNode } from "react";
+import { useEffect, useRef, useState, type ReactElement, type ReactNode } from "react";
 import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
 import { GUTTER, READING_WIDTH } from "@/themes/metrics";
 
-/** Shares of the window's height. The body stays short enough to show whole above a keyboard. */
-const SHARES = { stacked: { body: 0.3, preview: 0.34 }, columns: { body: 0.4, preview: 0.64 } };
+const GAP = 8;
+/** Shares of the form's height, while the fields are being filled in. */
+const SHARES = { preview: 0.34, body: 0.5 };
+/** While typing, the preview gives way to the text, but never shows less than one row of chords and words. */
+const WHILE_TYPING = { previewShare: 0.26, leastPreview: 92, leastBody: 110 };
 
 interface PanesProps {
-  details: ReactNode;
-  body: (height: number) => ReactNode;
-  preview: (height: number) => ReactNode;
-  bodyHasFocus: () => boolean;
+  /** The text fills the screen, and the rest of the form is scrolled out of the way. */
+  typing: boolean;
+  above: ReactNode;
+  preview: ReactNode;
+  /** Until there is a text, the preview takes only the room that it needs. */
+  previewIsEmpty: boolean;
+  body: ReactNode;
+  below: ReactNode;
 }
 
-/** The form with the preview under it, or beside it on a wide screen. */
-export function Panes({ details, body, preview, bodyHasFocus }: PanesProps): ReactElement {
-  const { width, height } = useWindowDimensions();
-  const wide = width >= READING_WIDTH;
-  const shares = SHARES[wide ? "columns" : "stacked"];
-  const scroller = useRef<ScrollView>(null);
-  const bodyTop = useRef(0);
+function heightsWhileTyping(room: number, stacked: boolean): { preview: number; body: number } {
+  const { previewShare, leastPreview, leastBody } = WHILE_TYPING;
+  const fits = stacked && room >= leastPreview + leastBody;
+  const preview = fits ? Math.max(leastPreview, room * previewShare) : 0;
+  return { preview, body: room - preview - (fits ? 2 : 1) * GAP };
+}
 
-  // The keyboard has made the view shorter, and may be covering the body.
-  function revealBody(): void {
-    if (bodyHasFocus()) scroller.current?.scrollTo({ y: bodyTop.current });
+/** The form, with the preview above the text, or beside the form on a wide screen. */
+export function Panes({ typing, previewIsEmpty, ...parts }: PanesProps): ReactElement {
+  const window = useWindowDimensions();
+  const stacked = window.width < READING_WIDTH;
+  const scroller = useRef<ScrollView>(null);
+  const [room, setRoom] = useState(window.height);
+  const [aboveHeight, setAboveHeight] = useState(0);
+  const heights = typing
+    ? heightsWhileTyping(room, stacked)
+    : { preview: previewIsEmpty ? undefined : room * SHARES.preview, body: room * SHARES.body };
+
+  function showText(): void {
+    if (typing) scroller.current?.scrollTo({ y: aboveHeight + GAP, animated: false });
   }
+  useEffect(showText, [typing, aboveHeight, room]);
 
   return (
-    <ScrollView
-      ref={scroller}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={[styles.content, wide && styles.columns]}
-      onLayout={revealBody}
-    >
-      <View style={[styles.pane, wide && styles.column]}>
-        <View onLayout={({ nativeEvent }) => (bodyTop.current = nativeEvent.layout.height)}>
-          {details}
+    <View style={styles.columns}>
+      <ScrollView
+        ref={scroller}
+        keyboardShouldPersistTaps="handled"
+        style={styles.fill}
+        contentContainerStyle={styles.form}
+        // A screen that is covered by another has no size on the web.
+        onLayout={({ nativeEvent: { layout } }) => layout.height > 0 && setRoom(layout.height)}
+        onContentSizeChange={showText}
+      >
+        <View
+          style={styles.group}
+          onLayout={({ nativeEvent }) => setAboveHeight(nativeEvent.layout.height)}
+        >
+          {parts.above}
         </View>
-        {body(Math.round(height * shares.body))}
-      </View>
-      <View style={[styles.pane, wide && styles.column]}>
-        {preview(Math.round(height * shares.preview))}
-      </View>
-    </ScrollView>
+        {stacked && heights.preview !== 0 && (
+          <View style={{ height: heights.preview }}>{parts.preview}</View>
+        )}
+        <View style={{ height: heights.body }}>{parts.body}</View>
+        <View style={styles.group}>{parts.below}</View>
+      </ScrollView>
+      {!stacked && <View style={[styles.fill, styles.beside]}>{parts.preview}</View>}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: GUTTER, paddingBottom: 32, gap: 12 },
-  columns: { flexDirection: "row", gap: 24 },
-  pane: { gap: 12 },
-  column: { flex: 1 },
+  columns: { flex: 1, flexDirection: "row" },
+  fill: { flex: 1 },
+  form: { paddingHorizontal: GUTTER, paddingBottom: 32, gap: GAP },
+  group: { gap: 12, paddingBottom: 4 },
+  beside: { paddingRight: GUTTER, paddingBottom: GAP },
 });

@@ -1,27 +1,29 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { SwitchRow } from "@/components/ui/SwitchRow";
+import { parsedOf } from "@/lib/chordpro/parsedOf";
 import type { SongDraft } from "./useSongDraft";
 
-/** The two things that a chart's text can leave open. */
+/** The two things that a chart's text can leave open. Each switch shows the reading in force. */
 export function ReadingSwitches({ draft }: { draft: SongDraft }): ReactElement {
   const { t } = useTranslation();
-  const namesCapo = Boolean(draft.parsed.fields.capo);
+  const parsed = parsedOf(draft.fields);
+  const namesCapo = Boolean(parsed.fields.capo);
   return (
     <>
       {namesCapo && (
         <SwitchRow
           label={t("editor.shapes.label")}
           hint={t("editor.shapes.hint")}
-          value={draft.details.writtenChords === "shapes"}
+          value={draft.fields.writtenChords === "shapes"}
           onChange={(shapes) => draft.edit({ writtenChords: shapes ? "shapes" : "sounding" })}
         />
       )}
       <SwitchRow
         label={t("editor.german.label")}
         hint={t("editor.german.hint")}
-        value={draft.germanNames === true}
-        onChange={draft.setGermanNames}
+        value={parsed.dialect.bareBIsFlat}
+        onChange={(germanNames) => draft.edit({ germanNames })}
       />
     </>
   );

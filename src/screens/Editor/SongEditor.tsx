@@ -1,126 +1,210 @@
 import { useNavigation } from "@react-navigation/native";
-import { useCallback, useRef, useState, type ReactElement } from "react";
+import { useCallback, useEffect, useRef, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard, StyleSheet, type TextInput } from "react-native";
+import { KeyConflictSheet } from "@/components/KeyConflictSheet";
+import { SongDetailsSheet } from "@/components/SongDetailsSheet";
 import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
 import { ConfirmSheet } from "@/components/ui/ConfirmSheet";
 import { Page } from "@/components/ui/Page";
-import { usePaywall } from "@/hooks/usePaywall";
-import { copyTitle } from "@/lib/editing/copyTitle";
+import { parsedOf } from "@/lib/chordpro/parsedOf";
+import { findEditedKeyConflict, type KeyConflict } from "@/lib/editing/keyConflict";
+import type { Box } from "@/lib/editing/songForm";
 import type { Song, SongFields } from "@/lib/model/song";
-import { createSong, updateSong, type Saving } from "@/stores/songs";
 import { GUTTER } from "@/themes/metrics";
 import { BodyBox } from "./BodyBox";
 import { DetailBoxes } from "./DetailBoxes";
+import { DuplicateSheet, type EditsGoTo } from "./DuplicateSheet";
+import { KeyRow } from "./KeyRow";
 import { Panes } from "./Panes";
 import { Preview } from "./Preview";
 import { ReadingSwitches } from "./ReadingSwitches";
+import { TrimOffer } from "./TrimOffer";
+import { useBodyText, type BodyText } from "./useBodyText";
 import { useLeaveGuard } from "./useLeaveGuard";
-import { useSongDraft, type FieldName } from "./useSongDraft";
+import { usePaste } from "./usePaste";
+import { useSaving, type SongToSave } from "./useSaving";
+import { useSongDraft } from "./useSongDraft";
 
 interface SongEditorProps {
   /** Absent for a new song. */
   song: Song | undefined;
+  /** A stored draft to carry on with. */
+  draftId: string | undefined;
+  /** The line of the text to start typing on. */
+  line: number | undefined;
+  /** Read the clipboard at once. */
+  paste: boolean;
   onDuplicated: (copy: Song) => void;
 }
 
-export function SongEditor({ song, onDuplicated }: SongEditorProps): ReactElement {
+type Finish = (form: SongToSave) => Promise<void>;
+type OpenSheet =
+  | { kind: "details" | "duplicate" }
+  | { kind: "key"; fields: SongFields; conflict: KeyConflict; finish: Finish };
+
+export function SongEditor({ song, draftId, line, ...props }: SongEditorProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const offerPro = usePaywall();
-  const draft = useSongDraft(song);
+  const draft = useSongDraft(song, draftId);
+  const { ref: bodyRef, ...text } = useBodyText(draft.body, line, draft.setBody);
+  const pasting = usePaste(draft, text.change, props.paste);
   const guard = useLeaveGuard(draft.changed);
+  const saving = useSaving(song);
   const [tried, setTried] = useState(false);
-  const [busy, setBusy] = useState(false);
-  const [failed, setFailed] = useState(false);
-  const inputs = useRef<Partial<Record<FieldName, TextInput | null>>>({});
-  const bodyRef = useCallback((input: TextInput | null) => void (inputs.current.body = input), []);
+  const [typing, setTyping] = useState(line !== undefined);
+  const [sheet, setSheet] = useState<OpenSheet | null>(null);
+  const boxes = useRef<Partial<Record<Box, TextInput | null>>>({});
+  const closeSheet = (): void => setSheet(null);
 
-  /** Checks the form and saves it. At the free limit it tries again after a purchase. */
-  async function submit(write: (fields: SongFields) => Promise<Saving>): Promise<Song | null> {
+  // Typing does not end on a blur: the form would move under the finger that caused it.
+  const startTyping = useCallback(() => setTyping(true), []);
+  const stopTyping = useCallback(() => {
+    Keyboard.dismiss();
+    setTyping(false);
+  }, []);
+  useEffect(() => {
+    const hiding = Keyboard.addListener("keyboardDidHide", () => setTyping(false));
+    return () => hiding.remove();
+  }, []);
+
+  const { change } = text;
+  const typeKey = useCallback<BodyText["change"]>(
+    (edit) => {
+      change(edit);
+      bodyRef.current?.focus();
+    },
+    [change, bodyRef],
+  );
+
+  /** Checks the form, asks about a key that disagrees with the text, and then finishes. */
+  function submit(finish: Finish): void {
     const form = draft.finish();
+    closeSheet();
     if ("invalid" in form) {
       setTried(true);
-      inputs.current[form.invalid]?.focus();
-      return null;
+      (form.invalid === "body" ? bodyRef.current : boxes.current[form.invalid])?.focus();
+      return;
     }
     Keyboard.dismiss();
-    setBusy(true);
-    setFailed(false);
-    let saving = await write(form.fields);
-    const blocked = "refusal" in saving && saving.refusal === "overLimit";
-    if (blocked && (await offerPro("songs"))) saving = await write(form.fields);
-    if ("song" in saving) return saving.song;
-    setBusy(false);
-    setFailed(saving.refusal === "saveFailed");
-    return null;
+    const conflict = findEditedKeyConflict(form.fields, song);
+    if (conflict) setSheet({ kind: "key", fields: form.fields, conflict, finish });
+    else void finish({ fields: form.fields, transpose: null });
   }
 
-  async function save(): Promise<void> {
-    const saved = await submit((fields) => (song ? updateSong(song, fields) : createSong(fields)));
-    if (saved && navigation.isFocused()) guard.leaveUnasked();
+  async function saveAndLeave(form: SongToSave): Promise<void> {
+    if ((await saving.save(form)) && navigation.isFocused()) guard.leaveUnasked();
   }
 
-  /** The copy takes the form as it stands, and the original stays as it was last saved. */
-  async function duplicate(): Promise<void> {
-    const mark = (title: string): string => t("editor.copyTitle", { title });
-    const copy = await submit((fields) =>
-      createSong({ ...fields, title: copyTitle(fields.title, mark) }),
+  /** The copy is made first, so that the original is untouched if the free limit refuses it. */
+  async function duplicate(copied: SongToSave, original: SongToSave | null): Promise<void> {
+    const copy = await saving.saveCopy(copied);
+    if (copy && (!original || (await saving.save(original)))) props.onDuplicated(copy);
+  }
+
+  function duplicateEdited(saved: Song, editsGoTo: EditsGoTo): void {
+    submit((edited) =>
+      duplicate(
+        editsGoTo === "original" ? { fields: saved, transpose: null } : edited,
+        editsGoTo === "copy" ? null : edited,
+      ),
     );
-    if (copy) onDuplicated(copy);
   }
 
-  const { key, defaultCapo, writtenChords } = draft.details;
+  const { body, germanNames, key, defaultCapo, writtenChords } = draft.fields;
+  const offerPaste = !song && draft.body === "";
   return (
     <Page
       wide
       title={song ? t("editor.heading") : t("songs.new")}
       onBack={navigation.goBack}
-      actions={<Button kind="primary" label={t("editor.save")} disabled={busy} onPress={save} />}
+      actions={
+        <Button
+          kind="primary"
+          label={t("editor.save")}
+          disabled={saving.busy}
+          onPress={() => submit(saveAndLeave)}
+        />
+      }
     >
-      {failed && (
+      {saving.failed && (
         <AppText role="alert" aria-live="assertive" ink="danger" style={styles.failure}>
           {t("editor.saveFailed")}
         </AppText>
       )}
       <Panes
-        bodyHasFocus={() => inputs.current.body?.isFocused() ?? false}
-        details={
-          <DetailBoxes
-            draft={draft}
-            showErrors={tried}
-            refFor={(box) => (input) => void (inputs.current[box] = input)}
+        typing={typing}
+        above={
+          <>
+            {offerPaste && (
+              <Button icon="paste" label={t("editor.paste.action")} onPress={pasting.paste} />
+            )}
+            {pasting.offer && <TrimOffer {...pasting.offer} />}
+            <DetailBoxes
+              draft={draft}
+              showErrors={tried}
+              refFor={(box) => (input) => void (boxes.current[box] = input)}
+              onFocus={() => setTyping(false)}
+            />
+          </>
+        }
+        previewIsEmpty={body === ""}
+        preview={
+          <Preview
+            {...{ body, germanNames, defaultCapo, writtenChords }}
+            songKey={key}
+            cursorLine={text.cursorLine}
           />
         }
-        body={(height) => (
+        body={
           <BodyBox
+            {...text.boxProps}
             ref={bodyRef}
-            startingText={song?.body ?? ""}
+            autoFocus={line !== undefined}
             fits={draft.bodyFits}
-            height={height}
-            onChange={draft.setBody}
+            onFocus={startTyping}
           />
-        )}
-        preview={(height) => (
+        }
+        below={
           <>
-            <Preview
-              {...{ defaultCapo, writtenChords, height }}
-              parsed={draft.parsed}
-              songKey={key}
-            />
             <ReadingSwitches draft={draft} />
+            <Button
+              icon="info"
+              label={t("rehearsal.details.title")}
+              onPress={() => setSheet({ kind: "details" })}
+            />
             {song && (
               <Button
                 icon="copy"
                 label={t("editor.duplicate")}
-                disabled={busy}
-                onPress={duplicate}
+                disabled={saving.busy}
+                onPress={() =>
+                  draft.changed
+                    ? setSheet({ kind: "duplicate" })
+                    : duplicate({ fields: song, transpose: null }, null)
+                }
               />
             )}
           </>
-        )}
+        }
       />
+      {typing && <KeyRow parsed={parsedOf(draft.fields)} onEdit={typeKey} onDone={stopTyping} />}
+      {sheet?.kind === "details" && <SongDetailsSheet song={draft.fields} onClose={closeSheet} />}
+      {sheet?.kind === "duplicate" && song && (
+        <DuplicateSheet onChoose={(choice) => duplicateEdited(song, choice)} onClose={closeSheet} />
+      )}
+      {sheet?.kind === "key" && (
+        <KeyConflictSheet
+          song={sheet.fields}
+          conflict={sheet.conflict}
+          onAnswer={({ fields, transpose }) => {
+            closeSheet();
+            void sheet.finish({ fields: { ...sheet.fields, ...fields }, transpose });
+          }}
+          onClose={closeSheet}
+        />
+      )}
       {guard.question && (
         <ConfirmSheet
           title={t("editor.discard.title")}

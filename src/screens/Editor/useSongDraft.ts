@@ -1,35 +1,45 @@
+import { randomUUID } from "expo-crypto";
 import { useEffect, useMemo, useState } from "react";
-import { fieldsFromText } from "@/lib/chart/fieldsFromText";
-import type { ParsedSong } from "@/lib/chordpro/parsedSong";
-import { readSong } from "@/lib/chordpro/readSong";
-import { BOXES, fillForm, fitsBody, type Edits, type SongForm } from "@/lib/editing/songForm";
-import { BLANK_DETAILS, MAX_BODY_BYTES, type SongFields } from "@/lib/model/song";
+import { LINE_END } from "@/lib/chordpro/splitLines";
+import {
+  BOXES,
+  fillForm,
+  fitsBody,
+  type Box,
+  type Edits,
+  type SongForm,
+} from "@/lib/editing/songForm";
+import { MAX_BODY_BYTES, type Song, type SongFields } from "@/lib/model/song";
+import { dropDraft, keepDraft, useEditorDrafts } from "@/stores/editorDrafts";
 
 /** A text longer than this is read again only when typing pauses, so that no keystroke waits. */
 const LIVE_LENGTH = 6000;
 const PAUSE_MS = 300;
+/** Android's AsyncStorage cannot read back a value of more than 2 MB. */
+const MAX_DRAFT_LENGTH = 3 * MAX_BODY_BYTES;
 
-export type FieldName = keyof SongForm["boxes"] | "body";
+export type FieldName = Box | "body";
 
 export interface SongDraft extends SongForm {
-  parsed: ParsedSong;
-  germanNames: boolean | null;
+  /** The text as typed up to this moment. `fields.body` follows it when typing pauses. */
+  body: string;
   bodyFits: boolean;
   changed: boolean;
   edit: (edits: Edits) => void;
   setBody: (body: string) => void;
-  setGermanNames: (germanNames: boolean | null) => void;
   /** The song as typed up to this moment, or the first field that is wrong. */
   finish: () => { fields: SongFields } | { invalid: FieldName };
 }
 
-function readBody(body: string, germanNames: boolean | null): ParsedSong {
-  return readSong(body.slice(0, MAX_BODY_BYTES), germanNames);
+/** A text box has one kind of line end. With that kind alone, its lines are the reader's lines. */
+export function withPlainLineEnds(text: string): string {
+  return text.split(LINE_END).join("\n");
 }
 
 function useSettledText(text: string): string {
   const [settled, setSettled] = useState(text);
-  if (text !== settled && text.length <= LIVE_LENGTH) setSettled(text);
+  const live = text.length <= LIVE_LENGTH || settled === "";
+  if (text !== settled && live) setSettled(text);
   useEffect(() => {
     const timer = setTimeout(() => setSettled(text), PAUSE_MS);
     return () => clearTimeout(timer);
@@ -37,35 +47,50 @@ function useSettledText(text: string): string {
   return settled;
 }
 
-/** The editor's state. `song` is read once: give the caller a new `key` for another song. */
-export function useSongDraft(song: SongFields | undefined): SongDraft {
-  const [start] = useState(() => {
-    const { body = "", germanNames = null } = song ?? {};
-    const parsed = readBody(body, germanNames);
-    const origin = song ? { song, stated: fieldsFromText(parsed, song.writtenChords) } : null;
-    return { body, germanNames, origin, details: fillForm(parsed, {}, origin).details };
-  });
-  const [edits, setEdits] = useState<Edits>({});
-  const [body, setBody] = useState(start.body);
-  const [germanNames, setGermanNames] = useState(start.germanNames);
+function detailsOf({ fields }: SongForm): string {
+  return JSON.stringify({ ...fields, body: "" });
+}
+
+/**
+ * The editor's state, stored as a draft while it differs from the song. Both arguments are read
+ * once: give the caller a new `key` for another song.
+ */
+export function useSongDraft(song: Song | undefined, draftId: string | undefined): SongDraft {
+  const [{ id, saved, savedBody, savedDetails, kept }] = useState(() => ({
+    id: draftId ?? randomUUID(),
+    saved: song,
+    savedBody: withPlainLineEnds(song?.body ?? ""),
+    savedDetails: detailsOf(fillForm(song?.body ?? "", {}, song)),
+    kept: useEditorDrafts.getState()[draftId ?? ""],
+  }));
+  const [edits, setEdits] = useState(kept?.edits ?? {});
+  const [body, setBody] = useState(kept?.body ?? savedBody);
   const settled = useSettledText(body);
-  const parsed = useMemo(() => readBody(settled, germanNames), [settled, germanNames]);
   const bodyFits = useMemo(() => fitsBody(settled), [settled]);
-  const form = useMemo(() => fillForm(parsed, edits, start.origin), [parsed, edits, start]);
+  const form = useMemo(
+    () => fillForm(settled.slice(0, MAX_BODY_BYTES), edits, saved),
+    [settled, edits, saved],
+  );
+  const changed =
+    body !== savedBody ||
+    detailsOf(form) !== savedDetails ||
+    BOXES.some((box) => edits[box] && !form.boxes[box].valid);
+
+  const { title } = form.fields;
+  useEffect(() => {
+    if (!changed) return dropDraft(id);
+    const origin = { songId: saved?.id ?? null, basedOn: saved?.updatedAt ?? null };
+    keepDraft(id, { ...origin, title, edits, body: settled.slice(0, MAX_DRAFT_LENGTH) });
+  }, [id, saved, changed, title, edits, settled]);
+  useEffect(() => () => dropDraft(id), [id]);
 
   function finish(): ReturnType<SongDraft["finish"]> {
-    const { boxes, details } = fillForm(readBody(body, germanNames), edits, start.origin);
+    const { boxes, fields } = fillForm(body.slice(0, MAX_BODY_BYTES), edits, saved);
     const invalid = BOXES.find((box) => !boxes[box].valid) ?? (fitsBody(body) ? null : "body");
-    return invalid
-      ? { invalid }
-      : { fields: { ...BLANK_DETAILS, ...song, ...details, body, germanNames } };
+    if (invalid) return { invalid };
+    return { fields: saved && body === savedBody ? { ...fields, body: saved.body } : fields };
   }
 
-  const changed =
-    body !== start.body ||
-    germanNames !== start.germanNames ||
-    JSON.stringify(form.details) !== JSON.stringify(start.details) ||
-    BOXES.some((box) => edits[box] && !form.boxes[box].valid);
   const edit = (more: Edits): void => setEdits((before) => ({ ...before, ...more }));
-  return { ...form, parsed, germanNames, bodyFits, changed, edit, setBody, setGermanNames, finish };
+  return { ...form, body, bodyFits, changed, edit, setBody, finish };
 }

@@ -1,0 +1,85 @@
+import { NO_SYMBOL, type ChartLine } from "@/lib/chordpro/lines";
+import { readSong } from "@/lib/chordpro/readSong";
+import { SETTING_NAME, SITE_BUTTON, SITE_PHRASE } from "./siteWords";
+
+/**
+ * - `music`: chords with their words, a row of several chords, or a tab.
+ * - `chord`: one chord that stands alone, as in a site's list of diagrams.
+ * - `label`: a section's name, or a ChordPro directive.
+ * - `site`: a site's own words.
+ * - `text`: anything else, such as a title, a remark or a verse with no chords.
+ */
+export type PageLineKind = "music" | "chord" | "label" | "site" | "text" | "blank";
+
+export interface PageLine {
+  text: string;
+  kind: PageLineKind;
+  /** What is sung on it, if it is music. */
+  words: string;
+}
+
+const SITE_NEIGHBOURS = 3;
+const SETTING = new RegExp(`^(?:${SETTING_NAME}) ?:`, "i");
+
+/** A button's word counts only near more of the site's words: "Home" alone may end a verse. */
+function findSiteLines(texts: string[]): Set<number> {
+  const filled = texts.flatMap((text, line) => {
+    if (text === "" || text.startsWith("{")) return [];
+    return { line, phrase: SITE_PHRASE.test(text), button: SITE_BUTTON.test(text), text };
+  });
+  const site = filled.filter(({ phrase, button, text }, at) => {
+    if (phrase || !button) return phrase;
+    const near = filled.slice(Math.max(0, at - SITE_NEIGHBOURS), at + SITE_NEIGHBOURS + 1);
+    return near.some((other) => other.phrase || (other.button && other.text !== text));
+  });
+  return new Set(site.map(({ line }) => line));
+}
+
+function kindOf({ kind, segments }: ChartLine, words: string): PageLineKind {
+  const chords = segments.filter(({ symbol }) => symbol !== NO_SYMBOL).length;
+  if (kind === "tab" || chords > 1) return "music";
+  if (kind === "label") return "label";
+  if (chords === 0) return "text";
+  return words.length > 8 ? "music" : "chord";
+}
+
+/** Says what each line of a copied page is. The site's lines are hidden from the song's reader. */
+export function readPageLines(page: string): PageLine[] {
+  const lines = page.split("\n");
+  const texts = lines.map((line) => line.trim());
+  const site = findSiteLines(texts);
+  const shown = lines.map((line, at) => (site.has(at) || SETTING.test(line) ? "" : line));
+  const { preamble, sections, postscript } = readSong(shown.join("\n"), null);
+  const result = texts.map((text, at): PageLine => {
+    const plain = text === "" ? "blank" : text.startsWith("{") ? "label" : "text";
+    return { text, kind: site.has(at) ? "site" : plain, words: "" };
+  });
+  for (const line of [...preamble, ...sections.flatMap((part) => part.lines), ...postscript]) {
+    const pageLine = result[line.sourceLine];
+    if (pageLine?.kind !== "text" || line.kind === "gap") continue;
+    const text = line.segments.map((segment) => segment.text).join("");
+    pageLine.words = line.kind === "sung" ? text.replace(/\s+/g, " ").trim() : "";
+    pageLine.kind = kindOf(line, pageLine.words);
+  }
+  return result;
+}
+
+/** The lines that state a key or a capo, or a tuning other than the usual one, each on a line of its own. */
+export function findSettings(lines: PageLine[]): string[] {
+  const candidates = lines
+    .map(({ text }) => text)
+    .join("\n")
+    .replace(new RegExp(`(?<=[^\\s{])(?=(?:${SETTING_NAME}):)`, "g"), "\n")
+    .replace(new RegExp(`^(${SETTING_NAME}) ?:\\s+`, "gim"), "$1: ")
+    .split("\n");
+  return [...new Set(candidates)].filter(isSetting);
+}
+
+export function isSetting(text: string): boolean {
+  if (/^(?:tuning|afina\S+):/i.test(text)) return !/standard|E ?A ?D ?G ?B ?E$/i.test(text);
+  return text !== "" && Object.values(readSong(text, null).fields).some((value) => value !== null);
+}
+
+export function namesSetting({ text }: PageLine): boolean {
+  return SETTING.test(text) || isSetting(text);
+}

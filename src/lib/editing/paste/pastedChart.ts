@@ -1,0 +1,107 @@
+import { readSong } from "@/lib/chordpro/readSong";
+import type { Edits } from "@/lib/editing/songForm";
+import { TITLE_LENGTH } from "@/lib/model/song";
+import { findHeading } from "./findHeading";
+import { findSettings, readPageLines, type PageLine } from "./pageLines";
+
+/** What surrounds the song in a pasted text, and the text without it. */
+export interface Clutter {
+  before: string[];
+  after: string[];
+  trimmed: string;
+}
+
+export interface PastedChart {
+  /** Everything that was pasted. A key or capo that the clutter hides is repeated at its top. */
+  text: string;
+  /** A title and an artist, where the text does not state them in a way that the reader knows. */
+  proposed: Pick<Edits, "title" | "artist">;
+  clutter: Clutter | null;
+}
+
+/** An advertisement in mid-song is no more than this many of the site's lines. */
+const MOST_SITE_LINES_IN_SONG = 2;
+/** Fewer lines of music than this, away from the song, are a reader's comment or a list of chords. */
+const LEAST_MUSIC = 4;
+const MOST_MENU_WORDS = 3;
+const LONGEST_FIRST_LINE = 48;
+
+/** The first and the last line of the song's music. A text with no chords is taken by its plain lines. */
+function findMusic(lines: PageLine[]): { first: number; last: number } {
+  const hasChords = lines.some(({ kind }) => kind === "music");
+  const groups: number[][] = [];
+  let siteLines = Infinity;
+  lines.forEach(({ kind, text }, at) => {
+    if (kind === "site") siteLines++;
+    if (hasChords ? kind !== "music" : kind !== "text" || text.length < 20) return;
+    if (siteLines > MOST_SITE_LINES_IN_SONG) groups.push([]);
+    groups.at(-1)?.push(at);
+    siteLines = 0;
+  });
+  const least = Math.min(LEAST_MUSIC, Math.max(...groups.map(({ length }) => length)));
+  const music = groups.filter(({ length }) => length >= least).flat();
+  return { first: music[0] ?? 0, last: music.at(-1) ?? lines.length };
+}
+
+/** The song starts after the site's last line above it, and after any menu or list of chords that follows. */
+function endOfTopClutter(head: PageLine[]): number {
+  let end = head.findLastIndex(({ kind }) => kind === "site") + 1;
+  if (head.filter(({ kind }) => kind === "site").length < 2) return end;
+  const lastBreak = head.findLastIndex(({ kind }) => kind === "blank");
+  const isMenu = (line: PageLine): boolean =>
+    line.kind !== "label" && line.text.split(/\s+/).length <= MOST_MENU_WORDS;
+  while (end < lastBreak && isMenu(head[end] as PageLine)) end++;
+  return end;
+}
+
+/** Verses with no chords often follow the last chord, so only the site's own words end a song. */
+function startOfBottomClutter(lines: PageLine[], lastMusic: number): number {
+  const site = lines.flatMap(({ kind }, at) => (kind === "site" && at > lastMusic ? at : []));
+  const [first = lines.length] = site;
+  return site.length > 1 || /https?:|www\./.test(lines[first]?.text ?? "") ? first : lines.length;
+}
+
+function firstSungWords(lines: PageLine[]): string {
+  const words = lines.find((line) => /[^\s\d!-@[-`{-~]{2}/.test(line.words))?.words ?? "";
+  const short =
+    words.length > LONGEST_FIRST_LINE
+      ? words.slice(0, LONGEST_FIRST_LINE).replace(/ \S*$/, "")
+      : words;
+  return short.replace(/^\d+\. |_+|[\s,;:.]+$/g, "");
+}
+
+/** Finds the song in a text from the clipboard, which may be a whole web page. It removes nothing. */
+export function readPastedChart(pasted: string): PastedChart {
+  const source = pasted.split("\n");
+  const lines = readPageLines(pasted);
+  const music = findMusic(lines);
+  const end = startOfBottomClutter(lines, music.last);
+  const read = readSong(pasted, null).fields;
+
+  const head = lines.slice(0, music.first);
+  const heading = read.title === null ? findHeading(lines, music.first) : null;
+  const isChordPro = head.some(({ text }) => text.startsWith("{")) && read.title !== null;
+  const start = isChordPro ? 0 : Math.max(endOfTopClutter(head), (heading?.lines.at(-1) ?? -1) + 1);
+  const settings = findSettings(lines.slice(0, start));
+  const song = source
+    .slice(start, end)
+    .join("\n")
+    .replace(/^\s*\n|\n\s*$/g, "");
+  const trimmed = [...settings, song].join("\n");
+
+  const stated = readSong(trimmed, null).fields;
+  const hidden = stated.key !== read.key || stated.capo !== read.capo;
+  const repeated = hidden ? findSettings(head) : [];
+  const filled = (part: PageLine[]): string[] => part.map(({ text }) => text).filter(Boolean);
+  const before = filled(lines.slice(0, start)).filter((text) => !settings.includes(text));
+  const after = filled(lines.slice(end));
+  const title = heading?.title || firstSungWords(lines.slice(music.first, end));
+  return {
+    text: [...repeated, pasted].join("\n"),
+    proposed: {
+      ...(stated.title === null && { title: (read.title ?? title).slice(0, TITLE_LENGTH.max) }),
+      ...(stated.artist === null && { artist: read.artist ?? heading?.artist ?? "" }),
+    },
+    clutter: before.length + after.length > 0 ? { before, after, trimmed } : null,
+  };
+}
