@@ -7,11 +7,16 @@ import { Touchable } from "@/components/ui/Touchable";
 import { themedStyles } from "@/hooks/usePalette";
 import type { ChordShape } from "@/lib/chart/chart";
 import type { SongInKey } from "@/lib/chart/songInKey";
-import type { CapoChoice } from "@/lib/stage/capoChoices";
+import type { CapoAdvice } from "@/lib/fingering/adviseCapo";
+import type { CapoChoice } from "@/lib/fingering/capoChoices";
 import { corners, MOST_GROWTH, STAGE_TOUCH_TARGET } from "@/themes/metrics";
+
+const PENDING = "…";
 
 interface CapoRowProps extends Pick<SongInKey, "nameOf"> {
   choice: CapoChoice;
+  /** Undefined while the frets are still being rated. */
+  advice: CapoAdvice | undefined;
   selected: boolean;
   /** The frets differ in what they sound like, and not in their shapes. */
   namesSound: boolean;
@@ -20,8 +25,9 @@ interface CapoRowProps extends Pick<SongInKey, "nameOf"> {
 }
 
 export function CapoRow(props: CapoRowProps): ReactElement {
-  const { choice, selected, namesSound, nameOf, onPick, onChord } = props;
-  const { fret, keyAndCapo, chords, barres, easiest } = choice;
+  const { choice, advice, selected, namesSound, nameOf, onPick, onChord } = props;
+  const { fret, keyAndCapo, chords } = choice;
+  const easiest = !namesSound && advice?.easiest;
   const { t } = useTranslation();
   const styles = useStyles();
   const key = namesSound ? keyAndCapo.sounding : keyAndCapo.shapes;
@@ -30,7 +36,10 @@ export function CapoRow(props: CapoRowProps): ReactElement {
     ? t(namesSound ? "stage.capo.soundsIn" : "stage.capo.shapes", { key: nameOf(key) })
     : fretName;
   const effort =
-    barres === 0 ? t("stage.capo.noBarres") : t("stage.capo.barres", { count: barres });
+    advice &&
+    (advice.barres === 0
+      ? t("stage.capo.noBarres")
+      : t("stage.capo.barres", { count: advice.barres }));
   const badge = easiest ? t("stage.capo.easiest") : null;
   return (
     <Card testID={`capo-fret-${fret}`} style={[styles.row, easiest && styles.easiest]}>
@@ -53,7 +62,7 @@ export function CapoRow(props: CapoRowProps): ReactElement {
         <View style={styles.text}>
           <AppText variant="control">{heading}</AppText>
           <AppText variant="secondary" ink="aside">
-            {effort}
+            {effort ?? PENDING}
           </AppText>
           {badge && (
             <AppText variant="label" ink="chord">

@@ -1,30 +1,34 @@
 import { useMemo, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { DiagramSheet } from "@/components/DiagramSheet";
+import { HowToPlay } from "@/components/ChordSheet/HowToPlay";
 import { Sheet } from "@/components/ui/Sheet";
 import { SwitchRow } from "@/components/ui/SwitchRow";
 import type { ChordShape } from "@/lib/chart/chart";
-import { parsedOf } from "@/lib/chordpro/parsedOf";
-import { capoChoices } from "@/lib/stage/capoChoices";
+import { capoChoices, soundingChords, type CapoChoice } from "@/lib/fingering/capoChoices";
 import { pickCapo, pickKey, type KeyTarget } from "@/stores/keyActions";
-import { useSettings } from "@/stores/settings";
 import { CapoRow } from "./CapoRow";
+import { useCapoAdvice } from "./useCapoAdvice";
 
 interface CapoSheetProps extends KeyTarget {
   onClose: () => void;
 }
 
+/** Every fret with its shapes, main chords and barres, and the easiest marked. */
 export function CapoSheet({ songInKey, setlistId, onClose }: CapoSheetProps): ReactElement {
   const { t } = useTranslation();
-  const instrument = useSettings((settings) => settings.instrument);
   const [keepShapes, setKeepShapes] = useState(false);
-  const [diagram, setDiagram] = useState<{ chordShape: ChordShape; fret: number } | null>(null);
-  const { song, keyAndCapo, notation, nameOf } = songInKey;
-  const choices = useMemo(
-    () => capoChoices(song, keyAndCapo, { notation, instrument, keepShapes }),
-    [song, keyAndCapo, notation, instrument, keepShapes],
-  );
+  const [diagram, setDiagram] = useState<{ chordShape: ChordShape; capo: number } | null>(null);
+  const sounding = useMemo(() => soundingChords(songInKey), [songInKey]);
+  const advice = useCapoAdvice(sounding);
+  const { capo } = songInKey.keyAndCapo;
+
+  function pick({ fret, keyAndCapo }: CapoChoice): void {
+    const target = { songInKey, setlistId };
+    if (keepShapes && keyAndCapo.sounding && fret !== capo) pickKey(target, keyAndCapo.sounding);
+    pickCapo(target, fret);
+    onClose();
+  }
 
   return (
     <>
@@ -36,31 +40,24 @@ export function CapoSheet({ songInKey, setlistId, onClose }: CapoSheetProps): Re
           onChange={setKeepShapes}
         />
         <View style={styles.frets}>
-          {choices.map((choice) => (
+          {capoChoices(songInKey, sounding, keepShapes).map((choice) => (
             <CapoRow
               key={choice.fret}
               choice={choice}
-              selected={choice.fret === keyAndCapo.capo}
+              advice={advice[keepShapes ? capo : choice.fret]}
+              selected={choice.fret === capo}
               namesSound={keepShapes}
-              nameOf={nameOf}
-              onChord={(chordShape) => setDiagram({ chordShape, fret: choice.fret })}
-              onPick={() => {
-                const { sounding } = choice.keyAndCapo;
-                if (keepShapes && sounding) pickKey({ songInKey, setlistId }, sounding);
-                pickCapo({ songInKey, setlistId }, choice.fret);
-                onClose();
-              }}
+              nameOf={songInKey.nameOf}
+              onChord={(chordShape) => setDiagram({ chordShape, capo: choice.fret })}
+              onPick={() => pick(choice)}
             />
           ))}
         </View>
       </Sheet>
       {diagram && (
-        <DiagramSheet
-          chordShapes={[diagram.chordShape]}
-          fingerings={parsedOf(song).fingerings}
-          capo={diagram.fret}
-          onClose={() => setDiagram(null)}
-        />
+        <Sheet title={diagram.chordShape.name} onClose={() => setDiagram(null)}>
+          <HowToPlay songInKey={songInKey} {...diagram} />
+        </Sheet>
       )}
     </>
   );

@@ -1,4 +1,3 @@
-import type { ChartSymbol } from "@/lib/chart/chart";
 import type { Instrument } from "@/lib/model/settings";
 import { CAPO_FRET } from "@/lib/model/song";
 import { wrapOctave } from "@/lib/music/note";
@@ -16,7 +15,7 @@ export interface CapoAdvice {
   easiest: boolean;
 }
 
-interface UsedChord extends Shape {
+export interface UsedChord extends Shape {
   uses: number;
 }
 
@@ -30,16 +29,15 @@ function fretCost(fret: number): number {
   return fret * 0.1 + Math.max(0, fret - 7) * 0.3;
 }
 
-function usedChords(symbols: ChartSymbol[]): UsedChord[] {
+/** Counts Bm, B- and Bmin as one chord, and leaves out those that are not understood. */
+function distinctChords(used: UsedChord[]): UsedChord[] {
   const chords = new Map<string, UsedChord>();
-  for (const { chordShapes, uses } of symbols) {
-    for (const { root, bass, suffix } of chordShapes) {
-      const formula = formulaOf(suffix);
-      if (!formula || uses === 0) continue;
-      const key = [root, bass, formula.id].join();
-      const chord = chords.get(key) ?? { root, bass, suffix, uses: 0 };
-      chords.set(key, { ...chord, uses: chord.uses + uses });
-    }
+  for (const { root, bass, suffix, uses } of used) {
+    const formula = formulaOf(suffix);
+    if (!formula) continue;
+    const key = [root, bass, formula.id].join();
+    const chord = chords.get(key) ?? { root, bass, suffix, uses: 0 };
+    chords.set(key, { ...chord, uses: chord.uses + uses });
   }
   return [...chords.values()];
 }
@@ -60,20 +58,28 @@ function easiestHold(
   return holds.sort((a, b) => a.effort - b.effort)[0] ?? { effort: UNPLAYABLE, barre: false };
 }
 
-/** Rates every fret for a chart's symbols at capo 0, and returns them in fret order. */
-export function adviseCapo(sounding: ChartSymbol[], instrument: Instrument): CapoAdvice[] {
-  const chords = usedChords(sounding);
+/**
+ * Rates every fret for a song's sounding chords, and returns them in fret order. It yields after
+ * each chord at each fret, so that a song with hundreds of chords can be rated between frames.
+ */
+export function* adviseCapo(
+  sounding: UsedChord[],
+  instrument: Instrument,
+): Generator<void, CapoAdvice[]> {
+  const chords = distinctChords(sounding);
   const allUses = chords.reduce((sum, { uses }) => sum + uses, 0);
-  const rated = Array.from({ length: CAPO_FRET.max + 1 }, (_, fret) => {
+  const rated: Omit<CapoAdvice, "easiest">[] = [];
+  for (let fret = 0; fret <= CAPO_FRET.max; fret++) {
     let cost = fretCost(fret);
     let barres = 0;
     for (const chord of chords) {
       const { effort, barre } = easiestHold(chord, fret, instrument);
       cost += (effort * chord.uses) / allUses;
       if (barre) barres += 1;
+      yield;
     }
-    return { fret, cost, barres };
-  });
+    rated.push({ fret, cost, barres });
+  }
   const [best = 0, second = 0] = rated.map(({ cost }) => cost).sort((a, b) => a - b);
   const limit = chords.length > 0 && second - best <= AS_EASY ? second : best;
   return rated.map((advice) => ({ ...advice, easiest: advice.cost <= limit }));

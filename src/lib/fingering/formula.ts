@@ -133,8 +133,7 @@ function rising(notes: number[]): number[] {
   return [...new Set(notes)].sort((a, b) => a - b);
 }
 
-/** The notes that a suffix means, in any of the ways that charts write it. Null if unknown. */
-export function formulaOf(suffix: string): Formula | null {
+function readFormula(suffix: string): Formula | null {
   // Alone, "9+" is a ninth chord with a raised fifth. In "7(9+)" the ninth is what is raised.
   const terms = suffixTerms(suffix.replace(/^9\+$/, "aug9"));
   if (!terms) return null;
@@ -149,4 +148,13 @@ export function formulaOf(suffix: string): Formula | null {
   const needed = notes.filter((note) => note !== PERFECT_FIFTH || notes.length <= 3);
   const optional = rising([...notes, ...fillersOf(parts)]).filter((note) => !needed.includes(note));
   return { id: `${needed.join()}(${optional.join()})`, needed, optional };
+}
+
+/** The capo adviser asks for each chord's suffix at every fret. */
+const formulas = new Map<string, Formula | null>();
+
+/** The notes that a suffix means, in any of the ways that charts write it. Null if unknown. */
+export function formulaOf(suffix: string): Formula | null {
+  if (!formulas.has(suffix)) formulas.set(suffix, readFormula(suffix));
+  return formulas.get(suffix) ?? null;
 }

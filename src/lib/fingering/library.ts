@@ -30,19 +30,11 @@ function database(instrument: Instrument): Database {
     : require("@tombatossals/chords-db/lib/ukulele.json");
 }
 
-/** The formula's id for each of the few dozen suffixes that are filed under every root. */
-const filedFormulas = new Map<string, string | undefined>();
-
-function filedAs(suffix: string): string | undefined {
-  if (!filedFormulas.has(suffix)) filedFormulas.set(suffix, formulaOf(suffix)?.id);
-  return filedFormulas.get(suffix);
-}
-
 function filedPositions({ root, formula, instrument }: Target): Position[] {
   const { keys, chords } = database(instrument);
   const onRoot = chords[keys[root]?.replace("#", "sharp") ?? ""] ?? [];
   return onRoot
-    .filter(({ suffix }) => filedAs(suffix) === formula)
+    .filter(({ suffix }) => formulaOf(suffix)?.id === formula)
     .flatMap(({ positions }) => positions);
 }
 

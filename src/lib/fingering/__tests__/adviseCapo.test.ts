@@ -5,15 +5,21 @@ import { shape } from "./chords";
 const chart = (chords: string) =>
   chords.split(" ").map((entry) => {
     const [text, uses = 1] = entry.split("*");
-    const chordShapes = [{ ...shape(text), name: text, soundsAs: text }];
-    return { text, pieces: [], chordShapes, uses: Number(uses) };
+    return { ...shape(text), uses: Number(uses) };
   });
 
+function advise(chords, instrument) {
+  const rating = adviseCapo(chords, instrument);
+  let step = rating.next();
+  while (!step.done) step = rating.next();
+  return step.value;
+}
+
 const best = (chords: string, instrument = "guitar") =>
-  adviseCapo(chart(chords), instrument).sort((a, b) => a.cost - b.cost)[0].fret;
+  advise(chart(chords), instrument).sort((a, b) => a.cost - b.cost)[0].fret;
 
 test("a song in B flat on I, IV, V and vi gets capo 3, for G shapes", () => {
-  const advice = adviseCapo(chart("Bb Eb F Gm"), "guitar");
+  const advice = advise(chart("Bb Eb F Gm"), "guitar");
   expect(advice.map(({ fret }) => fret)).toEqual([0, 1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 11]);
   expect(advice.filter(({ easiest }) => easiest)).toMatchObject([{ fret: 3, barres: 0 }]);
   expect(advice[0].barres).toBeGreaterThanOrEqual(3);
@@ -35,12 +41,12 @@ test("a ukulele is advised by its own fingerings", () => {
 });
 
 test("two spellings of a chord are one barre", () => {
-  expect(adviseCapo(chart("Bm B- Bmin"), "guitar")[0].barres).toBe(1);
+  expect(advise(chart("Bm B- Bmin"), "guitar")[0].barres).toBe(1);
 });
 
 test("a chart with no readable chord gets no capo", () => {
-  for (const symbols of [[], chart("Cxyz")]) {
-    expect(adviseCapo(symbols, "guitar").filter(({ easiest }) => easiest)).toEqual([
+  for (const chords of [[], chart("Cxyz")]) {
+    expect(advise(chords, "guitar").filter(({ easiest }) => easiest)).toEqual([
       { fret: 0, cost: 0, barres: 0, easiest: true },
     ]);
   }

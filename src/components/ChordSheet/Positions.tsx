@@ -1,15 +1,13 @@
-import { useState, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { FingeringDiagram } from "@/components/FingeringDiagram";
 import { AppText } from "@/components/ui/AppText";
 import { Card } from "@/components/ui/Card";
-import { Choices } from "@/components/ui/Choices";
 import { Group } from "@/components/ui/Group";
 import type { ChordShape } from "@/lib/chart/chart";
 import type { OwnFingering } from "@/lib/chordpro/parsedSong";
 import { type Diagram, diagramsFor } from "@/lib/fingering/diagrams";
-import { readingsOf } from "@/lib/fingering/formula";
 import { useSettings } from "@/stores/settings";
 
 function Position({ name, diagram }: { name: string; diagram: Diagram }): ReactElement {
@@ -29,29 +27,18 @@ function Remark({ diagram: { remark } }: { diagram: Diagram }): ReactElement | n
 
 interface PositionsProps {
   chordShape: ChordShape;
+  /** One of the `readingsOf` its suffix. */
+  reading: string;
   fingerings: OwnFingering[];
 }
 
 /** One chord's usual fingering, large, and then its other positions. */
-export function Positions({ chordShape, fingerings }: PositionsProps): ReactElement {
+export function Positions({ chordShape, reading, fingerings }: PositionsProps): ReactElement {
   const { t } = useTranslation();
   const instrument = useSettings((settings) => settings.instrument);
-  const readings = readingsOf(chordShape.suffix);
-  const [reading, setReading] = useState(readings[0]);
   const [first, ...others] = diagramsFor(chordShape, reading, instrument, fingerings);
   return (
     <>
-      {readings.length > 1 && (
-        <View style={styles.readings}>
-          <AppText variant="secondary">{t("diagram.twoReadings")}</AppText>
-          <Choices
-            label={t("diagram.twoReadings")}
-            options={readings.map((value) => ({ value, label: value }))}
-            value={reading}
-            onChange={setReading}
-          />
-        </View>
-      )}
       <Card style={styles.card}>
         {first ? (
           <>
@@ -81,7 +68,6 @@ export function Positions({ chordShape, fingerings }: PositionsProps): ReactElem
 }
 
 const styles = StyleSheet.create({
-  readings: { gap: 8 },
   card: { padding: 12 },
   first: { width: 220, maxWidth: "100%", alignSelf: "center" },
   remark: { textAlign: "center" },

@@ -1,0 +1,100 @@
+import { useMemo, useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import { Button } from "@/components/ui/Button";
+import { Choices } from "@/components/ui/Choices";
+import { Field } from "@/components/ui/Field";
+import { changeChord, chordsToOffer, type ChordToChange } from "@/lib/editing/changeChord";
+import { fitsBody } from "@/lib/editing/songForm";
+import type { Song } from "@/lib/model/song";
+import { saveChordChange } from "@/stores/chordChanges";
+import { STAGE_TOUCH_TARGET } from "@/themes/metrics";
+
+const CHORDS_OFFERED = 8;
+const LONGEST_NAME = 40;
+
+type Failure = "notAChord" | "unwritable" | "tooLong" | "saveFailed";
+
+interface ChangeChordFormProps {
+  song: Song;
+  chord: ChordToChange;
+  onDone: () => void;
+}
+
+/** Takes a chord as it should read on screen, and writes it into the song's text. */
+export function ChangeChordForm({ song, chord, onDone }: ChangeChordFormProps): ReactElement {
+  const { t } = useTranslation();
+  const [typed, setTyped] = useState("");
+  const [failure, setFailure] = useState<Failure | null>(null);
+  const [saving, setSaving] = useState(false);
+  const offered = useMemo(() => chordsToOffer(song, chord).slice(0, CHORDS_OFFERED), [song, chord]);
+  const idle = !saving && typed.trim() !== "";
+
+  function type(text: string): void {
+    setTyped(text);
+    setFailure(null);
+  }
+
+  async function save(everywhere: boolean): Promise<void> {
+    if (!idle) return;
+    const edit = changeChord(song, chord, typed, everywhere);
+    if (typeof edit === "string") return setFailure(edit);
+    if (!fitsBody(edit.body)) return setFailure("tooLong");
+    setSaving(true);
+    if (await saveChordChange({ before: song, edit, from: chord.name, to: typed.trim() }))
+      return onDone();
+    setSaving(false);
+    setFailure("saveFailed");
+  }
+
+  const error =
+    failure === "saveFailed"
+      ? t("keys.saveFailed")
+      : failure && t(`keys.change.${failure}`, { example: offered[0] ?? chord.name });
+  return (
+    <>
+      <Field
+        label={t("keys.change.field")}
+        value={typed}
+        placeholder={chord.name}
+        error={error}
+        maxLength={LONGEST_NAME}
+        autoFocus
+        autoCorrect={false}
+        autoComplete="off"
+        returnKeyType="done"
+        submitBehavior="submit"
+        onChangeText={type}
+        onSubmitEditing={() => void save(false)}
+      />
+      {offered.length > 0 && (
+        <Choices
+          label={t("keys.change.offered")}
+          options={offered.map((value) => ({ value, label: value }))}
+          value={typed}
+          onChange={type}
+          pillStyle={styles.pill}
+        />
+      )}
+      <Button
+        kind="primary"
+        label={t("keys.change.here")}
+        disabled={!idle}
+        style={styles.pill}
+        onPress={() => void save(false)}
+      />
+      {chord.alike.length > 1 && (
+        <Button
+          label={t("keys.change.everywhere", { number: chord.alike.length })}
+          disabled={!idle}
+          style={styles.pill}
+          onPress={() => void save(true)}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  pill: { minHeight: STAGE_TOUCH_TARGET, minWidth: STAGE_TOUCH_TARGET },
+});

@@ -1,0 +1,72 @@
+import { shapeOf, symbolNamer } from "@/lib/chart/buildChart";
+import type { ChordShape } from "@/lib/chart/chart";
+import { resolveKeyAndCapo, type KeyAndCapo } from "@/lib/chart/keyAndCapo";
+import { orderInForce, type SongInKey } from "@/lib/chart/songInKey";
+import { arrangeSong } from "@/lib/chordpro/arrangeSong";
+import { parsedOf } from "@/lib/chordpro/parsedOf";
+import type { SongSymbol } from "@/lib/chordpro/parsedSong";
+import { CAPO_FRET, type SongFields } from "@/lib/model/song";
+import type { Chord } from "@/lib/music/dialect";
+import type { Note } from "@/lib/music/note";
+import type { UsedChord } from "./adviseCapo";
+
+const CHORDS_SHOWN = 4;
+
+/** What playing a song at one fret would be like. */
+export interface CapoChoice {
+  fret: number;
+  keyAndCapo: KeyAndCapo;
+  /** The shapes of the chords that the song uses most. */
+  chords: ChordShape[];
+}
+
+/** A chord that the song plays, as it sounds with no capo, and where the text first has it. */
+export interface SoundingChord extends UsedChord {
+  symbol: SongSymbol;
+  chord: Chord;
+  writtenRoot: Note;
+}
+
+/** The song's different chords, the commonest first. */
+export function soundingChords(songInKey: SongInKey<SongFields>): SoundingChord[] {
+  const { song, keyAndCapo, notation } = songInKey;
+  const parsed = parsedOf(song);
+  const namingOf = symbolNamer(parsed, song, keyAndCapo, { ...notation, part: "sounding" });
+  const byName = new Map<string, SoundingChord>();
+  for (const symbol of arrangeSong(parsed, orderInForce(songInKey)).symbols) {
+    for (const chord of symbol.uses > 0 ? symbol.pieces : []) {
+      if (chord.kind !== "chord" || chord.root === null) continue;
+      const { name, root, bass, suffix } = shapeOf(chord, chord.root, namingOf(symbol));
+      const known = byName.get(name) ?? {
+        root,
+        bass,
+        suffix,
+        symbol,
+        chord,
+        writtenRoot: chord.root,
+        uses: 0,
+      };
+      known.uses += symbol.uses;
+      byName.set(name, known);
+    }
+  }
+  return [...byName.values()].sort((one, other) => other.uses - one.uses);
+}
+
+/** All twelve frets. With `keepShapes` the capo moves the pitch, and the fingers stay as they are. */
+export function capoChoices(
+  { song, keyAndCapo: now, notation }: SongInKey<SongFields>,
+  sounding: SoundingChord[],
+  keepShapes: boolean,
+): CapoChoice[] {
+  const parsed = parsedOf(song);
+  return Array.from({ length: CAPO_FRET.max + 1 }, (_, fret) => {
+    const transpose = now.shift + (keepShapes ? fret - now.capo : 0);
+    const keyAndCapo = resolveKeyAndCapo(parsed, song, { transpose, capo: fret }, null);
+    const namingOf = symbolNamer(parsed, song, keyAndCapo, notation);
+    const chords = sounding
+      .slice(0, CHORDS_SHOWN)
+      .map(({ chord, writtenRoot, symbol }) => shapeOf(chord, writtenRoot, namingOf(symbol)));
+    return { fret, keyAndCapo, chords };
+  });
+}

@@ -1,0 +1,51 @@
+import { create } from "zustand";
+import type { ChordEdit } from "@/lib/editing/changeChord";
+import type { Song } from "@/lib/model/song";
+import { announce, withdrawNotice } from "./notices";
+import { changeSong, openSong } from "./songs";
+
+const TOPIC = "chordChange";
+
+interface ChordChange {
+  before: Song;
+  edit: ChordEdit;
+  /** The chord's names on screen. */
+  from: string;
+  to: string;
+}
+
+/** The last chord changed on stage. It can be undone until the song's text changes again. */
+export const useLastChordChange = create<{ change: ChordChange | null }>(() => ({ change: null }));
+
+export function canUndo(change: ChordChange, song: Song): boolean {
+  return song.id === change.before.id && song.body === change.edit.body;
+}
+
+export async function undoChordChange(): Promise<void> {
+  const { change } = useLastChordChange.getState();
+  const song = change && (await openSong(change.before.id));
+  if (!change || !song || !canUndo(change, song)) return;
+  const { before, edit } = change;
+  // A key that the player has confirmed since then stays.
+  const key = song.key === edit.key ? before.key : song.key;
+  const saving = await changeSong(song.id, {
+    body: before.body,
+    germanNames: before.germanNames,
+    key,
+  });
+  if ("refusal" in saving) return announce((t) => t("keys.saveFailed"), "error", { topic: TOPIC });
+  useLastChordChange.setState({ change: null });
+  withdrawNotice(TOPIC);
+}
+
+/** Resolves to whether the change was saved. */
+export async function saveChordChange(change: ChordChange): Promise<boolean> {
+  const { before, edit, from, to } = change;
+  if ("refusal" in (await changeSong(before.id, edit))) return false;
+  useLastChordChange.setState({ change });
+  announce((t) => t("keys.change.done", { from, to }), "info", {
+    topic: TOPIC,
+    action: { label: (t) => t("common.undo"), onPress: () => void undoChordChange() },
+  });
+  return true;
+}
