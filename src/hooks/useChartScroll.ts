@@ -1,4 +1,4 @@
-import { startTransition, useCallback, useLayoutEffect, useMemo, useRef, useState } from "react";
+import { startTransition, useEffectEvent, useLayoutEffect, useMemo, useRef, useState } from "react";
 import type Animated from "react-native-reanimated";
 import {
   useAnimatedRef,
@@ -9,102 +9,152 @@ import {
   type SharedValue,
 } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
+import useLatestCallback from "use-latest-callback";
 import type { ChartLayout } from "@/lib/layout/rows";
 import { bookmarkAt, positionOf, START, type Bookmark } from "@/lib/stage/bookmark";
+import { afterPaint } from "./useAfterPaint";
 
-/** The rows that are drawn are chosen again each time the chart has moved this far. */
-export const REDRAW_STEP = 120;
+/** While the chart scrolls, React hears of its position each time it has moved this far. */
+export const REPORT_STEP = 40;
+/** Scroll positions are rounded to device pixels. */
+const SLACK = 1;
 
 /** The scrolling view and its position. The object stays the same for as long as the view lives. */
 export interface Scroller {
   view: AnimatedRef<Animated.ScrollView>;
+  /** In columns nothing scrolls, and this is the top of the page's first row. */
   offset: SharedValue<number>;
   /** Where the chart is, or is about to be after a jump. */
   position: () => number;
-  jumpTo: (y: number) => void;
 }
 
 export interface ChartScroll {
   scroller: Scroller;
-  onScroll: ScrollHandlerProcessed;
-  /** The rows around this position are the ones to draw. */
-  drawnAt: number;
+  /** For the scrolling view. */
+  handlers: { onScroll: ScrollHandlerProcessed; onContentSizeChange: () => void };
+  jumpTo: (y: number) => void;
+  /** The furthest scroll position, which is 0 in columns. */
+  furthest: number;
+  /** The position as React last heard it. */
+  top: number;
+  /** The chart came here by a jump and has not scrolled since, so `top` is exact. */
+  jumped: boolean;
 }
 
-interface Reading {
-  /** Names what is being read. When it changes, the chart opens afresh at `opensAt`. */
-  subject: string;
+interface Opening {
+  /** When it changes, the chart opens afresh at `opensAt`. */
+  visit: string;
   opensAt: Bookmark;
 }
 
-const ONE_SUBJECT: Reading = { subject: "", opensAt: START };
+const ONE_VISIT: Opening = { visit: "", opensAt: START };
 
-/** Scrolls a chart, and keeps the line being read in place when the chart is laid out again. */
+/** Scrolls a chart in a view of this height, and keeps the line being read through any new layout. */
 export function useChartScroll(
   layout: ChartLayout,
-  furthest: number,
-  { subject, opensAt }: Reading = ONE_SUBJECT,
+  height: number,
+  { visit, opensAt }: Opening = ONE_VISIT,
 ): ChartScroll {
   const view = useAnimatedRef<Animated.ScrollView>();
   const offset = useSharedValue(0);
-  const lastDrawnAt = useSharedValue(0);
-  const [drawn, setDrawn] = useState({ subject, bookmark: opensAt });
-  const shown = useRef<{ subject: string; layout: ChartLayout } | null>(null);
+  /** The position last reported, and how far from it the next report is due. Null in columns. */
+  const reported = useSharedValue<{ y: number; step: number } | null>({ y: 0, step: REPORT_STEP });
+  const [heard, setHeard] = useState({ visit, bookmark: opensAt, jumped: false });
+  /** When the view grows at the chart's end, blank space below keeps the chart from moving. */
+  const [overhang, setOverhang] = useState<{ layout: ChartLayout; y: number } | null>(null);
+  const shown = useRef<{ visit: string; layout: ChartLayout; furthest: number } | null>(null);
   /** The last jump, until the view has had time to make it. */
   const jump = useRef<{ y: number } | null>(null);
   /** Kept while nothing scrolls, so that several changes of size in a row do not drift. */
   const kept = useRef({ bookmark: opensAt, y: 0 });
+  /** Android scrolls before new content mounts, and stops short. So this scroll is made again. */
+  const awaitsContent = useRef(0);
 
-  const drawAround = useCallback((y: number) => {
-    const now = shown.current;
-    if (now) setDrawn({ subject: now.subject, bookmark: bookmarkAt(now.layout, y) });
-  }, []);
+  const inColumns = layout.columns > 1;
+  const furthest = inColumns
+    ? 0
+    : Math.max(0, layout.height - height, overhang?.layout === layout ? overhang.y : 0);
 
-  // These rows are still a page away, so drawing them may wait for the gaps between frames.
-  const drawAhead = useCallback((y: number) => startTransition(() => drawAround(y)), [drawAround]);
+  const scroller = useMemo<Scroller>(
+    () => ({ view, offset, position: () => jump.current?.y ?? offset.get() }),
+    [view, offset],
+  );
 
-  const onScroll = useAnimatedScrollHandler(({ contentOffset: { y } }) => {
-    offset.set(y);
-    if (Math.abs(y - lastDrawnAt.get()) < REDRAW_STEP) return;
-    lastDrawnAt.set(y);
-    scheduleOnRN(drawAhead, y);
-  }, []);
+  const report = useLatestCallback(() => {
+    if (jump.current || inColumns) return;
+    const bookmark = bookmarkAt(layout, offset.get());
+    // The rows for this position are already drawn, so React may wait for a gap between frames.
+    startTransition(() => setHeard({ visit, bookmark, jumped: false }));
+  });
 
-  const scroller = useMemo<Scroller>(() => {
-    function jumpTo(y: number): void {
-      const target = { y };
-      const scroll = (): void => view.current?.scrollTo({ y, animated: false });
-      jump.current = target;
+  const onScroll = useAnimatedScrollHandler(
+    ({ contentOffset: { y } }) => {
+      const last = reported.get();
+      if (!last) return;
       offset.set(y);
-      lastDrawnAt.set(y);
-      drawAround(y);
-      scroll();
-      // Android may scroll before the content has its new height, and so stop short.
-      afterTwoFrames(() => {
-        if (jump.current !== target) return;
-        jump.current = null;
-        if (offset.get() < y - 1) scroll();
-      });
-    }
-    return { view, offset, jumpTo, position: () => jump.current?.y ?? offset.get() };
-  }, [view, offset, lastDrawnAt, drawAround]);
+      if (Math.abs(y - last.y) <= last.step) return;
+      reported.set({ y, step: REPORT_STEP });
+      scheduleOnRN(report);
+    },
+    [report],
+  );
 
-  useLayoutEffect(() => {
-    const before = shown.current;
-    const was = scroller.position();
-    shown.current = { subject, layout };
-    let { bookmark } = kept.current;
-    if (before?.subject !== subject) bookmark = opensAt;
-    else if (Math.abs(was - kept.current.y) > 1) bookmark = bookmarkAt(before.layout, was);
-    const y = positionOf(layout, bookmark, furthest);
+  function moveTo(y: number, bookmark: Bookmark, jumped: boolean): void {
+    const target = { y };
+    jump.current = target;
     kept.current = { bookmark, y };
-    if (Math.abs(y - was) > 0.5 || (y > 0 && before?.subject !== subject)) scroller.jumpTo(y);
-  }, [layout, furthest, subject, opensAt, scroller]);
+    awaitsContent.current = inColumns ? 0 : y;
+    offset.set(y);
+    reported.set(inColumns ? null : { y, step: jumped ? SLACK : REPORT_STEP });
+    setHeard({ visit, bookmark, jumped });
+    view.current?.scrollTo({ y: awaitsContent.current, animated: false });
+    afterPaint(() => {
+      if (jump.current !== target) return;
+      jump.current = null;
+      if (Math.abs(offset.get() - y) > SLACK) report();
+    });
+  }
 
-  const bookmark = drawn.subject === subject ? drawn.bookmark : opensAt;
-  return { scroller, onScroll, drawnAt: positionOf(layout, bookmark, furthest) };
-}
+  const jumpTo = useLatestCallback((y: number) => moveTo(y, bookmarkAt(layout, y), true));
 
-function afterTwoFrames(work: () => void): void {
-  requestAnimationFrame(() => requestAnimationFrame(work));
+  const onContentSizeChange = useLatestCallback(() => {
+    if (awaitsContent.current > 0) {
+      view.current?.scrollTo({ y: awaitsContent.current, animated: false });
+    }
+    awaitsContent.current = 0;
+  });
+
+  const keepPlace = useEffectEvent(() => {
+    const before = shown.current;
+    shown.current = { visit, layout, furthest };
+    awaitsContent.current = 0;
+    const was = scroller.position();
+    const opens = before?.visit !== visit;
+    const scrolled = !opens && Math.abs(was - kept.current.y) > SLACK;
+    let bookmark = opens ? opensAt : kept.current.bookmark;
+    if (scrolled) bookmark = bookmarkAt(before.layout, was);
+
+    const onlyGrew = !opens && !inColumns && before.layout === layout && was > furthest + SLACK;
+    const y = onlyGrew ? was : positionOf(layout, bookmark, height, furthest);
+    if (onlyGrew) setOverhang({ layout, y });
+    kept.current = { bookmark, y };
+    const reshaped = (before?.layout.columns ?? 1) !== layout.columns;
+    const resized = y > 0 && (opens || before.furthest !== furthest);
+    if (reshaped || resized || Math.abs(y - was) > SLACK) {
+      moveTo(y, bookmark, y > 0 && (opens || (heard.jumped && !scrolled)));
+    }
+  });
+  useLayoutEffect(() => keepPlace(), [layout, height, furthest, visit]);
+
+  const current = heard.visit === visit ? heard : { bookmark: opensAt, jumped: false };
+  const { bookmark, jumped } = current;
+  const top = useMemo(
+    () => positionOf(layout, bookmark, height, furthest),
+    [layout, bookmark, height, furthest],
+  );
+  const handlers = useMemo(
+    () => ({ onScroll, onContentSizeChange }),
+    [onScroll, onContentSizeChange],
+  );
+  return { scroller, handlers, jumpTo, furthest, top, jumped };
 }

@@ -1,25 +1,47 @@
 import type { TFunction } from "i18next";
 import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
+import type { Section, SectionRole } from "@/lib/chordpro/parsedSong";
 import type { ChartWords } from "@/lib/layout/rows";
 
-export function chartWords(t: TFunction): ChartWords {
-  // Looked up once, since a long song has hundreds of choruses.
-  const sections = {
-    chorus: t("stage.section.chorus"),
-    verse: t("stage.section.verse"),
-    bridge: t("stage.section.bridge"),
-  };
+type NamedSection = Pick<Section, "kind" | "label" | "number">;
+
+export interface SectionWords extends ChartWords {
+  /** The author's label, or else the app's name for it, such as "Verse 2". */
+  sectionName: (section: NamedSection) => string;
+  /** For the song's map, such as "V2". */
+  shortSectionName: (section: NamedSection) => string;
+}
+
+/** So much of a label that names no usual section stands for it in the map: "Guitar riff" is "Guit". */
+const LABEL_START = /[\p{L}\p{N}][\p{L}\p{M}\p{N}]{0,3}/u;
+
+export function chartWords(t: TFunction): SectionWords {
+  // Each name is looked up once, since a long song has hundreds of sections.
+  const known = new Map<string, string>();
+  function nameOf(length: "section" | "short", kind: SectionRole, number: string): string {
+    const key = `${length} ${kind} ${number}`;
+    const name =
+      known.get(key) ??
+      (kind === "verse" && number
+        ? t(`chart.${length}.numberedVerse`, { number })
+        : `${t(`chart.${length}.${kind}`)}${length === "short" ? "" : " "}${number}`.trim());
+    known.set(key, name);
+    return name;
+  }
   return {
-    section: (kind, number) =>
-      number ? t("stage.section.numbered", { section: sections[kind], number }) : sections[kind],
-    keyChange: (key) => t("stage.keyChange", { key }),
-    untransposed: (chords) => t("stage.untransposed", { chords }),
-    tabUntransposed: t("stage.tabUntransposed"),
+    section: (kind, number) => nameOf("section", kind, number),
+    sectionName: ({ kind, label, number }) => label || nameOf("section", kind, `${number ?? ""}`),
+    shortSectionName: ({ kind, label, number }) =>
+      (kind === "other" ? LABEL_START.exec(label)?.[0] : null) ??
+      nameOf("short", kind, `${number ?? ""}`),
+    keyChange: (key) => t("chart.keyChange", { key }),
+    untransposed: (chords) => t("chart.untransposed", { chords }),
+    tabUntransposed: t("chart.tabUntransposed"),
   };
 }
 
-export function useChartWords(): ChartWords {
+export function useChartWords(): SectionWords {
   const { t } = useTranslation();
   return useMemo(() => chartWords(t), [t]);
 }

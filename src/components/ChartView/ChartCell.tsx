@@ -1,12 +1,56 @@
-import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { createContext, useContext, type ReactElement } from "react";
+import { StyleSheet, Text, View, type TextStyle } from "react-native";
+import type { SymbolPiece } from "@/lib/chart/chart";
+import { LEAST_SYMBOL_GAP } from "@/lib/layout/proportions";
 import type { Cell, Row } from "@/lib/layout/rows";
+import { pieceFace, pieceSize } from "@/lib/layout/symbols";
 import type { Palette } from "@/themes/palette";
-import { ChartSymbolText } from "./ChartSymbolText";
-import { ChartText } from "./ChartText";
-import { KIND_INK, textLook } from "./looks";
+import { CHART_TEXT, pieceInk, textInk, textLook } from "./looks";
 
 const HYPHEN = "-";
+const RAISED_LEADING = 0.7;
+
+/** Brings a new key's chords past the cells of a row, which then need not be drawn again. */
+export const RowContext = createContext<Row | null>(null);
+
+/** The symbol of the cell at `index` in its row. */
+function CellSymbol({ index, palette }: { index: number; palette: Palette }): ReactElement | null {
+  const row = useContext(RowContext);
+  const cell = row?.cells[index];
+  if (!row || !cell?.symbol) return null;
+  const { pieces, chordShapes } = cell.symbol;
+  const height = row.symbolHeight || row.textHeight;
+  // Keeps chords apart even over letters that the fonts lack, whose widths are guessed.
+  const gap = row.symbolHeight > 0 ? Math.floor(row.size * LEAST_SYMBOL_GAP) : 0;
+
+  const lookOf = (piece: SymbolPiece): TextStyle =>
+    textLook(
+      pieceFace(piece),
+      Math.floor(pieceSize(piece, cell.symbolSize)),
+      piece.role === "raised" ? Math.round(height * RAISED_LEADING) : height,
+      palette[pieceInk(row, piece.role)],
+      piece === pieces.at(-1) ? gap : 0,
+    );
+
+  const [first, second] = pieces;
+  const testID = chordShapes.length > 0 ? "chart-chord" : "chart-mark";
+  if (first && !second) {
+    return (
+      <Text {...CHART_TEXT} testID={testID} style={lookOf(first)}>
+        {first.text}
+      </Text>
+    );
+  }
+  return (
+    <View testID={testID} style={styles.pieces}>
+      {pieces.map((piece, place) => (
+        <Text {...CHART_TEXT} key={place} style={lookOf(piece)}>
+          {piece.text}
+        </Text>
+      ))}
+    </View>
+  );
+}
 
 /** A cell is given a width only when its chord, and not its text, decides it. */
 function leastWidth({ width, textWidth }: Cell): number | null {
@@ -14,10 +58,11 @@ function leastWidth({ width, textWidth }: Cell): number | null {
 }
 
 /** Whether two cells look the same, but for their chords' names. */
-export function sameBox(a: Cell, b: Cell): boolean {
+export function sameButForChord(a: Cell, b: Cell): boolean {
   return (
     a.text === b.text &&
     a.face === b.face &&
+    a.highlighted === b.highlighted &&
     a.hyphen === b.hyphen &&
     !a.symbol === !b.symbol &&
     leastWidth(a) === leastWidth(b)
@@ -26,25 +71,33 @@ export function sameBox(a: Cell, b: Cell): boolean {
 
 /** A chord over its text, in one box, so that they line up whatever the text really measures. */
 export function drawCell(cell: Cell, index: number, row: Row, palette: Palette): ReactElement {
-  const { symbol, text, face, textWidth, hyphen } = cell;
-  const look = textLook(face, row.size, row.textHeight, palette[KIND_INK[row.kind]]);
+  const { symbol, text, face, textWidth, hyphen, highlighted } = cell;
+  const look = textLook(face, row.size, row.textHeight, palette[textInk(row)]);
+  const boxed = symbol !== null || hyphen;
+  const words = text !== "" && row.textHeight > 0 && (
+    <Text
+      {...CHART_TEXT}
+      key={index}
+      testID={row.kind === "sung" ? "chart-lyric" : undefined}
+      style={[look, !boxed && styles.foot, highlighted && { backgroundColor: palette.outline }]}
+    >
+      {text}
+    </Text>
+  );
+  if (words && !boxed) return words;
   const minWidth = leastWidth(cell);
   return (
     <View
       key={index}
-      style={[symbol ? styles.cell : styles.textAlone, minWidth !== null && { minWidth }]}
+      style={[styles.cell, !symbol && styles.foot, minWidth !== null && { minWidth }]}
     >
-      {symbol && <ChartSymbolText index={index} palette={palette} />}
-      {text !== "" && row.textHeight > 0 && (
-        <ChartText
-          testID={row.kind === "sung" ? "chart-lyric" : undefined}
-          text={text}
-          look={look}
-        />
-      )}
+      {symbol && <CellSymbol index={index} palette={palette} />}
+      {words}
       {hyphen && row.textHeight > 0 && (
         <View aria-hidden style={[styles.hyphen, { left: textWidth }]}>
-          <ChartText testID="chart-hyphen" text={HYPHEN} look={look} />
+          <Text {...CHART_TEXT} testID="chart-hyphen" style={look}>
+            {HYPHEN}
+          </Text>
         </View>
       )}
     </View>
@@ -53,6 +106,7 @@ export function drawCell(cell: Cell, index: number, row: Row, palette: Palette):
 
 const styles = StyleSheet.create({
   cell: { alignItems: "flex-start" },
-  textAlone: { alignItems: "flex-start", justifyContent: "flex-end" },
+  foot: { alignSelf: "flex-end", flexShrink: 0 },
+  pieces: { flexDirection: "row", alignItems: "flex-start" },
   hyphen: { position: "absolute", right: 0, bottom: 0, alignItems: "center" },
 });

@@ -1,30 +1,68 @@
-import { memo, type ReactElement } from "react";
-import { REDRAW_STEP } from "@/hooks/useChartScroll";
+import { memo, useMemo, type ReactElement } from "react";
+import { View } from "react-native";
+import { useAfterPaint } from "@/hooks/useAfterPaint";
+import { REPORT_STEP } from "@/hooks/useChartScroll";
 import { usePalette } from "@/hooks/usePalette";
-import { rowIndexAt } from "@/lib/layout/places";
-import type { ChartLayout } from "@/lib/layout/rows";
+import type { Chart } from "@/lib/chart/chart";
+import { rowIndexOf } from "@/lib/layout/findRows";
+import type { ChartLayout, ChartPoint } from "@/lib/layout/rows";
+import { rowsOnScreen, type Frame } from "@/lib/stage/paging";
+import {
+  placeScrollingRows,
+  placeWholeRows,
+  rowsTouching,
+  type PlacedRow,
+} from "@/lib/stage/placeRows";
 import { ChartRow } from "./ChartRow";
+import { PageMarker } from "./PageMarker";
 
-interface ChartRowsProps {
+export interface ChartRowsProps extends Frame {
   layout: ChartLayout;
-  drawnAt: number;
-  viewport: number;
+  /** The layout's own chart, or the same song in a key that it has yet to be laid out in. */
+  chart: Chart;
+  /** The furthest scroll position. */
+  furthest: number;
+  /** Leaves out the rows that the screen's edges cut. */
+  wholeRowsOnly: boolean;
+  marker: ChartPoint | null;
 }
 
-/** Draws the rows on screen and a page either side, so that a page turn never shows a blank. */
-export const ChartRows = memo(function ChartRows({
-  layout,
-  drawnAt,
-  viewport,
-}: ChartRowsProps): ReactElement[] {
+/** The rows on screen, and from the next frame on a page either side, so that no scroll shows a blank. */
+function useDrawnRows({ layout, chart, top, height, wholeRowsOnly }: ChartRowsProps): PlacedRow[] {
+  const { lines } = chart;
+  const painted = useAfterPaint(
+    useMemo(() => ({ lines, top }), [lines, top]),
+    null,
+  );
+  const frame = { top, height };
+  if (layout.columns > 1) return placeWholeRows(layout, chart, frame);
+  const seen = rowsTouching(layout, frame, wholeRowsOnly ? 0 : REPORT_STEP);
+  const ready =
+    painted?.lines === lines ? rowsTouching(layout, { top: painted.top, height }, height) : seen;
+  const [whole = null] = wholeRowsOnly ? rowsOnScreen(layout, frame) : [];
+  return placeScrollingRows(layout, chart, seen, ready, whole);
+}
+
+/** All that is inside a chart's scrolling view. */
+export const ChartRows = memo(function ChartRows(props: ChartRowsProps): ReactElement {
+  const { layout, furthest, height, marker } = props;
   const palette = usePalette();
-  const margin = viewport + REDRAW_STEP;
-  const scrolls = layout.columns === 1;
-  const first = scrolls ? rowIndexAt(layout, drawnAt - margin) : 0;
-  const last = scrolls ? rowIndexAt(layout, drawnAt + viewport + margin) : layout.rows.length;
-  return layout.rows
-    .slice(first, last + 1)
-    .map((row, index) => (
-      <ChartRow key={first + index} row={row} width={layout.width} palette={palette} />
-    ));
+  const drawn = useDrawnRows(props);
+  const markedRow = marker && layout.rows[rowIndexOf(layout, marker)];
+  const marked = markedRow && drawn.find(({ row }) => row.top === markedRow.top);
+  return (
+    <View style={{ height: furthest + height }}>
+      {drawn
+        .filter(({ row }) => row.kind !== "gap" || row.inChorus)
+        .map((placed) => (
+          <ChartRow
+            key={`${placed.row.line} ${placed.row.offset}`}
+            {...placed}
+            width={layout.width}
+            palette={palette}
+          />
+        ))}
+      {marked && <PageMarker left={marked.left} top={marked.top} width={layout.width} />}
+    </View>
+  );
 });

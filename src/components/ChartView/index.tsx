@@ -1,18 +1,22 @@
-import { useMemo, useState, type ReactElement } from "react";
+import { useEffect, useEffectEvent, useMemo, useState, type ReactElement } from "react";
 import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 import Animated from "react-native-reanimated";
 import { useChartScroll } from "@/hooks/useChartScroll";
 import { useChartWords } from "@/hooks/useChartWords";
 import type { Chart } from "@/lib/chart/chart";
+import { rowIndexOf, startOfLine } from "@/lib/layout/findRows";
 import { layOutChart } from "@/lib/layout/layOutChart";
 import { bundledFonts } from "@/lib/layout/measurer";
 import { sizeAt } from "@/lib/layout/proportions";
+import { bottomOf } from "@/lib/layout/rows";
 import { GUTTER } from "@/themes/metrics";
 import { ChartRows } from "./ChartRows";
 
 interface ChartViewProps {
   chart: Chart;
   fontScale: number;
+  /** An index into `chart.lines`. That line is marked, and kept in view. */
+  line?: number | null;
 }
 
 interface Box {
@@ -20,7 +24,8 @@ interface Box {
   height: number;
 }
 
-function MeasuredChart({ chart, fontScale, width, height }: ChartViewProps & Box): ReactElement {
+function MeasuredChart(props: ChartViewProps & Box): ReactElement {
+  const { chart, fontScale, line = null, width, height } = props;
   const words = useChartWords();
   const layout = useMemo(
     () =>
@@ -32,21 +37,28 @@ function MeasuredChart({ chart, fontScale, width, height }: ChartViewProps & Box
       }),
     [chart, width, fontScale, words],
   );
-  const { scroller, onScroll, drawnAt } = useChartScroll(
-    layout,
-    Math.max(0, layout.height - height),
-  );
+  const { scroller, handlers, jumpTo, furthest, top } = useChartScroll(layout, height);
+  const marker = useMemo(() => (line === null ? null : startOfLine(line)), [line]);
+
+  const showLine = useEffectEvent(() => {
+    const first = marker && layout.rows[rowIndexOf(layout, marker)];
+    const last = first && layout.rows[rowIndexOf(layout, { line: first.line, offset: Infinity })];
+    const y = scroller.position();
+    if (!first || !last || (first.top >= y && bottomOf(last) <= y + height)) return;
+    const above = Math.max(0, (height - (bottomOf(last) - first.top)) / 2);
+    jumpTo(Math.max(0, Math.min(furthest, first.top - above)));
+  });
+  useEffect(() => showLine(), [marker, layout, height]);
+
   return (
     <Animated.ScrollView
       ref={scroller.view}
       testID="chart"
       nestedScrollEnabled
-      onScroll={onScroll}
       style={StyleSheet.absoluteFill}
+      {...handlers}
     >
-      <View style={{ height: layout.height }}>
-        <ChartRows layout={layout} drawnAt={drawnAt} viewport={height} />
-      </View>
+      <ChartRows {...{ layout, chart, top, height, furthest, marker }} wholeRowsOnly={false} />
     </Animated.ScrollView>
   );
 }
@@ -58,14 +70,18 @@ export function ChartView({
 }: ChartViewProps & { style: StyleProp<ViewStyle> }): ReactElement {
   const [box, setBox] = useState<Box | null>(null);
   return (
-    <View
-      style={style}
-      onLayout={({ nativeEvent: { layout } }) => {
-        // A screen that is covered by another has no size on the web.
-        if (layout.width > 4 * GUTTER) setBox({ width: layout.width, height: layout.height });
-      }}
-    >
-      {box && <MeasuredChart {...chart} {...box} />}
+    <View style={style}>
+      <View
+        style={styles.inside}
+        onLayout={({ nativeEvent: { layout } }) => {
+          // A screen that is covered by another has no size on the web.
+          if (layout.width > 4 * GUTTER) setBox({ width: layout.width, height: layout.height });
+        }}
+      >
+        {box && <MeasuredChart {...chart} {...box} />}
+      </View>
     </View>
   );
 }
+
+const styles = StyleSheet.create({ inside: { flex: 1 } });

@@ -1,25 +1,26 @@
 import { StyleSheet, type TextStyle } from "react-native";
 import type { PieceRole } from "@/lib/chart/chart";
 import type { Face } from "@/lib/layout/faces";
-import type { RowKind } from "@/lib/layout/rows";
+import type { Row, RowKind } from "@/lib/layout/rows";
 import { fontStack } from "@/services/fontStack";
 import { FONT_FAMILY } from "@/themes/fonts";
 import type { Palette } from "@/themes/palette";
 
 type StageInk = keyof Pick<Palette, "lyric" | "chord" | "aside" | "alarm" | "page">;
 
-export const KIND_INK: Record<RowKind, StageInk> = {
+const KIND_INK: Record<RowKind, StageInk> = {
   sung: "lyric",
   bars: "lyric",
   tab: "lyric",
   gap: "lyric",
+  rule: "aside",
   comment: "aside",
-  label: "page",
+  label: "aside",
   key: "page",
-  note: "alarm",
+  warning: "alarm",
 };
 
-export const ROLE_INK: Record<PieceRole, StageInk> = {
+const ROLE_INK: Record<PieceRole, StageInk> = {
   chord: "chord",
   raised: "chord",
   sounding: "aside",
@@ -27,9 +28,26 @@ export const ROLE_INK: Record<PieceRole, StageInk> = {
   untransposed: "alarm",
 };
 
+/** A key change and a chorus's label stand in a filled box, and other labels in an outline. */
+export function boxFill({ kind, inChorus }: Row): StageInk | null {
+  if (kind === "key") return "chord";
+  return kind === "label" && inChorus ? "lyric" : null;
+}
+
+export function textInk(row: Row): StageInk {
+  return boxFill(row) ? "page" : KIND_INK[row.kind];
+}
+
+export function pieceInk(row: Row, role: PieceRole): StageInk {
+  return boxFill(row) ? "page" : ROLE_INK[role];
+}
+
+/** The chart has its own size, so it ignores the system's. */
+export const CHART_TEXT = { allowFontScaling: false, textBreakStrategy: "simple" } as const;
+
 const looks = new Map<string, TextStyle>();
 
-/** One shared style for each kind of text, so that an unchanged text is not drawn again. */
+/** One shared style for each kind of text, so that no style is compiled twice. */
 export function textLook(
   face: Face,
   fontSize: number,

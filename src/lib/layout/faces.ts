@@ -1,3 +1,5 @@
+import { BOLD, ITALIC } from "@/lib/chordpro/lines";
+
 export type Face =
   | "regular"
   | "bold"
@@ -18,6 +20,6 @@ const LATIN_FACES = ["regular", "bold", "italic", "boldItalic"] as const;
 
 /** `style` holds a segment's BOLD and ITALIC bits. Japanese type has no italic. */
 export function faceFor(style: number, japanese: boolean): Face {
-  if (japanese) return style % 2 === 1 ? "japaneseBold" : "japanese";
-  return LATIN_FACES[style] ?? "regular";
+  if (japanese) return style & BOLD ? "japaneseBold" : "japanese";
+  return LATIN_FACES[style & (BOLD | ITALIC)] as Face;
 }

@@ -1,13 +1,23 @@
-import { type Chart } from "@/lib/chart/chart";
+import type { Chart } from "@/lib/chart/chart";
 import { NO_SYMBOL, type ChartLine, type Segment } from "@/lib/chordpro/lines";
-import { formatOf, isBoxed, type Format } from "./formats";
-import { lineMeasurer } from "./measureLine";
+import { measureLine } from "./measureLine";
 import { LINE_SPACING, TOP_MARGIN_PX } from "./proportions";
-import type { Cell, ChartLayout, ChartWords, LayoutOptions, Row, RowKind } from "./rows";
-import { staves } from "./staves";
-import { wrapLine, type Run } from "./wrapLine";
+import type {
+  Cell,
+  ChartLayout,
+  ChartWords,
+  LayoutOptions,
+  LinePart,
+  Row,
+  RowKind,
+  RowSpan,
+} from "./rows";
+import { isBoxed, rowStyleOf, type RowStyle } from "./rowStyle";
+import { symbolWidth } from "./symbols";
+import { wrapLine } from "./wrapLine";
+import { wrapTab } from "./wrapTab";
 
-const EMPTY_RUN: Run = { cells: [], indent: 0, offset: 0 };
+const NO_CELLS: LinePart = { cells: [], indent: 0, offset: 0 };
 
 function plain(text: string): Segment[] {
   return [{ symbol: NO_SYMBOL, text, style: 0 }];
@@ -16,69 +26,75 @@ function plain(text: string): Segment[] {
 /** What a line says, with the app's own words put in. */
 export function segmentsShown(line: ChartLine, chart: Chart, words: ChartWords): Segment[] {
   const { kind, section, segments } = line;
-  if (section)
-    return plain(
-      words.section(
-        section,
-        segments
-          .map(({ text }) => text)
-          .join("")
-          .trim(),
-      ),
-    );
+  if (section) {
+    const number = segments.map(({ text }) => text).join("");
+    return plain(words.section(section, number.trim()));
+  }
   if (kind !== "key") return segments;
   return plain(words.keyChange(chart.symbols[segments[0]?.symbol ?? NO_SYMBOL]?.text ?? ""));
 }
 
-function untransposedIn({ segments }: ChartLine, chart: Chart): string[] {
+function untransposedIn({ segments }: ChartLine, chart: Chart): string {
   return segments
     .flatMap(({ symbol }) => chart.symbols[symbol]?.pieces ?? [])
     .filter(({ role }) => role === "untransposed")
-    .map(({ text }) => text);
+    .map(({ text }) => text)
+    .join(" ");
 }
 
-/** Sets a chart in one column. Every row's place is known from here on, before anything is drawn. */
-export function layOutChart(chart: Chart, options: LayoutOptions): ChartLayout {
+/** The rows of the chart's lines from `firstLine` up to `endLine`, stacked from `firstTop` down. */
+function layOutLines(
+  chart: Chart,
+  options: LayoutOptions,
+  firstLine: number,
+  endLine: number,
+  firstTop: number,
+): Row[] {
+  const { lines, symbols } = chart;
   const { words, measurer } = options;
-  const measure = lineMeasurer(chart.symbols, measurer);
-  const anyUntransposed = chart.symbols.some(({ pieces }) =>
+  const symbolWidths = symbols.map((symbol) => symbolWidth(symbol, measurer));
+  const anyUntransposed = symbols.some(({ pieces }) =>
     pieces.some(({ role }) => role === "untransposed"),
   );
   const spacing = Math.round(options.size * LINE_SPACING);
-  const formats: Partial<Record<RowKind, Format>>[] = [{}, {}];
+  const styles: Partial<Record<RowKind, RowStyle>>[] = [{}, {}];
   const rows: Row[] = [];
-  let top = TOP_MARGIN_PX;
-  let line = 0;
+  let top = firstTop;
+  let line = firstLine;
 
-  function formatFor(kind: RowKind, inChorus: boolean): Format {
-    const known = formats[inChorus ? 1 : 0] as Partial<Record<RowKind, Format>>;
-    return (known[kind] ??= formatOf(kind, inChorus, options));
+  function styleFor(kind: RowKind, inChorus: boolean): RowStyle {
+    const known = styles[inChorus ? 1 : 0] as Partial<Record<RowKind, RowStyle>>;
+    return (known[kind] ??= rowStyleOf(kind, inChorus, options));
   }
 
-  function add(format: Format, { cells, indent, offset }: Run, above: number, below: number): void {
-    const height = above + below + spacing;
+  function addRow(
+    style: RowStyle,
+    { cells, indent, offset }: LinePart,
+    symbolHeight: number,
+    textHeight: number,
+    height: number,
+  ): void {
     rows.push({
-      kind: format.kind,
-      inChorus: format.inChorus,
+      kind: style.kind,
+      inChorus: style.inChorus,
       line,
       offset,
-      left: 0,
-      indent: format.indent + indent,
+      indent: style.indent + indent,
       top,
       height,
-      size: format.size,
-      symbolHeight: above,
-      textHeight: below > 0 ? format.textHeight : 0,
+      size: style.size,
+      symbolHeight,
+      textHeight,
       cells,
     });
     top += height;
   }
 
-  function addText(format: Format, segments: Segment[]): void {
-    const runs = wrapLine(measure(segments, format), format, format.kind === "bars");
-    for (let index = 0; index < runs.length; index++) {
-      const run = runs[index] as Run;
-      const { cells } = run;
+  function addText(style: RowStyle, segments: Segment[]): void {
+    const parts = wrapLine(measureLine(segments, symbols, symbolWidths, style), style);
+    for (let index = 0; index < parts.length; index++) {
+      const part = parts[index] as LinePart;
+      const { cells } = part;
       let hasSymbol = false;
       let hasText = false;
       for (let at = 0; at < cells.length && !(hasSymbol && hasText); at++) {
@@ -86,37 +102,72 @@ export function layOutChart(chart: Chart, options: LayoutOptions): ChartLayout {
         hasSymbol ||= symbol !== null;
         hasText ||= text.trim() !== "";
       }
-      const below = hasText || (hasSymbol && format.inline) ? format.textHeight : 0;
-      if (hasSymbol || hasText) add(format, run, hasSymbol ? format.symbolHeight : 0, below);
+      if (!hasSymbol && !hasText) continue;
+      if (style.kind === "warning") part.offset = index - parts.length;
+      const above = hasSymbol ? style.symbolHeight : 0;
+      const below = hasText || style.inline ? style.textHeight : 0;
+      addRow(style, part, above, below, above + below + spacing);
     }
   }
 
-  /** Makes room above a label that follows straight on from the section before. */
-  function setApart(): void {
-    const above = rows.at(-1);
-    if (!above || above.kind === "gap" || isBoxed(above.kind)) return;
-    above.height += spacing;
-    top += spacing;
+  function addTab(style: RowStyle, segments: Segment[]): void {
+    const { textHeight } = style;
+    for (const part of wrapTab(segments, style, options.tallestRow)) {
+      const under = part.spaced ? 2 * spacing : 0;
+      addRow(style, part, 0, textHeight, part.cells.length * textHeight + under);
+    }
   }
 
-  for (; line < chart.lines.length; line++) {
-    const source = chart.lines[line] as ChartLine;
-    const { kind, inChorus } = source;
-    const format = formatFor(kind, inChorus);
-    if (isBoxed(kind)) setApart();
-    if (kind === "gap") {
-      add(format, EMPTY_RUN, 0, format.size - spacing);
-    } else if (kind === "tab") {
-      if (chart.shifted) addText(formatFor("note", inChorus), plain(words.tabUntransposed));
-      for (const stave of staves(source.segments, format.size, measurer)) {
-        add(format, stave, 0, stave.cells.length * format.textHeight);
-      }
+  for (; line < endLine; line++) {
+    const source = lines[line] as ChartLine;
+    const { inChorus } = source;
+    const kind: RowKind = source.kind;
+    const style = styleFor(kind, inChorus);
+    const above = rows[rows.length - 1];
+    // Words alone drops whole stanzas of chords, whose gaps would add up.
+    if (kind === "gap" && (!above || above.kind === "gap")) continue;
+    if (isBoxed(kind) && above && above.kind !== "gap" && !isBoxed(above.kind)) {
+      above.height += spacing;
+      top += spacing;
+    }
+    if (kind === "gap") addRow(style, NO_CELLS, 0, 0, style.size);
+    else if ((kind as RowKind) === "rule")
+      addRow(style, NO_CELLS, 0, style.size, style.size + spacing);
+    else if (kind === "tab") {
+      if (chart.shifted) addText(styleFor("warning", inChorus), plain(words.tabUntransposed));
+      addTab(style, source.segments);
     } else {
-      const untransposed = anyUntransposed ? untransposedIn(source, chart).join(" ") : "";
-      if (untransposed)
-        addText(formatFor("note", inChorus), plain(words.untransposed(untransposed)));
-      addText(format, segmentsShown(source, chart, words));
+      const untransposed = anyUntransposed ? untransposedIn(source, chart) : "";
+      if (untransposed) {
+        addText(styleFor("warning", inChorus), plain(words.untransposed(untransposed)));
+      }
+      addText(style, segmentsShown(source, chart, words));
     }
   }
-  return { rows, width: options.width, height: top, size: options.size, columns: 1 };
+  if (rows.at(-1)?.kind === "gap") rows.pop();
+  return rows;
+}
+
+/** Sets a chart in one column. Every row's place is known from here on, before anything is drawn. */
+export function layOutChart(chart: Chart, options: LayoutOptions): ChartLayout {
+  const rows = layOutLines(chart, options, 0, chart.lines.length, TOP_MARGIN_PX);
+  const last = rows.at(-1);
+  return { ...options, chart, rows, height: last ? last.top + last.height : 0, columns: 1 };
+}
+
+/**
+ * A span of a layout's rows with the chords of `chart`, which is the same song in this key or
+ * another. Only the lines in the span are set again, so a long song costs no more than a short one.
+ */
+export function rowsInKey(layout: ChartLayout, chart: Chart, { first, end }: RowSpan): Row[] {
+  const rows = layout.rows.slice(first, end);
+  const opening = rows.find(({ kind }) => kind !== "gap");
+  const closing = rows.at(-1);
+  if (chart === layout.chart || !opening || !closing) return rows;
+  let lineStart = layout.rows.indexOf(opening, first);
+  while (layout.rows[lineStart - 1]?.line === opening.line) lineStart--;
+  const { top } = layout.rows[lineStart] as Row;
+  return layOutLines(chart, layout, opening.line, closing.line + 1, top).filter(
+    (row) => row.top + row.height > opening.top && row.top < closing.top + closing.height,
+  );
 }

@@ -1,83 +1,129 @@
-import { type ChartSymbol } from "@/lib/chart/chart";
-import { NO_SYMBOL, type Segment } from "@/lib/chordpro/lines";
-import { crown, makeRoom, textCell, toPixels, type MeasuredLine, type Type } from "./cells";
-import { faceFor, hasJapanese } from "./faces";
-import type { Cell, Measurer } from "./rows";
+import type { ChartSymbol } from "@/lib/chart/chart";
+import { HIGHLIGHT, NO_SYMBOL, type Segment } from "@/lib/chordpro/lines";
+import { splitsWord } from "./breakRules";
+import { faceFor, hasJapanese, type Face } from "./faces";
+import { toPixels } from "./measurer";
+import type { Cell } from "./rows";
+import type { RowStyle } from "./rowStyle";
 import { symbolWidth, wordsOf } from "./symbols";
 
-/** Returns the function that measures the lines of one chart. */
-export function lineMeasurer(
-  symbols: ChartSymbol[],
-  measurer: Measurer,
-): (segments: Segment[], type: Type) => MeasuredLine {
-  const symbolWidths = symbols.map((symbol) => symbolWidth(symbol, measurer));
-  let scratch = new Uint32Array(256);
+/** A line's cells as if it were one endless row. */
+export interface MeasuredLine {
+  text: string;
+  japanese: boolean;
+  cells: Cell[];
+  width: number;
+}
 
-  /** Adds a symbol that stands in the line, or is too wide for a row and wraps, before its text. */
-  function addApart(
-    cells: Cell[],
-    cell: Cell,
-    symbol: ChartSymbol,
-    fits: boolean,
-    type: Type,
-  ): void {
-    const words = fits ? [symbol] : wordsOf(symbol);
-    words.forEach((word, index) => {
-      const overText = !type.inline && index === words.length - 1;
-      const under = overText ? cell : textCell("", cell.start, cell.face, 0);
-      crown(under, word, toPixels(symbolWidth(word, measurer), type.size), type);
-      cells.push(under);
-    });
-    if (cell.text !== "" && !cell.symbol) cells.push(cell);
+export function textCell(
+  segment: number,
+  text: string,
+  start: number,
+  face: Face,
+  width: number,
+): Cell {
+  return {
+    segment,
+    symbol: null,
+    symbolSize: 0,
+    symbolWidth: 0,
+    text,
+    start,
+    face,
+    highlighted: false,
+    textWidth: width,
+    width,
+    hyphen: false,
+  };
+}
+
+/** Puts a symbol over a cell. One that is wider than a row is set smaller. */
+function attachSymbol(cell: Cell, symbol: ChartSymbol, width: number, style: RowStyle): void {
+  const widest = style.room - style.hyphenWidth;
+  cell.symbol = symbol;
+  cell.symbolSize = width > widest ? Math.floor((style.size * widest) / width) : style.size;
+  cell.symbolWidth = width > widest ? widest : width;
+  if (cell.symbolWidth > cell.width) cell.width = cell.symbolWidth;
+}
+
+/** Adds a cell whose symbols stand before its text: in the line, or as the words of a long remark. */
+function addWithSymbolsApart(
+  cells: Cell[],
+  cell: Cell,
+  symbols: ChartSymbol[],
+  style: RowStyle,
+): void {
+  symbols.forEach((symbol, index) => {
+    const overText = !style.inline && index === symbols.length - 1;
+    const under = overText ? cell : textCell(cell.segment, "", cell.start, cell.face, 0);
+    attachSymbol(under, symbol, toPixels(symbolWidth(symbol, style.measurer), style.size), style);
+    cells.push(under);
+  });
+  if (cell.text !== "" && !cell.symbol) cells.push(cell);
+}
+
+/** Widens a cell whose chord would come too near the next cell. */
+function makeRoom(cell: Cell, next: Cell, text: string, style: RowStyle): void {
+  const wanted = cell.symbolWidth + style.symbolGap;
+  if (style.inline) {
+    if (next.symbol || /[^ ,.;:)]/.test(text.charAt(next.start))) cell.width = wanted;
+  } else if (!splitsWord(text, next.start)) cell.width = wanted;
+  else if (cell.symbolWidth + style.leastSymbolGap > cell.textWidth) {
+    cell.hyphen = true;
+    cell.width = Math.max(wanted, cell.textWidth + style.hyphenWidth);
+  }
+}
+
+/** `symbolWidths` holds the width of each of `symbols`, in thousandths of an em. */
+export function measureLine(
+  segments: Segment[],
+  symbols: ChartSymbol[],
+  symbolWidths: number[],
+  style: RowStyle,
+): MeasuredLine {
+  const { size, emphasis, inline, symbolGap, measurer } = style;
+  const widest = style.room - style.hyphenWidth;
+  let text = "";
+  for (let index = 0; index < segments.length; index++) text += (segments[index] as Segment).text;
+  const japanese = hasJapanese(text);
+  const cells: Cell[] = [];
+  let face = faceFor(emphasis, japanese);
+  let widths = measurer(face);
+  let faceBits = 0;
+  let offset = 0;
+
+  for (let index = 0; index < segments.length; index++) {
+    const { symbol, text: own, style: bits } = segments[index] as Segment;
+    if (bits !== faceBits) {
+      faceBits = bits;
+      face = faceFor(emphasis | bits, japanese);
+      widths = measurer(face);
+    }
+    const start = offset;
+    const end = start + own.length;
+    let distance = 0;
+    while (offset < end) distance += widths[text.charCodeAt(offset++)] as number;
+    const cell = textCell(index, own, start, face, toPixels(distance, size));
+    if (bits & HIGHLIGHT) cell.highlighted = true;
+    if (symbol !== NO_SYMBOL) {
+      const whole = symbols[symbol] as ChartSymbol;
+      const width = toPixels(symbolWidths[symbol] as number, size);
+      if (inline || width > widest) {
+        addWithSymbolsApart(cells, cell, width > widest ? wordsOf(whole) : [whole], style);
+        continue;
+      }
+      attachSymbol(cell, whole, width, style);
+    }
+    cells.push(cell);
   }
 
-  return (segments, type) => {
-    const { size, style, inline, symbolGap } = type;
-    const widest = type.room - type.hyphenWidth;
-    let text = "";
-    for (let index = 0; index < segments.length; index++) text += (segments[index] as Segment).text;
-    if (scratch.length <= text.length) scratch = new Uint32Array(text.length * 2);
-    const edges = scratch;
-    const japanese = hasJapanese(text);
-    const cells: Cell[] = [];
-    let face = faceFor(style, japanese);
-    let widths = measurer(face);
-    let faceStyle = 0;
-    let offset = 0;
-    let distance = 0;
-
-    for (let index = 0; index < segments.length; index++) {
-      const { symbol, text: own, style: ownStyle } = segments[index] as Segment;
-      if (ownStyle !== faceStyle) {
-        faceStyle = ownStyle;
-        face = faceFor(style | ownStyle, japanese);
-        widths = measurer(face);
-      }
-      const start = offset;
-      const end = start + own.length;
-      const before = distance;
-      while (offset < end) {
-        distance += widths[text.charCodeAt(offset)] as number;
-        edges[++offset] = distance;
-      }
-      const cell = textCell(own, start, face, toPixels(distance - before, size));
-      if (symbol !== NO_SYMBOL) {
-        const width = toPixels(symbolWidths[symbol] as number, size);
-        if (inline || width > widest) {
-          addApart(cells, cell, symbols[symbol] as ChartSymbol, width <= widest, type);
-          continue;
-        }
-        crown(cell, symbols[symbol] as ChartSymbol, width, type);
-      }
-      cells.push(cell);
+  let width = 0;
+  for (let index = 0; index < cells.length; index++) {
+    const cell = cells[index] as Cell;
+    if (cell.symbol && cell.symbolWidth + symbolGap > cell.textWidth && index + 1 < cells.length) {
+      makeRoom(cell, cells[index + 1] as Cell, text, style);
     }
-
-    for (let index = 1; index < cells.length; index++) {
-      const cell = cells[index - 1] as Cell;
-      if (cell.symbol && cell.symbolWidth + symbolGap > cell.textWidth) {
-        makeRoom(cell, cells[index] as Cell, text, type);
-      }
-    }
-    return { text, wordsEnd: text.trimEnd().length, cells, edges };
-  };
+    width += cell.width;
+  }
+  return { text, japanese, cells, width };
 }

@@ -38,3 +38,8 @@ export function widthOf(text: string, widths: Uint16Array, size: number): number
   for (let index = 0; index < text.length; index++) sum += widths[text.charCodeAt(index)] as number;
   return (sum * size) / 1000;
 }
+
+/** Lines are measured in whole pixels, which an interpreter adds without allocating. */
+export function toPixels(thousandths: number, size: number): number {
+  return ((thousandths * size + 500) / 1000) | 0;
+}

@@ -20,8 +20,9 @@ export const KIND_SIZE: Record<RowKind, number> = {
   label: 0.82,
   key: 0.82,
   tab: 0.68,
-  note: 0.72,
+  warning: 0.72,
   gap: 0.7,
+  rule: 0.3,
 };
 export const SYMBOL_LEADING = 1.1;
 export const TEXT_LEADING = 1.24;
@@ -35,5 +36,6 @@ export const LEAST_SYMBOL_GAP = 0.22;
 export const LABEL_PADDING = 0.4;
 
 export const CHORUS_INDENT_PX = 16;
+export const CHORUS_BAR_PX = 6;
 export const TOP_MARGIN_PX = 8;
 export const COLUMN_GAP_PX = 28;

@@ -1,9 +1,11 @@
-import type { ChartSymbol } from "@/lib/chart/chart";
+import type { Chart, ChartSymbol } from "@/lib/chart/chart";
 import type { LineKind, SectionKind } from "@/lib/chordpro/lines";
 import type { Face } from "./faces";
 
 /** A chord over the text that starts with it. Either may be missing. Lengths are in pixels. */
 export interface Cell {
+  /** An index into its line's segments. */
+  segment: number;
   symbol: ChartSymbol | null;
   /** Less than the row's `size` only for a symbol that is wider than the screen. */
   symbolSize: number;
@@ -12,6 +14,7 @@ export interface Cell {
   /** Where `text` starts in its line. */
   start: number;
   face: Face;
+  highlighted: boolean;
   textWidth: number;
   /** From this cell's left edge to the next one's. */
   width: number;
@@ -19,25 +22,30 @@ export interface Cell {
   hyphen: boolean;
 }
 
-/** A `note` says that something beside it was not transposed. */
-export type RowKind = LineKind | "note";
+/** A `warning` says that something in the line under it was not transposed. */
+export type RowKind = LineKind | "rule" | "warning";
 
 /** A point in the song that means the same in every layout of it. */
-export interface Place {
+export interface ChartPoint {
   /** An index into `Chart.lines`. */
   line: number;
-  /** How far into that line: its characters and chords, or a tab's lines. */
+  /** How far into that line, in characters and chords. A warning's rows count up to -1. */
   offset: number;
 }
 
+/** The cells that a line puts in one row, with their indent. */
+export interface LinePart extends Pick<ChartPoint, "offset"> {
+  cells: Cell[];
+  indent: number;
+}
+
 /** One drawn row. In a tab, each cell is a line of its own. */
-export interface Row extends Place {
+export interface Row extends ChartPoint, LinePart {
   kind: RowKind;
   inChorus: boolean;
-  /** The left edge of the row's column, and the first cell's distance from it. */
-  left: number;
-  indent: number;
+  /** From the top of the chart, as if it were one endless column. */
   top: number;
+  /** With the space under it. */
   height: number;
   /** The font size. */
   size: number;
@@ -45,17 +53,12 @@ export interface Row extends Place {
   symbolHeight: number;
   /** The line height of the text. 0 in a row of chords alone. */
   textHeight: number;
-  cells: Cell[];
 }
 
-export interface ChartLayout {
-  rows: Row[];
-  /** Of one column. */
-  width: number;
-  height: number;
-  /** The lyrics' font size. */
-  size: number;
-  columns: number;
+/** The rows from the index `first` up to, and not including, `end`. */
+export interface RowSpan {
+  first: number;
+  end: number;
 }
 
 /** The text that the app itself adds to a chart, in the user's language. */
@@ -71,7 +74,23 @@ export type Measurer = (face: Face) => Uint16Array;
 
 export interface LayoutOptions {
   width: number;
+  /** The lyrics' font size. */
   size: number;
+  /** A tab is set smaller, or cut between its lines, to be no taller than this. */
+  tallestRow?: number;
   words: ChartWords;
   measurer: Measurer;
+}
+
+/** A chart as one endless column, `width` wide. A screen or a page shows `columns` pieces of it. */
+export interface ChartLayout extends LayoutOptions {
+  chart: Chart;
+  rows: Row[];
+  height: number;
+  columns: number;
+}
+
+/** Where a row's chords and words end, above the space that follows it. */
+export function bottomOf({ kind, top, symbolHeight, textHeight, cells }: Row): number {
+  return top + symbolHeight + textHeight * (kind === "tab" ? cells.length : 1);
 }

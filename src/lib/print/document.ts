@@ -24,12 +24,16 @@ const LOOK = `
 html{-webkit-text-size-adjust:none;text-size-adjust:none}
 body{margin:0;color:#000;background:#fff;font-kerning:none;font-variant-ligatures:none;text-rendering:geometricPrecision}
 .page+.page,section+section{page-break-before:always}
-header,h1,p{margin:0;font-weight:400;overflow-wrap:anywhere}
-header{padding-bottom:4px;margin-bottom:10px;border-bottom:1px solid #000}
-.columns{display:grid;margin-top:14px}
+header,h1,p,aside,footer,h2{margin:0;font-weight:400;overflow-wrap:anywhere}
+header{padding-bottom:4px;margin-bottom:6px;border-bottom:1px solid #000}
+h2{margin-top:6px;text-align:center;outline:1px solid #000;outline-offset:-1px}
+footer{margin-top:2px;color:#333}
+hr{margin:0;position:relative;top:.15em;border:0;border-top:1px solid #555}
+mark{background:none;color:inherit;text-decoration:underline;text-decoration-thickness:2px}
+.columns{display:grid;margin-top:8px}
 .columns>div{grid-area:1/1;min-width:0}
 .row{position:relative;white-space:pre;page-break-inside:avoid}
-.chorus::before{content:"";position:absolute;left:0;top:0;bottom:0;border-left:3px solid #555}
+.chorus::before{content:"";position:absolute;left:0;top:0;bottom:0;border-left:4px solid #000}
 .cells{display:grid;width:max-content}
 .cells>div{display:flex}
 .boxed{padding:0 ${LABEL_PADDING}em;border-radius:5px;outline:1px solid #000;outline-offset:-1px}

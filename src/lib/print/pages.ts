@@ -1,70 +1,63 @@
 import type { Chart } from "@/lib/chart/chart";
-import { blocksOf } from "@/lib/layout/blocks";
-import { fitToScreen } from "@/lib/layout/fitToScreen";
+import { columnWidth, fillColumns } from "@/lib/layout/columns";
 import { layOutChart } from "@/lib/layout/layOutChart";
-import type { LayoutOptions, Row } from "@/lib/layout/rows";
+import type { ChartLayout, LayoutOptions, RowSpan } from "@/lib/layout/rows";
 
-/** 13.5 points: readable on a music stand. */
-const PRINT_SIZE = 18;
-
-function heightOf(rows: Row[]): number {
-  return rows.reduce((sum, row) => sum + row.height, 0);
+/** The columns of each page, as spans of the layout's rows. */
+export interface ChartPages {
+  layout: ChartLayout;
+  pages: RowSpan[][];
 }
 
-/** Paper does not scroll sideways, so a wide tab goes on below, all its strings cut at one column. */
-function folded(row: Row, width: number): Row[] {
-  const room = width - row.indent;
-  if (row.kind !== "tab" || row.cells.every((cell) => cell.textWidth <= room)) return [row];
-  const longest = Math.max(...row.cells.map(({ text }) => text.length));
-  const widest = Math.max(...row.cells.map(({ textWidth }) => textWidth));
-  const columns = Math.floor((longest * room) / widest);
-  return Array.from({ length: Math.ceil(longest / columns) }, (_, part) => ({
-    ...row,
-    height: row.height + row.textHeight,
-    cells: row.cells.map((cell) => ({
-      ...cell,
-      text: cell.text.slice(part * columns, (part + 1) * columns),
-    })),
-  }));
-}
+type PageOptions = Omit<LayoutOptions, "size">;
 
-function paginate(rows: Row[], height: number): Row[][] {
-  const pages: Row[][] = [[]];
-  let used = 0;
-  const groups = blocksOf(rows).flatMap((block) =>
-    heightOf(block) > height ? block.map((row) => [row]) : [block],
-  );
-  for (const group of groups) {
-    const needed = heightOf(group);
-    if (used + needed > height) {
-      if (group[0]?.kind === "gap") {
-        used = height;
-        continue;
-      }
-      pages.push([]);
-      used = 0;
-    }
-    pages.at(-1)?.push(...group);
-    used += needed;
-  }
-  return pages;
+/**
+ * The ways to set a song, from the easiest to read to the most compact. Sizes are in CSS pixels:
+ * 18 is 13.5 points, and 14 is 10.5.
+ */
+const SETTINGS = [
+  { size: 18, columns: 1 },
+  { size: 17, columns: 1 },
+  { size: 16, columns: 1 },
+  { size: 18, columns: 2 },
+  { size: 17, columns: 2 },
+  { size: 16, columns: 2 },
+  { size: 15, columns: 1 },
+  { size: 15, columns: 2 },
+  { size: 14, columns: 1 },
+  { size: 14, columns: 2 },
+];
+type Setting = (typeof SETTINGS)[number];
+
+function paginate(
+  chart: Chart,
+  options: PageOptions,
+  setting: Setting,
+  height: number,
+): ChartPages {
+  const { size, columns } = setting;
+  const width = columnWidth(options.width, columns);
+  const layout = { ...layOutChart(chart, { ...options, width, size }), columns };
+  const pages: RowSpan[][] = [];
+  let next = 0;
+  do {
+    const page = fillColumns(layout, next, height);
+    pages.push(page);
+    next = page.at(-1)?.end ?? layout.rows.length;
+  } while (next < layout.rows.length);
+  return { layout, pages };
 }
 
 /**
- * A chart's rows, a page at a time. A long song is set smaller or in columns where that saves a
- * page turn. A row holds chords with their words, so no page parts them.
+ * Sets a song in the easiest way that takes one page. One that no way fits on a page goes on in two
+ * columns, as large as its fewest pages allow. No page parts chords from their words.
  */
-export function chartPages(
-  chart: Chart,
-  options: Omit<LayoutOptions, "size">,
-  height: number,
-): Row[][] {
-  const { rows } = layOutChart(chart, { ...options, size: PRINT_SIZE });
-  const pages = paginate(
-    rows.flatMap((row) => folded(row, options.width)),
-    height,
-  );
-  if (pages.length === 1 || rows.some(({ kind }) => kind === "tab")) return pages;
-  const fitted = fitToScreen(chart, options, height);
-  return fitted ? [fitted.rows] : pages;
+export function chartPages(chart: Chart, options: PageOptions, height: number): ChartPages {
+  let best: ChartPages | null = null;
+  for (const setting of SETTINGS) {
+    const tried = paginate(chart, options, setting, height);
+    if (tried.pages.length === 1) return tried;
+    if (setting.columns > 1 && tried.pages.length < (best?.pages.length ?? Infinity)) best = tried;
+  }
+  return best as ChartPages;
 }

@@ -1,7 +1,8 @@
 import escapeHtml from "escape-html";
+import { columnLeft } from "@/lib/layout/columns";
 import type { Face } from "@/lib/layout/faces";
-import { isBoxed } from "@/lib/layout/formats";
-import type { Cell, Row } from "@/lib/layout/rows";
+import type { Cell, ChartLayout, Row, RowSpan } from "@/lib/layout/rows";
+import { isBoxed } from "@/lib/layout/rowStyle";
 import { pieceFace, pieceSize } from "@/lib/layout/symbols";
 
 /** Sets text in a face. All text reaches the document through one of these, escaped. */
@@ -27,9 +28,11 @@ function symbolHtml({ symbol, symbolSize }: Cell, set: Typesetter): string {
   return pieces.join("");
 }
 
-function textHtml({ text, face, hyphen }: Cell, set: Typesetter): string {
+function textHtml({ text, face, hyphen, highlighted }: Cell, set: Typesetter): string {
+  const words = text ? set(text, face) : "";
   return (
-    (text ? set(text, face) : "") + (hyphen ? `<span class="hyphen">${set("-", face)}</span>` : "")
+    (highlighted ? `<mark>${words}</mark>` : words) +
+    (hyphen ? `<span class="hyphen">${set("-", face)}</span>` : "")
   );
 }
 
@@ -59,18 +62,22 @@ function tabHtml({ cells, textHeight }: Row, set: Typesetter): string {
     .join("");
 }
 
-function rowHtml(row: Row, set: Typesetter): string {
-  const content = row.kind === "tab" ? tabHtml(row, set) : cellsHtml(row, set);
-  const box = `height:${row.height}px;padding-left:${px(row.indent)};font-size:${row.size}px`;
-  return `<div class="row ${row.kind}${row.inChorus ? " chorus" : ""}" style="${box}">${content}</div>`;
+function contentHtml(row: Row, set: Typesetter): string {
+  if (row.kind === "rule") return "<hr>";
+  return row.kind === "tab" ? tabHtml(row, set) : cellsHtml(row, set);
 }
 
-/** One page's rows, in as many columns as they were dealt into. */
-export function columnsHtml(rows: Row[], set: Typesetter): string {
-  const lefts = [...new Set(rows.map(({ left }) => left))];
-  const columns = lefts.map((left) => {
-    const html = rows.filter((row) => row.left === left).map((row) => rowHtml(row, set));
-    return `<div style="margin-left:${px(left)}">${html.join("")}</div>`;
+function rowHtml(row: Row, set: Typesetter): string {
+  const box = `height:${row.height}px;padding-left:${px(row.indent)};font-size:${row.size}px`;
+  return `<div class="row ${row.kind}${row.inChorus ? " chorus" : ""}" style="${box}">${contentHtml(row, set)}</div>`;
+}
+
+/** One page of a chart. */
+export function columnsHtml(layout: ChartLayout, page: RowSpan[], set: Typesetter): string {
+  const columns = page.map(({ first, end }, column) => {
+    const rows = layout.rows.slice(first, end).map((row) => rowHtml(row, set));
+    const box = `margin-left:${px(columnLeft(layout, column))};width:${px(layout.width)}`;
+    return `<div style="${box}">${rows.join("")}</div>`;
   });
   return `<div class="columns">${columns.join("")}</div>`;
 }

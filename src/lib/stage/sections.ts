@@ -1,7 +1,7 @@
 import type { Chart } from "@/lib/chart/chart";
-import { isBoxed } from "@/lib/layout/formats";
 import { segmentsShown } from "@/lib/layout/layOutChart";
 import type { ChartWords } from "@/lib/layout/rows";
+import { isBoxed } from "@/lib/layout/rowStyle";
 
 export interface Landmark {
   /** An index into `Chart.lines`. */

@@ -16,6 +16,7 @@ export function DisplaySection(): ReactElement {
   const language = useLanguage();
   const fontScale = useSettings((settings) => settings.fontScale);
   const fitToScreen = useSettings((settings) => settings.fitToScreen);
+  const oneColumn = useSettings((settings) => settings.oneColumn);
   return (
     <Group label={t("settings.section.display")}>
       <ChoiceSetting
@@ -42,6 +43,12 @@ export function DisplaySection(): ReactElement {
           hint={t("settings.fontSize.fitHint")}
           value={fitToScreen}
           onChange={(fits) => changeSettings({ fitToScreen: fits })}
+        />
+        <SwitchRow
+          label={t("chart.oneColumn.label")}
+          hint={t("chart.oneColumn.hint")}
+          value={oneColumn}
+          onChange={(always) => changeSettings({ oneColumn: always })}
         />
       </Setting>
       <ChoiceSetting

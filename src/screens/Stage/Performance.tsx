@@ -1,11 +1,9 @@
-import { useMemo, useRef, useState, type ReactElement } from "react";
+import { useMemo, useState, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { KeyDrift } from "@/components/KeyDrift";
 import { PassingNotices } from "@/components/ui/NoticeBar";
 import { joinFacts } from "@/hooks/setlistWords";
-import { useChartScroll } from "@/hooks/useChartScroll";
 import { chartOf, type SongInKey } from "@/lib/chart/songInKey";
-import { chordAt, rowOf } from "@/lib/layout/places";
 import { lightHaptic } from "@/services/haptics";
 import { GUTTER } from "@/themes/metrics";
 import { Countdown } from "./Countdown";
@@ -15,16 +13,12 @@ import { resize, useSpeedFactor } from "./sizeAndSpeed";
 import { SongSheets } from "./SongSheets";
 import { StageChart } from "./StageChart";
 import { headerHeight, PlayerNotes, StageHeader } from "./StageHeader";
-import { openSheet, toggleAutoScroll, useStage } from "./stageStore";
+import { openSheet, toggleAutoScroll, useStage, useVisit } from "./stageStore";
 import { Toolbar, toolbarHeight } from "./Toolbar";
 import { useAutoScroll } from "./useAutoScroll";
 import { useChartGestures } from "./useChartGestures";
-import { usePaging } from "./usePaging";
-import { useStageLayout } from "./useStageLayout";
+import { useStageChart } from "./useStageChart";
 import { useStagePedal } from "./useStagePedal";
-
-/** How far from a chord a long press may land, in pixels. */
-const FINGER_REACH = 24;
 
 interface PerformanceProps {
   songInKey: SongInKey;
@@ -49,41 +43,28 @@ export function Performance(props: PerformanceProps): ReactElement {
   const viewport = toolsShown ? leastViewport : room - taken;
 
   const chart = useMemo(() => chartOf(songInKey), [songInKey]);
-  const { layout, fontScale, fitted, toggleFit } = useStageLayout(
-    song.id,
+  const oneColumn = useVisit(visit, ({ autoScroll }) => autoScroll !== "off");
+  const view = useStageChart({
+    songId: song.id,
     chart,
     width,
-    leastViewport,
-  );
-  const furthest = Math.max(0, layout.height - leastViewport);
-  const { scroller, onScroll, drawnAt } = useChartScroll(layout, furthest, {
-    subject: visit,
+    height: viewport,
+    leastHeight: leastViewport,
+    visit,
     opensAt,
+    oneColumn,
+    onJump: (y) => carryOnFrom(y),
   });
+  const { layout, furthest, scroller, fontScale, fitted, toggleFit, turn: turnPage } = view;
 
   const speedFactor = useSpeedFactor(song.id);
-  const moveTo = useAutoScroll(scroller, {
+  const carryOnFrom = useAutoScroll(scroller, {
     layout,
     furthest,
     visit,
     durationSec: song.durationSec,
     speedFactor,
   });
-  const { position } = scroller;
-  const atEdge = useRef(false);
-  const { turn, marker } = usePaging({
-    layout,
-    viewport,
-    furthest,
-    position,
-    moveTo,
-    onEdge: () => void (atEdge.current = true),
-  });
-  function turnPage(direction: 1 | -1): boolean {
-    atEdge.current = false;
-    turn(direction);
-    return !atEdge.current;
-  }
   useStagePedal({ turnPage, changeSong: step, toggleScroll: toggleAutoScroll });
 
   const gestures = useChartGestures({
@@ -91,7 +72,7 @@ export function Performance(props: PerformanceProps): ReactElement {
     onSwipe: (direction) => turnPage(direction) || step(direction),
     onPinch: (from, wanted) => resize(song.id, from, wanted),
     onHold: (x, y) => {
-      const symbol = chordAt(layout, x - GUTTER, y, FINGER_REACH);
+      const symbol = view.chordAt(x, y)?.symbol;
       if (!symbol) return;
       lightHaptic();
       openSheet({ name: "diagram", chordShapes: symbol.chordShapes });
@@ -110,13 +91,7 @@ export function Performance(props: PerformanceProps): ReactElement {
           setTaken(Math.round(viewport + taken - nativeEvent.layout.height))
         }
       >
-        <StageChart
-          drawing={{ layout, drawnAt, viewport, height: furthest + viewport }}
-          scroller={scroller}
-          onScroll={onScroll}
-          gestures={gestures}
-          {...marker}
-        />
+        <StageChart drawing={view.drawing} gestures={gestures} />
         <Countdown />
       </View>
       <PassingNotices />
@@ -130,12 +105,7 @@ export function Performance(props: PerformanceProps): ReactElement {
           onClose={onClose}
         />
       )}
-      <SongSheets
-        visit={visit}
-        chart={chart}
-        target={target}
-        onLine={(line) => moveTo(Math.min(furthest, rowOf(layout, { line, offset: 0 })?.top ?? 0))}
-      />
+      <SongSheets visit={visit} chart={chart} target={target} onLine={view.jumpToLine} />
     </>
   );
 }

@@ -1,60 +1,43 @@
 import { createContext, memo, useContext, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { GestureDetector, type ComposedGesture } from "react-native-gesture-handler";
-import Animated, { type ScrollHandlerProcessed } from "react-native-reanimated";
-import { ChartRows } from "@/components/ChartView/ChartRows";
-import type { Scroller } from "@/hooks/useChartScroll";
-import type { ChartLayout } from "@/lib/layout/rows";
-import { PageMarker, type Marker } from "./PageMarker";
+import Animated from "react-native-reanimated";
+import { ChartRows, type ChartRowsProps } from "@/components/ChartView/ChartRows";
+import type { ChartScroll } from "@/hooks/useChartScroll";
 
-interface Drawing {
-  layout: ChartLayout;
-  drawnAt: number;
-  viewport: number;
-  /** Of all that scrolls. */
-  height: number;
+export interface Drawing extends Pick<ChartScroll, "scroller" | "handlers"> {
+  rows: ChartRowsProps;
 }
 
-interface ScrollerProps extends Marker {
-  scroller: Scroller;
-  onScroll: ScrollHandlerProcessed;
+interface ScrollingChartProps extends Omit<Drawing, "rows"> {
   gestures: ComposedGesture;
+  scrolls: boolean;
 }
 
 /** Reaches the rows past the scroll view and its gestures, which are costly to render again. */
-const DrawingContext = createContext<Drawing | null>(null);
+const RowsContext = createContext<ChartRowsProps | null>(null);
 
 function Rows(): ReactElement | null {
-  const drawing = useContext(DrawingContext);
-  if (!drawing) return null;
-  const { height, ...rows } = drawing;
-  return (
-    <View style={{ height }}>
-      <ChartRows {...rows} />
-    </View>
-  );
+  const rows = useContext(RowsContext);
+  return rows && <ChartRows {...rows} />;
 }
 
-const ScrollingChart = memo(function ScrollingChart({
-  scroller,
-  onScroll,
-  gestures,
-  ...marker
-}: ScrollerProps): ReactElement {
+const ScrollingChart = memo(function ScrollingChart(props: ScrollingChartProps): ReactElement {
+  const { scroller, handlers, gestures, scrolls } = props;
   return (
     <Animated.ScrollView
       ref={scroller.view}
       testID="chart"
       style={StyleSheet.absoluteFill}
+      scrollEnabled={scrolls}
       showsVerticalScrollIndicator={false}
       contentInsetAdjustmentBehavior="never"
       scrollsToTop={false}
-      onScroll={onScroll}
+      {...handlers}
     >
-      <GestureDetector gesture={gestures} touchAction="pan-y">
+      <GestureDetector gesture={gestures} touchAction={scrolls ? "pan-y" : "none"}>
         <View collapsable={false}>
           <Rows />
-          <PageMarker {...marker} />
         </View>
       </GestureDetector>
     </Animated.ScrollView>
@@ -62,12 +45,15 @@ const ScrollingChart = memo(function ScrollingChart({
 });
 
 export function StageChart({
-  drawing,
-  ...scrolling
-}: ScrollerProps & { drawing: Drawing }): ReactElement {
+  drawing: { rows, ...scrolling },
+  gestures,
+}: {
+  drawing: Drawing;
+  gestures: ComposedGesture;
+}): ReactElement {
   return (
-    <DrawingContext value={drawing}>
-      <ScrollingChart {...scrolling} />
-    </DrawingContext>
+    <RowsContext value={rows}>
+      <ScrollingChart {...scrolling} gestures={gestures} scrolls={rows.layout.columns === 1} />
+    </RowsContext>
   );
 }

@@ -80,8 +80,8 @@ function usePlanRunner({ view }: Scroller, playing: boolean): (plan: ScrollPlan 
 }
 
 /**
- * Scrolls the chart while the stage's store says so. It returns the way to jump in the chart, from
- * where auto-scroll then carries on.
+ * Scrolls the chart while the stage's store says so. It returns the function to call before a jump,
+ * so that auto-scroll carries on from there.
  */
 export function useAutoScroll(scroller: Scroller, chart: ScrolledChart): (y: number) => void {
   const { layout, furthest, visit, durationSec, speedFactor } = chart;
@@ -158,6 +158,5 @@ export function useAutoScroll(scroller: Scroller, chart: ScrolledChart): (y: num
   return useLatestCallback((y: number) => {
     leadInLeft.set(null);
     if (times.current) scrollFrom(y, y < SLACK ? leadInMs(durationSec) : waitLeft());
-    scroller.jumpTo(y);
   });
 }

@@ -1,8 +1,9 @@
 import { useMemo } from "react";
+import useLatestCallback from "use-latest-callback";
+import { useAfterPaint } from "@/hooks/useAfterPaint";
 import { useChartWords } from "@/hooks/useChartWords";
 import type { Chart } from "@/lib/chart/chart";
-import { fitToScreen } from "@/lib/layout/fitToScreen";
-import { layOutChart } from "@/lib/layout/layOutChart";
+import { fitToScreen, layOutForScreen } from "@/lib/layout/layOutForScreen";
 import { bundledFonts } from "@/lib/layout/measurer";
 import { scaleOf, sizeAt } from "@/lib/layout/proportions";
 import type { ChartLayout } from "@/lib/layout/rows";
@@ -11,7 +12,18 @@ import { rememberForSong, usePerfStates } from "@/stores/perfStates";
 import { useSettings } from "@/stores/settings";
 import { GUTTER } from "@/themes/metrics";
 
-interface StageLayout {
+export interface ChartOnStage {
+  songId: string;
+  chart: Chart;
+  width: number;
+  /** Of the chart's area as it is now, and as it is with the toolbar shown. */
+  height: number;
+  leastHeight: number;
+  /** Auto-scroll needs one column, unless Fit shows the whole song. */
+  oneColumn: boolean;
+}
+
+export interface StageLayout {
   layout: ChartLayout;
   /** The size on screen, fitted or not. */
   fontScale: number;
@@ -19,35 +31,48 @@ interface StageLayout {
   toggleFit: () => void;
 }
 
-/** Lays a chart out at its song's own size, or fitted to a screen of this width and height. */
-export function useStageLayout(
-  songId: string,
-  chart: Chart,
-  width: number,
-  height: number,
-): StageLayout {
+/**
+ * Lays a chart out at its song's own size, or fitted to the screen. After a change of key the
+ * layout follows a paint later, since the rows on screen can be set without it.
+ */
+export function useStageLayout(stage: ChartOnStage): StageLayout {
+  const { songId, width, height, leastHeight } = stage;
+  const painted = useAfterPaint(stage.chart);
+  const chart = painted.lines === stage.chart.lines ? painted : stage.chart;
   const words = useChartWords();
   const usualScale = useSettings((settings) => settings.fontScale);
   const scale = usePerfStates((states) => states[songId]?.fontScale) ?? usualScale;
   const usuallyFits = useSettings((settings) => settings.fitToScreen);
   const wantsFit = usePerfStates((states) => states[songId]?.fitToScreen) ?? usuallyFits;
-  const options = useMemo(
-    () => ({ width: width - 2 * GUTTER, words, measurer: bundledFonts }),
-    [width, words],
+  const alwaysOneColumn = useSettings((settings) => settings.oneColumn);
+  const screen = useMemo(
+    () => ({
+      width: width - 2 * GUTTER,
+      oneColumn: alwaysOneColumn,
+      words,
+      measurer: bundledFonts,
+    }),
+    [width, alwaysOneColumn, words],
   );
+
   const fit = useMemo(
-    () => (wantsFit ? fitToScreen(chart, options, height) : null),
-    [wantsFit, chart, options, height],
+    () => (wantsFit ? fitToScreen(chart, { ...screen, height }) : null),
+    [wantsFit, chart, screen, height],
   );
+  // The toolbar's coming and going changes neither the size nor the number of columns.
+  const oneColumn = alwaysOneColumn || stage.oneColumn;
   const layout = useMemo(
-    () => fit ?? layOutChart(chart, { ...options, size: sizeAt(scale) }),
-    [fit, chart, options, scale],
+    () =>
+      fit ?? layOutForScreen(chart, { ...screen, height: leastHeight, oneColumn }, sizeAt(scale)),
+    [fit, chart, screen, leastHeight, oneColumn, scale],
   );
 
-  function toggleFit(): void {
-    if (fit || fitToScreen(chart, options, height)) rememberForSong(songId, { fitToScreen: !fit });
-    else announce((t) => t("stage.size.tooLong"));
-  }
+  const toggleFit = useLatestCallback(() => {
+    if (fit || fitToScreen(chart, { ...screen, height })) {
+      rememberForSong(songId, { fitToScreen: !fit });
+    } else announce((t) => t("chart.tooLongToFit"));
+  });
 
-  return { layout, fontScale: fit ? scaleOf(fit.size) : scale, fitted: fit !== null, toggleFit };
+  const fontScale = layout.size === sizeAt(scale) ? scale : scaleOf(layout.size);
+  return { layout, fontScale, fitted: fit !== null, toggleFit };
 }

@@ -1,6 +1,4 @@
-import { buildChart } from "@/lib/chart/buildChart";
-import { resolveKeyAndCapo } from "@/lib/chart/keyAndCapo";
-import { readSong } from "@/lib/chordpro/readSong";
+import { chartOf, putSongInKey } from "@/lib/chart/songInKey";
 import { layOutChart } from "../layOutChart";
 import { bundledFonts } from "../measurer";
 
@@ -11,17 +9,11 @@ export const WORDS = {
   tabUntransposed: "Tab not transposed",
 };
 
-const SONG = { key: null, defaultCapo: 0, writtenChords: "shapes" };
-const NOTATION = { spelling: "key", names: "written", part: "guitar" };
+const SONG = { key: null, defaultCapo: 0, writtenChords: "shapes", germanNames: null, order: null };
 
-export function chartFrom(text, transpose = 0) {
-  const parsed = readSong(text, null);
-  return buildChart(
-    parsed,
-    SONG,
-    resolveKeyAndCapo(parsed, SONG, { transpose, capo: null }, null),
-    NOTATION,
-  );
+export function chartFrom(body, transpose = 0, part = "guitar") {
+  const notation = { spelling: "key", names: "written", part };
+  return chartOf(putSongInKey({ ...SONG, body }, { transpose, capo: null }, null, notation));
 }
 
 export const optionsFor = (width, size = 22) => ({

@@ -8,21 +8,24 @@ function isWide(code: number): boolean {
   return code >= 0x2e80 && !hangul;
 }
 
-/** Asks Unicode's line breaking rules, once for each character, about a break before a probe's end. */
-function rule(probeFor: (character: string) => string): (code: number) => boolean {
+/**
+ * Asks Unicode's line breaking rules whether a sample text may break before its last character.
+ * Each character is asked about once.
+ */
+function unicodeRule(sampleFor: (character: string) => string): (code: number) => boolean {
   const answers = new Map<number, boolean>();
   function ask(code: number): boolean {
-    const probe = probeFor(String.fromCharCode(code));
-    const answer = new LineBreaker(probe).nextBreak()?.position === probe.length - 1;
+    const sample = sampleFor(String.fromCharCode(code));
+    const answer = new LineBreaker(sample).nextBreak()?.position === sample.length - 1;
     answers.set(code, answer);
     return answer;
   }
   return (code) => answers.get(code) ?? ask(code);
 }
 
-const mayFollowSpace = rule((character) => `a ${character}`);
-const mayFollowIdeograph = rule((character) => IDEOGRAPH + character);
-const mayPrecedeIdeograph = rule((character) => character + IDEOGRAPH);
+const mayFollowSpace = unicodeRule((character) => `a ${character}`);
+const mayFollowIdeograph = unicodeRule((character) => IDEOGRAPH + character);
+const mayPrecedeIdeograph = unicodeRule((character) => character + IDEOGRAPH);
 const OPENING_GUILLEMET = 0xab;
 const CLOSING_GUILLEMET = 0xbb;
 
@@ -34,7 +37,26 @@ function isTrailingHalf(code: number): boolean {
   return code >= 0xdc00 && code < 0xe000;
 }
 
-/** Whether a row may start at `offset`: between words, or between Japanese characters. */
+export function isHiragana(code: number): boolean {
+  return code >= 0x3041 && code <= 0x309f;
+}
+
+/** The long vowel mark counts, and the middle dot between two names does not. */
+export function isKatakana(code: number): boolean {
+  return code >= 0x30a1 && code <= 0x30fe && code !== 0x30fb;
+}
+
+/** Whether the character at `offset` is a kana that ends its phrase, as い does in "ください。". */
+function isLastKana(text: string, offset: number): boolean {
+  const next = text.charCodeAt(offset + 1);
+  const phraseGoesOn = next >= 0x3041 && next < 0xff00;
+  return isHiragana(text.charCodeAt(offset)) && !phraseGoesOn;
+}
+
+/**
+ * Whether a row may start at `offset`: between words, or between Japanese characters, but never
+ * inside a word in katakana (イ|エス) or before a phrase's last kana (くださ|い。).
+ */
 export function mayBreakAt(text: string, offset: number): boolean {
   if (offset <= 0 || offset >= text.length) return false;
   const before = text.charCodeAt(offset - 1);
@@ -47,7 +69,9 @@ export function mayBreakAt(text: string, offset: number): boolean {
     return isWide(after) ? mayFollowIdeograph(after) : mayFollowSpace(after);
   }
   if (!isWide(before) && !isWide(after)) return false;
-  return !isTrailingHalf(after) && mayFollowIdeograph(after) && mayPrecedeIdeograph(before);
+  if (isTrailingHalf(after) || (isKatakana(before) && isKatakana(after))) return false;
+  if (isLastKana(text, offset)) return false;
+  return mayFollowIdeograph(after) && mayPrecedeIdeograph(before);
 }
 
 function isWordLetter(character: string): boolean {
