@@ -49,7 +49,7 @@ export function SongEditor({ song, draftId, line, ...props }: SongEditorProps): 
   const navigation = useNavigation();
   const draft = useSongDraft(song, draftId);
   const { ref: bodyRef, ...text } = useBodyText(draft.body, line, draft.setBody);
-  const pasting = usePaste(draft, text.change, props.paste);
+  const pasting = usePaste(draft, text.change, { isNew: !song, atOnce: props.paste });
   const guard = useLeaveGuard(draft.changed);
   const saving = useSaving(song);
   const [tried, setTried] = useState(false);

@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent, useMemo, useState } from "react";
-import { readPastedChart, type Clutter } from "@/lib/editing/paste/pastedChart";
+import { readPastedChart, type Clutter, type PastedChart } from "@/lib/editing/paste/pastedChart";
 import { cursorOnLine } from "@/lib/editing/typingKeys";
 import { MAX_BODY_BYTES } from "@/lib/model/song";
 import { readClipboard } from "@/services/clipboard";
@@ -23,19 +23,39 @@ interface Pasting {
   offer: ClutterOffer | null;
 }
 
+function problemWith(pasted: string): "empty" | "tooLong" | "link" | null {
+  if (pasted.trim() === "") return "empty";
+  if (pasted.length > MAX_PAGE_LENGTH) return "tooLong";
+  return /^https?:\/\/\S+$/.test(pasted.trim()) ? "link" : null;
+}
+
 /** Fills a new song from the clipboard. With `atOnce` it does so when the editor opens. */
 export function usePaste(
   draft: SongDraft,
   changeText: BodyText["change"],
-  atOnce: boolean,
+  { isNew, atOnce }: { isNew: boolean; atOnce: boolean },
 ): Pasting {
-  const [offering, setOffering] = useState(false);
-  // Found again after each edit, so that trimming keeps what the user has typed since the paste.
   const { body } = draft.fields;
+  const [wasEmpty, setWasEmpty] = useState(isNew);
+  const [offering, setOffering] = useState(false);
+  // The system's own Paste fills the empty box too, and gets the same offer.
+  if (isNew && wasEmpty !== (body === "")) {
+    setWasEmpty(body === "");
+    setOffering(body !== "" && readPastedChart(body).clutter !== null);
+  }
+  // Found again after each edit, so that trimming keeps what the user has typed since the paste.
   const clutter = useMemo(
     () => (offering ? readPastedChart(body).clutter : null),
     [offering, body],
   );
+
+  /** A title or artist that the user has typed stays. */
+  function fillIn(text: string, proposed: PastedChart["proposed"]): void {
+    changeText(() => cursorOnLine(text, 0));
+    for (const box of ["title", "artist"] as const) {
+      if (proposed[box] && !draft.edits[box]) draft.edit({ [box]: proposed[box] });
+    }
+  }
 
   function take(clipboard: string): void {
     const pasted = withPlainLineEnds(clipboard);
@@ -45,13 +65,8 @@ export function usePaste(
       return announce((t) => t(`editor.paste.${problem}`, { max }), "info", { topic: TOPIC });
     }
     withdrawNotice(TOPIC);
-    const { text, proposed, clutter: found } = readPastedChart(pasted);
-    changeText(() => cursorOnLine(text, 0));
-    // What the user typed before pasting stays.
-    for (const box of ["title", "artist"] as const) {
-      if (proposed[box] && !draft.boxes[box].text) draft.edit({ [box]: proposed[box] });
-    }
-    setOffering(found !== null);
+    const { text, proposed } = readPastedChart(pasted);
+    fillIn(text, proposed);
   }
 
   const takeOnOpening = useEffectEvent(take);
@@ -60,7 +75,8 @@ export function usePaste(
   }, [atOnce]);
 
   function trim(): void {
-    changeText(({ text }) => cursorOnLine(readPastedChart(text).clutter?.trimmed ?? text, 0));
+    const latest = readPastedChart(draft.body);
+    if (latest.clutter) fillIn(latest.clutter.trimmed, latest.proposed);
     setOffering(false);
   }
 
@@ -68,10 +84,4 @@ export function usePaste(
     paste: () => readClipboard().then(take),
     offer: clutter && { clutter, onTrim: trim, onKeep: () => setOffering(false) },
   };
-}
-
-function problemWith(pasted: string): "empty" | "tooLong" | "link" | null {
-  if (pasted.trim() === "") return "empty";
-  if (pasted.length > MAX_PAGE_LENGTH) return "tooLong";
-  return /^https?:\/\/\S+$/.test(pasted.trim()) ? "link" : null;
 }

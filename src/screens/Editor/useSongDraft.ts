@@ -23,6 +23,7 @@ export type FieldName = Box | "body";
 export interface SongDraft extends SongForm {
   /** The text as typed up to this moment. `fields.body` follows it when typing pauses. */
   body: string;
+  edits: Edits;
   bodyFits: boolean;
   changed: boolean;
   edit: (edits: Edits) => void;
@@ -92,5 +93,5 @@ export function useSongDraft(song: Song | undefined, draftId: string | undefined
   }
 
   const edit = (more: Edits): void => setEdits((before) => ({ ...before, ...more }));
-  return { ...form, body, bodyFits, changed, edit, setBody, finish };
+  return { ...form, body, edits, bodyFits, changed, edit, setBody, finish };
 }

@@ -1,18 +1,9 @@
 import fc from "fast-check";
-import { fieldsFromText } from "@/lib/chart/fieldsFromText";
-import { readSong } from "@/lib/chordpro/readSong";
-import { copyTitle } from "@/lib/editing/copyTitle";
-import { BOXES, fillForm, fitsBody } from "@/lib/editing/songForm";
+import { BOXES, copyTitle, fillForm, fitsBody } from "@/lib/editing/songForm";
 import { BLANK_DETAILS } from "@/lib/model/song";
 
-function formOf(body: string, edits = {}, saved = null) {
-  const song = saved && { ...BLANK_DETAILS, title: "Saved", ...saved };
-  const german = song?.germanNames ?? null;
-  const origin = song && {
-    song,
-    stated: fieldsFromText(readSong(song.body, german), song.writtenChords),
-  };
-  return fillForm(readSong(body, german), edits, origin);
+function formOf(body: string, edits = {}, saved = undefined) {
+  return fillForm(body, edits, saved && { ...BLANK_DETAILS, title: "Saved", ...saved });
 }
 
 test.each([
@@ -29,8 +20,8 @@ test.each([
   ["defaultCapo", "11", 11],
   ["defaultCapo", "", 0],
 ])("%s reads %j as %j", (box, text, value) => {
-  const { boxes, details } = formOf("", { [box]: text });
-  expect([boxes[box].valid, details[box]]).toEqual([true, value]);
+  const { boxes, fields } = formOf("", { [box]: text });
+  expect([boxes[box].valid, fields[box]]).toEqual([true, value]);
 });
 
 test.each([
@@ -46,13 +37,43 @@ test.each([
 
 test("the text fills only what is empty, also a box that was cleared", () => {
   const body = "{title: Text}\n{artist: The Gulls}\n{tempo: 90}";
-  const { details, boxes } = formOf(body, { title: "Typed", tempoBpm: "" });
-  expect(details).toMatchObject({ title: "Typed", artist: "The Gulls", tempoBpm: 90 });
+  const { fields, boxes } = formOf(body, { title: "Typed", tempoBpm: "" });
+  expect(fields).toMatchObject({ title: "Typed", artist: "The Gulls", tempoBpm: 90 });
   expect(boxes.tempoBpm).toEqual({ text: "", fallback: "90", valid: true });
-  expect(formOf(body, {}, { body: "", tempoBpm: 70 }).details).toMatchObject({
+  expect(formOf(body, {}, { body: "", tempoBpm: 70 }).fields).toMatchObject({
     title: "Saved",
     artist: "The Gulls",
     tempoBpm: 70,
+  });
+});
+
+describe("a field that came from the text follows it", () => {
+  const body =
+    "{title: Tin}\n{artist: Gulls}\n{tempo: 90}\n{duration: 70}\n{key: G}\n[G]la [C]la [D]la";
+  const saved = formOf(body).fields;
+  const rewritten =
+    "{title: Slate}\n{artist: Terns}\n{tempo: 95}\n{duration: 80}\n{key: A}\n[A]la [D]la";
+
+  test("when it is rewritten", () => {
+    const followed = { title: "Slate", artist: "Terns", tempoBpm: 95, durationSec: 80, key: "A" };
+    expect(formOf(rewritten, {}, saved).fields).toMatchObject(followed);
+  });
+
+  test("but a typed one stays, and so does one whose directive is deleted", () => {
+    const typed = { title: "Mine", artist: "Us", tempoBpm: 60, durationSec: 99, key: "Em" };
+    expect(formOf(rewritten, {}, { ...saved, ...typed }).fields).toMatchObject(typed);
+    expect(formOf("[G]la", {}, saved).fields).toEqual({ ...saved, body: "[G]la" });
+  });
+
+  test("when it gains a transpose", () => {
+    expect(formOf(`{transpose: 2}\n${body}`, {}, saved).fields.key).toBe("A");
+  });
+
+  test("when German names are turned on or off", () => {
+    const inB = formOf("{key: B}\n[B]la").fields;
+    const german = formOf(inB.body, { germanNames: true }, inB).fields;
+    const english = formOf(inB.body, { germanNames: false }, german).fields;
+    expect([inB.key, german.key, english.key]).toEqual(["B", "Bb", "B"]);
   });
 });
 
@@ -61,28 +82,28 @@ describe("a song whose text names a capo", () => {
   const imported = { body: text(2), key: "A", defaultCapo: 2 };
 
   test("moves its key and capo with the text's capo", () => {
-    expect(formOf(text(3), {}, imported).details).toMatchObject({ key: "Bb", defaultCapo: 3 });
-    expect(formOf("{key: G}\n[G]la", {}, imported).details).toMatchObject({
+    expect(formOf(text(3), {}, imported).fields).toMatchObject({ key: "Bb", defaultCapo: 3 });
+    expect(formOf("{key: G}\n[G]la", {}, imported).fields).toMatchObject({
       key: "G",
       defaultCapo: 0,
     });
   });
 
   test("moves its key with the reading", () => {
-    const { details } = formOf(text(2), { writtenChords: "sounding" }, imported);
-    expect(details).toMatchObject({ key: "G", defaultCapo: 2 });
+    const { fields } = formOf(text(2), { writtenChords: "sounding" }, imported);
+    expect(fields).toMatchObject({ key: "G", defaultCapo: 2 });
   });
 
   test("keeps a key and capo that the user chose", () => {
     const chosen = { key: "F#m", defaultCapo: 0 };
-    expect(formOf(text(3), {}, { ...imported, ...chosen }).details).toMatchObject(chosen);
+    expect(formOf(text(3), {}, { ...imported, ...chosen }).fields).toMatchObject(chosen);
   });
 });
 
 test("in German names a typed B is flat, and B natural is shown as H", () => {
   const saved = { body: "[H]la", key: "B", germanNames: true };
   expect(formOf(saved.body, {}, saved).boxes.key.text).toBe("H");
-  expect(formOf(saved.body, { key: "B" }, saved).details.key).toBe("Bb");
+  expect(formOf(saved.body, { key: "B" }, saved).fields.key).toBe("Bb");
 });
 
 test("a song that is opened and saved untouched does not change", () => {
@@ -97,13 +118,16 @@ test("a song that is opened and saved untouched does not change", () => {
     tempoBpm: fc.option(fc.integer({ min: 20, max: 300 })),
     durationSec: fc.option(fc.integer({ min: 10, max: 3600 })),
     defaultCapo: fc.integer({ min: 0, max: 11 }),
+    keyConfirmed: fc.boolean(),
+    order: fc.constantFrom(null, ["verse:1:la"]),
+    note: fc.constantFrom("", "Count in"),
     writtenChords: fc.constantFrom("shapes", "sounding"),
   });
   const bodies = fc.constantFrom("[G]la", "{title: Text}\n{capo: 2}\n[H]la [B]la");
   fc.assert(
     fc.property(details, bodies, fc.boolean(), (saved, body, germanNames) => {
       const form = formOf(body, {}, { ...saved, body, germanNames });
-      expect(form.details).toEqual(saved);
+      expect(form.fields).toEqual({ ...BLANK_DETAILS, ...saved, body, germanNames });
       expect(BOXES.filter((box) => !form.boxes[box].valid)).toEqual([]);
     }),
   );

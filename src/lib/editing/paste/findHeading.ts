@@ -1,6 +1,6 @@
 import { foldForSearch } from "@/lib/language/search";
 import { namesSetting, type PageLine } from "./pageLines";
-import { CHART_WORD } from "./siteWords";
+import { A_WORD, CHART_WORD } from "./siteWords";
 
 export interface Heading {
   title: string;
@@ -10,16 +10,16 @@ export interface Heading {
 }
 
 const LONGEST_HEADING = 90;
-const BY = "(?:recorded |performed )?by";
 const VERSION = String.raw`(?: \(ver \d+\))?`;
 const CHART_BY = new RegExp(`^(.+?) (?:${CHART_WORD})${VERSION} (?:by|de|von|di|par) (.+)$`, "i");
 const CHART_WORDS = new RegExp(`^(?:${CHART_WORD}) | (?:${CHART_WORD})${VERSION}$`, "i");
 const ARTIST_FIRST = /^(?:kunci gitar|chord) /i;
 const SITE_SUFFIX = / (?:[@|]|- (?=cifra ?club)).*$/i;
-const ARTIST_LINE = new RegExp(`^(?:${BY} |歌[:：] ?)(.+?)(?:\\s+作詞.*)?$`, "i");
+const ARTIST_LINE = /^(?:by |歌[:：] ?)(.+?)(?:\s+作詞.*)?$/i;
 /** From the surest to the least sure. "Stand by Me by Ben" is split at its last "by". */
 const SPLITS = [
-  new RegExp(`^(.+?)\\.? +${BY} (?!.* by )(.+)$`, "i"),
+  /^(.+?) +(?:recorded|performed) by (.+?)(?:\. .*)?$/i,
+  /^(.+) by (.+)$/i,
   /^(.+?) [-–—/／] (.+)$/,
   /^([^,]+), ([^,]+)$/,
   /^(.+?) {3,}\(?(.+?)\)?$/,
@@ -29,7 +29,7 @@ function tidy(name = ""): string {
   return name
     .replace(CHART_WORDS, "")
     .replace(/\s+/g, " ")
-    .replace(/(?<=[a-z]{3})\.$/, "")
+    .replace(/(?<=[a-z]{2})\.$/, "")
     .trim();
 }
 
@@ -52,8 +52,7 @@ function shortRuns(head: PageLine[]): number[][] {
   const runs: number[][] = [[]];
   head.forEach((line, at) => {
     const plain = line.kind === "text" && line.text.length <= LONGEST_HEADING;
-    if (plain && /[^\s\d!-@[-`{-~]{2}/.test(line.text) && !namesSetting(line))
-      runs.at(-1)?.push(at);
+    if (plain && A_WORD.test(line.text) && !namesSetting(line)) runs.at(-1)?.push(at);
     else runs.push([]);
   });
   return runs.filter((run) => run.length > 0);

@@ -1,6 +1,6 @@
 import { NO_SYMBOL, type ChartLine } from "@/lib/chordpro/lines";
 import { readSong } from "@/lib/chordpro/readSong";
-import { SETTING_NAME, SITE_BUTTON, SITE_PHRASE } from "./siteWords";
+import { A_WORD, SETTING_NAME, SITE_BUTTON, SITE_PHRASE } from "./siteWords";
 
 /**
  * - `music`: chords with their words, a row of several chords, or a tab.
@@ -9,7 +9,7 @@ import { SETTING_NAME, SITE_BUTTON, SITE_PHRASE } from "./siteWords";
  * - `site`: a site's own words.
  * - `text`: anything else, such as a title, a remark or a verse with no chords.
  */
-export type PageLineKind = "music" | "chord" | "label" | "site" | "text" | "blank";
+type PageLineKind = "music" | "chord" | "label" | "site" | "text" | "blank";
 
 export interface PageLine {
   text: string;
@@ -21,16 +21,23 @@ export interface PageLine {
 const SITE_NEIGHBOURS = 3;
 const SETTING = new RegExp(`^(?:${SETTING_NAME}) ?:`, "i");
 
+/** A site may copy as "Key:" and then "A", which is no chord over the next line. */
+const SETTING_WITHOUT_VALUE = new RegExp(`${SETTING.source}$`, "i");
+
 /** A button's word counts only near more of the site's words: "Home" alone may end a verse. */
 function findSiteLines(texts: string[]): Set<number> {
   const filled = texts.flatMap((text, line) => {
     if (text === "" || text.startsWith("{")) return [];
     return { line, phrase: SITE_PHRASE.test(text), button: SITE_BUTTON.test(text), text };
   });
-  const site = filled.filter(({ phrase, button, text }, at) => {
-    if (phrase || !button) return phrase;
+  const site = filled.filter(({ line, phrase, button, text }, at) => {
+    const isValue = SETTING_WITHOUT_VALUE.test(texts[line - 1] ?? "") && !/[:[]/.test(text);
+    if (phrase || isValue) return true;
+    if (!button) return false;
     const near = filled.slice(Math.max(0, at - SITE_NEIGHBOURS), at + SITE_NEIGHBOURS + 1);
-    return near.some((other) => other.phrase || (other.button && other.text !== text));
+    return near.some(
+      (other) => other.phrase || (other.button && other.text !== text && A_WORD.test(other.text)),
+    );
   });
   return new Set(site.map(({ line }) => line));
 }
@@ -75,7 +82,7 @@ export function findSettings(lines: PageLine[]): string[] {
   return [...new Set(candidates)].filter(isSetting);
 }
 
-export function isSetting(text: string): boolean {
+function isSetting(text: string): boolean {
   if (/^(?:tuning|afina\S+):/i.test(text)) return !/standard|E ?A ?D ?G ?B ?E$/i.test(text);
   return text !== "" && Object.values(readSong(text, null).fields).some((value) => value !== null);
 }

@@ -3,6 +3,7 @@ import type { Edits } from "@/lib/editing/songForm";
 import { TITLE_LENGTH } from "@/lib/model/song";
 import { findHeading } from "./findHeading";
 import { findSettings, readPageLines, type PageLine } from "./pageLines";
+import { A_WORD, OFTEN_SUNG } from "./siteWords";
 
 /** What surrounds the song in a pasted text, and the text without it. */
 export interface Clutter {
@@ -25,6 +26,7 @@ const MOST_SITE_LINES_IN_SONG = 2;
 const LEAST_MUSIC = 4;
 const MOST_MENU_WORDS = 3;
 const LONGEST_FIRST_LINE = 48;
+const REMARK = /^\(|.\d|\b(?:capo|tab|riff)\b/i;
 
 /** The first and the last line of the song's music. A text with no chords is taken by its plain lines. */
 function findMusic(lines: PageLine[]): { first: number; last: number } {
@@ -56,18 +58,22 @@ function endOfTopClutter(head: PageLine[]): number {
 
 /** Verses with no chords often follow the last chord, so only the site's own words end a song. */
 function startOfBottomClutter(lines: PageLine[], lastMusic: number): number {
-  const site = lines.flatMap(({ kind }, at) => (kind === "site" && at > lastMusic ? at : []));
+  const site = lines.flatMap(({ kind, text }, at) =>
+    kind === "site" && at > lastMusic && !OFTEN_SUNG.test(text) ? at : [],
+  );
   const [first = lines.length] = site;
   return site.length > 1 || /https?:|www\./.test(lines[first]?.text ?? "") ? first : lines.length;
 }
 
+/** A song with no heading is named by its first line, as a hymn is. "(4 bars)" or "Riff 2" is not that line. */
 function firstSungWords(lines: PageLine[]): string {
-  const words = lines.find((line) => /[^\s\d!-@[-`{-~]{2}/.test(line.words))?.words ?? "";
+  const sung = lines.filter(({ words }) => A_WORD.test(words) && !REMARK.test(words));
+  const words = (sung.find(({ kind }) => kind === "music") ?? sung[0])?.words ?? "";
   const short =
     words.length > LONGEST_FIRST_LINE
       ? words.slice(0, LONGEST_FIRST_LINE).replace(/ \S*$/, "")
       : words;
-  return short.replace(/^\d+\. |_+|[\s,;:.]+$/g, "");
+  return short.replace(/^\d+\. ?|_+|[\s,;:.]+$/g, "");
 }
 
 /** Finds the song in a text from the clipboard, which may be a whole web page. It removes nothing. */

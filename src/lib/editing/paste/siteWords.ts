@@ -9,7 +9,7 @@ const PHRASES = [
   "all rights reserved|privacy policy|terms of (?:use|service)|we use cookies|cookie (?:policy|settings)",
   "ultimate.guitar|cifra ?club|lacuerda|chordwiki|u-?fret|chordtela",
   String.raw`added to favou?rites|add to (?:playlist|songbook|favou?rites)|last (?:edit|update)|^(?:difficulty|author|tabbed by|submitted by)\b`,
-  "strumming pattern for|is this strumming|download pdf|create correction|report (?:bad tab|a problem|an error)|rate this (?:tab|song)",
+  "strumming pattern for|is this strumming|download pdf|official tab|check out the tab|welcome offer|create correction|report (?:bad tab|a problem|an error)|rate this (?:tab|song)",
   String.raw`by helping ug|(?:related|similar|other|more|top) (?:tabs|songs|chords|versions)|(?:sign|log) in to|upgrade to pro|more from\b`,
   "derechos reservados|política de privac|iniciar sesión|enviad[oa] por|otras versiones|canciones relacionadas|añadir a favoritos",
   "direitos reservados|termos de uso|quer tocar|enviar cifra|favoritar|simplificar cifra|^cifra:|auto ?rolagem|composição(?::| de)|informação está errada|colaboração e revisão|adicionar à lista|mais (?:acessadas|músicas)",
@@ -21,10 +21,10 @@ const PHRASES = [
 ];
 
 const BUTTONS = [
-  String.raw`x|[-+−]\d?|[\d.,]+|[★☆ ]+`,
-  "home|menu|search|tabs|shots|courses|articles|forums?|pro|\\+? ?publish tab|sign (?:up|in)|log ?in|register|edit|print|share|chords|guitar|ukulele|piano|strumming(?: pattern)?|font|simplify|auto.?scroll|transpose|comments?|advertisement|about(?: us)?|contact(?: us)?|help|privacy|skip to (?:main )?content",
+  String.raw`x|[-+−]\d?|[\d.,]+(?: min| bpm)?|[★☆& ]+`,
+  "home|menu|save|search|tabs|shots|courses|articles|forums?|pro|\\+? ?publish tab|sign (?:up|in)|log ?in|register|edit|print|share|chords|guitar|ukulele|piano|strumming(?: pattern)?|font|simplify|auto.?scroll|transpose|comments?|advertisement|about(?: us)?|contact(?: us)?|help|privacy|skip to (?:main )?content",
   "inicio|buscar|entrar|registrarse|imprimir|compartir|acordes|publicidad|comentarios|contacto|artistas",
-  "início|página inicial|listas|aprenda|assine|cadastre-se|compartilhar|corrigir|baixar cifra|afinador|metrônomo|dicionário|exibir|publicidade|comentários",
+  "início|menu principal|salvar|página inicial|listas|aprenda|assine|cadastre-se|compartilhar|corrigir|baixar cifra|afinador|metrônomo|dicionário|exibir|publicidade|comentários",
   "startseite|suchen?|anmelden|registrieren|drucken|teilen|akkorde|transponieren|anzeige|werbung|kommentare|kontakt|impressum",
   "accueil|recherche(?:r)?|connexion|inscription|imprimer|partager|accords|transposer|publicité|commentaires",
   "cerca|accedi|registrati|stampa|condividi|accordi|trasponi|pubblicità|commenti|contatti",
@@ -34,6 +34,12 @@ const BUTTONS = [
 
 export const SITE_PHRASE = new RegExp(PHRASES.join("|"), "i");
 export const SITE_BUTTON = new RegExp(`^(?:${BUTTONS.join("|")})$`, "i");
+
+/** Buttons that could as well be a song's last line, so that a site's footer never starts at one. */
+export const OFTEN_SUNG = /^(?:home|help|search|save|share|cerca|cari|buscar)$/i;
+
+/** Two characters that are neither digits, spaces nor punctuation. */
+export const A_WORD = /[^\s\d!-@[-`{-~]{2}/;
 
 /** What a site calls a chart in its heading, as in "Tin Roof Chords" or "Kunci Gitar Tin Roof". */
 export const CHART_WORD =
