@@ -1,12 +1,19 @@
 import { distance, entryKeys } from "@/lib/chart/keyAndCapo";
 import type { SongInKey } from "@/lib/chart/songInKey";
 import { TRANSPOSE_STEPS } from "@/lib/model/perfState";
-import { CAPO_FRET, clamp } from "@/lib/model/song";
-import { shiftKey, type Key } from "@/lib/music/key";
+import { CAPO_FRET, clamp, type Song } from "@/lib/model/song";
+import { shiftKey, storedKey, type Key } from "@/lib/music/key";
 import { announce, withdrawNotice } from "./notices";
 import { perfStateOf, rememberForSong } from "./perfStates";
-import { driftedEntries, notePickedKeys, returnToPickedKeys } from "./pickedKeys";
+import {
+  driftedEntries,
+  keyedEntries,
+  notePickedKeys,
+  renameEntryKeys,
+  returnToPickedKeys,
+} from "./pickedKeys";
 import { changeEntry } from "./runningOrder";
+import { saveSongChange } from "./songChanges";
 
 /** What a change of key or capo is made to: the entry if the song is in a setlist, else the song. */
 export interface KeyTarget {
@@ -49,6 +56,17 @@ export function pickKey({ songInKey, setlistId }: KeyTarget, key: Key): void {
   if (setlistId && entry)
     void changeEntry(setlistId, entry.id, entryKeys(key, perfStateOf(song.id).transpose));
   else if (keyAndCapo.original) transposeSong(song.id, distance(keyAndCapo.original, key));
+}
+
+/** Stores the original key of a song whose key was a guess. No chord moves, here or in any setlist. */
+export async function confirmGuessedKey(songInKey: SongInKey, key: Key): Promise<Song | null> {
+  const { song, keyAndCapo } = songInKey;
+  const guess = keyAndCapo.original;
+  // Read before the save, so that a second tap during it cannot rename the entries twice.
+  const keyed = keyedEntries(song.id);
+  const saved = await saveSongChange(song.id, { key: storedKey(key), keyConfirmed: true });
+  if (saved && guess) renameEntryKeys(keyed, guess, key);
+  return saved;
 }
 
 export function stepTranspose(target: KeyTarget, step: number): void {

@@ -1,7 +1,8 @@
 import { distance, entryKeys } from "@/lib/chart/keyAndCapo";
 import { dayOf } from "@/lib/language/days";
 import { songEntries, type Setlist, type SetlistEntry } from "@/lib/model/setlist";
-import { readKey, shiftKey, storedKey, type Key } from "@/lib/music/key";
+import { isSameKey, readKey, shiftKey, storedKey, usualKey, type Key } from "@/lib/music/key";
+import { wrapOctave } from "@/lib/music/note";
 import { perfStateOf, rememberForSong } from "./perfStates";
 import { changeEntry } from "./runningOrder";
 import { setlistsUsing } from "./setlists";
@@ -10,6 +11,7 @@ import { setlistsUsing } from "./setlists";
 export interface KeyedEntry {
   setlist: Setlist;
   entry: SetlistEntry;
+  override: Key;
   sounding: Key;
   /** An entry that does not know which key was picked counts the one that it sounds in. */
   picked: Key;
@@ -23,7 +25,7 @@ export function keyedEntries(songId: string): KeyedEntry[] {
       if (!override) return [];
       const sounding = shiftKey(override, transpose);
       const picked = (entry.pickedKey && readKey(entry.pickedKey)) || sounding;
-      return [{ setlist, entry, sounding, picked }];
+      return [{ setlist, entry, override, sounding, picked }];
     }),
   );
 }
@@ -51,11 +53,28 @@ export function notePickedKeys(songId: string): void {
   }
 }
 
-/** Clears the song's transpose, as saving a new key does. An entry with a key of its own keeps it. */
-export function forgetTranspose(songId: string): void {
+/** Sets the song's transpose, and leaves every entry that has a key of its own in its picked key. */
+export function transposeAroundPickedKeys(songId: string, transpose: number): void {
   for (const { setlist, entry, picked } of keyedEntries(songId)) {
-    const keys = entryKeys(picked, 0);
+    const keys = entryKeys(picked, transpose);
     if (keys.keyOverride !== entry.keyOverride) void changeEntry(setlist.id, entry.id, keys);
   }
-  rememberForSong(songId, { transpose: 0 });
+  rememberForSong(songId, { transpose });
+}
+
+/** Saving a new key clears the song's transpose. */
+export function forgetTranspose(songId: string): void {
+  transposeAroundPickedKeys(songId, 0);
+}
+
+/** A song that was taken to be in G is in Em: an entry that was called A is then F♯m, with the same chords. */
+export function renameEntryKeys(keyed: KeyedEntry[], from: Key, to: Key): void {
+  if (isSameKey(from, to)) return;
+  const renamed = (key: Key): string =>
+    storedKey(usualKey(wrapOctave(key.pitch + to.pitch - from.pitch), to.minor));
+  for (const { setlist, entry, override, picked } of keyed)
+    void changeEntry(setlist.id, entry.id, {
+      keyOverride: renamed(override),
+      pickedKey: renamed(picked),
+    });
 }
