@@ -34,6 +34,7 @@ export async function press(control, times) {
   for (let count = 0; count < times; count++) await control.click();
 }
 
+export const songMap = (page) => page.getByRole("navigation").filter({ visible: true });
 export const toolbar = (page) => page.getByRole("toolbar");
 
 /** Taps the chart's margin. Unlike a raw touch, it waits for a new screen to take taps. */

@@ -1,15 +1,16 @@
-import { useMemo, useState, type ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { useEffect, useEffectEvent, useState, type ReactElement } from "react";
+import { StyleSheet, View, type LayoutChangeEvent } from "react-native";
+import useLatestCallback from "use-latest-callback";
 import { KeyDrift } from "@/components/KeyDrift";
 import { PassingNotices } from "@/components/ui/NoticeBar";
 import { joinFacts } from "@/hooks/setlistWords";
-import { chartOf, type SongInKey } from "@/lib/chart/songInKey";
+import type { SongInKey } from "@/lib/chart/songInKey";
 import { lightHaptic } from "@/services/haptics";
 import { GUTTER } from "@/themes/metrics";
 import { Countdown } from "./Countdown";
-import { ProgressLine, PROGRESS_HEIGHT } from "./ProgressLine";
 import type { StageQueue } from "./set/useStageQueue";
-import { resize, useSpeedFactor } from "./sizeAndSpeed";
+import { resize, useSpeedFactor, type Size } from "./sizeAndSpeed";
+import { mapHeight, SongMap } from "./SongMap";
 import { SongSheets } from "./SongSheets";
 import { StageChart } from "./StageChart";
 import { headerHeight, PlayerNotes, StageHeader } from "./StageHeader";
@@ -17,14 +18,17 @@ import { openSheet, toggleAutoScroll, useStage, useVisit } from "./stageStore";
 import { Toolbar, toolbarHeight } from "./Toolbar";
 import { useAutoScroll } from "./useAutoScroll";
 import { useChartGestures } from "./useChartGestures";
+import { sectionAt, usePlayedChart } from "./usePlayedChart";
 import { useStageChart } from "./useStageChart";
 import { useStagePedal } from "./useStagePedal";
 
-interface PerformanceProps {
+/** A phone on its side has no room for the map beside the toolbar, or for a long note. */
+const LOW_SCREEN = 400;
+
+interface PerformanceProps extends Size {
   songInKey: SongInKey;
   queue: StageQueue;
-  width: number;
-  height: number;
+  /** How much larger than usual the text around the chart is. */
   growth: number;
   onClose: () => void;
 }
@@ -33,84 +37,112 @@ interface PerformanceProps {
 export function Performance(props: PerformanceProps): ReactElement {
   const { songInKey, queue, width, height, growth, onClose } = props;
   const { song, entry } = songInKey;
-  const { visit, opensAt, step } = queue;
+  const { visit, opensAt, step, markBookmark } = queue;
   const target = { songInKey, setlistId: queue.position?.setlist.id ?? null };
-  const toolsShown = useStage((state) => state.toolbarShown);
+  const chart = usePlayedChart(songInKey, visit);
   const notes = joinFacts(song.note, entry?.note);
-  const [taken, setTaken] = useState(0);
-  const room = height - headerHeight(growth) - PROGRESS_HEIGHT;
-  const leastViewport = room - taken - toolbarHeight(width);
-  const viewport = toolsShown ? leastViewport : room - taken;
 
-  const chart = useMemo(() => chartOf(songInKey), [songInKey]);
-  const oneColumn = useVisit(visit, ({ autoScroll }) => autoScroll !== "off");
+  // The chart's height is worked out, so that the first paint is right. Only what notes, notices
+  // and wrapped text take from it is measured.
+  const toolbarShown = useStage((state) => state.toolbarShown);
+  const [taken, setTaken] = useState(0);
+  const low = height < LOW_SCREEN;
+  const mapShown = !(low && toolbarShown);
+  const room = height - headerHeight(growth) - taken;
+  const leastHeight = room - toolbarHeight(width) - (low ? 0 : mapHeight(growth));
+  const chartHeight = toolbarShown ? leastHeight : room - mapHeight(growth);
+  function measureChart({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    // A screen that is covered by another has no size on the web.
+    if (layout.width > 0) setTaken(Math.round(chartHeight + taken - layout.height));
+  }
+
   const view = useStageChart({
     songId: song.id,
     chart,
     width,
-    height: viewport,
-    leastHeight: leastViewport,
+    height: chartHeight,
+    leastHeight,
     visit,
     opensAt,
-    oneColumn,
-    onJump: (y) => carryOnFrom(y),
+    oneColumn: useVisit(visit, ({ autoScroll }) => autoScroll !== "off"),
+    onJump: (y) => scrollOnFrom(y),
   });
-  const { layout, furthest, scroller, fontScale, fitted, toggleFit, turn: turnPage } = view;
-
+  const { layout, furthest, linesOnScreen, fontScale, bookmark } = view;
   const speedFactor = useSpeedFactor(song.id);
-  const carryOnFrom = useAutoScroll(scroller, {
+  const { durationSec } = song;
+  const scrollOnFrom = useAutoScroll(view.scroller, {
     layout,
     furthest,
     visit,
-    durationSec: song.durationSec,
+    durationSec,
     speedFactor,
   });
-  useStagePedal({ turnPage, changeSong: step, toggleScroll: toggleAutoScroll });
+  useEffect(() => markBookmark(bookmark()), [linesOnScreen, markBookmark, bookmark]);
 
+  // The first section's place is the very top, with whatever is written before it.
+  const jumpToSection = useLatestCallback((index: number) =>
+    view.jumpToLine(index === 0 ? 0 : (chart.sections[index]?.firstLine ?? 0)),
+  );
+  const detour = useVisit(visit, (state) => state.detour);
+  const takeDetour = useEffectEvent(jumpToSection);
+  useEffect(() => void (detour && takeDetour(detour.section)), [detour]);
+
+  useStagePedal({ turnPage: view.turn, changeSong: step, toggleScroll: toggleAutoScroll });
   const gestures = useChartGestures({
     fontScale,
-    onSwipe: (direction) => turnPage(direction) || step(direction),
+    inColumns: view.inColumns,
     onPinch: (from, wanted) => resize(song.id, from, wanted),
+    onSwipe: (direction) => view.turn(direction) || step(direction),
     onHold: (x, y) => {
-      const symbol = view.chordAt(x, y)?.symbol;
-      if (!symbol) return;
+      const held = view.chordAt(x, y);
+      if (!held) return;
       lightHaptic();
-      openSheet({ name: "diagram", chordShapes: symbol.chordShapes });
+      openSheet({ name: "chord", held });
     },
   });
 
   return (
     <>
       <StageHeader songInKey={songInKey} growth={growth} />
-      {notes !== "" && <PlayerNotes text={notes} growth={growth} mostLines={3} />}
-      <KeyDrift {...target} style={styles.sum} />
-      <ProgressLine offset={scroller.offset} furthest={furthest} />
-      <View
-        style={styles.fill}
-        onLayout={({ nativeEvent }) =>
-          setTaken(Math.round(viewport + taken - nativeEvent.layout.height))
-        }
-      >
+      {notes !== "" && <PlayerNotes text={notes} growth={growth} mostLines={low ? 1 : 4} />}
+      <KeyDrift {...target} style={styles.drift} />
+      {mapShown && (
+        <SongMap
+          sections={chart.sections}
+          firstLit={sectionAt(chart, linesOnScreen.first)}
+          lastLit={sectionAt(chart, linesOnScreen.last)}
+          width={width}
+          growth={growth}
+          onJump={jumpToSection}
+        />
+      )}
+      <View style={styles.fill} onLayout={measureChart}>
         <StageChart drawing={view.drawing} gestures={gestures} />
         <Countdown />
       </View>
       <PassingNotices />
-      {toolsShown && (
+      {toolbarShown && (
         <Toolbar
-          width={width}
           target={target}
+          width={width}
           fontScale={fontScale}
-          fitted={fitted}
-          toggleFit={toggleFit}
+          fitted={view.fitted}
+          toggleFit={view.toggleFit}
           onClose={onClose}
         />
       )}
-      <SongSheets visit={visit} chart={chart} target={target} onLine={view.jumpToLine} />
+      <SongSheets
+        visit={visit}
+        chart={chart}
+        target={target}
+        bookmark={bookmark}
+        onJump={jumpToSection}
+      />
     </>
   );
 }
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  sum: { paddingHorizontal: GUTTER, paddingBottom: 4 },
+  drift: { paddingHorizontal: GUTTER, paddingBottom: 4 },
 });

@@ -1,13 +1,21 @@
 import { create } from "zustand";
-import type { ChordShape } from "@/lib/chart/chart";
+import type { HeldChord } from "./useStageChart";
 
 export type StageSheet =
-  | { name: "key" | "capo" | "runningOrder" | "menu" | "sections" }
-  | { name: "diagram"; chordShapes: ChordShape[] };
+  | { name: "key" | "capo" | "runningOrder" | "menu" }
+  | { name: "sections" | "arrange" | "note" | "details" | "part" }
+  | { name: "chord"; held: HeldChord };
+
+/** A playing order with a left-out section put into it, at the index `section`. It is never saved. */
+interface Detour {
+  order: string[];
+  section: number;
+}
 
 /** What belongs to one visit to a song, and goes when the next song opens. */
 interface VisitState {
   sheet: StageSheet | null;
+  detour: Detour | null;
   /** "off" until it is first played. A paused chart keeps the single column that it scrolled in. */
   autoScroll: "off" | "playing" | "paused";
   /** When the lead-in ends, by `performance.now()`. */
@@ -19,7 +27,12 @@ interface StageState extends VisitState {
   toolbarShown: boolean;
 }
 
-const NEW_VISIT: VisitState = { sheet: null, autoScroll: "off", countdownEndsAt: null };
+const NEW_VISIT: VisitState = {
+  sheet: null,
+  detour: null,
+  autoScroll: "off",
+  countdownEndsAt: null,
+};
 const NEW_STAGE: StageState = { ...NEW_VISIT, visit: null, toolbarShown: true };
 
 export const useStage = create<StageState>(() => NEW_STAGE);
@@ -47,6 +60,10 @@ export function openKeySheet(): void {
 
 export function closeSheet(): void {
   useStage.setState({ sheet: null });
+}
+
+export function setDetour(detour: Detour | null): void {
+  useStage.setState({ detour });
 }
 
 export function showToolbar(toolbarShown: boolean): void {

@@ -8,7 +8,6 @@ import {
   type FrameInfo,
 } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
-import useLatestCallback from "use-latest-callback";
 import type { Scroller } from "@/hooks/useChartScroll";
 import type { ChartLayout } from "@/lib/layout/rows";
 import {
@@ -80,8 +79,8 @@ function usePlanRunner({ view }: Scroller, playing: boolean): (plan: ScrollPlan 
 }
 
 /**
- * Scrolls the chart while the stage's store says so. It returns the function to call before a jump,
- * so that auto-scroll carries on from there.
+ * Scrolls the chart while the stage's store says so. Call the function that it returns before each
+ * jump, so that auto-scroll carries on from there.
  */
 export function useAutoScroll(scroller: Scroller, chart: ScrolledChart): (y: number) => void {
   const { layout, furthest, visit, durationSec, speedFactor } = chart;
@@ -155,8 +154,8 @@ export function useAutoScroll(scroller: Scroller, chart: ScrolledChart): (y: num
     return () => subscription.remove();
   }, []);
 
-  return useLatestCallback((y: number) => {
+  return (y) => {
     leadInLeft.set(null);
     if (times.current) scrollFrom(y, y < SLACK ? leadInMs(durationSec) : waitLeft());
-  });
+  };
 }

@@ -13,26 +13,29 @@ const TAP_SLOP = 12;
 interface ChartTouches {
   /** The size on screen, which a pinch starts from. */
   fontScale: number;
+  /** Columns do not scroll, so there a swipe up or down turns the page too. */
+  inColumns: boolean;
   onPinch: (from: number, wanted: number) => void;
   /** In the chart's own coordinates. */
   onHold: (x: number, y: number) => void;
   onSwipe: (direction: 1 | -1) => void;
 }
 
-/** A swipe to the left goes forward. */
-export function swipeGesture(onSwipe: ChartTouches["onSwipe"]): PanGesture {
-  return Gesture.Pan()
-    .runOnJS(true)
-    .maxPointers(1)
-    .activeOffsetX([-SWIPE_STARTS, SWIPE_STARTS])
-    .failOffsetY([-SWIPE_STARTS, SWIPE_STARTS])
-    .onEnd(({ translationX, velocityX }, completed) => {
-      const travel = translationX + velocityX * FLICK_SECONDS;
+/** A swipe to the left goes forward. With `upright`, so does one upwards. */
+export function swipeGesture(onSwipe: ChartTouches["onSwipe"], upright = false): PanGesture {
+  const start: [number, number] = [-SWIPE_STARTS, SWIPE_STARTS];
+  const pan = Gesture.Pan().runOnJS(true).maxPointers(1).activeOffsetX(start);
+  return (upright ? pan.activeOffsetY(start) : pan.failOffsetY(start)).onEnd(
+    ({ translationX, velocityX, translationY, velocityY }, completed) => {
+      const across = translationX + velocityX * FLICK_SECONDS;
+      const down = translationY + velocityY * FLICK_SECONDS;
+      const travel = upright && Math.abs(down) > Math.abs(across) ? down : across;
       if (completed && Math.abs(travel) > SWIPE_TURNS) onSwipe(travel < 0 ? 1 : -1);
-    });
+    },
+  );
 }
 
-function chartGestures(latest: () => ChartTouches): ComposedGesture {
+function chartGestures(latest: () => ChartTouches, inColumns: boolean): ComposedGesture {
   // The worklets plugin gives each callback its own copy of a variable, so they share an object.
   const touch = { pinchedFrom: 1, pausedScroll: false };
   return Gesture.Race(
@@ -40,7 +43,7 @@ function chartGestures(latest: () => ChartTouches): ComposedGesture {
       .runOnJS(true)
       .onStart(() => void (touch.pinchedFrom = latest().fontScale))
       .onUpdate(({ scale }) => latest().onPinch(touch.pinchedFrom, touch.pinchedFrom * scale)),
-    swipeGesture((direction) => latest().onSwipe(direction)),
+    swipeGesture((direction) => latest().onSwipe(direction), inColumns),
     Gesture.LongPress()
       .runOnJS(true)
       .onStart(({ x, y }) => latest().onHold(x, y)),
@@ -62,5 +65,6 @@ function chartGestures(latest: () => ChartTouches): ComposedGesture {
 /** Any touch pauses auto-scroll and shows the toolbar. Otherwise a tap shows or hides the toolbar. */
 export function useChartGestures(touches: ChartTouches): ComposedGesture {
   const latest = useLatestCallback(() => touches);
-  return useMemo(() => chartGestures(latest), [latest]);
+  const { inColumns } = touches;
+  return useMemo(() => chartGestures(latest, inColumns), [latest, inColumns]);
 }
