@@ -20,8 +20,10 @@ export async function makeSetlist(page, { name = "Friday", venue, date, songs },
   await field(page, t("setlists.name")).fill(name);
   if (venue) await field(page, t("setlists.venue")).fill(venue);
   if (date) await field(page, t("setlists.date")).fill(date);
-  if (songs.length === 0) return;
+  if (songs.length > 0) await addSongs(page, songs, t);
+}
 
+export async function addSongs(page, songs, t = ENGLISH) {
   await button(page, t("setlists.addSongs")).click();
   const picker = await openSheet(page);
   for (const title of songs) {
@@ -30,6 +32,26 @@ export async function makeSetlist(page, { name = "Friday", venue, date, songs },
   }
   await button(picker, t("common.done")).click();
   await expect(picker).toBeHidden();
+}
+
+/** Turns the heading back into the fields for name, venue and date. */
+export const unfoldHeading = (page) => page.getByTestId("setlist-heading").click();
+
+/** Adds a break at the end of the running order. */
+export async function addBreak(page, { name, minutes } = {}, t = ENGLISH) {
+  await button(page, t("setlists.break.add")).click();
+  if (!name) return;
+  await page.getByTestId("setlist-break").last().getByRole("button").first().click();
+  const sheet = await openSheet(page);
+  await field(sheet, t("setlists.break.name")).fill(name);
+  await field(sheet, t("setlists.break.length")).fill(String(minutes ?? ""));
+  await closeSheet(sheet, t);
+}
+
+/** Chooses an item behind the setlist's ⋯ button. */
+export async function chooseForSetlist(page, item, t = ENGLISH) {
+  await button(page, t("common.more")).click();
+  await button(await openSheet(page), item).click();
 }
 
 /** Opens a setlist from any tab. */

@@ -1,5 +1,7 @@
 import type { TFunction } from "i18next";
+import type { SongInKey } from "@/lib/chart/songInKey";
 import type { SetBreak, Setlist } from "@/lib/model/setlist";
+import { playingTime } from "@/lib/model/sets";
 
 /** The name that the user gave, or "Untitled setlist" in the language in force. */
 export function setlistName({ name }: Pick<Setlist, "name">, t: TFunction): string {
@@ -9,6 +11,25 @@ export function setlistName({ name }: Pick<Setlist, "name">, t: TFunction): stri
 /** "Dinner · 30 min", or just "Break" for one with no name and no length. */
 export function describeBreak({ name, minutes }: SetBreak, t: TFunction): string {
   return joinFacts(name || t("set.break"), minutes !== null && t("set.minutes", { minutes }));
+}
+
+/** "47 min · 3 untimed", for songs of these durations in seconds. */
+export function describePlayingTime(durations: (number | null)[], t: TFunction): string {
+  const { minutes, untimed } = playingTime(durations);
+  return joinFacts(
+    minutes > 0 && t("set.minutes", { minutes }),
+    untimed > 0 && t("set.untimed", { number: untimed }),
+  );
+}
+
+/** "Set 2 · 47 min · 3 untimed". */
+export function describeSet(number: number, durations: (number | null)[], t: TFunction): string {
+  return joinFacts(t("set.numbered", { number }), describePlayingTime(durations, t));
+}
+
+/** The song's note and then the entry's, where there are any. */
+export function notesOf(songInKey: SongInKey | null): string[] {
+  return [songInKey?.song.note ?? "", songInKey?.entry?.note ?? ""].filter((note) => note !== "");
 }
 
 /** One line of short facts, without those that are absent: "Capo 2 · 3:40". */

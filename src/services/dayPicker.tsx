@@ -6,7 +6,7 @@ import type { DayPickerProps } from "./dayPicker.types";
 /** The system's calendar, open while rendered: in place on iOS, and as a dialog on Android. */
 export const DayPicker: ComponentType<DayPickerProps> | null = ({
   opensOn,
-  language,
+  locale,
   scheme,
   onPick,
   onDismiss,
@@ -15,7 +15,7 @@ export const DayPicker: ComponentType<DayPickerProps> | null = ({
     mode="date"
     display={Platform.OS === "ios" ? "inline" : "default"}
     value={opensOn}
-    locale={language}
+    locale={locale}
     themeVariant={scheme}
     onValueChange={(_event, moment) => onPick(moment)}
     onDismiss={onDismiss}

@@ -1,7 +1,8 @@
 export interface DayPickerProps {
   /** A moment in the day that the calendar opens on. */
   opensOn: Date;
-  language: string;
+  /** A language tag, such as "en-GB". */
+  locale: string;
   scheme: "light" | "dark";
   onPick: (moment: Date) => void;
   onDismiss: () => void;

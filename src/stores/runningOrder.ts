@@ -1,9 +1,16 @@
 import { randomUUID } from "expo-crypto";
-import { plainEntry, withEntryAt, type SetlistEntry, type SetlistItem } from "@/lib/model/setlist";
+import {
+  plainEntry,
+  withEntryAt,
+  type SetBreak,
+  type Setlist,
+  type SetlistEntry,
+  type SetlistItem,
+} from "@/lib/model/setlist";
 import { changeRequest, isRequest } from "./setInPlay";
-import { changeSetlist, findSetlist } from "./setlists";
+import { addSetlist, changeSetlist, findSetlist } from "./setlists";
 
-export type Overrides = Omit<SetlistEntry, "kind" | "id" | "songId">;
+type EntryChange = Partial<Omit<SetlistEntry, "kind" | "id" | "songId">>;
 
 function changeEntries(
   id: string,
@@ -17,11 +24,27 @@ export function addEntry(setlistId: string, songId: string): Promise<boolean> {
   return changeEntries(setlistId, (entries) => [...entries, entry]);
 }
 
+/** Puts a break with no name or length at `position`, counted from 0. */
+export function addBreak(setlistId: string, position: number): Promise<boolean> {
+  const added: SetBreak = { kind: "break", id: randomUUID(), name: "", minutes: null };
+  return changeEntries(setlistId, (items) => withEntryAt([...items, added], added.id, position));
+}
+
+export function changeBreak(
+  setlistId: string,
+  breakId: string,
+  patch: Partial<Pick<SetBreak, "name" | "minutes">>,
+): Promise<boolean> {
+  return changeEntries(setlistId, (items) =>
+    items.map((item) => (item.id === breakId ? { ...item, ...patch } : item)),
+  );
+}
+
 /** Changes a saved entry, or the temporary entry of a request on stage. */
 export async function changeEntry(
   setlistId: string,
   entryId: string,
-  patch: Partial<Overrides>,
+  patch: EntryChange,
 ): Promise<boolean> {
   if (isRequest(entryId)) {
     changeRequest(entryId, patch);
@@ -38,4 +61,10 @@ export function moveEntry(setlistId: string, entryId: string, position: number):
 
 export function removeEntry(setlistId: string, entryId: string): Promise<boolean> {
   return changeEntries(setlistId, (entries) => entries.filter((entry) => entry.id !== entryId));
+}
+
+/** Saves a copy with every key, capo, order, note and break, and no date. Returns the copy's id. */
+export function duplicateSetlist({ venue, entries }: Setlist, name: string): string {
+  const copies = entries.map((item) => ({ ...item, id: randomUUID() }));
+  return addSetlist({ name, venue, date: null, entries: copies });
 }

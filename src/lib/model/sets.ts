@@ -5,6 +5,8 @@ export interface SongSet {
   /** From 1. */
   number: number;
   entries: SetlistEntry[];
+  /** Only the first set can have any: the breaks that open the running order. */
+  breaksBefore: SetBreak[];
   /** The breaks between this set and the next. */
   breaksAfter: SetBreak[];
 }
@@ -12,11 +14,15 @@ export interface SongSet {
 /** Divides a running order at its breaks. Two breaks in a row, or one at either end, make no empty set. */
 export function divideIntoSets(items: SetlistItem[]): SongSet[] {
   const sets: SongSet[] = [];
+  const openingBreaks: SetBreak[] = [];
   for (const item of items) {
     const last = sets.at(-1);
-    if (item.kind === "break") last?.breaksAfter.push(item);
+    if (item.kind === "break") (last?.breaksAfter ?? openingBreaks).push(item);
     else if (last?.breaksAfter.length === 0) last.entries.push(item);
-    else sets.push({ number: sets.length + 1, entries: [item], breaksAfter: [] });
+    else {
+      const breaksBefore = last ? [] : openingBreaks;
+      sets.push({ number: sets.length + 1, entries: [item], breaksBefore, breaksAfter: [] });
+    }
   }
   return sets;
 }

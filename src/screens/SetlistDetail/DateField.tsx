@@ -5,35 +5,43 @@ import { Keyboard, Platform, StyleSheet, View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { Field } from "@/components/ui/Field";
 import { RoundButton } from "@/components/ui/RoundButton";
-import { useLanguage } from "@/hooks/useLanguage";
+import { useDateLocale } from "@/hooks/useDateLocale";
 import { usePalette } from "@/hooks/usePalette";
-import { dayOf, formatDay, parseDay } from "@/lib/language/days";
+import { dayOf, formatDay, parseDay, typedDayPattern } from "@/lib/language/days";
 import { DayPicker } from "@/services/dayPicker";
 
-/** Its day can't be taken for a month. */
+/** The 31st can't be mistaken for a month, so the example shows the order. */
 const EXAMPLE_DAY = "2030-12-31";
 
 interface DateFieldProps {
   day: string | null;
-  onChange: (day: string | null) => void;
+  text: string;
+  /** The text is not empty and is not a date. */
+  unreadable: boolean;
+  /** Reports the new text, and the day to save for it. */
+  onChange: (text: string, day: string | null) => void;
 }
 
-/** Typed in the language's order, or picked. The day is read back in words, so 3/5 is never in doubt. */
-export function DateField({ day, onChange }: DateFieldProps): ReactElement {
+/** Typed in the region's order, or picked. The day is read back in words, so 3/5 is never in doubt. */
+export function DateField({ day, text, unreadable, onChange }: DateFieldProps): ReactElement {
   const { t } = useTranslation();
-  const language = useLanguage();
+  const dateLocale = useDateLocale();
   const { scheme } = usePalette();
-  const [text, setText] = useState(day ? formatDay(day, language, "typed") : "");
   const [typing, setTyping] = useState(false);
-  // "3/5/20" is a date on the way to "3/5/2027". Text that stops being one goes back to this.
-  const [settled, setSettled] = useState(day);
+  // "3/5/20" is a date on the way to "3/5/2027", but "3/5/202" is none, and saves this day again.
+  const [dayAtFocus, setDayAtFocus] = useState(day);
   const [calendarDay, setCalendarDay] = useState<Date | null>(null);
-  const unreadable = text.trim() !== "" && !parseDay(text, language);
+  const placeholder = typedDayPattern(dateLocale)
+    .split(/\b/)
+    .map((piece) =>
+      piece === "dd" || piece === "MM" || piece === "yyyy"
+        ? t(`setlists.datePattern.${piece}`)
+        : piece,
+    )
+    .join("");
 
   function type(typed: string): void {
-    setText(typed);
-    const next = typed.trim() === "" ? null : (parseDay(typed, language) ?? settled);
-    if (next !== day) onChange(next);
+    onChange(typed, typed.trim() === "" ? null : (parseDay(typed, dateLocale) ?? dayAtFocus));
   }
 
   function openCalendar(): void {
@@ -43,7 +51,7 @@ export function DateField({ day, onChange }: DateFieldProps): ReactElement {
 
   function pick(moment: Date, close: boolean): void {
     setCalendarDay(close ? null : moment);
-    type(formatDay(dayOf(moment), language, "typed"));
+    type(formatDay(dayOf(moment), dateLocale, "typed"));
   }
 
   return (
@@ -51,7 +59,7 @@ export function DateField({ day, onChange }: DateFieldProps): ReactElement {
       <View style={styles.line}>
         <Field
           label={t("setlists.date")}
-          placeholder={t("setlists.dateFormat")}
+          placeholder={placeholder}
           keyboardType="numbers-and-punctuation"
           autoCorrect={false}
           value={text}
@@ -59,7 +67,7 @@ export function DateField({ day, onChange }: DateFieldProps): ReactElement {
           onChangeText={type}
           onFocus={() => {
             setTyping(true);
-            setSettled(day);
+            setDayAtFocus(day);
             setCalendarDay(null);
           }}
           onBlur={() => setTyping(false)}
@@ -79,16 +87,16 @@ export function DateField({ day, onChange }: DateFieldProps): ReactElement {
           role={typing ? undefined : "alert"}
         >
           {t("setlists.badDate", {
-            example: formatDay(EXAMPLE_DAY, language, "typed"),
+            example: formatDay(EXAMPLE_DAY, dateLocale, "typed"),
           })}
         </AppText>
       ) : (
-        day && <AppText variant="secondary">{formatDay(day, language, "full")}</AppText>
+        day && <AppText variant="secondary">{formatDay(day, dateLocale, "full")}</AppText>
       )}
       {DayPicker && calendarDay && (
         <DayPicker
           opensOn={calendarDay}
-          language={language}
+          locale={dateLocale}
           scheme={scheme}
           // Turning iOS's month and year wheels also reports a day, so there it stays open.
           onPick={(moment) => pick(moment, Platform.OS !== "ios")}

@@ -1,73 +1,104 @@
-import type { ReactElement } from "react";
+import { useMemo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { SongList } from "@/components/SongList";
+import { MatchedLine } from "@/components/SongList/MatchedLine";
+import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { Icon } from "@/components/ui/Icon";
 import { ListRow } from "@/components/ui/ListRow";
 import { RoundButton } from "@/components/ui/RoundButton";
 import { Sheet } from "@/components/ui/Sheet";
-import { songEntries } from "@/lib/model/setlist";
+import { keyWords } from "@/hooks/keyWords";
+import { useSong } from "@/hooks/useSong";
+import { useSongInKey } from "@/hooks/useSongInKey";
+import { sharedAlphabet } from "@/lib/chart/sharedAlphabet";
+import { songEntries, type SetlistEntry, type SetlistItem } from "@/lib/model/setlist";
+import type { Alphabet } from "@/lib/music/writeNote";
+import type { SongMatch } from "@/lib/songbook/searchSongs";
 import { lightHaptic } from "@/services/haptics";
 import { addEntry, removeEntry } from "@/stores/runningOrder";
-import { useSetlist } from "@/stores/setlists";
-import { useSongs, type SongSummary } from "@/stores/songs";
+import { useSongs } from "@/stores/songs";
+import { guardNextTap } from "@/stores/tapGuard";
 import { GUTTER } from "@/themes/metrics";
+import { SongFacts } from "./SongFacts";
 
-function PickerRow({
-  setlistId,
-  song: { id, title, artist },
-}: {
+interface PickerRowProps {
   setlistId: string;
-  song: SongSummary;
-}): ReactElement {
+  entries: SetlistEntry[];
+  song: SongMatch;
+  alphabet: Alphabet;
+}
+
+function PickerRow({ setlistId, entries, song, alphabet }: PickerRowProps): ReactElement {
   const { t } = useTranslation();
-  const entries = songEntries(useSetlist(setlistId)?.entries ?? []);
-  const places = entries.flatMap(({ songId }, index) => (songId === id ? [index + 1] : []));
+  const { id, title } = song;
+  const songInKey = useSongInKey(useSong(id), null);
+  const keys = songInKey && keyWords(songInKey, t, alphabet);
+  const numbers = entries.flatMap(({ songId }, index) => (songId === id ? [index + 1] : []));
   const last = entries.filter(({ songId }) => songId === id).at(-1);
-  const detail = [last && t("setlists.picker.places", { places: places.join(", ") }), artist]
-    .filter(Boolean)
-    .join(" · ");
+  const inSet = last && t("setlists.picker.places", { places: numbers.join(", ") });
+  const spoken = [t("setlists.picker.add", { title }), inSet, song.artist, keys?.brief];
+
+  function changeOnce(change: () => Promise<boolean>): void {
+    guardNextTap();
+    lightHaptic();
+    void change();
+  }
+
   return (
     <ListRow
-      aria-label={[t("setlists.picker.add", { title }), detail].filter(Boolean).join(", ")}
+      aria-label={spoken.filter(Boolean).join(", ")}
       title={title}
-      detail={detail}
+      detail={inSet}
+      below={
+        <>
+          {songInKey && <SongFacts songInKey={songInKey} alphabet={alphabet} />}
+          <MatchedLine song={song} />
+        </>
+      }
       leading={<Icon name={last ? "check" : "plus"} ink={last ? "ink" : "faintInk"} />}
+      trailing={<AppText variant="strong">{keys?.key}</AppText>}
       actions={
         last && (
           <RoundButton
             icon="minus"
             label={t("setlists.picker.takeBack", { title })}
             style={styles.takeBack}
-            onPress={() => removeEntry(setlistId, last.id)}
+            onPress={() => changeOnce(() => removeEntry(setlistId, last.id))}
           />
         )
       }
-      onPress={() => {
-        lightHaptic();
-        void addEntry(setlistId, id);
-      }}
+      onPress={() => changeOnce(() => addEntry(setlistId, id))}
     />
   );
 }
 
-/** Each tap adds a song to the end of the set, so songs are picked in order, and one may come twice. */
-export function SongPicker({
-  setlistId,
-  onClose,
-}: {
+interface SongPickerProps {
   setlistId: string;
+  items: SetlistItem[];
   onClose: () => void;
-}): ReactElement {
+}
+
+/** Each tap adds a song to the end of the set, so songs are picked in order, and one may come twice. */
+export function SongPicker({ setlistId, items, onClose }: SongPickerProps): ReactElement {
   const { t } = useTranslation();
-  const anySongs = useSongs(({ summaries }) => summaries.length > 0);
+  const summaries = useSongs((state) => state.summaries);
+  const alphabet = useMemo(
+    () => sharedAlphabet(summaries.map((song) => song.alphabet)),
+    [summaries],
+  );
+  const entries = songEntries(items);
   return (
     <Sheet tall title={t("setlists.addSongs")} onClose={onClose}>
       <View style={styles.list}>
-        {anySongs ? (
-          <SongList renderItem={({ item }) => <PickerRow setlistId={setlistId} song={item} />} />
+        {summaries.length > 0 ? (
+          <SongList
+            renderItem={({ item }) => (
+              <PickerRow setlistId={setlistId} entries={entries} song={item} alphabet={alphabet} />
+            )}
+          />
         ) : (
           <EmptyState icon="song" title={t("songs.empty")} hint={t("setlists.picker.noSongs")} />
         )}

@@ -1,69 +1,139 @@
 import type { TFunction } from "i18next";
+import { keyWords, type KeyWords } from "@/hooks/keyWords";
+import { describeBreak, describeSet, joinFacts, notesOf, setlistName } from "@/hooks/setlistWords";
 import { chartWords } from "@/hooks/useChartWords";
-import { buildChart } from "@/lib/chart/buildChart";
-import { soundingName, type SongInKey } from "@/lib/chart/songInKey";
+import { sharedAlphabet } from "@/lib/chart/sharedAlphabet";
+import { chartOf, type SongInKey } from "@/lib/chart/songInKey";
 import { parsedOf } from "@/lib/chordpro/parsedOf";
-import { formatDay } from "@/lib/language/days";
-import type { Setlist } from "@/lib/model/setlist";
-import type { Language } from "@/lib/model/settings";
-import type { Notation } from "@/lib/music/notation";
+import { formatDay, type DateLocale } from "@/lib/language/days";
+import type { SetBreak, Setlist } from "@/lib/model/setlist";
+import { divideIntoSets, songNumbers } from "@/lib/model/sets";
+import type { FloorLine, FloorSet } from "@/lib/print/floorOrder";
 import type { Paper } from "@/lib/print/paper";
 import type { PrintedSetlist, PrintedSong } from "@/lib/print/sections";
 
-/** What the shared text and the PDF are made from. */
+/** What the shared text and the PDFs are made from. */
 export interface Handout {
-  setlist: Pick<Setlist, "name" | "date" | "venue">;
-  /** In running order. Null stands for a song that is gone or can't be read. */
-  songsInKey: (SongInKey | null)[];
-  notation: Notation;
-  language: Language;
+  setlist: Pick<Setlist, "name" | "date" | "venue" | "entries">;
+  /** By entry id. An entry whose song is not there, or can't be read, has none. */
+  songsInKey: Map<string, SongInKey>;
+  dateLocale: DateLocale;
   t: TFunction;
 }
 
-function showLines({ setlist: { name, date, venue }, language, t }: Handout): string[] {
-  return [
-    name,
-    date && t("setlists.text.date", { date: formatDay(date, language, "full") }),
-    venue && t("setlists.text.venue", { venue }),
-  ].filter((line): line is string => Boolean(line));
+interface WordedSong {
+  number: number;
+  title: string;
+  songInKey: SongInKey | null;
+  /** In the naming system of the whole list. */
+  listedKey: KeyWords | null;
 }
 
-function numberedTitle(songInKey: SongInKey | null, index: number, t: TFunction): string {
-  return `${index + 1}. ${songInKey?.song.title ?? t("setlists.entry.missing")}`;
+interface WordedSet {
+  /** "Set 2", and the same with its total. Both are null when there is only one set. */
+  name: string | null;
+  heading: string | null;
+  songs: WordedSong[];
+  breaksBefore: string[];
+  breaksAfter: string[];
+}
+
+function wordedSets({ setlist: { entries }, songsInKey, t }: Handout): WordedSet[] {
+  const numbers = songNumbers(entries);
+  const sets = divideIntoSets(entries);
+  const systems = [...songsInKey.values()].map(({ song }) => parsedOf(song).dialect.main);
+  const alphabet = sharedAlphabet(systems);
+  const worded = (breaks: SetBreak[]): string[] => breaks.map((each) => describeBreak(each, t));
+  return sets.map(({ number, entries: own, breaksBefore, breaksAfter }) => {
+    const songs = own.map(({ id }) => {
+      const songInKey = songsInKey.get(id) ?? null;
+      return {
+        number: numbers.get(id) ?? 0,
+        title: songInKey?.song.title ?? t("setlists.entry.missing"),
+        songInKey,
+        listedKey: songInKey && keyWords(songInKey, t, alphabet),
+      };
+    });
+    const durations = songs.map(({ songInKey }) => songInKey?.song.durationSec ?? null);
+    return {
+      name: sets.length > 1 ? t("set.numbered", { number }) : null,
+      heading: sets.length > 1 ? describeSet(number, durations, t) : null,
+      songs,
+      breaksBefore: worded(breaksBefore),
+      breaksAfter: worded(breaksAfter),
+    };
+  });
+}
+
+function headerLines({ setlist, dateLocale, t }: Handout): string[] {
+  const { date, venue } = setlist;
+  return [
+    setlistName(setlist, t),
+    ...(date ? [t("setlists.text.date", { date: formatDay(date, dateLocale, "full") })] : []),
+    ...(venue ? [t("setlists.text.venue", { venue })] : []),
+  ];
+}
+
+function betweenDashes(breakWords: string): string {
+  return `— ${breakWords} —`;
 }
 
 export function runningOrderText(handout: Handout): string {
-  const songs = handout.songsInKey.map((songInKey, index) => {
-    const key = songInKey && soundingName(songInKey);
-    return numberedTitle(songInKey, index, handout.t) + (key ? ` (${key})` : "");
-  });
-  return [...showLines(handout), "", ...songs].join("\n").trimEnd();
+  const songLine = ({ number, title, listedKey }: WordedSong): string =>
+    `${number}. ${title}${listedKey?.key ? ` (${listedKey.key})` : ""}`;
+  const paragraphs = wordedSets(handout).flatMap((set) => [
+    ...set.breaksBefore.map(betweenDashes),
+    [...(set.heading ? [set.heading] : []), ...set.songs.map(songLine)].join("\n"),
+    ...set.breaksAfter.map(betweenDashes),
+  ]);
+  return [headerLines(handout).join("\n"), ...paragraphs].join("\n\n");
 }
 
-function pitchNote(songInKey: SongInKey, t: TFunction): string | null {
-  const key = soundingName(songInKey);
-  const fret = songInKey.keyAndCapo.capo;
-  if (!key) return fret > 0 ? t("stage.capo.at", { fret }) : null;
-  return fret > 0 ? t("stage.capo.note", { fret, key }) : t("setlists.text.key", { key });
-}
-
-function printedSong(songInKey: SongInKey | null, index: number, handout: Handout): PrintedSong {
-  const { notation, t } = handout;
-  const title = numberedTitle(songInKey, index, t);
-  if (!songInKey) return { title, facts: t("setlists.entry.missingHint"), chart: null };
-  const { song, keyAndCapo } = songInKey;
+/** A page names its key as its own chart does, since no other song's key stands beside it. */
+function printedSong({ number, title, songInKey }: WordedSong, t: TFunction): PrintedSong {
+  const numbered = `${number}. ${title}`;
+  if (!songInKey) return { title: numbered, facts: t("setlists.entry.missingHint"), chart: null };
   return {
-    title,
-    facts: [pitchNote(songInKey, t), song.artist].filter(Boolean).join(" · "),
-    chart: buildChart(parsedOf(song), song, keyAndCapo, notation),
+    title: numbered,
+    facts: joinFacts(keyWords(songInKey, t).full, songInKey.song.artist),
+    notes: notesOf(songInKey),
+    copyright: parsedOf(songInKey.song).details.copyright,
+    chart: chartOf(songInKey),
   };
 }
 
 export function printedSetlist(handout: Handout, paper: Paper): PrintedSetlist {
-  return {
-    header: showLines(handout).join(" · "),
-    songs: handout.songsInKey.map((songInKey, index) => printedSong(songInKey, index, handout)),
-    words: chartWords(handout.t),
-    paper,
-  };
+  const songs = wordedSets(handout).flatMap((set) =>
+    set.songs.map((song, index) => ({
+      ...printedSong(song, handout.t),
+      set: joinFacts(...(index === 0 ? set.breaksBefore : []), set.name) || null,
+      breakAfter: (index === set.songs.length - 1 && joinFacts(...set.breaksAfter)) || null,
+    })),
+  );
+  return { header: joinFacts(...headerLines(handout)), songs, words: chartWords(handout.t), paper };
+}
+
+export function floorSets(handout: Handout): FloorSet[] {
+  const { setlist, dateLocale, t } = handout;
+  const day = setlist.date && formatDay(setlist.date, dateLocale, "short");
+  const breakLine = (words: string): FloorLine => ({
+    number: "",
+    title: betweenDashes(words),
+    key: "",
+    detail: "",
+  });
+  const songLine = ({ number, title, listedKey }: WordedSong): FloorLine => ({
+    number: String(number),
+    title,
+    key: listedKey?.key ?? "",
+    detail: listedKey?.detail ?? "",
+  });
+  return wordedSets(handout).map((set) => ({
+    header: joinFacts(set.heading, setlistName(setlist, t), day, setlist.venue),
+    lines: [
+      ...set.breaksBefore.map(breakLine),
+      ...set.songs.map(songLine),
+      ...set.breaksAfter.map(breakLine),
+    ],
+  }));
 }

@@ -1,19 +1,41 @@
+import { useIsFocused } from "@react-navigation/native";
 import { useEffect, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Keyboard, StyleSheet } from "react-native";
-// Not react-native-draggable-flatlist: in a browser it misplaces rows once its list has scrolled.
-import ReorderableList from "react-native-reorderable-list";
+import { Keyboard, ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
+import useLatestCallback from "use-latest-callback";
 import { Button } from "@/components/ui/Button";
 import { Page } from "@/components/ui/Page";
-import { songEntries } from "@/lib/model/setlist";
+import type { SetlistItem } from "@/lib/model/setlist";
 import type { RouteProps } from "@/screens/Root/routes";
-import { moveEntry } from "@/stores/runningOrder";
-import { discardIfUntouched, useSetlist } from "@/stores/setlists";
-import { EntryRow } from "./EntryRow";
-import { EntrySheet } from "./EntrySheet";
-import { Overview } from "./Overview";
+import { discardIfUntouched, findSetlist, saveSetlist, useSetlists } from "@/stores/setlists";
+import { GUTTER } from "@/themes/metrics";
+import { ItemSheet } from "./ItemSheet";
+import { RunningOrder } from "./RunningOrder";
+import { SetlistActions } from "./SetlistActions";
+import { SetlistHeading } from "./SetlistHeading";
 import { SongPicker } from "./SongPicker";
-import { useDragGesture } from "./useDragGesture";
+
+/** From this width, the heading and the actions stand beside the running order. */
+const TWO_PANES_FROM = 760;
+
+/**
+ * The setlist's items, as they were when the screen was last in front. A transpose on stage changes
+ * an entry, and must not redraw the rows that lie under the stage.
+ */
+function useItemsWhileFocused(setlistId: string): SetlistItem[] | undefined {
+  const focused = useIsFocused();
+  const live = useSetlists(({ setlists }) =>
+    focused ? setlists.find(({ id }) => id === setlistId)?.entries : undefined,
+  );
+  const [last, setLast] = useState(() => findSetlist(setlistId)?.entries);
+  if (focused && live !== last) setLast(live);
+  return focused ? live : last;
+}
+
+function hasDetails(setlistId: string): boolean {
+  const setlist = findSetlist(setlistId);
+  return Boolean(setlist?.name || setlist?.venue || setlist?.date);
+}
 
 export function SetlistDetailScreen({
   navigation,
@@ -21,25 +43,47 @@ export function SetlistDetailScreen({
 }: RouteProps<"SetlistDetail">): ReactElement | null {
   const { t } = useTranslation();
   const { setlistId } = route.params;
-  const setlist = useSetlist(setlistId);
+  const twoPanes = useWindowDimensions().width >= TWO_PANES_FROM;
+  const items = useItemsWhileFocused(setlistId);
+  const unsaved = useSetlists((state) => state.unsaved.includes(setlistId));
+  const [folded, setFolded] = useState(() => hasDetails(setlistId) || Boolean(items?.length));
   const [picking, setPicking] = useState(false);
-  const [adjustingId, setAdjustingId] = useState<string | null>(null);
-  const { pan, isFingerDown } = useDragGesture();
+  const [openItemId, setOpenItemId] = useState<string | null>(null);
   useEffect(() => () => discardIfUntouched(setlistId), [setlistId]);
-  if (!setlist) return null;
 
-  const entries = songEntries(setlist.entries);
-  const [first] = entries;
-  const adjusting = entries.find(({ id }) => id === adjustingId);
-
-  function play(entryId: string): void {
+  const play = useLatestCallback((entryId: string) => {
     // A text box that kept the focus would keep the pedal's keys too.
     Keyboard.dismiss();
     navigation.navigate("Stage", { setlistId, entryId, askedAt: performance.now() });
-  }
+  });
+  if (!items) return null;
+
+  const firstSong = items.find(({ kind }) => kind === "song");
+  const openItem = items.find(({ id }) => id === openItemId);
+  const overview = (
+    <View style={styles.overview}>
+      {unsaved && (
+        <Button
+          kind="danger"
+          label={t("setlists.saveAgain")}
+          onPress={() => saveSetlist(setlistId)}
+        />
+      )}
+      <SetlistHeading key={setlistId} setlistId={setlistId} folded={folded} onFold={setFolded} />
+      <SetlistActions
+        setlistId={setlistId}
+        hasSongs={firstSong !== undefined}
+        onDuplicated={(copyId) => {
+          navigation.setParams({ setlistId: copyId });
+          setFolded(false);
+        }}
+      />
+    </View>
+  );
 
   return (
     <Page
+      wide={twoPanes}
       title={t("setlists.one")}
       onBack={navigation.goBack}
       actions={
@@ -47,41 +91,46 @@ export function SetlistDetailScreen({
           kind="primary"
           icon="play"
           label={t("setlists.play")}
-          disabled={!first}
-          onPress={first && (() => play(first.id))}
+          disabled={!firstSong}
+          onPress={firstSong && (() => play(firstSong.id))}
         />
       }
     >
-      <ReorderableList
-        data={entries}
-        keyExtractor={({ id }) => id}
-        panGesture={pan}
-        shouldUpdateActiveItem
-        keyboardShouldPersistTaps="handled"
-        style={styles.fill}
-        contentContainerStyle={styles.rows}
-        ListHeaderComponent={<Overview setlist={setlist} onAddSongs={() => setPicking(true)} />}
-        renderItem={({ item, index }) => (
-          <EntryRow
-            entry={item}
-            index={index}
-            isFingerDown={isFingerDown}
-            onPlay={() => play(item.id)}
-            onAdjust={() => setAdjustingId(item.id)}
-            onMove={(position) => moveEntry(setlistId, item.id, position)}
-          />
+      <View style={styles.panes}>
+        {twoPanes && (
+          <ScrollView keyboardShouldPersistTaps="handled" style={styles.side}>
+            {overview}
+          </ScrollView>
         )}
-        onReorder={({ from, to }) => {
-          const moved = entries[from];
-          if (moved) void moveEntry(setlistId, moved.id, to);
-        }}
-      />
-      {picking && <SongPicker setlistId={setlistId} onClose={() => setPicking(false)} />}
-      {adjusting && (
-        <EntrySheet setlist={setlist} entry={adjusting} onClose={() => setAdjustingId(null)} />
+        <RunningOrder
+          setlistId={setlistId}
+          items={items}
+          header={twoPanes ? null : overview}
+          onPlay={play}
+          onOpenItem={setOpenItemId}
+          onAddSongs={() => {
+            setPicking(true);
+            if (hasDetails(setlistId)) setFolded(true);
+          }}
+        />
+      </View>
+      {picking && (
+        <SongPicker setlistId={setlistId} items={items} onClose={() => setPicking(false)} />
+      )}
+      {openItem && (
+        <ItemSheet
+          setlistId={setlistId}
+          items={items}
+          item={openItem}
+          onClose={() => setOpenItemId(null)}
+        />
       )}
     </Page>
   );
 }
 
-const styles = StyleSheet.create({ fill: { flex: 1 }, rows: { paddingBottom: 32 } });
+const styles = StyleSheet.create({
+  panes: { flex: 1, flexDirection: "row" },
+  side: { flexGrow: 0, flexShrink: 0, width: "34%", minWidth: 320 },
+  overview: { paddingHorizontal: GUTTER, paddingBottom: 14, gap: 12 },
+});

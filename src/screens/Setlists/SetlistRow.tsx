@@ -6,9 +6,10 @@ import { Icon } from "@/components/ui/Icon";
 import { ListRow } from "@/components/ui/ListRow";
 import { SwipeToDelete } from "@/components/ui/SwipeToDelete";
 import { Touchable } from "@/components/ui/Touchable";
-import { useLanguage } from "@/hooks/useLanguage";
+import { joinFacts, setlistName } from "@/hooks/setlistWords";
+import { useDateLocale } from "@/hooks/useDateLocale";
 import { formatDay } from "@/lib/language/days";
-import type { Setlist } from "@/lib/model/setlist";
+import { songEntries, type Setlist } from "@/lib/model/setlist";
 import { STAGE_TOUCH_TARGET } from "@/themes/metrics";
 
 interface SetlistRowProps {
@@ -17,23 +18,20 @@ interface SetlistRowProps {
   onDelete: () => void;
 }
 
-export function SetlistRow({
-  setlist: { name, date, venue, entries },
-  onOpen,
-  onDelete,
-}: SetlistRowProps): ReactElement {
+export function SetlistRow({ setlist, onOpen, onDelete }: SetlistRowProps): ReactElement {
   const { t } = useTranslation();
-  const language = useLanguage();
-  const show = [date && formatDay(date, language, "short"), venue].filter(Boolean).join(" · ");
+  const dateLocale = useDateLocale();
+  const { date, venue, entries } = setlist;
+  const name = setlistName(setlist, t);
   return (
     <View style={styles.row}>
       <SwipeToDelete onDelete={onDelete}>
         <ListRow
           title={name}
-          detail={show}
+          detail={joinFacts(date && formatDay(date, dateLocale, "short"), venue)}
           below={
             <AppText variant="secondary">
-              {t("setlists.songCount", { count: entries.length })}
+              {t("setlists.songCount", { count: songEntries(entries).length })}
             </AppText>
           }
           onPress={onOpen}

@@ -8,6 +8,7 @@ import { ConfirmSheet } from "@/components/ui/ConfirmSheet";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { Page } from "@/components/ui/Page";
 import { RoundButton } from "@/components/ui/RoundButton";
+import { setlistName } from "@/hooks/setlistWords";
 import type { Setlist } from "@/lib/model/setlist";
 import { groupByPeriod } from "@/lib/model/setlistPeriods";
 import { deleteSetlist, draftSetlist, useSetlists } from "@/stores/setlists";
@@ -20,7 +21,7 @@ export function SetlistsTab(): ReactElement {
   const navigation = useNavigation();
   const today = useToday();
   const setlists = useSetlists((state) => state.setlists);
-  const [doomed, setDoomed] = useState<Setlist | null>(null);
+  const [deleting, setDeleting] = useState<Setlist | null>(null);
   const sections = groupByPeriod(setlists, today).map(({ period, setlists: data }) => ({
     key: period,
     data,
@@ -31,7 +32,7 @@ export function SetlistsTab(): ReactElement {
   }
 
   function create(): void {
-    if (navigation.isFocused()) open(draftSetlist(t("setlists.untitled")));
+    if (navigation.isFocused()) open(draftSetlist(""));
   }
 
   if (setlists.length === 0) {
@@ -61,20 +62,20 @@ export function SetlistsTab(): ReactElement {
           <SetlistRow
             setlist={item}
             onOpen={() => open(item.id)}
-            onDelete={() => setDoomed(item)}
+            onDelete={() => setDeleting(item)}
           />
         )}
       />
-      {doomed && (
+      {deleting && (
         <ConfirmSheet
-          title={t("setlists.deleteTitle", { name: doomed.name })}
+          title={t("setlists.deleteTitle", { name: setlistName(deleting, t) })}
           message={t("setlists.deleteBody")}
           action={t("common.delete")}
           onConfirm={() => {
-            setDoomed(null);
-            void deleteSetlist(doomed.id);
+            setDeleting(null);
+            void deleteSetlist(deleting.id);
           }}
-          onCancel={() => setDoomed(null)}
+          onCancel={() => setDeleting(null)}
         />
       )}
     </Page>

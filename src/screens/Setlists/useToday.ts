@@ -2,12 +2,12 @@ import { useSyncExternalStore } from "react";
 import { AppState } from "react-native";
 import { dayOf } from "@/lib/language/days";
 
-function onWaking(listener: () => void): () => void {
+function subscribeToAppState(listener: () => void): () => void {
   const subscription = AppState.addEventListener("change", listener);
   return () => subscription.remove();
 }
 
 /** Today's calendar day, read again whenever the app comes back to the front. */
 export function useToday(): string {
-  return useSyncExternalStore(onWaking, () => dayOf(new Date()));
+  return useSyncExternalStore(subscribeToAppState, () => dayOf(new Date()));
 }

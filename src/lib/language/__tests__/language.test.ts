@@ -54,12 +54,21 @@ it("writes a day as each language does", () => {
   ]);
 });
 
-it.each(LANGUAGES)("reads back a day that it wrote in %s", (language) => {
-  expect(parseDay(formatDay("2027-03-05", language, "typed"), language)).toBe("2027-03-05");
-});
+it.each([...LANGUAGES, "en-GB", "en-CA", "fr-CA"])(
+  "reads back a day that it wrote in %s",
+  (language) => {
+    expect(parseDay(formatDay("2027-03-05", language, "typed"), language)).toBe("2027-03-05");
+  },
+);
 
 it.each([
   ["3/5/27", "en", "2027-03-05"],
+  ["5/3/2027", "en-US", "2027-05-03"],
+  ["5/3/2027", "en-GB", "2027-03-05"],
+  ["5/3/2027", "en-AU", "2027-03-05"],
+  ["5.3.2027", "en-DE", "2027-03-05"],
+  ["5.3.2027", "de-US", "2027-03-05"],
+  ["5/3/2027", "en-CA", null],
   ["3.5.2027", "de", "2027-05-03"],
   ["2027-03-05", "fr", "2027-03-05"],
   ["２０２７年３月５日", "ja", "2027-03-05"],

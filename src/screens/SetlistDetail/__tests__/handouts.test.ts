@@ -1,36 +1,40 @@
 import { i18n } from "@/i18n";
 import { putSongInKey } from "@/lib/chart/songInKey";
 import { UNTOUCHED } from "@/lib/model/perfState";
+import { plainEntry } from "@/lib/model/setlist";
+import { BLANK_DETAILS } from "@/lib/model/song";
 import { A4 } from "@/lib/print/paper";
-import { printedSetlist, runningOrderText } from "../handouts";
+import { floorSets, printedSetlist, runningOrderText } from "../handouts";
 
 const notation = { spelling: "key", names: "written", part: "guitar" };
 const SHOW = { name: "Spring fair", date: "2027-03-05", venue: "Corn Exchange" };
 
-function played(fields, remembered = UNTOUCHED, entry = {}) {
+function played(fields, remembered = UNTOUCHED, entry = {}, part = "guitar") {
   const song = {
+    ...BLANK_DETAILS,
     title: "Tin Roof",
-    artist: "",
     key: "G",
-    defaultCapo: 0,
     body: "[G]Hello [D]world",
-    writtenChords: "shapes",
-    germanNames: false,
     ...fields,
   };
-  return putSongInKey(
-    song,
-    remembered,
-    { keyOverride: null, capoOverride: null, ...entry },
-    notation,
-  );
+  return putSongInKey(song, remembered, { ...plainEntry("", ""), ...entry }, { ...notation, part });
 }
 
-const handout = (songsInKey, setlist = SHOW, language = "en") => ({
-  setlist,
-  songsInKey,
-  notation,
-  language,
+const BARE = { name: "Set", date: null, venue: "" };
+const breakOf = (name = "", minutes = null) => ({ kind: "break", name, minutes });
+
+/** Each item is a song in its key, a break, or null for a song that is not there. */
+const handout = (items, show = SHOW, language = "en") => ({
+  setlist: {
+    ...show,
+    entries: items.map((item, index) => ({
+      kind: "song",
+      ...(item?.kind && item),
+      id: `${index}`,
+    })),
+  },
+  songsInKey: new Map(items.flatMap((item, index) => (item?.song ? [[`${index}`, item]] : []))),
+  dateLocale: language,
   t: i18n.getFixedT(language),
 });
 
@@ -72,7 +76,7 @@ test("text, heading and chords agree for every override, transpose and capo", ()
         const key = NAMES[heard];
         const set = handout(
           [played({}, { transpose, capo: 5 }, { keyOverride, capoOverride: capo })],
-          { name: "Set", date: null, venue: "" },
+          BARE,
         );
         const [{ facts, chart }] = printedSetlist(set, A4).songs;
         expect([runningOrderText(set), facts, chart.symbols[0].text]).toEqual([
@@ -83,4 +87,69 @@ test("text, heading and chords agree for every override, transpose and capo", ()
       }
     }
   }
+});
+
+test("a setlist with no name is untitled in the language in force", () => {
+  expect(runningOrderText(handout([], { ...BARE, name: "" }, "de"))).toBe("Unbenannte Setlist");
+});
+
+test("a song in B and a German chart in B flat get different names", () => {
+  const german = played({ key: "Bb", body: "[B]a [F]b [Es]c [H7]d" });
+  const inB = played({ key: "B", body: "[B]a [F#]b [E]c" });
+  expect(runningOrderText(handout([inB, german], BARE))).toMatch(/\(B\)\n.*\(B♭\)$/);
+  expect(runningOrderText(handout([german], BARE))).toMatch(/\(B\)$/);
+});
+
+describe("a night with breaks", () => {
+  const night = handout(
+    [
+      breakOf("Doors"),
+      played({ durationSec: 200 }),
+      played({ title: "Lanterns", defaultCapo: 2 }),
+      breakOf("Dinner", 30),
+      played({ title: "Encore", durationSec: 240 }),
+    ],
+    BARE,
+  );
+
+  test("is shared in sets, with the songs numbered through", () => {
+    expect(runningOrderText(night)).toBe(`Set
+
+— Doors —
+
+Set 1 · 3 min · 1 untimed
+1. Tin Roof (G)
+2. Lanterns (G)
+
+— Dinner · 30 min —
+
+Set 2 · 4 min
+3. Encore (G)`);
+  });
+
+  test("names its sets and breaks on the charts' pages", () => {
+    expect(printedSetlist(night, A4).songs).toMatchObject([
+      { title: "1. Tin Roof", set: "Doors · Set 1", breakAfter: null },
+      { title: "2. Lanterns", set: "Set 1", breakAfter: "Dinner · 30 min" },
+      { title: "3. Encore", set: "Set 2", breakAfter: null },
+    ]);
+  });
+
+  test("has a floor page for each set, with keys and capos", () => {
+    const written = ({ lines }) => lines.map((line) => Object.values(line).join(" ").trim());
+    expect(floorSets(night).map(written)).toEqual([
+      ["— Doors —", "1 Tin Roof G", "2 Lanterns G Capo 2", "— Dinner · 30 min —"],
+      ["3 Encore G"],
+    ]);
+  });
+});
+
+test("a page has both notes and the copyright, and no capo for a part without one", () => {
+  const song = { defaultCapo: 4, note: "Count in", body: "{copyright: 2027 Pier Music}\n[G]Hello" };
+  const forKeys = played(song, UNTOUCHED, { note: "Segue" }, "sounding");
+  expect(printedSetlist(handout([forKeys]), A4).songs[0]).toMatchObject({
+    facts: "Key: G",
+    notes: ["Count in", "Segue"],
+    copyright: expect.stringContaining("2027 Pier Music"),
+  });
 });

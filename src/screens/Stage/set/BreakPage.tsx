@@ -4,10 +4,10 @@ import { ScrollView, StyleSheet, View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { RoundButton } from "@/components/ui/RoundButton";
 import { Touchable } from "@/components/ui/Touchable";
-import { describeBreak, joinFacts } from "@/hooks/setlistWords";
+import { keyWords } from "@/hooks/keyWords";
+import { describeBreak, joinFacts, notesOf } from "@/hooks/setlistWords";
 import { useEntrySong } from "@/hooks/useSongInKey";
 import { GUTTER, STAGE_TOUCH_TARGET } from "@/themes/metrics";
-import { describeKeyAndCapo } from "../describeKeyAndCapo";
 import type { StageQueue } from "./useStageQueue";
 
 interface BreakPageProps {
@@ -21,7 +21,7 @@ export function BreakPage({ queue, onClose }: BreakPageProps): ReactElement | nu
   const { item, next } = queue.position ?? {};
   const { title, songInKey } = useEntrySong(next?.kind === "song" ? next : null);
   if (item?.kind !== "break") return null;
-  const note = joinFacts(songInKey?.song.note, songInKey?.entry?.note);
+  const note = joinFacts(...notesOf(songInKey));
   return (
     <View testID="break-page" style={styles.fill}>
       <ScrollView contentContainerStyle={styles.page}>
@@ -37,7 +37,7 @@ export function BreakPage({ queue, onClose }: BreakPageProps): ReactElement | nu
               {title}
             </AppText>
             <AppText variant="title" ink="chord" style={styles.centred}>
-              {describeKeyAndCapo(songInKey, t)}
+              {songInKey && keyWords(songInKey, t).brief}
             </AppText>
             {note !== "" && (
               <AppText ink="aside" style={[styles.centred, styles.note]}>

@@ -6,14 +6,16 @@ import { Card } from "@/components/ui/Card";
 import { Icon } from "@/components/ui/Icon";
 import { RoundButton } from "@/components/ui/RoundButton";
 import { Touchable } from "@/components/ui/Touchable";
+import { keyWords } from "@/hooks/keyWords";
 import { describeBreak, joinFacts } from "@/hooks/setlistWords";
+import { useListedSongs } from "@/hooks/useListedSongs";
 import { themedStyles } from "@/hooks/usePalette";
 import { useEntrySong } from "@/hooks/useSongInKey";
 import type { SetlistItem } from "@/lib/model/setlist";
 import { songNumbers } from "@/lib/model/sets";
+import type { Alphabet } from "@/lib/music/writeNote";
 import { removeRequest } from "@/stores/setInPlay";
 import { GUTTER, MOST_GROWTH, STAGE_TOUCH_TARGET } from "@/themes/metrics";
-import { describeKeyAndCapo } from "../describeKeyAndCapo";
 import type { SetPosition } from "./useStageQueue";
 
 /** Every row has this height, with its gap, so the list can open at any row without measuring. */
@@ -24,18 +26,22 @@ interface QueueRowProps {
   item: SetlistItem;
   /** Undefined for a break or a request. */
   number: number | undefined;
+  alphabet: Alphabet;
   onStage: boolean;
   onPress: () => void;
 }
 
-function QueueRow({ item, number, onStage, onPress }: QueueRowProps): ReactElement {
+function QueueRow({ item, number, alphabet, onStage, onPress }: QueueRowProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { title, songInKey } = useEntrySong(item.kind === "song" ? item : null);
   const name =
     item.kind === "break" ? describeBreak(item, t) : (title ?? t("setlists.entry.missing"));
   const requested = item.kind === "song" && number === undefined;
-  const facts = joinFacts(requested && t("set.request"), describeKeyAndCapo(songInKey, t));
+  const facts = joinFacts(
+    requested && t("set.request"),
+    songInKey && keyWords(songInKey, t, alphabet).brief,
+  );
   return (
     <Card style={[styles.card, item.kind === "break" && styles.quiet, onStage && styles.onStage]}>
       <Touchable aria-selected={onStage} style={styles.main} onPress={onPress}>
@@ -82,6 +88,7 @@ export function QueueList({ position, onPick }: QueueListProps): ReactElement {
   const styles = useStyles();
   const { setlist, items, item: current } = position;
   const numbers = useMemo(() => songNumbers(setlist.entries), [setlist.entries]);
+  const { alphabet } = useListedSongs(items);
   const list = useRef<FlatList<SetlistItem>>(null);
 
   function showCurrent(): void {
@@ -105,6 +112,7 @@ export function QueueList({ position, onPick }: QueueListProps): ReactElement {
           <QueueRow
             item={item}
             number={numbers.get(item.id)}
+            alphabet={alphabet}
             onStage={item === current}
             onPress={() => onPick(item.id)}
           />

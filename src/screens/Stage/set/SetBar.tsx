@@ -5,12 +5,12 @@ import { View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { Icon } from "@/components/ui/Icon";
 import { Touchable } from "@/components/ui/Touchable";
-import { describeBreak, joinFacts } from "@/hooks/setlistWords";
+import { keyWords } from "@/hooks/keyWords";
+import { describeBreak, joinFacts, notesOf } from "@/hooks/setlistWords";
 import { themedStyles } from "@/hooks/usePalette";
 import { useEntrySong } from "@/hooks/useSongInKey";
 import { songEntries } from "@/lib/model/setlist";
 import { GUTTER, STAGE_TOUCH_TARGET } from "@/themes/metrics";
-import { describeKeyAndCapo } from "../describeKeyAndCapo";
 import type { SetPosition } from "./useStageQueue";
 
 const FONT_SIZE = 16;
@@ -48,7 +48,7 @@ export const SetBar = memo(function SetBar({
   const { next, over } = position;
   const { title, songInKey } = useEntrySong(next?.kind === "song" ? next : null);
   const nextName = next?.kind === "break" ? describeBreak(next, t) : (title ?? "");
-  const note = joinFacts(songInKey?.song.note, songInKey?.entry?.note);
+  const note = joinFacts(...notesOf(songInKey));
   const ink = over ? "page" : "lyric";
   const line = {
     allowFontScaling: false,
@@ -70,7 +70,7 @@ export const SetBar = memo(function SetBar({
         </AppText>
         {next?.kind === "song" && (
           <AppText variant="control" ink="chord" numberOfLines={1} {...line}>
-            {describeKeyAndCapo(songInKey, t) || " "}
+            {(songInKey && keyWords(songInKey, t).brief) || " "}
           </AppText>
         )}
         {note !== "" && (
