@@ -7,7 +7,7 @@ import { Group } from "@/components/ui/Group";
 import { Icon } from "@/components/ui/Icon";
 import { Sheet } from "@/components/ui/Sheet";
 import { Touchable } from "@/components/ui/Touchable";
-import { sectionName } from "@/hooks/sectionName";
+import { useChartWords } from "@/hooks/useChartWords";
 import { themedStyles } from "@/hooks/usePalette";
 import { arrangeSong } from "@/lib/chordpro/arrangeSong";
 import { parsedOf } from "@/lib/chordpro/parsedOf";
@@ -33,6 +33,7 @@ export interface SongSheetProps {
 function Arranger({ song, inSet }: Omit<SongSheetProps, "onClose">): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { sectionName } = useChartWords();
   // Kept here because an empty order, from which a new one is tapped in, is never stored.
   const [order, setOrder] = useState(inSet ? inSet.entry.order : song.order);
   const parsed = parsedOf(song);
@@ -79,7 +80,7 @@ function Arranger({ song, inSet }: Omit<SongSheetProps, "onClose">): ReactElemen
           <AppText style={styles.empty}>{t("rehearsal.arrange.empty")}</AppText>
         ) : (
           <OrderChips
-            names={played.map((section) => sectionName(section, t))}
+            names={played.map(sectionName)}
             onMove={move}
             onRemove={(removed) => changeOnce(ids.filter((_, index) => index !== removed))}
           />
@@ -90,7 +91,7 @@ function Arranger({ song, inSet }: Omit<SongSheetProps, "onClose">): ReactElemen
           {parsed.sections.map((section) => (
             <Touchable
               key={section.id}
-              aria-label={t("rehearsal.arrange.add", { name: sectionName(section, t) })}
+              aria-label={t("rehearsal.arrange.add", { name: sectionName(section) })}
               disabled={ids.length === MOST_SECTIONS}
               style={styles.section}
               onPress={() => {
@@ -101,7 +102,7 @@ function Arranger({ song, inSet }: Omit<SongSheetProps, "onClose">): ReactElemen
               <Icon name="plus" size={16} />
               <View style={styles.words}>
                 <AppText variant="control" testID="user-text" numberOfLines={1}>
-                  {sectionName(section, t)}
+                  {sectionName(section)}
                 </AppText>
                 {section.opening ? (
                   <AppText variant="secondary" testID="user-text" numberOfLines={1}>

@@ -4,6 +4,7 @@ import { ScrollView, View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { RoundButton } from "@/components/ui/RoundButton";
 import { Touchable } from "@/components/ui/Touchable";
+import { useChartWords } from "@/hooks/useChartWords";
 import { themedStyles } from "@/hooks/usePalette";
 import type { ParsedSong } from "@/lib/chordpro/parsedSong";
 import {
@@ -33,6 +34,7 @@ interface KeyRowProps {
 export const KeyRow = memo(function KeyRow({ parsed, onEdit, onDone }: KeyRowProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { sectionName } = useChartWords();
   const [showSections, setShowSections] = useState(false);
   const chords = useMemo(() => writtenChordNames(parsed), [parsed]);
 
@@ -63,7 +65,7 @@ export const KeyRow = memo(function KeyRow({ parsed, onEdit, onDone }: KeyRowPro
       >
         {showSections
           ? MARKED_SECTIONS.map((kind) =>
-              key(t(`stage.section.${kind}`), (now) => markSection(now, kind)),
+              key(sectionName({ kind, label: "", number: null }), (now) => markSection(now, kind)),
             )
           : [
               ...BRACKETS.map(signKey),

@@ -7,6 +7,7 @@ import { keyWords } from "@/hooks/keyWords";
 import { useNotation } from "@/hooks/useNotation";
 import { themedStyles } from "@/hooks/usePalette";
 import { chartOf, putSongInKey } from "@/lib/chart/songInKey";
+import { chartLineFor } from "@/lib/editing/typingKeys";
 import { FONT_SCALE, UNTOUCHED } from "@/lib/model/perfState";
 import { BLANK_DETAILS, type SongFields } from "@/lib/model/song";
 import { corners } from "@/themes/metrics";
@@ -29,6 +30,7 @@ export const Preview = memo(function Preview({
   songKey: key,
   defaultCapo,
   writtenChords,
+  cursorLine,
 }: PreviewProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -48,7 +50,12 @@ export const Preview = memo(function Preview({
           {keyWords(songInKey, t).full}
         </AppText>
       </View>
-      <ChartView chart={chart} fontScale={FONT_SCALE.min} style={styles.chart} />
+      <ChartView
+        chart={chart}
+        fontScale={FONT_SCALE.min}
+        line={cursorLine === null ? null : chartLineFor(chart.lines, cursorLine)}
+        style={styles.chart}
+      />
     </View>
   );
 });

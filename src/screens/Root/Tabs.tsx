@@ -6,6 +6,7 @@ import { AppText } from "@/components/ui/AppText";
 import { Icon } from "@/components/ui/Icon";
 import { Touchable } from "@/components/ui/Touchable";
 import { themedStyles } from "@/hooks/usePalette";
+import { DraftOffer } from "@/screens/Editor/DraftOffer";
 import { SetlistsTab } from "@/screens/Setlists";
 import { SettingsTab } from "@/screens/Settings";
 import { SongsTab } from "@/screens/Songs";
@@ -55,11 +56,14 @@ function TabStrip({ state, navigation, insets }: BottomTabBarProps): ReactElemen
 
 export function Tabs(): ReactElement {
   return (
-    <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(bar) => <TabStrip {...bar} />}>
-      {TABS.map(({ name, screen }) => (
-        <Tab.Screen key={name} name={name} component={screen} />
-      ))}
-    </Tab.Navigator>
+    <>
+      <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(bar) => <TabStrip {...bar} />}>
+        {TABS.map(({ name, screen }) => (
+          <Tab.Screen key={name} name={name} component={screen} />
+        ))}
+      </Tab.Navigator>
+      <DraftOffer />
+    </>
   );
 }
 
