@@ -15,7 +15,7 @@ import {
   type SettledKey,
 } from "@/lib/editing/keyConflict";
 import type { Song, SongFields } from "@/lib/model/song";
-import { transposeSong } from "@/stores/keyActions";
+import { transposeAroundPickedKeys } from "@/stores/pickedKeys";
 import { saveSongChange } from "@/stores/songChanges";
 
 const SAMPLE_CHORDS = 4;
@@ -92,7 +92,7 @@ export function StaleKeySheet({
   async function save({ fields, transpose }: SettledKey): Promise<void> {
     const saved = await saveSongChange(song.id, fields);
     if (!saved) return;
-    if (transpose !== null) transposeSong(song.id, transpose);
+    if (transpose !== null) transposeAroundPickedKeys(song.id, transpose);
     onSettled(saved);
   }
 

@@ -4,7 +4,7 @@ import * as v from "valibot";
 import { usePaywall } from "@/hooks/usePaywall";
 import { copyTitle } from "@/lib/editing/songForm";
 import { songFieldsSchema, type Song, type SongFields } from "@/lib/model/song";
-import { transposeSong } from "@/stores/keyActions";
+import { transposeAroundPickedKeys } from "@/stores/pickedKeys";
 import { createSong, updateSong, type Saving } from "@/stores/songs";
 
 /** A checked form, with the transpose that an answer about its key asks for. */
@@ -39,7 +39,7 @@ export function useSaving(song: Song | undefined): EditorSaving {
       return null;
     }
     // The editor stays busy while it leaves, so that a second tap cannot save a second song.
-    if (transpose !== null) transposeSong(saving.song.id, transpose);
+    if (transpose !== null) transposeAroundPickedKeys(saving.song.id, transpose);
     return saving.song;
   }
 
