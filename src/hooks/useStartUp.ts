@@ -3,24 +3,22 @@ import { hide as hideSplash } from "expo-splash-screen";
 import { useEffect, useState } from "react";
 import { loadBundledFonts } from "@/services/fonts";
 import { applySystemTheme } from "@/services/systemTheme";
+import { useEditorDrafts } from "@/stores/editorDrafts";
 import { loadEntitlement } from "@/stores/entitlement";
 import { loadInsights } from "@/stores/insights";
-import { usePerfStates } from "@/stores/perfStates";
+import { loadSongbook } from "@/stores/loadSongbook";
 import { useSetInPlay } from "@/stores/setInPlay";
-import { loadSetlists } from "@/stores/setlists";
 import { applyLanguage, useSettings } from "@/stores/settings";
-import { loadSongs } from "@/stores/songs";
 
 /** Everything that the first frame needs. A part that fails reports itself and stops no other. */
 async function startUp(): Promise<void> {
   await Promise.allSettled([
     loadBundledFonts(),
-    useSettings.load().then(applyLanguage).then(loadSongs),
-    usePerfStates.load(),
+    useSettings.load().then(applyLanguage).then(loadSongbook),
     useSetInPlay.load(),
+    useEditorDrafts.load(),
     loadEntitlement(),
     loadInsights(),
-    loadSetlists(),
   ]);
 }
 

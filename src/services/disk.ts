@@ -1,13 +1,14 @@
 import { Directory, File, Paths } from "expo-file-system";
-import type { Disk, Place } from "./disk.types";
+import { getInfoAsync } from "expo-file-system/legacy";
+import type { Disk, FilePath } from "./disk.types";
 
-function fileAt({ folder, name }: Place): File {
+function fileAt({ folder, name }: FilePath): File {
   return new File(Paths.document, folder, name);
 }
 
-function writableFileAt(place: Place): File {
-  new Directory(Paths.document, place.folder).create({ idempotent: true });
-  return fileAt(place);
+function writableFileAt(path: FilePath): File {
+  new Directory(Paths.document, path.folder).create({ idempotent: true });
+  return fileAt(path);
 }
 
 export const disk: Disk = {
@@ -15,22 +16,24 @@ export const disk: Disk = {
     const directory = new Directory(Paths.document, folder);
     return directory.exists ? directory.list().map((entry) => entry.name) : [];
   },
-  async read(place) {
-    const file = fileAt(place);
+  async read(path) {
+    const file = fileAt(path);
     return file.exists ? file.text() : null;
   },
-  async write(place, text) {
-    writableFileAt(place).write(text);
+  async write(path, text) {
+    writableFileAt(path).write(text);
   },
   async move(from, to) {
-    await fileAt(from).move(writableFileAt(to), { overwrite: true });
+    const source = fileAt(from);
+    if (source.exists) await source.move(writableFileAt(to), { overwrite: true });
   },
-  async remove(place) {
-    const file = fileAt(place);
+  async remove(path) {
+    const file = fileAt(path);
     if (file.exists) file.delete();
   },
   async stamp(folder) {
-    const { files, size, modificationTime } = new Directory(Paths.document, folder).info();
-    return [files?.length, size, modificationTime].join(":");
+    // Both APIs visit every file. `Directory.info()` does so on the JavaScript thread, and this does not.
+    const info = await getInfoAsync(new Directory(Paths.document, folder).uri);
+    return info.exists ? `${info.size}:${info.modificationTime}` : "";
   },
 };

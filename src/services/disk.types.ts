@@ -1,5 +1,5 @@
 /** A file in one of the app's own folders. */
-export interface Place {
+export interface FilePath {
   folder: string;
   name: string;
 }
@@ -8,12 +8,15 @@ export interface Place {
 export interface Disk {
   list(folder: string): Promise<string[]>;
   /** Null when there is no such file. */
-  read(place: Place): Promise<string | null>;
-  write(place: Place, text: string): Promise<void>;
-  /** Replaces the target. A phone deletes it first, so a crash can leave only the source. */
-  move(from: Place, to: Place): Promise<void>;
+  read(path: FilePath): Promise<string | null>;
+  write(path: FilePath, text: string): Promise<void>;
+  /**
+   * Replaces the target. A phone deletes it first, so a crash can leave only the source. Does
+   * nothing when there is no source.
+   */
+  move(from: FilePath, to: FilePath): Promise<void>;
   /** Does nothing when there is no such file. */
-  remove(place: Place): Promise<void>;
+  remove(path: FilePath): Promise<void>;
   /** A value that changes when the folder's files change in number or size. */
   stamp(folder: string): Promise<string>;
 }

@@ -1,9 +1,9 @@
 import { createStore, del, get, promisifyRequest, set } from "idb-keyval";
-import type { Disk, Place } from "./disk.types";
+import type { Disk, FilePath } from "./disk.types";
 
 const files = createStore("songbook", "files");
 
-function pathOf({ folder, name }: Place): string {
+function keyOf({ folder, name }: FilePath): string {
   return `${folder}/${name}`;
 }
 
@@ -19,26 +19,25 @@ export const disk: Disk = {
     );
     return paths.map((path) => String(path).slice(folder.length + 1));
   },
-  async read(place) {
-    return (await get<string>(pathOf(place), files)) ?? null;
+  async read(path) {
+    return (await get<string>(keyOf(path), files)) ?? null;
   },
-  write(place, text) {
-    return set(pathOf(place), text, files);
+  write(path, text) {
+    return set(keyOf(path), text, files);
   },
   move(from, to) {
     return files("readwrite", (store) => {
-      const source = store.get(pathOf(from));
+      const source = store.get(keyOf(from));
       source.onsuccess = () => {
-        // Another tab may have moved it already, and nothing must replace the target then.
         if (source.result === undefined) return;
-        store.put(source.result, pathOf(to));
-        store.delete(pathOf(from));
+        store.put(source.result, keyOf(to));
+        store.delete(keyOf(from));
       };
       return promisifyRequest(store.transaction);
     });
   },
-  remove(place) {
-    return del(pathOf(place), files);
+  remove(path) {
+    return del(keyOf(path), files);
   },
   async stamp(folder) {
     const texts = await files("readonly", (store) =>

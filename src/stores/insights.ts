@@ -1,4 +1,3 @@
-import AsyncStorage from "@react-native-async-storage/async-storage";
 import * as v from "valibot";
 import { create } from "zustand";
 import {
@@ -9,6 +8,7 @@ import {
   type TimingKind,
 } from "@/lib/model/insights";
 import { msSinceLaunch } from "@/services/launchClock";
+import { readPreference, writePreference } from "@/services/preferences";
 
 const LOG_KEY = "insights";
 /** A write waits for a quiet moment, so that it never lands in the page turn that it records. */
@@ -24,7 +24,7 @@ let writeTimer: ReturnType<typeof setTimeout> | undefined;
 function write(): void {
   unsaved = false;
   // Lost timings are not worth a message in the middle of a song. The next write tries again.
-  AsyncStorage.setItem(LOG_KEY, JSON.stringify(useInsights.getState())).catch(() => {
+  writePreference(LOG_KEY, JSON.stringify(useInsights.getState())).catch(() => {
     unsaved = true;
   });
 }
@@ -42,7 +42,7 @@ function record(samples: Partial<InsightLog>): void {
 
 /** A log that can't be read starts afresh: it holds nothing of the user's. */
 export async function loadInsights(): Promise<void> {
-  const text = await AsyncStorage.getItem(LOG_KEY).catch(() => null);
+  const text = await readPreference(LOG_KEY).catch(() => null);
   const stored = v.safeParse(v.pipe(v.string(), v.parseJson(), insightLogSchema), text);
   if (stored.success) useInsights.setState((recent) => joinLogs(stored.output, recent));
 }

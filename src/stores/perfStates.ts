@@ -1,12 +1,16 @@
 import * as v from "valibot";
 import { perfStateSchema, UNTOUCHED, type PerfState } from "@/lib/model/perfState";
+import { SAMPLE_SONG_ID } from "@/lib/model/song";
+import { PERF_STATES_KEY, upgradePerfStates } from "@/services/upgradeRecord";
 import { persistedStore } from "./persisted";
 
 /** By song id. A song that was never adjusted has no record. */
 export const usePerfStates = persistedStore<Record<string, PerfState>>(
-  "perfStates",
+  PERF_STATES_KEY,
   v.record(v.string(), perfStateSchema),
   {},
+  upgradePerfStates,
+  ({ [SAMPLE_SONG_ID]: _sample, ...songs }) => songs,
 );
 
 export function perfStateOf(songId: string): PerfState {

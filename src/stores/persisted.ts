@@ -1,6 +1,7 @@
 import * as v from "valibot";
 import { create, type StoreApi, type UseBoundStore } from "zustand";
 import { FORMAT, versionedSchema, type Upgrade } from "@/lib/model/migrations";
+import { nextTask } from "@/services/pacing";
 import { readPreference, writePreference } from "@/services/preferences";
 import { announce } from "./notices";
 
@@ -27,6 +28,7 @@ export function persistedStore<T extends object>(
   schema: v.GenericSchema<unknown, T>,
   initial: T,
   upgrade: Upgrade = (data) => data,
+  partToStore: (state: T) => T = (state) => state,
 ): PersistedStore<T> {
   const store = create<T>(() => initial);
   let writable = false;
@@ -36,7 +38,8 @@ export function persistedStore<T extends object>(
     scheduled = false;
     if (!writable) return false;
     try {
-      await writePreference(key, JSON.stringify({ format: FORMAT, data: store.getState() }));
+      const data = partToStore(store.getState());
+      await writePreference(key, JSON.stringify({ format: FORMAT, data }));
       unsavedKeys.delete(key);
       return true;
     } catch {
@@ -50,14 +53,14 @@ export function persistedStore<T extends object>(
   store.subscribe(() => {
     if (!writable || scheduled) return;
     scheduled = true;
-    setTimeout(save);
+    void nextTask().then(() => scheduled && save());
   });
 
   /** Puts the usable fields in the store, and returns whether that was all of them. */
   async function adopt(text: string): Promise<boolean> {
     const { format, data } = v.parse(versionedSchema, text);
     if (format > FORMAT) return false;
-    const fields = v.parse(fieldsSchema, format < FORMAT ? await upgrade(data) : data);
+    const fields = v.parse(fieldsSchema, format < FORMAT ? await upgrade(data, format) : data);
     const { issues = [] } = v.safeParse(schema, { ...initial, ...fields });
     for (const { path } of issues) delete fields[String(path?.[0].key)];
     store.setState(v.parse(schema, { ...initial, ...fields }), true);
@@ -75,7 +78,8 @@ export function persistedStore<T extends object>(
   async function load(): Promise<void> {
     writable = false;
     const whole = await read().catch(() => false);
-    if (!whole) announce((t) => t("common.preferencesNotRead"), "error");
+    if (!whole)
+      announce((t) => t("common.preferencesNotRead"), "error", { topic: "preferencesNotRead" });
   }
 
   return Object.assign(store, { load, save });

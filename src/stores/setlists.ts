@@ -1,10 +1,12 @@
 import { randomUUID } from "expo-crypto";
 import { create } from "zustand";
-import { upgradeSetlist } from "@/lib/model/migrations";
 import { setlistSchema, songEntries, type Setlist } from "@/lib/model/setlist";
-import { openCollection } from "@/services/documents";
+import { openCollection, type Unreadable } from "@/services/documents";
+import { nextTask } from "@/services/pacing";
 import { createQueue } from "@/services/queue";
-import { announce } from "./notices";
+import { upgradeSetlist } from "@/services/upgradeRecord";
+import { announce, withdrawNotice } from "./notices";
+import { reportPreviousVersion } from "./previousVersion";
 
 type SetlistChange = Partial<Pick<Setlist, "name" | "venue" | "date" | "entries">>;
 
@@ -18,13 +20,19 @@ interface SetlistsState {
   setlists: Setlist[];
   /** The ids of those whose last save failed. Their changes wait in memory for the next one. */
   unsaved: string[];
+  /** Documents that are on the disk, and stay there, but cannot be shown. */
+  unreadable: Unreadable[];
 }
 
 /** Every change shows at once and is saved behind. Each action resolves to whether it was saved. */
-export const useSetlists = create<SetlistsState>(() => ({ setlists: [], unsaved: [] }));
+export const useSetlists = create<SetlistsState>(() => ({
+  setlists: [],
+  unsaved: [],
+  unreadable: [],
+}));
 
-function report(failure: "readFailed" | "saveFailed" | "deleteFailed"): void {
-  announce((t) => t(`setlists.${failure}`), "error");
+function report(failure: "readFailed" | "saveFailed"): void {
+  announce((t) => t(`setlists.${failure}`), "error", { topic: `setlists.${failure}` });
 }
 
 export function findSetlist(id: string): Setlist | undefined {
@@ -42,29 +50,32 @@ function put(changed: Setlist): void {
 }
 
 function takeOut(id: string): void {
-  useSetlists.setState(({ setlists }) => ({
+  useSetlists.setState(({ setlists, unreadable }) => ({
     setlists: setlists.filter((setlist) => setlist.id !== id),
+    unreadable: unreadable.filter((setlist) => setlist.id !== id),
   }));
 }
 
 export async function loadSetlists(): Promise<void> {
   try {
-    const { documents: setlists, unreadable } = await documents.readAll();
+    const { documents: setlists, fallbacks, unreadable } = await documents.readAll();
     for (const setlist of setlists) onDisk.set(setlist.id, setlist);
-    useSetlists.setState({ setlists });
-    if (unreadable.length > 0) report("readFailed");
+    useSetlists.setState({ setlists, unreadable });
+    for (const { id, name } of fallbacks)
+      reportPreviousVersion(id, name, () => changeSetlist(id, {}));
   } catch {
     report("readFailed");
   }
 }
 
-/** Writes the setlist as it is when its turn comes, so a burst of typing costs few writes. */
-function saveLatest(id: string): Promise<boolean> {
+/** Writes the setlist as it is once the change has been drawn, so a burst of typing costs few writes. */
+async function saveLatest(id: string): Promise<boolean> {
+  await nextTask();
   return inTurn(async () => {
     const latest = findSetlist(id);
     if (!latest || latest === onDisk.get(id)) return true;
     try {
-      await documents.save(latest);
+      await documents.replace(latest);
       onDisk.set(id, latest);
       return true;
     } catch {
@@ -78,6 +89,7 @@ export async function saveSetlist(id: string): Promise<boolean> {
   const { unsaved } = useSetlists.getState();
   if (saved && unsaved.includes(id)) {
     useSetlists.setState({ unsaved: unsaved.filter((other) => other !== id) });
+    if (unsaved.length === 1) withdrawNotice("setlists.saveFailed");
   } else if (!saved && !unsaved.includes(id)) {
     useSetlists.setState({ unsaved: [...unsaved, id] });
     report("saveFailed");
@@ -85,20 +97,16 @@ export async function saveSetlist(id: string): Promise<boolean> {
   return saved;
 }
 
-function changed(setlist: Setlist, change: SetlistChange): Setlist {
-  return { ...setlist, ...change, updatedAt: new Date().toISOString() };
-}
-
 export async function changeSetlist(id: string, change: SetlistChange): Promise<boolean> {
   const setlist = findSetlist(id);
   if (!setlist) return false;
   drafts.delete(id);
-  put(changed(setlist, change));
+  put({ ...setlist, ...change, updatedAt: new Date().toISOString() });
   return saveSetlist(id);
 }
 
 /** A new setlist reaches the disk with its first change. Returns its id. */
-export function draftSetlist(name: string): string {
+export function draftSetlist(name = ""): string {
   const now = new Date().toISOString();
   const draft = {
     id: randomUUID(),
@@ -114,10 +122,12 @@ export function draftSetlist(name: string): string {
   return draft.id;
 }
 
-/** Adds a finished setlist, or replaces the one with its id. */
+/** Adds a finished setlist, or replaces the one with its id, even if that one is damaged. */
 export function putSetlist(setlist: Setlist): Promise<boolean> {
-  if (findSetlist(setlist.id)) put(setlist);
-  else useSetlists.setState(({ setlists }) => ({ setlists: [...setlists, setlist] }));
+  useSetlists.setState(({ setlists, unreadable }) => ({
+    setlists: [...setlists.filter(({ id }) => id !== setlist.id), setlist],
+    unreadable: unreadable.filter(({ id }) => id !== setlist.id),
+  }));
   return saveSetlist(setlist.id);
 }
 
@@ -132,12 +142,12 @@ export function discardIfUntouched(id: string): void {
   if (drafts.delete(id)) takeOut(id);
 }
 
-export function deleteSetlist(id: string): Promise<boolean> {
+/** Removes a setlist for good. False if the disk refused. */
+export function removeSetlist(id: string): Promise<boolean> {
   return inTurn(async () => {
     try {
       await documents.remove(id);
     } catch {
-      report("deleteFailed");
       return false;
     }
     onDisk.delete(id);
@@ -145,6 +155,8 @@ export function deleteSetlist(id: string): Promise<boolean> {
     return true;
   });
 }
+
+export const deleteSetlist = removeSetlist;
 
 export function setlistsUsing(songId: string): Setlist[] {
   return useSetlists
@@ -154,16 +166,7 @@ export function setlistsUsing(songId: string): Setlist[] {
     );
 }
 
-/** False when a save failed. That setlist then keeps the song, and the caller says so. */
-export async function dropSongEverywhere(songId: string): Promise<boolean> {
-  const results = setlistsUsing(songId).map(async (before) => {
-    const after = changed(before, {
-      entries: before.entries.filter((item) => item.kind === "break" || item.songId !== songId),
-    });
-    put(after);
-    const saved = await saveLatest(before.id);
-    if (!saved && findSetlist(before.id) === after) put(before);
-    return saved;
-  });
-  return (await Promise.all(results)).every(Boolean);
+/** The setlists that the user has made, without an untouched new one. */
+export function keptSetlists(): Setlist[] {
+  return useSetlists.getState().setlists.filter(({ id }) => !drafts.has(id));
 }

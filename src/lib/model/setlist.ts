@@ -6,6 +6,8 @@ import {
   sectionOrderSchema,
   storedKeySchema,
   textWithin,
+  timestampSchema,
+  uuidSchema,
   type Range,
 } from "./song";
 
@@ -15,10 +17,10 @@ export const VENUE_LENGTH: Range = { min: 0, max: 120 };
 export const BREAK_NAME_LENGTH: Range = { min: 0, max: 80 };
 export const BREAK_MINUTES: Range = { min: 1, max: 240 };
 
-const entrySchema = v.object({
+export const entrySchema = v.object({
   kind: v.literal("song"),
-  id: v.pipe(v.string(), v.uuid()),
-  songId: v.pipe(v.string(), v.uuid()),
+  id: uuidSchema,
+  songId: uuidSchema,
   keyOverride: v.nullable(storedKeySchema),
   /** The key that sounded when the user picked it. A later transpose of the song moves the entry away from it. */
   pickedKey: v.nullable(storedKeySchema),
@@ -30,21 +32,23 @@ const entrySchema = v.object({
 
 const breakSchema = v.object({
   kind: v.literal("break"),
-  id: v.pipe(v.string(), v.uuid()),
+  id: uuidSchema,
   name: textWithin(BREAK_NAME_LENGTH),
   minutes: v.nullable(integerWithin(BREAK_MINUTES)),
 });
 
 export const setlistSchema = v.object({
-  id: v.pipe(v.string(), v.uuid()),
+  id: uuidSchema,
   name: textWithin(SETLIST_NAME_LENGTH),
   venue: textWithin(VENUE_LENGTH),
   /** A calendar day, the same in every time zone. */
   date: v.nullable(v.pipe(v.string(), v.isoDate())),
   /** In running order. They live in their setlist's document, so one save changes them all or none. */
   entries: v.array(v.variant("kind", [entrySchema, breakSchema])),
-  createdAt: v.pipe(v.string(), v.isoTimestamp()),
-  updatedAt: v.pipe(v.string(), v.isoTimestamp()),
+  createdAt: timestampSchema,
+  updatedAt: timestampSchema,
+  /** Set for a setlist that someone sent: when they sent this version. */
+  sentAt: v.optional(timestampSchema),
 });
 
 export type SetlistEntry = v.InferOutput<typeof entrySchema>;

@@ -13,6 +13,9 @@ export const CAPO_FRET: Range = { min: 0, max: 11 };
 export const NOTE_LENGTH: Range = { min: 0, max: 200 };
 export const MAX_BODY_BYTES = 100 * 1024;
 
+/** The song behind "Try a sample". Nothing about it is ever stored. */
+export const SAMPLE_SONG_ID = "00000000-0000-4000-8000-000000000000";
+
 export function clamp(value: number, { min, max }: Range): number {
   return Math.min(max, Math.max(min, value));
 }
@@ -24,6 +27,9 @@ export function textWithin({ min, max }: Range): v.GenericSchema<string> {
 export function integerWithin({ min, max }: Range): v.GenericSchema<number> {
   return v.pipe(v.number(), v.integer(), v.minValue(min), v.maxValue(max));
 }
+
+export const uuidSchema = v.pipe(v.string(), v.uuid());
+export const timestampSchema = v.pipe(v.string(), v.isoTimestamp());
 
 /** A key as it is stored: English letters and ASCII signs, such as "G" or "Bbm". */
 export const storedKeySchema = v.pipe(v.string(), v.regex(/^[A-G][#b]?m?$/));
@@ -52,10 +58,15 @@ export const songFieldsSchema = v.object({
 });
 
 export const songSchema = v.object({
-  id: v.pipe(v.string(), v.uuid()),
+  id: uuidSchema,
   ...songFieldsSchema.entries,
-  createdAt: v.pipe(v.string(), v.isoTimestamp()),
-  updatedAt: v.pipe(v.string(), v.isoTimestamp()),
+  createdAt: timestampSchema,
+  updatedAt: timestampSchema,
+  /**
+   * Set for a song that someone sent: its id and version on their device. The song has been edited
+   * here when its own `updatedAt` is another.
+   */
+  received: v.optional(v.object({ id: uuidSchema, updatedAt: timestampSchema })),
 });
 
 /** What an import or the editor supplies. */

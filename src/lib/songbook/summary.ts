@@ -25,6 +25,8 @@ export const summarySchema = v.object({
       bFlat: v.string(),
     }),
   ),
+  /** The id under which someone sent this song. */
+  receivedId: v.optional(v.string()),
   /** Title and artist, folded ahead of time so that a search keystroke folds only the query. */
   searchText: v.string(),
 });
@@ -60,6 +62,7 @@ export function summarise(song: Song): SongSummary {
     note,
     guessedKey: guess && storedKey(guess),
     alphabet: own.naturals === LETTERS.naturals && !own.spelt ? null : own,
+    receivedId: song.received?.id,
     searchText: foldForSearch(`${title} ${artist}`),
   };
 }

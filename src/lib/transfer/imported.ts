@@ -29,15 +29,15 @@ export interface ImportedEntry extends SetlistEntry {
 }
 
 export interface ImportedSetlist {
-  /** An item's `id` may be any text, unless the setlist has an `identity`. */
+  /** An item's `id` may be any text, unless the setlist is `stored`. */
   setlist: Pick<Setlist, "name" | "venue" | "date"> & { entries: (ImportedEntry | SetBreak)[] };
   /** Both are set for a setlist that this app exported. */
   purpose?: ExportPurpose;
-  identity?: Pick<Setlist, "id" | "createdAt" | "updatedAt">;
+  stored?: Setlist;
 }
 
 export interface FailedImport {
-  /** An export is `incomplete` when it has lost songs or setlists since it was written. */
+  /** The app's own export is `incomplete` when its end is missing. */
   failure: ImportFailure | "incomplete";
   /** The song's name, when one song of a file failed. */
   title?: string;

@@ -6,33 +6,34 @@ import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
 import { usePalette } from "@/hooks/usePalette";
 import { usePaywall } from "@/hooks/usePaywall";
-import { closeSummary, importSkipped, stopImport, useImport } from "@/stores/importing";
+import { closeSummary, stopImport, useImport } from "@/stores/importing";
 import { Banner } from "./Banner";
+import { ImportQuestion } from "./ImportQuestion";
 import { ImportSummary } from "./ImportSummary";
 
-/** An import's progress, then its summary, then the Paywall if the limit left songs out. */
+/** An import's progress and questions, then its summary, then the Paywall if the limit left songs out. */
 export function ImportStatus(): ReactElement | null {
   const { t } = useTranslation();
   const palette = usePalette();
   const offerPro = usePaywall();
   const focused = useIsFocused();
-  const state = useImport();
+  const { songsRead, stopped, question, summary } = useImport();
 
-  async function finish(): Promise<void> {
-    const skipped = closeSummary();
-    if (skipped.length > 0 && (await offerPro("songs"))) await importSkipped(skipped);
+  function finish(): void {
+    if (closeSummary()) void offerPro("songs");
   }
 
-  // The summary waits for this tab: a long import may end while a chart is on the stage.
-  if (state.phase === "summary" && focused) {
-    return <ImportSummary outcomes={state.outcomes} stopped={state.stopped} onClose={finish} />;
-  }
-  if (state.phase !== "running") return null;
+  // Sheets wait for this tab: a long import may reach them while a chart is on the stage.
+  if (focused && question) return <ImportQuestion {...question} />;
+  if (songsRead === null)
+    return focused && summary ? (
+      <ImportSummary outcomes={summary} stopped={stopped} onClose={finish} />
+    ) : null;
   return (
     <Banner>
       <ActivityIndicator color={palette.ink} />
       <AppText variant="secondary" style={styles.words}>
-        {t("importing.progress", { songs: state.songsRead })}
+        {t("importing.progress", { songs: songsRead })}
       </AppText>
       <Button label={t("importing.stop")} onPress={stopImport} />
     </Banner>

@@ -11,22 +11,37 @@ import type { Outcome } from "@/stores/importing";
 import { GUTTER } from "@/themes/metrics";
 
 /** What needs the user's attention comes first, since hundreds of added songs would bury it. */
-const GROUPS = ["failed", "skipped", "added", "present"] as const;
+const GROUPS = ["failed", "skipped", "setlists", "replaced", "kept", "added", "present"] as const;
 
-function noteOn(outcome: Outcome, t: TFunction): string | null {
-  if (outcome.result === "failed") return t(`importing.failure.${outcome.reason}`, FAILURE_LIMITS);
-  const { writtenChords, defaultCapo } = outcome.song;
-  if (outcome.result !== "added" || !outcome.namesCapo) return null;
-  return t(`importing.reading.${writtenChords}`, { capo: defaultCapo });
+function groupOf({ result, isSetlist }: Outcome): (typeof GROUPS)[number] {
+  return isSetlist && result !== "failed" ? "setlists" : result;
+}
+
+function headingOf(group: (typeof GROUPS)[number], total: number, t: TFunction): string {
+  return group === "setlists" || group === "replaced" || group === "kept"
+    ? t(`backup.group.${group}`, { total })
+    : t(`importing.group.${group}`, { total, limit: FREE_SONG_LIMIT });
+}
+
+function noteOn({ result, isSetlist, reason, capoReading }: Outcome, t: TFunction): string | null {
+  if (isSetlist && reason === "saveFailed") return t("setlists.saveFailed");
+  if (reason) return t(`importing.failure.${reason}`, FAILURE_LIMITS);
+  if (capoReading)
+    return t(`importing.reading.${capoReading.writtenChords}`, { capo: capoReading.defaultCapo });
+  return isSetlist && result !== "failed" && result !== "skipped"
+    ? t(`backup.setlist.${result}`)
+    : null;
 }
 
 function OutcomeRow({ outcome }: { outcome: Outcome }): ReactElement {
-  const note = noteOn(outcome, useTranslation().t);
+  const { t } = useTranslation();
+  const note = noteOn(outcome, t);
+  const title = outcome.title || (outcome.isSetlist && t("setlists.untitled"));
   return (
     <View style={styles.row}>
       <View testID="user-text">
-        <AppText variant="strong">{outcome.song?.title ?? outcome.file}</AppText>
-        {outcome.song && <AppText variant="secondary">{outcome.file}</AppText>}
+        <AppText variant="strong">{title || outcome.file}</AppText>
+        {title ? <AppText variant="secondary">{outcome.file}</AppText> : null}
       </View>
       {note && (
         <AppText variant="secondary" ink={outcome.result === "failed" ? "danger" : "ink"}>
@@ -47,7 +62,7 @@ export function ImportSummary({ outcomes, stopped, onClose }: ImportSummaryProps
   const { t } = useTranslation();
   const sections = GROUPS.map((key) => ({
     key,
-    data: outcomes.filter(({ result }) => result === key),
+    data: outcomes.filter((outcome) => groupOf(outcome) === key),
   })).filter(({ data }) => data.length > 0);
   return (
     <Sheet tall title={t("importing.title")} onClose={onClose}>
@@ -60,7 +75,7 @@ export function ImportSummary({ outcomes, stopped, onClose }: ImportSummaryProps
         ListHeaderComponent={stopped ? <AppText>{t("importing.stopped")}</AppText> : null}
         renderSectionHeader={({ section: { key, data } }) => (
           <AppText variant="label" role="heading" style={styles.heading}>
-            {t(`importing.group.${key}`, { total: data.length, limit: FREE_SONG_LIMIT })}
+            {headingOf(key, data.length, t)}
           </AppText>
         )}
         renderItem={({ item }) => <OutcomeRow outcome={item} />}

@@ -7,6 +7,7 @@
 function blankDevice() {
   return {
     files: new Map<string, string>(),
+    preferences: new Map<string, string>(),
     folders: new Set(["documents", "cache"]),
     /** Changes to the disk that still succeed. Every one after them throws, as if the app had died. */
     stepsLeft: Infinity,
@@ -39,6 +40,15 @@ const parentOf = (path: string) => path.slice(0, path.lastIndexOf("/"));
 function requireParent(path: string) {
   if (!device.folders.has(parentOf(path))) throw new Error(`No folder for ${path}`);
 }
+
+/** Stands in for AsyncStorage, on the same disk. */
+export const preferences = {
+  getItem: async (key: string) => device.preferences.get(key) ?? null,
+  async setItem(key: string, text: string) {
+    if (device.full) throw new Error("No space left on device");
+    step(() => device.preferences.set(key, text));
+  },
+};
 
 export const Paths = { document: "documents", cache: "cache" };
 
@@ -107,10 +117,12 @@ export class Directory {
       .filter((path) => parentOf(path) === this.uri)
       .map((path) => new File(path));
   }
-  info() {
-    if (!this.exists) return { exists: false };
-    const files = this.list();
-    const size = files.reduce((sum, file) => sum + file.size, 0);
-    return { exists: true, files: files.map((file) => file.name), size };
-  }
 }
+
+jest.mock("expo-file-system/legacy", () => ({
+  async getInfoAsync(uri: string) {
+    const folder = new (require("./fakeFileSystem").Directory)(uri);
+    if (!folder.exists) return { exists: false };
+    return { exists: true, size: folder.list().reduce((sum, file) => sum + file.size, 0) };
+  },
+}));

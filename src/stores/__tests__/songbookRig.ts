@@ -1,14 +1,20 @@
-import AsyncStorage from "@react-native-async-storage/async-storage";
 import { BLANK_DETAILS } from "@/lib/model/song";
 import { device, wipeDevice } from "@/services/__tests__/fakeFileSystem";
 
+const mockShare = jest.fn();
 jest.mock("expo-file-system", () => require("@/services/__tests__/fakeFileSystem"));
 jest.mock("expo-crypto", () => ({ randomUUID: () => require("node:crypto").randomUUID() }));
+jest.mock("expo-sharing", () => ({ shareAsync: (...given) => mockShare(...given) }));
+// The preferences live on the stand-in device too, so they outlive a restart and stop with its disk.
+jest.mock("@react-native-async-storage/async-storage", () => {
+  return require("@/services/__tests__/fakeFileSystem").preferences;
+});
 
 // Each restart loads the modules anew, and some tests restart dozens of times.
-jest.setTimeout(90_000);
+jest.setTimeout(120_000);
 
 export const INDEX = "documents/index/songs.json";
+export const LIFETIME = { status: "lifetime", isPro: true };
 export const pathOf = (id: string) => `documents/songs/${id}.json`;
 export const fields = (title: string, more = {}) => ({
   ...BLANK_DETAILS,
@@ -17,38 +23,124 @@ export const fields = (title: string, more = {}) => ({
   ...more,
 });
 
-/** Lets the index be checked and written, as it is soon after a start or a change. */
-export const idle = () => jest.advanceTimersByTimeAsync(2000);
+const nextTasks = new Set<NodeJS.Immediate>();
+
+/** Time stands still, but a timer with no delay runs by itself, as it does on a phone. */
+function stopTheClock() {
+  jest.useFakeTimers({ doNotFake: ["nextTick", "setImmediate", "clearImmediate"] });
+  const fake = globalThis.setTimeout;
+  const set = (run, delay) => (delay ? fake(run, delay) : void nextTasks.add(setImmediate(run)));
+  globalThis.setTimeout = Object.assign(set, fake);
+}
+
+/** Lets the work that follows a start or a change finish, such as writing the index. */
+export async function idle() {
+  await jest.advanceTimersByTimeAsync(2000);
+  for (let turn = 0; turn < 5; turn++) await new Promise(setImmediate);
+}
 
 /** Starts the app anew on the same disk. Whatever the last run had not yet done is never done. */
-export async function restart({ pro = false } = {}) {
+export async function restart({ pro = false, stepsLeft = Infinity } = {}) {
+  device.stepsLeft = 0;
+  for (let turn = 0; turn < 3; turn++) await new Promise(setImmediate);
+  for (const task of nextTasks) clearImmediate(task);
+  nextTasks.clear();
   jest.clearAllTimers();
   jest.resetModules();
-  Object.assign(device, { stepsLeft: Infinity, reads: [] });
+  Object.assign(device, { stepsLeft, reads: [] });
   const app = {
     ...require("../songs"),
     ...require("../setlists"),
     ...require("../runningOrder"),
-    ...require("../deleteSong"),
+    ...require("../recentlyDeleted"),
     ...require("../importing"),
+    ...require("../exporting"),
     ...require("../entitlement"),
     ...require("../perfStates"),
     ...require("../settings"),
-    ...require("@/stores/settings"),
+    ...require("../notices"),
     titles: () => app.useSongs.getState().summaries.map(({ title }) => title),
+    setlists: () => app.useSetlists.getState().setlists,
     notices: () =>
-      require("../notices")
-        .useNotices.getState()
-        .notices.map(({ words }) => words(require("@/i18n").i18n.t)),
+      app.useNotices.getState().notices.map(({ words }) => words(require("@/i18n").i18n.t)),
     create: async (title: string, more = {}) => (await app.createSong(fields(title, more))).song,
+    /** Saves a setlist that plays these songs, and returns its id. */
+    async createSetlist(name: string, songs: { id: string }[]) {
+      const id = app.draftSetlist(name);
+      await Promise.all([
+        app.changeSetlist(id, {}),
+        ...songs.map((song) => app.addEntry(id, song.id)),
+      ]);
+      return id;
+    },
+    /** The text of the file that `share` hands to the share sheet, or null if it hands over none. */
+    async shared(share: () => Promise<void>) {
+      mockShare.mockClear();
+      await share();
+      return device.files.get(mockShare.mock.calls[0]?.[0]) ?? null;
+    },
+    /** Imports files given by name. It returns each question asked, and then each line of the summary. */
+    async import(files: Record<string, string | Uint8Array>, ...answers: [string, boolean?][]) {
+      const asked = [];
+      const stopAnswering = app.useImport.subscribe(({ question }, before) => {
+        if (!question || question === before.question) return;
+        asked.push(`${question.conflict.title}?`);
+        const [answer, forAll = false] = answers.shift() ?? ["skip"];
+        question.answer(answer, forAll);
+      });
+      await app.importFiles(
+        Object.entries(files).map(([name, contents]) => ({
+          name,
+          size: contents.length,
+          read: async () => Buffer.from(contents),
+          release: async () => undefined,
+        })),
+      );
+      stopAnswering();
+      return [...asked, ...app.takeSummary()];
+    },
+    takeSummary() {
+      const { summary } = app.useImport.getState();
+      app.closeSummary();
+      return summary.map(
+        ({ file, title, result, reason }) => `${title ?? file} ${reason ?? result}`,
+      );
+    },
+    /** Everything that a backup must bring back, in a fixed order. */
+    async everything() {
+      const byId = (a, b) => a.id.localeCompare(b.id);
+      const songs = (await app.songDocuments.readAll()).documents.sort(byId);
+      return {
+        songs,
+        setlists: [...app.setlists()].sort(byId),
+        remembered: app.usePerfStates.getState(),
+      };
+    },
   };
-  if (pro) app.useEntitlement.setState({ entitlement: { status: "lifetime", isPro: true } });
-  await Promise.all([app.loadSongs(), app.loadSetlists()]);
+  if (pro) app.useEntitlement.setState({ entitlement: LIFETIME });
+  await require("../loadSongbook").loadSongbook();
   return app;
 }
 
-beforeEach(async () => {
-  jest.useFakeTimers({ doNotFake: ["nextTick", "setImmediate"] });
+/** Starts the app on another phone, which holds nothing. */
+export async function install(options = {}) {
+  await idle();
   wipeDevice();
-  await AsyncStorage.clear();
+  return restart(options);
+}
+
+/** Returns a function that puts the disk and the preferences back as they are now. */
+export function snapshotDevice() {
+  const copy = ({ files, folders, preferences }) => ({
+    files: new Map(files),
+    folders: new Set(folders),
+    preferences: new Map(preferences),
+  });
+  const saved = copy(device);
+  return () => Object.assign(device, copy(saved));
+}
+
+beforeEach(() => {
+  stopTheClock();
+  wipeDevice();
 });

@@ -1,53 +1,37 @@
-import { create } from "zustand";
+import { songEntries } from "@/lib/model/setlist";
 import { pickFiles } from "@/services/picker";
 import type { PickedFile } from "@/services/picker.types";
+import { createQueue } from "@/services/queue";
+import { isProNow, useEntitlement } from "@/stores/entitlement";
 import { announce } from "@/stores/notices";
-import { addSongs } from "@/stores/songs";
-import { openIntake, songsIn, type Found, type Outcome } from "./intake";
+import { useSetlists } from "@/stores/setlists";
+import { songTitle } from "@/stores/songs";
+import { runImport, runWaitingImport } from "./runImport";
+import { useImport, type Outcome } from "./state";
+import { waitingSongs } from "./waiting";
 
-export type { Outcome } from "./intake";
+export { useImport, type Answer, type Conflict, type Outcome } from "./state";
 
-/** An import lets the screen draw, and take a tap, this often. */
-const BREATH_EVERY_MS = 100;
+const inTurn = createQueue();
+let picking = false;
 
-type ImportState =
-  | { phase: "idle" | "picking" }
-  | { phase: "running"; songsRead: number; stopped: boolean }
-  | { phase: "summary"; outcomes: Outcome[]; stopped: boolean };
-
-export const useImport = create<ImportState>(() => ({ phase: "idle" }));
-
-function enter(state: ImportState): void {
-  useImport.setState(state, true);
-}
-
-function stopAsked(): boolean {
-  const state = useImport.getState();
-  return state.phase === "running" && state.stopped;
-}
-
-export function stopImport(): void {
-  const state = useImport.getState();
-  if (state.phase === "running") enter({ ...state, stopped: true });
-}
-
-async function run(sources: (() => Promise<Iterable<Found>>)[]): Promise<void> {
-  enter({ phase: "running", songsRead: 0, stopped: false });
+/** Shows progress while `work` runs, and then the summary of the outcomes that it has listed. */
+async function withSummary(work: (outcomes: Outcome[]) => Promise<void>): Promise<void> {
   const outcomes: Outcome[] = [];
-  await addSongs(async (add) => {
-    const takeIn = openIntake(add);
-    let breathedAt = Date.now();
-    for (const source of sources) {
-      for (const found of await source()) {
-        if (stopAsked()) return;
-        outcomes.push(await takeIn(found));
-        if (Date.now() - breathedAt < BREATH_EVERY_MS) continue;
-        enter({ phase: "running", songsRead: outcomes.length, stopped: stopAsked() });
-        await new Promise((resume) => setTimeout(resume));
-        breathedAt = Date.now();
-      }
-    }
-  }).finally(() => enter({ phase: "summary", outcomes, stopped: stopAsked() }));
+  useImport.setState({ songsRead: 0, stopped: false });
+  await work(outcomes).finally(() =>
+    useImport.setState(({ summary }) => ({
+      songsRead: null,
+      summary: [...(summary ?? []), ...outcomes],
+    })),
+  );
+}
+
+/** Imports the files in the order given, after any import that is running, and releases them. */
+export async function importFiles(files: PickedFile[]): Promise<void> {
+  if (files.length === 0) return;
+  await inTurn(() => withSummary((outcomes) => runImport(files, outcomes)));
+  await Promise.allSettled(files.map((file) => file.release()));
 }
 
 function reportPickFailure(): PickedFile[] {
@@ -56,27 +40,39 @@ function reportPickFailure(): PickedFile[] {
 }
 
 export async function pickAndImport(): Promise<void> {
-  if (useImport.getState().phase !== "idle") return;
-  enter({ phase: "picking" });
-  await importFiles(await pickFiles().catch(reportPickFailure));
+  if (picking) return;
+  picking = true;
+  const files = await pickFiles().catch(reportPickFailure);
+  picking = false;
+  await importFiles(files);
 }
 
-/** Imports the files in the order given, and releases them. */
-export async function importFiles(files: PickedFile[]): Promise<void> {
-  if (files.length === 0) return enter({ phase: "idle" });
-  await run(files.map((file) => () => songsIn(file)));
-  await Promise.allSettled(files.map((file) => file.release()));
+export function stopImport(): void {
+  useImport.setState({ stopped: true });
 }
 
-/** Returns the songs that the free limit left out. */
-export function closeSummary(): Found[] {
-  const state = useImport.getState();
-  if (state.phase !== "summary") return [];
-  enter({ phase: "idle" });
-  return state.outcomes.filter((outcome) => outcome.result === "skipped");
+/** Returns whether the free limit left songs out. */
+export function closeSummary(): boolean {
+  const { summary } = useImport.getState();
+  useImport.setState({ summary: null });
+  return summary?.some(({ result }) => result === "skipped") ?? false;
 }
 
-/** Carries on after a purchase, without asking for the files again. */
-export function importSkipped(skipped: Found[]): Promise<void> {
-  return run([async () => skipped]);
+function importWaitingSongs(): Promise<void> {
+  return inTurn(async () => {
+    if ((await waitingSongs()).length > 0) await withSummary(runWaitingImport);
+  });
+}
+
+/** Completes the imports that the free limit stopped, as soon as Pro is active. */
+export async function watchWaitingSongs(): Promise<void> {
+  useEntitlement.subscribe(({ entitlement }, before) => {
+    if (entitlement.isPro && !before.entitlement.isPro) void importWaitingSongs();
+  });
+  if (isProNow()) return importWaitingSongs();
+  const entries = useSetlists
+    .getState()
+    .setlists.flatMap((setlist) => songEntries(setlist.entries));
+  // Reading them gives the setlists their titles. The list can be long, so it is read only for that.
+  if (entries.some(({ songId }) => songTitle(songId) === null)) await waitingSongs();
 }

@@ -1,87 +1,94 @@
 import { randomUUID } from "expo-crypto";
-import type { Song, SongFields } from "@/lib/model/song";
-import { insertSorted, summarise, type SongSummary } from "@/lib/songbook/summary";
+import { SAMPLE_SONG_ID, type Song, type SongFields } from "@/lib/model/song";
+import { insertSorted, summarise } from "@/lib/songbook/summary";
+import { songDocuments } from "@/services/songDocuments";
 import { songRoom } from "@/stores/entitlement";
 import { rememberForSong } from "@/stores/perfStates";
-import { changeSongs, songOrder } from "./listing";
+import { forgetTranspose } from "@/stores/pickedKeys";
+import { changeSongs, listWithout, songOrder } from "./listing";
 import { openedWith, openedWithout, openSong } from "./opened";
-import { songDocuments, useSongs } from "./state";
+import { useSongs } from "./state";
 
 export type Saving = { song: Song } | { refusal: "overLimit" | "saveFailed" };
-export type AddSong = (fields: SongFields) => Promise<Saving>;
+/** Adds a song, or replaces the one with its id, even if that one is damaged. */
+export type PutSong = (song: Song) => Promise<Saving>;
 
-function store(song: Song): Promise<Saving> {
-  return songDocuments.save(song).then(
-    () => ({ song }),
-    () => ({ refusal: "saveFailed" }),
-  );
-}
-
-function summariesWithout(id: string): SongSummary[] {
-  return useSongs.getState().summaries.filter((summary) => summary.id !== id);
+export function newSong(fields: SongFields): Song {
+  const now = new Date().toISOString();
+  return { ...fields, id: randomUUID(), createdAt: now, updatedAt: now, received: undefined };
 }
 
 /**
- * The one way that songs come into being, and so the one place of the free limit. Each song is on
- * the disk when `add` resolves; the list is redrawn once, when `work` ends.
+ * The one way that songs reach the disk, and so the one place of the free limit. Each song is saved
+ * when `put` resolves. The list is redrawn once, when `work` ends.
  */
-export function addSongs<T>(work: (add: AddSong) => Promise<T>): Promise<T> {
+export function putSongs<T>(work: (put: PutSong) => Promise<T>): Promise<T> {
   return changeSongs(() => {
     const summaries = [...useSongs.getState().summaries];
+    const listed = new Map(summaries.map((summary) => [summary.id, summary]));
+    let { unreadable } = useSongs.getState();
     const order = songOrder();
-    const add: AddSong = async (fields) => {
-      if (songRoom(summaries.length) < 1) return { refusal: "overLimit" };
-      const now = new Date().toISOString();
-      const saving = await store({ ...fields, id: randomUUID(), createdAt: now, updatedAt: now });
-      if ("song" in saving) insertSorted(summaries, summarise(saving.song), order);
-      return saving;
+
+    const put: PutSong = async (song) => {
+      const earlier = listed.get(song.id);
+      const repairs = unreadable.some(({ id }) => id === song.id);
+      if (!earlier && !repairs && songRoom(summaries.length) < 1) return { refusal: "overLimit" };
+      try {
+        await songDocuments.replace(song);
+      } catch {
+        return { refusal: "saveFailed" };
+      }
+      if (earlier) summaries.splice(summaries.indexOf(earlier), 1);
+      if (repairs) unreadable = unreadable.filter(({ id }) => id !== song.id);
+      if (useSongs.getState().opened.has(song.id)) useSongs.setState({ opened: openedWith(song) });
+      const summary = summarise(song);
+      listed.set(song.id, summary);
+      insertSorted(summaries, summary, order);
+      return { song };
     };
-    return work(add).finally(() => useSongs.setState({ summaries }));
+    return work(put).finally(() => useSongs.setState({ summaries, unreadable }));
   });
 }
 
 export function createSong(fields: SongFields): Promise<Saving> {
-  return addSongs((add) => add(fields));
-}
-
-async function storeChange(before: Song, change: Partial<SongFields>): Promise<Saving> {
-  const song = { ...before, ...change, updatedAt: new Date().toISOString() };
-  const saving = await store(song);
-  if ("refusal" in saving) return saving;
-  const summaries = summariesWithout(song.id);
-  insertSorted(summaries, summarise(song), songOrder());
-  useSongs.setState({ summaries, opened: openedWith(song) });
-  return saving;
-}
-
-/** A new key or default capo replaces what the stage remembered, which would otherwise hide it. */
-export function updateSong(before: Song, fields: SongFields): Promise<Saving> {
-  return changeSongs(async () => {
-    const saving = await storeChange(before, fields);
-    if ("refusal" in saving) return saving;
-    if (fields.key !== before.key) rememberForSong(before.id, { transpose: 0 });
-    if (fields.defaultCapo !== before.defaultCapo) rememberForSong(before.id, { capo: null });
-    return saving;
-  });
+  return putSongs((put) => put(newSong(fields)));
 }
 
 /** Saves some fields over the song's latest version. What the stage remembers is left alone. */
-export function changeSong(id: string, change: Partial<SongFields>): Promise<Saving> {
-  return changeSongs(async () => {
+export async function changeSong(id: string, change: Partial<SongFields>): Promise<Saving> {
+  const changed = (song: Song): Song => ({
+    ...song,
+    ...change,
+    updatedAt: new Date().toISOString(),
+  });
+  const sample = id === SAMPLE_SONG_ID && useSongs.getState().opened.get(id);
+  if (sample) {
+    const song = changed(sample);
+    useSongs.setState({ opened: openedWith(song) });
+    return { song };
+  }
+  return putSongs(async (put) => {
     const before = await openSong(id);
-    return before ? storeChange(before, change) : { refusal: "saveFailed" };
+    return before ? put(changed(before)) : { refusal: "saveFailed" };
   });
 }
 
-/** False if the disk refused. Take the song out of its setlists first. */
+/** A new key or default capo replaces what the stage remembered, which would otherwise hide it. */
+export async function updateSong(before: Song, fields: SongFields): Promise<Saving> {
+  const saving = await changeSong(before.id, fields);
+  if ("refusal" in saving) return saving;
+  if (saving.song.key !== before.key) forgetTranspose(before.id);
+  if (saving.song.defaultCapo !== before.defaultCapo) rememberForSong(before.id, { capo: null });
+  return saving;
+}
+
+/** Takes a song off the list, and resolves to whether its file is gone too. Setlists are left alone. */
 export function removeSong(id: string): Promise<boolean> {
   return changeSongs(async () => {
-    try {
-      await songDocuments.remove(id);
-    } catch {
-      return false;
-    }
-    useSongs.setState({ summaries: summariesWithout(id), opened: openedWithout(id) });
-    return true;
+    useSongs.setState({ ...listWithout(id), opened: openedWithout(id) });
+    return songDocuments.remove(id).then(
+      () => true,
+      () => false,
+    );
   });
 }

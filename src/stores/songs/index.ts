@@ -1,14 +1,15 @@
 export type { SongSummary } from "@/lib/songbook/summary";
+export { songDocuments } from "@/services/songDocuments";
 export {
-  addSongs,
   changeSong,
   createSong,
+  newSong,
+  putSongs,
   removeSong,
   updateSong,
-  type AddSong,
+  type PutSong,
   type Saving,
 } from "./changes";
-export { exportSongbook } from "./exporting";
 export { loadSongs } from "./listing";
-export { holdSong, openSong } from "./opened";
-export { songDocuments, useSongs } from "./state";
+export { holdSong, openSample, openSong } from "./opened";
+export { songTitle, summaryOf, useSongs, useSongTitle, useSummary } from "./state";

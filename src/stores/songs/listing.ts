@@ -1,10 +1,22 @@
 import { i18n } from "@/i18n";
+import { READER_VERSION } from "@/lib/chordpro/readSong";
 import type { Language } from "@/lib/model/settings";
-import { songOrderIn, summarise, type SongOrder } from "@/lib/songbook/summary";
+import type { Song } from "@/lib/model/song";
+import {
+  insertSorted,
+  songOrderIn,
+  summarise,
+  type SongOrder,
+  type SongSummary,
+} from "@/lib/songbook/summary";
+import type { Unreadable } from "@/services/documents";
+import { createPacer } from "@/services/pacing";
 import { createQueue } from "@/services/queue";
+import { songDocuments } from "@/services/songDocuments";
 import { dropIndex, readIndex, writeIndex, type SongIndex } from "@/services/songIndex";
+import { reportPreviousVersion } from "@/stores/previousVersion";
 import { languageInForce } from "@/stores/settings";
-import { songDocuments, useSongs } from "./state";
+import { songTitle, useSongs } from "./state";
 
 /** Index work waits this long, so that it delays neither the first screen nor a save. */
 const UPKEEP_DELAY_MS = 500;
@@ -31,23 +43,61 @@ function followLanguage(): void {
 
 i18n.on("languageChanged", () => void inTurn(async () => followLanguage()));
 
-async function readEverySong(): Promise<void> {
-  indexIsCurrent = false;
-  try {
-    const { documents, unreadable } = await songDocuments.readAll();
-    const summaries = documents.map(summarise).sort(songOrder());
-    useSongs.setState({ listFailed: false, summaries, unreadable });
-  } catch {
-    useSongs.setState({ listFailed: true });
-  }
+export function listWithout(id: string): { summaries: SongSummary[]; unreadable: Unreadable[] } {
+  const { summaries, unreadable } = useSongs.getState();
+  return {
+    summaries: summaries.filter((song) => song.id !== id),
+    unreadable: unreadable.filter((song) => song.id !== id),
+  };
 }
 
-/** Catches what the app did not do itself: damage, a restored backup, another version's work. */
-async function checkIndex({ stamp, unreadableIds }: SongIndex): Promise<void> {
-  if (stamp !== (await songDocuments.stamp().catch(() => null))) return readEverySong();
-  const { documents, unreadable } = await songDocuments.readAll(unreadableIds);
-  if (documents.length > 0) return readEverySong();
-  if (unreadable.length > 0) useSongs.setState({ unreadable });
+/** A damaged file may have lost its title, which the list still knows. */
+function named(song: Unreadable): Unreadable {
+  return { ...song, title: songTitle(song.id) ?? song.title };
+}
+
+export function reportPreviousSong({ id, title }: Song): void {
+  reportPreviousVersion(id, title, () =>
+    changeSongs(async () => {
+      const latest = await songDocuments.read(id);
+      if ("isPrevious" in latest) await songDocuments.save(latest.document);
+    }),
+  );
+}
+
+/** Moves a song that has just failed to open from the list to the unreadable ones. */
+export function listAsUnreadable(song: Unreadable): Promise<void> {
+  return changeSongs(async () => {
+    const { summaries, unreadable } = listWithout(song.id);
+    useSongs.setState({ summaries, unreadable: [...unreadable, named(song)] });
+  });
+}
+
+async function readEverySong(): Promise<void> {
+  indexIsCurrent = false;
+  const ids = await songDocuments.ids().catch(() => null);
+  if (!ids) return useSongs.setState({ listFailed: true });
+  const summaries: SongSummary[] = [];
+  const unreadable: Unreadable[] = [];
+  const order = songOrder();
+  const pace = createPacer();
+  for (const id of ids) {
+    const result = await songDocuments.read(id);
+    if ("id" in result) unreadable.push(named(result));
+    if ("document" in result) insertSorted(summaries, summarise(result.document), order);
+    if ("isPrevious" in result) reportPreviousSong(result.document);
+    await pace();
+  }
+  useSongs.setState({ listFailed: false, summaries, unreadable });
+}
+
+/** Catches what the app did not do itself: damage, a restored phone backup, another version's work. */
+async function checkIndex({ stamp, readerVersion, unreadable }: SongIndex): Promise<void> {
+  const stale =
+    readerVersion !== READER_VERSION ||
+    stamp !== (await songDocuments.stamp().catch(() => null)) ||
+    (await songDocuments.readAll(unreadable.map(({ id }) => id))).documents.length > 0;
+  if (stale) await readEverySong();
 }
 
 async function keepIndex(): Promise<void> {
@@ -55,8 +105,8 @@ async function keepIndex(): Promise<void> {
   unchecked = null;
   const { listFailed, summaries, unreadable } = useSongs.getState();
   if (indexIsCurrent || listFailed) return;
-  const unreadableIds = unreadable.map(({ id }) => id);
-  await writeIndex({ stamp: await songDocuments.stamp(), language, summaries, unreadableIds });
+  const stamp = await songDocuments.stamp();
+  await writeIndex({ stamp, readerVersion: READER_VERSION, language, summaries, unreadable });
   indexIsCurrent = true;
 }
 
@@ -72,21 +122,21 @@ export function loadSongs(): Promise<void> {
     unchecked = await readIndex();
     indexIsCurrent = unchecked !== null;
     language = unchecked?.language ?? languageInForce();
-    if (unchecked) useSongs.setState({ summaries: unchecked.summaries });
-    else await readEverySong();
+    if (!unchecked) await readEverySong();
+    else useSongs.setState({ summaries: unchecked.summaries, unreadable: unchecked.unreadable });
     followLanguage();
     scheduleUpkeep();
   });
 }
 
 /**
- * Runs one change of the songbook at a time. The index goes first and comes back later, so an
- * index on the disk never misses a save, wherever the app is stopped.
+ * Runs one change of the songbook at a time. The index is deleted first and written again later, so
+ * an index on the disk never misses a save, wherever the app is stopped.
  */
 export function changeSongs<T>(change: () => Promise<T>): Promise<T> {
   return inTurn(async () => {
     indexIsCurrent = false;
-    // An index that can't be deleted must not block a save. Its stamp will give it away.
+    // If the index cannot be deleted, the next start sees that the folder's stamp has changed.
     await dropIndex().catch(() => undefined);
     return change().finally(scheduleUpkeep);
   });

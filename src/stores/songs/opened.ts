@@ -1,6 +1,8 @@
-import type { Song } from "@/lib/model/song";
-import { announce } from "@/stores/notices";
-import { songDocuments, useSongs } from "./state";
+import { SAMPLE_SONG_ID, type Song, type SongFields } from "@/lib/model/song";
+import { songDocuments } from "@/services/songDocuments";
+import { forgetSong } from "@/stores/perfStates";
+import { listAsUnreadable, reportPreviousSong } from "./listing";
+import { summaryOf, useSongs } from "./state";
 
 /** How many songs stay in memory, beyond those that are on a screen. */
 const KEPT_SONGS = 40;
@@ -30,20 +32,27 @@ export function openedWith(song: Song): Map<string, Song> {
   return opened;
 }
 
-/** A song that is not in the list was deleted, or the list already says that it can't be read. */
-function reportUnopened(id: string): void {
-  const title = useSongs.getState().summaries.find((summary) => summary.id === id)?.title;
-  if (title) announce((t) => t("songs.openFailed", { title }), "error");
-}
-
-/** Reads a song, from memory if it was read lately. On a failure it tells the user and gives null. */
+/**
+ * Reads a song, from memory if it was read lately. Null when it cannot be read: it then leaves the
+ * list, and Songs names it as unreadable.
+ */
 export async function openSong(id: string): Promise<Song | null> {
   const kept = useSongs.getState().opened.get(id);
-  const reading = kept ? { document: kept } : await songDocuments.read(id);
-  if ("problem" in reading) {
-    reportUnopened(id);
+  const result = kept ? { document: kept } : await songDocuments.read(id);
+  if ("problem" in result) {
+    const problem = result.problem === "newer" ? "newer" : "damaged";
+    if (summaryOf(id)) void listAsUnreadable({ id, problem, title: null });
     return null;
   }
-  useSongs.setState({ opened: openedWith(reading.document) });
-  return reading.document;
+  if ("isPrevious" in result) reportPreviousSong(result.document);
+  useSongs.setState({ opened: openedWith(result.document) });
+  return result.document;
+}
+
+/** Opens the sample song afresh. It lives in memory only, whatever is changed in it. */
+export function openSample(fields: SongFields): void {
+  const now = new Date().toISOString();
+  const sample = { ...fields, id: SAMPLE_SONG_ID, createdAt: now, updatedAt: now };
+  forgetSong(SAMPLE_SONG_ID);
+  useSongs.setState({ opened: openedWith(sample) });
 }

@@ -1,0 +1,121 @@
+import type { TFunction } from "i18next";
+import { useEffect, useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { FlatList, StyleSheet } from "react-native";
+import { ActionRow } from "@/components/ActionRow";
+import { Button } from "@/components/ui/Button";
+import { ConfirmSheet } from "@/components/ui/ConfirmSheet";
+import { EmptyState } from "@/components/ui/EmptyState";
+import { Sheet } from "@/components/ui/Sheet";
+import { joinFacts, setlistName } from "@/hooks/setlistWords";
+import { useDateLocale } from "@/hooks/useDateLocale";
+import { formatDay } from "@/lib/language/days";
+import { daysLeft, KEPT_DAYS, newestFirst, type Deleted } from "@/lib/songbook/deleted";
+import { announce } from "@/stores/notices";
+import {
+  emptyDeleted,
+  isStillDeleted,
+  loadDeleted,
+  restoreSetlist,
+  restoreSong,
+  useDeleted,
+} from "@/stores/recentlyDeleted";
+import { guardNextTap } from "@/stores/tapGuard";
+import { GUTTER } from "@/themes/metrics";
+
+function titleOf(item: Deleted, t: TFunction): string {
+  return "song" in item ? item.song.title : setlistName(item.setlist, t);
+}
+
+interface RecentlyDeletedSheetProps {
+  /** The free limit has blocked a restore. */
+  onOverLimit: (songId: string) => void;
+  onClose: () => void;
+}
+
+export function RecentlyDeletedSheet({
+  onOverLimit,
+  onClose,
+}: RecentlyDeletedSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const dateLocale = useDateLocale();
+  const copies = useDeleted();
+  const [now] = useState(() => new Date());
+  const [emptying, setEmptying] = useState(false);
+  useEffect(() => void loadDeleted(), []);
+  const items = newestFirst(Object.values(copies)).filter(
+    (item) => isStillDeleted(item) && daysLeft(item, now) > 0,
+  );
+
+  function detailOf(item: Deleted): string {
+    const parts =
+      "song" in item
+        ? [t("backup.kind.song"), item.song.artist]
+        : [
+            t("backup.kind.setlist"),
+            item.setlist.date && formatDay(item.setlist.date, dateLocale, "short"),
+          ];
+    return joinFacts(...parts, t("backup.deleted.daysLeft", { count: daysLeft(item, now) }));
+  }
+
+  async function restore(item: Deleted): Promise<void> {
+    guardNextTap();
+    if (!("song" in item)) await restoreSetlist(item.id);
+    else if ((await restoreSong(item.id)) === "overLimit") return onOverLimit(item.id);
+    if (!isStillDeleted(item))
+      announce(
+        (words) => words("backup.deleted.restored", { title: titleOf(item, words) }),
+        "info",
+        { topic: "restored" },
+      );
+  }
+
+  if (emptying) {
+    return (
+      <ConfirmSheet
+        title={t("backup.deleted.emptyTitle")}
+        message={t("backup.deleted.emptyMessage")}
+        action={t("backup.deleted.empty")}
+        onCancel={() => setEmptying(false)}
+        onConfirm={() => {
+          setEmptying(false);
+          void emptyDeleted();
+        }}
+      />
+    );
+  }
+  return (
+    <Sheet tall title={t("backup.deleted.title")} onClose={onClose}>
+      {items.length === 0 ? (
+        <EmptyState
+          icon="trash"
+          title={t("backup.deleted.nothing")}
+          hint={t("backup.deleted.hint", { days: KEPT_DAYS })}
+        />
+      ) : (
+        <FlatList
+          data={items}
+          contentContainerStyle={styles.rows}
+          renderItem={({ item }) => (
+            <ActionRow title={titleOf(item, t)} detail={detailOf(item)}>
+              <Button label={t("backup.deleted.restore")} onPress={() => void restore(item)} />
+            </ActionRow>
+          )}
+          ListFooterComponent={
+            <Button
+              kind="danger"
+              label={t("backup.deleted.empty")}
+              style={styles.empty}
+              onPress={() => setEmptying(true)}
+            />
+          }
+        />
+      )}
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  rows: { padding: GUTTER, gap: 8 },
+  empty: { marginTop: GUTTER, alignSelf: "center" },
+});

@@ -1,0 +1,72 @@
+import type { TFunction } from "i18next";
+import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { ActionRow } from "@/components/ActionRow";
+import { AppText } from "@/components/ui/AppText";
+import { Button } from "@/components/ui/Button";
+import { ConfirmSheet } from "@/components/ui/ConfirmSheet";
+import { Sheet } from "@/components/ui/Sheet";
+import type { Unreadable } from "@/services/documents";
+import { pickAndImport } from "@/stores/importing";
+import { removeUnreadableSetlist, removeUnreadableSong } from "@/stores/recentlyDeleted";
+
+export type UnreadableItem = Unreadable & { kind: "song" | "setlist" };
+
+export function unreadableName({ title, kind }: UnreadableItem, t: TFunction): string {
+  return title || t(kind === "song" ? "backup.unreadable.unknownSong" : "setlists.untitled");
+}
+
+interface UnreadableSheetProps {
+  items: UnreadableItem[];
+  onClose: () => void;
+}
+
+/** Names what cannot be read, and offers the two ways out: an import that replaces it, or removing it. */
+export function UnreadableSheet({ items, onClose }: UnreadableSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const [removing, setRemoving] = useState<UnreadableItem | null>(null);
+  if (removing) {
+    const remove = removing.kind === "song" ? removeUnreadableSong : removeUnreadableSetlist;
+    return (
+      <ConfirmSheet
+        title={t("backup.unreadable.removeTitle", { title: unreadableName(removing, t) })}
+        message={t(`backup.unreadable.removeMessage.${removing.kind}`)}
+        action={t("backup.unreadable.remove")}
+        onCancel={() => setRemoving(null)}
+        onConfirm={() => {
+          setRemoving(null);
+          void remove(removing.id);
+        }}
+      />
+    );
+  }
+  return (
+    <Sheet title={t("backup.unreadable.title")} onClose={onClose}>
+      <AppText>{t("backup.unreadable.hint")}</AppText>
+      <Button
+        kind="primary"
+        icon="import"
+        label={t("songs.import")}
+        onPress={() => {
+          onClose();
+          void pickAndImport();
+        }}
+      />
+      {items.map((item) => (
+        <ActionRow
+          key={item.id}
+          title={unreadableName(item, t)}
+          detail={`${t(`backup.kind.${item.kind}`)} · ${t(`backup.unreadable.${item.problem}`)}`}
+        >
+          {item.problem === "damaged" && (
+            <Button
+              kind="danger"
+              label={t("backup.unreadable.remove")}
+              onPress={() => setRemoving(item)}
+            />
+          )}
+        </ActionRow>
+      ))}
+    </Sheet>
+  );
+}
