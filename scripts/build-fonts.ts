@@ -1,11 +1,11 @@
 /**
  * Writes assets/fonts and the widths that the chart's layout reads. Each font is Atkinson
- * Hyperlegible with the music signs added, and with no kerning or ligatures, so that a text is
+ * Hyperlegible with the music signs added, a plain zero, and no kerning or ligatures, so that a text is
  * exactly as wide as the sum of its characters on every platform.
  */
 import { readFileSync, writeFileSync } from "node:fs";
 import { Font, Glyph, parse, Path } from "opentype.js";
-import { musicSigns } from "./music-signs";
+import { musicSigns, plainZero } from "./music-signs";
 
 const NEXT = "atkinson-hyperlegible-next/$/AtkinsonHyperlegibleNext_$.ttf";
 const MONO = "atkinson-hyperlegible-mono/$/AtkinsonHyperlegibleMono_$.ttf";
@@ -49,6 +49,8 @@ const widths: Record<string, Record<number, string>> = {};
 for (const { face, name, source, weight, stem } of BUILT) {
   const original = load(source, weight);
   const fixedWidth = source === MONO ? (original.charToGlyph("0").advanceWidth ?? null) : null;
+  const zero = original.charToGlyph("0");
+  zero.path = plainZero(zero.path, original.tables.post?.italicAngle ?? 0);
   const glyphs = [...charactersOf(original), ...musicSigns(stem, fixedWidth)];
   const font = new Font({
     familyName: `Songbook ${name}`,

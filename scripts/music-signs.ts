@@ -92,3 +92,50 @@ export function musicSigns(stem: number, fixedWidth: number | null): Glyph[] {
       return new Glyph({ name, unicode, path, advanceWidth: fixedWidth ?? width });
     });
 }
+
+/** The points that a path's curves pass through, for each of its contours. */
+function contoursOf({ commands }: Path): Point[][] {
+  const contours: Point[][] = [];
+  for (const command of commands) {
+    if (command.type === "M") contours.push([]);
+    if (command.type !== "Z") contours.at(-1)?.push([command.x, command.y]);
+  }
+  return contours;
+}
+
+/**
+ * The source fonts slash their zero, which a musician reads as the half-diminished sign. This keeps
+ * its outline, and in place of the two counters draws one: the outline again, smaller and reversed.
+ */
+export function plainZero(slashed: Path, italicAngle: number): Path {
+  const slant = Math.tan((-italicAngle * Math.PI) / 180);
+  const [outside = [], ...counters] = contoursOf(slashed);
+  const spanOf = (points: Point[], along: (point: Point) => number): [number, number] => {
+    const [low, high] = [Math.min(...points.map(along)), Math.max(...points.map(along))];
+    return [(low + high) / 2, high - low];
+  };
+  const shrinker = (along: (point: Point) => number): ((point: Point) => number) => {
+    const [middle, outer] = spanOf(outside, along);
+    const [, inner] = spanOf(counters.flat(), along);
+    return (point) => middle + ((along(point) - middle) * inner) / outer;
+  };
+  const [shrinkAcross, shrinkUp] = [shrinker(([x, y]) => x - slant * y), shrinker(([, y]) => y)];
+  const inside = (point: Point): Point => [
+    Math.round(shrinkAcross(point) + slant * shrinkUp(point)),
+    Math.round(shrinkUp(point)),
+  ];
+
+  const path = new Path();
+  const end = slashed.commands.findIndex(({ type }) => type === "Z");
+  const commands = slashed.commands.slice(0, end);
+  path.extend([...commands, { type: "Z" }]);
+  path.moveTo(...inside(outside.at(-1) as Point));
+  for (let index = commands.length - 1; index > 0; index--) {
+    const command = commands[index];
+    const to = inside(outside[index - 1] as Point);
+    if (command?.type === "Q") path.quadTo(...inside([command.x1, command.y1]), ...to);
+    else path.lineTo(...to);
+  }
+  path.close();
+  return path;
+}

@@ -1,6 +1,7 @@
 import { mayBreakAt, SPACE, splitsWord } from "./breakRules";
 import type { MeasuredLine } from "./measureLine";
 import { toPixels } from "./measurer";
+import { partsJapaneseWord } from "./phrasing";
 import type { Cell } from "./rows";
 import type { RowStyle } from "./rowStyle";
 
@@ -80,7 +81,7 @@ function findPoints(line: MeasuredLine, style: RowStyle, withForced: boolean): B
       }
       const hyphenWidth = forced && splitsWord(text, offset) ? style.hyphenWidth : 0;
       const wordsEnd = toPixels(inked, size) + hyphenWidth;
-      const wordsResume = toPixels(distance, size);
+      const wordsResume = inside ? ((distance * size + 999) / 1000) | 0 : textWidth;
       points.push({
         cell: index,
         offset,
@@ -133,12 +134,21 @@ function withForcedPoints(line: MeasuredLine, style: RowStyle): BreakPoint[] {
   return kept;
 }
 
+function neighboursFit(points: BreakPoint[], room: number): boolean {
+  for (let index = 1; index < points.length; index++) {
+    if (widthBetween(points[index - 1] as BreakPoint, points[index] as BreakPoint) > room) {
+      return false;
+    }
+  }
+  return true;
+}
+
 /** Where a line may break, from its start to its end. What lies between two neighbours fits a row. */
 export function breakPointsOf(line: MeasuredLine, style: RowStyle): BreakPoint[] {
   const points = findPoints(line, style, false);
-  for (let index = 1; index < points.length; index++) {
-    const width = widthBetween(points[index - 1] as BreakPoint, points[index] as BreakPoint);
-    if (width > style.room) return withForcedPoints(line, style);
+  if (line.japanese) {
+    const betweenPhrases = points.filter(({ offset }) => !partsJapaneseWord(line.text, offset));
+    if (neighboursFit(betweenPhrases, style.room)) return betweenPhrases;
   }
-  return points;
+  return neighboursFit(points, style.room) ? points : withForcedPoints(line, style);
 }

@@ -13,15 +13,15 @@ import {
 } from "./proportions";
 import type { ChartLayout, LayoutOptions } from "./rows";
 
-export const SMALLEST_READABLE = 15;
+const SMALLEST_READABLE = 15;
 const MOST_COLUMNS = 3;
 /** In ems. A narrower column would wrap every line several times, and a lower one hold one stanza. */
 const NARROWEST_COLUMN = 13;
 const LOWEST_COLUMN = 8;
 /** In ems. Fit never grows a short song until its lines wrap to single words. */
 const NARROWEST_FIT = 10;
-/** A song's lines fit a column when no more than this share of them wrap in it. */
-const MOST_WRAPPED = 0.5;
+/** The share of a song's lines that may wrap, by the number of columns. A third saves less than a second. */
+const MOST_WRAPPED: Record<number, number> = { 2: 0.5, 3: 0.25 };
 const LINES_SAMPLED = 120;
 /** In ems. No line is lower than this, and in square ems, no text takes less for each character. */
 const LOWEST_LINE = 0.6;
@@ -77,7 +77,8 @@ function columnsThatFit({ lines }: Chart, screen: ScreenOptions, size: number): 
     });
   const wrappedIn = (count: number): number =>
     widths.filter((width) => width > columnWidth(screen.width, count)).length;
-  while (columns > 1 && wrappedIn(columns) > widths.length * MOST_WRAPPED) columns--;
+  while (columns > 1 && wrappedIn(columns) > widths.length * (MOST_WRAPPED[columns] ?? 0))
+    columns--;
   return columns;
 }
 

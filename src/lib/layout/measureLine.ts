@@ -10,6 +10,8 @@ import { symbolWidth, wordsOf } from "./symbols";
 /** A line's cells as if it were one endless row. */
 export interface MeasuredLine {
   text: string;
+  /** Where `text` ends, but for spaces. */
+  wordsEnd: number;
   japanese: boolean;
   cells: Cell[];
   width: number;
@@ -125,5 +127,5 @@ export function measureLine(
     }
     width += cell.width;
   }
-  return { text, japanese, cells, width };
+  return { text, wordsEnd: text.trimEnd().length, japanese, cells, width };
 }

@@ -8,7 +8,8 @@ import type { MeasuredLine } from "./measureLine";
 const COST = {
   sentenceEnd: -0.32,
   comma: -0.28,
-  wideSpace: -0.12,
+  wideSpace: -0.2,
+  atJapaneseChord: -0.1,
   wordSpace: 0,
   afterShortWord: 0.03,
   afterParticle: 0.15,
@@ -20,9 +21,12 @@ const COST = {
 };
 
 const SENTENCE_ENDS = ".!?;:…—–/。！？";
-const COMMAS = ",、，)）」』";
+const COMMAS = ",、，";
+/** Japanese gives a kanji's reading in brackets, inside a phrase: "主(しゅ)よ". */
+const CLOSING_BRACKETS = ")）」』";
 const CLOSING_QUOTES = `"”’»`;
 const PARTICLES = "はがにでともへのてやば";
+const OPEN_READING = /[(（][ぁ-ん]+$/;
 const POLITE_PREFIXES = "おごみ";
 const LAST_TWO_WORDS = /\p{L}\S* +[^\p{L}]*\p{L}\S*[^\p{L}]*$/u;
 /** Enough of a line's end to hold its last two words. */
@@ -35,6 +39,7 @@ const TAIL_LENGTH = 40;
 function japaneseCost(text: string, offset: number): number {
   const [before, after] = [text.charAt(offset - 1), text.charAt(offset)];
   const [beforeCode, afterCode] = [before.charCodeAt(0), after.charCodeAt(0)];
+  if (OPEN_READING.test(text.slice(Math.max(0, offset - 6), offset))) return COST.insideWord;
   if (before === "を" || "「『（".includes(after)) return COST.wordSpace;
   if (!isHiragana(beforeCode)) {
     const scriptChanges = isKatakana(beforeCode) !== isKatakana(afterCode);
@@ -47,6 +52,14 @@ function japaneseCost(text: string, offset: number): number {
   return isHiragana(text.charCodeAt(offset - 2)) ? COST.betweenScripts : COST.afterParticle;
 }
 
+/** Whether a break at `offset` falls inside a Japanese word, as far as can be told: "終|電", "呼|んで". */
+export function partsJapaneseWord(text: string, offset: number): boolean {
+  if (offset === 0 || offset === text.length) return false;
+  const before = text.charAt(offset - 1);
+  if (` ${SENTENCE_ENDS}${COMMAS}`.includes(before)) return false;
+  return japaneseCost(text, offset) === COST.insideWord;
+}
+
 /** Where the last word but one starts. A break after it leaves a word alone in the last row. */
 export function lastButOneWord({ text, japanese }: MeasuredLine): number {
   const tailStart = Math.max(0, text.length - TAIL_LENGTH);
@@ -54,20 +67,30 @@ export function lastButOneWord({ text, japanese }: MeasuredLine): number {
   return found < 0 ? text.length : tailStart + found;
 }
 
-/** The cost of starting a row at `offset`. `lastPair` is the line's `lastButOneWord`. */
-export function breakCost(line: MeasuredLine, offset: number, lastPair: number): number {
-  const { text, japanese } = line;
+/** The cost of starting a row at a point. `lastPair` is the line's `lastButOneWord`. */
+export function breakCost(
+  line: MeasuredLine,
+  point: { cell: number; offset: number },
+  lastPair: number,
+): number {
+  const { text, japanese, cells } = line;
+  const { cell, offset } = point;
   let end = offset;
   while (text.charCodeAt(end - 1) === SPACE) end--;
-  if (end === 0 || text.slice(offset).trim() === "") return COST.chordsAlone;
+  if (end === 0 || offset >= line.wordsEnd) return COST.chordsAlone;
   if (offset > lastPair) return COST.loneLastWord;
 
   const last = text.charAt(CLOSING_QUOTES.includes(text.charAt(end - 1)) ? end - 2 : end - 1);
   const wordStart = text.lastIndexOf(" ", end - 1) + 1;
   const lone = wordStart === 0 && !japanese ? COST.loneFirstWord : 0;
   if (SENTENCE_ENDS.includes(last)) return lone + COST.sentenceEnd;
-  if (COMMAS.includes(last)) return lone + COST.comma;
-  if (japanese) return end < offset ? COST.wideSpace : japaneseCost(text, offset);
+  if (COMMAS.includes(last) || (end < offset && CLOSING_BRACKETS.includes(last))) {
+    return lone + COST.comma;
+  }
+  if (japanese) {
+    const atChord = cells[cell + 1]?.start === offset ? COST.atJapaneseChord : 0;
+    return atChord + (end < offset ? COST.wideSpace : japaneseCost(text, offset));
+  }
   if (offset - end > 1) return lone + COST.wideSpace;
   // "the", "of" and "y" lean on the word after them.
   return lone + (end - wordStart <= 3 ? COST.afterShortWord : COST.wordSpace);

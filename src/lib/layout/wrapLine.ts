@@ -48,7 +48,7 @@ function breakByPhrases(line: MeasuredLine, points: BreakPoint[], style: RowStyl
     for (let to = best; to < last && fitsRow(points, from, to, style); to++) {
       const point = points[to] as BreakPoint;
       const unevenness = Math.abs(widthBetween(start, point) - share) / (2 * share);
-      const cost = unevenness + breakCost(line, point.offset, lastPair);
+      const cost = unevenness + breakCost(line, point, lastPair);
       if (cost < least) {
         least = cost;
         best = to;
@@ -133,7 +133,7 @@ function cellsBetween({ text, cells }: MeasuredLine, from: BreakPoint, to: Break
 export function wrapLine(line: MeasuredLine, style: RowStyle): LinePart[] {
   if (line.width <= style.room) return [{ cells: line.cells, indent: 0, offset: 0 }];
   const points = breakPointsOf(line, style);
-  const hasBars = style.kind === "bars" || line.text.includes("|") || line.text.trim() === "";
+  const hasBars = style.kind === "bars" || line.text.includes("|") || line.wordsEnd === 0;
   const ends =
     (hasBars ? breakByBars(line, points, style) : null) ?? breakByPhrases(line, points, style);
   return ends.map((to, index) => {

@@ -50,21 +50,22 @@ function stavesOf(lines: string[], mostLines: number): Stave[] {
 }
 
 /**
- * The column after `start`, and up to `limit`, where a stave is best cut: after a bar line, else
- * where no fret number or word is parted.
+ * The column after `start`, and up to `limit`, where a stave of this length is best cut: after a bar
+ * line, else near an even share of it, where no fret number or word is parted.
  */
-function chooseCut(lines: string[], strings: string[], start: number, limit: number): number {
-  const partsNothing = (column: number): boolean =>
-    lines.every((line) => /^[ |-]?$/.test(line.charAt(column - 1)) || column >= line.length);
+function chooseCut(lines: string[], length: number, start: number, limit: number): number {
+  const strings = lines.filter(isString);
   const followsBar = (column: number): boolean =>
-    strings.filter((line) => line.charAt(column - 1) === "|" && line.charAt(column) !== "|")
-      .length >
+    strings.filter((line) => line[column - 1] === "|" && line[column] !== "|").length >
     strings.length / 2;
+  const partsNothing = (column: number): boolean =>
+    lines.every((line) => column >= line.length || " -|".includes(line.charAt(column - 1)));
   // A cut close to the start would leave a scrap of a row.
   const earliest = start + Math.ceil((limit - start) / 4);
-  for (const isGood of [followsBar, partsNothing]) {
-    for (let column = limit; column >= earliest; column--) if (isGood(column)) return column;
-  }
+  for (let column = limit; column >= earliest; column--) if (followsBar(column)) return column;
+  const even = start + Math.ceil((length - start) / Math.ceil((length - start) / (limit - start)));
+  for (let column = even; column <= limit; column++) if (partsNothing(column)) return column;
+  for (let column = even; column >= earliest; column--) if (partsNothing(column)) return column;
   return limit;
 }
 
@@ -89,7 +90,7 @@ function cutStave({ lines }: Stave, style: RowStyle): { column: number; texts: s
     let used = (named ? nameWidth : 0) + columnWidth(start);
     let limit = start + 1;
     while (limit < length && (used += columnWidth(limit)) <= room) limit++;
-    const end = limit < length ? chooseCut(lines, strings, start, limit) : limit;
+    const end = limit < length ? chooseCut(lines, length, start, limit) : limit;
     const texts = lines.map((line, index) => (named ? names[index] : "") + line.slice(start, end));
     pieces.push({ column: start, texts });
     start = end;

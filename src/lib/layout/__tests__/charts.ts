@@ -43,3 +43,11 @@ export const verses = (count) =>
     (_, index) =>
       `Verse ${index + 1}:\n[G]Lanterns on the [C]water, all the [D]way back home\n[Em]Row it [C]slow`,
   ).join("\n\n");
+
+export const screenOf = (width, height) => ({
+  width,
+  height,
+  oneColumn: false,
+  words: WORDS,
+  measurer: bundledFonts,
+});

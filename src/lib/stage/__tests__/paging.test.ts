@@ -1,8 +1,13 @@
 import fc from "fast-check";
-import { layoutFrom, verses } from "@/lib/layout/__tests__/charts";
-import { rowOf } from "@/lib/layout/places";
+import { chartFrom, layoutFrom, screenOf, verses } from "@/lib/layout/__tests__/charts";
+import { rowIndexOf } from "@/lib/layout/findRows";
+import { layOutForScreen } from "@/lib/layout/layOutForScreen";
+import { bottomOf } from "@/lib/layout/rows";
 import { bookmarkAt, END, positionOf, START } from "../bookmark";
-import { pageAfter, pageBefore, showsTheEnd, showsTheStart } from "../paging";
+import { pageAfter, pageBefore, rowsOnScreen } from "../paging";
+import { placeWholeRows } from "../placeRows";
+
+const inColumns = layOutForScreen(chartFrom(verses(30)), screenOf(1148, 680), 22);
 
 it("turns 85% of the viewport", () => {
   const layout = layoutFrom(verses(20));
@@ -10,40 +15,77 @@ it("turns 85% of the viewport", () => {
   expect(pageBefore(layout, { top: 1000, height: 700 })).toBe(405);
 });
 
-it("shows every line whole on the way down, and on the way up", () => {
-  const screens = fc.record({
-    size: fc.integer({ min: 18, max: 66 }),
-    height: fc.integer({ min: 190, max: 900 }),
-  });
-  fc.assert(
-    fc.property(screens, ({ size, height }) => {
-      const layout = layoutFrom(verses(6), { size });
-      const unseen = (tops) =>
-        layout.rows.filter(
-          (row) =>
-            row.kind !== "gap" &&
-            !tops.some((top) => row.top >= top - 1 && row.top + row.height <= top + height + 1),
-        );
-      const down = [0];
-      while (!showsTheEnd(layout, { top: down.at(-1), height })) {
-        down.push(pageAfter(layout, { top: down.at(-1), height }));
-      }
-      const up = [Math.max(0, layout.height - height)];
-      while (!showsTheStart({ top: up.at(-1), height }))
-        up.push(pageBefore(layout, { top: up.at(-1), height }));
-      expect([unseen(down), unseen(up)]).toEqual([[], []]);
-    }),
-  );
+it("turns about 85% of what columns show, so that one page's last stanza leads the next", () => {
+  const first = rowsOnScreen(inColumns, { top: 0, height: 680 });
+  const top = pageAfter(inColumns, { top: 0, height: 680 });
+  const [second] = rowsOnScreen(inColumns, { top, height: 680 });
+  expect(second.first / first.at(-1).end).toBeCloseTo(0.85, 1);
+  expect(inColumns.rows[second.first].kind).toBe("label");
+  expect(pageBefore(inColumns, { top, height: 680 })).toBe(0);
 });
 
-it("keeps the line being read in place from one layout to another", () => {
-  const [small, large] = [
-    layoutFrom(verses(20)),
-    layoutFrom(verses(20), { size: 40, width: 700, transpose: 1 }),
-  ];
-  const bookmark = bookmarkAt(small, 1234);
-  const y = positionOf(large, bookmark, 99_999);
-  expect(rowOf(large, bookmark).line).toBe(rowOf(small, bookmark).line);
-  expect(rowOf(large, bookmark).top - y).toBe(rowOf(small, bookmark).top - 1234);
-  expect([positionOf(large, START, 500), positionOf(large, END, 500)]).toEqual([0, 500]);
+it("shows every row whole and in order, both ways, in any number of columns", () => {
+  const stanza = fc.constantFrom(
+    verses(1),
+    "[G]Row it [C]slow\n[D]Row it home",
+    "{soc}\n[C]Carry me [G]home\n{eoc}",
+    "{c: Softly}\nplain words",
+    `Bridge:\n${"[Am]round and ".repeat(25)}`,
+    `{sot}\n${`e|${"--0--2--|".repeat(9)}\n`.repeat(6)}{eot}`,
+  );
+  const cases = fc.record({
+    text: fc
+      .array(stanza, { minLength: 1, maxLength: 16, size: "max" })
+      .map((all) => all.join("\n\n")),
+    size: fc.oneof(fc.integer({ min: 18, max: 30 }), fc.integer({ min: 18, max: 66 })),
+    width: fc.integer({ min: 288, max: 1400 }),
+    height: fc.integer({ min: 99, max: 900 }),
+    shift: fc.constantFrom(0, 2),
+  });
+  const columnsTried = new Set();
+  fc.assert(
+    fc.property(cases, ({ text, size, width, height, shift }) => {
+      const chart = chartFrom(text, shift);
+      const layout = layOutForScreen(chart, screenOf(width, height), size);
+      columnsTried.add(layout.columns);
+      const inked = layout.rows.filter((row) => row.kind !== "gap");
+
+      function screensFrom(start, turn) {
+        const screens = [];
+        for (let top = start; top !== null; top = turn(layout, { top, height })) {
+          const placed = placeWholeRows(layout, chart, { top, height });
+          const scrolled = layout.columns === 1 ? top : 0;
+          const cutOff = placed.filter(
+            ({ row, left, top: y }) =>
+              y < scrolled - 1 ||
+              y + bottomOf(row) - row.top > scrolled + height + 1 ||
+              left + layout.width > width,
+          );
+          expect(cutOff).toEqual([]);
+          screens.push(placed.map(({ row }) => row).filter((row) => row.kind !== "gap"));
+        }
+        return screens;
+      }
+
+      const end = positionOf(layout, END, height, Math.max(0, layout.height - height));
+      for (const screens of [screensFrom(0, pageAfter), screensFrom(end, pageBefore).reverse()]) {
+        expect([...new Set(screens.flat())].map(({ top }) => top)).toEqual(
+          inked.map(({ top }) => top),
+        );
+      }
+    }),
+    { numRuns: 120, seed: 12 },
+  );
+  expect([...columnsTried].sort()).toEqual([1, 2, 3]);
+});
+
+it("keeps the line being read from one layout to another, through columns too", () => {
+  const small = layoutFrom(verses(30));
+  const large = layoutFrom(verses(30), { size: 40, width: 700, transpose: 1 });
+  const bookmark = JSON.parse(JSON.stringify(bookmarkAt(small, 1234)));
+  const rowIn = (layout) => layout.rows[rowIndexOf(layout, bookmark)];
+  expect(rowIn(large).line).toBe(rowIn(small).line);
+  expect(rowIn(large).top - positionOf(large, bookmark, 700, 99_999)).toBe(rowIn(small).top - 1234);
+  expect(bookmarkAt(inColumns, positionOf(inColumns, bookmark, 680, 0)).line).toBe(bookmark.line);
+  expect([START, END].map((end) => positionOf(large, end, 700, 500))).toEqual([0, 500]);
 });
