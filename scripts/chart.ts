@@ -2,10 +2,16 @@ import { createReadStream, statSync } from "node:fs";
 import { basename } from "node:path";
 import { buffer } from "node:stream/consumers";
 import * as v from "valibot";
-import { overrideFor } from "@/lib/chart/keyAndCapo";
+import { entryKeys } from "@/lib/chart/keyAndCapo";
 import { chartOf, putSongInKey, type SongInKey } from "@/lib/chart/songInKey";
 import { TRANSPOSE_STEPS } from "@/lib/model/perfState";
-import { CAPO_FRET, integerWithin, type Range, type SongFields } from "@/lib/model/song";
+import {
+  CAPO_FRET,
+  integerWithin,
+  numberWithin,
+  type Range,
+  type SongFields,
+} from "@/lib/model/song";
 import { keyName, readKey } from "@/lib/music/key";
 import { NAMING_SYSTEMS, PARTS, SPELLINGS } from "@/lib/music/notation";
 import type {
@@ -18,7 +24,11 @@ import type {
 import { FAILURE_LIMITS } from "@/lib/transfer/importFailure";
 import { readAndImport } from "@/lib/transfer/importFile";
 import english from "@/locales/en/importing.json";
+import { chartScreen } from "./chartScreen";
 import { chartText } from "./chartText";
+
+const LYRIC_SIZE = 22;
+const LYRIC_SIZES: Range = { min: 8, max: 200 };
 
 const USAGE = `Usage: npm run -s chart -- [options] FILE...
 Prints each song as the stage shows it, as one line of JSON.
@@ -27,7 +37,9 @@ Prints each song as the stage shows it, as one line of JSON.
   --capo N        a fret from ${CAPO_FRET.min} to ${CAPO_FRET.max} (default: the song's own)
   --spelling S    ${SPELLINGS.join(" | ")}
   --names S       ${NAMING_SYSTEMS.join(" | ")}
-  --part S        ${PARTS.join(" | ")}`;
+  --part S        ${PARTS.join(" | ")}
+  --screen WxH    the chart's area in pixels; adds "rows" and "presses"
+  --size N        the lyrics' size in pixels, with --screen (default: ${LYRIC_SIZE})`;
 
 function wholeNumber(range: Range): v.GenericSchema<string, number> {
   return v.pipe(v.string(), v.nonEmpty(), v.transform(Number), integerWithin(range));
@@ -39,6 +51,17 @@ const optionsSchema = v.strictObject({
   spelling: v.optional(v.picklist(SPELLINGS), "key"),
   names: v.optional(v.picklist(NAMING_SYSTEMS), "written"),
   part: v.optional(v.picklist(PARTS), "guitar"),
+  screen: v.optional(
+    v.pipe(
+      v.string(),
+      v.regex(/^[1-9]\d{1,3}x[1-9]\d{1,3}$/),
+      v.transform((area) => ({ width: parseInt(area), height: Number(area.split("x")[1]) })),
+    ),
+  ),
+  size: v.optional(
+    v.pipe(v.string(), v.transform(Number), numberWithin(LYRIC_SIZES)),
+    String(LYRIC_SIZE),
+  ),
 });
 type Options = v.InferOutput<typeof optionsSchema>;
 
@@ -83,6 +106,7 @@ function describeSong(imported: ImportedSong, options: Options): object {
     tempo: tempoBpm,
     duration: durationSec,
     ...chartText(chart),
+    ...(options.screen && chartScreen(chart, options.screen, options.size)),
   };
 }
 
@@ -97,12 +121,10 @@ function describeSetlist(
     const song = entry.kind === "song" && songs.get(entry.songId);
     if (!song) return [];
     const wanted = readKey(entry.soundsIn ?? "");
-    const keyOverride = wanted
-      ? overrideFor(inKey(song, null, unshifted).keyAndCapo, wanted)
-      : entry.keyOverride;
+    const keys = wanted && entryKeys(wanted, song.remembered?.transpose ?? 0);
     return {
       title: song.song.title,
-      ...describeKey(inKey(song, { ...entry, keyOverride }, unshifted)),
+      ...describeKey(inKey(song, { ...entry, ...keys }, unshifted)),
     };
   });
   return { setlist: setlist.name, date: setlist.date, entries };

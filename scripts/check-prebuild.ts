@@ -120,6 +120,59 @@ function checkText(project: string): void {
   console.log("Text runs left to right, and the Japanese fonts are part of both apps.");
 }
 
+/** A .cho file has no type of its own on Android, where it arrives as "application/octet-stream". */
+function checkIncomingOnAndroid(project: string): void {
+  const sources = join(project, "android/app/src/main");
+  const manifest = read(sources, "AndroidManifest.xml");
+  const filters = captures(manifest, /<intent-filter(.*?)<\/intent-filter>/gs);
+  for (const action of ["VIEW", "SEND", "SEND_MULTIPLE"]) {
+    const filter = filters.find((one) => one.includes(`.${action}"`) && one.includes("mimeType"));
+    const types = captures(filter ?? "", /android:mimeType="([^"]+)"/g);
+    for (const type of [
+      "text/*",
+      "application/xml",
+      "application/zip",
+      "application/octet-stream",
+    ]) {
+      assert.ok(types.includes(type), `${action} does not take ${type}.`);
+    }
+    const schemes = captures(filter ?? "", /android:scheme="([^"]+)"/g);
+    // The development client adds its own scheme to every filter that has one.
+    const ours = schemes.filter((scheme) => !scheme.startsWith("exp+"));
+    assert.deepEqual(ours, action === "VIEW" ? ["content"] : []);
+  }
+  assert.match(manifest, /android:launchMode="singleTask"/);
+  assert.match(read(sources, "res/values/strings.xml"), /name="share_into_scheme"/);
+  const activity = read(sources, "java/app/chordchart/songbook/MainActivity.kt");
+  assert.match(activity, /markSharedTextFile\(intent\)\s*super\.onNewIntent/);
+  assert.match(activity, /LAUNCHED_FROM_HISTORY.*markSharedTextFile\(intent\).*super\.onCreate/s);
+  console.log("Android: files can be opened with the app, and shared to it.");
+}
+
+/** The app reads the copy that iOS puts in its Inbox, so files must not be opened in place. */
+function checkIncomingOnIos(project: string): void {
+  const folder = join(project, "ios/ChordChartSongbook");
+  const plist = read(folder, "Info.plist");
+  const listedUnder = (key: string): string[] =>
+    captures(plist, new RegExp(`<key>${key}</key>(.*?)</array>`, "gs")).flatMap((list) =>
+      captures(list, /<string>([^<]+)</g),
+    );
+  const opened = listedUnder("LSItemContentTypes");
+  const declared = captures(plist, /UTTypeIdentifier<\/key>\s*<string>([^<]+)</g);
+  for (const type of [...declared, "public.plain-text", "public.xml", "public.zip-archive"]) {
+    assert.ok(opened.includes(type), `iOS does not offer the app for ${type}.`);
+  }
+  for (const extension of ["cho", "chopro", "chordpro", "onsong", "sbp", "sbpbackup"]) {
+    assert.ok(
+      listedUnder("public.filename-extension").includes(extension),
+      `No type has .${extension}.`,
+    );
+  }
+  assert.match(plist, /LSSupportsOpeningDocumentsInPlace<\/key>\s*<false/);
+  assert.doesNotMatch(read(folder, "ChordChartSongbook.entitlements"), /<key>/);
+  console.log("iOS: files can be opened with the app, which has no entitlement.");
+}
+
 inTemporaryFolder((project) => {
   for (const input of INPUTS) cpSync(input, join(project, input), { recursive: true });
   symlinkSync(resolve("node_modules"), join(project, "node_modules"));
@@ -129,4 +182,6 @@ inTemporaryFolder((project) => {
   checkIos(project);
   checkSceneLifeCycle(project);
   checkText(project);
+  checkIncomingOnAndroid(project);
+  checkIncomingOnIos(project);
 });

@@ -1,11 +1,10 @@
 import { create } from "zustand";
 import { lyricsOf, type Lyrics } from "@/lib/songbook/searchSongs";
+import { createPacer } from "@/services/pacing";
 import { songDocuments, useSongs, type SongSummary } from "./songs";
 
-/** Reading pauses this often, so that typing and the stage stay smooth. */
-const PAUSE_EVERY_MS = 12;
-/** While reading goes on, an open search shows what has been found this often. */
-const PUBLISH_EVERY_MS = 400;
+/** While reading goes on, an open search is brought up to date after this many songs. */
+const SONGS_PER_UPDATE = 200;
 
 /** A save replaces the song's summary, so the words of an edited song are read again. */
 const lyricsBySong = new WeakMap<SongSummary, Lyrics>();
@@ -26,7 +25,7 @@ function unreadSongs(): SongSummary[] {
   return useSongs.getState().summaries.filter((song) => !lyricsBySong.has(song));
 }
 
-async function readSongsLyrics(song: SongSummary): Promise<void> {
+async function readLyricsOf(song: SongSummary): Promise<void> {
   const stored = await songDocuments.read(song.id);
   const text = "document" in stored ? stored.document : { body: "", germanNames: null };
   lyricsBySong.set(song, lyricsOf(text));
@@ -36,18 +35,13 @@ async function readSongsLyrics(song: SongSummary): Promise<void> {
 export async function readLyrics(): Promise<void> {
   if (useLyrics.getState().reading || unreadSongs().length === 0) return;
   useLyrics.setState({ reading: true });
-  let pausedAt = performance.now();
-  let publishedAt = pausedAt;
+  const pace = createPacer();
   for (let songs = unreadSongs(); songs.length > 0; songs = unreadSongs()) {
-    for (const song of songs) {
-      await readSongsLyrics(song);
-      if (performance.now() - pausedAt < PAUSE_EVERY_MS) continue;
-      await new Promise((resume) => setTimeout(resume));
-      pausedAt = performance.now();
-      if (pausedAt - publishedAt < PUBLISH_EVERY_MS) continue;
-      useLyrics.setState(stateWhile(true));
-      publishedAt = pausedAt;
+    for (const song of songs.slice(0, SONGS_PER_UPDATE)) {
+      await readLyricsOf(song);
+      await pace();
     }
+    useLyrics.setState(stateWhile(true));
   }
   useLyrics.setState(stateWhile(false));
 }

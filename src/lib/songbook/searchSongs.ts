@@ -19,7 +19,9 @@ export interface Lyrics {
 export type SongMatch = SongSummary & { matchedLine?: string };
 
 export function lyricsOf({ body, germanNames }: Pick<SongFields, "body" | "germanNames">): Lyrics {
-  const sung = readSong(body, germanNames).lines.filter(({ kind }) => kind === "sung");
+  const sung = readSong(body, germanNames)
+    .sections.flatMap(({ lines }) => lines)
+    .filter(({ kind }) => kind === "sung");
   const lines = sung
     .map(({ segments }) => segments.map(({ text }) => text).join(""))
     .map((line) => line.replace(/\s+/g, " ").trim())

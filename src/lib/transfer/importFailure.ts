@@ -13,6 +13,7 @@ export type ImportFailure =
   | "empty"
   | "encoding"
   | "damaged"
+  | "newer"
   | "password"
   | "songTooLarge"
   | "fileTooLarge"

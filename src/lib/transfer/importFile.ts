@@ -1,12 +1,12 @@
 import { getBOMEncoding, isomorphicDecode, TextDecoder } from "@exodus/bytes/encoding-lite.js";
 import { splitSongs } from "@/lib/chordpro/splitSongs";
-import { isSealed, readExport } from "./envelope";
 import { isMarkup, songFromMarkup } from "./formats/markup";
 import { isSongbookProData, readSongbookPro } from "./formats/songbookPro";
 import { failureByName, failureBySignature } from "./formats/unreadable";
 import { fullAllowance, isZip, SONGBOOK_PRO_DATA, unpackZip, type Allowance } from "./formats/zip";
 import type { Imported } from "./imported";
 import { MAX_ARCHIVE_BYTES, MAX_FILE_BYTES, type ImportFailure } from "./importFailure";
+import { isOwnExport, readExport } from "./readExport";
 import { songFromText } from "./songFromText";
 
 /** This much of a file's start tells its kind. */
@@ -28,7 +28,7 @@ function decode(bytes: Uint8Array): string | null {
 function failureBySize(name: string, size: number, start: Uint8Array): ImportFailure | undefined {
   if (size <= MAX_FILE_BYTES) return undefined;
   const text = isomorphicDecode(start.subarray(0, START_BYTES));
-  if (isSealed(text)) return undefined;
+  if (isOwnExport(text)) return undefined;
   if (!isZip(start) && !isSongbookProData(text)) {
     return failureBySignature(start) ?? failureByName(name) ?? "fileTooLarge";
   }
@@ -38,17 +38,14 @@ function failureBySize(name: string, size: number, start: Uint8Array): ImportFai
 function* readChordPro(name: string, text: string): Generator<Imported> {
   const writtenChords = /\.onsong$/i.test(name) ? "sounding" : undefined;
   for (const songText of splitSongs(text)) {
-    const sealed = readExport(songText);
-    const read = sealed
-      ? { song: sealed, namesCapo: false }
-      : songFromText(name, songText, writtenChords);
+    const read = songFromText(name, songText, writtenChords);
     // Remarks and settings may stand before, between and after the songs.
     if (!("failure" in read && read.failure === "empty")) yield read;
   }
 }
 
 function* readText(name: string, text: string): Generator<Imported> {
-  if (isSealed(text.slice(0, START_BYTES))) yield* readChordPro(name, text);
+  if (isOwnExport(text)) yield* readExport(text, (songText) => readChordPro(name, songText));
   // UTF-16 without its mark, and UTF-32, decode as letters with zeros between them.
   else if (/[^\0]\0{1,3}[^\0]\0|^\0/.test(text.slice(0, 200)))
     yield { failure: failureByName(name) ?? "encoding" };

@@ -9,6 +9,7 @@ import { SwipeToDelete } from "@/components/ui/SwipeToDelete";
 import { Touchable } from "@/components/ui/Touchable";
 import { useNotation } from "@/hooks/useNotation";
 import { keyName, readKey } from "@/lib/music/key";
+import type { Alphabet } from "@/lib/music/writeNote";
 import type { SongMatch } from "@/lib/songbook/searchSongs";
 import type { SongSummary } from "@/stores/songs";
 import { TOUCH_TARGET } from "@/themes/metrics";
@@ -19,19 +20,25 @@ export type SongAction = "play" | "edit" | "menu" | "delete";
 
 interface SongRowProps {
   song: SongMatch;
+  /** How the whole list writes its keys. */
+  alphabet: Alphabet;
   onAction: (action: SongAction, song: SongSummary) => void;
 }
 
-function RowKey({ song }: Pick<SongRowProps, "song">): ReactElement | null {
+function RowKey({ song, alphabet }: Omit<SongRowProps, "onAction">): ReactElement | null {
   const notation = useNotation();
   const key = readKey(song.key ?? song.guessedKey ?? "");
   if (!key) return null;
-  const name = keyName(key, notation, song.alphabet ?? undefined);
+  const name = keyName(key, notation, alphabet);
   if (song.key) return <AppText variant="strong">{name}</AppText>;
   return <AppText ink="faintInk">{name + GUESS_MARK}</AppText>;
 }
 
-export const SongRow = memo(function SongRow({ song, onAction }: SongRowProps): ReactElement {
+export const SongRow = memo(function SongRow({
+  song,
+  alphabet,
+  onAction,
+}: SongRowProps): ReactElement {
   const { t } = useTranslation();
   return (
     <SwipeToDelete onDelete={() => onAction("delete", song)}>
@@ -40,7 +47,7 @@ export const SongRow = memo(function SongRow({ song, onAction }: SongRowProps): 
         title={song.title}
         detail={song.artist}
         below={<MatchedLine song={song} />}
-        trailing={<RowKey song={song} />}
+        trailing={<RowKey song={song} alphabet={alphabet} />}
         onPress={() => onAction("play", song)}
         onLongPress={() => onAction("edit", song)}
         actions={

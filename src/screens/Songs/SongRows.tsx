@@ -1,10 +1,11 @@
 import { useNavigation } from "@react-navigation/native";
-import { useCallback, useEffect, useRef, useState, type ReactElement } from "react";
+import { useCallback, useEffect, useMemo, useRef, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { SongList, type SongListHandle } from "@/components/SongList";
-import { Button } from "@/components/ui/Button";
-import { Sheet } from "@/components/ui/Sheet";
+import { MenuSheet } from "@/components/ui/MenuSheet";
+import { sharedAlphabet } from "@/lib/chart/sharedAlphabet";
 import type { SongMatch } from "@/lib/songbook/searchSongs";
+import { sendSong } from "@/stores/exporting";
 import { openSong, useSongs, type SongSummary } from "@/stores/songs";
 import { DeleteSongSheet } from "./DeleteSongSheet";
 import { FreeCounter } from "./FreeCounter";
@@ -16,6 +17,11 @@ export function SongRows(): ReactElement {
   const navigation = useNavigation();
   const [sheet, setSheet] = useState<{ kind: "menu" | "delete"; song: SongSummary } | null>(null);
   const list = useRef<SongListHandle>(null);
+  const summaries = useSongs((state) => state.summaries);
+  const alphabet = useMemo(
+    () => sharedAlphabet(summaries.map((song) => song.alphabet)),
+    [summaries],
+  );
 
   // A search typed earlier would hide a song that has just been saved or imported.
   useEffect(
@@ -39,23 +45,28 @@ export function SongRows(): ReactElement {
     [navigation],
   );
   const renderRow = useCallback(
-    ({ item }: { item: SongMatch }) => <SongRow song={item} onAction={act} />,
-    [act],
+    ({ item }: { item: SongMatch }) => <SongRow song={item} alphabet={alphabet} onAction={act} />,
+    [act, alphabet],
   );
 
   return (
     <>
       <SongList ref={list} renderItem={renderRow} besideSearch={<FreeCounter />} />
       {sheet?.kind === "menu" && (
-        <Sheet title={sheet.song.title} onClose={() => setSheet(null)}>
-          <Button icon="edit" label={t("songs.edit")} onPress={() => act("edit", sheet.song)} />
-          <Button
-            kind="danger"
-            icon="trash"
-            label={t("common.delete")}
-            onPress={() => act("delete", sheet.song)}
-          />
-        </Sheet>
+        <MenuSheet
+          title={sheet.song.title}
+          items={[
+            { icon: "edit", label: t("songs.edit"), onPress: () => act("edit", sheet.song) },
+            { icon: "send", label: t("songs.send"), onPress: () => sendSong(sheet.song.id) },
+            {
+              icon: "trash",
+              label: t("common.delete"),
+              danger: true,
+              onPress: () => act("delete", sheet.song),
+            },
+          ]}
+          onClose={() => setSheet(null)}
+        />
       )}
       {sheet?.kind === "delete" && (
         <DeleteSongSheet song={sheet.song} onClose={() => setSheet(null)} />

@@ -1,32 +1,46 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
 import { Button } from "@/components/ui/Button";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { Page } from "@/components/ui/Page";
 import { RoundButton } from "@/components/ui/RoundButton";
+import { useLanguage } from "@/hooks/useLanguage";
 import { usePaywall } from "@/hooks/usePaywall";
+import { SAMPLE_SONG_ID } from "@/lib/model/song";
+import { songFromText } from "@/lib/transfer/songFromText";
 import { songRoom } from "@/stores/entitlement";
 import { pickAndImport } from "@/stores/importing";
-import { useSongs } from "@/stores/songs";
+import { openSample, useSongs } from "@/stores/songs";
 import { FreeCounter } from "./FreeCounter";
 import { ImportStatus } from "./ImportStatus";
 import { ReadProblems } from "./ReadProblems";
+import { SAMPLE_SONGS } from "./sampleSongs";
 import { SongRows } from "./SongRows";
+import { useIncomingFiles } from "./useIncomingFiles";
 
 export function SongsTab(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const language = useLanguage();
   const offerPro = usePaywall();
   const empty = useSongs((state) => state.summaries.length === 0);
+  useIncomingFiles();
 
-  async function newSong(): Promise<void> {
+  async function openEditor(params: { paste?: boolean }): Promise<void> {
     const hasRoom = songRoom(useSongs.getState().summaries.length) > 0;
-    if (hasRoom || (await offerPro("songs"))) navigation.navigate("Editor", {});
+    if (hasRoom || (await offerPro("songs"))) navigation.navigate("Editor", params);
+  }
+
+  function playSample(): void {
+    const sample = songFromText("", SAMPLE_SONGS[language]);
+    if ("song" in sample) openSample(sample.song);
+    navigation.navigate("Stage", { songId: SAMPLE_SONG_ID });
   }
 
   const importing = { icon: "import", label: t("songs.import"), onPress: pickAndImport } as const;
-  const creating = { icon: "plus", label: t("songs.new"), onPress: newSong } as const;
+  const creating = { icon: "plus", label: t("songs.new"), onPress: () => openEditor({}) } as const;
   const buttons = (
     <>
       <RoundButton {...importing} />
@@ -41,6 +55,14 @@ export function SongsTab(): ReactElement {
         <EmptyState icon="song" title={t("songs.empty")} hint={t("songs.emptyHint")}>
           <Button kind="primary" {...creating} />
           <Button {...importing} />
+          <View style={styles.secondRow}>
+            <Button
+              icon="paste"
+              label={t("editor.paste.action")}
+              onPress={() => openEditor({ paste: true })}
+            />
+            <Button icon="play" label={t("songs.sample")} onPress={playSample} />
+          </View>
         </EmptyState>
       ) : (
         <SongRows />
@@ -48,3 +70,13 @@ export function SongsTab(): ReactElement {
     </Page>
   );
 }
+
+const styles = StyleSheet.create({
+  secondRow: {
+    width: "100%",
+    flexDirection: "row",
+    flexWrap: "wrap",
+    justifyContent: "center",
+    gap: 10,
+  },
+});

@@ -8,7 +8,7 @@ const WEB_PAGE =
   /<!doctype html|<(?:html|head|body)[\s>]|^\s*<(?:div|pre|meta|p|h1|table)[\s>]|^\s*https?:\/\/\S+\s*$/i;
 /** A chart may begin with "<b>" or "<Intro>", so an angle bracket alone decides nothing. */
 const XML_START = /^\s*<(?:[?!]|song[\s>]|\w*$)/;
-const XML_END = /<\/(?:lyrics|song)>\s*$/;
+const XML_END = /<\/(?:lyrics|song)>/;
 const EDGE_LENGTH = 1000;
 
 /** Whether a text is XML, a web page or a link to one, and so no chart as it stands. */

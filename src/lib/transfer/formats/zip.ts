@@ -5,7 +5,8 @@ import { failureByEntries, failureByName } from "./unreadable";
 
 /** Files are unpacked this much at a time, so that memory stays small and progress shows. */
 const BATCH_BYTES = 1024 ** 2;
-const SYSTEM_FILE = /(?:^|\/)(?:__MACOSX\/|\.[^./]|~\$|thumbs\.db$|desktop\.ini$|Icon\r$)|\/$/i;
+const SYSTEM_FILE =
+  /(?:^|\/)(?:__MACOSX\/|\.[^./]|~\$|thumbs\.db$|desktop\.ini$|Icon\r$|dataFile\.hash$|settings\.hive$)|\/$/i;
 /** SongbookPro keeps everything in this one file. The others beside it are its settings. */
 export const SONGBOOK_PRO_DATA = "dataFile.txt";
 /** Each broken file costs another pass over its batch, so the rest of a badly broken batch is given up. */
