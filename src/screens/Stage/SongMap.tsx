@@ -11,7 +11,8 @@ import { faceFor, hasJapanese } from "@/lib/layout/faces";
 import { bundledFonts, widthOf } from "@/lib/layout/measurer";
 import { corners, GUTTER, STAGE_TOUCH_TARGET } from "@/themes/metrics";
 
-const HEIGHT = 34;
+const HEIGHT = 38;
+const CHIP_HEIGHT = 26;
 const FONT_SIZE = 15;
 const GAP = 4;
 const PADDING = 6;
@@ -49,12 +50,11 @@ interface ChipProps {
   onJump: (section: number) => void;
 }
 
-/** A chorus is round and has the accent colour, and every other section is square. */
+/** A chorus is round and has the accent colour, and any other section is square. No name has that colour, or C would read as a chord. */
 const Chip = memo(function Chip(props: ChipProps): ReactElement {
   const { index, chorus, name, label, lit, width, growth, onJump } = props;
   const styles = useStyles();
   const look = chorus ? [styles.chorus, lit && styles.litChorus] : lit && styles.lit;
-  const unlitInk = chorus ? "chord" : "aside";
   return (
     <Touchable
       aria-label={label}
@@ -62,10 +62,10 @@ const Chip = memo(function Chip(props: ChipProps): ReactElement {
       style={[styles.target, { width }]}
       onPress={() => onJump(index)}
     >
-      <View style={[styles.chip, look, { height: mapHeight(growth) - 2 * GAP }]}>
+      <View style={[styles.chip, look, { height: CHIP_HEIGHT * growth }]}>
         <AppText
           variant="control"
-          ink={lit ? "page" : unlitInk}
+          ink={lit ? "page" : "aside"}
           allowFontScaling={false}
           style={{ fontSize: FONT_SIZE * growth }}
         >
@@ -145,7 +145,7 @@ export const SongMap = memo(function SongMap(props: SongMapProps): ReactElement 
 
 const useStyles = themedStyles((palette) => ({
   // The touch targets hang over the header and the chart, to be of full size in a lower row.
-  map: { zIndex: 1 },
+  map: { zIndex: 1, borderBottomWidth: 1, borderBottomColor: palette.outline },
   row: { paddingHorizontal: GUTTER - GAP / 2 },
   target: { paddingHorizontal: GAP / 2, justifyContent: "center" },
   chip: {

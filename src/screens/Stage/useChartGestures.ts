@@ -42,7 +42,10 @@ function chartGestures(latest: () => ChartTouches, inColumns: boolean): Composed
     Gesture.Pinch()
       .runOnJS(true)
       .onStart(() => void (touch.pinchedFrom = latest().fontScale))
-      .onUpdate(({ scale }) => latest().onPinch(touch.pinchedFrom, touch.pinchedFrom * scale)),
+      .onUpdate(({ scale }) => {
+        // A new size replaces the row under the finger, which must outlive the event that it is in.
+        requestAnimationFrame(() => latest().onPinch(touch.pinchedFrom, touch.pinchedFrom * scale));
+      }),
     swipeGesture((direction) => latest().onSwipe(direction), inColumns),
     Gesture.LongPress()
       .runOnJS(true)
