@@ -10,7 +10,7 @@ import { themedStyles } from "@/hooks/usePalette";
 import { lightHaptic } from "@/services/haptics";
 import { corners, STAGE_TOUCH_TARGET, TOUCH_TARGET } from "@/themes/metrics";
 
-/** Shorter than the distance at which the sheet itself starts to scroll or close. */
+/** Shorter than the distance at which the sheet starts to scroll. */
 const DRAG_DISTANCE = 4;
 
 interface Point {

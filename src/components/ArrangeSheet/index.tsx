@@ -1,24 +1,22 @@
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { ScrollView, View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
 import { Group } from "@/components/ui/Group";
-import { Icon } from "@/components/ui/Icon";
 import { Sheet } from "@/components/ui/Sheet";
-import { Touchable } from "@/components/ui/Touchable";
 import { useChartWords } from "@/hooks/useChartWords";
 import { themedStyles } from "@/hooks/usePalette";
 import { arrangeSong } from "@/lib/chordpro/arrangeSong";
 import { parsedOf } from "@/lib/chordpro/parsedOf";
 import type { SetlistEntry } from "@/lib/model/setlist";
 import type { Song } from "@/lib/model/song";
-import { lightHaptic } from "@/services/haptics";
 import { changeEntry } from "@/stores/runningOrder";
 import { saveSongChange } from "@/stores/songChanges";
 import { guardNextTap } from "@/stores/tapGuard";
-import { corners, STAGE_TOUCH_TARGET } from "@/themes/metrics";
+import { GUTTER } from "@/themes/metrics";
 import { OrderChips } from "./OrderChips";
+import { SectionChips } from "./SectionChips";
 
 /** More chips than this would stall the sheet, and no song is played with so many sections. */
 const MOST_SECTIONS = 120;
@@ -50,10 +48,10 @@ function Arranger({ song, inSet }: Omit<SongSheetProps, "onClose">): ReactElemen
     else if (!(await saveSongChange(song.id, stored))) setOrder(song.order);
   }
 
-  /** These changes move other controls under the finger. */
-  function changeOnce(next: string[] | null): void {
+  function remove(removed: number): void {
+    // The next chip slides under the finger.
     guardNextTap();
-    void change(next);
+    void change(ids.filter((_, index) => index !== removed));
   }
 
   function move(from: number, to: number): void {
@@ -62,78 +60,64 @@ function Arranger({ song, inSet }: Omit<SongSheetProps, "onClose">): ReactElemen
       void change([...others.slice(0, to), ...ids.slice(from, from + 1), ...others.slice(to)]);
   }
 
-  if (parsed.sections.length === 0) return <AppText>{t("rehearsal.arrange.noSections")}</AppText>;
-  if (Math.max(parsed.sections.length, ids.length) > MOST_SECTIONS)
-    return <AppText>{t("rehearsal.arrange.tooMany", { max: MOST_SECTIONS })}</AppText>;
+  const tooMany = Math.max(parsed.sections.length, ids.length) > MOST_SECTIONS;
+  if (tooMany || parsed.sections.length === 0) {
+    const reason = tooMany ? "tooMany" : "noSections";
+    return (
+      <AppText style={styles.pane}>
+        {t(`rehearsal.arrange.${reason}`, { max: MOST_SECTIONS })}
+      </AppText>
+    );
+  }
+  // The sections have a pane of their own, so that they stay under the finger while the order grows.
   return (
     <>
-      <AppText variant="secondary">
-        {t(inSet ? "rehearsal.arrange.forEntry" : "rehearsal.arrange.forSong")}
-      </AppText>
-      {missing.length > 0 && (
-        <AppText role="alert" ink="danger">
-          {t("rehearsal.arrange.missing", { count: missing.length })}
+      <ScrollView style={styles.fill} contentContainerStyle={styles.pane}>
+        <AppText variant="secondary">
+          {t(inSet ? "rehearsal.arrange.forEntry" : "rehearsal.arrange.forSong")}
         </AppText>
-      )}
-      <Group label={t("rehearsal.arrange.order")}>
-        {ids.length === 0 ? (
-          <AppText style={styles.empty}>{t("rehearsal.arrange.empty")}</AppText>
-        ) : (
-          <OrderChips
-            names={played.map(sectionName)}
-            onMove={move}
-            onRemove={(removed) => changeOnce(ids.filter((_, index) => index !== removed))}
-          />
-        )}
-      </Group>
-      <Group label={t("rehearsal.arrange.sections")}>
-        <View style={styles.row}>
-          {parsed.sections.map((section) => (
-            <Touchable
-              key={section.id}
-              aria-label={t("rehearsal.arrange.add", { name: sectionName(section) })}
-              disabled={ids.length === MOST_SECTIONS}
-              style={styles.section}
-              onPress={() => {
-                lightHaptic();
-                void change([...ids, section.id]);
-              }}
-            >
-              <Icon name="plus" size={16} />
-              <View style={styles.words}>
-                <AppText variant="control" testID="user-text" numberOfLines={1}>
-                  {sectionName(section)}
-                </AppText>
-                {section.opening ? (
-                  <AppText variant="secondary" testID="user-text" numberOfLines={1}>
-                    {section.opening}
-                  </AppText>
-                ) : null}
-              </View>
-            </Touchable>
-          ))}
-        </View>
-      </Group>
-      <View style={styles.row}>
-        <Button
-          label={t("rehearsal.arrange.clear")}
-          disabled={ids.length === 0}
-          onPress={() => changeOnce([])}
-        />
-        <Button
-          icon="reset"
-          label={t("rehearsal.arrange.asWritten")}
-          disabled={order === null && inherited === null}
-          onPress={() => changeOnce(inherited && parsed.order)}
-        />
-        {inherited && (
+        <View style={styles.buttons}>
           <Button
-            label={t("rehearsal.arrange.useSongs")}
-            disabled={order === null}
-            onPress={() => changeOnce(null)}
+            label={t("rehearsal.arrange.clear")}
+            disabled={ids.length === 0}
+            onPress={() => change([])}
           />
+          <Button
+            icon="reset"
+            label={t("rehearsal.arrange.asWritten")}
+            disabled={order === null && inherited === null}
+            onPress={() => change(inherited && parsed.order)}
+          />
+          {inherited && (
+            <Button
+              label={t("rehearsal.arrange.useSongs")}
+              disabled={order === null}
+              onPress={() => change(null)}
+            />
+          )}
+        </View>
+        {missing.length > 0 && (
+          <AppText role="alert" ink="danger">
+            {t("rehearsal.arrange.missing", { count: missing.length })}
+          </AppText>
         )}
-      </View>
+        <Group label={t("rehearsal.arrange.order")}>
+          {ids.length === 0 ? (
+            <AppText>{t("rehearsal.arrange.empty")}</AppText>
+          ) : (
+            <OrderChips names={played.map(sectionName)} onMove={move} onRemove={remove} />
+          )}
+        </Group>
+      </ScrollView>
+      <ScrollView style={styles.sections} contentContainerStyle={styles.pane}>
+        <Group label={t("rehearsal.arrange.sections")}>
+          <SectionChips
+            sections={parsed.sections}
+            disabled={ids.length === MOST_SECTIONS}
+            onAdd={({ id }) => change([...ids, id])}
+          />
+        </Group>
+      </ScrollView>
     </>
   );
 }
@@ -142,25 +126,15 @@ function Arranger({ song, inSet }: Omit<SongSheetProps, "onClose">): ReactElemen
 export function ArrangeSheet({ onClose, ...target }: SongSheetProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <Sheet title={t("rehearsal.arrange.title")} onClose={onClose}>
+    <Sheet tall title={t("rehearsal.arrange.title")} onClose={onClose}>
       <Arranger key={target.inSet?.entry.id ?? target.song.id} {...target} />
     </Sheet>
   );
 }
 
 const useStyles = themedStyles((palette) => ({
-  row: { flexDirection: "row", flexWrap: "wrap", gap: 8 },
-  empty: { minHeight: STAGE_TOUCH_TARGET },
-  section: {
-    ...corners("medium"),
-    width: "48%",
-    minHeight: STAGE_TOUCH_TARGET,
-    paddingHorizontal: 12,
-    paddingVertical: 4,
-    flexDirection: "row",
-    alignItems: "center",
-    gap: 8,
-    backgroundColor: palette.well,
-  },
-  words: { flex: 1 },
+  fill: { flex: 1 },
+  pane: { padding: GUTTER, gap: 14 },
+  buttons: { flexDirection: "row", flexWrap: "wrap", gap: 8 },
+  sections: { flexGrow: 0, maxHeight: "42%", borderTopWidth: 1, borderTopColor: palette.outline },
 }));

@@ -1,7 +1,7 @@
 import { distance, keyOfText, writtenKey } from "@/lib/chart/keyAndCapo";
 import { parsedOf } from "@/lib/chordpro/parsedOf";
 import type { SongFields } from "@/lib/model/song";
-import { clashesWithKey, guessKey } from "@/lib/music/guessKey";
+import { clashesWithKey, fitsKey, guessKey, type Harmony } from "@/lib/music/guessKey";
 import { isSameKey, readKey, shiftKey, storedKey, usualKey, type Key } from "@/lib/music/key";
 import { wrapOctave } from "@/lib/music/note";
 
@@ -26,30 +26,57 @@ export interface SettledKey {
   transpose: number | null;
 }
 
-/** The field's key is A over `{key: G}`, or over G, C and D with no `{key}`. Em over those is fine. */
-export function findKeyConflict(song: SongFields): KeyConflict | null {
+type Misfit = (harmony: Harmony, written: Key) => boolean;
+
+/** Another key fits the chords and this one does not, as with C over G, C, D and Em. */
+function isOutdone(harmony: Harmony, written: Key): boolean {
+  const guess = guessKey(harmony);
+  const guessFits = guess !== null && fitsKey(harmony, guess);
+  return (guessFits && !fitsKey(harmony, written)) || clashesWithKey(harmony, written);
+}
+
+function conflictIn(song: SongFields, misfits: Misfit): KeyConflict | null {
   const parsed = parsedOf(song);
   const fieldKey = song.key === null || song.keyConfirmed ? null : readKey(song.key);
   const textKey = keyOfText(parsed, song.writtenChords);
   const guess = guessKey(parsed.harmony);
   if (!fieldKey || !textKey || !guess) return null;
-  const written = writtenKey(parsed, song.writtenChords, fieldKey);
   if (parsed.fields.key !== null && !isSameKey(fieldKey, textKey)) {
     return { fieldKey, chordsKey: textKey, named: true };
   }
-  if (!clashesWithKey(parsed.harmony, written)) return null;
+  const written = writtenKey(parsed, song.writtenChords, fieldKey);
+  if (!misfits(parsed.harmony, written)) return null;
   return { fieldKey, chordsKey: shiftKey(guess, fieldKey.pitch - written.pitch), named: false };
 }
 
-/** As `findKeyConflict`, for an edit. Where only the key was changed, the saved key beats a guess. */
+/** A stored song's key is A over `{key: G}`, or over G, C and D with no `{key}`. Em over those is fine. */
+export function findKeyConflict(song: SongFields): KeyConflict | null {
+  return conflictIn(song, clashesWithKey);
+}
+
+/** The key in the field, the text's key and the chords' key, as one value to compare. */
+function keysOf(song: SongFields): string {
+  const parsed = parsedOf(song);
+  return [
+    song.key,
+    keyOfText(parsed, song.writtenChords)?.pitch,
+    guessKey(parsed.harmony)?.pitch,
+  ].join();
+}
+
+/**
+ * As `findKeyConflict`, but stricter where the edit has changed the key or the chords' key. If the
+ * saved key still fits, it is taken for the chords' key in place of a guess.
+ */
 export function findEditedKeyConflict(
   edited: SongFields,
   saved: SongFields | undefined,
 ): KeyConflict | null {
-  const conflict = findKeyConflict(edited);
+  if (saved && keysOf(saved) === keysOf(edited)) return findKeyConflict(edited);
+  const conflict = conflictIn(edited, isOutdone);
   const savedKey = saved?.key ? readKey(saved.key) : null;
   if (!conflict || conflict.named || !saved || !savedKey) return conflict;
-  const stillFits = !findKeyConflict({ ...edited, key: saved.key });
+  const stillFits = !conflictIn({ ...edited, key: saved.key }, isOutdone);
   return stillFits ? { ...conflict, chordsKey: savedKey } : conflict;
 }
 

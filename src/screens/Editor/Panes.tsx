@@ -31,7 +31,8 @@ export function Panes({ typing, previewIsEmpty, ...parts }: PanesProps): ReactEl
   const window = useWindowDimensions();
   const stacked = window.width < READING_WIDTH;
   const scroller = useRef<ScrollView>(null);
-  const [room, setRoom] = useState(window.height);
+  // Until the form is measured, a keyboard is taken to need half of the window.
+  const [room, setRoom] = useState(window.height / (typing ? 2 : 1));
   const [aboveHeight, setAboveHeight] = useState(0);
   const heights = typing
     ? heightsWhileTyping(room, stacked)

@@ -158,13 +158,7 @@ export function SongEditor({ song, draftId, line, ...props }: SongEditorProps): 
           />
         }
         body={
-          <BodyBox
-            {...text.boxProps}
-            ref={bodyRef}
-            autoFocus={line !== undefined}
-            fits={draft.bodyFits}
-            onFocus={startTyping}
-          />
+          <BodyBox {...text.boxProps} ref={bodyRef} fits={draft.bodyFits} onFocus={startTyping} />
         }
         below={
           <>

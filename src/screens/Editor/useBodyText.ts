@@ -1,4 +1,4 @@
-import { useCallback, useMemo, useRef, useState, type RefObject } from "react";
+import { useCallback, useEffect, useMemo, useRef, useState, type RefObject } from "react";
 import type { TextInput, TextInputProps } from "react-native";
 import { cursorOnLine, lineAt, type TextAndSelection } from "@/lib/editing/typingKeys";
 
@@ -25,6 +25,11 @@ export function useBodyText(
   const [controlled, setControlled] = useState(startingLine !== undefined);
   const [cursorLine, setCursorLine] = useState(startingLine ?? null);
   const now = useRef(placed);
+
+  // A box scrolls to its cursor when it gains the focus, and `autoFocus` comes before the cursor is set.
+  useEffect(() => {
+    if (startingLine !== undefined) ref.current?.focus();
+  }, [startingLine]);
 
   const track = useCallback((change: Partial<TextAndSelection>) => {
     now.current = { ...now.current, ...change };

@@ -32,7 +32,7 @@ test.each([
   ["[C]la [D]la", "G"],
   ["no chords", "Bb"],
 ])("%j in the key of %s asks nothing", (body, key) => {
-  expect(findKeyConflict(songOf(body, key))).toBeNull();
+  expect(findEditedKeyConflict(songOf(body, key), undefined)).toBeNull();
 });
 
 test.each([
@@ -60,4 +60,13 @@ test("an answer holds until the key or the text's key changes", () => {
   expect(asks(`${saved.body} more words`)).toBe(false);
   expect(asks(saved.body, "Bm")).toBe(true);
   expect(asks("{key: A}\n[A]la [D]la [E]la")).toBe(true);
+});
+
+test("an edit that leaves the key a fifth from the chords asks, and a later edit of the words does not", () => {
+  const inG = songOf("[G]a [Em]b [Am]c [D7]d [Bm]e [C]f [G]g", "G");
+  const asks = (body, key, saved) =>
+    findEditedKeyConflict(songOf(body, key, saved), saved) !== null;
+  expect(asks(inG.body, "C", inG)).toBe(true);
+  expect(asks("[C]a [Am]b [Dm]c [G7]d [Em]e [F]f [C]g", null, inG)).toBe(true);
+  expect(asks(`${inG.body} more words`, null, { ...inG, key: "C" })).toBe(false);
 });
