@@ -1,19 +1,23 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { ActivityIndicator, StyleSheet, View } from "react-native";
 import { Input } from "@/components/ui/Field";
 import { Icon } from "@/components/ui/Icon";
 import { Touchable } from "@/components/ui/Touchable";
+import { usePalette } from "@/hooks/usePalette";
 import { TOUCH_TARGET } from "@/themes/metrics";
 
 interface SearchBoxProps {
   query: string;
   onChange: (query: string) => void;
   onFocus: () => void;
+  /** More songs may still be found. */
+  busy: boolean;
 }
 
-export function SearchBox({ query, onChange, onFocus }: SearchBoxProps): ReactElement {
+export function SearchBox({ query, onChange, onFocus, busy }: SearchBoxProps): ReactElement {
   const { t } = useTranslation();
+  const palette = usePalette();
   return (
     <View style={styles.box}>
       <Input
@@ -28,7 +32,15 @@ export function SearchBox({ query, onChange, onFocus }: SearchBoxProps): ReactEl
         style={[styles.input, query !== "" && styles.beforeClear]}
       />
       <View style={styles.lens}>
-        <Icon name="search" size={18} ink="faintInk" />
+        {busy ? (
+          <ActivityIndicator
+            size={18}
+            color={palette.faintInk}
+            aria-label={t("songs.searchingWords")}
+          />
+        ) : (
+          <Icon name="search" size={18} ink="faintInk" />
+        )}
       </View>
       {query !== "" && (
         <Touchable

@@ -90,7 +90,7 @@ export function SongList({
   return (
     <>
       <View style={styles.search}>
-        <SearchBox query={query} onChange={search} onFocus={readLyrics} />
+        <SearchBox query={query} onChange={search} onFocus={readLyrics} busy={reading} />
         {besideSearch}
       </View>
       {results()}

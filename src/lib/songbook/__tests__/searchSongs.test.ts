@@ -1,0 +1,54 @@
+import { foldForSearch } from "@/lib/language/search";
+import { lyricsOf, searchSongs } from "../searchSongs";
+
+/** Searches songs given as `{ title: text }`, and lists each match as its title and its line. */
+function find(query, bodies) {
+  const songs = Object.keys(bodies).map((title) => ({ title, searchText: foldForSearch(title) }));
+  const knownLyrics = ({ title }) => lyricsOf({ body: bodies[title], germanNames: null });
+  return searchSongs(songs, query, knownLyrics).map(({ title, matchedLine }) =>
+    matchedLine ? `${title}: ${matchedLine}` : title,
+  );
+}
+
+it.each([
+  ["10000", "10,000 Reasons"],
+  ["10,000", "10000 Reasons"],
+  ["10.000", "10 000 Gründe"],
+  ["rock-n-roll", "Rock 'n' Roll"],
+  ["acdc", "AC/DC"],
+  ["st johns", "St. John’s Road"],
+])("%s finds the title %s", (query, title) => {
+  expect(find(query, { [title]: "", Other: "" })).toEqual([title]);
+});
+
+it("lists titles, then the phrase, then the same words in any order or inside others", () => {
+  const bodies = {
+    A: "[G]The last train, slow",
+    B: "[G]Wait\nfor the [D]slow rain",
+    "Slow Rain": "",
+    D: "slow\n\nand\nrain",
+  };
+  expect(find("slow rain", bodies)).toEqual([
+    "Slow Rain",
+    "B: for the slow rain",
+    "A: The last train, slow",
+  ]);
+});
+
+it.each([
+  ["harbour lights", "Under the har[Em]bour,  lights", "Under the harbour, lights"],
+  ["lights we wait", "First\nUnder the lights\nwe wait", "Under the lights"],
+  ["glory", "[G]Glo - [D]ry be", "Glo - ry be"],
+  ["fahre", "G      D\nDie letzte Fähre", "Die letzte Fähre"],
+  ["ホーム", "[C]終電の[G]ほーむに", "終電のほーむに"],
+  ["月", "[C]細い月", "細い月"],
+])("%s is found in %j", (query, body, line) => {
+  expect(find(query, { X: body })).toEqual([`X: ${line}`]);
+});
+
+it.each(["am7", "chorus", "softly", "la"])(
+  "%s is no match in chords, labels, comments, or when so short",
+  (query) => {
+    expect(find(query, { X: "{c: Softly}\n[Chorus]\nAm7    G\nLantern [Am7]light" })).toEqual([]);
+  },
+);
