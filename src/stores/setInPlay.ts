@@ -1,46 +1,33 @@
 import { randomUUID } from "expo-crypto";
 import * as v from "valibot";
-import { plainEntry, setlistSchema, type SetlistEntry } from "@/lib/model/setlist";
-import { END, START, type Bookmark } from "@/lib/stage/bookmark";
+import { entrySchema, plainEntry, type SetlistEntry } from "@/lib/model/setlist";
+import { START, type Bookmark } from "@/lib/stage/bookmark";
 import { persistedStore } from "./persisted";
-
-/** JSON has no Infinity and no object identity, so the two special bookmarks are stored by name. */
-const storedBookmarkSchema = v.union([
-  v.picklist(["start", "end"]),
-  v.object({ line: v.number(), offset: v.number(), below: v.number() }),
-]);
 
 const schema = v.object({
   /** `entryId` may also be the id of a break or a request. */
   place: v.nullable(v.object({ setlistId: v.string(), entryId: v.string() })),
-  bookmark: v.optional(storedBookmarkSchema, "start"),
-  requests: v.optional(
-    v.array(
-      v.object({ follows: v.string(), entry: setlistSchema.entries.entries.item.options[0] }),
-    ),
-    [],
-  ),
+  bookmark: v.object({ line: v.number(), offset: v.number(), below: v.number() }),
+  requests: v.array(v.object({ follows: v.string(), entry: entrySchema })),
 });
 
 type SetInPlay = v.InferOutput<typeof schema>;
 export type SetPlace = NonNullable<SetInPlay["place"]>;
 
-const NO_SET: SetInPlay = { place: null, bookmark: "start", requests: [] };
+const NO_SET: SetInPlay = { place: null, bookmark: START, requests: [] };
 
 /** The setlist on stage. It is still here at the next start only if the app was killed mid-set. */
 export const useSetInPlay = persistedStore("setInPlay", schema, NO_SET);
 
 /** Stores where to continue after a kill. Null means that there is nothing left to continue. */
-export function markSetPlace(place: SetPlace | null, bookmark = START): void {
-  const stored = bookmark === START ? "start" : bookmark === END ? "end" : bookmark;
-  useSetInPlay.setState({ place, bookmark: stored });
+export function markSetPlace(place: SetPlace | null, bookmark: Bookmark): void {
+  useSetInPlay.setState({ place, bookmark });
 }
 
 /** The line that was being read if the app was killed at this entry, and otherwise the top. */
 export function bookmarkLeftAt(entryId: string | null): Bookmark {
   const { place, bookmark } = useSetInPlay.getState();
-  if (place?.entryId !== entryId || bookmark === "start") return START;
-  return bookmark === "end" ? END : bookmark;
+  return place?.entryId === entryId ? bookmark : START;
 }
 
 /** Forgets the place and the requests. */

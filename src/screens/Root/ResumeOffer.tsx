@@ -4,9 +4,9 @@ import { useTranslation } from "react-i18next";
 import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
 import { Sheet } from "@/components/ui/Sheet";
-import { describeBreak, setlistName } from "@/hooks/setlistWords";
+import { setlistName } from "@/hooks/setlistWords";
+import { useListedItem } from "@/hooks/useListedSongs";
 import { usePedal } from "@/hooks/usePedal";
-import { useEntrySong } from "@/hooks/useSongInKey";
 import { songEntries, type Setlist, type SetlistItem } from "@/lib/model/setlist";
 import { songNumbers, withRequests } from "@/lib/model/sets";
 import { leaveSet, useSetInPlay } from "@/stores/setInPlay";
@@ -32,10 +32,10 @@ function OfferSheet({
 }: InterruptedSet & { onDone: () => void }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { title } = useEntrySong(item.kind === "song" ? item : null);
+  const { name: title } = useListedItem(item);
   const where = {
     name: setlistName(setlist, t),
-    title: item.kind === "break" ? describeBreak(item, t) : (title ?? t("setlists.entry.missing")),
+    title,
     place: songNumbers(setlist.entries).get(item.id),
     total: songEntries(setlist.entries).length,
   };

@@ -9,8 +9,8 @@ import { Icon } from "@/components/ui/Icon";
 import { Touchable } from "@/components/ui/Touchable";
 import { keyWords } from "@/hooks/keyWords";
 import { describeBreak } from "@/hooks/setlistWords";
+import { useListedItem } from "@/hooks/useListedSongs";
 import { themedStyles } from "@/hooks/usePalette";
-import { useEntrySong } from "@/hooks/useSongInKey";
 import type { SetBreak, SetlistEntry, SetlistItem } from "@/lib/model/setlist";
 import type { Alphabet } from "@/lib/music/writeNote";
 import { lightHaptic } from "@/services/haptics";
@@ -103,8 +103,7 @@ export const EntryRow = memo(function EntryRow(props: EntryRowProps): ReactEleme
   const { entry, number, alphabet, onPlay, onOpen, ...row } = props;
   const { t } = useTranslation();
   const styles = useStyles();
-  const { title: knownTitle, songInKey } = useEntrySong(entry);
-  const title = knownTitle ?? t("setlists.entry.missing");
+  const { name: title, missing, songInKey } = useListedItem(entry);
   const key = songInKey && keyWords(songInKey, t, alphabet).key;
   const overridden = entry.keyOverride !== null || entry.pickedKey !== null;
   const keyInk = overridden ? "reversedInk" : "ink";
@@ -113,7 +112,7 @@ export const EntryRow = memo(function EntryRow(props: EntryRowProps): ReactEleme
       {...row}
       item={entry}
       name={title}
-      onPress={() => (knownTitle ? onPlay(entry.id) : onOpen(entry.id))}
+      onPress={() => (missing ? onOpen(entry.id) : onPlay(entry.id))}
       beside={
         <Touchable
           aria-label={[t("setlists.entry.options", { title }), key].filter(Boolean).join(", ")}
@@ -144,9 +143,14 @@ export const EntryRow = memo(function EntryRow(props: EntryRowProps): ReactEleme
         {number}
       </AppText>
       <View testID="user-text" style={styles.fill}>
-        <AppText variant="strong" ink={knownTitle ? "ink" : "danger"}>
+        <AppText variant="strong" ink={missing ? "faintInk" : "ink"}>
           {title}
         </AppText>
+        {missing && (
+          <AppText variant="secondary" ink="danger">
+            {t("setlists.entry.skipped")}
+          </AppText>
+        )}
         {songInKey && <SongFacts songInKey={songInKey} alphabet={alphabet} />}
       </View>
     </DraggableRow>

@@ -10,7 +10,7 @@ import { Group } from "@/components/ui/Group";
 import { RoundButton } from "@/components/ui/RoundButton";
 import { Sheet } from "@/components/ui/Sheet";
 import { Stepper } from "@/components/ui/Stepper";
-import { useEntrySong } from "@/hooks/useSongInKey";
+import { useListedItem } from "@/hooks/useListedSongs";
 import { usesCapo } from "@/lib/chart/parts";
 import type { SongInKey } from "@/lib/chart/songInKey";
 import type { SetlistEntry, SetlistItem } from "@/lib/model/setlist";
@@ -127,15 +127,16 @@ interface EntrySheetProps {
 
 function EntrySheet({ setlistId, entry, onClose, children }: EntrySheetProps): ReactElement {
   const { t } = useTranslation();
-  const { title, songInKey } = useEntrySong(entry);
+  const { name, missing, songInKey } = useListedItem(entry);
   const [editing, setEditing] = useState<"note" | "order" | null>(null);
   if (songInKey && editing) {
     const Editing = editing === "note" ? NoteSheet : ArrangeSheet;
     return <Editing song={songInKey.song} inSet={{ setlistId, entry }} onClose={onClose} />;
   }
   return (
-    <Sheet title={title ?? t("setlists.entry.missing")} onClose={onClose}>
-      {songInKey ? (
+    <Sheet title={name} onClose={onClose}>
+      {missing && <AppText>{t("setlists.entry.missingHint")}</AppText>}
+      {songInKey && (
         <>
           <View style={styles.buttons}>
             <Button
@@ -153,8 +154,6 @@ function EntrySheet({ setlistId, entry, onClose, children }: EntrySheetProps): R
           </View>
           <KeyAndCapoControls setlistId={setlistId} entry={entry} songInKey={songInKey} />
         </>
-      ) : (
-        <AppText>{t("setlists.entry.missingHint")}</AppText>
       )}
       {children}
     </Sheet>

@@ -10,6 +10,7 @@ import { setlistName } from "@/hooks/setlistWords";
 import { copyTitle } from "@/lib/editing/songForm";
 import { SETLIST_NAME_LENGTH, type Setlist } from "@/lib/model/setlist";
 import type { Part } from "@/lib/music/notation";
+import { sendSetlist } from "@/stores/exporting";
 import { announce } from "@/stores/notices";
 import { duplicateSetlist } from "@/stores/runningOrder";
 import { findSetlist } from "@/stores/setlists";
@@ -89,6 +90,12 @@ export function SetlistActions({
         <MenuSheet
           title={setlistName(findSetlist(setlistId) ?? { name: "" }, t)}
           items={[
+            {
+              icon: "send",
+              label: t("setlists.send"),
+              disabled: !hasSongs,
+              onPress: () => void sendSetlist(setlistId),
+            },
             {
               icon: "list",
               label: t("setlists.pdf.floor"),

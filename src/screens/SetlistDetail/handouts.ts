@@ -17,6 +17,8 @@ export interface Handout {
   setlist: Pick<Setlist, "name" | "date" | "venue" | "entries">;
   /** By entry id. An entry whose song is not there, or can't be read, has none. */
   songsInKey: Map<string, SongInKey>;
+  /** The title of such a song, where it is known. */
+  titleOf: (songId: string) => string | null;
   dateLocale: DateLocale;
   t: TFunction;
 }
@@ -38,18 +40,18 @@ interface WordedSet {
   breaksAfter: string[];
 }
 
-function wordedSets({ setlist: { entries }, songsInKey, t }: Handout): WordedSet[] {
+function wordedSets({ setlist: { entries }, songsInKey, titleOf, t }: Handout): WordedSet[] {
   const numbers = songNumbers(entries);
   const sets = divideIntoSets(entries);
   const systems = [...songsInKey.values()].map(({ song }) => parsedOf(song).dialect.main);
   const alphabet = sharedAlphabet(systems);
   const worded = (breaks: SetBreak[]): string[] => breaks.map((each) => describeBreak(each, t));
   return sets.map(({ number, entries: own, breaksBefore, breaksAfter }) => {
-    const songs = own.map(({ id }) => {
+    const songs = own.map(({ id, songId }) => {
       const songInKey = songsInKey.get(id) ?? null;
       return {
         number: numbers.get(id) ?? 0,
-        title: songInKey?.song.title ?? t("setlists.entry.missing"),
+        title: songInKey?.song.title ?? titleOf(songId) ?? t("setlists.entry.missing"),
         songInKey,
         listedKey: songInKey && keyWords(songInKey, t, alphabet),
       };

@@ -20,7 +20,7 @@ import { isProNow } from "@/stores/entitlement";
 import { announce, withdrawNotice } from "@/stores/notices";
 import { perfStateOf } from "@/stores/perfStates";
 import { shareOrCopy } from "@/stores/shareOrCopy";
-import { openSong } from "@/stores/songs";
+import { openSong, songTitle } from "@/stores/songs";
 import { FONT_ASSET } from "@/themes/fonts";
 import { floorSets, printedSetlist, runningOrderText, type Handout } from "./handouts";
 
@@ -55,7 +55,7 @@ export function useHandouts(): Handouts {
       const remembered = perfStateOf(song.id);
       songsInKey.set(entry.id, putSongInKey(song, remembered, entry, { ...notation, part }));
     }
-    return { setlist, songsInKey, dateLocale, t };
+    return { setlist, songsInKey, titleOf: songTitle, dateLocale, t };
   }
 
   async function printJob(setlist: Setlist, kind: PdfKind, part?: Part): Promise<PrintJob> {

@@ -11,7 +11,8 @@ import { RoundButton } from "@/components/ui/RoundButton";
 import { setlistName } from "@/hooks/setlistWords";
 import type { Setlist } from "@/lib/model/setlist";
 import { groupByPeriod } from "@/lib/model/setlistPeriods";
-import { deleteSetlist, draftSetlist, useSetlists } from "@/stores/setlists";
+import { deleteSetlist } from "@/stores/recentlyDeleted";
+import { draftSetlist, useSetlists } from "@/stores/setlists";
 import { GUTTER } from "@/themes/metrics";
 import { SetlistRow } from "./SetlistRow";
 import { useToday } from "./useToday";
@@ -32,7 +33,7 @@ export function SetlistsTab(): ReactElement {
   }
 
   function create(): void {
-    if (navigation.isFocused()) open(draftSetlist(""));
+    if (navigation.isFocused()) open(draftSetlist());
   }
 
   if (setlists.length === 0) {

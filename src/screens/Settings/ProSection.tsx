@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StoreMessage } from "@/components/StoreMessage";
 import { Button } from "@/components/ui/Button";
 import { Group } from "@/components/ui/Group";
-import { useLanguage } from "@/hooks/useLanguage";
+import { useDateLocale } from "@/hooks/useDateLocale";
 import { usePaywall } from "@/hooks/usePaywall";
 import { dayOf, formatDay } from "@/lib/language/days";
 import { FREE_SONG_LIMIT } from "@/lib/model/entitlement";
@@ -20,12 +20,12 @@ const HEADLINES = {
 
 export function ProSection(): ReactElement {
   const { t } = useTranslation();
-  const language = useLanguage();
+  const dateLocale = useDateLocale();
   const openPaywall = usePaywall();
   const { entitlement, asking } = useEntitlement();
   const { status, isPro, expiresAt } = entitlement;
   const [outcome, setOutcome] = useState<StoreOutcome | null>(null);
-  const date = expiresAt && formatDay(dayOf(new Date(expiresAt)), language, "short");
+  const date = expiresAt && formatDay(dayOf(new Date(expiresAt)), dateLocale, "short");
 
   async function restore(): Promise<void> {
     setOutcome(null);

@@ -34,6 +34,7 @@ const handout = (items, show = SHOW, language = "en") => ({
     })),
   },
   songsInKey: new Map(items.flatMap((item, index) => (item?.song ? [[`${index}`, item]] : []))),
+  titleOf: () => null,
   dateLocale: language,
   t: i18n.getFixedT(language),
 });

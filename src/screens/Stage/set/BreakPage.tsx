@@ -6,7 +6,7 @@ import { RoundButton } from "@/components/ui/RoundButton";
 import { Touchable } from "@/components/ui/Touchable";
 import { keyWords } from "@/hooks/keyWords";
 import { describeBreak, joinFacts, notesOf } from "@/hooks/setlistWords";
-import { useEntrySong } from "@/hooks/useSongInKey";
+import { useListedItem } from "@/hooks/useListedSongs";
 import { GUTTER, STAGE_TOUCH_TARGET } from "@/themes/metrics";
 import type { StageQueue } from "./useStageQueue";
 
@@ -19,7 +19,7 @@ interface BreakPageProps {
 export function BreakPage({ queue, onClose }: BreakPageProps): ReactElement | null {
   const { t } = useTranslation();
   const { item, next } = queue.position ?? {};
-  const { title, songInKey } = useEntrySong(next?.kind === "song" ? next : null);
+  const { name, songInKey } = useListedItem(next ?? null);
   if (item?.kind !== "break") return null;
   const note = joinFacts(...notesOf(songInKey));
   return (
@@ -28,13 +28,13 @@ export function BreakPage({ queue, onClose }: BreakPageProps): ReactElement | nu
         <AppText variant="heading" role="heading" ink="aside" style={styles.centred}>
           {describeBreak(item, t)}
         </AppText>
-        {title !== null && (
+        {next && (
           <Touchable style={styles.next} onPress={() => queue.step(1)}>
             <AppText variant="label" ink="aside" style={styles.centred}>
               {t("set.afterBreak")}
             </AppText>
             <AppText variant="title" ink="lyric" style={styles.centred}>
-              {title}
+              {name}
             </AppText>
             <AppText variant="title" ink="chord" style={styles.centred}>
               {songInKey && keyWords(songInKey, t).brief}

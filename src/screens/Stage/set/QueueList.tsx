@@ -7,10 +7,9 @@ import { Icon } from "@/components/ui/Icon";
 import { RoundButton } from "@/components/ui/RoundButton";
 import { Touchable } from "@/components/ui/Touchable";
 import { keyWords } from "@/hooks/keyWords";
-import { describeBreak, joinFacts } from "@/hooks/setlistWords";
-import { useListedSongs } from "@/hooks/useListedSongs";
+import { joinFacts } from "@/hooks/setlistWords";
+import { useListedItem, useListedSongs } from "@/hooks/useListedSongs";
 import { themedStyles } from "@/hooks/usePalette";
-import { useEntrySong } from "@/hooks/useSongInKey";
 import type { SetlistItem } from "@/lib/model/setlist";
 import { songNumbers } from "@/lib/model/sets";
 import type { Alphabet } from "@/lib/music/writeNote";
@@ -34,12 +33,11 @@ interface QueueRowProps {
 function QueueRow({ item, number, alphabet, onStage, onPress }: QueueRowProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { title, songInKey } = useEntrySong(item.kind === "song" ? item : null);
-  const name =
-    item.kind === "break" ? describeBreak(item, t) : (title ?? t("setlists.entry.missing"));
+  const { name, missing, songInKey } = useListedItem(item);
   const requested = item.kind === "song" && number === undefined;
   const facts = joinFacts(
     requested && t("set.request"),
+    missing && t("setlists.entry.skipped"),
     songInKey && keyWords(songInKey, t, alphabet).brief,
   );
   return (

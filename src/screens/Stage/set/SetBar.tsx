@@ -6,9 +6,9 @@ import { AppText } from "@/components/ui/AppText";
 import { Icon } from "@/components/ui/Icon";
 import { Touchable } from "@/components/ui/Touchable";
 import { keyWords } from "@/hooks/keyWords";
-import { describeBreak, joinFacts, notesOf } from "@/hooks/setlistWords";
+import { joinFacts, notesOf } from "@/hooks/setlistWords";
+import { useListedItem } from "@/hooks/useListedSongs";
 import { themedStyles } from "@/hooks/usePalette";
-import { useEntrySong } from "@/hooks/useSongInKey";
 import { songEntries } from "@/lib/model/setlist";
 import { GUTTER, STAGE_TOUCH_TARGET } from "@/themes/metrics";
 import type { SetPosition } from "./useStageQueue";
@@ -46,8 +46,7 @@ export const SetBar = memo(function SetBar({
   const { t } = useTranslation();
   const styles = useStyles();
   const { next, over } = position;
-  const { title, songInKey } = useEntrySong(next?.kind === "song" ? next : null);
-  const nextName = next?.kind === "break" ? describeBreak(next, t) : (title ?? "");
+  const { name, songInKey } = useListedItem(next);
   const note = joinFacts(...notesOf(songInKey));
   const ink = over ? "page" : "lyric";
   const line = {
@@ -66,7 +65,7 @@ export const SetBar = memo(function SetBar({
       </AppText>
       <View testID={next ? "user-text" : undefined} aria-live="polite" style={styles.next}>
         <AppText variant="control" ink={ink} numberOfLines={next ? 1 : 2} {...line}>
-          {next ? t("set.next", { title: nextName }) : t(over ? "set.over" : "set.last")}
+          {next ? t("set.next", { title: name }) : t(over ? "set.over" : "set.last")}
         </AppText>
         {next?.kind === "song" && (
           <AppText variant="control" ink="chord" numberOfLines={1} {...line}>

@@ -1,11 +1,9 @@
-import { useEffect, useRef, useState } from "react";
+import { useEffect, useRef } from "react";
 import useLatestCallback from "use-latest-callback";
 import { useSong } from "@/hooks/useSong";
-import type { SetlistEntry, SetlistItem } from "@/lib/model/setlist";
-import { songNumbers } from "@/lib/model/sets";
+import type { SetlistItem } from "@/lib/model/setlist";
 import { announce } from "@/stores/notices";
-import { isRequest } from "@/stores/setInPlay";
-import { openSong } from "@/stores/songs";
+import { openSong, songTitle, summaryOf, useSongs } from "@/stores/songs";
 
 interface PlayableItems {
   /** The first item after `index` that is not known to be unplayable. */
@@ -14,35 +12,44 @@ interface PlayableItems {
   firstPlayable: (candidates: SetlistItem[]) => Promise<SetlistItem | null>;
 }
 
+function announceSkipped([first, ...others]: string[]): void {
+  if (first === undefined) return;
+  const title = others.length === 0 && songTitle(first);
+  announce((t) =>
+    title ? t("set.skipped", { title }) : t("set.skippedCount", { count: others.length + 1 }),
+  );
+}
+
 /**
  * Reads the songs on both sides of `index` ahead of the pedal. A song that is damaged or not in the
  * songbook is passed over, and the player is told about it once.
  */
 export function usePlayableItems(items: SetlistItem[], index: number): PlayableItems {
-  const [unplayable, setUnplayable] = useState<string[]>([]);
   const reported = useRef(new Set<string>());
 
-  function reportOnce({ id, songId }: SetlistEntry): void {
-    if (reported.current.has(songId)) return;
-    reported.current.add(songId);
-    setUnplayable([...reported.current]);
-    const number = songNumbers(items.filter((item) => !isRequest(item.id))).get(id);
-    announce((t) => (number ? t("set.skipped", { number }) : t("set.songUnreadable")));
-  }
-
   const firstPlayable = useLatestCallback(async (candidates: SetlistItem[]) => {
+    const skipped: string[] = [];
+    let found: SetlistItem | null = null;
     for (const item of candidates) {
-      if (item.kind === "break" || (await openSong(item.songId))) return item;
-      reportOnce(item);
+      if (item.kind === "break" || (await openSong(item.songId))) {
+        found = item;
+        break;
+      }
+      if (!reported.current.has(item.songId)) skipped.push(item.songId);
+      reported.current.add(item.songId);
     }
-    return null;
+    announceSkipped(skipped);
+    return found;
   });
 
-  const next =
-    items
-      .slice(index + 1)
-      .find((item) => item.kind === "break" || !unplayable.includes(item.songId)) ?? null;
-  useEffect(() => void (next && firstPlayable([next])), [next, firstPlayable]);
+  // A song that fails to open loses its summary.
+  const next = useSongs(
+    () =>
+      items.find((item, at) => at > index && (item.kind === "break" || summaryOf(item.songId))) ??
+      null,
+  );
+  const readAhead = useLatestCallback(() => void firstPlayable(items.slice(index + 1)));
+  useEffect(readAhead, [readAhead, index, items.length]);
   const before = items[index - 1];
   useSong(before?.kind === "song" ? before.songId : undefined);
 
