@@ -37,7 +37,7 @@ export interface ChartScroll {
   furthest: number;
   /** The position as React last heard it. */
   top: number;
-  /** The chart came here by a jump and has not scrolled since, so `top` is exact. */
+  /** The chart opened here or came by a jump, and has not scrolled since, so `top` is exact. */
   jumped: boolean;
 }
 
@@ -58,8 +58,8 @@ export function useChartScroll(
   const view = useAnimatedRef<Animated.ScrollView>();
   const offset = useSharedValue(0);
   /** The position last reported, and how far from it the next report is due. Null in columns. */
-  const reported = useSharedValue<{ y: number; step: number } | null>({ y: 0, step: REPORT_STEP });
-  const [heard, setHeard] = useState({ visit, bookmark: opensAt, jumped: false });
+  const reported = useSharedValue<{ y: number; step: number } | null>({ y: 0, step: SLACK });
+  const [heard, setHeard] = useState({ visit, bookmark: opensAt, jumped: true });
   /** When the view grows at the chart's end, blank space below keeps the chart from moving. */
   const [overhang, setOverhang] = useState<{ layout: ChartLayout; y: number } | null>(null);
   const shown = useRef<{ visit: string; layout: ChartLayout; furthest: number } | null>(null);
@@ -70,6 +70,7 @@ export function useChartScroll(
   /** Android scrolls before new content mounts, and stops short. So this scroll is made again. */
   const awaitsContent = useRef(0);
 
+  const current = heard.visit === visit ? heard : { bookmark: opensAt, jumped: true };
   const inColumns = layout.columns > 1;
   const furthest = inColumns
     ? 0
@@ -141,20 +142,18 @@ export function useChartScroll(
     const reshaped = (before?.layout.columns ?? 1) !== layout.columns;
     const resized = y > 0 && (opens || before.furthest !== furthest);
     if (reshaped || resized || Math.abs(y - was) > SLACK) {
-      moveTo(y, bookmark, y > 0 && (opens || (heard.jumped && !scrolled)));
-    }
+      moveTo(y, bookmark, opens || (current.jumped && !scrolled));
+    } else if (opens && !inColumns) reported.set({ y, step: SLACK });
   });
   useLayoutEffect(() => keepPlace(), [layout, height, furthest, visit]);
 
-  const current = heard.visit === visit ? heard : { bookmark: opensAt, jumped: false };
-  const { bookmark, jumped } = current;
   const top = useMemo(
-    () => positionOf(layout, bookmark, height, furthest),
-    [layout, bookmark, height, furthest],
+    () => positionOf(layout, current.bookmark, height, furthest),
+    [layout, current.bookmark, height, furthest],
   );
   const handlers = useMemo(
     () => ({ onScroll, onContentSizeChange }),
     [onScroll, onContentSizeChange],
   );
-  return { scroller, handlers, jumpTo, furthest, top, jumped };
+  return { scroller, handlers, jumpTo, furthest, top, jumped: current.jumped };
 }

@@ -12,6 +12,7 @@ const COST = {
   atJapaneseChord: -0.1,
   wordSpace: 0,
   afterShortWord: 0.03,
+  inBrackets: 0.1,
   afterParticle: 0.15,
   betweenScripts: 0.4,
   insideWord: 0.7,
@@ -29,8 +30,8 @@ const PARTICLES = "はがにでともへのてやば";
 const OPEN_READING = /[(（][ぁ-ん]+$/;
 const POLITE_PREFIXES = "おごみ";
 const LAST_TWO_WORDS = /\p{L}\S* +[^\p{L}]*\p{L}\S*[^\p{L}]*$/u;
-/** Enough of a line's end to hold its last two words. */
-const TAIL_LENGTH = 40;
+/** How many characters are looked back over. They hold two words, or a short aside in brackets. */
+const NEARBY = 40;
 
 /**
  * A Japanese phrase is a word in kanji or katakana and the kana after it, so a new one starts where
@@ -62,7 +63,7 @@ export function partsJapaneseWord(text: string, offset: number): boolean {
 
 /** Where the last word but one starts. A break after it leaves a word alone in the last row. */
 export function lastButOneWord({ text, japanese }: MeasuredLine): number {
-  const tailStart = Math.max(0, text.length - TAIL_LENGTH);
+  const tailStart = Math.max(0, text.length - NEARBY);
   const found = japanese ? -1 : text.slice(tailStart).search(LAST_TWO_WORDS);
   return found < 0 ? text.length : tailStart + found;
 }
@@ -81,8 +82,10 @@ export function breakCost(
   if (offset > lastPair) return COST.loneLastWord;
 
   const last = text.charAt(CLOSING_QUOTES.includes(text.charAt(end - 1)) ? end - 2 : end - 1);
-  const wordStart = text.lastIndexOf(" ", end - 1) + 1;
-  const lone = wordStart === 0 && !japanese ? COST.loneFirstWord : 0;
+  const before = text.slice(Math.max(0, end - NEARBY), end);
+  const wordLength = before.length - before.lastIndexOf(" ") - 1;
+  const lone = wordLength === end && !japanese ? COST.loneFirstWord : 0;
+  if (!japanese && before.lastIndexOf("(") > before.lastIndexOf(")")) return COST.inBrackets;
   if (SENTENCE_ENDS.includes(last)) return lone + COST.sentenceEnd;
   if (COMMAS.includes(last) || (end < offset && CLOSING_BRACKETS.includes(last))) {
     return lone + COST.comma;
@@ -91,7 +94,7 @@ export function breakCost(
     const atChord = cells[cell + 1]?.start === offset ? COST.atJapaneseChord : 0;
     return atChord + (end < offset ? COST.wideSpace : japaneseCost(text, offset));
   }
-  if (offset - end > 1) return lone + COST.wideSpace;
+  if (offset - end > 1 || text.charAt(offset) === "(") return lone + COST.wideSpace;
   // "the", "of" and "y" lean on the word after them.
-  return lone + (end - wordStart <= 3 ? COST.afterShortWord : COST.wordSpace);
+  return lone + (wordLength <= 3 ? COST.afterShortWord : COST.wordSpace);
 }

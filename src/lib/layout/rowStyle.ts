@@ -48,8 +48,10 @@ export interface RowStyle {
   textHeight: number;
 }
 
-function fontSizeOf(kind: RowKind, { size, tallestRow = Infinity }: LayoutOptions): number {
-  const usual = Math.round(size * KIND_SIZE[kind]);
+function fontSizeOf(kind: RowKind, options: LayoutOptions): number {
+  const { size, smallestSize = 0, tallestRow = Infinity } = options;
+  const hasText = kind !== "gap" && kind !== "rule";
+  const usual = Math.max(Math.round(size * KIND_SIZE[kind]), hasText ? smallestSize : 0);
   if (kind !== "tab") return usual;
   const fitting = Math.floor(Math.floor(tallestRow / STAVE_LINES) / TEXT_LEADING);
   return Math.min(usual, Math.max(SMALLEST_TAB, fitting));

@@ -78,6 +78,8 @@ export interface LayoutOptions {
   size: number;
   /** A tab is set smaller, or cut between its lines, to be no taller than this. */
   tallestRow?: number;
+  /** Labels, comments and tabs are set smaller than lyrics, but not below this. */
+  smallestSize?: number;
   words: ChartWords;
   measurer: Measurer;
 }

@@ -27,6 +27,9 @@ const SETTINGS = [
   { size: 14, columns: 1 },
   { size: 14, columns: 2 },
 ];
+const SMALLEST_SIZE = 14;
+/** Two columns are set smaller sooner than have more than this share of their rows be wrapped ones. */
+const MOST_WRAPPED = 0.12;
 type Setting = (typeof SETTINGS)[number];
 
 function paginate(
@@ -37,7 +40,10 @@ function paginate(
 ): ChartPages {
   const { size, columns } = setting;
   const width = columnWidth(options.width, columns);
-  const layout = { ...layOutChart(chart, { ...options, width, size }), columns };
+  const layout = {
+    ...layOutChart(chart, { ...options, width, size, smallestSize: SMALLEST_SIZE }),
+    columns,
+  };
   const pages: RowSpan[][] = [];
   let next = 0;
   do {
@@ -48,16 +54,28 @@ function paginate(
   return { layout, pages };
 }
 
+function wrapsOften({ rows }: ChartLayout): boolean {
+  const wrapped = rows.filter(
+    (row, index) => row.kind === "sung" && row.line === rows[index - 1]?.line,
+  );
+  return wrapped.length > rows.length * MOST_WRAPPED;
+}
+
 /**
- * Sets a song in the easiest way that takes one page. One that no way fits on a page goes on in two
- * columns, as large as its fewest pages allow. No page parts chords from their words.
+ * Sets a song on the fewest pages, and in the easiest way that needs no more. One that is too long
+ * for a page goes on in two columns. No page parts chords from their words.
  */
 export function chartPages(chart: Chart, options: PageOptions, height: number): ChartPages {
   let best: ChartPages | null = null;
   for (const setting of SETTINGS) {
     const tried = paginate(chart, options, setting, height);
-    if (tried.pages.length === 1) return tried;
-    if (setting.columns > 1 && tried.pages.length < (best?.pages.length ?? Infinity)) best = tried;
+    const count = tried.pages.length;
+    const neat = setting.columns === 1 || !wrapsOften(tried.layout);
+    if (count === 1 && neat) return tried;
+    if (setting.columns === 1) continue;
+    const fewest = best?.pages.length ?? Infinity;
+    if (count < fewest || (best && count === fewest && neat && wrapsOften(best.layout)))
+      best = tried;
   }
   return best as ChartPages;
 }
