@@ -23,7 +23,7 @@ test("chord and display settings reach the stage, and outlive a restart", async 
 
   await button(page, "Close").click();
   await openTab(page, "Settings");
-  await choose(page, "Sounding chords");
+  await choose(page, "Keys and bass");
   await openTab(page, "Songs");
   await songRow(page, "Tin Roof").click();
   await expect(page.getByTestId("chart-chord")).toHaveText(["Sol", "Do"]);

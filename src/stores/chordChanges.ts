@@ -2,7 +2,8 @@ import { create } from "zustand";
 import type { ChordEdit } from "@/lib/editing/changeChord";
 import type { Song } from "@/lib/model/song";
 import { announce, withdrawNotice } from "./notices";
-import { changeSong, openSong } from "./songs";
+import { saveSongChange } from "./songChanges";
+import { openSong } from "./songs";
 
 const TOPIC = "chordChange";
 
@@ -28,12 +29,8 @@ export async function undoChordChange(): Promise<void> {
   const { before, edit } = change;
   // A key that the player has confirmed since then stays.
   const key = song.key === edit.key ? before.key : song.key;
-  const saving = await changeSong(song.id, {
-    body: before.body,
-    germanNames: before.germanNames,
-    key,
-  });
-  if ("refusal" in saving) return announce((t) => t("keys.saveFailed"), "error", { topic: TOPIC });
+  const { body, germanNames } = before;
+  if (!(await saveSongChange(song.id, { body, germanNames, key }))) return;
   useLastChordChange.setState({ change: null });
   withdrawNotice(TOPIC);
 }
@@ -41,7 +38,7 @@ export async function undoChordChange(): Promise<void> {
 /** Resolves to whether the change was saved. */
 export async function saveChordChange(change: ChordChange): Promise<boolean> {
   const { before, edit, from, to } = change;
-  if ("refusal" in (await changeSong(before.id, edit))) return false;
+  if (!(await saveSongChange(before.id, edit))) return false;
   useLastChordChange.setState({ change });
   announce((t) => t("keys.change.done", { from, to }), "info", {
     topic: TOPIC,

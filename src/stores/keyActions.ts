@@ -44,7 +44,7 @@ function warnOfMovedSetlists(songId: string): void {
 }
 
 /** Sets the song's remembered transpose, which also moves it in every setlist. */
-export function transposeSong(songId: string, transpose: number): void {
+function transposeSong(songId: string, transpose: number): void {
   notePickedKeys(songId);
   rememberForSong(songId, { transpose });
   warnOfMovedSetlists(songId);

@@ -13,7 +13,7 @@ import { STAGE_TOUCH_TARGET } from "@/themes/metrics";
 const CHORDS_OFFERED = 8;
 const LONGEST_NAME = 40;
 
-type Failure = "notAChord" | "unwritable" | "tooLong" | "saveFailed";
+type Failure = "notAChord" | "unwritable" | "tooLong";
 
 interface ChangeChordFormProps {
   song: Song;
@@ -28,7 +28,7 @@ export function ChangeChordForm({ song, chord, onDone }: ChangeChordFormProps): 
   const [failure, setFailure] = useState<Failure | null>(null);
   const [saving, setSaving] = useState(false);
   const offered = useMemo(() => chordsToOffer(song, chord).slice(0, CHORDS_OFFERED), [song, chord]);
-  const idle = !saving && typed.trim() !== "";
+  const canSave = !saving && typed.trim() !== "";
 
   function type(text: string): void {
     setTyped(text);
@@ -36,7 +36,7 @@ export function ChangeChordForm({ song, chord, onDone }: ChangeChordFormProps): 
   }
 
   async function save(everywhere: boolean): Promise<void> {
-    if (!idle) return;
+    if (!canSave) return;
     const edit = changeChord(song, chord, typed, everywhere);
     if (typeof edit === "string") return setFailure(edit);
     if (!fitsBody(edit.body)) return setFailure("tooLong");
@@ -44,13 +44,9 @@ export function ChangeChordForm({ song, chord, onDone }: ChangeChordFormProps): 
     if (await saveChordChange({ before: song, edit, from: chord.name, to: typed.trim() }))
       return onDone();
     setSaving(false);
-    setFailure("saveFailed");
   }
 
-  const error =
-    failure === "saveFailed"
-      ? t("keys.saveFailed")
-      : failure && t(`keys.change.${failure}`, { example: offered[0] ?? chord.name });
+  const error = failure && t(`keys.change.${failure}`, { example: offered[0] ?? chord.name });
   return (
     <>
       <Field
@@ -79,14 +75,14 @@ export function ChangeChordForm({ song, chord, onDone }: ChangeChordFormProps): 
       <Button
         kind="primary"
         label={t("keys.change.here")}
-        disabled={!idle}
+        disabled={!canSave}
         style={styles.pill}
         onPress={() => void save(false)}
       />
       {chord.alike.length > 1 && (
         <Button
           label={t("keys.change.everywhere", { number: chord.alike.length })}
-          disabled={!idle}
+          disabled={!canSave}
           style={styles.pill}
           onPress={() => void save(true)}
         />

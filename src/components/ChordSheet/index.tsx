@@ -36,8 +36,8 @@ export function ChordSheet(props: ChordSheetProps): ReactElement | null {
   const shapes = symbol?.chordShapes ?? [];
   const shape = shapes[chosen];
   const editable = useMemo(
-    () => (readOnly ? null : chordToChange(songInKey, { line, segment, chord: chosen })),
-    [readOnly, songInKey, line, segment, chosen],
+    () => (readOnly ? null : chordToChange(songInKey, chart, { line, segment, chord: chosen })),
+    [readOnly, songInKey, chart, line, segment, chosen],
   );
 
   // A lone bass note and an unreadable chord have no diagram, so they can only be changed.

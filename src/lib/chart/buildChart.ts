@@ -77,7 +77,14 @@ function drawSymbol(symbol: SongSymbol, naming: SymbolNaming): ChartSymbol {
   }
   let text = "";
   for (const piece of pieces) text += piece.text;
-  return { text, pieces, chordShapes, uses: symbol.uses, unbracketed: symbol.bare };
+  return {
+    text,
+    pieces,
+    chordShapes,
+    uses: symbol.uses,
+    written: symbol,
+    unbracketed: symbol.bare,
+  };
 }
 
 /** A key change names the key that sounds, or for a horn the key that it reads. */

@@ -1,6 +1,6 @@
 import type { PlayedSection } from "@/lib/chordpro/arrangeSong";
 import type { ChartLine } from "@/lib/chordpro/lines";
-import type { OwnFingering, Section } from "@/lib/chordpro/parsedSong";
+import type { OwnFingering, Section, SongSymbol } from "@/lib/chordpro/parsedSong";
 import type { Note } from "@/lib/music/note";
 
 /**
@@ -41,6 +41,8 @@ export interface ChartSymbol {
   chordShapes: ChordShape[];
   /** How many times the chart shows it. */
   uses: number;
+  /** What the text has, which a change of chord starts from. A key change has none. */
+  written?: SongSymbol;
   /** It only flags a stretch of the text, which had no brackets, as a possible chord. */
   unbracketed?: boolean;
 }

@@ -14,8 +14,6 @@ export interface KeyAndCapo {
   /** What the audience hears when nothing is shifted. */
   original: Key | null;
   guessed: boolean;
-  override: Key | null;
-  remembered: number;
   /** The key that was picked for the entry, if the song's transpose has since moved it to another. */
   driftedFrom: Key | null;
   /** The distance to the override plus the remembered transpose, from -11 to 11. */
@@ -83,21 +81,12 @@ export function resolveKeyAndCapo(
   return {
     original,
     guessed: original !== null && stored === null && parsed.fields.key === null,
-    override: original && wanted && shiftKey(original, step),
-    remembered: remembered.transpose,
     driftedFrom: original && drift !== 0 ? shiftKey(original, shift + drift) : null,
     shift,
     sounding: capo === 0 ? shapes : heard,
     capo,
     shapes,
   };
-}
-
-/** The override that makes `sounding` the key heard, or null when it needs none. */
-export function overrideFor({ original, remembered }: KeyAndCapo, sounding: Key): string | null {
-  if (!original) return null;
-  const override = shiftKey(original, sounding.pitch - remembered - original.pitch);
-  return override === original ? null : storedKey(override);
 }
 
 /**

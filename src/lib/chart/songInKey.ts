@@ -4,7 +4,6 @@ import type { SetlistEntry } from "@/lib/model/setlist";
 import type { Song, SongFields } from "@/lib/model/song";
 import type { Key } from "@/lib/music/key";
 import type { Notation } from "@/lib/music/notation";
-import { signed } from "@/lib/music/note";
 import { buildChart } from "./buildChart";
 import type { Chart } from "./chart";
 import { resolveKeyAndCapo, shownKey, songKeyName, type KeyAndCapo } from "./keyAndCapo";
@@ -52,16 +51,4 @@ export function orderInForce({ song, entry }: SongInKey<SongFields>): string[] |
 export function chartOf(songInKey: SongInKey<SongFields>): Chart {
   const { song, keyAndCapo, notation } = songInKey;
   return buildChart(parsedOf(song), song, keyAndCapo, notation, orderInForce(songInKey));
-}
-
-/** The key that the audience will hear. One that rests on a guess ends in a question mark. */
-export function soundingName({ keyAndCapo, nameOf }: SongInKey): string | null {
-  return keyAndCapo.sounding && nameOf(keyAndCapo.sounding) + (keyAndCapo.guessed ? "?" : "");
-}
-
-/** "B +2 → C♯" when a remembered transpose adds to the entry's own key, and otherwise null. */
-export function sumOfParts({ keyAndCapo, nameOf }: SongInKey): string | null {
-  const { override, remembered, sounding } = keyAndCapo;
-  if (!override || !sounding || remembered === 0) return null;
-  return `${nameOf(override)} ${signed(remembered)} → ${nameOf(sounding)}`;
 }

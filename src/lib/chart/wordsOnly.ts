@@ -37,7 +37,7 @@ function sungText({ pieces, bare }: SongSymbol): string {
   const text = pieces.map((piece) => (piece.kind === "chord" ? "" : piece.text)).join("");
   if (bare) return text;
   const count = REPEAT.exec(text)?.[0];
-  return count ? ` ${count} ` : CHORD;
+  return count ? ` ${count} ${CHORD}` : CHORD;
 }
 
 function withoutChords({ segments }: ChartLine, symbols: SongSymbol[]): Segment[] {

@@ -1,7 +1,8 @@
 import { symbolNamer, type SymbolNaming } from "@/lib/chart/buildChart";
+import type { Chart } from "@/lib/chart/chart";
 import { keyOfText } from "@/lib/chart/keyAndCapo";
 import { nameChord, numberChord } from "@/lib/chart/nameChord";
-import { orderInForce, type SongInKey } from "@/lib/chart/songInKey";
+import type { SongInKey } from "@/lib/chart/songInKey";
 import { arrangeSong, type Arrangement } from "@/lib/chordpro/arrangeSong";
 import type { SourcePlace } from "@/lib/chordpro/lines";
 import { parsedOf } from "@/lib/chordpro/parsedOf";
@@ -92,13 +93,13 @@ function findAlike(parsed: ParsedSong, held: Occurrence): Occurrence[] {
 /** Null where the chart has nothing that the text writes, as on a key change. */
 export function chordToChange(
   songInKey: SongInKey<SongFields>,
+  { lines, symbols }: Chart,
   place: ChordPlace,
 ): ChordToChange | null {
   const { song, keyAndCapo, notation } = songInKey;
   const parsed = parsedOf(song);
-  const { lines, symbols } = arrangeSong(parsed, orderInForce(songInKey));
   const segment = lines[place.line]?.segments[place.segment];
-  const symbol = segment && symbols[segment.symbol];
+  const symbol = segment && symbols[segment.symbol]?.written;
   if (!segment?.source || !symbol) return null;
   const { pieces } = symbol;
   const chosen =

@@ -1,1 +1,0 @@
-export { KeyGrid } from "@/components/KeyPicker/KeyGrid";
