@@ -53,9 +53,9 @@ export function SongsTab(): ReactElement {
       <ImportStatus />
       {empty ? (
         <EmptyState icon="song" title={t("songs.empty")} hint={t("songs.emptyHint")}>
-          <Button kind="primary" {...creating} />
-          <Button {...importing} />
-          <View style={styles.secondRow}>
+          <View style={styles.waysIn}>
+            <Button kind="primary" {...creating} />
+            <Button {...importing} />
             <Button
               icon="paste"
               label={t("editor.paste.action")}
@@ -72,11 +72,5 @@ export function SongsTab(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  secondRow: {
-    width: "100%",
-    flexDirection: "row",
-    flexWrap: "wrap",
-    justifyContent: "center",
-    gap: 10,
-  },
+  waysIn: { minWidth: 240, maxWidth: "100%", gap: 10 },
 });

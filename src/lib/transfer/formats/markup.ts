@@ -23,8 +23,8 @@ export function songFromMarkup(fileName: string, text: string): ImportedSong | F
   if (WEB_PAGE.test(start) && !/<song[\s>]/.test(start)) return { failure: "webPage" };
   const root = readXml(text);
   if (!root) return { failure: "damaged" };
-  if (root.name !== "song" || elementsAt(root, "lyrics").length === 0)
-    return { failure: "unknownFormat" };
+  if (root.name !== "song") return { failure: "unknownFormat" };
+  if (elementsAt(root, "lyrics").length === 0) return { failure: "empty" };
   const isOpenLyrics =
     elementsAt(root, "properties").length + elementsAt(root, "lyrics/verse").length > 0;
   const body = isOpenLyrics ? convertOpenLyrics(root) : convertOpenSong(root);

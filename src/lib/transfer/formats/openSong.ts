@@ -30,13 +30,13 @@ function withoutPadding(words: string): string {
 /** Both lines count columns alike, so ".G    D" over " Slow tram" gives "[G]Slow [D]tram". */
 function placeChords(chordLine: string, lyric: string): string {
   const chords = [...chordLine.replace(/^\.|[[\]{}]/g, " ").matchAll(/\S+/g)];
-  const words = chords.length > 0 ? lyric.replaceAll("[", "(").replaceAll("]", ")") : lyric;
+  const words = plainWords(lyric);
   const pieces = chords.map(({ 0: chord, index }, at) => {
     const gap = index >= words.length ? " " : "";
     return `${gap}[${chord}]${withoutPadding(words.slice(index, chords[at + 1]?.index))}`;
   });
   const line = withoutPadding(words.slice(0, chords[0]?.index)) + pieces.join("");
-  return plainWords(chords.length > 0 ? line.replace(/\s+/g, " ").trim() : line.trim());
+  return (chords.length > 0 ? line.replace(/\s+/g, " ") : line).trim();
 }
 
 /** OpenSong's phone app keeps tablature in comments, as in ";e |--3--|". */

@@ -1,3 +1,5 @@
+import { readChord } from "@/lib/music/chordGrammar";
+
 /** A section of a song in another app's file. */
 export interface CodedSection {
   /** The file's name for it, such as "V1" or "Interlude". Empty for lines before the first name. */
@@ -11,11 +13,17 @@ export type SectionNames = Record<string, string | undefined>;
 
 const SECTION_DIRECTIVES = ["verse", "chorus", "bridge"];
 
-/** Words that ChordPro cannot take for a directive or for a hidden line. */
+/**
+ * Words that ChordPro cannot take for a chord, a directive or a hidden line, in as many columns.
+ * "[: again :] [loud]" gives "|: again :| (loud)". A chord that was typed in brackets stays one.
+ */
 export function plainWords(text: string): string {
   return text
-    .replaceAll("{", "(")
-    .replaceAll("}", ")")
+    .replace(/\[:|:\]/g, (repeat) => (repeat === "[:" ? "|:" : ":|"))
+    .replace(/\[([A-H][^[\]\s]*)\]|[[\]{}]/g, (brackets, name?: string) => {
+      if (name !== undefined) return readChord(name) ? brackets : `(${name})`;
+      return "[{".includes(brackets) ? "(" : ")";
+    })
     .replace(/^( *)#/, "$1＃");
 }
 

@@ -59,6 +59,12 @@ describe("OpenSong", () => {
     ]);
   });
 
+  it("keeps the words between Polish repeat signs as words", () => {
+    expect(shown(openSongOf(".   G\n [: Płyną łodzie :] [Cicho]"))).toEqual([
+      "|: [G]Płyną łodzie :| (Cicho)",
+    ]);
+  });
+
   it("transposes a Polish song's H and lowercase minors", () => {
     expect(shown(openSongOf(".e     a      H7\n Płyną łodzie w dal"), 3)).toEqual([
       "[g]Płyną [c]łodzie [D7]w dal",
