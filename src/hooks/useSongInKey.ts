@@ -5,9 +5,7 @@ import { UNTOUCHED } from "@/lib/model/perfState";
 import type { SetlistEntry } from "@/lib/model/setlist";
 import type { Song } from "@/lib/model/song";
 import { usePerfStates } from "@/stores/perfStates";
-import { useSongs } from "@/stores/songs";
 import { useNotation } from "./useNotation";
-import { useSong } from "./useSong";
 
 /** A song in the key and capo in force, for an entry or on its own. It changes only when they do. */
 export function useSongInKey(song: Song | undefined, entry: SetlistEntry | null): SongInKey | null {
@@ -22,16 +20,4 @@ export function useSongInKey(song: Song | undefined, entry: SetlistEntry | null)
     () => (song ? putSongInKey(song, remembered, entry, notation) : null),
     [song, remembered, entry, notation],
   );
-}
-
-interface EntrySong {
-  /** Known before the song's text has been read. Null for a song that is not in the songbook. */
-  title: string | null;
-  songInKey: SongInKey | null;
-}
-
-export function useEntrySong(entry: SetlistEntry | null): EntrySong {
-  const songId = entry?.songId;
-  const title = useSongs(({ summaries }) => summaries.find(({ id }) => id === songId)?.title);
-  return { title: title ?? null, songInKey: useSongInKey(useSong(songId), entry) };
 }

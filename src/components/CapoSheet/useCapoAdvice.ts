@@ -1,24 +1,38 @@
-import { useEffect, useState } from "react";
+import { useEffect, useMemo, useState } from "react";
 import { adviseCapo, type CapoAdvice, type UsedChord } from "@/lib/fingering/adviseCapo";
 import { useSettings } from "@/stores/settings";
 
-/** The longest that rating the frets keeps a tap or a frame waiting. */
+/** A usual song is rated within this time, and its sheet then opens complete. */
+const OPENING_MS = 100;
+/** After that, the longest that the rating keeps a tap or a frame waiting. */
 const SLICE_MS = 8;
 
-/** Each fret's rating, worked out between frames. Empty until it is ready. */
+type Rating = ReturnType<typeof adviseCapo>;
+
+/** Null if the time runs out first. */
+function workOn(rating: Rating, milliseconds: number): CapoAdvice[] | null {
+  const until = performance.now() + milliseconds;
+  let step = rating.next();
+  while (!step.done && performance.now() < until) step = rating.next();
+  return step.done ? step.value : null;
+}
+
+/** Each fret's rating. It is empty while a song with many chords is rated between frames. */
 export function useCapoAdvice(chords: UsedChord[]): CapoAdvice[] {
   const instrument = useSettings((settings) => settings.instrument);
-  const [rated, setRated] = useState<{ chords: UsedChord[]; advice: CapoAdvice[] } | null>(null);
+  const { rating, atOnce } = useMemo(() => {
+    const started = adviseCapo(chords, instrument);
+    return { rating: started, atOnce: workOn(started, OPENING_MS) };
+  }, [chords, instrument]);
+  const [later, setLater] = useState<{ rating: Rating; advice: CapoAdvice[] } | null>(null);
   useEffect(() => {
-    const rating = adviseCapo(chords, instrument);
+    if (atOnce) return undefined;
     let timer = setTimeout(function work() {
-      const until = performance.now() + SLICE_MS;
-      let step = rating.next();
-      while (!step.done && performance.now() < until) step = rating.next();
-      if (step.done) setRated({ chords, advice: step.value });
+      const advice = workOn(rating, SLICE_MS);
+      if (advice) setLater({ rating, advice });
       else timer = setTimeout(work);
     });
     return () => clearTimeout(timer);
-  }, [chords, instrument]);
-  return rated?.chords === chords ? rated.advice : [];
+  }, [rating, atOnce]);
+  return atOnce ?? (later?.rating === rating ? later.advice : []);
 }
