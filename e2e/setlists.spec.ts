@@ -279,14 +279,10 @@ test("a damaged song costs only its own entry", async ({ page }) => {
   await putFiles(page, { [`songs/${first.id}.json`]: "{" });
   await page.reload();
   await openSetlist(page, "Friday");
-  await expect(entryRows(page).first()).toContainText("Song not available");
-  expect(await sharedOrder(page)).toContain("1. Song not available\n2. Song 2 (G)");
+  await expect(entryRows(page).first()).toContainText("Song 1Missing");
+  expect(await sharedOrder(page)).toContain("1. Song 1\n2. Song 2 (G)");
   const { pages } = await exportedPdf(page);
-  expect(pages.map(({ lines }) => lines[1])).toEqual([
-    "1. Song not available",
-    "2. Song 2",
-    "3. Song 3",
-  ]);
+  expect(pages.map(({ lines }) => lines[1])).toEqual(["1. Song 1", "2. Song 2", "3. Song 3"]);
   await button(await openEntry(page, 0), "Remove from setlist").click();
   await expectOrder(page, [2, 3]);
 });

@@ -1,6 +1,5 @@
 import type { TFunction } from "i18next";
-import type { SongInKey } from "@/lib/chart/songInKey";
-import type { SetBreak, Setlist } from "@/lib/model/setlist";
+import type { SetBreak, Setlist, SetlistEntry } from "@/lib/model/setlist";
 import { playingTime } from "@/lib/model/sets";
 
 /** The name that the user gave, or "Untitled setlist" in the language in force. */
@@ -28,8 +27,8 @@ export function describeSet(number: number, durations: (number | null)[], t: TFu
 }
 
 /** The song's note and then the entry's, where there are any. */
-export function notesOf(songInKey: SongInKey | null): string[] {
-  return [songInKey?.song.note ?? "", songInKey?.entry?.note ?? ""].filter((note) => note !== "");
+export function notesOf(song: { note: string } | undefined, entry: SetlistEntry | null): string[] {
+  return [song?.note ?? "", entry?.note ?? ""].filter((note) => note !== "");
 }
 
 /** One line of short facts, without those that are absent: "Capo 2 · 3:40". */

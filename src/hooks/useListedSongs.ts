@@ -4,8 +4,8 @@ import { sharedAlphabet } from "@/lib/chart/sharedAlphabet";
 import type { SongInKey } from "@/lib/chart/songInKey";
 import { songEntries, type SetlistEntry, type SetlistItem } from "@/lib/model/setlist";
 import type { Alphabet } from "@/lib/music/writeNote";
-import { summaryOf, useSongs, useSongTitle, useSummary } from "@/stores/songs";
-import { describeBreak } from "./setlistWords";
+import { summaryOf, useSongs, useSongTitle, useSummary, type SongSummary } from "@/stores/songs";
+import { describeBreak, joinFacts, notesOf } from "./setlistWords";
 import { useSong } from "./useSong";
 import { useSongInKey } from "./useSongInKey";
 
@@ -14,6 +14,9 @@ interface ListedItem {
   name: string;
   /** The song is damaged, or is not in the songbook yet. */
   missing: boolean;
+  summary: SongSummary | undefined;
+  /** The song's note and the entry's, in one line. */
+  notes: string;
   /** Null for a break or a missing song, and until the song has been read. */
   songInKey: SongInKey | null;
 }
@@ -27,6 +30,8 @@ export function useListedItem(item: SetlistItem | null): ListedItem {
   return {
     name: item?.kind === "break" ? describeBreak(item, t) : (title ?? t("setlists.entry.missing")),
     missing: entry !== null && !summary,
+    summary,
+    notes: joinFacts(...notesOf(summary, entry)),
     songInKey: useSongInKey(useSong(summary?.id), entry),
   };
 }

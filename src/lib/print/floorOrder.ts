@@ -23,89 +23,123 @@ export interface FloorSet {
 const HEADER_SIZE = 18;
 const HEADER_HEIGHT = 56;
 const COLUMN_GAP = 24;
-/** One long title brings the whole page down to this size at most. Beyond that it shrinks alone. */
-const LEAST_SIZE_FOR_A_TITLE = 40;
+const LARGEST_SIZE = 110;
+/** In one column, the type shrinks down to this size to keep a word whole. A word that is still too long is cut. */
+const LEAST_SIZE_FOR_A_WORD = 40;
 /** In ems of the page's size. */
-const LEAST_LEADING = 1.2;
-const MOST_LEADING = 1.7;
+const LEADING = 1.1;
+const ROW_PADDING = 0.12;
 const CELL_GAP = 0.4;
 const SMALL_TYPE = 0.55;
-const LEAST_TITLE_ROOM = 8;
+const LEAST_TITLE_ROOM = 4;
 const COLUMN_COUNTS = [1, 2, 3];
+
+interface FloorRow extends FloorLine {
+  titleLines: string[];
+  /** In pixels. */
+  titleSize: number;
+  height: number;
+}
+
+interface FloorLayout {
+  columns: FloorRow[][];
+  /** In pixels. */
+  size: number;
+  columnWidth: number;
+  numberWidth: number;
+}
 
 function boldFace(text: string): Face {
   return faceFor(BOLD, hasJapanese(text));
 }
 
-function widthInEms(text: string): number {
-  return widthOf(text, bundledFonts(boldFace(text)), 1);
+function widthAt(text: string, size: number, face = boldFace(text)): number {
+  return widthOf(text, bundledFonts(face), size);
 }
 
-/** The ems that a line takes besides its title. */
-function fixedWidth({ key, detail }: FloorLine, numberWidth: number): number {
-  return numberWidth + widthInEms(key) + widthInEms(detail) * SMALL_TYPE + 3 * CELL_GAP;
+/** A title in lines that fit `room`. Null when a word does not fit and may not be cut. */
+function wrapTitle(title: string, size: number, room: number, mayCut: boolean): string[] | null {
+  const fits = (text: string): boolean => widthAt(text.trimEnd(), size, boldFace(title)) <= room;
+  const words = title.match(/\S+\s*/g) ?? [];
+  if (!mayCut && !words.every(fits)) return null;
+  const lines: string[] = [];
+  for (const piece of words.flatMap((word) => (fits(word) ? [word] : Array.from(word)))) {
+    const last = lines.at(-1);
+    if (last !== undefined && fits(last + piece)) lines[lines.length - 1] = last + piece;
+    else lines.push(piece);
+  }
+  return lines.map((line) => line.trimEnd());
 }
 
-interface FloorLayout {
-  columns: number;
-  rows: number;
-  columnWidth: number;
-  size: number;
-  rowHeight: number;
-  /** In ems. */
-  numberWidth: number;
-}
-
-/** The columns and the type size that make a set largest on one page. */
-export function layOutFloorSet(lines: FloorLine[], paper: Paper): FloorLayout {
+/** The set at one size in this many columns, or null when it does not fit on the page. */
+function layOutAt(
+  lines: FloorLine[],
+  paper: Paper,
+  size: number,
+  count: number,
+): FloorLayout | null {
   const area = printableArea(paper);
-  const height = area.height - HEADER_HEIGHT;
-  const widest = (width: (line: FloorLine) => number): number => Math.max(...lines.map(width));
-  const numberWidth = widest(({ number }) => widthInEms(number)) * SMALL_TYPE;
-  const whole = widest((line) => fixedWidth(line, numberWidth) + widthInEms(line.title));
-  const cramped = widest((line) => fixedWidth(line, numberWidth)) + LEAST_TITLE_ROOM;
-  const layouts = COLUMN_COUNTS.map((columns) => {
-    const rows = Math.ceil(lines.length / columns);
-    const columnWidth = Math.floor((area.width - (columns - 1) * COLUMN_GAP) / columns);
-    const withShrunkTitles = Math.min(LEAST_SIZE_FOR_A_TITLE / columns, columnWidth / cramped);
-    const byWidth = Math.max(columnWidth / whole, withShrunkTitles);
-    const size = Math.min(byWidth, height / rows / LEAST_LEADING);
-    const rowHeight = Math.min(size * MOST_LEADING, height / rows);
-    return { columns, rows, columnWidth, size, rowHeight, numberWidth };
-  });
-  return layouts.reduce((best, layout) => (layout.size > best.size ? layout : best));
+  const small = size * SMALL_TYPE;
+  const columnWidth = Math.floor((area.width - (count - 1) * COLUMN_GAP) / count);
+  const numberWidth = Math.max(...lines.map(({ number }) => widthAt(number, small)));
+  const columns: FloorRow[][] = [[]];
+  let used = 0;
+  for (const line of lines) {
+    const beside = numberWidth + widthAt(line.key, size) + widthAt(line.detail, small);
+    const room = columnWidth - beside - 3 * CELL_GAP * size;
+    const titleSize = line.number === "" ? small : size;
+    const mayCut = size <= LEAST_SIZE_FOR_A_WORD / count;
+    const titleLines = wrapTitle(line.title, titleSize, room, mayCut);
+    if (!titleLines || room < LEAST_TITLE_ROOM * size) return null;
+    const height = Math.floor(titleLines.length * titleSize * LEADING + 2 * ROW_PADDING * size);
+    if (used + height > area.height - HEADER_HEIGHT) {
+      if (used === 0 || columns.length === count) return null;
+      columns.push([]);
+      used = 0;
+    }
+    columns.at(-1)?.push({ ...line, titleLines, titleSize, height });
+    used += height;
+  }
+  return { columns, size, columnWidth, numberWidth };
 }
 
-function textHtml(text: string, size: number, style: string, set: Typesetter): string {
-  return `<div style="font-size:${size.toFixed(1)}px;${style}">${set(text, boldFace(text))}</div>`;
+/** The largest type in which a set fits on one page, in the fewest columns that allow it. */
+export function layOutFloorSet(lines: FloorLine[], paper: Paper): FloorLayout {
+  for (let size = LARGEST_SIZE; ; size *= 0.97) {
+    for (const count of COLUMN_COUNTS) {
+      const layout = layOutAt(lines, paper, size, count);
+      if (layout) return layout;
+    }
+  }
 }
 
-function lineHtml(line: FloorLine, layout: FloorLayout, set: Typesetter): string {
-  const { size, rowHeight, columnWidth, numberWidth } = layout;
-  const titleRoom = columnWidth - fixedWidth(line, numberWidth) * size;
-  const usualSize = line.number === "" ? size * SMALL_TYPE : size;
-  const titleSize = Math.min(usualSize, titleRoom / widthInEms(line.title));
+function cellHtml(content: string, size: number, style = ""): string {
+  return `<div style="font-size:${size.toFixed(1)}px;${style}">${content}</div>`;
+}
+
+function rowHtml(row: FloorRow, { size, numberWidth }: FloorLayout, set: Typesetter): string {
+  const bold = (text: string): string => set(text, boldFace(text));
+  const title = row.titleLines.map((line) => set(line, boldFace(row.title))).join("<br>");
   const cells = [
-    textHtml(line.number, size * SMALL_TYPE, `width:${numberWidth * size}px;text-align:right`, set),
-    textHtml(line.title, titleSize, "flex:1", set),
-    textHtml(line.detail, size * SMALL_TYPE, "", set),
-    textHtml(line.key, size, "", set),
+    cellHtml(bold(row.number), size * SMALL_TYPE, `width:${numberWidth}px;text-align:right`),
+    cellHtml(title, row.titleSize, "flex:1"),
+    cellHtml(bold(row.detail), size * SMALL_TYPE),
+    cellHtml(bold(row.key), size),
   ];
-  const box = `height:${rowHeight - 1}px;line-height:${rowHeight - 1}px;border-bottom:1px solid #bbb`;
-  const flow = `display:flex;align-items:baseline;gap:${CELL_GAP * size}px;white-space:pre;overflow:hidden`;
+  const box = `box-sizing:border-box;height:${row.height}px;padding-top:${ROW_PADDING * size}px;border-bottom:1px solid #bbb`;
+  const flow = `display:flex;align-items:baseline;gap:${CELL_GAP * size}px;line-height:${LEADING};white-space:pre`;
   return `<div style="${box};${flow}">${cells.join("")}</div>`;
 }
 
 function setHtml({ header, lines }: FloorSet, paper: Paper, set: Typesetter): string {
   const layout = layOutFloorSet(lines, paper);
-  const headerSize = Math.min(HEADER_SIZE, printableArea(paper).width / widthInEms(header));
-  const columns = Array.from({ length: layout.columns }, (_, column) => {
-    const own = lines.slice(column * layout.rows, (column + 1) * layout.rows);
-    const html = own.map((line) => lineHtml(line, layout, set)).join("");
+  const headerSize = Math.min(HEADER_SIZE, printableArea(paper).width / widthAt(header, 1));
+  const columns = layout.columns.map((rows) => {
+    const html = rows.map((row) => rowHtml(row, layout, set)).join("");
     return `<div style="width:${layout.columnWidth}px">${html}</div>`;
   });
-  const top = `<header>${textHtml(header, headerSize, "white-space:pre", set)}</header>`;
-  return `<section>${top}<div style="display:flex;gap:${COLUMN_GAP}px">${columns.join("")}</div></section>`;
+  const top = cellHtml(set(header, boldFace(header)), headerSize, "white-space:pre");
+  return `<section><header>${top}</header><div style="display:flex;gap:${COLUMN_GAP}px">${columns.join("")}</div></section>`;
 }
 
 /** The running order to tape to the floor: one page a set, in the largest type that fits. */

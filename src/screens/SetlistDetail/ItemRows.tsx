@@ -103,8 +103,9 @@ export const EntryRow = memo(function EntryRow(props: EntryRowProps): ReactEleme
   const { entry, number, alphabet, onPlay, onOpen, ...row } = props;
   const { t } = useTranslation();
   const styles = useStyles();
-  const { name: title, missing, songInKey } = useListedItem(entry);
-  const key = songInKey && keyWords(songInKey, t, alphabet).key;
+  const { name: title, missing, summary, songInKey } = useListedItem(entry);
+  const keys = songInKey && keyWords(songInKey, t, alphabet);
+  const key = keys?.key;
   const overridden = entry.keyOverride !== null || entry.pickedKey !== null;
   const keyInk = overridden ? "reversedInk" : "ink";
   return (
@@ -151,7 +152,7 @@ export const EntryRow = memo(function EntryRow(props: EntryRowProps): ReactEleme
             {t("setlists.entry.skipped")}
           </AppText>
         )}
-        {songInKey && <SongFacts songInKey={songInKey} alphabet={alphabet} />}
+        {summary && <SongFacts song={summary} entry={entry} keys={keys} />}
       </View>
     </DraggableRow>
   );

@@ -1,28 +1,29 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { AppText } from "@/components/ui/AppText";
-import { keyWords } from "@/hooks/keyWords";
+import type { KeyWords } from "@/hooks/keyWords";
 import { joinFacts, notesOf } from "@/hooks/setlistWords";
-import type { SongInKey } from "@/lib/chart/songInKey";
+import type { SetlistEntry } from "@/lib/model/setlist";
 import { asClock } from "@/lib/model/song";
-import type { Alphabet } from "@/lib/music/writeNote";
+import type { SongSummary } from "@/stores/songs";
 
 interface SongFactsProps {
-  songInKey: SongInKey;
-  alphabet: Alphabet;
+  /** A summary is there before the song's text is read, so the row does not grow under a finger. */
+  song: SongSummary;
+  entry: SetlistEntry | null;
+  keys: KeyWords | null;
 }
 
 /** What a row says under a song's title: the capo, duration and artist, and then the notes. */
-export function SongFacts({ songInKey, alphabet }: SongFactsProps): ReactElement {
+export function SongFacts({ song, entry, keys }: SongFactsProps): ReactElement {
   const { t } = useTranslation();
-  const { song, entry } = songInKey;
   const facts = joinFacts(
-    keyWords(songInKey, t, alphabet).detail,
+    keys?.detail,
     song.durationSec !== null && asClock(song.durationSec),
     entry?.order && t("setlists.entry.arranged"),
     song.artist,
   );
-  const notes = joinFacts(...notesOf(songInKey));
+  const notes = joinFacts(...notesOf(song, entry));
   return (
     <>
       {facts !== "" && <AppText variant="secondary">{facts}</AppText>}

@@ -51,14 +51,22 @@ function PickerRow({ setlistId, entries, song, alphabet }: PickerRowProps): Reac
     <ListRow
       aria-label={spoken.filter(Boolean).join(", ")}
       title={title}
-      detail={inSet}
       below={
         <>
-          {songInKey && <SongFacts songInKey={songInKey} alphabet={alphabet} />}
+          <SongFacts song={song} entry={null} keys={keys} />
           <MatchedLine song={song} />
         </>
       }
-      leading={<Icon name={last ? "check" : "plus"} ink={last ? "ink" : "faintInk"} />}
+      leading={
+        <View style={styles.mark}>
+          <Icon name={last ? "check" : "plus"} size={18} ink={last ? "ink" : "faintInk"} />
+          {last && (
+            <AppText variant="caption" style={styles.numbers}>
+              {numbers.join(", ")}
+            </AppText>
+          )}
+        </View>
+      }
       trailing={<AppText variant="strong">{keys?.key}</AppText>}
       actions={
         last && (
@@ -110,6 +118,8 @@ export function SongPicker({ setlistId, items, onClose }: SongPickerProps): Reac
 
 const styles = StyleSheet.create({
   list: { flex: 1, paddingTop: 10 },
+  mark: { width: 28, alignItems: "center" },
+  numbers: { textAlign: "center" },
   takeBack: { marginRight: 6 },
   done: { marginHorizontal: GUTTER, marginVertical: 10 },
 });

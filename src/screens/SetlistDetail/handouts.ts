@@ -98,7 +98,7 @@ function printedSong({ number, title, songInKey }: WordedSong, t: TFunction): Pr
   return {
     title: numbered,
     facts: joinFacts(keyWords(songInKey, t).full, songInKey.song.artist),
-    notes: notesOf(songInKey),
+    notes: notesOf(songInKey.song, songInKey.entry),
     copyright: parsedOf(songInKey.song).details.copyright,
     chart: chartOf(songInKey),
   };

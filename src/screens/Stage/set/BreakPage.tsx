@@ -5,7 +5,7 @@ import { AppText } from "@/components/ui/AppText";
 import { RoundButton } from "@/components/ui/RoundButton";
 import { Touchable } from "@/components/ui/Touchable";
 import { keyWords } from "@/hooks/keyWords";
-import { describeBreak, joinFacts, notesOf } from "@/hooks/setlistWords";
+import { describeBreak } from "@/hooks/setlistWords";
 import { useListedItem } from "@/hooks/useListedSongs";
 import { GUTTER, STAGE_TOUCH_TARGET } from "@/themes/metrics";
 import type { StageQueue } from "./useStageQueue";
@@ -19,9 +19,8 @@ interface BreakPageProps {
 export function BreakPage({ queue, onClose }: BreakPageProps): ReactElement | null {
   const { t } = useTranslation();
   const { item, next } = queue.position ?? {};
-  const { name, songInKey } = useListedItem(next ?? null);
+  const { name, notes, songInKey } = useListedItem(next ?? null);
   if (item?.kind !== "break") return null;
-  const note = joinFacts(...notesOf(songInKey));
   return (
     <View testID="break-page" style={styles.fill}>
       <ScrollView contentContainerStyle={styles.page}>
@@ -39,9 +38,9 @@ export function BreakPage({ queue, onClose }: BreakPageProps): ReactElement | nu
             <AppText variant="title" ink="chord" style={styles.centred}>
               {songInKey && keyWords(songInKey, t).brief}
             </AppText>
-            {note !== "" && (
+            {notes !== "" && (
               <AppText ink="aside" style={[styles.centred, styles.note]}>
-                {note}
+                {notes}
               </AppText>
             )}
           </Touchable>

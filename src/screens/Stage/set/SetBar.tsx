@@ -6,7 +6,6 @@ import { AppText } from "@/components/ui/AppText";
 import { Icon } from "@/components/ui/Icon";
 import { Touchable } from "@/components/ui/Touchable";
 import { keyWords } from "@/hooks/keyWords";
-import { joinFacts, notesOf } from "@/hooks/setlistWords";
 import { useListedItem } from "@/hooks/useListedSongs";
 import { themedStyles } from "@/hooks/usePalette";
 import { songEntries } from "@/lib/model/setlist";
@@ -46,8 +45,7 @@ export const SetBar = memo(function SetBar({
   const { t } = useTranslation();
   const styles = useStyles();
   const { next, over } = position;
-  const { name, songInKey } = useListedItem(next);
-  const note = joinFacts(...notesOf(songInKey));
+  const { name, notes, songInKey } = useListedItem(next);
   const ink = over ? "page" : "lyric";
   const line = {
     allowFontScaling: false,
@@ -72,9 +70,9 @@ export const SetBar = memo(function SetBar({
             {(songInKey && keyWords(songInKey, t).brief) || " "}
           </AppText>
         )}
-        {note !== "" && (
+        {notes !== "" && (
           <AppText ink="aside" numberOfLines={1} {...line}>
-            {note}
+            {notes}
           </AppText>
         )}
       </View>
