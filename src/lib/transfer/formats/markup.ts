@@ -1,8 +1,9 @@
+import { MAX_BODY_BYTES } from "@/lib/model/song";
 import type { FailedImport, ImportedSong } from "../imported";
 import { songFromText } from "../songFromText";
 import { convertOpenLyrics } from "./openLyrics";
 import { convertOpenSong } from "./openSong";
-import { elementsAt, readXml } from "./xml";
+import { elementsAt, readXml, textAt } from "./xml";
 
 const WEB_PAGE =
   /<!doctype html|<(?:html|head|body)[\s>]|^\s*<(?:div|pre|meta|p|h1|table)[\s>]|^\s*https?:\/\/\S+\s*$/i;
@@ -25,6 +26,13 @@ export function songFromMarkup(fileName: string, text: string): ImportedSong | F
   if (!root) return { failure: "damaged" };
   if (root.name !== "song") return { failure: "unknownFormat" };
   if (elementsAt(root, "lyrics").length === 0) return { failure: "empty" };
+  // Converting would be wasted on it. Most of a song's text may be the spaces that align its chords.
+  if (textAt(root, "lyrics").length > 4 * MAX_BODY_BYTES) {
+    return {
+      failure: "songTooLarge",
+      title: (textAt(root, "title") || textAt(root, "properties/titles/title")).trim(),
+    };
+  }
   const isOpenLyrics =
     elementsAt(root, "properties").length + elementsAt(root, "lyrics/verse").length > 0;
   const body = isOpenLyrics ? convertOpenLyrics(root) : convertOpenSong(root);

@@ -51,14 +51,17 @@ function isLyric(line: string): boolean {
 /** Several numbered verses may stand under one chord line, and each of them gets its chords. */
 function readLines(lines: string[], mayBeNumbered: boolean): VerseLine[] {
   let chordLine = "";
+  const versesUnderIt = new Set<string | null>();
   return lines.flatMap((line, at): VerseLine[] => {
     if (isLyric(line)) {
       const verse = (mayBeNumbered && /^[1-9]/.exec(line)?.[0]) || null;
+      if (versesUnderIt.has(verse) || versesUnderIt.has(null)) chordLine = "";
+      versesUnderIt.add(verse);
       const text = placeChords(chordLine, verse ? ` ${line.slice(1)}` : line);
-      if (!verse) chordLine = "";
       return [{ verse, text }];
     }
     chordLine = line.startsWith(".") ? line : "";
+    versesUnderIt.clear();
     if (chordLine && isLyric(lines[at + 1] ?? "")) return [];
     const texts = line.startsWith(";") ? writeComment(line.slice(1)) : [placeChords(chordLine, "")];
     return texts.map((text) => ({ verse: null, text }));

@@ -62,18 +62,21 @@ function joinNamesakes(sections: CodedSection[]): CodedSection[] {
   const byCode = new Map<string, CodedSection>();
   for (const { code, lines } of sections) {
     const earlier = byCode.get(code.toLowerCase());
-    if (earlier) earlier.lines = [...earlier.lines, "", ...lines];
-    else byCode.set(code.toLowerCase(), { code, lines });
+    if (earlier) earlier.lines.push("", lines.join("\n"));
+    else byCode.set(code.toLowerCase(), { code, lines: [...lines] });
   }
   return [...byCode.values()];
 }
 
-/** The codes that one step of an order plays: "v1" is "V1", or else both "v1a" and "v1b". */
-function codesOfStep(step: string, codes: string[]): string[] {
-  const name = step.toLowerCase();
-  const exact = codes.filter((code) => code.toLowerCase() === name);
-  const parts = codes.filter((code) => code.toLowerCase().slice(0, -1) === name);
-  return [exact, parts].find(({ length }) => length > 0) ?? [step];
+/** The codes that each step of an order plays: "v1" is "V1", or else both "v1a" and "v1b". */
+function codesByStep(sections: CodedSection[]): Map<string, string[]> {
+  const steps = new Map<string, string[]>();
+  for (const { code } of sections) {
+    const whole = code.toLowerCase().slice(0, -1);
+    steps.set(whole, [...(steps.get(whole) ?? []), code]);
+  }
+  for (const { code } of sections) steps.set(code.toLowerCase(), [code]);
+  return steps;
 }
 
 /** `order` is the file's own, such as "V1 C V2 C", or empty. */
@@ -85,9 +88,9 @@ export function writeChordPro(
 ): string {
   const steps = order.split(/[\s,]+/).filter(Boolean);
   const sections = steps.length > 0 ? joinNamesakes(written) : written;
-  const codes = sections.map(({ code }) => code);
+  const codes = codesByStep(sections);
   const flow = steps
-    .flatMap((step) => codesOfStep(step, codes))
+    .flatMap((step) => codes.get(step.toLowerCase()) ?? step)
     .map((code) => labelOf(code, names))
     .join(", ");
   const header = writeDirectives({ ...fields, flow }).join("\n");

@@ -46,8 +46,16 @@ describe("OpenSong", () => {
 
   it("gives each numbered verse the chords that they share", () => {
     expect(
-      shown(openSongOf("[V]\n.G     D\n1Slow__ly on\n2Fast  we go\n.C\n1Home\n2Away")),
-    ).toEqual(["Verse 1", "[G]Slow[D]ly on", "[C]Home", "Verse 2", "[G]Fast [D]we go", "[C]Away"]);
+      shown(openSongOf("[V]\n.G     D\n1Slow__ly on\n2Fast  we go\n.C\n1Home\n2Away\n1Bare")),
+    ).toEqual([
+      "Verse 1",
+      "[G]Slow[D]ly on",
+      "[C]Home",
+      "Bare",
+      "Verse 2",
+      "[G]Fast [D]we go",
+      "[C]Away",
+    ]);
   });
 
   it("drops slide and page breaks, and keeps every word", () => {
