@@ -1,7 +1,7 @@
 import { isSameKey, shiftKey, type Key } from "@/lib/music/key";
-import { NO_SYMBOL, type ChartLine } from "./lines";
+import { mapSymbols, NO_SYMBOL, type ChartLine } from "./lines";
 import type { KeyRegion, ParsedSong, Section, SongSymbol } from "./parsedSong";
-import { findSections } from "./structure/sectionIds";
+import { matchIds } from "./structure/sectionIds";
 
 /** One playing of a section. Its lines run from `firstLine` up to the next one's. */
 export interface PlayedSection extends Pick<
@@ -45,14 +45,23 @@ function keyHeardIn({ key, keyRegions }: ParsedSong, region: number): Key | null
   return key && shiftKey(own ?? key, move);
 }
 
+function changesKey(parsed: ParsedSong, { playedIn, keyChanges }: Section): boolean {
+  return keyChanges.some(
+    ({ region }) => !isSameKey(keyHeardIn(parsed, region), keyHeardIn(parsed, playedIn)),
+  );
+}
+
 /**
- * A repeat follows the key in force: a chorus in G is repeated in A after a change to A. A section
- * that changes key itself stays as written, and so does a bridge in B♭ once the song is back in G.
+ * The key region that a section is played in. A repeat follows the key in force: a chorus in G is
+ * repeated in A after a change to A. A section that changes key itself stays as written, and so
+ * does a bridge in B♭ once the song is back in G.
  */
-function regionOfRepeat(parsed: ParsedSong, section: Section, inForce: number): number {
+function regionFor(parsed: ParsedSong, section: Section, inForce: number, again: boolean): number {
+  const written = section.repeats ?? section;
+  if (changesKey(parsed, written)) return written.playedIn;
   const follows =
+    again &&
     inForce > section.playedIn &&
-    section.endsIn === section.writtenIn &&
     !isSameKey(keyHeardIn(parsed, inForce), keyHeardIn(parsed, 0));
   return follows ? inForce : section.playedIn;
 }
@@ -65,30 +74,85 @@ function distanceBetween({ key, keyRegions }: ParsedSong, written: number, playe
   return (to.move - from.move + step) % 12;
 }
 
-/** Returns the function that moves lines to another key. It adds the moved chords to `symbols`. */
-function lineMover(symbols: SongSymbol[]): (lines: ChartLine[], semitones: number) => ChartLine[] {
-  const moved = new Map<string, number>();
-  function moveSymbol(index: number, semitones: number): number {
-    const symbol = symbols[index];
-    if (!symbol) return NO_SYMBOL;
+/** A song while it is written out. */
+interface Writing {
+  parsed: ParsedSong;
+  lines: ChartLine[];
+  symbols: SongSymbol[];
+  /** The symbols of repeats in other keys, by the original's index and the distance. */
+  moved: Map<string, number>;
+  /** The key region in force. */
+  region: number;
+}
+
+/** No gap or rule comes first, and none comes twice in a row. A rule stands in for the gaps beside it. */
+function addLine({ lines }: Writing, line: ChartLine): void {
+  if (line.kind !== "gap" && line.kind !== "rule") return void lines.push(line);
+  const last = lines.at(-1)?.kind ?? "rule";
+  if (last === "gap" && line.kind === "rule") lines.pop();
+  if (last !== "rule" && last !== line.kind) lines.push(line);
+}
+
+function lineOf(kind: "gap" | "key", symbol: number, next: ChartLine | undefined): ChartLine {
+  const segments = symbol === NO_SYMBOL ? [] : [{ symbol, text: "", style: 0 }];
+  return { kind, segments, inChorus: false, section: null, sourceLine: next?.sourceLine ?? 0 };
+}
+
+/** Announces the key of a region, if it is not the one already heard. */
+function enterRegion(writing: Writing, region: number, next: ChartLine | undefined): void {
+  const { parsed, symbols } = writing;
+  if (
+    region !== writing.region &&
+    !isSameKey(keyHeardIn(parsed, region), keyHeardIn(parsed, writing.region))
+  ) {
+    const { key, move } = parsed.keyRegions[region] as KeyRegion;
+    const symbol =
+      symbols.push({
+        pieces: [],
+        unbracketed: false,
+        bare: false,
+        key,
+        spellingKey: null,
+        move,
+        uses: 0,
+      }) - 1;
+    addLine(writing, lineOf("key", symbol, next));
+  }
+  writing.region = region;
+}
+
+function moveLines(
+  { symbols, moved }: Writing,
+  lines: ChartLine[],
+  semitones: number,
+): ChartLine[] {
+  if (semitones === 0) return lines;
+  return mapSymbols(lines, (index) => {
     const name = `${index} ${semitones}`;
+    const symbol = symbols[index] as SongSymbol;
     if (!moved.has(name))
       moved.set(name, symbols.push({ ...symbol, move: symbol.move + semitones }) - 1);
     return moved.get(name) as number;
-  }
-  return (lines, semitones) =>
-    lines.map((line) => ({
-      ...line,
-      segments: line.segments.map((part) => ({
-        ...part,
-        symbol: moveSymbol(part.symbol, semitones),
-      })),
-    }));
+  });
 }
 
-function lineBefore({ lines }: Section, kind: "gap" | "key", symbol = NO_SYMBOL): ChartLine {
-  const segments = symbol === NO_SYMBOL ? [] : [{ symbol, text: "", style: 0 }];
-  return { kind, segments, inChorus: false, section: null, sourceLine: lines[0]?.sourceLine ?? 0 };
+/** Adds a section's lines from `start` up to `end`, in the key in force. */
+function addLines(writing: Writing, section: Section, start: number, end: number): void {
+  const semitones = distanceBetween(writing.parsed, section.playedIn, writing.region);
+  const changes = new Map(
+    changesKey(writing.parsed, section)
+      ? section.keyChanges.map(({ line, region }) => [line, region])
+      : [],
+  );
+  moveLines(writing, section.lines.slice(start, end), semitones).forEach((line, index) => {
+    const region = changes.get(start + index);
+    if (region !== undefined) enterRegion(writing, region, line);
+    addLine(writing, line);
+  });
+}
+
+function labelLength({ lines }: Section): number {
+  return lines[0]?.kind === "label" ? 1 : 0;
 }
 
 function countUses(lines: ChartLine[], symbols: SongSymbol[]): void {
@@ -103,52 +167,33 @@ function countUses(lines: ChartLine[], symbols: SongSymbol[]): void {
 
 function writeOut(parsed: ParsedSong, order: Section[]): Omit<Arrangement, "missing"> {
   const symbols = parsed.symbols.map((symbol) => ({ ...symbol, uses: 0 }));
-  const move = lineMover(symbols);
-  const lines = [...parsed.preamble];
-  const add = (line: ChartLine): void => {
-    if (line.kind !== "gap" || (lines.at(-1)?.kind ?? "gap") !== "gap") lines.push(line);
-  };
-  const writtenBefore = new Map(
-    parsed.sections.map((section, at) => [section, parsed.sections[at - 1]]),
-  );
+  const writing: Writing = { parsed, lines: [], symbols, moved: new Map(), region: 0 };
+  const { lines } = writing;
+  const add = (line: ChartLine): void => addLine(writing, line);
+  const places = new Map(parsed.sections.map((section, index) => [section, index]));
   const played = new Set<Section>();
-  const written = new Set<ChartLine | undefined>();
-  let inForce = 0;
   let repeatedSize = 0;
 
+  parsed.preamble.forEach(add);
   const sections = order.map((section, index): PlayedSection => {
+    const { id, kind, label, number, opening, repeats } = section;
     const again = played.has(section);
-    if (again || order[index - 1] !== writtenBefore.get(section)) add(lineBefore(section, "gap"));
+    const followsOn =
+      !again && !repeats && order[index - 1] === parsed.sections[(places.get(section) ?? 0) - 1];
+    if (!followsOn) add(lineOf("gap", NO_SYMBOL, section.lines[0]));
     if (!again) section.lead.forEach(add);
     const firstLine = lines.length;
-    const region = again ? regionOfRepeat(parsed, section, inForce) : section.playedIn;
-    if (!isSameKey(keyHeardIn(parsed, region), keyHeardIn(parsed, inForce))) {
-      const announced = {
-        pieces: [],
-        bare: false,
-        spellingKey: null,
-        uses: 0,
-        ...(parsed.keyRegions[region] as KeyRegion),
-      };
-      add(lineBefore(section, "key", symbols.push(announced) - 1));
-    }
-    const repeat = written.has(section.lines.at(-1));
-    const whole = !repeat || repeatedSize < MAX_REPEATED_SIZE;
-    const own = whole
-      ? section.lines
-      : section.lines.slice(0, 1).filter(({ kind }) => kind === "label");
-    if (repeat) repeatedSize += sizeOf(own, symbols);
-    const semitones = distanceBetween(parsed, section.writtenIn, region);
-    (semitones === 0 ? own : move(own, semitones)).forEach(add);
-    inForce = section.endsIn === section.writtenIn ? region : section.endsIn;
+    enterRegion(writing, regionFor(parsed, section, writing.region, again), section.lines[0]);
+    const room = repeatedSize < MAX_REPEATED_SIZE;
+    addLines(writing, section, 0, room || !again ? Infinity : labelLength(section));
+    if (repeats && room) addLines(writing, repeats, labelLength(repeats), Infinity);
+    if (again || repeats) repeatedSize += sizeOf(lines.slice(firstLine), symbols);
     played.add(section);
-    written.add(section.lines.at(-1));
-    const { id, kind, label, number, opening } = section;
     return { id, kind, label, number, opening, firstLine };
   });
-
   parsed.postscript.forEach(add);
-  if (lines.at(-1)?.kind === "gap") lines.pop();
+
+  if (lines.at(-1)?.kind === "gap" || lines.at(-1)?.kind === "rule") lines.pop();
   countUses(lines, symbols);
   return {
     lines,
@@ -159,7 +204,7 @@ function writeOut(parsed: ParsedSong, order: Section[]): Omit<Arrangement, "miss
 }
 
 function arrange(parsed: ParsedSong, order: string[]): Arrangement {
-  const found = findSections(order, parsed.sections);
+  const found = matchIds(order, parsed.sections);
   const missing = [...new Set(order)].filter((id) => !found.has(id));
   if (found.size === 0 && order !== parsed.order) return { ...arrangeSong(parsed, null), missing };
   return {

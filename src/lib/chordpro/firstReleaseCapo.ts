@@ -1,6 +1,76 @@
-import { readSong } from "./readSong";
+import { CAPO_FRET } from "@/lib/model/song";
+import { toHalfWidth } from "@/lib/music/characters";
+import { classifyLines } from "./classify/classifyLines";
+import { isChord, isProse, isSure, splitTokens } from "./classify/tokens";
+import { splitLines } from "./text/splitLines";
+
+/*
+ * The first release knew fewer wordings of a capo, and took a {capo} from anywhere in the text.
+ * These patterns are its own, and must not learn new wordings.
+ */
+
+const ROMAN_FRETS = ["i", "ii", "iii", "iv", "v", "vi", "vii", "viii", "ix", "x", "xi"];
+const FRET_WORD =
+  "capo|on|at|the|fret|traste|casa|case|bund|tasto|en|el|na|no|im|in|al|sul|à|la|di|ke|フレット";
+const VALUE = new RegExp(
+  String.raw`^(?:(?:${FRET_WORD})[ :-]*)*\+?(\d+|[ivx]+\b)(?:st|nd|rd|th|er|ère|ème|eme|do|ro|to|[eaoªº°.])?(?: *(?:${FRET_WORD}))?[ .]*(.*)$`,
+);
+const NONE = /^(?:none|no|non|nein|kein|ohne|sin|sem|sans|senza|tanpa|なし|無し)$/;
+const DIRECTIVE = /\{ *(?:meta[: ]+)?capo(?:-guitar)?\b *:? *([^{}]*)/;
+const COMMENT = /^\{ *(?:c|ci|cb|comment\w*|highlight|st|subtitle)\b *:? *(.*?) *\}$/;
+const HEADER = /^\(?(?:capo(?:traste|tasto|dastre)?|kapo(?:daster)?|cejilla|カポ)[ :=]*(.*?)\)?$/;
+const FACT = String.raw`(?:key|tom|tono|tonart|キー|[ck]apo|カポ|tempo|bpm|テンポ|time|play)[a-zéà]* ?(?:[:=\d]|of )`;
+const STARTS_WITH_FACT = new RegExp(`^${FACT}`);
+const BEFORE_FACT = new RegExp(`[ |,;(/–-]+(?=${FACT})`);
+const NAMES_NO_CHORDS =
+  /\b(?:keys?|tom|capo|tuning|tuned?|drop|afina|accordage|accordatura|stimmung)/i;
+const MAX_LENGTH = 120;
+
+function fretIn(value: string, mayGoOn: boolean): number | null {
+  if (NONE.test(value)) return 0;
+  const [, number, rest = ""] = VALUE.exec(value) ?? [];
+  if (number === undefined || !(mayGoOn || rest === "" || rest.startsWith("("))) return null;
+  const fret = ROMAN_FRETS.indexOf(number) + 1 || Number(number);
+  return fret <= CAPO_FRET.max ? fret : null;
+}
+
+function fretInHeader(line: string): number | null {
+  const text = COMMENT.exec(line)?.[1] ?? line;
+  for (const fact of [...(STARTS_WITH_FACT.test(text) ? text.split(BEFORE_FACT) : []), text]) {
+    const value = HEADER.exec(fact)?.[1];
+    const fret = value === undefined ? null : fretIn(value, false);
+    if (fret !== null) return fret;
+  }
+  return null;
+}
+
+/** A header counted only above the first chord, and a fingering or a string's name passed for one. */
+function firstLineWithChords(body: string): number {
+  const first = classifyLines(splitLines(body)).lines.find(({ kind, source }) => {
+    if (kind === "chords" || kind === "instruction") return true;
+    if ((kind !== "lyric" && kind !== "remark") || NAMES_NO_CHORDS.test(source.text)) return false;
+    const tokens = splitTokens(source.text, true);
+    return (
+      tokens.some(isSure) || (kind === "remark" && tokens.some(isChord) && !tokens.some(isProse))
+    );
+  });
+  return first?.source.number ?? Infinity;
+}
 
 /** The fret that the first release took from a song's text, or 0. Stored songs were saved with it. */
 export function firstReleaseCapo(body: string): number {
-  return readSong(body, null).fields.capo ?? 0;
+  if (!/apo|cejilla|カポ/i.test(body)) return 0;
+  const chordsStart = firstLineWithChords(body);
+  for (const { text, number } of splitLines(body)) {
+    const line = text.length > MAX_LENGTH ? "" : toHalfWidth(text).trim().toLowerCase();
+    const value = line.startsWith("#") ? undefined : DIRECTIVE.exec(line)?.[1];
+    const fret =
+      value !== undefined
+        ? fretIn(value.trim(), true)
+        : number < chordsStart
+          ? fretInHeader(line)
+          : null;
+    if (fret !== null) return fret;
+  }
+  return 0;
 }

@@ -1,3 +1,6 @@
+/** What ends a line of a song's text. */
+export const LINE_END = /\r\n|[\n\r\v\f\u0085\u2028\u2029]/;
+
 export const NO_SYMBOL = -1;
 export const BOLD = 1;
 export const ITALIC = 2;
@@ -33,9 +36,10 @@ export type SectionKind = "chorus" | "verse" | "bridge";
  * - `label`: a section's name, with symbols in the line. It has no segments when `section` names it.
  * - `tab`: a whole tablature block, one segment a line, with no symbols.
  * - `key`: a key change. Its one segment's symbol is the new sounding key's name.
+ * - `rule`: a line of dashes or asterisks. It has no segments.
  * - `gap`: the space between stanzas. Never first, last or twice in a row.
  */
-export type LineKind = "sung" | "bars" | "comment" | "label" | "tab" | "key" | "gap";
+export type LineKind = "sung" | "bars" | "comment" | "label" | "tab" | "key" | "rule" | "gap";
 
 export interface ChartLine {
   kind: LineKind;
@@ -45,4 +49,18 @@ export interface ChartLine {
   section: SectionKind | null;
   /** Its line in the stored text, counted from 0. Words under a row of chords give the row's line. */
   sourceLine: number;
+}
+
+export function textSegment(text: string): Segment {
+  return { symbol: NO_SYMBOL, text, style: 0 };
+}
+
+/** The same lines with each symbol replaced. */
+export function mapSymbols(lines: ChartLine[], replace: (symbol: number) => number): ChartLine[] {
+  return lines.map((line) => ({
+    ...line,
+    segments: line.segments.map((segment) =>
+      segment.symbol === NO_SYMBOL ? segment : { ...segment, symbol: replace(segment.symbol) },
+    ),
+  }));
 }

@@ -60,16 +60,18 @@ export interface Section {
   lines: ChartLine[];
   /** The gap, remarks and rules between it and the section before. A repeat leaves them out. */
   lead: ChartLine[];
-  /** Indexes into `keyRegions`. `playedIn` differs from `writtenIn` for a repeat after a key change. */
-  writtenIn: number;
+  /** For a repeat with its own label, remark or key: the section whose lines follow its own. */
+  repeats: Section | null;
+  /** An index into `keyRegions`, at its start and at each of its `lines` that starts another. */
   playedIn: number;
-  endsIn: number;
+  keyChanges: { line: number; region: number }[];
 }
 
 /** A distinct bracket or unbracketed chord. With no pieces, it announces a new key. */
 export interface SongSymbol {
   pieces: (Chord | Remark)[];
   /** It only flags a stretch of the text, which had no brackets, as a possible chord. */
+  unbracketed: boolean;
   bare: boolean;
   /** The key that it is written in, or null for the song's opening key. */
   key: Key | null;
@@ -84,7 +86,7 @@ export interface SongSymbol {
 export interface ParsedSong {
   fields: TextFields;
   details: TextDetails;
-  lines: ChartLine[];
+  readonly lines: ChartLine[];
   /** Remarks and tabs above the first section and below the last. They stay there in any order. */
   preamble: ChartLine[];
   postscript: ChartLine[];

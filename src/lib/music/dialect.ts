@@ -57,7 +57,7 @@ function isDoubtfulFlat({ root, suffix }: WrittenChord): boolean {
 function findLetters(
   chordNotes: WrittenNote[],
   tonics: WrittenNote[],
-  markedGerman: boolean,
+  germanNames: boolean | null,
 ): Pick<Dialect, "letters" | "bareBIsFlat"> {
   const notes = chordNotes.concat(tonics);
   const naturals = notes.filter(({ note, family }) => note === B_NATURAL && family === "letter");
@@ -65,7 +65,7 @@ function findLetters(
   const flat = notes.find(({ note, family }) => note === B_FLAT && family !== "solfege");
   const usesH = naturals.some(({ text }) => text === "H" || text === "h");
   const german = usesH || spelt.some(({ text }) => GERMAN_FLAT.test(text));
-  const bareBIsFlat = markedGerman || (german && !flat);
+  const bareBIsFlat = germanNames ?? (german && !flat);
   const longFlat = flat?.family === "spelt" ? "Bes" : LETTERS.bFlat;
   const letters = {
     naturals: (usesH || bareBIsFlat ? GERMAN : LETTERS).naturals,
@@ -106,17 +106,17 @@ function takeCensus(chords: WrittenChord[]): Census {
   return census;
 }
 
-/** `chords` are the chart's distinct chords, and `tonics` the keys that it names. */
+/** `chords` are the chart's distinct chords, and `tonics` the keys that it names. `germanNames` overrules them on B. */
 export function findDialect(
   chords: WrittenChord[],
   tonics: WrittenNote[],
-  markedGerman: boolean,
+  germanNames: boolean | null,
 ): Dialect {
   const census = takeCensus(chords);
   // A song in the key of H whose chords say B can only mean B natural.
   const writesB = census.notes.some(isBareB);
   const telling = tonics.filter(({ note }) => !writesB || note !== B_NATURAL);
-  const { letters, bareBIsFlat } = findLetters(census.notes, telling, markedGerman);
+  const { letters, bareBIsFlat } = findLetters(census.notes, telling, germanNames);
   const accented =
     census.solfege > 0 && census.notes.concat(tonics).some(({ text }) => /^ré/i.test(text));
   const solfege = accented ? ACCENTED_DO_RE_MI : DO_RE_MI;

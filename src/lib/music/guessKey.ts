@@ -81,12 +81,16 @@ export function scoreKey(
   return score;
 }
 
+/** The share of the chords that do not belong to a key. */
+export function foreignShare({ triads }: Harmony, key: Key): number {
+  return triads.reduce((sum, triad) => sum + (weightOf(triad, key) < 0 ? triad.share : 0), 0);
+}
+
 /** Whether the key's own chord is played, and hardly any chord is foreign to it. */
-export function fitsKey({ triads }: Harmony, key: Key): boolean {
-  const foreign = triads.filter((triad) => weightOf(triad, key) < 0);
+export function fitsKey(harmony: Harmony, key: Key): boolean {
   return (
-    triads.some(({ pitch, minor }) => pitch === key.pitch && minor === key.minor) &&
-    foreign.reduce((sum, { share }) => sum + share, 0) <= MOST_FOREIGN_SHARE
+    harmony.triads.some(({ pitch, minor }) => pitch === key.pitch && minor === key.minor) &&
+    foreignShare(harmony, key) <= MOST_FOREIGN_SHARE
   );
 }
 

@@ -2,7 +2,7 @@ import { LETTER_RANGES, toHalfWidth } from "./characters";
 import { matchChord, matchLoneBass, readChord, type WrittenChord } from "./chordGrammar";
 import { remembering } from "./remember";
 
-/** Text beside a chord. A `untransposed` one looks like a chord, but cannot be read and so cannot move. */
+/** Text beside a chord. An `untransposed` one looks like a chord, but cannot be read and so cannot move. */
 export interface Remark {
   kind: "mark" | "untransposed";
   text: string;
@@ -38,6 +38,8 @@ const CHORD_NUMBERS = /^(?:\D|1[13]|6\/?9|[2479]{1,2}(?!\d)|[56](?!\d))*$/;
 const WORD_SUFFIX = /^(?:m|M|o|mi|min|dur|-)?$/;
 /** No real run of chords is longer, and reading one that is would take too long. */
 const LONGEST_WORD = 300;
+/** "hmm" is not H minor twice over. */
+const HUMMED = /^\W*[a-h]m{2,}\W*$/i;
 const CYRILLIC_TWIN = /^[АВСЕН](?![\u0400-\u04ff])/;
 
 function lengthAt(pattern: RegExp, text: string, at: number): number {
@@ -104,7 +106,7 @@ function standsApart(pieces: WrittenPiece[], index: number, chord: WrittenChord)
   if (chord.root?.casing === "lower") return false;
   const before = pieces[index - 1]?.text ?? "(";
   const after = pieces[index + 1]?.text ?? "";
-  return /[(:|]$/.test(before) && (chord.suffix !== "" || !STARTS_AS_WORD.test(after));
+  return /[():|]$/.test(before) && (chord.suffix !== "" || !STARTS_AS_WORD.test(after));
 }
 
 function kindOf(pieces: WrittenPiece[], chords: WrittenChord[], prose: boolean): WordKind {
@@ -124,6 +126,8 @@ export function isRunTogether(pieces: WrittenPiece[]): boolean {
 export const readWord = remembering((typed): Word => {
   if (typed.length > LONGEST_WORD)
     return { kind: "prose", pieces: [{ kind: "untransposed", text: typed }], chord: null };
+  if (HUMMED.test(typed))
+    return { kind: "prose", pieces: [{ kind: "mark", text: typed }], chord: null };
   const text = toHalfWidth(typed).replace(CYRILLIC_TWIN, (twin) =>
     "ABCEH".charAt("АВСЕН".indexOf(twin)),
   );
@@ -136,7 +140,9 @@ export const readWord = remembering((typed): Word => {
       : piece,
   );
   const chords = pieces.filter((piece) => piece.kind === "chord");
-  const kind = kindOf(pieces, chords, scanned.prose);
+  // The word in "Am(barre)" is only a remark on the chord.
+  const remark = chords.length > 0 && readChord(text.replace(/\([a-z]+\)/i, "")) !== null;
+  const kind = kindOf(pieces, chords, scanned.prose && !remark);
   // A bass that moved under a root that did not would make a chord that nobody wrote.
   if (pieces[0]?.kind === "untransposed" && pieces[1]?.text === "/") {
     return { kind: "untransposed", pieces: [{ kind: "untransposed", text: typed }], chord: null };

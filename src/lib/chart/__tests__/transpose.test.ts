@@ -24,7 +24,7 @@ describe("every root, suffix, bass and shift", () => {
       const odd = transpose !== 0 && /[EB]♯|[CF]♭/.test(newRoot + newBass);
       const pitches =
         chroma[ascii(newRoot)] === moved(root) && chroma[ascii(newBass)] === moved(bass);
-      return odd || !pitches || newSuffix !== suffix;
+      return odd || !pitches || ascii(newSuffix) !== suffix;
     });
     expect(symbols).toHaveLength(written.length);
     expect(wrong).toEqual([]);
@@ -103,13 +103,17 @@ it.each(
 });
 
 it.each([
-  ["F B G/H", false, "F Bb G/B"],
-  ["Es As B", false, "Eb Ab Bb"],
-  ["F Bb B H7", false, "F Bb B B7"],
+  ["F B G/H", null, "F Bb G/B"],
+  ["Es As B", null, "Eb Ab Bb"],
+  ["F Bb B H7", null, "F Bb B B7"],
   ["F B C", false, "F B C"],
-  ["F B C", true, "F Bb C"],
-  ["C a e/H", false, "C Am Em/B"],
-  ["g c d em", false, "G C D Em"],
+  ["F B C", null, "F Bb C"],
+  ["F B G/H", false, "F B G/B"],
+  ["C B Em G", null, "C B Em G"],
+  ["Am B7 Dm F C", null, "Am B7 Dm F C"],
+  ["C B G", true, "C Bb G"],
+  ["C a e/H", null, "C Am Em/B"],
+  ["g c d em", null, "G C D Em"],
 ])("decides from the whole chart what %s means", (song, germanNames, expected) => {
   expect(chords(bracket(song), { names: "letters", song: { germanNames } })).toBe(expected);
 });
@@ -120,7 +124,7 @@ it("does not take B for B flat in a song whose key is H", () => {
 
 it("leaves an unshifted chart as written, but for the music signs", () => {
   const { symbols } = open(bracket("Dó SIb Fá#m7b5 Bb H")).chart;
-  expect(symbols.map(({ text }) => text).join(" ")).toBe("Dó SI♭ Fá♯m7b5 B♭ H");
+  expect(symbols.map(({ text }) => text).join(" ")).toBe("Dó SI♭ Fá♯m7♭5 B♭ H");
 });
 
 it("writes German, Do-Re-Mi and Nashville names", () => {

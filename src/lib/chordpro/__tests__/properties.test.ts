@@ -66,6 +66,6 @@ it.each(["[", "]", "{", "[G", "7", "G7 ", "C-", "(G)", "<b ", "\t"])(
   "reads 100 KB of %j on one line, bare or in a bracket",
   (unit) => {
     const line = unit.repeat(100_000 / unit.length);
-    expect(open(`[G]${line}\n[${line}]`).chart.lines).toHaveLength(2);
+    expect(open(`[G]${line}\n[${line}]la`).chart.lines).toHaveLength(2);
   },
 );

@@ -20,9 +20,23 @@ function plain(text: string): string {
   return text.toLowerCase().replace(NOT_A_WORD, " ").trim();
 }
 
-export function sectionId(name: string, place: number, opening: string): string {
-  const words = plain(opening).slice(0, MAX_WORDS_LENGTH);
-  return `${plain(name)}:${place}:${words.replace(/[\ud800-\udbff]$/, "")}`;
+function wordsOf(opening: string): string {
+  return plain(opening)
+    .slice(0, MAX_WORDS_LENGTH)
+    .replace(/[\ud800-\udbff]$/, "");
+}
+
+/** `counts` holds how many sections of each name have had an id so far. */
+export function sectionId(label: string, opening: string, counts: Map<string, number>): string {
+  const name = wordsOf(label);
+  const place = (counts.get(name) ?? 0) + 1;
+  counts.set(name, place);
+  return `${name}:${place}:${wordsOf(opening)}`;
+}
+
+/** Whether two sections open with nearly the same words. */
+export function startAlike(one: string, other: string): boolean {
+  return areSimilar(wordsOf(one), wordsOf(other));
 }
 
 function cluesIn(id: string): Clues {
@@ -47,7 +61,7 @@ const MATCHES: ((old: Clues, now: Clues, alone: boolean) => boolean)[] = [
 ];
 
 /** The section that each stored id now means. An id whose section has gone is left out. */
-export function findSections(ids: string[], sections: Section[]): Map<string, Section> {
+export function matchIds(ids: string[], sections: Section[]): Map<string, Section> {
   const unclaimed = new Map(sections.map((section) => [section.id, section]));
   const found = new Map<string, Section>();
   const claim = (id: string, section: Section | undefined): void => {

@@ -1,0 +1,70 @@
+import { chords, show } from "@/lib/chart/__tests__/show";
+
+const upTwo = (text) => show(text, { transpose: 2 });
+
+describe("chords with no brackets", () => {
+  it.each([
+    ["C     F     G\nPaper boats drift", ["[D]Paper [G]boats [A]drift"]],
+    ["   C       G  (x2)\n   Paper boats", ["[D]Paper bo[A]ats[(x2)]"]],
+    ["C\tG\nPaper a\tboats", ["[D]Paper a [A]boats"]],
+    ["A\nPaper boats\nE\ndrift", ["[B]Paper boats", "[F#]drift"]],
+    ["C   G   Am\n春の風が吹く", ["[D]春の[A]風が[Bm]吹く"]],
+    ["Ａｍ　Ｆ\n春の風が吹く", ["[Bm]春の風[G]が吹く"]],
+    ["Do\nMi barco\nLam   Fa\nLa la la", ["[Re]Mi barco", "[Sim]La la [Sol]la"]],
+    ["e     H7\nNebel zieht", ["[f#]Nebel [C#7]zieht"]],
+    ["G C D\nChorus\nRain", ["[A] [D] [E]", "label> Chorus", "Rain"]],
+    ["| Bm . . . | E . . . | x2", ["bars> | [C#m] . . . | [F#] . . . | x2"]],
+    ["| [G] . C . |", ["bars> | [A] . [D] . |"]],
+    ["Intro : C -G Am..", ["label> Intro", "[D] [-A] [Bm..]"]],
+    ["[Intro] G  D", ["label> Intro", "[A] [E]"]],
+    ["GC9Am7  D", ["[AD9Bm7] [E]"]],
+    ["A9   (last time C)", ["bars> [B9]   (last time [D)]"]],
+    ["Até o fim  2ª vez: Eb F", ["Até o fim  2ª vez: [F] [G]"]],
+    ["(G)Paper (D)boats\nso far (Em)", ["[A]Paper [E]boats", "so far [F#m]"]],
+    ["{c: Intro [G] [Em]}", ["label> Intro", "comment> [A] [F#m]"]],
+    ["{c: Intro: G D Em (2x)}", ["label> Intro", "comment> [A] [E] [F#m] (2x)"]],
+    ["{start_of_bridge: Solo (G C D)}", ["label> Solo [(A] [D] [E)]"]],
+    ["{c: Key change to A}", ["comment> Key change to [B]"]],
+    ["{sog}\nA | C~D . | % |\n|s d+ dn |", ["bars> A | [D~E] . | % |", "bars> |s d+ dn |"]],
+  ])("move in %j", (text, expected) => {
+    expect(upTwo(text)).toEqual(expected);
+  });
+
+  it.each(
+    [
+      ["A day in May", "La la la", "La La La", "Do Re Mi", "Mi Sol", "Si", "A", "Em", "A a a"],
+      ["E a vida", "Em Deus", "Am Brunnen", "Es ist spät", "Desmond waits", "Dessus la mer"],
+      ["Plan B", "Vitamin C and E", "B12 shots", "BAD", "Solo una vez", "A: hello", "(A) Hello"],
+      ["||: A day in May :||", "E, A!"],
+    ].flat(),
+  )("are not found in the lyric %j", (lyric) => {
+    expect(upTwo(`[C]Rain\n${lyric}\nand more`)).toEqual(["[D]Rain", lyric, "and more"]);
+  });
+
+  it.each(["A cappella", "Part A and B together", "Drop D tuning", "Form: A A B A"])(
+    "are not found in the comment %j",
+    (comment) => {
+      expect(upTwo(`{c: ${comment}}`)).toEqual([`comment> ${comment}`]);
+    },
+  );
+
+  it("never takes the first letter of a sung word for a chord", () => {
+    expect(chords("||: H[B]allowed [E]A-men :||", { names: "letters" })).toBe("B E");
+  });
+});
+
+describe("what cannot be moved", () => {
+  it.each([
+    ["[Cmjaj7]a [Xm7]b [GD]c", "[!Cmjaj7]a [!Xm7]b [!GD]c"],
+    ["[C]Paper [G boats", "[D]Paper [![G] boats"],
+    ["[B}Glory [Em]be", "[![B}]Glory [F#m]be"],
+    ["[C]home (then D/F# twice)", "[D]home (then [!D/F#] twice)"],
+    ["{c: Solo over D}", "comment> Solo over [!D]"],
+  ])("is flagged in %j", (text, expected) => {
+    expect(upTwo(text)).toEqual([expected]);
+  });
+
+  it("is not flagged while the chart stands as written", () => {
+    expect(show("[Cmjaj7]a [G]b")).toEqual(["[Cmjaj7]a [G]b"]);
+  });
+});

@@ -1,0 +1,120 @@
+import type { WrittenKey } from "@/lib/music/key";
+import type { WrittenPiece } from "@/lib/music/readWord";
+import type { Statement } from "../classify/classifiedLine";
+import { readKeyValue } from "../classify/fieldValues";
+import type { Token } from "../classify/tokens";
+
+/** A token that is drawn apart from the words: as its own chords, as a plain mark, or as a flag. */
+export interface DrawnToken {
+  token: Token;
+  drawnAs: "chords" | "mark" | "flag";
+}
+
+/** A distinct bracket or chord of one key region, before the naming system is known. */
+export interface WrittenSymbol {
+  pieces: WrittenPiece[];
+  unbracketed: boolean;
+  /** It stands in brackets or in a row of chords, so it can tell how the chart names its notes. */
+  sure: boolean;
+  region: number;
+  uses: number;
+}
+
+/** A key region as the text states it. */
+export interface WrittenRegion {
+  /** The key named at its start, or null when it names none. */
+  named: WrittenKey | null;
+  /** For a key change that names no key: the semitones that it gives, or 0. */
+  announced: number | null;
+  transpose: number;
+  /** Indexes into the table's `symbols`. `lastChord` is -1 until a chord is played. */
+  firstSymbol: number;
+  lastChord: number;
+}
+
+/** Gives each distinct chord of each key region one number, so that a key change renames it once. */
+export interface SymbolTable {
+  symbols: WrittenSymbol[];
+  regions: WrittenRegion[];
+  /** The symbols of the last region, by their text. */
+  numbers: Map<string, number>;
+  /** Whether a key or a transposition stated now starts a new region. */
+  regionHasBegun: boolean;
+  /** The transpositions that an empty `{transpose}` returns to. */
+  earlierTransposes: number[];
+}
+
+export function emptyTable(): SymbolTable {
+  const region = { named: null, announced: null, transpose: 0, firstSymbol: 0, lastChord: -1 };
+  return {
+    symbols: [],
+    regions: [region],
+    numbers: new Map(),
+    regionHasBegun: false,
+    earlierTransposes: [],
+  };
+}
+
+export function symbolFor(
+  table: SymbolTable,
+  { token, drawnAs }: DrawnToken,
+  sure: boolean,
+): number {
+  const { text } = token;
+  const name = drawnAs === "chords" ? text : `${drawnAs} ${text}`;
+  const region = table.regions.length - 1;
+  let number = table.numbers.get(name);
+  if (number === undefined) {
+    const pieces: WrittenPiece[] =
+      drawnAs === "chords"
+        ? token.pieces
+        : [{ kind: drawnAs === "mark" ? "mark" : "untransposed", text }];
+    number =
+      table.symbols.push({ pieces, unbracketed: drawnAs === "flag", sure, region, uses: 0 }) - 1;
+    table.numbers.set(name, number);
+  }
+  const symbol = table.symbols[number] as WrittenSymbol;
+  symbol.uses++;
+  symbol.sure ||= sure;
+  if (token.chord && drawnAs === "chords") {
+    (table.regions[region] as WrittenRegion).lastChord = number;
+    table.regionHasBegun = true;
+  }
+  return number;
+}
+
+/** Statements that stand together, with nothing played between them, start a single region. */
+function regionStartingHere(table: SymbolTable): WrittenRegion {
+  const last = table.regions.at(-1) as WrittenRegion;
+  if (!table.regionHasBegun) return last;
+  const region = {
+    ...last,
+    named: null,
+    announced: null,
+    firstSymbol: table.symbols.length,
+    lastChord: -1,
+  };
+  table.regions.push(region);
+  table.numbers = new Map();
+  table.regionHasBegun = false;
+  return region;
+}
+
+/** Transpositions add up, and one with no value undoes the last. */
+function applyTranspose(table: SymbolTable, value: string): void {
+  const [, steps] = /^([-+]?\d{1,3}) ?[sfk#b]?$/.exec(value.replace(/[−–]/, "-")) ?? [];
+  if (steps === undefined && value !== "") return;
+  const region = regionStartingHere(table);
+  if (steps === undefined) region.transpose = table.earlierTransposes.pop() ?? 0;
+  else {
+    table.earlierTransposes.push(region.transpose);
+    region.transpose += Number(steps);
+  }
+}
+
+export function applyKeyStatement(table: SymbolTable, { name, value }: Statement): void {
+  if (name === "transpose") applyTranspose(table, value);
+  if (name === "keyChange") regionStartingHere(table).announced = Number(value);
+  const key = name === "key" ? readKeyValue(value) : null;
+  if (key) regionStartingHere(table).named ??= key;
+}

@@ -1,0 +1,124 @@
+import { isRunTogether } from "@/lib/music/readWord";
+import type { ClassifiedLine, TextLine } from "./classifiedLine";
+import {
+  isUnbracketedChord,
+  isPlainChordPro,
+  findAsides,
+  gapBetween,
+  hasSeveralRoots,
+  isAlsoAWord,
+  isBar,
+  isChord,
+  isProse,
+  isSpreadOut,
+  isSure,
+  type Token,
+} from "./tokens";
+
+/**
+ * How much a line, judged by itself, looks like a row of chords.
+ * - `sure`: nothing else looks like it: "G7", "| A | E |", "Do    Sol".
+ * - `likely`: capital letters that could also be sung or name a part: "A", "A B C".
+ * - `doubtful`: syllables that are as likely sung: "La", "Mi Sol", "a e".
+ */
+export type RowLikeness = "sure" | "likely" | "doubtful";
+
+export interface RowCandidate {
+  likeness: RowLikeness;
+  /** Its chords, without those in a remark. */
+  chords: Token[];
+}
+
+/** What players write beside a chord. */
+const PLAYING_WORD =
+  /^\W*(?:hold|let|ring|it|out|stop|break|riff|fill|lick|pause|rest|tacet|mute[d]?|slide|barr[eé]?e?|strum|single|once|twice|times|bars?|repeat|bis|or|then|to|fade|end|only|bass|walk(?:down|up)?|rit|etc|veces|vezes|fois|mal|volte|kali|pausa|segura|corte|parada|halten|tenir|tahan|ou|oder)\W*$/i;
+const ENDS_A_PHRASE = /[^.][,.!?…]$/;
+const MAX_REMARK_WORDS = 3;
+
+/** "Lam" and "Re-" are seldom words, though "Sim" and "mim" are. */
+function isSolfegeMinor({ chord, text }: Token): boolean {
+  return chord?.root?.family === "solfege" && chord.suffix !== "" && !/^[sm]im/i.test(text);
+}
+
+/** Whether the words in a line of chords are a remark: "D hold", "G   C   slowly", but not "A break". */
+function areRemarks(tokens: Token[], chords: Token[]): boolean {
+  const words = tokens.filter(isProse);
+  if (words.length === 0) return true;
+  if (words.length > MAX_REMARK_WORDS) return false;
+  const aboutPlaying = words.every(({ text }) => PLAYING_WORD.test(text));
+  if (isProse(tokens[0] as Token))
+    return (
+      aboutPlaying &&
+      !words[0]?.text.endsWith(":") &&
+      isSpreadOut(chords, 3) &&
+      gapBetween(tokens[0], tokens[1]) === 1 &&
+      tokens[1] === chords[0]
+    );
+  if (chords.some(({ bracketed }) => bracketed) && !isSpreadOut(tokens, 3)) return false;
+  const setApart = tokens.every((token, index) => {
+    const before = tokens[index - 1];
+    return !before || isProse(before) === isProse(token) || gapBetween(before, token) > 1;
+  });
+  if (aboutPlaying) return setApart || !chords.every(isAlsoAWord);
+  return (
+    setApart &&
+    chords.length > 1 &&
+    chords.every(({ bracketed }) => !bracketed) &&
+    !chords.every(isAlsoAWord)
+  );
+}
+
+/** "La la la", "A a a", "La mi" and "AM, FM" are sung, and "FACE" is a word. */
+function readsAsLyric(tokens: Token[], chords: Token[]): boolean {
+  if (
+    chords.some(({ text }) => ENDS_A_PHRASE.test(text)) &&
+    chords.every((token) => isAlsoAWord(token) || token.chord?.suffix === "M")
+  )
+    return true;
+  if (isSpreadOut(tokens) && hasSeveralRoots(chords)) return false;
+  if (chords.some(({ pieces }) => isRunTogether(pieces))) return true;
+  if (chords.every(({ kind }) => kind === "plain")) return false;
+  if (chords.length > 1 && !hasSeveralRoots(chords) && !isSpreadOut(tokens))
+    return !/^(?:D[Oo]|R[EÉeé]|F[Aa]|S[Oo][Ll])$/.test(chords[1]?.text ?? "");
+  return (
+    chords[0]?.chord?.root?.casing === "title" &&
+    chords.some(({ chord }) => chord?.root?.family === "solfege" && chord.root.casing === "lower")
+  );
+}
+
+function likenessOf({ tokens, setting }: TextLine, chords: Token[]): RowLikeness | null {
+  if (setting === "grid" || chords.some(isSure)) return "sure";
+  const several = hasSeveralRoots(chords);
+  const plain = chords.filter(({ kind }) => kind === "plain");
+  if (tokens.some(isBar) && (several || plain.length > 0)) return "sure";
+  if (readsAsLyric(tokens, chords)) return null;
+  if (setting === "afterLabel" && (several || plain.length === chords.length)) return "sure";
+  if (several && (isSpreadOut(tokens) || chords.some(isSolfegeMinor))) return "sure";
+  return plain.length === chords.length || plain.length > 1 || !plain.every(isAlsoAWord)
+    ? "likely"
+    : "doubtful";
+}
+
+/** Null for a line that is plainly not a row of chords. */
+export function asRowCandidate(line: ClassifiedLine): RowCandidate | null {
+  if (line.kind !== "lyric") return null;
+  const { tokens, setting, source } = line;
+  if (isPlainChordPro(tokens) || !tokens.some(isChord)) return null;
+  const asides = source.text.includes("(") || source.text.includes("（") ? findAsides(tokens) : [];
+  const outside = tokens.filter((_, index) => !asides[index]);
+  const chords = outside.filter(isChord);
+  if (setting !== "grid" && (chords.length === 0 || !areRemarks(outside, chords))) return null;
+  // In "[Bm]Bm [G]G", each chord has a syllable under it.
+  if (
+    setting === "line" &&
+    outside.some(
+      (token, index) =>
+        isUnbracketedChord(token) &&
+        outside[index - 1]?.bracketed &&
+        gapBetween(outside[index - 1], token) === 0,
+    )
+  )
+    return null;
+  const likeness = likenessOf(line, chords);
+  return likeness && { likeness, chords };
+}

@@ -1,0 +1,103 @@
+import type { SourceLine } from "../text/sourceLine";
+import { asRowCandidate, type RowCandidate } from "./chordRows";
+import { findChordStyles, isPlainLyric, noteStyleOf, type ChordStyles } from "./chordStyles";
+import type { ClassifiedLine, TextLine } from "./classifiedLine";
+import { readDirectives } from "./directives";
+import { findGuitarNotes } from "./guitarNotes";
+import { findHeaders } from "./headers";
+import { findLabels } from "./labels";
+import { findParentheses } from "./parentheses";
+import { isCount } from "./sectionNames";
+import { findTabsAndRules } from "./tabs";
+import {
+  isBracketedChord,
+  isAlsoAWord,
+  isBar,
+  isProse,
+  isSpreadOut,
+  isUnbracketedChord,
+  type Token,
+} from "./tokens";
+
+export interface ClassifiedText {
+  lines: ClassifiedLine[];
+  styles: ChordStyles;
+}
+
+/** A letter alone on its line, or in a comment, may name a part of the song. */
+const PART_NAME = /^\(?[ABCH]\W*$/;
+const ABOUT_REPEATS =
+  /\d (?:bars?|times|beats|measures|compases|compassos|takte|mesures|battute)\b|^\((?:repeat|play|same chords|end on)\b/i;
+const MAX_INTRODUCING_WORDS = 3;
+
+/** `sungHere` says that the line stands where words are due: under spaced chords, with none below it. */
+function isRow(
+  line: TextLine,
+  { likeness, chords }: RowCandidate,
+  styles: ChordStyles,
+  sungHere: boolean,
+): boolean {
+  if (likeness === "sure") return true;
+  const { tokens, setting } = line;
+  const known = chords.every(({ chord }) => styles.known.has(chord?.text ?? ""));
+  if (
+    sungHere &&
+    !isSpreadOut(tokens) &&
+    !(likeness === "likely" && (known || !chords.some(isAlsoAWord)))
+  )
+    return false;
+  const inStyle = chords.every((token) => styles.rows.has(noteStyleOf(token)));
+  if (likeness === "doubtful") return inStyle;
+  const [first] = tokens as [Token];
+  if (tokens.length > 1 || first.start > 0) return true;
+  if (PART_NAME.test(first.text)) return inStyle && setting !== "comment";
+  return inStyle || known || !isAlsoAWord(first);
+}
+
+/** "Riff: G C" and "| G slowly | C |" are not sung, even under a row of chords. */
+function isInstruction({ tokens }: TextLine): boolean {
+  const first = tokens.findIndex((token) => isUnbracketedChord(token) && token.kind !== "doubtful");
+  if (first < 0 || tokens.some(isBracketedChord)) return false;
+  if (tokens.some(isBar))
+    return tokens.some((token) => isUnbracketedChord(token) && !isAlsoAWord(token));
+  const introduced =
+    tokens[first - 1]?.text.endsWith(":") === true && first <= MAX_INTRODUCING_WORDS;
+  return introduced && !tokens.slice(first, first + 2).some(isProse);
+}
+
+/** "(4 bars)" and "(repeat and fade)" are comments, and "(ooh, slow tram)" is sung. */
+function isAside({ setting, source, tokens }: TextLine): boolean {
+  if (setting !== "line" || !source.text.endsWith(")") || tokens.some(isBracketedChord))
+    return false;
+  const text = source.text.trimStart();
+  return text.lastIndexOf("(") === 0 && (isCount(text) || ABOUT_REPEATS.test(text));
+}
+
+/** Decides which lines are rows of chords, by each line's neighbours and the whole chart's style. */
+function findChordRows(lines: ClassifiedLine[]): ClassifiedText {
+  const rows = lines.map(asRowCandidate);
+  const styles = findChordStyles(lines, rows);
+  let above: ClassifiedLine | undefined;
+  const decided = lines.map((line, index): ClassifiedLine => {
+    const row = rows[index];
+    const wordsFollow = !rows[index + 1] && isPlainLyric(lines[index + 1]);
+    const sungHere =
+      above?.kind === "chords" &&
+      above.setting === "line" &&
+      isSpreadOut(above.tokens) &&
+      !above.tokens.some(isBar) &&
+      !wordsFollow;
+    if (line.kind !== "lyric") above = line;
+    else if (row && isRow(line, row, styles, sungHere)) above = { ...line, kind: "chords" };
+    else if (isAside(line)) above = { ...line, setting: "comment" };
+    else above = isInstruction(line) ? { ...line, kind: "instruction" } : line;
+    return above;
+  });
+  return { lines: decided, styles };
+}
+
+/** Says what each line is. Every step looks only at the lines that the steps before it left as lyrics. */
+export function classifyLines(source: SourceLine[]): ClassifiedText {
+  const steps = [findTabsAndRules, findHeaders, findLabels, findGuitarNotes, findParentheses];
+  return findChordRows(steps.reduce((lines, step) => step(lines), readDirectives(source)));
+}

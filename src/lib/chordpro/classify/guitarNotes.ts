@@ -1,0 +1,115 @@
+import { pitchOf, wrapOctave } from "@/lib/music/note";
+import { headerLine, type ClassifiedLine, type Statement, type TextLine } from "./classifiedLine";
+import { meaningOf } from "./sectionNames";
+import { isBracketedChord, isPlainChordPro, isChord, isProse, type Token } from "./tokens";
+
+const FRETS = String.raw`(?:[xX\d]{6}|[xX\d]{1,2}(?:[-.,][xX\d]{1,2}){5}|[xX\d]{1,2}(?: {1,2}[xX\d]{1,2}){5}|[0-5]{4}(?= *$| {2}))(?![\dxX])`;
+/** "G 320003", "Em: 0-2-2-0-0-0", "A = X 0 2 2 2 0", "D (xx0232)". */
+const FINGERING = new RegExp(
+  String.raw`(?:^|[ ,;|])\[?([A-HLMRS][^ :=[\]]{0,14}?)\]?(?: *[:=–-]+ *[[({]?| +[[({]?|[[({])(${FRETS})`,
+  "g",
+);
+const ONLY_FRETS = new RegExp(String.raw`^(?: *[[(]?${FRETS}[\])]?)+$`);
+const EACH_FRETS = new RegExp(FRETS, "g");
+const TUNING_WORD =
+  /\btuning|\btuned? (?:down|up|to|your|the guitar)|\b(?:drop(?:ped)?|open) [A-G]b?\b(?! [a-z])|step(?:s)? (?:down|up)|afina[cçdr]|accord(?:age|atura)|stimmung|gestimmt|\bstem(?:an)?\b.*:|チューニング|半音下げ/i;
+const STRUM_WORD =
+  /strum|pattern|picking|rhythm|rasgueo|r[ií]tmo|batida|levada|schlagmuster|anschlag|rythm|pennata|genjreng|ストローク/i;
+/** Down and up, also as Baixo and Cima, or Bas and Haut. */
+const STROKES = /^(?:[DUduxX↓↑^v.,|/&+ -]+|[BCbcxX ,-]+|[BHbhxX ,-]+)$/;
+/** The semitones between the strings in standard and dropped tuning, from either side. */
+const TUNINGS = /5,5,5,4,5|7,5,5,4,5|7,8,7,7,7/;
+const MAX_LENGTH = 200;
+
+function definitionOf(name: string, typed: string): Statement {
+  const frets = typed.split(/[-., ]/.test(typed) ? /[-., ]+/ : "");
+  const fingered = frets.map(Number).filter((fret) => fret > 0);
+  const base = Math.max(...fingered) > 4 ? Math.min(...fingered) : 1;
+  const fromBase = frets.map((fret) => (Number(fret) > 0 ? Number(fret) - base + 1 : fret));
+  return {
+    name: "define",
+    label: "",
+    value: `${name} base-fret ${base} frets ${fromBase.join(" ")}`,
+  };
+}
+
+/** Six single notes a string apart: "E A D G B e", "Eb Ab Db Gb Bb Eb". */
+function spellsTuning(tokens: Token[]): boolean {
+  const notes = tokens
+    .filter(isChord)
+    .map(({ chord }) => (chord?.suffix === "" && chord.root ? pitchOf(chord.root.note) : NaN));
+  if (notes.length < 6 || notes.length > 8) return false;
+  const steps = notes.slice(1).map((pitch, index) => wrapOctave(pitch - (notes[index] as number)));
+  return TUNINGS.test(steps.join());
+}
+
+/** "Strum: D D D D" and "D D U U D U" are strokes. So is "D D D D" under a line about strumming. */
+function isStrum(text: string, heading: string): boolean {
+  const colon = text.indexOf(":");
+  const strokes = text.slice(colon + 1).replace(/\(.*\)/, "");
+  if (!STROKES.test(strokes)) return false;
+  return /[Uu↓↑]/.test(strokes) || STRUM_WORD.test(colon < 0 ? heading : text);
+}
+
+function isTuning({ tokens, source }: TextLine, heading: string): boolean {
+  if (spellsTuning(tokens)) return true;
+  if (tokens.some(({ chord }) => chord !== null && (chord.suffix !== "" || chord.bass !== null)))
+    return false;
+  if (tokens.some(isProse)) return TUNING_WORD.test(source.text);
+  return heading.endsWith(":") && TUNING_WORD.test(heading) && tokens.length >= 4;
+}
+
+/** A row of chords names fingerings if each chord has its frets below it. */
+function standsOverFrets({ tokens }: TextLine, below: string): boolean {
+  if (below.length > MAX_LENGTH || tokens.some(isProse) || !ONLY_FRETS.test(below)) return false;
+  return below.match(EACH_FRETS)?.length === tokens.filter(isChord).length;
+}
+
+/** Inside a section, "Gm (355333)" is a chord to play. Anywhere else it is an entry in a list. */
+function readFingerings(
+  line: TextLine,
+  inSection: boolean,
+): { definitions: Statement[]; list: boolean } {
+  const { source, tokens } = line;
+  const found = /\d/.test(source.text) ? [...source.text.matchAll(FINGERING)] : [];
+  const [first] = found;
+  const leads = first !== undefined && first.index <= (tokens.find(isChord)?.start ?? 0);
+  return {
+    definitions: found.map(([, name = "", frets = ""]) => definitionOf(name, frets)),
+    list: leads && !(inSection && first[0].includes("(")),
+  };
+}
+
+function textBefore(lines: ClassifiedLine[], index: number): string {
+  const line = lines[index - (lines[index - 1]?.kind === "blank" ? 2 : 1)];
+  return (line?.source.text.slice(-MAX_LENGTH) ?? "") + (line?.kind === "label" ? ":" : "");
+}
+
+/** Finds tunings, strumming patterns and lists of fingerings, whose letters stay when the song moves. */
+export function findGuitarNotes(lines: ClassifiedLine[]): ClassifiedLine[] {
+  const found: ClassifiedLine[] = [];
+  let label: ClassifiedLine | undefined;
+  lines.forEach((line, index) => {
+    if (line.kind === "label") label = line;
+    const open =
+      line.kind === "lyric" && line.setting !== "grid" && line.source.text.length <= MAX_LENGTH;
+    if (!open || isPlainChordPro(line.tokens)) return void found.push(line);
+    const { source, tokens } = line;
+    const remark: TextLine = { ...line, kind: "remark", tokens: [] };
+    if (!tokens.some(isChord)) return void found.push(ONLY_FRETS.test(source.text) ? remark : line);
+    const inSection =
+      label !== undefined &&
+      source.text.includes("(") &&
+      meaningOf(label.source.text).role !== "other";
+    const { definitions, list } = readFingerings(line, inSection);
+    if (definitions.length > 0) found.push(headerLine(source, definitions, false));
+    const heading = textBefore(lines, index);
+    const stays =
+      !tokens.some(isBracketedChord) &&
+      (standsOverFrets(line, lines[index + 1]?.source.text ?? "") ||
+        isTuning(line, heading) ||
+        isStrum(source.text, heading));
+    found.push(list || stays ? remark : line);
+  });
+  return found;
+}

@@ -1,0 +1,236 @@
+import { readCapo } from "./capo";
+import {
+  headerLine,
+  remarkLine,
+  type ClassifiedLine,
+  type HeaderLine,
+  type Statement,
+  type TextLine,
+} from "./classifiedLine";
+import { readFacts, splitHeader, type Facts } from "./headerFacts";
+import { findKeyChange } from "./keyChanges";
+import { findLabel } from "./labels";
+import { isBracketedChord, isPlainChordPro, gapBetween, isChord, isProse, isSure } from "./tokens";
+
+/** Planning Center's codes. REDEFINE KEY renames the key and moves no chord. */
+const PLANNING_CODE = /^(?:(?:COLUMN|PAGE)_BREAK|(TRANSPOSE|REDEFINE) KEY ([-+]?\d+))$/;
+const COPYRIGHT = /^(?:©|Copyright +(?:©|\(c\)|\d{4})|\([Cc]\) *\d{4})/;
+const SONG_SELECT_FOOTER =
+  /^(?:CCLI[ -](?:Song|Licen[cs]e|Lied|Lizenz|#|No)|For use solely with the SongSelect)/i;
+/** These count anywhere before the first sung word. Any other header belongs at the very top. */
+const AFTER_INTRO = new Set<Statement["name"]>(["capo", "key", "tempo", "flow"]);
+const MAX_UNNAMED_LINES = 8;
+const MAX_NAME_LENGTH = 60;
+
+function isText(line: ClassifiedLine | undefined): line is TextLine {
+  return line?.kind === "lyric" && line.setting !== "grid";
+}
+
+function isRowOfChords(line: ClassifiedLine | undefined): boolean {
+  return (
+    isText(line) &&
+    line.setting === "line" &&
+    line.tokens.some(isChord) &&
+    !line.tokens.some(isProse)
+  );
+}
+
+function hasBracketedChord({ tokens }: TextLine): boolean {
+  return tokens.some(isBracketedChord);
+}
+
+/** Whether words have chords with them: above, in brackets or parentheses, or to their right. */
+function isSung(line: TextLine, above: ClassifiedLine | undefined): boolean {
+  const { tokens, setting, source } = line;
+  if (setting !== "line" || !tokens.some(isProse)) return false;
+  if (isRowOfChords(above) || hasBracketedChord(line) || /\([A-H][#b]?m?7?\)/.test(source.text))
+    return true;
+  const first = tokens.findIndex(isChord);
+  return first > 1 && gapBetween(tokens[first - 1], tokens[first]) > 2;
+}
+
+function linesFor({ source }: ClassifiedLine, { statements, rest }: Facts): ClassifiedLine[] {
+  const header = headerLine(source, statements, rest === "");
+  return rest === "" ? [header] : [header, remarkLine(source, rest)];
+}
+
+/** Among known headers, any "Name: value" is one too, as is "Church Key: Ab" in an OnSong file. */
+function readOtherHeader(line: TextLine): Facts | null {
+  const header = splitHeader(line.source.text.trim());
+  if (
+    !header ||
+    line.setting !== "line" ||
+    findLabel(line) ||
+    /tun|afina|accord|stimm|strum/i.test(header.label)
+  )
+    return null;
+  return line.tokens.some(isChord)
+    ? null
+    : { statements: [{ name: "detail", ...header }], rest: "" };
+}
+
+function mayBeName(line: ClassifiedLine): boolean {
+  if (!isText(line) || line.setting !== "line" || line.source.text.length > MAX_NAME_LENGTH)
+    return false;
+  const { tokens, source } = line;
+  const plain =
+    tokens.some(isProse) &&
+    !tokens.some((token) => token.bracketed || isSure(token)) &&
+    !/:|[,;]$/.test(source.text);
+  return plain && !findLabel(line) && !readFacts(source.text.trim());
+}
+
+/** What follows OnSong's title and artist: "Key: G" at once, or a blank line and then "Verse 1:". */
+function followsNames([first, second]: ClassifiedLine[], artist: string | undefined): boolean {
+  if (isText(first) && first.source.text.includes(":")) {
+    const name = readFacts(first.source.text.trim())?.statements[0]?.name;
+    return name !== undefined && name !== "title" && (name !== "capo" || artist !== undefined);
+  }
+  const labelled =
+    isText(second) &&
+    second.source.text.endsWith(":") &&
+    /1|intro/i.test(second.source.text) &&
+    findLabel(second) !== null;
+  return (
+    first?.kind === "blank" && labelled && artist !== undefined && !/(?:^| )[a-z]{4}/.test(artist)
+  );
+}
+
+/** In an OnSong file, the first line is the title and the second the artist. */
+function readOnSongOpening(lines: ClassifiedLine[]): HeaderLine[] {
+  const count = lines.slice(0, 3).findIndex((line) => !mayBeName(line));
+  const names = lines.slice(0, Math.max(0, count));
+  if (names.length === 0 || !followsNames(lines.slice(count, count + 2), names[1]?.source.text))
+    return [];
+  return names.map(({ source }, index) =>
+    headerLine(
+      source,
+      [{ name: index === 0 ? "title" : "artist", label: "", value: source.text.trim() }],
+      true,
+    ),
+  );
+}
+
+/** A subtitle such as "Capo 2" or "Key of G" states a field, and names no artist. */
+function readSubtitle(line: HeaderLine): HeaderLine {
+  const [statement] = line.statements;
+  const facts = statement?.name === "subtitle" ? readFacts(statement.value) : null;
+  const stated = facts?.statements.filter(({ name }) => AFTER_INTRO.has(name)) ?? [];
+  if (stated.length === 0) return line;
+  return headerLine(line.source, facts?.rest ? [...stated, ...line.statements] : stated, false);
+}
+
+/** Reads the lines before the first sung word. Returns them, and the index of the line after them. */
+function readOpening(lines: ClassifiedLine[]): { opening: ClassifiedLine[]; end: number } {
+  const opening: ClassifiedLine[] = readOnSongOpening(lines);
+  let atTop = true;
+  let unnamed = 0;
+  let end = opening.length;
+  for (; end < lines.length; end++) {
+    const line = lines[end] as ClassifiedLine;
+    if (!isText(line)) {
+      opening.push(line.kind === "header" ? readSubtitle(line) : line);
+      atTop &&= line.kind !== "label";
+      continue;
+    }
+    const above = opening.at(-1);
+    const amongHeaders = atTop && above?.kind === "header" && lines[end - 1]?.kind === "lyric";
+    const lyric =
+      hasBracketedChord(line) &&
+      !splitHeader(line.source.text.trim()) &&
+      !/^ *key/i.test(line.source.text);
+    const facts = lyric
+      ? null
+      : (readFacts(line.source.text.trim()) ?? (amongHeaders ? readOtherHeader(line) : null));
+    const anywhere = facts?.statements.some(({ name }) => AFTER_INTRO.has(name));
+    if (facts && (anywhere || (atTop && line.setting === "line"))) {
+      opening.push(...linesFor(line, facts));
+      continue;
+    }
+    const labelled = findLabel(line) !== null;
+    if (isSung(line, above) && !(labelled && line.tokens.filter(isProse).length < 3)) break;
+    atTop &&= !labelled && !isRowOfChords(line) && ++unnamed < MAX_UNNAMED_LINES;
+    opening.push(...readAnywhere(line, above, false));
+  }
+  return { opening, end };
+}
+
+/** A key change that says nothing else is replaced by the app's own line, which names the key heard. */
+function readKeyChange(line: TextLine, above: ClassifiedLine | undefined): ClassifiedLine[] | null {
+  const text = line.source.text.trim();
+  const facts = /^(?:do|1) ?=/i.test(text) ? readFacts(text) : null;
+  if (facts) return [headerLine(line.source, facts.statements, false)];
+  const change = findKeyChange(text);
+  if (!change) return null;
+  const aside = line.setting === "comment" || /[)\]:]$/.test(text);
+  if (!change.whole && !aside && (!change.leads || isRowOfChords(above) || hasBracketedChord(line)))
+    return null;
+  const statement: Statement = change.name
+    ? { name: "key", label: "", value: change.name }
+    : { name: "keyChange", label: "", value: String(change.semitones) };
+  const header = headerLine(line.source, [statement], false);
+  return change.whole
+    ? [header]
+    : [header, findLabel(line) ? line : { ...line, setting: "comment" }];
+}
+
+/** Reads what may be stated on any line: a key change, a Planning Center code, a copyright. */
+function readAnywhere(
+  line: TextLine,
+  above: ClassifiedLine | undefined,
+  begun: boolean,
+): ClassifiedLine[] {
+  const { source, tokens } = line;
+  if (isPlainChordPro(tokens) && !/^ *key/i.test(source.text)) return [line];
+  const text = source.text.trim();
+  const stated = (name: Statement["name"], value: string): ClassifiedLine[] => [
+    headerLine(source, [{ name, label: "", value }], false),
+  ];
+  const [code, verb, semitones = ""] = PLANNING_CODE.exec(text) ?? [];
+  if (code) return verb ? stated(verb === "TRANSPOSE" ? "transpose" : "keyChange", semitones) : [];
+  if (COPYRIGHT.test(text)) return stated("copyright", text);
+  const inFooter =
+    above?.kind === "header" &&
+    above.statements[0]?.label === "" &&
+    above.statements[0].name === "detail" &&
+    !tokens.some(isSure) &&
+    !findLabel(line);
+  if (SONG_SELECT_FOOTER.test(text) || (begun && inFooter)) return stated("detail", text);
+  return (begun && readKeyChange(line, above)) || [line];
+}
+
+/** Only the first capo before the singing counts. Any other is shown as a comment. */
+function showLaterCapos(lines: ClassifiedLine[], singingStarts: number): ClassifiedLine[] {
+  let inForce: number | null = null;
+  return lines.flatMap((line, index): ClassifiedLine[] => {
+    if (line.kind !== "header") return [line];
+    const capo = line.statements.find(({ name }) => name === "capo");
+    const fret = capo ? readCapo(capo.value) : null;
+    if (index < singingStarts) inForce ??= fret;
+    if (fret === null || fret === (inForce ?? 0)) {
+      return [
+        index >= singingStarts && line.statements[0]?.name === "key"
+          ? { ...line, standsAlone: false }
+          : line,
+      ];
+    }
+    const others = headerLine(
+      line.source,
+      line.statements.filter((each) => each !== capo),
+      false,
+    );
+    const shown = lines[index + 1]?.kind === "remark";
+    return shown ? [others] : [others, remarkLine(line.source, `Capo ${capo?.value}`)];
+  });
+}
+
+/** Finds the plain lines that state a field, a detail or a key change. */
+export function findHeaders(lines: ClassifiedLine[]): ClassifiedLine[] {
+  const { opening: found, end } = readOpening(lines);
+  const singingStarts = found.length;
+  for (const line of lines.slice(end)) {
+    if (isText(line)) found.push(...readAnywhere(line, found.at(-1), true));
+    else found.push(line);
+  }
+  return showLaterCapos(found, singingStarts);
+}

@@ -1,0 +1,67 @@
+import { toHalfWidth } from "@/lib/music/characters";
+import { readWrittenKey } from "@/lib/music/key";
+
+export const KEY_WORD = "key|tom|tono|tonalidade?|tonart|tonalit[éeà]|nada dasar|キー";
+
+const CHANGE_PHRASE = [
+  "key ?change|change (?:of |the )?key|new key|modul[aie][a-zçãóé]*",
+  "cambi(?:o|a|ar) (?:de |di )?ton[a-zà]*|nuev[oa] ton[a-z]*|sub(?:e|ir) (?:de |el |medio |un )tono|nuova tonalità",
+  "mud[a-zç]+ (?:de |o )?tom|novo tom|s[ou]b(?:e|ir) (?:de |o |meio |um )tom",
+  "tonartwechsel|neue tonart|rückung|changement de ton[a-zé]*|nouvelle tonalité",
+  "転調|ganti (?:nada|kunci)|naik (?:setengah |satu )?nada|overtone",
+].join("|");
+const LINK = "to|into|in|of|up|down|a|al|à|de|di|em|en|para|pra|nach|zu|vers|ke|the";
+const MODE =
+  "(?:[ -](?:major|minor|mayor|menor|maior|majeur|mineur|maggiore|minore|dur|moll|sharp|flat))*";
+const ANNOUNCEMENT = new RegExp(
+  `(?:^|[^a-zà-ÿ])(?:(${CHANGE_PHRASE})|(?<!origin[a-z]* )(?:in (?:the )?)?(?:${KEY_WORD})(?= ?[:=]| of | de ))`,
+  "i",
+);
+const LINKS = new RegExp(`^(?:[ :=→>(–-]|(?:${LINK}|${KEY_WORD})(?![a-zà-ÿ#♯♭]))*`);
+const KEY_NAME = new RegExp(
+  `^\\[?([A-H][a-z#♯♭]{0,4}|[DRMFSL][A-Za-zé#♯♭-]{1,4}|[a-h](?:is|es|s)?(?=-moll))${MODE.replace("dur|moll", "[Dd]ur|[Mm]oll")}\\]?(?![a-zà-ÿ\\d])`,
+);
+const HALF_STEP = /half|semi|1\/2|medio|meio|halb|demi|mezzo|半音|setengah|\+ ?1/i;
+const WHOLE_STEP = /whole|full|a (?:step|tone)|u[nm] to[nm]|ganz|全音|satu|\+ ?2/i;
+const MAX_LENGTH = 80;
+
+export interface KeyChange {
+  /** The new key's name and where it is, or "" if the text names none. */
+  name: string;
+  nameStart: number;
+  /** How far the text says that the key moves, or 0. */
+  semitones: number;
+  /** The text says nothing else. */
+  whole: boolean;
+  /** The announcement comes before any other word. */
+  leads: boolean;
+}
+
+function semitonesIn(text: string): number {
+  const size = HALF_STEP.test(text) ? 1 : WHOLE_STEP.test(text) ? 2 : 0;
+  return /down|baj[ao]|desce|tiefer|turun/i.test(text) ? -size : size;
+}
+
+/** Reads "Key of F", "Key change to A", "(Changement de tonalité : Dm)" or "Modulate up a half step". */
+export function findKeyChange(typed: string): KeyChange | null {
+  const text = typed.length > MAX_LENGTH ? "" : toHalfWidth(typed);
+  const match = ANNOUNCEMENT.exec(text);
+  if (!match) return null;
+  const phraseEnd = match.index + match[0].length;
+  const linked = LINKS.exec(text.slice(phraseEnd).replace(/Key/, "key")) as RegExpExecArray;
+  const nameStart = phraseEnd + linked[0].length;
+  const [written = ""] = KEY_NAME.exec(text.slice(nameStart)) ?? [];
+  const after = text.slice(nameStart + written.length);
+  const key = written.replace(/[[\]]/g, "");
+  const article = key === "A" && /^ (?:half|whole|full|step|semi|tone)/i.test(after);
+  const name = readWrittenKey(key) && !article ? key : "";
+  if (name === "" && match[1] === undefined) return null;
+  const leads = /^\W*$/.test(text.slice(0, match.index));
+  return {
+    name,
+    nameStart,
+    semitones: semitonesIn(text),
+    whole: name !== "" && leads && /^[ -/:-@[\]]*$/.test(after),
+    leads,
+  };
+}

@@ -1,0 +1,124 @@
+import { indentOf, sliceLine, trimLine, type SourceLine } from "../text/sourceLine";
+import { labelLine, textLine, type ClassifiedLine, type TextLine } from "./classifiedLine";
+import { isCount, isSectionName, leadingNameLength, mentionsSection } from "./sectionNames";
+import { isChord, isProse, splitTokens } from "./tokens";
+
+/** Where a label's own words are in its line, and where the rest of the line starts. */
+interface LabelPlace {
+  start: number;
+  end: number;
+  rest: number;
+}
+
+const WRAPPED = /^([(（<*【《〈「=~_-]+ *)(.*?) *:?[)）>*】》〉」=~_-]+$/;
+/** Before a colon, one or two words make a heading. A longer phrase is usually sung. */
+const SHORT_HEADING = /^[A-ZÀ-Ý][a-zà-ÿA-Z]{2,}(?: \d+| [A-ZÀ-Ý][a-zà-ÿA-Z]+)?$/;
+const ENCLOSED_START = /^(?:[(（]([^()（）]{2,32})[)）]|【([^】]{1,32})】)/;
+const BEFORE_REMARK = /^ ?[(（]|^ [-–—] /;
+const MAX_LABEL_LENGTH = 60;
+
+function withoutColon(text: string): string {
+  return /[:：]$/.test(text) ? text.slice(0, -1).trimEnd() : text;
+}
+
+/** "Intro - full band" and "Chorus (softly)" are labels. In "Intro (G C D)" the chords stand apart. */
+function isNameWithRemark(text: string): boolean {
+  const length = leadingNameLength(text);
+  const remark = text.slice(length);
+  return (
+    length > 0 &&
+    BEFORE_REMARK.test(remark) &&
+    splitTokens(remark, true).some(isProse) &&
+    !remark.includes("[") &&
+    !/\) ?\S/.test(remark)
+  );
+}
+
+/** A label that fills its line: "Chorus", "(Chorus)", "【サビ】", "Last chorus:". */
+function findWholeLabel(text: string): LabelPlace | null {
+  if (text.length > MAX_LABEL_LENGTH) return null;
+  const bare = withoutColon(text);
+  const [, opening = "", name = bare] = WRAPPED.exec(bare) ?? [];
+  const announced = bare !== text && (mentionsSection(name) || SHORT_HEADING.test(name));
+  const found = announced || isSectionName(name) || isNameWithRemark(name);
+  return found
+    ? { start: opening.length, end: opening.length + name.length, rest: text.length }
+    : null;
+}
+
+/** "[Chorus]" before anything, and "[Refrão — todos]" or "[Guitar riff]" on a line of its own. */
+function findBracketedLabel(text: string, { tokens: [first] }: TextLine): LabelPlace | null {
+  const close = text.indexOf("]");
+  if (
+    close < 3 ||
+    close > MAX_LABEL_LENGTH ||
+    text[1] === "*" ||
+    first?.pieces[0]?.kind === "chord"
+  )
+    return null;
+  const name = withoutColon(text.slice(1, close).trimEnd());
+  const alone = close >= text.length - 2 || isCount(text.slice(close + 1).trim());
+  const heading =
+    alone &&
+    (leadingNameLength(name.trim()) > 0 || (first?.kind === "sign" && mentionsSection(name)));
+  return heading || isSectionName(name.trim())
+    ? { start: 1, end: 1 + name.length, rest: close + 1 }
+    : null;
+}
+
+/** A label with more after it: "Intro: G C", "(Chorus) And they go", "Int. C G Am". */
+function findLeadingLabel(text: string, { tokens }: TextLine): LabelPlace | null {
+  const enclosed = ENCLOSED_START.exec(text);
+  const end = enclosed ? enclosed[0].length - 1 : text.slice(0, MAX_LABEL_LENGTH).search(/[:：]/);
+  const start = enclosed ? 1 : 0;
+  if (end >= 2 && isSectionName(text.slice(start, end).trim()))
+    return { start, end, rest: end + 1 };
+  const length = tokens.some(isChord) ? leadingNameLength(text) : 0;
+  const rest = length > 0 ? splitTokens(text.slice(length), true) : [];
+  // In "Solo a La", the words after the first only look like chords.
+  const chordsFollow =
+    rest.some(({ kind }) => kind === "sure" || kind === "plain") && !rest.some(isProse);
+  return chordsFollow ? { start: 0, end: length, rest: length } : null;
+}
+
+/** Where the label of a line is, if it has one. */
+export function findLabel(line: TextLine): LabelPlace | null {
+  const text = line.source.text.trimStart();
+  if (text[0] === "[") return findBracketedLabel(text, line);
+  return (
+    (text.includes("[") && !isSectionName(text) ? null : findWholeLabel(text)) ??
+    findLeadingLabel(text, line)
+  );
+}
+
+/** "Bridge: 2x" is the label "Bridge 2x", and "Estrofa: 2" is "Estrofa 2". */
+function withCount(label: SourceLine, rest: string): SourceLine | null {
+  const counted = `${label.text} ${rest}`;
+  const fits = isCount(rest) || (/^\d/.test(rest) && isSectionName(counted));
+  return fits ? { ...label, text: counted, styles: null } : null;
+}
+
+function splitAtLabel(line: TextLine, place: LabelPlace): ClassifiedLine[] {
+  const { source, setting } = line;
+  const indent = indentOf(source.text);
+  const name = trimLine(sliceLine(source, indent + place.start, indent + place.end));
+  const [separator = ""] =
+    /^ *(?::(?!\|)|[-–—] )? */.exec(source.text.slice(indent + place.rest)) ?? [];
+  const rest = sliceLine(source, indent + place.rest + separator.length);
+  const counted = rest.text === "" ? name : withCount(name, rest.text);
+  const label = labelLine(counted ?? name, { italic: setting === "comment" });
+  return counted
+    ? [label]
+    : [label, textLine(rest, setting === "comment" ? setting : "afterLabel")];
+}
+
+/** Finds the labels that need no directive, and parts each from whatever shares its line. */
+export function findLabels(lines: ClassifiedLine[]): ClassifiedLine[] {
+  const found: ClassifiedLine[] = [];
+  for (const line of lines) {
+    const place = line.kind === "lyric" && line.setting !== "grid" ? findLabel(line) : null;
+    if (place) found.push(...splitAtLabel(line as TextLine, place));
+    else found.push(line);
+  }
+  return found;
+}

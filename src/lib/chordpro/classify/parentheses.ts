@@ -1,0 +1,55 @@
+import { LETTER } from "@/lib/music/characters";
+import { readBracket } from "../chords/inBrackets";
+import type { ClassifiedLine, TextLine } from "./classifiedLine";
+import { isPlainChordPro, isProse, splitTokens } from "./tokens";
+
+const IN_PARENTHESES = /\([^\s()[\]]{1,12}\)/g;
+/** In "Dm   Am (G)", the parentheses mark an optional chord. */
+const AFTER_A_WORD = /^ *$|[^A-H\d ][^ \d#] ?$|\b[aI] $/;
+/** One clear chord in parentheses shows the style, and so do two less clear ones. */
+const CLEAR = 2;
+
+function isChord(typed: string): boolean {
+  const root = readBracket(typed).chord?.root;
+  return root !== undefined && root !== null && root.casing !== "lower";
+}
+
+/** "(G)Slow" is clear, and "to (D) town" less so. "(A) Hello" at the start of a line may name a singer. */
+function weigh({ source: { text }, tokens }: TextLine): number {
+  let weight = 0;
+  for (const { 0: typed, index } of text.matchAll(IN_PARENTHESES)) {
+    if (!isChord(typed)) continue;
+    const after = text.slice(index + typed.length, index + typed.length + 2);
+    if (LETTER.test(after.charAt(0)) && !/^(?:[A-H](?![a-ln-z])|x\d)/.test(after)) weight += CLEAR;
+    else if (
+      AFTER_A_WORD.test(text.slice(Math.max(0, index - 3), index)) &&
+      /^\([A-H](?![a-z]{2}|o)/.test(typed) &&
+      (index > 0 || !/^\([ABCH]\)/.test(typed))
+    )
+      weight += 1;
+  }
+  const among = tokens.some(isProse) || /\)[a-z]/.test(text);
+  return among ? weight : 0;
+}
+
+function hasParentheses(line: ClassifiedLine): line is TextLine {
+  return (
+    line.kind === "lyric" &&
+    line.setting !== "comment" &&
+    !isPlainChordPro(line.tokens) &&
+    line.source.text.includes("(")
+  );
+}
+
+/** Where a chart puts its chords in parentheses, "(G)Slow the (D) tram", they count as brackets. */
+export function findParentheses(lines: ClassifiedLine[]): ClassifiedLine[] {
+  const weights = lines.map((line) => (hasParentheses(line) ? weigh(line) : 0));
+  if (weights.reduce((sum, weight) => sum + weight, 0) < CLEAR) return lines;
+  return lines.map((line, index) => {
+    if (!hasParentheses(line) || (weights[index] === 0 && !line.tokens.some(isProse))) return line;
+    const text = line.source.text.replace(IN_PARENTHESES, (typed) =>
+      isChord(typed) ? `[${typed.slice(1, -1)}]` : typed,
+    );
+    return { ...line, tokens: splitTokens(text, line.setting !== "line") };
+  });
+}

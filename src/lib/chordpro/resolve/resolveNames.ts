@@ -1,0 +1,94 @@
+import type { WrittenChord } from "@/lib/music/chordGrammar";
+import { findDialect, settleChord, settleNote, type Dialect } from "@/lib/music/dialect";
+import { fitsKey, guessKey } from "@/lib/music/guessKey";
+import { keyOf } from "@/lib/music/key";
+import { B_FLAT } from "@/lib/music/note";
+import { isBareB } from "@/lib/music/readNote";
+import type { SymbolTable } from "../chords/symbolTable";
+import type { SongSymbol } from "../parsedSong";
+import { harmonyOfRegions } from "./harmony";
+
+export interface NamedSymbols {
+  dialect: Dialect;
+  symbols: SongSymbol[];
+}
+
+/** The tonics of F, B♭, E♭ and A♭, and of their minors, whose scales have B flat. */
+const WITH_B_FLAT = { major: [-1, -2, -3, -4], minor: [2, 1, 0, -1] };
+
+function sureChordsOf({ symbols }: SymbolTable): WrittenChord[] {
+  const chords: WrittenChord[] = [];
+  for (const { pieces, sure } of symbols) {
+    for (const piece of pieces) if (sure && piece.kind === "chord") chords.push(piece);
+  }
+  return chords;
+}
+
+function nameSymbols({ symbols }: SymbolTable, dialect: Dialect): NamedSymbols {
+  return {
+    dialect,
+    symbols: symbols.map(({ pieces, unbracketed, uses }) => ({
+      pieces: pieces.map((piece) => (piece.kind === "chord" ? settleChord(piece, dialect) : piece)),
+      unbracketed,
+      bare: unbracketed,
+      key: null,
+      spellingKey: null,
+      move: 0,
+      uses,
+    })),
+  };
+}
+
+/** B is played as a major chord, and nothing speaks for B natural, as Bm, B7, G/B or a Bb would. */
+function mayMeanBFlat(chords: WrittenChord[]): boolean {
+  const onB = chords.filter(({ root }) => root && isBareB(root));
+  const against = chords.some(
+    ({ root, bass }) =>
+      root?.note === B_FLAT ||
+      bass?.note === B_FLAT ||
+      (bass && isBareB(bass) && /^[GE]$/.test(root?.text ?? "")),
+  );
+  return (
+    onB.length > 0 &&
+    !against &&
+    onB.every(({ quality }) => quality === "major" || quality === "open")
+  );
+}
+
+/** The key that the opening chords fit, when they are read in one way. A named key is the only candidate. */
+function fittingKey(
+  table: SymbolTable,
+  { dialect, symbols }: NamedSymbols,
+  capo: boolean,
+): { tonic: number; minor: boolean } | null {
+  const harmony = harmonyOfRegions(table, symbols, 0, 1);
+  const named = capo ? null : table.regions[0]?.named;
+  const key = named
+    ? keyOf(settleNote(named.tonic, dialect), named.minor ?? named.tonic.casing === "lower")
+    : guessKey(harmony);
+  return key && harmony.triads.length > 2 && fitsKey(harmony, key) ? key : null;
+}
+
+/**
+ * Decides how the chart names its notes, from its sure chords alone, and gives each chord its notes.
+ * "F B C" fits no key with B natural, and F major with B flat, so that chart is in German.
+ */
+export function resolveNames(
+  table: SymbolTable,
+  germanNames: boolean | null,
+  capo: boolean,
+): NamedSymbols {
+  const chords = sureChordsOf(table);
+  const tonics = table.regions.flatMap(({ named }) => named?.tonic ?? []);
+  const asWritten = nameSymbols(table, findDialect(chords, tonics, germanNames));
+  if (
+    germanNames !== null ||
+    asWritten.dialect.bareBIsFlat ||
+    !mayMeanBFlat(chords) ||
+    fittingKey(table, asWritten, capo)
+  )
+    return asWritten;
+  const german = nameSymbols(table, findDialect(chords, tonics, true));
+  const key = fittingKey(table, german, capo);
+  return key && WITH_B_FLAT[key.minor ? "minor" : "major"].includes(key.tonic) ? german : asWritten;
+}

@@ -1,0 +1,149 @@
+import { LETTER } from "@/lib/music/characters";
+import type { PlacedLine } from "../chords/placeChords";
+import type { LabelLine } from "../classify/classifiedLine";
+import { isCount, isSectionName, meaningOf, type LabelMeaning } from "../classify/sectionNames";
+import { textSegment, type ChartLine, type SectionKind } from "../lines";
+
+/** The start of a section, by a label, a directive or both. */
+export interface Heading extends LabelMeaning {
+  /** Null for a directive that shows nothing, such as a bare `{start_of_part}`. */
+  line: ChartLine | null;
+  /** The author's own words, or "" where the app supplies the label. */
+  label: string;
+  byDirective: boolean;
+  recalls: boolean;
+  region: number;
+}
+
+/** Lines that stand together: from a label or a blank line to the next, or between two directives. */
+export interface Stanza {
+  heading: Heading | null;
+  lines: PlacedLine[];
+  /** The gaps and rules before it. */
+  lead: PlacedLine[];
+  /** An `{end_of_…}` ends it, so nothing after it belongs to it. */
+  closed: boolean;
+}
+
+export function textOf({ segments }: ChartLine): string {
+  let text = "";
+  for (const segment of segments) text += segment.text;
+  return text;
+}
+
+export function isSung({ line }: PlacedLine): boolean {
+  return (
+    line.kind === "sung" &&
+    line.segments.some(({ text }) => LETTER.test(text) && !isCount(text.trim()))
+  );
+}
+
+/** Comments alone say something about a section, and do not make one. */
+export function isPlayed({ line }: PlacedLine): boolean {
+  if (line.kind === "sung") return line.segments.length > 1 || !isCount(textOf(line));
+  return (
+    line.kind === "bars" ||
+    line.kind === "tab" ||
+    (line.kind === "comment" && line.segments.some(({ source }) => source))
+  );
+}
+
+function suppliedKind(directive: string | null): SectionKind | null {
+  return directive === "chorus" || directive === "verse" || directive === "bridge"
+    ? directive
+    : null;
+}
+
+function headingOf({ line, region }: PlacedLine, { directive, recalls }: LabelLine): Heading {
+  const text = textOf(line).replace(/ +/g, " ").trim();
+  const kind = suppliedKind(directive);
+  const marks = { byDirective: directive !== null, recalls, region };
+  // The app names "{sov: 2}" and "{chorus: x2}" itself, and keeps the number or the count.
+  if (kind && (text === "" || /^\d+\.?$/.test(text) || isCount(text))) {
+    const number = isCount(text) ? null : parseInt(text) || null;
+    const name = number ? `${kind} ${number}` : kind;
+    return { ...marks, line: { ...line, section: kind }, label: "", name, role: kind, number };
+  }
+  // "{start_of_intro}" labels itself.
+  const own =
+    directive && directive !== "part"
+      ? directive.charAt(0).toUpperCase() + directive.slice(1).replace("_", "-")
+      : "";
+  const label = text || (isSectionName(own) ? own : "");
+  const meaning = meaningOf(label);
+  const role =
+    kind && (kind !== "verse" || meaning.role === "other") && meaning.role !== "prechorus"
+      ? kind
+      : meaning.role;
+  const shown = text === "" ? { ...line, segments: [textSegment(label)] } : line;
+  return {
+    ...marks,
+    ...meaning,
+    role,
+    label,
+    line: label === "" && line.segments.length === 0 ? null : shown,
+  };
+}
+
+/** An author's label just above a directive, or just inside it, serves as that section's label. */
+function joinHeadings(first: Heading, second: Heading): Heading | null {
+  const [directive, label] = first.byDirective ? [first, second] : [second, first];
+  if (first.recalls || label.byDirective || !directive.byDirective || directive.label !== "")
+    return null;
+  const agree =
+    label.role === directive.role || label.role === "other" || directive.role === "other";
+  if (!agree && directive === second) return null;
+  const role = directive.role === "chorus" || label.role === "other" ? directive.role : label.role;
+  return { ...label, role, byDirective: true, recalls: directive.recalls, region: second.region };
+}
+
+/** The directives that an `{end_of_…}` closes before another one starts. */
+function findClosed(placed: PlacedLine[]): Set<PlacedLine> {
+  const closed = new Set<PlacedLine>();
+  let open: PlacedLine | null = null;
+  for (const each of placed) {
+    const { mark } = each;
+    if (mark === "end" && open) closed.add(open);
+    if (mark === "end") open = null;
+    else if (mark?.directive) open = mark.recalls ? null : each;
+  }
+  return closed;
+}
+
+export function splitStanzas(placed: PlacedLine[]): Stanza[] {
+  const closedDirectives = findClosed(placed);
+  const stanzas: Stanza[] = [];
+  let open: Stanza | null = null;
+  let lead: PlacedLine[] = [];
+  const start = (heading: Heading | null): Stanza => {
+    const stanza = { heading, lines: [], lead, closed: false };
+    lead = [];
+    stanzas.push(stanza);
+    return stanza;
+  };
+  for (const each of placed) {
+    const { line, mark } = each;
+    if (mark && mark !== "end") {
+      const heading = headingOf(each, mark);
+      const joined: Heading | null =
+        open?.heading && open.lines.length === 0 ? joinHeadings(open.heading, heading) : null;
+      if (open && joined) open.heading = joined;
+      else if (open?.closed && !heading.byDirective && open.heading?.role === "chorus")
+        open.lines.push(each);
+      else {
+        const closed: boolean = open?.closed === true && !heading.byDirective;
+        open = start(heading);
+        open.closed = closed;
+      }
+      open.closed ||= closedDirectives.has(each);
+      if (mark.recalls) open = null;
+    } else if (mark === "end" || ((line.kind === "gap" || line.kind === "rule") && !open?.closed)) {
+      open = null;
+      lead.push(each);
+    } else if (line.kind === "gap" || line.kind === "rule" || line.segments.length > 0) {
+      open ??= start(null);
+      if (line.kind !== "gap" || open.lines.length > 0) open.lines.push(each);
+    }
+  }
+  return stanzas;
+}

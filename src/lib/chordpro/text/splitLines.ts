@@ -1,0 +1,54 @@
+import { LINE_END } from "../lines";
+import { applyMarkup, hasMarkup } from "./markup";
+import { indentOf, joinLines, replaceInLine, sliceLine, type SourceLine } from "./sourceLine";
+
+const LINES_AND_ENDS = new RegExp(`(${LINE_END.source})`);
+const ACCENTS = String.raw`\u0300-\u036f\u1160-\u11ff\u3099\u309a`;
+/** Control characters, unusual spaces, invisible marks and full-width brackets. */
+const ODD = String.raw`\0-\x1f\x7f-\xa0\xad\u1680\u2000-\u200b\u2028-\u202f\u205f\u2060\u3000\ufeff\uff3b\uff3d`;
+const UNTIDY = new RegExp(`[${ODD}${ACCENTS}]`);
+const TO_TIDY = new RegExp(`[${ODD}]|.[${ACCENTS}]{1,4}`, "g");
+const ODD_CHARACTER = new RegExp(`[${ODD}]`);
+const SPACE = /[\u00a0\u1680\u2000-\u200a\u202f\u205f]/;
+const TAB_STOP = 8;
+/** An ideographic space is two columns wide, which matters to a chord line above it. */
+const STAND_INS: Record<string, string> = { "\u3000": "  ", "［": "[", "］": "]" };
+/** One backslash that ends a line carries it on. Several, or one after a fret, are strums or slides. */
+const CONTINUED = /^[^\\#][^\\]*[^\\\d|-]\\$/;
+
+function tidy(line: SourceLine): SourceLine {
+  if (!UNTIDY.test(line.text)) return line;
+  return replaceInLine(line, TO_TIDY, ([found], column) => {
+    if (found === "\t") return " ".repeat(TAB_STOP - (column % TAB_STOP));
+    if (!ODD_CHARACTER.test(found)) return found.normalize("NFC");
+    return STAND_INS[found] ?? (SPACE.test(found) ? " " : "");
+  });
+}
+
+function joinContinued(lines: SourceLine[]): SourceLine[] {
+  let parts: SourceLine[] = [];
+  return lines.flatMap((line, index) => {
+    const start = parts.length > 0 ? indentOf(line.text) : 0;
+    if (CONTINUED.test(line.text) && /^ *[^ {#]/.test(lines[index + 1]?.text ?? "")) {
+      parts.push(sliceLine(line, start, line.text.length - 1));
+      return [];
+    }
+    const whole = parts.length > 0 ? joinLines([...parts, sliceLine(line, start)]) : line;
+    parts = [];
+    return whole;
+  });
+}
+
+/** The text's lines, with composed accents, plain spaces only, and no markup or invisible marks. */
+export function splitLines(body: string): SourceLine[] {
+  const parts = body.split(LINES_AND_ENDS);
+  const lines: SourceLine[] = [];
+  let offset = 0;
+  for (let index = 0; index < parts.length; index += 2) {
+    const text = parts[index] as string;
+    lines.push(tidy({ text, number: index / 2, offset, offsets: null, styles: null }));
+    offset += text.length + (parts[index + 1]?.length ?? 0);
+  }
+  const joined = body.includes("\\") ? joinContinued(lines) : lines;
+  return hasMarkup(body) ? applyMarkup(joined) : joined;
+}
