@@ -13,7 +13,7 @@ interface PanesProps {
   typing: boolean;
   above: ReactNode;
   preview: ReactNode;
-  /** Until there is a text, the preview takes only the room that it needs. */
+  /** Until there is a text, a phone leaves the preview out. */
   previewIsEmpty: boolean;
   body: ReactNode;
   below: ReactNode;
@@ -36,7 +36,7 @@ export function Panes({ typing, previewIsEmpty, ...parts }: PanesProps): ReactEl
   const [aboveHeight, setAboveHeight] = useState(0);
   const heights = typing
     ? heightsWhileTyping(room, stacked)
-    : { preview: previewIsEmpty ? undefined : room * SHARES.preview, body: room * SHARES.body };
+    : { preview: previewIsEmpty ? 0 : room * SHARES.preview, body: room * SHARES.body };
 
   function showText(): void {
     if (typing) scroller.current?.scrollTo({ y: aboveHeight + GAP, animated: false });
@@ -60,7 +60,7 @@ export function Panes({ typing, previewIsEmpty, ...parts }: PanesProps): ReactEl
         >
           {parts.above}
         </View>
-        {stacked && heights.preview !== 0 && (
+        {stacked && heights.preview > 0 && (
           <View style={{ height: heights.preview }}>{parts.preview}</View>
         )}
         <View style={{ height: heights.body }}>{parts.body}</View>

@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { useCallback, useEffect, useRef, useState, type ReactElement } from "react";
+import { useCallback, useRef, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard, StyleSheet, type TextInput } from "react-native";
 import { KeyConflictSheet } from "@/components/KeyConflictSheet";
@@ -26,6 +26,7 @@ import { useLeaveGuard } from "./useLeaveGuard";
 import { usePaste } from "./usePaste";
 import { useSaving, type SongToSave } from "./useSaving";
 import { useSongDraft } from "./useSongDraft";
+import { useTyping } from "./useTyping";
 
 interface SongEditorProps {
   /** Absent for a new song. */
@@ -53,21 +54,10 @@ export function SongEditor({ song, draftId, line, ...props }: SongEditorProps): 
   const guard = useLeaveGuard(draft.changed);
   const saving = useSaving(song);
   const [tried, setTried] = useState(false);
-  const [typing, setTyping] = useState(line !== undefined);
+  const { typing, startTyping, stopTyping } = useTyping(bodyRef, line !== undefined);
   const [sheet, setSheet] = useState<OpenSheet | null>(null);
   const boxes = useRef<Partial<Record<Box, TextInput | null>>>({});
   const closeSheet = (): void => setSheet(null);
-
-  // Typing does not end on a blur: the form would move under the finger that caused it.
-  const startTyping = useCallback(() => setTyping(true), []);
-  const stopTyping = useCallback(() => {
-    Keyboard.dismiss();
-    setTyping(false);
-  }, []);
-  useEffect(() => {
-    const hiding = Keyboard.addListener("keyboardDidHide", () => setTyping(false));
-    return () => hiding.remove();
-  }, []);
 
   const { change } = text;
   const typeKey = useCallback<BodyText["change"]>(
@@ -145,7 +135,7 @@ export function SongEditor({ song, draftId, line, ...props }: SongEditorProps): 
               draft={draft}
               showErrors={tried}
               refFor={(box) => (input) => void (boxes.current[box] = input)}
-              onFocus={() => setTyping(false)}
+              onFocus={stopTyping}
             />
           </>
         }
@@ -154,7 +144,7 @@ export function SongEditor({ song, draftId, line, ...props }: SongEditorProps): 
           <Preview
             {...{ body, germanNames, defaultCapo, writtenChords }}
             songKey={key}
-            cursorLine={text.cursorLine}
+            cursorLine={typing ? text.cursorLine : null}
           />
         }
         body={

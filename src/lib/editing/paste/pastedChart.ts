@@ -93,7 +93,7 @@ export function readPastedChart(pasted: string): PastedChart {
     .slice(start, end)
     .join("\n")
     .replace(/^\s*\n|\n\s*$/g, "");
-  const trimmed = [...settings, song].join("\n");
+  const trimmed = [...settings.filter((setting) => !song.includes(setting)), song].join("\n");
 
   const stated = readSong(trimmed, null).fields;
   const hidden = stated.key !== read.key || stated.capo !== read.capo;
