@@ -42,6 +42,12 @@ test.each([
   expect(readPastedChart(chart)).toMatchObject({ text: chart, clutter: null });
 });
 
+test("the author's own lines above the song are not the site's", () => {
+  const song = `[Chords]\nEm 022000\n\n[Intro] G C D\n\nPart one\n\n${TIN_ROOF}`;
+  for (const wrap of [englishPage, japanesePage])
+    expect(readPastedChart(wrap(song)).clutter.trimmed.endsWith(song)).toBe(true);
+});
+
 test("an advertisement in mid-song cuts off neither half", () => {
   const song = `${TIN_ROOF}\nAdvertisement\nUpgrade to Pro\nwww.example.com\n${TIN_ROOF}`;
   expect(readPastedChart(englishPage(song)).clutter.trimmed.endsWith(song)).toBe(true);

@@ -1,5 +1,5 @@
 import { foldForSearch } from "@/lib/language/search";
-import { namesSetting, type PageLine } from "./pageLines";
+import { isSiteHeader, namesSetting, type PageLine } from "./pageLines";
 import { A_WORD, CHART_WORD } from "./siteWords";
 
 export interface Heading {
@@ -47,7 +47,7 @@ function splitHeading(text: string, isSung: (words: string) => boolean): [string
   return swapped ? [second, first] : [first, second];
 }
 
-/** Runs of one or two short lines of plain text. Three or more are a menu, a remark or a verse. */
+/** Runs of short lines of plain text, as indexes. */
 function shortRuns(head: PageLine[]): number[][] {
   const runs: number[][] = [[]];
   head.forEach((line, at) => {
@@ -56,6 +56,11 @@ function shortRuns(head: PageLine[]): number[][] {
     else runs.push([]);
   });
   return runs.filter((run) => run.length > 0);
+}
+
+function heaviest(runs: number[][], weigh: (run: number[]) => number): number[] | undefined {
+  const weights = runs.map(weigh);
+  return runs[weights.indexOf(Math.max(...weights))];
 }
 
 /**
@@ -73,19 +78,24 @@ export function findHeading(page: PageLine[], songStart: number): Heading | null
   const fold = (lines: PageLine[]): string =>
     foldForSearch(lines.map(({ text, words }) => words || text).join("\n"));
   const [whole, sung] = [fold(page), fold(page.slice(songStart))];
+  const lastSiteLine = head.findLastIndex(({ kind }) => kind === "site");
   function weight(run: number[]): number {
     const named = CHART_WORDS.test(textAt(run[0])) || ARTIST_LINE.test(textAt(run[1]));
     const repeats = run.filter((at) => whole.split(foldForSearch(textAt(at))).length > 2);
-    return (named ? 3 : 0) + repeats.length + run.length / 10;
+    const amongSiteLines = (run[0] ?? 0) < lastSiteLine;
+    return (named ? 3 : 0) + (amongSiteLines ? 1.5 : 0) + repeats.length + run.length / 10;
   }
   const runs = shortRuns(head);
-  const isWholePage = head.filter(({ kind }) => kind === "site").length > 1;
   const firstLine = head.findIndex(({ kind }) => kind !== "blank" && kind !== "site");
-  const run = isWholePage
-    ? runs.map((lines) => lines.slice(-2)).sort((one, other) => weight(other) - weight(one))[0]
+  const run = isSiteHeader(head)
+    ? heaviest(
+        runs.map((lines) => lines.slice(-2)),
+        weight,
+      )
     : runs.find((lines) => lines[0] === firstLine && lines.length <= 2);
   if (!run) return null;
 
+  // In "Top songs" over "Tin Roof Chords", the first line is still the menu.
   const names = run.filter(
     (at, index) => index > 0 || run.length === 1 || !CHART_WORDS.test(textAt(at + 1)),
   );

@@ -19,6 +19,7 @@ export interface PageLine {
 }
 
 const SITE_NEIGHBOURS = 3;
+const LONGEST_SITE_LINE = 200;
 const SETTING = new RegExp(`^(?:${SETTING_NAME}) ?:`, "i");
 
 /** A site may copy as "Key:" and then "A", which is no chord over the next line. */
@@ -28,7 +29,12 @@ const SETTING_WITHOUT_VALUE = new RegExp(`${SETTING.source}$`, "i");
 function findSiteLines(texts: string[]): Set<number> {
   const filled = texts.flatMap((text, line) => {
     if (text === "" || text.startsWith("{")) return [];
-    return { line, phrase: SITE_PHRASE.test(text), button: SITE_BUTTON.test(text), text };
+    return {
+      line,
+      phrase: SITE_PHRASE.test(text.slice(0, LONGEST_SITE_LINE)),
+      button: SITE_BUTTON.test(text),
+      text,
+    };
   });
   const site = filled.filter(({ line, phrase, button, text }, at) => {
     const isValue = SETTING_WITHOUT_VALUE.test(texts[line - 1] ?? "") && !/[:[]/.test(text);
@@ -63,7 +69,9 @@ export function readPageLines(page: string): PageLine[] {
   });
   for (const line of [...preamble, ...sections.flatMap((part) => part.lines), ...postscript]) {
     const pageLine = result[line.sourceLine];
-    if (pageLine?.kind !== "text" || line.kind === "gap") continue;
+    // "[Intro] G C D" gives a label and then a line of chords, and counts as the chords.
+    if (line.kind === "gap" || (pageLine?.kind !== "text" && pageLine?.kind !== "label")) continue;
+    if (pageLine.text.startsWith("{")) continue;
     const text = line.segments.map((segment) => segment.text).join("");
     pageLine.words = line.kind === "sung" ? text.replace(/\s+/g, " ").trim() : "";
     pageLine.kind = kindOf(line, pageLine.words);
@@ -71,7 +79,7 @@ export function readPageLines(page: string): PageLine[] {
   return result;
 }
 
-/** The lines that state a key or a capo, or a tuning other than the usual one, each on a line of its own. */
+/** The lines that state a key, capo, tempo, duration or unusual tuning, each on a line of its own. */
 export function findSettings(lines: PageLine[]): string[] {
   const candidates = lines
     .map(({ text }) => text)
@@ -84,7 +92,13 @@ export function findSettings(lines: PageLine[]): string[] {
 
 function isSetting(text: string): boolean {
   if (/^(?:tuning|afina\S+):/i.test(text)) return !/standard|E ?A ?D ?G ?B ?E$/i.test(text);
-  return text !== "" && Object.values(readSong(text, null).fields).some((value) => value !== null);
+  const { key, capo, tempoBpm, durationSec } = readSong(text, null).fields;
+  return (key ?? capo ?? tempoBpm ?? durationSec) !== null;
+}
+
+/** One line of a site's words may be the author's own link. */
+export function isSiteHeader(head: PageLine[]): boolean {
+  return head.filter(({ kind }) => kind === "site").length > 1;
 }
 
 export function namesSetting({ text }: PageLine): boolean {

@@ -1,8 +1,8 @@
 import { readSong } from "@/lib/chordpro/readSong";
 import type { Edits } from "@/lib/editing/songForm";
 import { TITLE_LENGTH } from "@/lib/model/song";
-import { findHeading } from "./findHeading";
-import { findSettings, readPageLines, type PageLine } from "./pageLines";
+import { findHeading, type Heading } from "./findHeading";
+import { findSettings, isSiteHeader, readPageLines, type PageLine } from "./pageLines";
 import { A_WORD, OFTEN_SUNG } from "./siteWords";
 
 /** What surrounds the song in a pasted text, and the text without it. */
@@ -24,6 +24,7 @@ export interface PastedChart {
 const MOST_SITE_LINES_IN_SONG = 2;
 /** Fewer lines of music than this, away from the song, are a reader's comment or a list of chords. */
 const LEAST_MUSIC = 4;
+const MOST_LINES_ABOVE = 600;
 const MOST_MENU_WORDS = 3;
 const LONGEST_FIRST_LINE = 48;
 const REMARK = /^\(|.\d|\b(?:capo|tab|riff)\b/i;
@@ -45,15 +46,21 @@ function findMusic(lines: PageLine[]): { first: number; last: number } {
   return { first: music[0] ?? 0, last: music.at(-1) ?? lines.length };
 }
 
-/** The song starts after the site's last line above it, and after any menu or list of chords that follows. */
-function endOfTopClutter(head: PageLine[]): number {
+/** "Top songs" or a lone "Em" may be left of a site's header. "[Intro]" and "Em 022000" are the author's. */
+function isMenuLine({ kind, text }: PageLine): boolean {
+  return (
+    kind !== "label" && text.split(/\s+/).length <= MOST_MENU_WORDS && !/[\dx]{3}|[[:]/.test(text)
+  );
+}
+
+/** The song starts after the site's last line above it, any menu that follows, and its own heading. */
+function endOfTopClutter(head: PageLine[], heading: Heading | null): number {
   let end = head.findLastIndex(({ kind }) => kind === "site") + 1;
-  if (head.filter(({ kind }) => kind === "site").length < 2) return end;
-  const lastBreak = head.findLastIndex(({ kind }) => kind === "blank");
-  const isMenu = (line: PageLine): boolean =>
-    line.kind !== "label" && line.text.split(/\s+/).length <= MOST_MENU_WORDS;
-  while (end < lastBreak && isMenu(head[end] as PageLine)) end++;
-  return end;
+  const lastBreak = isSiteHeader(head) ? head.findLastIndex(({ kind }) => kind === "blank") : 0;
+  while (end < lastBreak && isMenuLine(head[end] as PageLine)) end++;
+  const [first = 0, last = first] = heading?.lines ?? [-1];
+  const comesNext = head.slice(end, first).every(({ kind }) => kind === "blank");
+  return last >= end && comesNext ? last + 1 : end;
 }
 
 /** Verses with no chords often follow the last chord, so only the site's own words end a song. */
@@ -76,38 +83,43 @@ function firstSungWords(lines: PageLine[]): string {
   return short.replace(/^\d+\. ?|_+|[\s,;:.]+$/g, "");
 }
 
+function withoutBlankEnds(lines: string[]): string {
+  const filled = (line: string): boolean => line.trim() !== "";
+  return lines.slice(lines.findIndex(filled), lines.findLastIndex(filled) + 1).join("\n");
+}
+
 /** Finds the song in a text from the clipboard, which may be a whole web page. It removes nothing. */
 export function readPastedChart(pasted: string): PastedChart {
-  const source = pasted.split("\n");
   const lines = readPageLines(pasted);
   const music = findMusic(lines);
+  const head = lines.slice(0, Math.min(music.first, MOST_LINES_ABOVE));
+  const whole = readSong(pasted, null).fields;
+  const isChordPro = whole.title !== null && head.some(({ text }) => text.startsWith("{"));
+  const namesItself = isChordPro || (whole.title !== null && !isSiteHeader(head));
+  const heading = namesItself ? null : findHeading(lines, head.length);
+  const start = isChordPro ? 0 : endOfTopClutter(head, heading);
   const end = startOfBottomClutter(lines, music.last);
-  const read = readSong(pasted, null).fields;
 
-  const head = lines.slice(0, music.first);
-  const heading = read.title === null ? findHeading(lines, music.first) : null;
-  const isChordPro = head.some(({ text }) => text.startsWith("{")) && read.title !== null;
-  const start = isChordPro ? 0 : Math.max(endOfTopClutter(head), (heading?.lines.at(-1) ?? -1) + 1);
   const settings = findSettings(lines.slice(0, start));
-  const song = source
-    .slice(start, end)
-    .join("\n")
-    .replace(/^\s*\n|\n\s*$/g, "");
+  const song = withoutBlankEnds(pasted.split("\n").slice(start, end));
   const trimmed = [...settings.filter((setting) => !song.includes(setting)), song].join("\n");
+  const inTrimmed = readSong(trimmed, null).fields;
+  const hidden = inTrimmed.key !== whole.key || inTrimmed.capo !== whole.capo;
 
-  const stated = readSong(trimmed, null).fields;
-  const hidden = stated.key !== read.key || stated.capo !== read.capo;
-  const repeated = hidden ? findSettings(head) : [];
+  const proposed: PastedChart["proposed"] = {};
+  for (const field of ["title", "artist"] as const) {
+    const lastResort = field === "title" ? firstSungWords(lines.slice(music.first, end)) : "";
+    const value = heading?.[field] || (inTrimmed[field] ?? whole[field] ?? lastResort);
+    const statedEitherWay = value === inTrimmed[field] && value === whole[field];
+    if (value && !statedEitherWay) proposed[field] = value.slice(0, TITLE_LENGTH.max);
+  }
+
   const filled = (part: PageLine[]): string[] => part.map(({ text }) => text).filter(Boolean);
   const before = filled(lines.slice(0, start)).filter((text) => !settings.includes(text));
   const after = filled(lines.slice(end));
-  const title = heading?.title || firstSungWords(lines.slice(music.first, end));
   return {
-    text: [...repeated, pasted].join("\n"),
-    proposed: {
-      ...(stated.title === null && { title: (read.title ?? title).slice(0, TITLE_LENGTH.max) }),
-      ...(stated.artist === null && { artist: read.artist ?? heading?.artist ?? "" }),
-    },
+    text: [...(hidden ? findSettings(head) : []), pasted].join("\n"),
+    proposed,
     clutter: before.length + after.length > 0 ? { before, after, trimmed } : null,
   };
 }
