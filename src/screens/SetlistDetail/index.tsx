@@ -1,11 +1,10 @@
-import { useIsFocused } from "@react-navigation/native";
 import { useEffect, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard, ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
 import useLatestCallback from "use-latest-callback";
 import { Button } from "@/components/ui/Button";
 import { Page } from "@/components/ui/Page";
-import type { SetlistItem } from "@/lib/model/setlist";
+import { useSetlistsWhileFocused } from "@/hooks/useSetlistsWhileFocused";
 import type { RouteProps } from "@/screens/Root/routes";
 import { discardIfUntouched, findSetlist, saveSetlist, useSetlists } from "@/stores/setlists";
 import { GUTTER } from "@/themes/metrics";
@@ -17,20 +16,6 @@ import { SongPicker } from "./SongPicker";
 
 /** From this width, the heading and the actions stand beside the running order. */
 const TWO_PANES_FROM = 760;
-
-/**
- * The setlist's items, as they were when the screen was last in front. A transpose on stage changes
- * an entry, and must not redraw the rows that lie under the stage.
- */
-function useItemsWhileFocused(setlistId: string): SetlistItem[] | undefined {
-  const focused = useIsFocused();
-  const live = useSetlists(({ setlists }) =>
-    focused ? setlists.find(({ id }) => id === setlistId)?.entries : undefined,
-  );
-  const [last, setLast] = useState(() => findSetlist(setlistId)?.entries);
-  if (focused && live !== last) setLast(live);
-  return focused ? live : last;
-}
 
 function hasDetails(setlistId: string): boolean {
   const setlist = findSetlist(setlistId);
@@ -44,7 +29,9 @@ export function SetlistDetailScreen({
   const { t } = useTranslation();
   const { setlistId } = route.params;
   const twoPanes = useWindowDimensions().width >= TWO_PANES_FROM;
-  const items = useItemsWhileFocused(setlistId);
+  const items = useSetlistsWhileFocused(
+    (setlists) => setlists.find(({ id }) => id === setlistId)?.entries,
+  );
   const unsaved = useSetlists((state) => state.unsaved.includes(setlistId));
   const [folded, setFolded] = useState(() => hasDetails(setlistId) || Boolean(items?.length));
   const [picking, setPicking] = useState(false);

@@ -9,10 +9,11 @@ import { EmptyState } from "@/components/ui/EmptyState";
 import { Page } from "@/components/ui/Page";
 import { RoundButton } from "@/components/ui/RoundButton";
 import { setlistName } from "@/hooks/setlistWords";
+import { useSetlistsWhileFocused } from "@/hooks/useSetlistsWhileFocused";
 import type { Setlist } from "@/lib/model/setlist";
 import { groupByPeriod } from "@/lib/model/setlistPeriods";
 import { deleteSetlist } from "@/stores/recentlyDeleted";
-import { draftSetlist, useSetlists } from "@/stores/setlists";
+import { draftSetlist } from "@/stores/setlists";
 import { GUTTER } from "@/themes/metrics";
 import { SetlistRow } from "./SetlistRow";
 import { useToday } from "./useToday";
@@ -21,7 +22,7 @@ export function SetlistsTab(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const today = useToday();
-  const setlists = useSetlists((state) => state.setlists);
+  const setlists = useSetlistsWhileFocused((all) => all);
   const [deleting, setDeleting] = useState<Setlist | null>(null);
   const sections = groupByPeriod(setlists, today).map(({ period, setlists: data }) => ({
     key: period,
