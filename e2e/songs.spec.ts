@@ -102,12 +102,12 @@ test("each bad file gets its own reason, and the others still import", async ({ 
   expect(await storedSongs(page)).toMatchObject([{ title: "Good", key: "A", defaultCapo: 2 }]);
 });
 
-test("a long import shows progress, and can be stopped", async ({ page }) => {
+test("a large ZIP shows progress, and can be stopped", async ({ page }) => {
   await restartWithPro(page);
-  const text = numberedSongs(20_000)
-    .map((file) => file.text)
-    .join("\n{new_song}\n");
-  const picking = pickSongs(page, [{ name: "all.cho", text }]);
+  const files = numberedSongs(10_000).map(({ name, text }) => [name, text]);
+  const picking = pickSongs(page, [
+    { name: "all.zip", text: zipOf(Object.fromEntries(files), { level: 0 }) },
+  ]);
   await expect(page.getByText(/Songs read: [1-9]/)).toBeVisible();
   await button(page, "Stop").click();
   const summary = await picking;

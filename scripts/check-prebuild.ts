@@ -141,6 +141,10 @@ function checkIncomingOnAndroid(project: string): void {
     const ours = schemes.filter((scheme) => !scheme.startsWith("exp+"));
     assert.deepEqual(ours, action === "VIEW" ? ["content"] : []);
   }
+  assert.ok(
+    filters.some((filter) => filter.includes('scheme="exp+') && !filter.includes("mimeType")),
+    "A link could not open the development build.",
+  );
   assert.match(manifest, /android:launchMode="singleTask"/);
   assert.match(read(sources, "res/values/strings.xml"), /name="share_into_scheme"/);
   const activity = read(sources, "java/app/chordchart/songbook/MainActivity.kt");

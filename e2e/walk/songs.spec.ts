@@ -1,4 +1,4 @@
-import { FORMAT_ONE } from "../../src/stores/__tests__/formatOne";
+import { fixtureOf } from "../../src/stores/__tests__/fixtures";
 import { button, openSheet } from "../support/app";
 import { numberedSongs, openSongMenu, pickSongs, songRows } from "../support/songs";
 import { putFiles } from "../support/storage";
@@ -6,7 +6,7 @@ import { walk } from "../support/walk";
 
 walk("the Songs tab", async ({ page, t, look }) => {
   await look("songs-empty");
-  await putFiles(page, FORMAT_ONE);
+  await putFiles(page, fixtureOf(1).files);
   await page.reload();
   await songRows(page).first().waitFor();
   await look("songs");

@@ -19,9 +19,10 @@ export interface Lyrics {
 export type SongMatch = SongSummary & { matchedLine?: string };
 
 export function lyricsOf({ body, germanNames }: Pick<SongFields, "body" | "germanNames">): Lyrics {
-  const sung = readSong(body, germanNames)
-    .sections.flatMap(({ lines }) => lines)
-    .filter(({ kind }) => kind === "sung");
+  const { preamble, sections } = readSong(body, germanNames);
+  const sung = [...preamble, ...sections.flatMap(({ lines }) => lines)].filter(
+    ({ kind }) => kind === "sung",
+  );
   const lines = sung
     .map(({ segments }) => segments.map(({ text }) => text).join(""))
     .map((line) => line.replace(/\s+/g, " ").trim())

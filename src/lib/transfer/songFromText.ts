@@ -1,5 +1,6 @@
 import * as v from "valibot";
 import { fieldsFromText } from "@/lib/chart/fieldsFromText";
+import { arrangeSong } from "@/lib/chordpro/arrangeSong";
 import { readSong } from "@/lib/chordpro/readSong";
 import {
   BLANK_DETAILS,
@@ -42,7 +43,8 @@ export function songFromText(
     return { failure: "songTooLarge", title: title ?? undefined };
   }
   const parsed = readSong(body, null);
-  if (parsed.sections.length === 0 && parsed.fields.title === null) return { failure: "empty" };
+  if (arrangeSong(parsed, null).lines.length === 0 && parsed.fields.title === null)
+    return { failure: "empty" };
   const reading = writtenChords ?? parsed.writtenChords;
   const stated = fieldsFromText(parsed, reading);
   return {
