@@ -47,6 +47,7 @@ export function createHeldPedalGuard(): HeldPedalGuard {
   function press(key: string): void {
     const now = performance.now();
     const gap = key === last.key ? now - last.at : Number.POSITIVE_INFINITY;
+    if (key !== last.key) cancel();
     last = { key, at: now };
     mayBeRepeat = gap < FIRST_REPEAT_MS;
     if (gap < REPEAT_GAP_MS) {

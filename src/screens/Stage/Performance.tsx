@@ -4,6 +4,7 @@ import useLatestCallback from "use-latest-callback";
 import { KeyDrift } from "@/components/KeyDrift";
 import { PassingNotices } from "@/components/ui/NoticeBar";
 import { joinFacts } from "@/hooks/setlistWords";
+import { useAfterPaint } from "@/hooks/useAfterPaint";
 import type { SongInKey } from "@/lib/chart/songInKey";
 import { lightHaptic } from "@/services/haptics";
 import { GUTTER } from "@/themes/metrics";
@@ -25,6 +26,9 @@ import { useStagePedal } from "./useStagePedal";
 /** A phone on its side has no room for the map beside the toolbar, or for a long note. */
 const LOW_SCREEN = 400;
 
+/** One element, so that a tap that changes the song does not render it again. */
+const NOTICES = <PassingNotices />;
+
 interface PerformanceProps extends Size {
   songInKey: SongInKey;
   queue: StageQueue;
@@ -41,6 +45,9 @@ export function Performance(props: PerformanceProps): ReactElement {
   const target = { songInKey, setlistId: queue.position?.setlist.id ?? null };
   const chart = usePlayedChart(songInKey, visit);
   const notes = joinFacts(song.note, entry?.note);
+
+  // The stage opens on the chart. The map and the toolbar fill their places a frame later.
+  const controlsDrawn = useAfterPaint(true, false);
 
   // The chart's height is worked out, so that the first paint is right. Only what notes, notices
   // and wrapped text take from it is measured.
@@ -106,7 +113,8 @@ export function Performance(props: PerformanceProps): ReactElement {
       <StageHeader songInKey={songInKey} growth={growth} />
       {notes !== "" && <PlayerNotes text={notes} growth={growth} mostLines={low ? 1 : 4} />}
       <KeyDrift {...target} style={styles.drift} />
-      {mapShown && (
+      {mapShown && !controlsDrawn && <View style={{ height: mapHeight(growth) }} />}
+      {mapShown && controlsDrawn && (
         <SongMap
           sections={chart.sections}
           firstLit={sectionAt(chart, linesOnScreen.first)}
@@ -120,8 +128,9 @@ export function Performance(props: PerformanceProps): ReactElement {
         <StageChart drawing={view.drawing} gestures={gestures} />
         <Countdown />
       </View>
-      <PassingNotices />
-      {toolbarShown && (
+      {NOTICES}
+      {toolbarShown && !controlsDrawn && <View style={{ height: toolbarHeight(width) }} />}
+      {toolbarShown && controlsDrawn && (
         <Toolbar
           target={target}
           width={width}

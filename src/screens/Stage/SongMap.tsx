@@ -106,8 +106,11 @@ export const SongMap = memo(function SongMap(props: SongMapProps): ReactElement 
     0,
     Math.min(sum(widths) - room, sum(widths.slice(0, firstLit - start)) - room / 4),
   );
-  const scrollToLit = (): void => row.current?.scrollTo({ x, animated: false });
-  useEffect(scrollToLit, [x, drawn]);
+  const overflows = sum(widths) > room;
+  function scrollToLit(): void {
+    if (overflows) row.current?.scrollTo({ x, animated: false });
+  }
+  useEffect(scrollToLit, [x, overflows, drawn]);
 
   const overhang = Math.min(0, (mapHeight(growth) - STAGE_TOUCH_TARGET) / 2);
   return (

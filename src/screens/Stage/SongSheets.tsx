@@ -11,6 +11,7 @@ import { SongDetailsSheet } from "@/components/SongDetailsSheet";
 import { MenuSheet } from "@/components/ui/MenuSheet";
 import type { Chart } from "@/lib/chart/chart";
 import type { SongInKey } from "@/lib/chart/songInKey";
+import { SAMPLE_SONG_ID } from "@/lib/model/song";
 import type { Bookmark } from "@/lib/stage/bookmark";
 import type { KeyTarget } from "@/stores/keyActions";
 import { SectionSheet } from "./SectionSheet";
@@ -50,7 +51,7 @@ function SongMenu({ songInKey: { song, notation }, sourceLine }: SongMenuProps):
           label: t("rehearsal.note.title"),
           onPress: () => openSheet({ name: "note" }),
         },
-        {
+        song.id !== SAMPLE_SONG_ID && {
           icon: "edit",
           label: t("stage.edit"),
           onPress: () => navigation.navigate("Editor", { songId: song.id, line: sourceLine() }),

@@ -24,6 +24,7 @@ import {
   showToolbar,
   useVisit,
 } from "./stageStore";
+import { dropWaitingPress } from "./useStagePedal";
 
 const openRunningOrder = (): void => openSheet({ name: "runningOrder" });
 
@@ -32,7 +33,7 @@ function RunningOrder({ queue }: { queue: StageQueue }): ReactElement | null {
   return open ? <RunningOrderSheet queue={queue} onClose={closeSheet} /> : null;
 }
 
-/** Holds the system's status bar and back button. It is mounted while no screen covers the stage. */
+/** What lasts only while no other screen covers the stage. */
 function InFront(): ReactElement {
   // Android's back gesture starts at the screen's edge, where a swipe for a page may start too.
   useEffect(
@@ -44,6 +45,7 @@ function InFront(): ReactElement {
     [],
   );
   useEffect(() => pauseAutoScroll, []);
+  useEffect(() => dropWaitingPress, []);
   return <StatusBar hidden />;
 }
 

@@ -1,11 +1,12 @@
 import { useIsFocused } from "@react-navigation/native";
-import { useEffect } from "react";
 import { usePedal } from "@/hooks/usePedal";
 import { createHeldPedalGuard } from "@/lib/stage/heldPedal";
 import { showToolbar } from "./stageStore";
 
 /** One for the whole stage, since a pedal can be held from a song into a break. */
 const guard = createHeldPedalGuard();
+
+export const dropWaitingPress = guard.cancel;
 
 interface PedalJobs {
   /** False when there is no page left in that direction. */
@@ -17,7 +18,6 @@ interface PedalJobs {
 /** Gives the pedal to the stage, unless another screen covers it. A press hides the toolbar. */
 export function useStagePedal({ turnPage, changeSong, toggleScroll }: PedalJobs): void {
   const focused = useIsFocused();
-  useEffect(() => guard.cancel, [focused]);
   usePedal((action) => {
     guard.press(action);
     const direction = action === "next" ? 1 : -1;
