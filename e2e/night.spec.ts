@@ -1,5 +1,5 @@
 import { readFileSync } from "node:fs";
-import { button, expect, openSheet, openTab, test } from "./support/app";
+import { button, expect, openSheet, openTab, test, wordsIn } from "./support/app";
 import { pdfPrintedBy } from "./support/pdf";
 import {
   addBreak,
@@ -8,6 +8,7 @@ import {
   entryRows,
   field,
   makeSetlist,
+  openEntry,
   openSetlist,
   overrideEntry,
   sharedOrder,
@@ -79,6 +80,11 @@ test("three sets are built, duplicated, played with a request, and sent to a sec
   await addBreak(page);
   await addSongs(page, titles(5));
   await overrideEntry(page, 2, { key: "B", capoUp: 4 });
+  const t = wordsIn("en");
+  await button(await openEntry(page, 1), t("rehearsal.note.title")).click();
+  await field(await openSheet(page), t("rehearsal.note.forEntry")).fill("Drums count in");
+  await button(page, "Done").click();
+  await expect(entryRows(page).nth(1)).toHaveText("2Song 23:30Drums count inA");
   const sets = `
 
 Set 1 · 7 min
@@ -113,6 +119,7 @@ Set 3 · 1 untimed
   async function playTheNight(app, afterSongThree) {
     await button(app, "Play").click();
     await expect(chords(app).first()).toHaveText("G");
+    await expect(setBar(app)).toHaveText("1 / 5next: Song 2ADrums count in");
     await pedalTo(app, "Song 2", "A");
     await expect(setBar(app)).toHaveText("2 / 5next: Dinner · 30 min");
     await pedalToBreak(app, "Dinner · 30 minAfter the breakSong 3B · Capo 4");
@@ -219,6 +226,16 @@ test("on a last song of one page, the press back leaves that song on stage", asy
   await expect(setBar(page)).toContainText("The set is over");
   await page.keyboard.press("PageUp");
   await expect(setBar(page)).toHaveText("2 / 2Last song");
+});
+
+test("the next song grows with the chart", async ({ page }) => {
+  await importSongs(page, numberedSongs(2));
+  await makeSetlist(page, { songs: titles(1, 2) });
+  await button(page, "Play").click();
+  const height = async () => (await page.getByText("next: Song 2").boundingBox()).height;
+  const usual = await height();
+  await press(button(page, "Larger font size"), 6);
+  expect(await height()).toBeGreaterThan(usual * 1.15);
 });
 
 test("the running order opens at song 21", async ({ page }) => {

@@ -1,6 +1,8 @@
 import { button, expect, openSheet, openTab, test, wordsIn } from "./support/app";
 import { exportedPdf, pdfPrintedBy } from "./support/pdf";
 import {
+  addBreak,
+  addSongs,
   chooseForSetlist,
   closeSheet,
   entryRows,
@@ -135,6 +137,24 @@ test("a row dropped exactly on its slot is saved where it is shown", async ({ pa
     .poll(async () => (await tops()).map((top, _, all) => top - all[0]))
     .toEqual([0, 70, 140]);
   expect(await sharedOrder(page)).toContain("1. Song 3");
+});
+
+test("songs are dragged across a break, and a break is dragged and removed like a song", async ({
+  page,
+}) => {
+  await importSongs(page, numberedSongs(3));
+  await makeSetlist(page, { songs: ["Song 1", "Song 2"] });
+  await addBreak(page);
+  await addSongs(page, ["Song 3"]);
+  const headings = page.getByTestId("set-heading");
+  await drag(button(page, "Reorder Song 1"), entryRows(page).last());
+  await expectOrder(page, [2, 3, 1]);
+  await expect(headings).toHaveText(["Set 1 · 1 untimed", "Set 2 · 2 untimed"]);
+  await drag(button(page, "Reorder Break"), entryRows(page).nth(1));
+  await expect(headings).toHaveText(["Set 1 · 2 untimed", "Set 2 · 1 untimed"]);
+  await button(page, "Break").click();
+  await button(await openSheet(page), "Remove from setlist").click();
+  expect(await sharedOrder(page)).toBe("Friday\n\n1. Song 2 (G)\n2. Song 3 (G)\n3. Song 1 (G)");
 });
 
 test("a double tap in the picker adds the song once", async ({ page }) => {
