@@ -12,6 +12,11 @@ import { storedSongs } from "./support/storage";
 const buy = (page) => button(page, "Buy");
 const title = (page) => page.getByRole("textbox", { name: "Title" });
 
+async function duplicate(page) {
+  await button(page, "Duplicate").click();
+  await page.getByRole("button", { name: "Into the copy only" }).click();
+}
+
 test("acceptance 4: New song at 20 songs opens the Paywall and creates nothing", async ({
   page,
 }) => {
@@ -52,13 +57,13 @@ test("Duplicate at the limit keeps what was typed, and carries on after a purcha
   await editSong(page, "Song 1");
   await title(page).fill("Encore");
   await page.getByRole("textbox", { name: "ChordPro body" }).fill("[C]One more");
-  await button(page, "Duplicate").click();
+  await duplicate(page);
   await expect(buy(page)).toBeVisible();
   await button(page, "Back").click();
   await expect(title(page)).toHaveValue("Encore");
   expect(await storedSongs(page)).toHaveLength(20);
 
-  await button(page, "Duplicate").click();
+  await duplicate(page);
   await buy(page).click();
   await expect(title(page)).toHaveValue("Encore (copy)");
   expect((await storedSongs(page))[0]).toMatchObject({

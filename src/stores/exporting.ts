@@ -14,7 +14,7 @@ import { announce, withdrawNotice } from "./notices";
 import { perfStateOf, usePerfStates } from "./perfStates";
 import { persistedStore } from "./persisted";
 import { findSetlist, keptSetlists, useSetlists } from "./setlists";
-import { openSong, songDocuments, useSongs } from "./songs";
+import { openSong, readStoredSong, songDocuments, useSongs } from "./songs";
 
 /** As plain text, some apps rename a `.cho` file or expect a message. */
 const MIME_TYPE = "application/octet-stream";
@@ -71,8 +71,8 @@ export function exportSongbook(): Promise<void> {
       await pace();
     }
     for (const id of ids) {
-      const result = await songDocuments.read(id);
-      if ("document" in result) await add(result.document);
+      const song = await readStoredSong(id);
+      if (song) await add(song);
     }
     const leftOut = ids.length - songs.length + useSetlists.getState().unreadable.length;
     for (const { song } of await waitingSongs()) await add(song);
@@ -113,16 +113,16 @@ export function sendSetlist(id: string): Promise<void> {
     const setlist = findSetlist(id);
     if (!setlist) return;
     const songIds = [...new Set(songEntries(setlist.entries).map(({ songId }) => songId))];
-    const { documents } = await songDocuments.readAll(songIds);
-    reportLeftOut(songIds.length - documents.length);
+    const songs = (await Promise.all(songIds.map(openSong))).filter((song) => song !== null);
+    reportLeftOut(songIds.length - songs.length);
     const entries = setlist.entries.map((item) => {
-      const song = item.kind === "song" && documents.find((one) => one.id === item.songId);
+      const song = item.kind === "song" && songs.find((one) => one.id === item.songId);
       return song ? entryToSend(item, song, perfStateOf(song.id)) : item;
     });
     const sent = { ...setlist, entries, sentAt: new Date().toISOString() };
     const text = writeExport(
       "sent",
-      documents.map((song) => exportToSend(song)),
+      songs.map((song) => exportToSend(song)),
       [sent],
     );
     await shareFile(`${plainFileName(setlist.name, "setlist")}.cho`, text, MIME_TYPE);

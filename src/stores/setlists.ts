@@ -106,11 +106,11 @@ export async function changeSetlist(id: string, change: SetlistChange): Promise<
 }
 
 /** A new setlist reaches the disk with its first change. Returns its id. */
-export function draftSetlist(name = ""): string {
+export function draftSetlist(): string {
   const now = new Date().toISOString();
   const draft = {
     id: randomUUID(),
-    name,
+    name: "",
     venue: "",
     date: null,
     entries: [],
@@ -133,8 +133,8 @@ export function putSetlist(setlist: Setlist): Promise<boolean> {
 
 /** Adds a setlist with these contents, such as a duplicate, and returns its id. */
 export function addSetlist({ name, venue, date, entries }: Required<SetlistChange>): string {
-  const id = draftSetlist(name);
-  void changeSetlist(id, { venue, date, entries });
+  const id = draftSetlist();
+  void changeSetlist(id, { name, venue, date, entries });
   return id;
 }
 
@@ -155,8 +155,6 @@ export function removeSetlist(id: string): Promise<boolean> {
     return true;
   });
 }
-
-export const deleteSetlist = removeSetlist;
 
 export function setlistsUsing(songId: string): Setlist[] {
   return useSetlists

@@ -1,6 +1,6 @@
 import { capoLift, keyOfText, writtenKey } from "@/lib/chart/keyAndCapo";
+import { LINE_END } from "@/lib/chordpro/lines";
 import type { ParsedSong } from "@/lib/chordpro/parsedSong";
-import { LINE_END } from "@/lib/chordpro/splitLines";
 import { asClock, BLANK_DETAILS, type SongDetails, type SongFields } from "@/lib/model/song";
 import { readKey, shiftKey, storedKey } from "@/lib/music/key";
 

@@ -1,5 +1,5 @@
 import * as v from "valibot";
-import { LINE_END } from "@/lib/chordpro/splitLines";
+import { LINE_END } from "@/lib/chordpro/lines";
 import { NEW_SONG } from "@/lib/chordpro/splitSongs";
 
 /*
@@ -11,7 +11,7 @@ import { NEW_SONG } from "@/lib/chordpro/splitSongs";
 export const SONG_DIRECTIVE = "x_songbook";
 export const SETLIST_DIRECTIVE = "x_songbook_setlist";
 /** The last line of an export. A file without it has been cut short. */
-export const END_LINE = "{x_songbook_end}";
+export const END_DIRECTIVE = "x_songbook_end";
 
 /** Turns a line of a song's text into a comment for other readers. */
 const COMMENT_PREFIX = "#songbook ";

@@ -7,7 +7,7 @@ import { setlistSchema } from "@/lib/model/setlist";
 import { songFieldsSchema, songSchema, type SongDetails } from "@/lib/model/song";
 import { readHeader } from "./exportHeader";
 import {
-  END_LINE,
+  END_DIRECTIVE,
   readDirectiveValue,
   SETLIST_DIRECTIVE,
   SONG_DIRECTIVE,
@@ -21,7 +21,8 @@ const HEADER_ROOM = 4096;
 const OWN_LINE = new RegExp(String.raw`^\{(?:${SONG_DIRECTIVE}|${SETLIST_DIRECTIVE}): %7B`, "m");
 const SONG_LINE = new RegExp(String.raw`^\{${SONG_DIRECTIVE}: ([^\s{}]*)\}\r?\n`, "m");
 const SETLIST_LINES = new RegExp(String.raw`^\{${SETLIST_DIRECTIVE}: ([^\s{}]*)\}?\r?\n?`, "gm");
-const LAST_LINE = new RegExp(String.raw`^\{${END_LINE.slice(1, -1)}\}\s*`, "m");
+const FORMAT_FIELD = new RegExp(String.raw`^\{${SONG_DIRECTIVE}: %7B%22format%22`, "m");
+const LAST_LINE = new RegExp(String.raw`^\{${END_DIRECTIVE}\}\s*`, "m");
 
 const purposeSchema = v.picklist(["backup", "sent"]);
 /** The first release wrote no format, and its directive held only fields. */
@@ -61,7 +62,7 @@ function splitAtDirective(text: string): SongParts | null {
 
 /** Null when the fields do not make a song. Its text is then read as plain ChordPro. */
 function readSongParts({ stated, data, body }: SongParts): Imported | null {
-  if ((data.format ?? 1) > FORMAT) return { failure: "unknownFormat", title: stated.title };
+  if ((data.format ?? 1) > FORMAT) return { failure: "newer", title: stated.title };
   if (!v.is(songFieldsSchema.entries.body, body))
     return { failure: "songTooLarge", title: stated.title };
   const namesCapo = (readSong(body, null).fields.capo ?? 0) > 0;
@@ -102,8 +103,9 @@ export function* readExport(
     return "";
   });
   const texts = [...splitSongs(songsText.replace(LAST_LINE, ""))].filter((one) => /\S/.test(one));
-  const hasEndLine = splitAtDirective(texts[0] ?? "")?.data.format !== undefined;
-  const cutShort = hasEndLine && !LAST_LINE.test(text);
+  // The first release wrote no last line, so its files cannot be checked.
+  const isFormatOne = SONG_LINE.test(text) && !FORMAT_FIELD.test(text);
+  const cutShort = !isFormatOne && !LAST_LINE.test(text);
   for (const [index, songText] of texts.entries()) {
     const parts = splitAtDirective(songText);
     if (cutShort && index === texts.length - 1) {

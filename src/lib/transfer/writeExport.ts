@@ -6,7 +6,7 @@ import type { Song } from "@/lib/model/song";
 import { readHeader, writeHeader } from "./exportHeader";
 import {
   commentOut,
-  END_LINE,
+  END_DIRECTIVE,
   SETLIST_DIRECTIVE,
   SONG_DIRECTIVE,
   writeDirective,
@@ -52,6 +52,6 @@ export function writeExport(
     ),
     first.text,
     ...others.map(({ head, text }) => `{new_song}\n${head}${text}`),
-    `${END_LINE}\n`,
+    `{${END_DIRECTIVE}}\n`,
   ].join("");
 }

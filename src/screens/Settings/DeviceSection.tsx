@@ -10,6 +10,7 @@ import { usePaywall } from "@/hooks/usePaywall";
 import { dayOf, formatDay } from "@/lib/language/days";
 import { exportSongbook, useExport, useLastBackup } from "@/stores/exporting";
 import { restoreSong } from "@/stores/recentlyDeleted";
+import { guardNextTap } from "@/stores/tapGuard";
 import { InsightsSheet } from "./InsightsSheet";
 import { RecentlyDeletedSheet } from "./RecentlyDeletedSheet";
 
@@ -34,7 +35,10 @@ function BackupRow(): ReactElement {
         </AppText>
       }
       trailing={<Icon name="share" size={18} ink="faintInk" />}
-      onPress={() => void exportSongbook()}
+      onPress={() => {
+        guardNextTap();
+        void exportSongbook();
+      }}
     />
   );
 }

@@ -3,7 +3,7 @@ import { pedalKeys } from "@modules/pedal-keys";
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
 import { Share } from "react-native";
 import { putFile } from "@/services/__tests__/fakeFileSystem";
-import { FORMAT_ONE } from "@/stores/__tests__/formatOne";
+import { fixtureOf } from "@/stores/__tests__/fixtures";
 import { App } from "../../../App";
 
 jest.mock("expo-file-system", () => require("@/services/__tests__/fakeFileSystem"));
@@ -28,7 +28,7 @@ jest.useFakeTimers();
 jest.setTimeout(120_000);
 
 it("opens a stored songbook in the phone's language, shares a set and plays it by pedal", async () => {
-  for (const [path, text] of Object.entries(FORMAT_ONE)) putFile(`documents/${path}`, text);
+  for (const [path, text] of Object.entries(fixtureOf(1).files)) putFile(`documents/${path}`, text);
   const share = jest.spyOn(Share, "share").mockResolvedValue({ action: Share.sharedAction });
   render(<App />);
   expect(await screen.findByText("朝の坂道", {}, { timeout: 60_000 })).toBeOnTheScreen();

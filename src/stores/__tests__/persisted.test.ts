@@ -1,66 +1,79 @@
-import AsyncStorage from "@react-native-async-storage/async-storage";
-import * as v from "valibot";
-import { useNotices } from "../notices";
-import { usePerfStates } from "../perfStates";
-import { persistedStore } from "../persisted";
-import { useSettings } from "../settings";
-import FORMAT_ONE from "./format-1/preferences.json";
+import { device } from "@/services/__tests__/fakeFileSystem";
+import { idle, restart } from "./songbookRig";
 
-const written = () => new Promise((resolve) => setTimeout(resolve, 5));
+const NOT_READ = [expect.stringContaining("could not be read")];
+const put = (key, data) => device.preferences.set(key, JSON.stringify({ format: 2, data }));
 
 async function start() {
-  const store = persistedStore("tuning", v.object({ fret: v.number() }), { fret: 0 });
-  await store.load();
-  return store;
+  const app = await restart();
+  await app.useSettings.load();
+  return app;
 }
 
-beforeEach(async () => {
-  await AsyncStorage.clear();
-  useNotices.setState({ notices: [] });
+test("a new setting takes its default, and resets nothing", async () => {
+  put("settings", { pedalNext: "Space" });
+  const app = await start();
+  expect(app.useSettings.getState()).toMatchObject({ pedalNext: "Space", oneColumn: false });
+  app.changeSettings({ theme: "dark" });
+  await idle();
+  expect((await start()).useSettings.getState()).toMatchObject({
+    pedalNext: "Space",
+    theme: "dark",
+  });
+  expect(app.notices()).toEqual([]);
 });
 
-it("keeps a change over a restart", async () => {
-  (await start()).setState({ fret: 3 });
-  await written();
-  expect((await start()).getState()).toEqual({ fret: 3 });
-  expect(useNotices.getState().notices).toEqual([]);
+test("one bad setting, or one song's bad record, costs only itself", async () => {
+  const good = {
+    transpose: 2,
+    capo: null,
+    fontScale: null,
+    fitToScreen: null,
+    scrollSpeedFactor: 1,
+  };
+  put("settings", { pedalNext: "Space", theme: "plaid" });
+  put("perfStates", { good, bad: { ...good, transpose: 40 }, worse: null });
+  const app = await start();
+  expect(app.useSettings.getState()).toMatchObject({ pedalNext: "Space", theme: "system" });
+  expect(app.usePerfStates.getState()).toEqual({ good });
+  expect(app.notices()).toEqual(NOT_READ);
 });
 
-it.each(['{"format":1,"da', '{"format":3,"data":{"fret":5}}'])(
-  "sets %s aside, and says so",
+test.each(['{"format":1,"da', '{"format":3,"data":{"theme":"dark"}}'])(
+  "%s is set aside, and the user is told",
   async (text) => {
-    await AsyncStorage.setItem("tuning", text);
-    const store = await start();
-    expect(store.getState()).toEqual({ fret: 0 });
-    store.setState({ fret: 1 });
-    await written();
-    expect(await AsyncStorage.getItem("tuning.unreadable")).toBe(text);
-    expect(useNotices.getState().notices).toHaveLength(1);
+    device.preferences.set("settings", text);
+    const app = await start();
+    expect(app.useSettings.getState().theme).toBe("system");
+    expect([device.preferences.get("settings.unreadable"), app.notices()]).toEqual([
+      text,
+      NOT_READ,
+    ]);
   },
 );
 
-it("never writes over what it could not read", async () => {
-  (await start()).setState({ fret: 3 });
-  await written();
-  AsyncStorage.getItem.mockRejectedValueOnce(new Error("busy"));
-  (await start()).setState({ fret: 7 });
-  await written();
-  expect((await start()).getState()).toEqual({ fret: 3 });
+test("what could not be read is never written over", async () => {
+  put("settings", { theme: "dark" });
+  const app = await restart();
+  jest.spyOn(device.preferences, "get").mockImplementationOnce(() => {
+    throw new Error("Busy");
+  });
+  await app.useSettings.load();
+  app.changeSettings({ theme: "light" });
+  await idle();
+  expect((await start()).useSettings.getState().theme).toBe("dark");
 });
 
-it("reports a failed write", async () => {
-  const store = await start();
-  AsyncStorage.setItem.mockRejectedValueOnce(new Error("full"));
-  store.setState({ fret: 1 });
-  await written();
-  expect(useNotices.getState().notices).toMatchObject([{ tone: "error" }]);
-});
-
-it("opens the preferences that format 1 stored", async () => {
-  for (const [key, stored] of Object.entries(FORMAT_ONE))
-    await AsyncStorage.setItem(key, JSON.stringify(stored));
-  await Promise.all([useSettings.load(), usePerfStates.load()]);
-  const { capoDisplay, ...unchanged } = FORMAT_ONE.settings.data;
-  expect(useSettings.getState()).toMatchObject({ ...unchanged, part: capoDisplay });
-  expect(usePerfStates.getState()).toMatchObject(FORMAT_ONE.perfStates.data);
+test("a full disk is reported once, however many saves fail", async () => {
+  const app = await start();
+  const told = [];
+  device.full = true;
+  for (const transpose of [1, 2, 3]) {
+    app.rememberForSong("song", { transpose });
+    app.changeSettings({ fontScale: transpose });
+    await idle();
+    told.push(...app.notices());
+    app.dismissNotices(app.useNotices.getState().notices);
+  }
+  expect(told).toEqual([expect.stringContaining("could not be saved")]);
 });

@@ -1,5 +1,6 @@
 import { BLANK_DETAILS } from "@/lib/model/song";
-import { device, wipeDevice } from "@/services/__tests__/fakeFileSystem";
+import { device, putFile, wipeDevice } from "@/services/__tests__/fakeFileSystem";
+import { fixtureOf } from "./fixtures";
 
 const mockShare = jest.fn();
 jest.mock("expo-file-system", () => require("@/services/__tests__/fakeFileSystem"));
@@ -45,7 +46,10 @@ export async function restart({ pro = false, stepsLeft = Infinity } = {}) {
   for (let turn = 0; turn < 3; turn++) await new Promise(setImmediate);
   for (const task of nextTasks) clearImmediate(task);
   nextTasks.clear();
+  // Clearing the timers also winds the clock back.
+  const now = Date.now();
   jest.clearAllTimers();
+  jest.setSystemTime(now);
   jest.resetModules();
   Object.assign(device, { stepsLeft, reads: [] });
   const app = {
@@ -66,9 +70,9 @@ export async function restart({ pro = false, stepsLeft = Infinity } = {}) {
     create: async (title: string, more = {}) => (await app.createSong(fields(title, more))).song,
     /** Saves a setlist that plays these songs, and returns its id. */
     async createSetlist(name: string, songs: { id: string }[]) {
-      const id = app.draftSetlist(name);
+      const id = app.draftSetlist();
       await Promise.all([
-        app.changeSetlist(id, {}),
+        app.changeSetlist(id, { name }),
         ...songs.map((song) => app.addEntry(id, song.id)),
       ]);
       return id;
@@ -144,3 +148,30 @@ beforeEach(() => {
   stopTheClock();
   wipeDevice();
 });
+
+/** Makes the device one that a release of this format has left behind. */
+export function putFixture(format: number) {
+  const { files, preferences } = fixtureOf(format);
+  wipeDevice();
+  for (const [path, text] of Object.entries(files)) putFile(`documents/${path}`, text);
+  device.preferences = new Map(preferences);
+}
+
+/**
+ * Stops `work` after each operation on the disk in turn, from the device as it is now. Each time it
+ * starts the app again and calls `check`.
+ */
+export async function stopAtEachStep(work, check) {
+  await idle();
+  const putBack = snapshotDevice();
+  for (let steps = 0, finished = false; !finished; steps++) {
+    const app = await restart();
+    device.stepsLeft = steps;
+    await work(app);
+    await idle();
+    finished = device.stepsLeft >= 0;
+    await check(await restart());
+    await idle();
+    putBack();
+  }
+}

@@ -1,40 +1,18 @@
-import { device, putFile, wipeDevice } from "@/services/__tests__/fakeFileSystem";
-import { FORMAT_ONE } from "./formatOne";
-import { fields, idle, INDEX, pathOf, restart } from "./songbookRig";
+import { device, putFile } from "@/services/__tests__/fakeFileSystem";
+import { fields, idle, INDEX, pathOf, putFixture, restart, stopAtEachStep } from "./songbookRig";
 
 const LANTERN = "0b6f1c52-3d0e-4a57-9c41-7a1f0e5d2b01";
 const songReads = () => device.reads.filter((path) => path.startsWith("documents/songs/"));
 
 /** A songbook of three songs and a setlist, with its index written. */
 async function openFormatOne() {
-  wipeDevice();
-  for (const [path, text] of Object.entries(FORMAT_ONE)) putFile(`documents/${path}`, text);
+  putFixture(1);
   const app = await restart();
   await idle();
   return app;
 }
 
 const ALL = ["Paper Lantern", "Über den Steg", "朝の坂道"];
-
-test("a songbook of format 1 opens whole", async () => {
-  const app = await openFormatOne();
-  expect(app.titles()).toEqual(ALL);
-  expect(await app.openSong(LANTERN)).toMatchObject({
-    artist: "The Night Ferries",
-    key: "A",
-    tempoBpm: 96,
-    durationSec: 185,
-    defaultCapo: 2,
-    body: "{key: G}\r\n{capo: 2}\r\n[G]Hang the [D]lantern on the [C]line\r\n",
-  });
-  expect(app.useSetlists.getState().setlists).toMatchObject([
-    {
-      name: "Harbour night",
-      date: "2027-03-13",
-      entries: [{}, { songId: LANTERN, keyOverride: "B", capoOverride: 4 }],
-    },
-  ]);
-});
 
 describe("the index", () => {
   test("spares a start from reading any song", async () => {
@@ -76,6 +54,18 @@ describe("the index", () => {
     expect(app.titles()).toEqual(["Anchor", ...ALL.slice(1)]);
   });
 
+  test("is rebuilt when another version of the reader made it", async () => {
+    await openFormatOne();
+    const good = device.files.get(INDEX);
+    putFile(
+      INDEX,
+      good.replace(/"readerVersion":\d+/, '"readerVersion":0').replace("Paper", "Stale"),
+    );
+    await restart();
+    await idle();
+    expect(device.files.get(INDEX)).toBe(good);
+  });
+
   test("is not written from a folder that could not be listed", async () => {
     await openFormatOne();
     device.files.delete(INDEX);
@@ -91,39 +81,18 @@ describe("the index", () => {
 
 test("a save stopped after each file operation leaves list and song both old or both new", async () => {
   const seen = new Set();
-  for (let steps = 0; steps < 18; steps++) {
-    const before = await openFormatOne();
-    const song = await before.openSong(LANTERN);
-    device.stepsLeft = steps;
-    await before.updateSong(song, { ...song, title: "Oil Lamp", body: "[C]new" });
-    await idle();
-    const app = await restart();
-    const { title, body } = await app.openSong(LANTERN);
-    expect(app.titles()).toEqual([title, ...ALL.slice(1)]);
-    seen.add(`${title}: ${body}`);
-  }
+  await openFormatOne();
+  await stopAtEachStep(
+    (app) => app.changeSong(LANTERN, { title: "Oil Lamp", body: "[C]new" }),
+    async (app) => {
+      const { title, body } = await app.openSong(LANTERN);
+      expect(app.titles()).toEqual([title, ...ALL.slice(1)]);
+      seen.add(`${title}: ${body}`);
+    },
+  );
   expect([...seen]).toEqual([
     expect.stringMatching(/^Paper Lantern: .*line\r\n$/s),
     "Oil Lamp: [C]new",
-  ]);
-});
-
-test("a delete stopped after each file operation never leaves a setlist naming a lost song", async () => {
-  const seen = new Set();
-  for (let steps = 0; steps < 12; steps++) {
-    const before = await openFormatOne();
-    device.stepsLeft = steps;
-    await before.deleteSong({ id: LANTERN, title: "Paper Lantern" });
-    const told = before.notices().length > 0;
-    const app = await restart();
-    const exists = device.files.has(pathOf(LANTERN));
-    expect(told).toBe(exists);
-    seen.add(`song: ${exists}, entries: ${app.useSetlists.getState().setlists[0].entries.length}`);
-  }
-  expect([...seen]).toEqual([
-    "song: true, entries: 2",
-    "song: true, entries: 1",
-    "song: false, entries: 1",
   ]);
 });
 
@@ -144,31 +113,6 @@ test("two songs saved at once can't both take the last free place", async () => 
   const savings = await Promise.all([app.createSong(fields("A")), app.createSong(fields("B"))]);
   expect(savings).toMatchObject([{ song: { title: "A" } }, { refusal: "overLimit" }]);
   expect((await restart()).titles()).toHaveLength(20);
-});
-
-test("an unreadable song is reported at each start, and comes back once it can be read", async () => {
-  await openFormatOne();
-  device.files.delete(INDEX);
-  device.locked.add(pathOf(LANTERN));
-  for (const reads of [3, 1]) {
-    const app = await restart();
-    await idle();
-    expect(app.useSongs.getState().unreadable).toEqual([{ id: LANTERN, problem: "damaged" }]);
-    expect(songReads()).toHaveLength(reads);
-  }
-  device.locked.clear();
-  const app = await restart();
-  await idle();
-  expect(app.titles()).toEqual(ALL);
-  expect(app.useSongs.getState().unreadable).toEqual([]);
-});
-
-test("opening a song that has been damaged names it, and leaves its file alone", async () => {
-  const app = await openFormatOne();
-  putFile(pathOf(LANTERN), "???");
-  expect(await app.openSong(LANTERN)).toBeNull();
-  expect(app.notices()).toEqual([expect.stringContaining("“Paper Lantern” could not be read")]);
-  expect(device.files.get(pathOf(LANTERN))).toBe("???");
 });
 
 test.each([

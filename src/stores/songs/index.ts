@@ -11,5 +11,5 @@ export {
   type Saving,
 } from "./changes";
 export { loadSongs } from "./listing";
-export { holdSong, openSample, openSong } from "./opened";
+export { holdSong, openSample, openSong, readStoredSong } from "./opened";
 export { songTitle, summaryOf, useSongs, useSongTitle, useSummary } from "./state";

@@ -16,7 +16,7 @@ import { songDocuments } from "@/services/songDocuments";
 import { dropIndex, readIndex, writeIndex, type SongIndex } from "@/services/songIndex";
 import { reportPreviousVersion } from "@/stores/previousVersion";
 import { languageInForce } from "@/stores/settings";
-import { songTitle, useSongs } from "./state";
+import { songTitle, summaryOf, useSongs } from "./state";
 
 /** Index work waits this long, so that it delays neither the first screen nor a save. */
 const UPKEEP_DELAY_MS = 500;
@@ -65,11 +65,14 @@ export function reportPreviousSong({ id, title }: Song): void {
   );
 }
 
-/** Moves a song that has just failed to open from the list to the unreadable ones. */
-export function listAsUnreadable(song: Unreadable): Promise<void> {
+/** Moves a song that has failed to open to the unreadable ones, unless it has been replaced or deleted since. */
+export function listAsUnreadable(id: string): Promise<void> {
   return changeSongs(async () => {
-    const { summaries, unreadable } = listWithout(song.id);
-    useSongs.setState({ summaries, unreadable: [...unreadable, named(song)] });
+    const result = await songDocuments.read(id);
+    if ("document" in result || !summaryOf(id)) return;
+    const song = named("id" in result ? result : { id, problem: "damaged", title: null });
+    const { summaries, unreadable } = listWithout(id);
+    useSongs.setState({ summaries, unreadable: [...unreadable, song] });
   });
 }
 

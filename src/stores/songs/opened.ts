@@ -32,21 +32,20 @@ export function openedWith(song: Song): Map<string, Song> {
   return opened;
 }
 
-/**
- * Reads a song, from memory if it was read lately. Null when it cannot be read: it then leaves the
- * list, and Songs names it as unreadable.
- */
-export async function openSong(id: string): Promise<Song | null> {
-  const kept = useSongs.getState().opened.get(id);
-  const result = kept ? { document: kept } : await songDocuments.read(id);
-  if ("problem" in result) {
-    const problem = result.problem === "newer" ? "newer" : "damaged";
-    if (summaryOf(id)) void listAsUnreadable({ id, problem, title: null });
-    return null;
-  }
+/** Reads a song's document. Null when it cannot be read: it then leaves the list, and Songs names it. */
+export async function readStoredSong(id: string): Promise<Song | null> {
+  const result = await songDocuments.read(id);
   if ("isPrevious" in result) reportPreviousSong(result.document);
-  useSongs.setState({ opened: openedWith(result.document) });
-  return result.document;
+  if ("document" in result) return result.document;
+  if (summaryOf(id)) void listAsUnreadable(id);
+  return null;
+}
+
+/** As `readStoredSong`, but a song that was opened lately comes from memory. */
+export async function openSong(id: string): Promise<Song | null> {
+  const song = useSongs.getState().opened.get(id) ?? (await readStoredSong(id));
+  if (song) useSongs.setState({ opened: openedWith(song) });
+  return song;
 }
 
 /** Opens the sample song afresh. It lives in memory only, whatever is changed in it. */
