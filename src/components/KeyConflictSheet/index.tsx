@@ -21,9 +21,9 @@ import { saveSongChange } from "@/stores/songChanges";
 const SAMPLE_CHORDS = 4;
 
 function firstChords(songInKey: SongInKey<SongFields>): string {
-  const names = chartOf(songInKey).symbols.flatMap(({ chordShapes }) =>
-    chordShapes.map(({ name }) => name),
-  );
+  const names = chartOf(songInKey)
+    .symbols.filter(({ uses }) => uses > 0)
+    .flatMap(({ chordShapes }) => chordShapes.map(({ name }) => name));
   return [...new Set(names)].slice(0, SAMPLE_CHORDS).join(" ");
 }
 

@@ -1,6 +1,6 @@
 import { randomUUID } from "expo-crypto";
 import { useEffect, useMemo, useState } from "react";
-import { LINE_END } from "@/lib/chordpro/splitLines";
+import { LINE_END } from "@/lib/chordpro/lines";
 import {
   BOXES,
   fillForm,

@@ -80,7 +80,7 @@ function firstSungWords(lines: PageLine[]): string {
     words.length > LONGEST_FIRST_LINE
       ? words.slice(0, LONGEST_FIRST_LINE).replace(/ \S*$/, "")
       : words;
-  return short.replace(/^\d+\. ?|_+|[\s,;:.]+$/g, "");
+  return short.replace(/^\d+\. ?|^\/+|_+|[\s,;:.]+$/g, "");
 }
 
 function withoutBlankEnds(lines: string[]): string {
