@@ -46,8 +46,10 @@ export function Performance(props: PerformanceProps): ReactElement {
   const chart = usePlayedChart(songInKey, visit);
   const notes = joinFacts(song.note, entry?.note);
 
-  // The stage opens on the chart. The map and the toolbar fill their places a frame later.
-  const controlsDrawn = useAfterPaint(true, false);
+  // The chart is painted first. The toolbar's numbers follow a frame later, and so do the whole
+  // toolbar and the map when the stage opens.
+  const painted = useAfterPaint<SongInKey | null>(songInKey, null);
+  const latestTarget = useLatestCallback(() => target);
 
   // The chart's height is worked out, so that the first paint is right. Only what notes, notices
   // and wrapped text take from it is measured.
@@ -113,8 +115,8 @@ export function Performance(props: PerformanceProps): ReactElement {
       <StageHeader songInKey={songInKey} growth={growth} />
       {notes !== "" && <PlayerNotes text={notes} growth={growth} mostLines={low ? 1 : 4} />}
       <KeyDrift {...target} style={styles.drift} />
-      {mapShown && !controlsDrawn && <View style={{ height: mapHeight(growth) }} />}
-      {mapShown && controlsDrawn && (
+      {mapShown && !painted && <View style={{ height: mapHeight(growth) }} />}
+      {mapShown && painted && (
         <SongMap
           sections={chart.sections}
           firstLit={sectionAt(chart, linesOnScreen.first)}
@@ -129,10 +131,11 @@ export function Performance(props: PerformanceProps): ReactElement {
         <Countdown />
       </View>
       {NOTICES}
-      {toolbarShown && !controlsDrawn && <View style={{ height: toolbarHeight(width) }} />}
-      {toolbarShown && controlsDrawn && (
+      {toolbarShown && !painted && <View style={{ height: toolbarHeight(width) }} />}
+      {toolbarShown && painted && (
         <Toolbar
-          target={target}
+          songInKey={painted.song.id === song.id ? painted : songInKey}
+          target={latestTarget}
           width={width}
           fontScale={fontScale}
           fitted={view.fitted}

@@ -49,30 +49,58 @@ function InFront(): ReactElement {
   return <StatusBar hidden />;
 }
 
-export function StageScreen({ route, navigation }: RouteProps<"Stage">): ReactElement {
+/** The song or the break that is on stage, and the set's bar. */
+function StageContent({
+  route,
+  navigation,
+  width,
+  height,
+}: RouteProps<"Stage"> & Size): ReactElement {
   const { askedAt } = route.params;
   const queue = useStageQueue(route.params, navigation.goBack);
   const { songInKey, position, visit } = queue;
+  const growth = useTextGrowth(songInKey?.song.id, { width, height });
+  const [firstVisit] = useState(visit);
+  const firstSongShown = songInKey !== null && visit === firstVisit;
+
+  useLayoutEffect(() => beginVisit(visit), [visit]);
+  useEffect(() => {
+    if (!firstSongShown || askedAt === undefined) return;
+    requestAnimationFrame(() => recordTiming("openChart", performance.now() - askedAt));
+  }, [firstSongShown, askedAt]);
+
+  return (
+    <>
+      {songInKey && (
+        <Performance
+          songInKey={songInKey}
+          queue={queue}
+          width={width}
+          height={height - (position ? setBarHeight(growth) : 0)}
+          growth={growth}
+          onClose={navigation.goBack}
+        />
+      )}
+      {position?.item.kind === "break" && <StageBreak queue={queue} onClose={navigation.goBack} />}
+      {position && <SetBar position={position} growth={growth} onPress={openRunningOrder} />}
+      {position && <RunningOrder queue={queue} />}
+    </>
+  );
+}
+
+export function StageScreen(props: RouteProps<"Stage">): ReactElement {
   const focused = useIsFocused();
   const { page } = usePalette();
   const { top, right, bottom, left } = useSafeAreaInsets();
   const [frame, setFrame] = useState<Size>(() => Dimensions.get("window"));
   const size = { width: frame.width - left - right, height: frame.height - top - bottom };
-  const growth = useTextGrowth(songInKey?.song.id, size);
-  const [firstVisit] = useState(visit);
-  const firstSongShown = songInKey !== null && visit === firstVisit;
 
-  useLayoutEffect(() => beginVisit(visit), [visit]);
   useLayoutEffect(() => resetStage, []);
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   useEffect(() => {
     holdInsightWrites(true);
     return () => holdInsightWrites(false);
   }, []);
-  useEffect(() => {
-    if (!firstSongShown || askedAt === undefined) return;
-    requestAnimationFrame(() => recordTiming("openChart", performance.now() - askedAt));
-  }, [firstSongShown, askedAt]);
 
   return (
     <View
@@ -84,22 +112,8 @@ export function StageScreen({ route, navigation }: RouteProps<"Stage">): ReactEl
     >
       {focused && <InFront />}
       <View style={{ position: "absolute", top, left, justifyContent: "flex-end", ...size }}>
-        {songInKey && (
-          <Performance
-            songInKey={songInKey}
-            queue={queue}
-            width={size.width}
-            height={size.height - (position ? setBarHeight(growth) : 0)}
-            growth={growth}
-            onClose={navigation.goBack}
-          />
-        )}
-        {position?.item.kind === "break" && (
-          <StageBreak queue={queue} onClose={navigation.goBack} />
-        )}
-        {position && <SetBar position={position} growth={growth} onPress={openRunningOrder} />}
+        <StageContent {...props} {...size} />
       </View>
-      <RunningOrder queue={queue} />
     </View>
   );
 }

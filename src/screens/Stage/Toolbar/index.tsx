@@ -1,6 +1,7 @@
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { usesCapo } from "@/lib/chart/parts";
+import type { SongInKey } from "@/lib/chart/songInKey";
 import type { KeyTarget } from "@/stores/keyActions";
 import { STAGE_TOUCH_TARGET } from "@/themes/metrics";
 import {
@@ -44,17 +45,22 @@ export function toolbarHeight(width: number): number {
 }
 
 interface ToolbarProps extends ChartSize {
-  target: KeyTarget;
+  /** The song that the toolbar shows, which may be a paint behind the one that `target` gives. */
+  songInKey: SongInKey;
+  target: () => KeyTarget;
   width: number;
   onClose: () => void;
 }
 
-export function Toolbar({ target, width, onClose, ...size }: ToolbarProps): ReactElement {
-  const { song, notation } = target.songInKey;
+export const Toolbar = memo(function Toolbar(props: ToolbarProps): ReactElement {
+  const { songInKey, target, width, onClose, ...size } = props;
+  const { song, notation, keyAndCapo } = songInKey;
   const pills = {
     close: <ClosePill key="close" onClose={onClose} />,
-    transpose: <TransposePill key="transpose" {...target} />,
-    capo: usesCapo(notation.part) && <CapoPill key="capo" {...target} />,
+    transpose: <TransposePill key="transpose" value={keyAndCapo.shift} target={target} />,
+    capo: usesCapo(notation.part) && (
+      <CapoPill key="capo" value={keyAndCapo.capo} target={target} />
+    ),
     size: <SizePill key="size" songId={song.id} {...size} />,
     scroll: <ScrollPill key="scroll" songId={song.id} />,
     menu: <MenuPill key="menu" />,
@@ -68,7 +74,7 @@ export function Toolbar({ target, width, onClose, ...size }: ToolbarProps): Reac
       ))}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   toolbar: { paddingVertical: GAP, gap: GAP },

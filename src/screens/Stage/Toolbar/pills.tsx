@@ -28,11 +28,20 @@ export const MenuPill = memo(function MenuPill(): ReactElement {
   );
 });
 
+interface KeyPillProps {
+  value: number;
+  /** The song as it is at the moment of a tap. */
+  target: () => KeyTarget;
+}
+
 /** It has the colour of the chords and the key, which are what it changes. */
-export function TransposePill(target: KeyTarget): ReactElement {
+export const TransposePill = memo(function TransposePill({
+  value,
+  target,
+}: KeyPillProps): ReactElement {
   const { t } = useTranslation();
-  const down = useLatestCallback(() => stepTranspose(target, -1));
-  const up = useLatestCallback(() => stepTranspose(target, 1));
+  const down = useLatestCallback(() => stepTranspose(target(), -1));
+  const up = useLatestCallback(() => stepTranspose(target(), 1));
   return (
     <Pill>
       <PillButton
@@ -44,7 +53,7 @@ export function TransposePill(target: KeyTarget): ReactElement {
         onPress={down}
       />
       <PillButton
-        value={signed(target.songInKey.keyAndCapo.shift)}
+        value={signed(value)}
         caption={t("stage.key.transpose")}
         ink="chord"
         label={t("stage.key.choose")}
@@ -60,17 +69,17 @@ export function TransposePill(target: KeyTarget): ReactElement {
       />
     </Pill>
   );
-}
+});
 
-export function CapoPill(target: KeyTarget): ReactElement {
+export const CapoPill = memo(function CapoPill({ value, target }: KeyPillProps): ReactElement {
   const { t } = useTranslation();
-  const down = useLatestCallback(() => stepCapo(target, -1));
-  const up = useLatestCallback(() => stepCapo(target, 1));
+  const down = useLatestCallback(() => stepCapo(target(), -1));
+  const up = useLatestCallback(() => stepCapo(target(), 1));
   return (
     <Pill>
       <PillButton testID="capo-down" icon="minus" label={t("stage.capo.down")} onPress={down} />
       <PillButton
-        value={String(target.songInKey.keyAndCapo.capo)}
+        value={String(value)}
         caption={t("stage.capo.short")}
         label={t("stage.capo.choose")}
         onPress={openCapoSheet}
@@ -78,7 +87,7 @@ export function CapoPill(target: KeyTarget): ReactElement {
       <PillButton testID="capo-up" icon="plus" label={t("stage.capo.up")} onPress={up} />
     </Pill>
   );
-}
+});
 
 export interface ChartSize {
   /** The size on screen, fitted or not. */
