@@ -83,7 +83,7 @@ function drawSymbol(symbol: SongSymbol, naming: SymbolNaming): ChartSymbol {
     chordShapes,
     uses: symbol.uses,
     written: symbol,
-    unbracketed: symbol.bare,
+    unbracketed: symbol.unbracketed,
   };
 }
 

@@ -33,9 +33,9 @@ function closeUp(padding: string, before: string, after: string): string {
 }
 
 /** A singer needs a repeat count such as "x2", and text that was only flagged as a possible chord. */
-function sungText({ pieces, bare }: SongSymbol): string {
+function sungText({ pieces, unbracketed }: SongSymbol): string {
   const text = pieces.map((piece) => (piece.kind === "chord" ? "" : piece.text)).join("");
-  if (bare) return text;
+  if (unbracketed) return text;
   const count = REPEAT.exec(text)?.[0];
   return count ? ` ${count} ${CHORD}` : CHORD;
 }

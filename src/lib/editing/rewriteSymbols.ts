@@ -12,7 +12,9 @@ interface Replacement {
 const FULL_WIDTH = /[！-～\u3000]/g;
 const SPACES_HERE = /[ \u00a0\u3000]*/y;
 const REST_OF_LINE = /[^\r\n]*/y;
-const REST_AND_NEXT_LINE = /[^\r\n]*(?:\r\n|\r|\n)[^\r\n]*/y;
+/** In a double-spaced chart, an empty line lies between a row of chords and its words. */
+const REST_AND_WORDS = /[^\r\n]*\s*[^\r\n]*/y;
+const CLOSER_HERE = /[\])]?/y;
 
 function matchAt(pattern: RegExp, text: string, at: number): string {
   pattern.lastIndex = at;
@@ -28,7 +30,7 @@ function columnsOf(chords: string): number {
  * Null if there is no room, as for Cmaj7 in place of the C of "C  D".
  */
 function replaceInRow(body: string, place: SourcePlace, text: string): Replacement | null {
-  const closer = body.charAt(place.end) === "]" ? "]" : "";
+  const closer = matchAt(CLOSER_HERE, body, place.end);
   const end =
     place.end + closer.length + matchAt(SPACES_HERE, body, place.end + closer.length).length;
   if (matchAt(REST_OF_LINE, body, end) === "") return { ...place, text };
@@ -44,7 +46,7 @@ function bracketRow(body: string, line: ChartLine, at: number, symbols: NewSymbo
   const parts = line.segments.map(({ source, text }) =>
     source ? `[${symbols.get(source.start) ?? body.slice(source.start, source.end)}]${text}` : text,
   );
-  return { start, end: at + matchAt(REST_AND_NEXT_LINE, body, at).length, text: parts.join("") };
+  return { start, end: at + matchAt(REST_AND_WORDS, body, at).length, text: parts.join("") };
 }
 
 function replaceInLine(
