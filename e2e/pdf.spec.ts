@@ -39,10 +39,10 @@ test.describe("in Germany", () => {
   });
 });
 
-test("a long song goes on over numbered pages, and no page parts chords from words", async ({
+test("a long song goes on over numbered pages in two columns, and no page parts chords from words", async ({
   page,
 }) => {
-  await importSongs(page, [song("Long Road", verses(70)), song("Short Cut", "[G]Home")]);
+  await importSongs(page, [song("Long Road", verses(130)), song("Short Cut", "[G]Home")]);
   await makeSetlist(page, { songs: ["Long Road", "Short Cut"] });
   const { pages, sections, html } = await exportedPdf(page);
   expect(sections).toBe(2);
@@ -51,18 +51,27 @@ test("a long song goes on over numbered pages, and no page parts chords from wor
   expect(html).not.toContain("songbook-japanese");
 
   const long = pages.slice(0, -1);
-  for (const [index, { lines }] of long.entries()) {
-    expect(lines.slice(0, 4)).toEqual([
-      "Friday",
-      `1. Long Road (${index + 1}/${long.length})`,
-      "Key: G",
-      "G D",
-    ]);
-  }
-  const sung = verses(70).replace(/\[.\]/g, "").split("\n");
-  expect(long.flatMap(({ lines }) => lines.slice(3))).toEqual(
-    sung.flatMap((line) => ["G D", line]),
+  expect(long.map(({ lines }) => lines.slice(0, 3))).toEqual(
+    long.map((_, index) => ["Friday", `1. Long Road (${index + 1}/${long.length})`, "Key: G"]),
   );
+  const column = (runs, right) =>
+    runs
+      .slice(3)
+      .map((line) => line.filter(({ x }) => x > 300 === right).map(({ text }) => text))
+      .map((texts) => texts.join("").replaceAll(" ", ""))
+      .filter(Boolean);
+  const sung = verses(130)
+    .replace(/\[.\]| /g, "")
+    .split("\n");
+  expect(long.flatMap(({ runs }) => [...column(runs, false), ...column(runs, true)])).toEqual(
+    sung.flatMap((line) => ["GD", line]),
+  );
+});
+
+test("the song's copyright closes its page", async ({ page }) => {
+  await importSongs(page, [song("Tin Roof", "{copyright: 2027 The Lanterns}\n[G]Home")]);
+  await makeSetlist(page, { songs: ["Tin Roof"] });
+  expect((await exportedPdf(page)).pages[0].lines.at(-1)).toContain("2027 The Lanterns");
 });
 
 test("each chord is printed over the start of its syllable", async ({ page }) => {

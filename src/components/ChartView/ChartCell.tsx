@@ -8,20 +8,24 @@ import type { Palette } from "@/themes/palette";
 import { CHART_TEXT, pieceInk, textInk, textLook } from "./looks";
 
 const HYPHEN = "-";
+/** In ems. */
+const HYPHEN_ROOM = 0.4;
 const RAISED_LEADING = 0.7;
 
 /** Brings a new key's chords past the cells of a row, which then need not be drawn again. */
 export const RowContext = createContext<Row | null>(null);
 
-/** The symbol of the cell at `index` in its row. */
+/** The symbol of the cell at `index` in its row. Its margin widens a cell that it is too wide for. */
 function CellSymbol({ index, palette }: { index: number; palette: Palette }): ReactElement | null {
   const row = useContext(RowContext);
   const cell = row?.cells[index];
   if (!row || !cell?.symbol) return null;
   const { pieces, chordShapes } = cell.symbol;
   const height = row.symbolHeight || row.textHeight;
-  // Keeps chords apart even over letters that the fonts lack, whose widths are guessed.
-  const gap = row.symbolHeight > 0 ? Math.floor(row.size * LEAST_SYMBOL_GAP) : 0;
+  // The least gap keeps chords apart even over letters that the fonts lack, whose widths are guessed.
+  const leastGap = row.symbolHeight > 0 ? Math.floor(row.size * LEAST_SYMBOL_GAP) : 0;
+  const gap = cell.width > cell.textWidth ? cell.width - cell.symbolWidth : 0;
+  const widened = gap > leastGap && { marginRight: gap };
 
   const lookOf = (piece: SymbolPiece): TextStyle =>
     textLook(
@@ -29,20 +33,24 @@ function CellSymbol({ index, palette }: { index: number; palette: Palette }): Re
       Math.floor(pieceSize(piece, cell.symbolSize)),
       piece.role === "raised" ? Math.round(height * RAISED_LEADING) : height,
       palette[pieceInk(row, piece.role)],
-      piece === pieces.at(-1) ? gap : 0,
+      pieces.length === 1 ? leastGap : 0,
     );
 
   const [first, second] = pieces;
   const testID = chordShapes.length > 0 ? "chart-chord" : "chart-mark";
   if (first && !second) {
     return (
-      <Text {...CHART_TEXT} testID={testID} style={lookOf(first)}>
+      <Text
+        {...CHART_TEXT}
+        testID={testID}
+        style={widened ? [lookOf(first), widened] : lookOf(first)}
+      >
         {first.text}
       </Text>
     );
   }
   return (
-    <View testID={testID} style={styles.pieces}>
+    <View testID={testID} style={[styles.pieces, widened || { marginRight: leastGap }]}>
       {pieces.map((piece, place) => (
         <Text {...CHART_TEXT} key={place} style={lookOf(piece)}>
           {piece.text}
@@ -52,11 +60,6 @@ function CellSymbol({ index, palette }: { index: number; palette: Palette }): Re
   );
 }
 
-/** A cell is given a width only when its chord, and not its text, decides it. */
-function leastWidth({ width, textWidth }: Cell): number | null {
-  return width > textWidth ? width : null;
-}
-
 /** Whether two cells look the same, but for their chords' names. */
 export function sameButForChord(a: Cell, b: Cell): boolean {
   return (
@@ -64,8 +67,8 @@ export function sameButForChord(a: Cell, b: Cell): boolean {
     a.face === b.face &&
     a.highlighted === b.highlighted &&
     a.hyphen === b.hyphen &&
-    !a.symbol === !b.symbol &&
-    leastWidth(a) === leastWidth(b)
+    a.textWidth === b.textWidth &&
+    !a.symbol === !b.symbol
   );
 }
 
@@ -85,11 +88,14 @@ export function drawCell(cell: Cell, index: number, row: Row, palette: Palette):
     </Text>
   );
   if (words && !boxed) return words;
-  const minWidth = leastWidth(cell);
   return (
     <View
       key={index}
-      style={[styles.cell, !symbol && styles.foot, minWidth !== null && { minWidth }]}
+      style={[
+        styles.cell,
+        !symbol && styles.foot,
+        hyphen && { minWidth: textWidth + row.size * HYPHEN_ROOM },
+      ]}
     >
       {symbol && <CellSymbol index={index} palette={palette} />}
       {words}

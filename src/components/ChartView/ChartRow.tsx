@@ -9,12 +9,15 @@ import type { Palette } from "@/themes/palette";
 import { drawCell, RowContext, sameButForChord } from "./ChartCell";
 import { boxFill, CHART_TEXT, textLook } from "./looks";
 
-interface RowContentProps {
-  row: Row;
+interface ChartRowProps extends PlacedRow {
+  /** Of its column. */
+  width: number;
   palette: Palette;
+  /** The key has just changed. Only the chords are drawn again, and the spoken label follows later. */
+  awaitsLayout: boolean;
 }
 
-function drawContent({ row, palette }: RowContentProps): ReactNode {
+function drawContent({ row, palette }: ChartRowProps): ReactNode {
   if (row.kind === "rule")
     return <View style={[styles.rule, { backgroundColor: palette.aside }]} />;
   if (row.kind === "tab") {
@@ -35,21 +38,6 @@ function drawContent({ row, palette }: RowContentProps): ReactNode {
   return <View style={[styles.box, box]}>{cells}</View>;
 }
 
-function sameButForChords(a: RowContentProps, b: RowContentProps): boolean {
-  const [one, other] = [a.row, b.row];
-  return (
-    a.palette === b.palette &&
-    one.kind === other.kind &&
-    one.inChorus === other.inChorus &&
-    one.size === other.size &&
-    one.textHeight === other.textHeight &&
-    one.cells.length === other.cells.length &&
-    one.cells.every((cell, index) => sameButForChord(cell, other.cells[index] as Cell))
-  );
-}
-
-const RowContent = memo(drawContent, sameButForChords);
-
 /** What a screen reader says for a row, in one stop: "G, D: Hello world". */
 function spokenRow({ cells, symbolHeight }: Row): string {
   if (symbolHeight === 0) {
@@ -63,13 +51,8 @@ function spokenRow({ cells, symbolHeight }: Row): string {
   return chords && words ? `${chords}: ${words}` : chords || words;
 }
 
-interface ChartRowProps extends PlacedRow {
-  /** Of its column. */
-  width: number;
-  palette: Palette;
-}
-
-function drawRow({ row, left, top, width, palette }: ChartRowProps): ReactElement {
+function drawFrame(props: ChartRowProps): ReactElement {
+  const { row, left, top, width, palette } = props;
   const bar = row.inChorus ? CHORUS_BAR_PX : 0;
   const place = {
     left: GUTTER + left,
@@ -88,29 +71,41 @@ function drawRow({ row, left, top, width, palette }: ChartRowProps): ReactElemen
       aria-label={spoken ? spokenRow(row) : undefined}
       style={[styles.row, place, bar > 0 && [styles.chorus, { borderLeftColor: palette.lyric }]]}
     >
-      <RowContext value={row}>
-        <RowContent row={row} palette={palette} />
-      </RowContext>
+      {drawContent(props)}
     </View>
   );
 }
 
-/** A row that is laid out again with the same chords in the same places is not drawn again. */
-function sameRow(a: ChartRowProps, b: ChartRowProps): boolean {
-  if (a.left !== b.left || a.top !== b.top || a.width !== b.width) return false;
-  if (a.row === b.row) return a.palette === b.palette;
+function sameFrame(before: ChartRowProps, after: ChartRowProps): boolean {
+  const [old, row] = [before.row, after.row];
   return (
-    a.row.height === b.row.height &&
-    a.row.indent === b.row.indent &&
-    sameButForChords(a, b) &&
-    a.row.cells.every(({ symbol, symbolSize }, index) => {
-      const other = b.row.cells[index] as Cell;
-      return symbol === other.symbol && symbolSize === other.symbolSize;
+    before.left === after.left &&
+    before.top === after.top &&
+    before.width === after.width &&
+    before.palette === after.palette &&
+    old.kind === row.kind &&
+    old.inChorus === row.inChorus &&
+    old.size === row.size &&
+    old.height === row.height &&
+    old.indent === row.indent &&
+    old.cells.length === row.cells.length &&
+    old.cells.every((oldCell, index) => {
+      const cell = row.cells[index] as Cell;
+      const sameLabel = after.awaitsLayout || oldCell.symbol?.text === cell.symbol?.text;
+      return sameLabel && sameButForChord(oldCell, cell);
     })
   );
 }
 
-export const ChartRow = memo(drawRow, sameRow);
+const RowFrame = memo(drawFrame, sameFrame);
+
+export const ChartRow = memo(function ChartRow(props: ChartRowProps): ReactElement {
+  return (
+    <RowContext value={props.row}>
+      <RowFrame {...props} />
+    </RowContext>
+  );
+});
 
 const styles = StyleSheet.create({
   row: { position: "absolute", flexDirection: "row" },

@@ -45,7 +45,7 @@ function useDrawnRows({ layout, chart, top, height, wholeRowsOnly }: ChartRowsPr
 
 /** All that is inside a chart's scrolling view. */
 export const ChartRows = memo(function ChartRows(props: ChartRowsProps): ReactElement {
-  const { layout, furthest, height, marker } = props;
+  const { layout, chart, furthest, height, marker } = props;
   const palette = usePalette();
   const drawn = useDrawnRows(props);
   const markedRow = marker && layout.rows[rowIndexOf(layout, marker)];
@@ -60,6 +60,7 @@ export const ChartRows = memo(function ChartRows(props: ChartRowsProps): ReactEl
             {...placed}
             width={layout.width}
             palette={palette}
+            awaitsLayout={chart !== layout.chart}
           />
         ))}
       {marked && <PageMarker left={marked.left} top={marked.top} width={layout.width} />}

@@ -11,6 +11,8 @@ export interface BreakPoint {
   cell: number;
   /** Where in the line's text the next row starts. */
   offset: number;
+  /** The next row starts with the rest of that cell. */
+  partsCell: boolean;
   /** From that cell's left edge: the end of its words, and the start of the next row's. */
   wordsEnd: number;
   wordsResume: number;
@@ -26,6 +28,7 @@ export interface BreakPoint {
 const LINE_START: BreakPoint = {
   cell: -1,
   offset: 0,
+  partsCell: false,
   wordsEnd: 0,
   wordsResume: 0,
   rowEnd: 0,
@@ -64,13 +67,13 @@ function findPoints(line: MeasuredLine, style: RowStyle, withForced: boolean): B
     let distance = 0;
     let inked = 0;
     do {
-      if (offset < end) {
+      // Goes on to the next point that is worth asking about: past a space, or past any character.
+      while (offset < end) {
         const code = text.charCodeAt(offset++);
         distance += widths[code] as number;
-        if (code !== SPACE) {
-          inked = distance;
-          if (offset < end && !betweenLetters) continue;
-        }
+        if (code === SPACE) break;
+        inked = distance;
+        if (betweenLetters) break;
       }
       const inside = offset < end;
       const forced = !(inside ? mayBreakAt(text, offset) : mayBreakAfterCell(line, index));
@@ -81,10 +84,12 @@ function findPoints(line: MeasuredLine, style: RowStyle, withForced: boolean): B
       }
       const hyphenWidth = forced && splitsWord(text, offset) ? style.hyphenWidth : 0;
       const wordsEnd = toPixels(inked, size) + hyphenWidth;
+      // Rounded up, so that the rest of the cell is never a pixel wider than it would measure alone.
       const wordsResume = inside ? ((distance * size + 999) / 1000) | 0 : textWidth;
       points.push({
         cell: index,
         offset,
+        partsCell: inside,
         wordsEnd,
         wordsResume,
         rowEnd: left + (symbolWidth > wordsEnd ? symbolWidth : wordsEnd),

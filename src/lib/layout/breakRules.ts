@@ -29,8 +29,9 @@ const mayPrecedeIdeograph = unicodeRule((character) => character + IDEOGRAPH);
 const OPENING_GUILLEMET = 0xab;
 const CLOSING_GUILLEMET = 0xbb;
 
-function isAsciiLetter(code: number): boolean {
-  return (code | 0x20) >= 0x61 && (code | 0x20) <= 0x7a;
+/** In any alphabet, roughly: all that lies between Latin-1's signs and general punctuation. */
+export function isLetter(code: number): boolean {
+  return ((code | 0x20) >= 0x61 && (code | 0x20) <= 0x7a) || (code >= 0xc0 && code < 0x2000);
 }
 
 function isTrailingHalf(code: number): boolean {
@@ -65,7 +66,7 @@ export function mayBreakAt(text: string, offset: number): boolean {
   if (before === SPACE) {
     if (after === CLOSING_GUILLEMET || text.charCodeAt(offset - 2) === OPENING_GUILLEMET)
       return false;
-    if (isAsciiLetter(after)) return true;
+    if (isLetter(after)) return true;
     return isWide(after) ? mayFollowIdeograph(after) : mayFollowSpace(after);
   }
   if (!isWide(before) && !isWide(after)) return false;

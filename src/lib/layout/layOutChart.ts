@@ -120,8 +120,7 @@ function layOutLines(
 
   for (; line < endLine; line++) {
     const source = lines[line] as ChartLine;
-    const { inChorus } = source;
-    const kind: RowKind = source.kind;
+    const { kind, inChorus } = source;
     const style = styleFor(kind, inChorus);
     const above = rows[rows.length - 1];
     // Words alone drops whole stanzas of chords, whose gaps would add up.
@@ -131,8 +130,7 @@ function layOutLines(
       top += spacing;
     }
     if (kind === "gap") addRow(style, NO_CELLS, 0, 0, style.size);
-    else if ((kind as RowKind) === "rule")
-      addRow(style, NO_CELLS, 0, style.size, style.size + spacing);
+    else if (kind === "rule") addRow(style, NO_CELLS, 0, style.size, style.size + spacing);
     else if (kind === "tab") {
       if (chart.shifted) addText(styleFor("warning", inChorus), plain(words.tabUntransposed));
       addTab(style, source.segments);

@@ -1,4 +1,4 @@
-import { isHiragana, isKatakana, SPACE } from "./breakRules";
+import { isHiragana, isKatakana, isLetter, SPACE } from "./breakRules";
 import type { MeasuredLine } from "./measureLine";
 
 /**
@@ -21,6 +21,8 @@ const COST = {
   chordsAlone: 2,
 };
 
+export const LEAST_BREAK_COST = COST.sentenceEnd;
+
 const SENTENCE_ENDS = ".!?;:…—–/。！？";
 const COMMAS = ",、，";
 /** Japanese gives a kanji's reading in brackets, inside a phrase: "主(しゅ)よ". */
@@ -29,9 +31,8 @@ const CLOSING_QUOTES = `"”’»`;
 const PARTICLES = "はがにでともへのてやば";
 const OPEN_READING = /[(（][ぁ-ん]+$/;
 const POLITE_PREFIXES = "おごみ";
-const LAST_TWO_WORDS = /\p{L}\S* +[^\p{L}]*\p{L}\S*[^\p{L}]*$/u;
-/** How many characters are looked back over. They hold two words, or a short aside in brackets. */
-const NEARBY = 40;
+/** An aside in brackets is kept in one row when it is no longer than this. */
+const LONGEST_ASIDE = 40;
 
 /**
  * A Japanese phrase is a word in kanji or katakana and the kana after it, so a new one starts where
@@ -61,40 +62,66 @@ export function partsJapaneseWord(text: string, offset: number): boolean {
   return japaneseCost(text, offset) === COST.insideWord;
 }
 
-/** Where the last word but one starts. A break after it leaves a word alone in the last row. */
-export function lastButOneWord({ text, japanese }: MeasuredLine): number {
-  const tailStart = Math.max(0, text.length - NEARBY);
-  const found = japanese ? -1 : text.slice(tailStart).search(LAST_TWO_WORDS);
-  return found < 0 ? text.length : tailStart + found;
+/** Where the last word but one ends. A break after it leaves a word alone. "x2" is a word, ":||" is not. */
+function endOfLastWordButOne({ text, wordsEnd, japanese }: MeasuredLine): number {
+  if (japanese) return text.length;
+  let end = wordsEnd;
+  while (end > 0 && !isLetter(text.charCodeAt(end - 1))) end--;
+  end = text.lastIndexOf(" ", end - 1);
+  while (end > 0 && !isLetter(text.charCodeAt(end - 1))) end--;
+  return end;
 }
 
-/** The cost of starting a row at a point. `lastPair` is the line's `lastButOneWord`. */
-export function breakCost(
-  line: MeasuredLine,
-  point: { cell: number; offset: number },
-  lastPair: number,
-): number {
-  const { text, japanese, cells } = line;
-  const { cell, offset } = point;
+function punctuationCost(text: string, end: number, offset: number): number | null {
+  const last = text.charAt(CLOSING_QUOTES.includes(text.charAt(end - 1)) ? end - 2 : end - 1);
+  if (SENTENCE_ENDS.includes(last)) return COST.sentenceEnd;
+  if (COMMAS.includes(last) || (end < offset && CLOSING_BRACKETS.includes(last))) return COST.comma;
+  return null;
+}
+
+function isInBrackets(text: string, end: number): boolean {
+  const before = text.slice(Math.max(0, end - LONGEST_ASIDE), end);
+  return before.lastIndexOf("(") > before.lastIndexOf(")");
+}
+
+/** What a line's breaks are judged by. It is worked out once a line. */
+export interface Phrasing {
+  line: MeasuredLine;
+  /** A row that starts up to here leaves the first word alone, and one from here on the last. */
+  secondWord: number;
+  lastWord: number;
+  hasBrackets: boolean;
+}
+
+export function phrasingOf(line: MeasuredLine): Phrasing {
+  const { text, japanese } = line;
+  return {
+    line,
+    secondWord: japanese ? 0 : text.indexOf(" ", 1) + 1,
+    lastWord: endOfLastWordButOne(line),
+    hasBrackets: !japanese && text.includes("("),
+  };
+}
+
+/** The cost of a row that ends with or in the line's cell `cell`, where the next starts at `offset`. */
+export function breakCost(phrasing: Phrasing, cell: number, offset: number): number {
+  const { text, japanese, wordsEnd, cells } = phrasing.line;
   let end = offset;
   while (text.charCodeAt(end - 1) === SPACE) end--;
-  if (end === 0 || offset >= line.wordsEnd) return COST.chordsAlone;
-  if (offset > lastPair) return COST.loneLastWord;
+  if (end === 0 || offset >= wordsEnd) return COST.chordsAlone;
+  if (offset >= phrasing.lastWord) return COST.loneLastWord;
+  if (phrasing.hasBrackets && isInBrackets(text, end)) return COST.inBrackets;
 
-  const last = text.charAt(CLOSING_QUOTES.includes(text.charAt(end - 1)) ? end - 2 : end - 1);
-  const before = text.slice(Math.max(0, end - NEARBY), end);
-  const wordLength = before.length - before.lastIndexOf(" ") - 1;
-  const lone = wordLength === end && !japanese ? COST.loneFirstWord : 0;
-  if (!japanese && before.lastIndexOf("(") > before.lastIndexOf(")")) return COST.inBrackets;
-  if (SENTENCE_ENDS.includes(last)) return lone + COST.sentenceEnd;
-  if (COMMAS.includes(last) || (end < offset && CLOSING_BRACKETS.includes(last))) {
-    return lone + COST.comma;
-  }
+  const lone = end < phrasing.secondWord ? COST.loneFirstWord : 0;
+  const mayBePunctuated = japanese || !isLetter(text.charCodeAt(end - 1));
+  const punctuation = mayBePunctuated ? punctuationCost(text, end, offset) : null;
+  if (punctuation !== null) return lone + punctuation;
   if (japanese) {
     const atChord = cells[cell + 1]?.start === offset ? COST.atJapaneseChord : 0;
     return atChord + (end < offset ? COST.wideSpace : japaneseCost(text, offset));
   }
-  if (offset - end > 1 || text.charAt(offset) === "(") return lone + COST.wideSpace;
+  if (offset - end > 1 || text[offset] === "(") return lone + COST.wideSpace;
   // "the", "of" and "y" lean on the word after them.
-  return lone + (wordLength <= 3 ? COST.afterShortWord : COST.wordSpace);
+  const short = text[end - 2] === " " || text[end - 3] === " " || text[end - 4] === " ";
+  return lone + (short ? COST.afterShortWord : COST.wordSpace);
 }

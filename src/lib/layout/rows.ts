@@ -23,7 +23,7 @@ export interface Cell {
 }
 
 /** A `warning` says that something in the line under it was not transposed. */
-export type RowKind = LineKind | "rule" | "warning";
+export type RowKind = LineKind | "warning";
 
 /** A point in the song that means the same in every layout of it. */
 export interface ChartPoint {

@@ -1,6 +1,7 @@
 import { breakPointsOf, widthBetween, type BreakPoint } from "./breakPoints";
-import type { MeasuredLine } from "./measureLine";
-import { breakCost, lastButOneWord } from "./phrasing";
+import { SPACE } from "./breakRules";
+import { textCell, type MeasuredLine } from "./measureLine";
+import { breakCost, LEAST_BREAK_COST, phrasingOf } from "./phrasing";
 import type { Cell, LinePart } from "./rows";
 import type { RowStyle } from "./rowStyle";
 
@@ -37,7 +38,7 @@ function earliestStarts(points: BreakPoint[], style: RowStyle): number[] {
 function breakByPhrases(line: MeasuredLine, points: BreakPoint[], style: RowStyle): number[] {
   const last = points.length - 1;
   const earliest = earliestStarts(points, style);
-  const lastPair = lastButOneWord(line);
+  const phrasing = phrasingOf(line);
   const ends: number[] = [];
   let from = 0;
   for (let rowsAfter = earliest.length; rowsAfter > 0 && from + 1 < last; rowsAfter--) {
@@ -45,10 +46,14 @@ function breakByPhrases(line: MeasuredLine, points: BreakPoint[], style: RowStyl
     const share = widthBetween(start, points[last] as BreakPoint) / (rowsAfter + 1);
     let best = Math.max(from + 1, earliest[rowsAfter - 1] as number);
     let least = Infinity;
-    for (let to = best; to < last && fitsRow(points, from, to, style); to++) {
+    const room = style.room - indentAt(points, from, style);
+    for (let to = best; to < last; to++) {
       const point = points[to] as BreakPoint;
-      const unevenness = Math.abs(widthBetween(start, point) - share) / (2 * share);
-      const cost = unevenness + breakCost(line, point, lastPair);
+      const width = widthBetween(start, point);
+      if (width > room) break;
+      const unevenness = (width > share ? width - share : share - width) / (2 * share);
+      if (unevenness + LEAST_BREAK_COST > least) break;
+      const cost = unevenness + breakCost(phrasing, point.cell, point.offset);
       if (cost < least) {
         least = cost;
         best = to;
@@ -71,8 +76,9 @@ function barEnds({ text, cells }: MeasuredLine, points: BreakPoint[]): number[] 
     if (cell < firstChord || cell >= lastChord) return;
     const { start, symbol } = cells[cell] as Cell;
     const next = cells[cell + 1] as Cell;
-    const ending = text.slice(start, offset).trimEnd() || (symbol?.text ?? "");
-    if (ending.endsWith("|")) after.push(index);
+    let end = offset;
+    while (end > start && text.charCodeAt(end - 1) === SPACE) end--;
+    if (end > start ? text.charAt(end - 1) === "|" : symbol?.text.endsWith("|")) after.push(index);
     else if (text.charAt(offset) === "|" && !(next.start === offset && next.symbol))
       before.push(index);
   });
@@ -99,50 +105,41 @@ function breakByBars(line: MeasuredLine, points: BreakPoint[], style: RowStyle):
   return allFit(ends) ? ends : rowsOf(most);
 }
 
-/** The cells between two points, with the first and the last cut to them. */
-function cellsBetween({ text, cells }: MeasuredLine, from: BreakPoint, to: BreakPoint): Cell[] {
-  const row = cells.slice(from.cell + 1, to.cell + 1);
-  const parted = cells[from.cell];
-  const partedEnd = parted ? parted.start + parted.text.length : 0;
-  if (parted && from.offset < partedEnd) {
-    const width = parted.textWidth - from.wordsResume;
-    row.unshift({
-      ...parted,
-      symbol: null,
-      symbolWidth: 0,
-      text: text.slice(from.offset, partedEnd),
-      start: from.offset,
-      textWidth: width,
-      width,
-      hyphen: false,
-    });
+/** Takes a row's cells from the line, and leaves there the rest of a cell that the row's end parts. */
+function takeRow({ cells }: MeasuredLine, from: BreakPoint, to: BreakPoint): Cell[] {
+  const row = cells.slice(from.partsCell ? from.cell : from.cell + 1, to.cell + 1);
+  const last = cells[to.cell] as Cell;
+  const { segment, text, start, face } = last;
+  const taken = from.cell === to.cell ? from.wordsResume : 0;
+  if (to.partsCell) {
+    const restWidth = last.textWidth + taken - to.wordsResume;
+    const rest = textCell(segment, text.slice(to.offset - start), to.offset, face, restWidth);
+    rest.highlighted = last.highlighted;
+    cells[to.cell] = rest;
   }
-  const last = row[row.length - 1] as Cell;
-  const wordsWidth = Math.max(0, to.wordsEnd - (from.cell === to.cell ? from.wordsResume : 0));
-  row[row.length - 1] = {
-    ...last,
-    text: text.slice(last.start, to.offset).trimEnd(),
-    textWidth: wordsWidth - to.hyphenWidth,
-    width: Math.max(wordsWidth, last.symbolWidth),
-    hyphen: to.hyphenWidth > 0,
-  };
+  const wordsWidth = to.wordsEnd > taken ? to.wordsEnd - taken : 0;
+  last.text = text.slice(0, to.offset - start).trimEnd();
+  last.textWidth = wordsWidth - to.hyphenWidth;
+  last.width = wordsWidth > last.symbolWidth ? wordsWidth : last.symbolWidth;
+  last.hyphen = to.hyphenWidth > 0;
   return row;
 }
 
-/** Breaks a line into the rows that it needs. */
+/** Breaks a line into the rows that it needs, and uses its cells up. */
 export function wrapLine(line: MeasuredLine, style: RowStyle): LinePart[] {
   if (line.width <= style.room) return [{ cells: line.cells, indent: 0, offset: 0 }];
   const points = breakPointsOf(line, style);
   const hasBars = style.kind === "bars" || line.text.includes("|") || line.wordsEnd === 0;
   const ends =
     (hasBars ? breakByBars(line, points, style) : null) ?? breakByPhrases(line, points, style);
-  return ends.map((to, index) => {
-    const from = ends[index - 1] ?? 0;
+  const parts: LinePart[] = [];
+  for (let index = 0, from = 0; index < ends.length; from = ends[index++] as number) {
     const start = points[from] as BreakPoint;
-    return {
-      cells: cellsBetween(line, start, points[to] as BreakPoint),
+    parts.push({
+      cells: takeRow(line, start, points[ends[index] as number] as BreakPoint),
       indent: indentAt(points, from, style),
       offset: start.cell + 1 + start.offset,
-    };
-  });
+    });
+  }
+  return parts;
 }

@@ -6,7 +6,7 @@ import type { RowStyle } from "./rowStyle";
 
 const GUITAR_STRINGS = 6;
 const MOST_LINES = 12;
-const STRING_LINE = /--.*[-|]/;
+const STRING_LINE = /--.*?[-|]/;
 /** "e|" or "G ||", which is written again before each piece of a wrapped string. */
 const STRING_NAME = /^ {0,3}(?:[A-Ha-h][#b]?\d? {0,2})?[|:]+/;
 
@@ -14,6 +14,9 @@ const STRING_NAME = /^ {0,3}(?:[A-Ha-h][#b]?\d? {0,2})?[|:]+/;
 interface Stave {
   first: number;
   lines: string[];
+  strings: string[];
+  /** In columns. */
+  length: number;
 }
 
 function isString(line: string | undefined): boolean {
@@ -43,18 +46,19 @@ function stavesOf(lines: string[], mostLines: number): Stave[] {
   const staves: Stave[] = [];
   for (let first = 0; first < lines.length;) {
     const end = first + Math.min(mostLines, staveLength(lines, first));
-    staves.push({ first, lines: lines.slice(first, end) });
+    const own = lines.slice(first, end);
+    const length = Math.max(...own.map((line) => line.trimEnd().length));
+    staves.push({ first, lines: own, strings: own.filter(isString), length });
     first = end;
   }
   return staves;
 }
 
 /**
- * The column after `start`, and up to `limit`, where a stave of this length is best cut: after a bar
+ * The column after `start`, and up to `limit`, where a stave is best cut: after a bar
  * line, else near an even share of it, where no fret number or word is parted.
  */
-function chooseCut(lines: string[], length: number, start: number, limit: number): number {
-  const strings = lines.filter(isString);
+function chooseCut({ lines, strings, length }: Stave, start: number, limit: number): number {
   const followsBar = (column: number): boolean =>
     strings.filter((line) => line[column - 1] === "|" && line[column] !== "|").length >
     strings.length / 2;
@@ -70,16 +74,18 @@ function chooseCut(lines: string[], length: number, start: number, limit: number
 }
 
 /** A stave in pieces that fit a row, each with the column that it starts at. */
-function cutStave({ lines }: Stave, style: RowStyle): { column: number; texts: string[] }[] {
+function cutStave(stave: Stave, style: RowStyle): { column: number; texts: string[] }[] {
   const widths = style.measurer("mono");
-  const strings = lines.filter(isString);
-  const length = Math.max(...lines.map((line) => line.trimEnd().length));
+  const { lines, strings, length } = stave;
   const nameLength = Math.max(0, ...strings.map((line) => STRING_NAME.exec(line)?.[0].length ?? 0));
   const names = lines.map((line) =>
     (isString(line) ? line.slice(0, nameLength) : "").padEnd(nameLength),
   );
-  const columnWidth = (column: number): number =>
-    Math.max(...lines.map((line) => widths[line.charCodeAt(column)] ?? 0));
+  function columnWidth(column: number): number {
+    let widest = 0;
+    for (const line of lines) widest = Math.max(widest, widths[line.charCodeAt(column)] ?? 0);
+    return widest;
+  }
   const room = (style.room * 1000) / style.size;
   const nameWidth = Math.max(...names.map((name) => widthOf(name, widths, 1000)));
 
@@ -90,7 +96,7 @@ function cutStave({ lines }: Stave, style: RowStyle): { column: number; texts: s
     let used = (named ? nameWidth : 0) + columnWidth(start);
     let limit = start + 1;
     while (limit < length && (used += columnWidth(limit)) <= room) limit++;
-    const end = limit < length ? chooseCut(lines, length, start, limit) : limit;
+    const end = limit < length ? chooseCut(stave, start, limit) : limit;
     const texts = lines.map((line, index) => (named ? names[index] : "") + line.slice(start, end));
     pieces.push({ column: start, texts });
     start = end;

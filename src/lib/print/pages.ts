@@ -67,12 +67,17 @@ function wrapsOften({ rows }: ChartLayout): boolean {
  */
 export function chartPages(chart: Chart, options: PageOptions, height: number): ChartPages {
   let best: ChartPages | null = null;
+  let mayFitOneColumn = true;
   for (const setting of SETTINGS) {
+    if (setting.columns === 1 && !mayFitOneColumn) continue;
     const tried = paginate(chart, options, setting, height);
     const count = tried.pages.length;
     const neat = setting.columns === 1 || !wrapsOften(tried.layout);
     if (count === 1 && neat) return tried;
-    if (setting.columns === 1) continue;
+    if (setting.columns === 1) {
+      mayFitOneColumn = count <= 2;
+      continue;
+    }
     const fewest = best?.pages.length ?? Infinity;
     if (count < fewest || (best && count === fewest && neat && wrapsOften(best.layout)))
       best = tried;
