@@ -109,7 +109,8 @@ export function* readExport(
   for (const [index, songText] of texts.entries()) {
     const parts = splitAtDirective(songText);
     if (cutShort && index === texts.length - 1) {
-      const whole = parts !== null && parts.body.length >= Number(parts.data["bodyLength"]);
+      const whole =
+        songText.endsWith("\n") && parts && parts.body.length === parts.data["bodyLength"];
       yield { failure: "incomplete", title: whole ? undefined : parts?.stated.title };
       if (!whole) break;
     }

@@ -1,5 +1,6 @@
 import { BLANK_DETAILS } from "@/lib/model/song";
 import { device, putFile, wipeDevice } from "@/services/__tests__/fakeFileSystem";
+import { PAINT_DELAY_MS } from "@/services/pacing";
 import { fixtureOf } from "./fixtures";
 
 const mockShare = jest.fn();
@@ -26,11 +27,12 @@ export const fields = (title: string, more = {}) => ({
 
 const nextTasks = new Set<NodeJS.Immediate>();
 
-/** Time stands still, but a timer with no delay runs by itself, as it does on a phone. */
+/** Time stands still, but a timer that only waits for the screen runs by itself. */
 function stopTheClock() {
   jest.useFakeTimers({ doNotFake: ["nextTick", "setImmediate", "clearImmediate"] });
   const fake = globalThis.setTimeout;
-  const set = (run, delay) => (delay ? fake(run, delay) : void nextTasks.add(setImmediate(run)));
+  const set = (run, delay) =>
+    delay > PAINT_DELAY_MS ? fake(run, delay) : void nextTasks.add(setImmediate(run));
   globalThis.setTimeout = Object.assign(set, fake);
 }
 
