@@ -14,11 +14,20 @@ const START_BYTES = 4096;
 const ARCHIVE_NAME = /\.(?:zip|sbp|sbpbackup)$/i;
 /** A ZIP may hold a SongbookPro file, which is a ZIP itself. Deeper ones are not opened. */
 const MAX_ARCHIVE_DEPTH = 2;
+/** UTF-32, and UTF-16 without its mark, pass as UTF-8 with zeros between the letters. */
+const NOT_TEXT = /[^\0]\0{1,3}[^\0]\0|^\0/;
+
+function startOf(bytes: Uint8Array): string {
+  return isomorphicDecode(bytes.subarray(0, START_BYTES));
+}
 
 /** UTF-8, or UTF-16 where its mark says so. Null for anything else. */
 function decode(bytes: Uint8Array): string | null {
+  const decoder = new TextDecoder(getBOMEncoding(bytes) ?? "utf-8", { fatal: true });
+  // A backup that was cut in the middle of a character still gives the songs before the cut.
+  const mayBeCut = isOwnExport(startOf(bytes));
   try {
-    return new TextDecoder(getBOMEncoding(bytes) ?? "utf-8", { fatal: true }).decode(bytes);
+    return decoder.decode(bytes, { stream: mayBeCut });
   } catch {
     return null;
   }
@@ -27,7 +36,7 @@ function decode(bytes: Uint8Array): string | null {
 /** Why a file is too large to be read, judged from its size and its first START_BYTES. */
 function failureBySize(name: string, size: number, start: Uint8Array): ImportFailure | undefined {
   if (size <= MAX_FILE_BYTES) return undefined;
-  const text = isomorphicDecode(start.subarray(0, START_BYTES));
+  const text = startOf(start);
   if (isOwnExport(text)) return undefined;
   if (!isZip(start) && !isSongbookProData(text)) {
     return failureBySignature(start) ?? failureByName(name) ?? "fileTooLarge";
@@ -44,14 +53,11 @@ function* readChordPro(name: string, text: string): Generator<Imported> {
   }
 }
 
-function* readText(name: string, text: string): Generator<Imported> {
-  if (isOwnExport(text)) yield* readExport(text, (songText) => readChordPro(name, songText));
-  // UTF-16 without its mark, and UTF-32, decode as letters with zeros between them.
-  else if (/[^\0]\0{1,3}[^\0]\0|^\0/.test(text.slice(0, 200)))
-    yield { failure: failureByName(name) ?? "encoding" };
-  else if (isSongbookProData(text)) yield* readSongbookPro(text);
-  else if (isMarkup(text)) yield songFromMarkup(name, text);
-  else yield* readChordPro(name, text);
+function readText(name: string, text: string): Iterable<Imported> {
+  if (isOwnExport(text)) return readExport(text, (songText) => readChordPro(name, songText));
+  if (NOT_TEXT.test(text.slice(0, 200))) return [{ failure: failureByName(name) ?? "encoding" }];
+  if (isSongbookProData(text)) return readSongbookPro(text);
+  return isMarkup(text) ? [songFromMarkup(name, text)] : readChordPro(name, text);
 }
 
 function* readArchive(zip: Uint8Array, allowance: Allowance, depth: number): Generator<Imported> {

@@ -1,3 +1,4 @@
+import { randomUUID } from "node:crypto";
 import { readdirSync, readFileSync } from "node:fs";
 import fc from "fast-check";
 import * as v from "valibot";
@@ -5,6 +6,7 @@ import { anyText } from "@/lib/chordpro/__tests__/anyText";
 import { BLANK_DETAILS, MAX_BODY_BYTES, songFieldsSchema } from "@/lib/model/song";
 import { MAX_ARCHIVE_BYTES, MAX_ARCHIVE_FILES, MAX_FILE_BYTES } from "../importFailure";
 import { importFile, readAndImport } from "../importFile";
+import { exportSong, writeExport } from "../writeExport";
 import { openLyricsOf, openSongOf, songbookProOf, zipOf } from "./madeFiles";
 
 const itemsIn = (content, name = "a.cho") => [...importFile(name, Buffer.from(content))];
@@ -132,6 +134,44 @@ describe("what cannot be read", () => {
     const read = jest.fn(async () => Buffer.from(start));
     expect(await readAndImport({ name: "large", size, read })).toEqual([{ failure }]);
     expect(read.mock.calls).toEqual([[expect.any(Number)]]);
+  });
+});
+
+describe("the app's own export", () => {
+  function backupOf(bodies) {
+    const time = "2027-01-01T00:00:00.000Z";
+    const songs = bodies.map((body, at) => ({
+      ...BLANK_DETAILS,
+      id: randomUUID(),
+      title: `Song ${at}`,
+      body,
+      createdAt: time,
+      updatedAt: time,
+    }));
+    return Buffer.from(
+      writeExport(
+        "backup",
+        songs.map((song) => exportSong(song, "backup")),
+        [],
+      ),
+    );
+  }
+
+  it("is read at any size", async () => {
+    const body = `# ${"a".repeat(MAX_BODY_BYTES - 10)}\n[G]la`;
+    const file = backupOf(Array(210).fill(body));
+    const read = async (length) => file.subarray(0, length);
+    const items = await readAndImport({ name: "all.cho", size: file.length, read });
+    expect(file.length).toBeGreaterThan(MAX_FILE_BYTES);
+    expect([...items].filter(({ song }) => song?.body === body)).toHaveLength(210);
+  });
+
+  it("gives the songs before a cut that falls inside a character", () => {
+    const file = backupOf(["[G]one", "[C]終電のあとで"]);
+    expect(bring(file.subarray(0, file.indexOf("電") + 1))).toMatchObject([
+      { body: "[G]one" },
+      "incomplete",
+    ]);
   });
 });
 

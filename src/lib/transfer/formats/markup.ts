@@ -9,13 +9,15 @@ const WEB_PAGE =
   /<!doctype html|<(?:html|head|body)[\s>]|^\s*<(?:div|pre|meta|p|h1|table)[\s>]|^\s*https?:\/\/\S+\s*$/i;
 /** A chart may begin with "<b>" or "<Intro>", so an angle bracket alone decides nothing. */
 const XML_START = /^\s*<(?:[?!]|song[\s>]|\w*$)/;
-const XML_END = /<\/(?:lyrics|song)>/;
+const CLOSING_TAG = /<\/(?:lyrics|song)>/;
 const EDGE_LENGTH = 1000;
 
 /** Whether a text is XML, a web page or a link to one, and so no chart as it stands. */
 export function isMarkup(text: string): boolean {
   const start = text.slice(0, EDGE_LENGTH);
-  return XML_START.test(start) || WEB_PAGE.test(start) || XML_END.test(text.slice(-EDGE_LENGTH));
+  return (
+    XML_START.test(start) || WEB_PAGE.test(start) || CLOSING_TAG.test(text.slice(-EDGE_LENGTH))
+  );
 }
 
 /** OpenSong and OpenLyrics both call their root <song>. Only OpenLyrics has <properties>. */
@@ -26,7 +28,7 @@ export function songFromMarkup(fileName: string, text: string): ImportedSong | F
   if (!root) return { failure: "damaged" };
   if (root.name !== "song") return { failure: "unknownFormat" };
   if (elementsAt(root, "lyrics").length === 0) return { failure: "empty" };
-  // Converting would be wasted on it. Most of a song's text may be the spaces that align its chords.
+  // The limit is generous, since most of the text may be spaces that align the chords.
   if (textAt(root, "lyrics").length > 4 * MAX_BODY_BYTES) {
     return {
       failure: "songTooLarge",

@@ -7,7 +7,7 @@ import { failureByEntries, failureByName } from "./unreadable";
 const BATCH_BYTES = 1024 ** 2;
 /** Folders, hidden files, and what macOS, Windows, Word, OpenSong and SongbookPro keep for themselves. */
 const SYSTEM_FILE =
-  /\/$|(?:^|\/)(?:__MACOSX\/|\.[^./]|~\$|(?:thumbs\.db|desktop\.ini|Icon\r|_cache|dataFile\.hash|settings\.hive)$)/i;
+  /\/$|(?:^|\/)(?:__MACOSX\/|\.[_a-z]|~\$|(?:thumbs\.db|desktop\.ini|Icon\r|_cache|dataFile\.hash|settings\.hive)$)/i;
 /** SongbookPro keeps everything in this one file. The others beside it are its settings. */
 export const SONGBOOK_PRO_DATA = "dataFile.txt";
 /** Each broken file costs another pass over its batch, so the rest of a badly broken batch is given up. */
