@@ -122,6 +122,7 @@ export const SongMap = memo(function SongMap(props: SongMapProps): ReactElement 
     >
       <ScrollView
         ref={row}
+        testID="user-text"
         horizontal
         showsHorizontalScrollIndicator={false}
         style={{ marginVertical: overhang }}
