@@ -77,7 +77,6 @@ export function RunningOrder(props: RunningOrderProps): ReactElement {
       windowSize={MOUNTED_SCREENS}
       keyboardShouldPersistTaps="handled"
       style={styles.fill}
-      contentContainerStyle={styles.rows}
       ListHeaderComponent={
         <>
           {header}
@@ -121,7 +120,6 @@ export function RunningOrder(props: RunningOrderProps): ReactElement {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  rows: { paddingBottom: 32 },
   summary: {
     paddingHorizontal: GUTTER,
     flexDirection: "row",
@@ -131,5 +129,10 @@ const styles = StyleSheet.create({
   },
   totals: { flexGrow: 1, flexShrink: 1, flexBasis: 150 },
   setHeading: { paddingHorizontal: GUTTER, paddingTop: 14 },
-  footer: { paddingHorizontal: GUTTER, paddingTop: 14, alignItems: "flex-start" },
+  footer: {
+    paddingHorizontal: GUTTER,
+    paddingTop: 14,
+    paddingBottom: 32,
+    alignItems: "flex-start",
+  },
 });

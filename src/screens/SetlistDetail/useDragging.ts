@@ -18,10 +18,34 @@ const DROP_SETTLES_MS = 250;
 interface Dragging {
   listProps: Pick<
     ReorderableListProps<SetlistItem>,
-    "panGesture" | "keyExtractor" | "onDragEnd" | "onReorder"
+    | "panGesture"
+    | "keyExtractor"
+    | "onDragEnd"
+    | "onReorder"
+    | "onContentSizeChange"
+    | "contentContainerStyle"
   >;
   /** A row lifted after the finger has left would stay lifted, and move with the next scroll. */
   isFingerDown: () => boolean;
+}
+
+/**
+ * The list finds a drop's slot from where each row last reported itself. A browser reports a row only
+ * when its size changes, and not when a heading or a note above it moves it. So whenever rows may
+ * have moved, their width changes by a fraction of a pixel, which a phone rounds away.
+ */
+function useRemeasuring(
+  items: SetlistItem[],
+): Pick<Dragging["listProps"], "onContentSizeChange" | "contentContainerStyle"> {
+  const [seen, setSeen] = useState({ items, height: 0, changes: 0 });
+  if (seen.items !== items) setSeen({ ...seen, items, changes: seen.changes + 1 });
+  return {
+    contentContainerStyle: { paddingRight: (seen.changes % 8) / 64 },
+    onContentSizeChange: (_width, height) =>
+      setSeen((last) =>
+        last.height === height ? last : { ...last, height, changes: last.changes + 1 },
+      ),
+  };
 }
 
 /**
@@ -72,6 +96,7 @@ export function useDragging(setlistId: string, items: SetlistItem[]): Dragging {
 
   return {
     listProps: {
+      ...useRemeasuring(items),
       panGesture,
       keyExtractor: ({ id }) => `${id} ${moves[id] ?? 0}`,
       onDragEnd,
