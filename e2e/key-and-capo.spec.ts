@@ -165,7 +165,7 @@ test("each part has its own chords and header, and only the guitar has a capo", 
   await expect(header(page)).not.toContainText("Capo");
   await expect(page.getByTestId("capo-up")).toBeHidden();
   const sheet = await holdChord(page, "E/G♯");
-  await expect(sheet.getByRole("img", { name: "Notes: E G♯ B. Bass: G♯" })).toBeVisible();
+  await expect(sheet.getByRole("img", { name: "Notes: E, G♯, B. Bass: G♯" })).toBeVisible();
   await closeSheet(sheet);
 
   await play("B♭ instrument");

@@ -13,7 +13,7 @@ export interface KeyWords {
   detail: string | null;
   /** Both of those, for a row or a bar: "A · Capo 2". Empty for a song with neither. */
   brief: string;
-  /** For the stage's header: "Capo 2 – sounds in A", or "B♭ part in B – sounds in A". */
+  /** For the stage's header, which marks a guess itself: "Capo 2 – sounds in A", or a horn's two keys. */
   note: string | null;
   /** For a page that has no other place for the key: the note, or else "Key: A". */
   full: string | null;
@@ -51,13 +51,14 @@ export function keyWords(
     listAlphabet ? keyName(key, notation, listAlphabet) : songInKey.nameOf(key);
   // Where the chords shown are those that sound, the key is spelt as they are: G♭ over G♭, not F♯.
   const sounding = notation.part === "sounding" ? partKey : keyAndCapo.sounding;
-  const key = sounding && nameOf(sounding) + (keyAndCapo.guessed ? "?" : "");
+  const name = sounding && nameOf(sounding);
+  const key = name && keyAndCapo.guessed ? `${name}?` : name;
   const { detail, note } = partWords(songInKey, key, nameOf, t);
   return {
     key,
     detail,
     brief: [key, detail].filter(Boolean).join(" · "),
-    note,
+    note: key === name ? note : partWords(songInKey, name, nameOf, t).note,
     full: note ?? (key && t("setlists.text.key", { key })),
   };
 }

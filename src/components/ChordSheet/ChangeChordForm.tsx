@@ -1,6 +1,6 @@
 import { useMemo, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { Button } from "@/components/ui/Button";
 import { Choices } from "@/components/ui/Choices";
 import { Field } from "@/components/ui/Field";
@@ -72,25 +72,29 @@ export function ChangeChordForm({ song, chord, onDone }: ChangeChordFormProps): 
           pillStyle={styles.pill}
         />
       )}
-      <Button
-        kind="primary"
-        label={t("keys.change.here")}
-        disabled={!canSave}
-        style={styles.pill}
-        onPress={() => void save(false)}
-      />
-      {chord.alike.length > 1 && (
+      <View style={styles.actions}>
         <Button
-          label={t("keys.change.everywhere", { number: chord.alike.length })}
+          kind="primary"
+          label={t("keys.change.here")}
           disabled={!canSave}
-          style={styles.pill}
-          onPress={() => void save(true)}
+          style={styles.action}
+          onPress={() => void save(false)}
         />
-      )}
+        {chord.alike.length > 1 && (
+          <Button
+            label={t("keys.change.everywhere", { number: chord.alike.length })}
+            disabled={!canSave}
+            style={styles.action}
+            onPress={() => void save(true)}
+          />
+        )}
+      </View>
     </>
   );
 }
 
 const styles = StyleSheet.create({
+  actions: { flexDirection: "row", flexWrap: "wrap", gap: 8 },
+  action: { flexGrow: 1, minHeight: STAGE_TOUCH_TARGET },
   pill: { minHeight: STAGE_TOUCH_TARGET, minWidth: STAGE_TOUCH_TARGET },
 });

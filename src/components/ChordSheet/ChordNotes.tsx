@@ -23,7 +23,7 @@ export function ChordNotes({ chordShape, reading, nameOf }: ChordNotesProps): Re
   const voicing = voiceChord(chordShape, reading);
   if (!voicing) return <AppText>{t("diagram.none.keyboard", { name: chordShape.name })}</AppText>;
   const noteName = (note: Note): string => nameOf(keyOf(note, false));
-  const notes = t("diagram.notes", { notes: voicing.notes.map(noteName).join(" ") });
+  const notes = t("diagram.notes", { notes: voicing.notes.map(noteName).join(", ") });
   const bass = t("diagram.bass", { note: noteName(voicing.bass) });
   return (
     <Card style={styles.card}>

@@ -1,6 +1,6 @@
 import { useMemo, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { Button } from "@/components/ui/Button";
 import { Choices } from "@/components/ui/Choices";
 import { Sheet } from "@/components/ui/Sheet";
@@ -57,36 +57,41 @@ export function ChordSheet(props: ChordSheetProps): ReactElement | null {
       {options.length > 1 && (
         <Choices label={t("diagram.chord")} options={options} value={chosen} onChange={setChosen} />
       )}
+      {editable && (
+        <View style={styles.actions}>
+          <Button
+            icon="edit"
+            label={t("keys.change.action")}
+            style={styles.button}
+            onPress={() => {
+              guardNextTap();
+              setChanging(true);
+            }}
+          />
+          {lastChange && canUndo(lastChange, songInKey.song) && (
+            <Button
+              icon="undo"
+              label={t("keys.change.undo", { from: lastChange.from, to: lastChange.to })}
+              style={styles.button}
+              onPress={() => {
+                void undoChordChange();
+                onClose();
+              }}
+            />
+          )}
+        </View>
+      )}
       <HowToPlay
         key={shape.name}
         songInKey={songInKey}
         chordShape={shape}
         capo={songInKey.keyAndCapo.capo}
       />
-      {editable && (
-        <Button
-          icon="edit"
-          label={t("keys.change.action")}
-          style={styles.button}
-          onPress={() => {
-            guardNextTap();
-            setChanging(true);
-          }}
-        />
-      )}
-      {lastChange && canUndo(lastChange, songInKey.song) && (
-        <Button
-          icon="undo"
-          label={t("keys.change.undo", { from: lastChange.from, to: lastChange.to })}
-          style={styles.button}
-          onPress={() => {
-            void undoChordChange();
-            onClose();
-          }}
-        />
-      )}
     </Sheet>
   );
 }
 
-const styles = StyleSheet.create({ button: { minHeight: STAGE_TOUCH_TARGET } });
+const styles = StyleSheet.create({
+  actions: { flexDirection: "row", flexWrap: "wrap", gap: 8 },
+  button: { minHeight: STAGE_TOUCH_TARGET },
+});
