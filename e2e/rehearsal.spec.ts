@@ -27,6 +27,7 @@ async function arrange(page, sections) {
   await button(sheet, "Clear").click();
   for (const name of sections) await button(sheet, `Add ${name}`).click();
   await expect(chips(sheet)).toHaveText(sections);
+  await expect(chips(sheet).last()).toBeInViewport();
   await closeSheet(sheet);
 }
 
@@ -73,8 +74,10 @@ test("chips are added, dragged, removed and reset, and the order outlives a rest
 });
 
 test("an order survives an edit, and says when a section has gone", async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 480 });
   await stageWith(page, SECTIONED_SONG);
-  await arrange(page, ["Bridge", "Chorus", "Verse 1"]);
+  await arrange(page, ["Bridge", "Bridge", "Bridge", "Chorus", "Verse 1"]);
+  await page.setViewportSize({ width: 390, height: 844 });
   await closeStage(page);
   await editSong(page, "Lanterns");
   const edited = SECTIONED_SONG.replace("lanterns", "candles").replace(/Bridge:[^]*/, "");

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from "react";
+import { useRef, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
@@ -34,6 +34,8 @@ function Arranger({ song, inSet }: Omit<SongSheetProps, "onClose">): ReactElemen
   const { sectionName } = useChartWords();
   // Kept here because an empty order, from which a new one is tapped in, is never stored.
   const [order, setOrder] = useState(inSet ? inSet.entry.order : song.order);
+  const orderPane = useRef<ScrollView>(null);
+  const justAdded = useRef(false);
   const parsed = parsedOf(song);
   const inherited = inSet ? song.order : null;
   const arrangement = arrangeSong(parsed, order ?? inherited);
@@ -42,6 +44,7 @@ function Arranger({ song, inSet }: Omit<SongSheetProps, "onClose">): ReactElemen
   const { missing } = arrangement;
 
   async function change(next: string[] | null): Promise<void> {
+    justAdded.current = next?.length === ids.length + 1;
     setOrder(next);
     const stored = { order: next?.length ? next : null };
     if (inSet) await changeEntry(inSet.setlistId, inSet.entry.id, stored);
@@ -72,7 +75,12 @@ function Arranger({ song, inSet }: Omit<SongSheetProps, "onClose">): ReactElemen
   // The sections have a pane of their own, so that they stay under the finger while the order grows.
   return (
     <>
-      <ScrollView style={styles.fill} contentContainerStyle={styles.pane}>
+      <ScrollView
+        ref={orderPane}
+        style={styles.fill}
+        contentContainerStyle={styles.pane}
+        onContentSizeChange={() => justAdded.current && orderPane.current?.scrollToEnd()}
+      >
         <AppText variant="secondary">
           {t(inSet ? "rehearsal.arrange.forEntry" : "rehearsal.arrange.forSong")}
         </AppText>

@@ -18,7 +18,9 @@ function played(song, answer) {
   const settled = { ...song, ...fields };
   expect(findKeyConflict(settled)).toBeNull();
   const inKey = putSongInKey(settled, { transpose: transpose ?? 0, capo: null }, null, NOTATION);
-  const chords = chartOf(inKey).symbols.map(({ text }) => text);
+  const chords = chartOf(inKey)
+    .symbols.filter(({ uses }) => uses > 0)
+    .map(({ text }) => text);
   return `${storedKey(inKey.keyAndCapo.sounding)}: ${chords.join(" ")}`;
 }
 
