@@ -110,7 +110,7 @@ function enterRegion(writing: Writing, region: number, next: ChartLine | undefin
       symbols.push({
         pieces: [],
         unbracketed: false,
-        bare: false,
+
         key,
         spellingKey: null,
         move,

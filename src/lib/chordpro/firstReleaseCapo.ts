@@ -47,9 +47,9 @@ function fretInHeader(line: string): number | null {
 /** A header counted only above the first chord, and a fingering or a string's name passed for one. */
 function firstLineWithChords(body: string): number {
   const first = classifyLines(splitLines(body)).lines.find(({ kind, source }) => {
-    if (kind === "chords" || kind === "instruction") return true;
+    if (kind === "sung" || kind === "chords" || kind === "instruction") return true;
     if ((kind !== "lyric" && kind !== "remark") || NAMES_NO_CHORDS.test(source.text)) return false;
-    const tokens = splitTokens(source.text, true);
+    const tokens = splitTokens(source.text);
     return (
       tokens.some(isSure) || (kind === "remark" && tokens.some(isChord) && !tokens.some(isProse))
     );

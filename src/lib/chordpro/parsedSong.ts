@@ -72,7 +72,7 @@ export interface SongSymbol {
   pieces: (Chord | Remark)[];
   /** It only flags a stretch of the text, which had no brackets, as a possible chord. */
   unbracketed: boolean;
-  bare: boolean;
+
   /** The key that it is written in, or null for the song's opening key. */
   key: Key | null;
   /** The key that its section has plainly moved to, unannounced. It decides spelling, not numbers. */
@@ -86,7 +86,7 @@ export interface SongSymbol {
 export interface ParsedSong {
   fields: TextFields;
   details: TextDetails;
-  readonly lines: ChartLine[];
+
   /** Remarks and tabs above the first section and below the last. They stay there in any order. */
   preamble: ChartLine[];
   postscript: ChartLine[];

@@ -1,5 +1,4 @@
 import { storedKey } from "@/lib/music/key";
-import { arrangeSong } from "./arrangeSong";
 import { placeChords } from "./chords/placeChords";
 import { classifyLines } from "./classify/classifyLines";
 import { readFields } from "./classify/readFields";
@@ -23,8 +22,7 @@ export function readSong(body: string, germanNames: boolean | null): ParsedSong 
   const outline = applyFlow(findSections(placed, stated.flow !== null), stated.flow);
   const named = resolveNames(table, germanNames, Boolean(stated.fields.capo));
   const keys = resolveKeys(table, named, stated);
-  const song = addSpellingKeys({
-    lines: [],
+  return addSpellingKeys({
     ...outline,
     fields: { ...stated.fields, key: keys.named && storedKey(keys.named) },
     details: stated.details,
@@ -38,5 +36,4 @@ export function readSong(body: string, germanNames: boolean | null): ParsedSong 
     writtenChords: stated.keyHeader === "onSong" && !keys.namesSound ? "sounding" : "shapes",
     fingerings: stated.definitions.flatMap((value) => readDefinition(value, named.dialect) ?? []),
   });
-  return Object.defineProperty(song, "lines", { get: () => arrangeSong(song, null).lines });
 }

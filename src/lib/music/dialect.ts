@@ -38,7 +38,7 @@ interface Census {
   solfege: number;
   sureSolfege: number;
   capitals: number;
-  bareLowercase: number;
+  plainLowercase: number;
   minors: number;
   lowercaseMinors: number;
   circles: number;
@@ -83,7 +83,7 @@ function takeCensus(chords: WrittenChord[]): Census {
     solfege: 0,
     sureSolfege: 0,
     capitals: 0,
-    bareLowercase: 0,
+    plainLowercase: 0,
     minors: 0,
     lowercaseMinors: 0,
     circles: 0,
@@ -99,7 +99,7 @@ function takeCensus(chords: WrittenChord[]): Census {
     if (root.family === "solfege" && !lowercase && root.text !== "Do") census.sureSolfege++;
     if (!lowercase) census.capitals++;
     if (quality === "minor") census.minors++;
-    else if (lowercase && quality !== "open") census.bareLowercase++;
+    else if (lowercase && quality !== "open") census.plainLowercase++;
     if (quality === "minor" && lowercase) census.lowercaseMinors++;
     if (suffix[0] === "o") census.circles++;
   }
@@ -123,7 +123,7 @@ export function findDialect(
   const german = letters.naturals === GERMAN.naturals;
   // A chart that writes "lam" does not mean a minor by "do".
   const minorsByCase =
-    census.capitals > 0 && census.lowercaseMinors === 0 && census.bareLowercase > census.minors;
+    census.capitals > 0 && census.lowercaseMinors === 0 && census.plainLowercase > census.minors;
   return {
     bareBIsFlat,
     lowercaseIsMinor: german || minorsByCase,

@@ -35,11 +35,12 @@ const STARTS_AS_WORD = new RegExp(`^[-'’.]?[${LETTER_RANGES}]`);
 const LOOKS_LIKE_CHORD =
   /^(?:[A-H]|Do|Re|Mi|Fa|Sol|La|Si)(?:[#♯♭]|b?(?:maj|sus|add|dim|aug)(?![a-z]{3})|b?[a-z]?\d)|^[J-UW-Z][#b]?(?:m|maj|sus)[2479]$/;
 const CHORD_NUMBERS = /^(?:\D|1[13]|6\/?9|[2479]{1,2}(?!\d)|[56](?!\d))*$/;
-const WORD_SUFFIX = /^(?:m|M|o|mi|min|dur|-)?$/;
+const WORD_SUFFIX = /^(?:m|M|o|mi|min|dur|alt|aum|-)?$/;
 /** No real run of chords is longer, and reading one that is would take too long. */
 const LONGEST_WORD = 300;
-/** "hmm" is not H minor twice over. */
 const HUMMED = /^\W*[a-h]m{2,}\W*$/i;
+
+const ONLY_LETTERS = /^[A-Za-zÀ-ÿ][a-zà-ÿ'’]{2,}[,.!?;]*$/;
 const CYRILLIC_TWIN = /^[АВСЕН](?![\u0400-\u04ff])/;
 
 function lengthAt(pattern: RegExp, text: string, at: number): number {
@@ -122,11 +123,22 @@ export function isRunTogether(pieces: WrittenPiece[]): boolean {
   return pieces.some(({ kind }, index) => kind === "chord" && pieces[index + 1]?.kind === "chord");
 }
 
+/** A word that is no chord and holds none. "hmm" would otherwise be H minor twice over. */
+function isOrdinaryWord(text: string): boolean {
+  return (
+    HUMMED.test(text) ||
+    (ONLY_LETTERS.test(text) &&
+      !matchChord(text, 0) &&
+      !LOOKS_LIKE_CHORD.test(text) &&
+      !readChord(text))
+  );
+}
+
 /** Reads text with no spaces in it. */
 export const readWord = remembering((typed): Word => {
   if (typed.length > LONGEST_WORD)
     return { kind: "prose", pieces: [{ kind: "untransposed", text: typed }], chord: null };
-  if (HUMMED.test(typed))
+  if (isOrdinaryWord(typed))
     return { kind: "prose", pieces: [{ kind: "mark", text: typed }], chord: null };
   const text = toHalfWidth(typed).replace(CYRILLIC_TWIN, (twin) =>
     "ABCEH".charAt("АВСЕН".indexOf(twin)),

@@ -1,7 +1,7 @@
-import { buildChart } from "@/lib/chart/buildChart";
 import { fieldsFromText } from "@/lib/chart/fieldsFromText";
-import { resolveKeyAndCapo } from "@/lib/chart/keyAndCapo";
-import { readSong } from "@/lib/chordpro/readSong";
+import { chartOf, putSongInKey } from "@/lib/chart/songInKey";
+import { parsedOf } from "@/lib/chordpro/parsedOf";
+import { BLANK_DETAILS } from "@/lib/model/song";
 import { storedKey } from "@/lib/music/key";
 
 export const ascii = (text) => text.replaceAll("♯", "#").replaceAll("♭", "b");
@@ -9,13 +9,14 @@ export const ascii = (text) => text.replaceAll("♯", "#").replaceAll("♭", "b"
 /** Opens text as a newly imported song. `song` replaces the fields that the text would give. */
 export function open(body, options = {}) {
   const { transpose = 0, capo = null, entry = null, song: own = {}, ...notation } = options;
-  const parsed = readSong(body, own.germanNames ?? null);
+  const parsed = parsedOf({ body, germanNames: own.germanNames ?? null });
   const writtenChords = own.writtenChords ?? parsed.writtenChords;
   const stated = fieldsFromText(parsed, writtenChords);
-  const song = { key: null, defaultCapo: 0, writtenChords, ...stated, ...own };
-  const keyAndCapo = resolveKeyAndCapo(parsed, song, { transpose, capo }, entry);
+  const song = { ...BLANK_DETAILS, body, writtenChords, ...stated, ...own };
   const defaults = { spelling: "key", names: "written", part: "guitar" };
-  const chart = buildChart(parsed, song, keyAndCapo, { ...defaults, ...notation });
+  const songInKey = putSongInKey(song, { transpose, capo }, entry, { ...defaults, ...notation });
+  const { keyAndCapo } = songInKey;
+  const chart = chartOf(songInKey);
   return { parsed, keyAndCapo, chart, key: keyAndCapo.sounding && storedKey(keyAndCapo.sounding) };
 }
 
@@ -23,7 +24,7 @@ function writeSymbol({ pieces }) {
   return `[${pieces.map(({ role, text }) => (role === "untransposed" ? `!${text}` : text)).join("")}]`;
 }
 
-/** The chart's lines. Any but a sung line starts with its kind, and a untransposed chord with "!". */
+/** The chart's lines. Any but a sung line starts with its kind, and an untransposed chord with "!". */
 export function show(body, options) {
   const { lines, symbols } = open(body, options).chart;
   return lines.map(({ kind, section, segments }) => {

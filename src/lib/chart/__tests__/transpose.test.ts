@@ -167,6 +167,33 @@ describe("key changes", () => {
     expect(chords(`${chorus}{key: A}\n[A]c\n{chorus}`, { names: "nashville" })).toBe("1 5 1 1 5");
   });
 
+  it.each([
+    "Key of D",
+    "Key change to D",
+    "(Modulation nach D)",
+    "Cambio de tono: Re",
+    "Sobe o tom para D",
+    "(Changement de tonalité : D )",
+    "Cambio di tonalità in Re",
+    "転調 Key=D",
+    "Modulasi ke D",
+    "REDEFINE KEY +2",
+  ])("names and numbers the new key after %j", (change) => {
+    const text = `Key: C\n[C]one [F]two [G]three\n${change}\n[D]four [G]five [A]six`;
+    expect(show(text, { transpose: 2 })[1]).toBe("key> [E]");
+    expect(chords(text, { names: "nashville" })).toBe("1 4 5 1 4 5");
+  });
+
+  it("moves a repeated chorus as far as a key change in words says", () => {
+    expect(chords(`${chorus}{c: Key change, up a half step}\nChorus`)).toBe("G D Ab Eb");
+  });
+
+  it("spells a stanza that has moved unannounced in its own key, and numbers it in the song's", () => {
+    const text = `{key: Eb}\n${bracket("Eb Fm Ab Bb")}\n\n${bracket("E F#m E/G# C#m B")}`;
+    expect(chords(text, { transpose: 2 })).toBe("F Gm Bb C F# G#m F#/A# D#m C#");
+    expect(chords(text, { names: "nashville" })).toMatch(/^1 2m 4 5 #1/);
+  });
+
   it("takes a key stated late, or again, as no change", () => {
     expect(show("[G]a [D]b\n{key: G}\n[C]c\n{key: G}\n[G]d")).toEqual([
       "[G]a [D]b",

@@ -24,6 +24,34 @@ describe("chords with no brackets", () => {
     ["{c: Intro [G] [Em]}", ["label> Intro", "comment> [A] [F#m]"]],
     ["{c: Intro: G D Em (2x)}", ["label> Intro", "comment> [A] [E] [F#m] (2x)"]],
     ["{start_of_bridge: Solo (G C D)}", ["label> Solo [(A] [D] [E)]"]],
+    [
+      "D (hold)\nAll the way\nN.C.   Am\nDown to the bay",
+      ["[E]Al[(hold)]l the way", "[N.C.]Down to [Bm]the bay"],
+    ],
+    ["G        D     let ring\nSlow the tram", ["[A]Slow the [E]tram[let ring]"]],
+    ["E       B\nMorning on it [x2]", ["[F#]Morning [C#]on it [x2]"]],
+    ["[G]      [D]\nSlow the tram", ["[A]Slow the [E]tram"]],
+    ["G    C   [D]\nSlow the tram", ["[A]Slow [D]the [E]tram"]],
+    [
+      "G   D\n\none two\n\nC\n\nthree\n\nF\n\nfour",
+      ["[A]one [E]two", "gap>", "[D]three", "gap>", "[G]four"],
+    ],
+    ["DO FA\nVa piano", ["[RE]Va [SOL]piano"]],
+    ["(G) Slow be-(C)-fore\nA (Em)tram", ["[A]Slow be-[D]-fore", "A [F#m]tram"]],
+    ["Lento va      G  D\nel tren    Em", ["Lento va [A] [E]", "el tren [F#m]"]],
+    [
+      "Lento va    Do  Sol\nel tren    Lam\na mi     Fa",
+      ["Lento va [Re] [La]", "el tren [Sim]", "a mi [Sol]"],
+    ],
+    ["夜の電車　　C G", ["夜の電車 [D] [A]"]],
+    [
+      "G Slow the D7 tram\nand Em home to G town",
+      ["[A]Slow the [E7]tram", "and [F#m]home to [A]town"],
+    ],
+    ["Int. C G Am", ["label> Int.", "[D] [A] [Bm]"]],
+    ["[tab][ch]G[/ch]    [ch]D[/ch]\nSlow the tram[/tab]", ["[A]Slow [E]the tram"]],
+    ["[Em]Rain\nEm\n[Em]falls", ["[F#m]Rain", "[F#m]", "[F#m]falls"]],
+    ["my[Am] heart\n[G] waits[C], and [D]more", ["my [Bm]heart", "[A] waits[D], and [E]more"]],
     ["{c: Key change to A}", ["comment> Key change to [B]"]],
     ["{sog}\nA | C~D . | % |\n|s d+ dn |", ["bars> A | [D~E] . | % |", "bars> |s d+ dn |"]],
   ])("move in %j", (text, expected) => {
@@ -48,6 +76,39 @@ describe("chords with no brackets", () => {
     },
   );
 
+  it.each([
+    "AM, FM",
+    "A B C, the school is out",
+    "I got an A+ in rain",
+    "A hmm, hmm.",
+    "La la la",
+    "Halt es fest.",
+  ])("are not found in the words %j under a row of chords", (lyric) => {
+    expect(chords(`E    B\n${lyric}`, { transpose: 2 })).toBe("F# C#");
+  });
+
+  it.each([
+    "h = hammer on",
+    "e|--0h2--|\n    H   H",
+    "E|-5-8-",
+    "e||o--0--o||\nB||o--1--o||",
+    "E A D G B e",
+    "Half step down: Eb Ab Db Gb Bb Eb",
+    "Tuning:\nD A D G A D",
+    "Stimmung: E A D G H E",
+    "Accordatura: MI LA RE SOL SI MI",
+    "Strum: D D D D",
+    "D D U U D U",
+    "Batida: B B C C B C",
+    "G 320003",
+    "Em: 0-2-2-0-0-0",
+    "G       C\n320003  x32010",
+    "A. Writer | B. Singer",
+    "Halt es, ewig fest.",
+  ])("are not found in the note %j", (note) => {
+    expect(chords(`${note}\n\nE    B\nSlow the tram`, { transpose: 2 })).toBe("F# C#");
+  });
+
   it("never takes the first letter of a sung word for a chord", () => {
     expect(chords("||: H[B]allowed [E]A-men :||", { names: "letters" })).toBe("B E");
   });
@@ -59,6 +120,8 @@ describe("what cannot be moved", () => {
     ["[C]Paper [G boats", "[D]Paper [![G] boats"],
     ["[B}Glory [Em]be", "[![B}]Glory [F#m]be"],
     ["[C]home (then D/F# twice)", "[D]home (then [!D/F#] twice)"],
+    ["[C]home again – Bb/D", "[D]home again – [!Bb/D]"],
+    ["End on Em", "comment> End on [!Em]"],
     ["{c: Solo over D}", "comment> Solo over [!D]"],
   ])("is flagged in %j", (text, expected) => {
     expect(upTwo(text)).toEqual([expected]);

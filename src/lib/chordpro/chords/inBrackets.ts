@@ -10,9 +10,6 @@ import {
 import { remembering } from "@/lib/music/remember";
 import { isSectionName } from "../classify/sectionNames";
 
-/** A pair of brackets, or the doubled pair of "[[C]]". */
-export const BRACKET = /\[\[[^[\]]{1,40}\]\]?|\[[^[\]]*\]/g;
-
 const CHORD_START = String.raw`[A-H][#b]?(?:maj|sus|add|dim|m|\d|/[A-H][#b]?){0,6}`;
 /** A chord that has lost one of its brackets: "[G boats", "[B}Glory", "[Am7like", "G]boats". */
 export const HALF_BRACKETED = new RegExp(
@@ -72,7 +69,7 @@ function piecesOf(text: string): WrittenPiece[] {
 }
 
 /** The text inside "[ G ]", "[[G]]" or "(G)". */
-export function insideOf(typed: string): string {
+function insideOf(typed: string): string {
   const depth = typed.startsWith("[[") ? 2 : 1;
   return typed.slice(depth, typed.endsWith("]]") ? -2 : -1).trim();
 }

@@ -1,12 +1,12 @@
 import { LETTER } from "@/lib/music/characters";
-import type { ChordStyles } from "../classify/chordStyles";
-import type { ClassifiedLine, LabelLine, TextLine } from "../classify/classifiedLine";
+import { isSpacedForWords, type ChordStyles } from "../classify/chordStyles";
+import type { ClassifiedLine, LabelLine, SungLine, TextLine } from "../classify/classifiedLine";
 import type { ClassifiedText } from "../classify/classifyLines";
 import { isSectionName } from "../classify/sectionNames";
 import {
+  isProse,
   isBar,
   isBracketedChord,
-  isSpreadOut,
   isUnbracketedChord,
   splitTokens,
   type Token,
@@ -21,12 +21,12 @@ import {
 } from "../lines";
 import { indentOf, sliceLine, type SourceLine } from "../text/sourceLine";
 import { findSyllables, joinRemarks, judgeRow } from "./aboveWords";
-import { BRACKET } from "./inBrackets";
 import { closeUpEnding, moveOntoWords, placeOf, splitAtCuts, type Cut } from "./segments";
 import {
   applyKeyStatement,
   emptyTable,
   symbolFor,
+  type DrawnAs,
   type DrawnToken,
   type SymbolTable,
 } from "./symbolTable";
@@ -68,19 +68,25 @@ function drawAmongWords(line: TextLine, styles: ChordStyles, underRow: boolean):
   return drawn;
 }
 
-function cutsOf(
+function cutOf(
   line: SourceLine,
-  drawn: DrawnToken[],
+  token: Token,
+  drawnAs: DrawnAs,
   table: SymbolTable,
   sure: boolean,
-  aboveWords = false,
-): Cut[] {
-  return drawn.map((each) => {
-    const { token } = each;
-    const empty = token.bracketed && token.pieces.length === 0;
-    const symbol = empty ? NO_SYMBOL : symbolFor(table, each, sure || token.bracketed);
-    return { start: token.start, end: token.end, symbol, source: placeOf(line, token, aboveWords) };
-  });
+): Cut {
+  const empty = token.bracketed && token.pieces.length === 0;
+  const symbol = empty ? NO_SYMBOL : symbolFor(table, token, drawnAs, sure || token.bracketed);
+  return { start: token.start, end: token.end, symbol, source: placeOf(line, token) };
+}
+
+function cutsOf(line: SourceLine, drawn: DrawnToken[], table: SymbolTable, sure: boolean): Cut[] {
+  return drawn.map(({ token, drawnAs }) => cutOf(line, token, drawnAs, table, sure));
+}
+
+function placeSung({ source, brackets }: SungLine, { table, styles }: Context): Segment[] {
+  const cuts = brackets.map((token) => cutOf(source, token, "chords", table, true));
+  return moveOntoWords(splitAtCuts(source, cuts), styles.spacedBrackets);
 }
 
 function isBarLine(segments: Segment[]): boolean {
@@ -88,24 +94,38 @@ function isBarLine(segments: Segment[]): boolean {
   return text.includes("|") && !LETTER.test(text.replace(/x ?\d|\dx/gi, ""));
 }
 
+/** In "Bass plays F# here", the chord is part of a sentence, and stays in its line. */
+function isSentence(
+  { source, tokens }: TextLine,
+  drawn: DrawnToken[],
+  styles: ChordStyles,
+): boolean {
+  const first = drawn[0]?.token;
+  if (!first || styles.betweenWords || first === tokens[0] || tokens.some(isBracketedChord))
+    return false;
+  const last = tokens.at(-1) as Token;
+  const closes =
+    drawn[0]?.drawnAs === "chords" && !isProse(last) && (styles.afterWords || drawn.length > 1);
+  return !first.bracketed && source.text[first.start - 2] !== " " && !closes;
+}
+
 function placeLyric(line: TextLine, { table, styles }: Context): [LineKind, Segment[]] {
+  const { kind, setting, source } = line;
   const drawn = drawAmongWords(line, styles, false);
-  const segments = splitAtCuts(line.source, cutsOf(line.source, drawn, table, styles.afterWords));
-  if (line.setting === "comment") return ["comment", segments];
+  const segments = splitAtCuts(source, cutsOf(source, drawn, table, styles.afterWords));
+  if (setting === "comment") return ["comment", segments];
   if (
-    line.kind === "instruction" ||
-    line.setting === "grid" ||
-    (line.source.text.includes("|") && isBarLine(segments))
+    kind === "instruction" ||
+    setting === "grid" ||
+    (source.text.includes("|") && isBarLine(segments))
   )
     return ["bars", segments];
-  const lifted = drawn.some(({ token, drawnAs }) => !token.bracketed && drawnAs === "chords");
-  const flagged = drawn.some(({ drawnAs }) => drawnAs === "flag");
-  const spaces =
-    lifted ||
-    styles.spacedBrackets ||
-    (drawn[0] !== undefined && line.source.text[drawn[0].token.start] === "(");
-  if (flagged) return ["sung", segments];
-  return ["sung", moveOntoWords(lifted ? closeUpEnding(segments) : segments, spaces)];
+  const unbracketed = drawn.filter(({ token }) => !token.bracketed);
+  if (unbracketed.length > 0 && isSentence(line, drawn, styles)) return ["comment", segments];
+  if (unbracketed.some(({ drawnAs }) => drawnAs === "flag")) return ["sung", segments];
+  if (unbracketed.length > 0) return ["sung", moveOntoWords(closeUpEnding(segments), true)];
+  const inParentheses = source.text[drawn[0]?.token.start ?? -1] === "(";
+  return ["sung", moveOntoWords(segments, inParentheses || styles.spacedBrackets)];
 }
 
 /** A row with no words under it is drawn as chords, and one with bar lines or a remark as a line of text. */
@@ -123,14 +143,11 @@ function placeRow(line: TextLine, { table, styles }: Context): [LineKind, Segmen
   ];
 }
 
-/** "[G] [C] [D]" is an intro. Brackets that are spaced to meet syllables stand above the next line. */
-function canStandAboveWords({ kind, setting, tokens }: TextLine, styles: ChordStyles): boolean {
-  if (kind !== "chords" || setting !== "line" || tokens.some(isBar)) return false;
+function canStandAboveWords({ setting, tokens }: TextLine, styles: ChordStyles): boolean {
+  if (setting !== "line") return false;
+  if (tokens.some(isBar)) return styles.barRows;
   if (tokens.some(isUnbracketedChord)) return true;
-  return (
-    styles.bracketRows &&
-    (tokens.length === 1 || isSpreadOut(tokens, 3) || (tokens[0] as Token).start > 2)
-  );
+  return styles.bracketRows && (tokens.length === 1 || isSpacedForWords(tokens));
 }
 
 /** Words can take a row's chords if they have none of their own, or only after the last word. */
@@ -138,7 +155,9 @@ function takesRow(line: ClassifiedLine | undefined): line is TextLine {
   if (line?.kind !== "lyric" || line.setting !== "line") return false;
   const { text } = line.source;
   const first = line.tokens.find(isBracketedChord)?.start ?? text.length;
-  return LETTER.test(text.slice(0, first)) && !LETTER.test(text.slice(first).replace(BRACKET, ""));
+  return (
+    LETTER.test(text.slice(0, first)) && !LETTER.test(text.slice(first).replace(/\[[^[\]]*\]/g, ""))
+  );
 }
 
 function placeAboveWords(row: TextLine, lyric: TextLine, { table, styles }: Context): Segment[] {
@@ -153,9 +172,9 @@ function placeAboveWords(row: TextLine, lyric: TextLine, { table, styles }: Cont
     indentOf(text),
     own[ending]?.token.start ?? text.length,
   );
-  const cuts = cutsOf(row.source, above, table, true, true).map((cut, index) => {
+  const cuts = cutsOf(row.source, above, table, true).map((cut, index) => {
     const at = syllables[index] as number;
-    return { ...cut, start: at, end: at };
+    return { start: at, end: at, symbol: cut.symbol, source: { ...cut.source, aboveWords: true } };
   });
   const all = [...cuts, ...cutsOf(lyric.source, own, table, false)].sort(
     (one, other) => one.start - other.start,
@@ -166,11 +185,11 @@ function placeAboveWords(row: TextLine, lyric: TextLine, { table, styles }: Cont
 
 /** "Solo (G C D)" holds chords, and "B" and "Verse B" do not. */
 function placeLabel({ source, italic }: LabelLine, context: Context): Segment[] {
+  if (source.text === "") return [];
   const name = source.text.endsWith(":")
     ? sliceLine(source, 0, source.text.slice(0, -1).trimEnd().length)
     : source;
-  const tokens =
-    name.text.includes(" ") && !isSectionName(name.text) ? splitTokens(name.text, true) : [];
+  const tokens = name.text.includes(" ") && !isSectionName(name.text) ? splitTokens(name.text) : [];
   const [, segments] = placeLyric(
     { kind: "lyric", source: name, setting: "comment", tokens },
     context,
@@ -196,51 +215,69 @@ function pairRows({ lines, styles }: ClassifiedText): Map<number, number> {
   return pairs;
 }
 
+/** Staff lines that follow each other are one line of the chart, with no blank line at either end. */
+function placeTab(lines: ClassifiedLine[], first: number): Segment[] {
+  let end = first;
+  while (lines[end]?.kind === "tab") end++;
+  const staves = lines.slice(first, end).map(({ source }) => source.text);
+  const written = staves.map(Boolean);
+  return staves
+    .slice(Math.max(0, written.indexOf(true)), written.lastIndexOf(true) + 1)
+    .map(textSegment);
+}
+
 /** Puts each chord on its syllable, and numbers the distinct chords. */
 export function placeChords(text: ClassifiedText): { placed: PlacedLine[]; table: SymbolTable } {
+  const { lines, styles } = text;
   const table = emptyTable();
-  const context = { table, styles: text.styles };
+  const context = { table, styles };
   const pairs = pairRows(text);
   const placed: PlacedLine[] = [];
-  let usedUpTo = -1;
-  text.lines.forEach((line, index) => {
-    if (index <= usedUpTo) return;
-    const add = (kind: LineKind, segments: Segment[], mark: PlacedLine["mark"] = null): void => {
-      const chartLine = {
-        kind,
-        segments,
-        inChorus: false,
-        section: null,
-        sourceLine: line.source.number,
-      };
-      placed.push({ line: chartLine, region: table.regions.length - 1, mark });
-      // A section that is only recalled, or has no chords, still parts two key changes.
-      if (table.regions.length > 1 && (kind === "sung" || mark !== null) && mark !== "end")
-        table.regionHasBegun = true;
-    };
-    usedUpTo = pairs.get(index) ?? index;
+  function add(
+    { source }: ClassifiedLine,
+    kind: LineKind,
+    segments: Segment[],
+    mark: PlacedLine["mark"],
+  ): void {
+    const region = table.regions.length - 1;
+    placed.push({
+      line: { kind, segments, inChorus: false, section: null, sourceLine: source.number },
+      region,
+      mark,
+    });
+    // A section that is only recalled, or has no chords, still parts two key changes.
+    if (region > 0 && (kind === "sung" || kind === "label")) table.regionHasBegun = true;
+  }
+
+  for (let index = 0; index < lines.length; index++) {
+    const line = lines[index] as ClassifiedLine;
     switch (line.kind) {
-      case "header":
-        return line.statements.forEach((statement) => applyKeyStatement(table, statement));
-      case "label":
-        return add("label", placeLabel(line, context), line);
+      case "sung":
+        add(line, "sung", placeSung(line, context), null);
+        break;
       case "blank":
       case "end":
-        return add("gap", [], line.kind === "end" ? "end" : null);
+        add(line, "gap", [], line.kind === "end" ? "end" : null);
+        break;
+      case "header":
+        line.statements.forEach((statement) => applyKeyStatement(table, statement));
+        break;
+      case "label":
+        add(line, "label", placeLabel(line, context), line);
+        break;
       case "rule":
-        return add("rule", []);
-      case "tab": {
-        const last = placed.at(-1)?.line;
-        const staff = textSegment(line.source.text);
-        if (last?.kind === "tab") return void last.segments.push(staff);
-        return staff.text === "" ? undefined : add("tab", [staff]);
+        add(line, "rule", [], null);
+        break;
+      case "tab":
+        if (lines[index - 1]?.kind !== "tab") add(line, "tab", placeTab(lines, index), null);
+        break;
+      default: {
+        const words = pairs.get(index);
+        if (words === undefined) add(line, ...placeText(line, context), null);
+        else add(line, "sung", placeAboveWords(line, lines[words] as TextLine, context), null);
+        index = words ?? index;
       }
-      default:
-        if (usedUpTo === index) return add(...placeText(line, context));
-        return add("sung", placeAboveWords(line, text.lines[usedUpTo] as TextLine, context));
     }
-  });
-  for (const { line } of placed)
-    while (line.kind === "tab" && line.segments.at(-1)?.text === "") line.segments.pop();
+  }
   return { placed, table };
 }

@@ -11,44 +11,42 @@ export interface Cut {
   source: SourcePlace;
 }
 
-export function placeOf(
-  line: SourceLine,
-  { text, start, end, bracketed }: Token,
-  aboveWords: boolean,
-): SourcePlace {
-  let [from, to] = [0, text.length - 1];
-  while (bracketed && (text[from] === "[" || text[from] === " ")) from++;
-  while (bracketed && to > from && (text[to] === "]" || text[to] === " ")) to--;
+export function placeOf(line: SourceLine, { text, start, bracketed }: Token): SourcePlace {
+  let first = 0;
+  let last = text.length - 1;
+  if (bracketed) {
+    do first++;
+    while (text[first] === "[" || text[first] === " ");
+    do last--;
+    while (last > first && (text[last] === "]" || text[last] === " "));
+  }
   return {
-    start: offsetAt(line, start + from),
-    end: offsetAt(line, end - text.length + to) + 1,
-    aboveWords,
+    start: offsetAt(line, start + first),
+    end: offsetAt(line, start + last) + 1,
+    aboveWords: false,
   };
 }
 
 /** Adds the text from `start` to `end` to the cut before it, and splits it where its style changes. */
 function addText(
   segments: Segment[],
-  { text, styles }: SourceLine,
+  line: SourceLine,
   start: number,
   end: number,
   cut: Cut | null,
 ): void {
+  const { styles } = line;
   let from = start;
-  let to = styles ? Math.min(start + 1, end) : end;
-  const skipSameStyle = (): void => {
-    while (to < end && styles?.[to] === styles?.[from]) to++;
-  };
-  if (styles) skipSameStyle();
-  const style = styles?.[from] ?? 0;
-  if (cut && cut.symbol !== NO_SYMBOL)
-    segments.push({ symbol: cut.symbol, text: text.slice(from, to), style, source: cut.source });
-  else if (to > from) segments.push({ symbol: NO_SYMBOL, text: text.slice(from, to), style });
-  while (to < end) {
-    from = to++;
-    skipSameStyle();
-    segments.push({ symbol: NO_SYMBOL, text: text.slice(from, to), style: styles?.[from] ?? 0 });
-  }
+  do {
+    const style = styles?.[from] ?? 0;
+    let to = styles ? from : end;
+    while (to < end && (styles?.[to] ?? 0) === style) to++;
+    const text = line.text.slice(from, to);
+    if (cut && from === start && cut.symbol !== NO_SYMBOL)
+      segments.push({ symbol: cut.symbol, text, style, source: cut.source });
+    else if (text !== "") segments.push({ symbol: NO_SYMBOL, text, style });
+    from = to;
+  } while (from < end);
 }
 
 /** Splits a line, without its indent, at its cuts. These are in order and do not overlap. */
@@ -56,9 +54,10 @@ export function splitAtCuts(line: SourceLine, cuts: Cut[]): Segment[] {
   const segments: Segment[] = [];
   let start = indentOf(line.text);
   let open: Cut | null = null;
-  for (const cut of cuts) {
-    addText(segments, line, start, Math.max(start, cut.start), open);
-    start = Math.max(start, cut.end);
+  for (let index = 0; index < cuts.length; index++) {
+    const cut = cuts[index] as Cut;
+    addText(segments, line, start, cut.start > start ? cut.start : start, open);
+    if (cut.end > start) start = cut.end;
     open = cut;
   }
   addText(segments, line, start, line.text.length, open);

@@ -4,10 +4,12 @@ import type { Statement } from "../classify/classifiedLine";
 import { readKeyValue } from "../classify/fieldValues";
 import type { Token } from "../classify/tokens";
 
-/** A token that is drawn apart from the words: as its own chords, as a plain mark, or as a flag. */
+/** How a token is drawn apart from the words: as its own chords, as a plain mark, or as a flag. */
+export type DrawnAs = "chords" | "mark" | "flag";
+
 export interface DrawnToken {
   token: Token;
-  drawnAs: "chords" | "mark" | "flag";
+  drawnAs: DrawnAs;
 }
 
 /** A distinct bracket or chord of one key region, before the naming system is known. */
@@ -57,7 +59,8 @@ export function emptyTable(): SymbolTable {
 
 export function symbolFor(
   table: SymbolTable,
-  { token, drawnAs }: DrawnToken,
+  token: Token,
+  drawnAs: DrawnAs,
   sure: boolean,
 ): number {
   const { text } = token;

@@ -14,14 +14,14 @@ import {
   isUnbracketedChord,
   type Token,
 } from "../classify/tokens";
-import type { DrawnToken } from "./symbolTable";
+import type { DrawnAs } from "./symbolTable";
 
 /** The letters in such a sentence are keys, strings or parts of the song. */
 const NOT_ABOUT_CHORDS =
   /\b(?:keys?|tom|tono|tonart|tonalit|tonalidad|capo|tuning|tuned?|drop|strings?|harmonica|harp|form|order|structure|ablauf|meta)(?:\b|[éà])|キー/i;
 /** Such a sentence tells the player what to do, so a letter in it may well be a chord. */
 const ABOUT_PLAYING =
-  /\b(?:chords?|repeat|finish|play(?:ing|ed|s)?|ends?|ending|hold|solo|riff|bass|strum|instead|acordes?|tocar?|termina|akkord|spiele?n?|accord[oi]?|jouer?|tieni|kunci)\b|コード/i;
+  /\b(?:chords?|repeat|go to|finish|play(?:ing|ed|s)?|ends?|ending|hold|solo|riff|bass|strum|instead|acordes?|tocar?|termina|akkord|spiele?n?|accord[oi]?|jouer?|tieni|kunci)\b|コード/i;
 const NAMES_A_PART = /^\(?(?:part[ei]?e?s?|teil|section|verse|chorus|plan|vitamine?|side|class)$/i;
 /** These can be a vitamin, a mark or a road as well: "B12", "A+", "A/C", "Bb". */
 const SURE_ONLY_AMONG_CHORDS = /^[A-H](?:\d+|\+|-|\/[A-H]|b|m)$/;
@@ -39,7 +39,7 @@ export interface MixedLine {
   styles: ChordStyles;
 }
 
-type Verdicts = Map<Token, DrawnToken["drawnAs"]>;
+type Verdicts = Map<Token, DrawnAs>;
 
 /** Neighbouring chords and signs, with the tokens on either side. */
 interface Run {
@@ -52,20 +52,22 @@ function isKnown({ chord }: Token, { known }: ChordStyles): boolean {
   return chord !== null && known.has(chord.text);
 }
 
+/** In "a mi    Fa" and "de La    G", the syllables before the wide gap are still sung. */
+function continuesWords(tokens: Token[], index: number): boolean {
+  const [before, token] = [tokens[index - 1], tokens[index] as Token];
+  if (token.kind !== "doubtful") return false;
+  return before
+    ? gapBetween(before, token) === 1 && !before.text.endsWith(":")
+    : token.chord?.root?.casing === "lower";
+}
+
 function findRuns(tokens: Token[]): Run[] {
   const runs: Run[] = [];
   let start = 0;
   for (let end = 0; end <= tokens.length; end++) {
     const after = tokens[end];
     if (after && !isProse(after) && !after.bracketed) continue;
-    // In "mi amor    G  D" and "de la    G", the wide gap parts the sung words from the chords.
-    while (
-      start < end - 1 &&
-      (tokens[start] as Token).kind === "doubtful" &&
-      gapBetween(tokens[start - 1], tokens[start]) === 1 &&
-      !tokens[start - 1]?.text.endsWith(":")
-    )
-      start++;
+    while (start < end - 1 && continuesWords(tokens, start)) start++;
     if (end > start)
       runs.push({ tokens: tokens.slice(start, end), before: tokens[start - 1], after });
     start = end + 1;
@@ -94,7 +96,7 @@ function chordsOf({ tokens, before, after }: Run, { styles }: MixedLine): Token[
     const capitals = token.chord?.root?.casing !== "lower";
     return (
       !(followsProse && index === 0) &&
-      (styles.rows.has(style) ||
+      (styles.names.has(style) ||
         vouched.includes(style) ||
         (capitals && (!before || before.text.endsWith(":") || gapBetween(before, tokens[0]) > 2)))
     );
@@ -134,7 +136,7 @@ function isRunOfChords(run: Run, chords: Token[], line: MixedLine): boolean {
       several ||
       sure ||
       (lettered && (!wordlike || !after || after.text.startsWith("("))) ||
-      (!after && styles.rows.has(noteStyleOf(first)))
+      (!after && styles.names.has(noteStyleOf(first)))
     );
   if (gap > 1 && (sure || (lettered && (several || styles.afterWords)))) return true;
   if (NOT_ABOUT_CHORDS.test(line.text) && !styles.afterWords) return false;
@@ -150,7 +152,7 @@ function judgeInSentence(
   line: MixedLine,
   instruction: boolean,
   amongChords: boolean,
-): DrawnToken["drawnAs"] | null {
+): DrawnAs | null {
   const { tokens, styles, underRow } = line;
   const token = tokens[index] as Token;
   const [before, after] = [tokens[index - 1], tokens[index + 1]];
@@ -174,6 +176,8 @@ function judgeInSentence(
   if (styles.betweenWords && line.setting === "line")
     return article && index === 0 ? "flag" : "chords";
   if (article && (index === 0 || !amongChords || /^[A-Z]/.test(after.text))) return null;
+  const besideChord = before?.kind === "plain" || after?.kind === "plain";
+  if (besideChord && !/^[AE]\W*$/.test(token.text)) return "flag";
   if (amongChords) return known || instruction ? "chords" : "flag";
   const besideBrackets = tokens.length < 80 && tokens.some(isBracketedChord);
   return (instruction && (index > 0 || known)) || (known && besideBrackets && !isAlsoAWord(token))
@@ -202,13 +206,13 @@ function judgeSentences(line: MixedLine, verdicts: Verdicts): void {
 /** Which of a line's tokens are chords, and which are in doubt. All the others are words. */
 export function findUnbracketedChords(line: MixedLine): Verdicts {
   const verdicts: Verdicts = new Map();
-  const change = line.underRow ? null : findKeyChange(line.text);
+  const aside = line.setting !== "line" || line.text.endsWith(")");
+  const change = aside && !line.underRow ? findKeyChange(line.text, true) : null;
   const newKey = change?.name
     ? line.tokens.find(({ start, end }) => start <= change.nameStart && change.nameStart < end)
     : undefined;
   // The new key's name moves with the chords, as in "Chorus (key of A)".
-  if (newKey?.chord && (line.setting !== "line" || line.text.endsWith(")")))
-    return verdicts.set(newKey, "chords");
+  if (newKey?.chord) return verdicts.set(newKey, "chords");
   const head = { ...line, text: line.text.slice(0, 200) };
   for (const run of findRuns(line.tokens)) {
     const chords = chordsOf(run, head);

@@ -1,8 +1,8 @@
 import { isRunTogether } from "@/lib/music/readWord";
 import type { ClassifiedLine, TextLine } from "./classifiedLine";
 import {
+  isBracketedChord,
   isUnbracketedChord,
-  isPlainChordPro,
   findAsides,
   gapBetween,
   hasSeveralRoots,
@@ -86,6 +86,28 @@ function readsAsLyric(tokens: Token[], chords: Token[]): boolean {
   );
 }
 
+function isLowercaseWord(token: Token | undefined): boolean {
+  return token?.kind === "doubtful" && token.chord?.root?.casing === "lower";
+}
+
+/** The words of "la [G]", "[Bm]Bm [G]G" and "a mi    Fa" are sung, though each could be a chord. */
+function hasSungWords(tokens: Token[]): boolean {
+  if (tokens.some(isBracketedChord)) {
+    return tokens.some((token, index) => {
+      const before = tokens[index - 1];
+      return (
+        isUnbracketedChord(token) &&
+        (token.kind === "doubtful" || (before?.bracketed && gapBetween(before, token) === 0))
+      );
+    });
+  }
+  const opensWithWords =
+    isLowercaseWord(tokens[0]) &&
+    isLowercaseWord(tokens[1]) &&
+    gapBetween(tokens[0], tokens[1]) === 1;
+  return opensWithWords && isSpreadOut(tokens, 3) && !isLowercaseWord(tokens.at(-1));
+}
+
 function likenessOf({ tokens, setting }: TextLine, chords: Token[]): RowLikeness | null {
   if (setting === "grid" || chords.some(isSure)) return "sure";
   const several = hasSeveralRoots(chords);
@@ -103,22 +125,12 @@ function likenessOf({ tokens, setting }: TextLine, chords: Token[]): RowLikeness
 export function asRowCandidate(line: ClassifiedLine): RowCandidate | null {
   if (line.kind !== "lyric") return null;
   const { tokens, setting, source } = line;
-  if (isPlainChordPro(tokens) || !tokens.some(isChord)) return null;
+  if (!tokens.some(isChord)) return null;
   const asides = source.text.includes("(") || source.text.includes("（") ? findAsides(tokens) : [];
   const outside = tokens.filter((_, index) => !asides[index]);
   const chords = outside.filter(isChord);
   if (setting !== "grid" && (chords.length === 0 || !areRemarks(outside, chords))) return null;
-  // In "[Bm]Bm [G]G", each chord has a syllable under it.
-  if (
-    setting === "line" &&
-    outside.some(
-      (token, index) =>
-        isUnbracketedChord(token) &&
-        outside[index - 1]?.bracketed &&
-        gapBetween(outside[index - 1], token) === 0,
-    )
-  )
-    return null;
+  if (setting === "line" && hasSungWords(outside)) return null;
   const likeness = likenessOf(line, chords);
   return likeness && { likeness, chords };
 }

@@ -1,7 +1,8 @@
 import type { RowCandidate } from "./chordRows";
-import type { ClassifiedLine, TextLine } from "./classifiedLine";
+import type { ClassifiedLine } from "./classifiedLine";
 import {
-  isPlainChordPro,
+  isBar,
+  isBracketedChord,
   gapBetween,
   hasSeveralRoots,
   isAlsoAWord,
@@ -13,10 +14,12 @@ import {
 
 export type NoteStyle = "letters" | "lowercase" | "solfege";
 
+type Rows = (RowCandidate | null)[];
+
 /** How one chart writes its chords. A doubtful word or line is read by what the clear ones show. */
 export interface ChordStyles {
-  /** The kinds of note name in its rows of chords. */
-  rows: Set<NoteStyle>;
+  /** The kinds of note name that it writes without brackets. */
+  names: Set<NoteStyle>;
   /** The chords that it surely plays, as typed. */
   known: Set<string>;
   /** "Slow the tram     G  D" */
@@ -25,8 +28,9 @@ export interface ChordStyles {
   betweenWords: boolean;
   /** "[G] Slow the [D] tram" */
   spacedBrackets: boolean;
-  /** Rows of brackets stand above plain words. */
+  /** Rows of brackets, and rows with bar lines, stand above plain words. */
   bracketRows: boolean;
+  barRows: boolean;
   /** A blank line parts each row of chords from its words. */
   doubleSpaced: boolean;
 }
@@ -39,14 +43,16 @@ export function noteStyleOf({ chord }: Token): NoteStyle {
   return chord?.root?.casing === "lower" ? "lowercase" : "letters";
 }
 
-/** Sung words alone, on a line of their own. */
-export function isPlainLyric(line: ClassifiedLine | undefined): line is TextLine {
-  return (
-    line?.kind === "lyric" &&
-    line.setting === "line" &&
-    line.tokens.some(isProse) &&
-    !isPlainChordPro(line.tokens)
-  );
+/** Whether a line holds sung words, with no chords in brackets. */
+export function hasWordsAt(lines: ClassifiedLine[], rows: Rows, index: number): boolean {
+  const line = lines[index];
+  if (rows[index] || line?.kind !== "lyric" || line.setting !== "line") return false;
+  return line.tokens.some(isProse) && !line.tokens.some(isBracketedChord);
+}
+
+/** "[G] [C] [D]" is an intro. Brackets that are spaced or indented are meant to meet syllables. */
+export function isSpacedForWords(tokens: Token[]): boolean {
+  return isSpreadOut(tokens, 3) || (tokens[0] as Token).start > 2;
 }
 
 /** "DO FA" above "Va piano" is a clear row of chords, "Do Fa" may be one, and "la" says nothing. */
@@ -62,108 +68,114 @@ function weightOf({ likeness, chords }: RowCandidate, aboveWords: boolean): numb
   return Number(casing === "upper") + Number(several);
 }
 
-function findRowStyles(
-  lines: ClassifiedLine[],
-  rows: (RowCandidate | null)[],
-  known: Set<string>,
-): Set<NoteStyle> {
+/** The chords that close a line of words: "…the tram    G", "…el tren   Do  Sol", "…the tram G D". */
+function closingChords(tokens: Token[]): Token[] {
+  const last = tokens.map(isProse).lastIndexOf(true);
+  const rest = tokens.slice(last + 1).filter(isUnbracketedChord);
+  const apart = rest.findIndex(
+    (token, index) => gapBetween(rest[index - 1] ?? tokens[last], token) > 2,
+  );
+  const chords = rest.slice(Math.max(0, apart));
+  if (last < 0 || chords.some(({ chord }) => chord?.root?.casing === "lower")) return [];
+  if (apart < 0)
+    return hasSeveralRoots(chords) &&
+      chords.every(({ kind }) => kind !== "doubtful") &&
+      chords[0]?.text !== "A"
+      ? chords
+      : [];
+  return hasSeveralRoots(chords) ||
+    chords.some(({ kind, chord }) => kind !== "doubtful" || chord?.suffix !== "")
+    ? chords
+    : [];
+}
+
+function hasChordBetweenWords(tokens: Token[]): boolean {
+  return tokens.some(
+    (token, index) =>
+      token.text === token.chord?.text &&
+      !isAlsoAWord(token) &&
+      tokens[index + 1]?.kind === "prose",
+  );
+}
+
+function findRowStyles(lines: ClassifiedLine[], rows: Rows, known: Set<string>): Set<NoteStyle> {
   const weights = { letters: 0, lowercase: 0, solfege: 0 };
   const inBrackets = known.size > 0;
   rows.forEach((row, index) => {
     if (!row) return;
-    const weight = weightOf(row, !inBrackets && !rows[index + 1] && isPlainLyric(lines[index + 1]));
+    const weight = weightOf(row, !inBrackets && hasWordsAt(lines, rows, index + 1));
     // Among letters, a line such as "Mi Sol" needs a sure row of its own kind.
     if (row.likeness === "doubtful" && weights.letters > weights.solfege) return;
-    for (const style of new Set(row.chords.filter(isUnbracketedChord).map(noteStyleOf)))
-      weights[style] += weight;
-    if (row.likeness === "sure" || (weight === CLEAR && !rows[index - 1]))
-      for (const { chord } of row.chords) known.add(chord?.text ?? "");
+    const clear = row.likeness === "sure" || (weight === CLEAR && !rows[index - 1]);
+    for (const token of row.chords) {
+      if (!token.bracketed && (token === row.chords[0] || row.likeness === "sure"))
+        weights[noteStyleOf(token)] += weight;
+      if (clear) known.add(token.chord?.text ?? "");
+    }
   });
   if (known.size === 0) weights.letters = CLEAR;
   return new Set((Object.keys(weights) as NoteStyle[]).filter((style) => weights[style] >= CLEAR));
 }
 
-function endsInChords(tokens: Token[]): boolean {
-  const last = tokens.map(isProse).lastIndexOf(true);
-  const first = tokens[last + 1];
-  return (
-    first !== undefined &&
-    isUnbracketedChord(first) &&
-    first.kind !== "doubtful" &&
-    gapBetween(tokens[last], first) > 2
-  );
-}
-
-function hasChordBetweenWords(tokens: Token[]): boolean {
-  return tokens.some((token, index) => {
-    const next = tokens[index + 1];
-    return (
-      isUnbracketedChord(token) &&
-      !isAlsoAWord(token) &&
-      token.text === token.chord?.text &&
-      next?.kind === "prose"
-    );
-  });
-}
-
-/** `rows` holds, for each line, what it would be as a row of chords. */
-export function findChordStyles(
+/** How the rows of chords stand to the words under them. */
+function findRowLayout(
   lines: ClassifiedLine[],
-  rows: (RowCandidate | null)[],
-): ChordStyles {
-  const known = new Set<string>();
-  const count = {
-    after: 0,
-    between: 0,
-    withChords: 0,
-    spaced: 0,
-    bracketRows: 0,
-    overBlank: 0,
-    overWords: 0,
-  };
+  rows: Rows,
+): Pick<ChordStyles, "bracketRows" | "barRows" | "doubleSpaced"> {
+  const count = { all: 0, overWords: 0, overBlank: 0, brackets: 0, bars: 0 };
   lines.forEach((line, index) => {
-    if (line.kind !== "lyric" || line.setting === "comment") return;
-    const { tokens, source } = line;
-    const row = rows[index];
-    let bracketed = false;
-    for (const { bracketed: isBracket, chord, start, end } of tokens) {
-      if (!isBracket || !chord) continue;
-      bracketed = true;
-      known.add(chord.text);
-      if (!row)
-        count.spaced +=
-          source.text[end] === " " && (start === 0 || source.text[start - 1] === " ") ? 1 : -1;
-    }
-    if (row || bracketed) count.withChords++;
-    if (row) {
-      const overWords = !rows[index + 1] && isPlainLyric(lines[index + 1]);
-      if (overWords) count.overWords++;
-      else if (
-        lines[index + 1]?.kind === "blank" &&
-        !rows[index + 2] &&
-        isPlainLyric(lines[index + 2])
-      )
-        count.overBlank++;
-      if (overWords && bracketed && (isSpreadOut(tokens, 3) || (tokens[0] as Token).start > 2))
-        count.bracketRows++;
-      return;
-    }
-
-    if (bracketed || !tokens.some(isUnbracketedChord)) return;
-    if (endsInChords(tokens)) count.after++;
-    else if (!rows[index - 1] && hasChordBetweenWords(tokens)) count.between++;
+    if (!rows[index] || line.kind !== "lyric" || line.setting !== "line") return;
+    count.all++;
+    if (lines[index + 1]?.kind === "blank" && hasWordsAt(lines, rows, index + 2)) count.overBlank++;
+    if (!hasWordsAt(lines, rows, index + 1)) return;
+    count.overWords++;
+    if (line.tokens.some(isBar)) count.bars++;
+    else if (line.tokens.some(isBracketedChord) && isSpacedForWords(line.tokens)) count.brackets++;
   });
   return {
-    rows: findRowStyles(lines, rows, known),
-    known,
-
-    afterWords: count.after >= CLEAR,
-    betweenWords: count.between >= CLEAR && count.between > count.withChords + count.after,
-    spacedBrackets: count.spaced > 0,
-    bracketRows: count.bracketRows > 0,
+    bracketRows: count.brackets > 0,
+    barRows: count.bars >= CLEAR && 4 * count.bars > count.all,
     doubleSpaced:
       count.overBlank > CLEAR &&
       count.overBlank > 3 * count.overWords &&
-      2 * count.overBlank > count.withChords,
+      2 * count.overBlank > count.all,
+  };
+}
+
+/** `rows` holds, for each line, what it would be as a row of chords. */
+export function findChordStyles(lines: ClassifiedLine[], rows: Rows): ChordStyles {
+  const known = new Set<string>();
+  const closing: Token[] = [];
+  const count = { withChords: 0, after: 0, between: 0, spaced: 0 };
+  lines.forEach((line, index) => {
+    if (line.kind !== "sung" && (line.kind !== "lyric" || line.setting === "comment")) return;
+    const tokens = line.kind === "sung" ? line.brackets : line.tokens;
+    const { text } = line.source;
+    let bracketed = false;
+    for (let at = 0; at < tokens.length; at++) {
+      const token = tokens[at] as Token;
+      if (!token.bracketed || !token.chord) continue;
+      bracketed = true;
+      known.add(token.chord.text);
+      if (!rows[index])
+        count.spaced += text[token.end] === " " && (text[token.start - 1] ?? " ") === " " ? 1 : -1;
+    }
+    if (rows[index] || bracketed) return void count.withChords++;
+    if (!tokens.some(isUnbracketedChord)) return;
+    const chords = closingChords(tokens);
+    if (chords.length > 0) closing[count.after++] = chords[0] as Token;
+    else if (!rows[index - 1] && hasChordBetweenWords(tokens)) count.between++;
+  });
+  const afterWords = count.after >= CLEAR;
+  return {
+    ...findRowLayout(lines, rows),
+    names: new Set([
+      ...findRowStyles(lines, rows, known),
+      ...(afterWords ? closing.map(noteStyleOf) : []),
+    ]),
+    known,
+    afterWords,
+    betweenWords: count.between >= CLEAR && count.between > count.withChords + count.after,
+    spacedBrackets: count.spaced > 0,
   };
 }

@@ -1,5 +1,5 @@
 import type { SourceLine } from "../text/sourceLine";
-import { splitTokens, type Token } from "./tokens";
+import { findBrackets, isPlainChordPro, splitTokens, type Token } from "./tokens";
 
 /** Where text stands: on a line of its own, in `{comment}`, after a section's label, or in a grid. */
 export type Setting = "line" | "comment" | "afterLabel" | "grid";
@@ -8,13 +8,20 @@ export type Setting = "line" | "comment" | "afterLabel" | "grid";
  * - `chords`: a row of chords, perhaps with bar lines and a short remark: "G  D  (let ring)".
  * - `instruction`: words that introduce or divide chords: "Riff: G C", "| G slowly | C |".
  * - `remark`: its letters are not chords: a tuning, a strumming pattern, a list of fingerings.
- * - `lyric`: any other words, with or without chords among them. Every line starts out as one.
+ * - `lyric`: any other words, with or without chords among them. Every text line starts out as one.
  */
 export interface TextLine {
   kind: "chords" | "instruction" | "remark" | "lyric";
   source: SourceLine;
   setting: Setting;
   tokens: Token[];
+}
+
+/** A line of plain ChordPro, which needs no further thought: "[G]Slow the [D]tram". */
+export interface SungLine {
+  kind: "sung";
+  source: SourceLine;
+  brackets: Token[];
 }
 
 export type FieldName = "title" | "artist" | "key" | "tempo" | "duration" | "capo";
@@ -62,10 +69,13 @@ export interface PlainLine {
   source: SourceLine;
 }
 
-export type ClassifiedLine = TextLine | HeaderLine | LabelLine | PlainLine;
+export type ClassifiedLine = SungLine | TextLine | HeaderLine | LabelLine | PlainLine;
 
-export function textLine(source: SourceLine, setting: Setting): TextLine {
-  return { kind: "lyric", source, setting, tokens: splitTokens(source.text, setting !== "line") };
+export function textLine(source: SourceLine, setting: Setting): SungLine | TextLine {
+  const brackets = findBrackets(source.text);
+  if (setting === "line" && isPlainChordPro(source.text, brackets))
+    return { kind: "sung", source, brackets };
+  return { kind: "lyric", source, setting, tokens: splitTokens(source.text, brackets) };
 }
 
 /** A comment in the reader's own arrangement of the author's words, with no chords in it. */

@@ -1,6 +1,6 @@
 import type { SourceLine } from "../text/sourceLine";
 import { asRowCandidate, type RowCandidate } from "./chordRows";
-import { findChordStyles, isPlainLyric, noteStyleOf, type ChordStyles } from "./chordStyles";
+import { findChordStyles, hasWordsAt, noteStyleOf, type ChordStyles } from "./chordStyles";
 import type { ClassifiedLine, TextLine } from "./classifiedLine";
 import { readDirectives } from "./directives";
 import { findGuitarNotes } from "./guitarNotes";
@@ -46,7 +46,7 @@ function isRow(
     !(likeness === "likely" && (known || !chords.some(isAlsoAWord)))
   )
     return false;
-  const inStyle = chords.every((token) => styles.rows.has(noteStyleOf(token)));
+  const inStyle = chords.every((token) => styles.names.has(noteStyleOf(token)));
   if (likeness === "doubtful") return inStyle;
   const [first] = tokens as [Token];
   if (tokens.length > 1 || first.start > 0) return true;
@@ -67,10 +67,11 @@ function isInstruction({ tokens }: TextLine): boolean {
 
 /** "(4 bars)" and "(repeat and fade)" are comments, and "(ooh, slow tram)" is sung. */
 function isAside({ setting, source, tokens }: TextLine): boolean {
-  if (setting !== "line" || !source.text.endsWith(")") || tokens.some(isBracketedChord))
-    return false;
+  if (setting !== "line") return false;
   const text = source.text.trimStart();
-  return text.lastIndexOf("(") === 0 && (isCount(text) || ABOUT_REPEATS.test(text));
+  const enclosed =
+    text.endsWith(")") && text.lastIndexOf("(") === 0 && !tokens.some(isBracketedChord);
+  return (text.length < 12 && isCount(text)) || (enclosed && ABOUT_REPEATS.test(text));
 }
 
 /** Decides which lines are rows of chords, by each line's neighbours and the whole chart's style. */
@@ -79,16 +80,16 @@ function findChordRows(lines: ClassifiedLine[]): ClassifiedText {
   const styles = findChordStyles(lines, rows);
   let above: ClassifiedLine | undefined;
   const decided = lines.map((line, index): ClassifiedLine => {
+    if (line.kind !== "lyric") return (above = line);
     const row = rows[index];
-    const wordsFollow = !rows[index + 1] && isPlainLyric(lines[index + 1]);
+    const wordsFollow = hasWordsAt(lines, rows, index + 1);
     const sungHere =
       above?.kind === "chords" &&
       above.setting === "line" &&
       isSpreadOut(above.tokens) &&
       !above.tokens.some(isBar) &&
       !wordsFollow;
-    if (line.kind !== "lyric") above = line;
-    else if (row && isRow(line, row, styles, sungHere)) above = { ...line, kind: "chords" };
+    if (row && isRow(line, row, styles, sungHere)) above = { ...line, kind: "chords" };
     else if (isAside(line)) above = { ...line, setting: "comment" };
     else above = isInstruction(line) ? { ...line, kind: "instruction" } : line;
     return above;

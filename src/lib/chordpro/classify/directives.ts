@@ -49,6 +49,8 @@ const DETAILS = new Set(
 );
 const OTHER_NAMES = /^(?:(?:comment|meta|chorus|new_song)$|(?:start_of|end_of|x)_)/;
 
+const MAX_FIELDS_A_LINE = 8;
+
 const HIDDEN_BLOCK = "(?:abc|ly|svg|musicxml|strum)";
 const STARTS_HIDDEN_BLOCK = new RegExp(`^start_of_${HIDDEN_BLOCK}$`);
 const ENDS_HIDDEN_BLOCK = new RegExp(`^ *\\{ *end_of_${HIDDEN_BLOCK}`, "i");
@@ -69,7 +71,7 @@ function unescape(value: SourceLine): SourceLine {
 /** Reads the text between a pair of braces. */
 function parseDirective(line: SourceLine, start: number, end: number): Directive {
   const inner = line.text.slice(start, end).trimEnd();
-  const [head, typed = "", selector] = NAME_AND_SELECTOR.exec(inner) as RegExpExecArray;
+  const { 0: head, 1: typed = "", 2: selector } = NAME_AND_SELECTOR.exec(inner) as RegExpExecArray;
   const name = typed.toLowerCase();
   const value = sliceLine(line, start + head.length, start + inner.length);
   return { name: LONG_NAMES.get(name) ?? name, selector, value };
@@ -163,11 +165,12 @@ function lineFor(directive: Directive, block: Block, alone: boolean): Classified
 }
 
 function blockAfter({ name }: Directive, block: Block, hiddenBlockEnds: () => boolean): Block {
+  if (!name.includes("_of_")) return name === "chorus" ? "lyrics" : block;
   if (name === "start_of_tab") return "tab";
   if (name === "start_of_grid") return "grid";
   // With no end in sight, hiding a score could hide the rest of the song.
   if (STARTS_HIDDEN_BLOCK.test(name)) return hiddenBlockEnds() ? "hidden" : block;
-  return name === "chorus" || name.includes("_of_") ? "lyrics" : block;
+  return "lyrics";
 }
 
 function lineOfText(line: SourceLine, block: Block): ClassifiedLine {
@@ -183,23 +186,36 @@ export function readDirectives(source: SourceLine[]): ClassifiedLine[] {
   const lines: ClassifiedLine[] = [];
   let block: Block = "lyrics";
   let lastHiddenEnd: number | undefined;
-  source.forEach((line, index) => {
-    const { text } = line;
-    if (text.trimStart()[0] === "#" || (block === "hidden" && !ENDS_HIDDEN_BLOCK.test(text)))
-      return;
-    if (!text.includes("{")) return void lines.push(lineOfText(line, block));
-    const hiddenBlockEnds = (): boolean =>
-      (lastHiddenEnd ??= source
-        .map((each) => ENDS_HIDDEN_BLOCK.test(each.text))
-        .lastIndexOf(true)) > index;
-    const parts = splitAtDirectives(line);
+  let index = 0;
+  function hiddenBlockEnds(): boolean {
+    lastHiddenEnd ??= source.map(({ text }) => ENDS_HIDDEN_BLOCK.test(text)).lastIndexOf(true);
+    return lastHiddenEnd > index;
+  }
+  function addPart(
+    part: Directive | SourceLine,
+    _: number,
+    parts: (Directive | SourceLine)[],
+  ): void {
+    if (!("name" in part)) return void lines.push(lineOfText(part, block));
     const alone =
-      parts.length === 1 || parts.every((part) => "name" in part && STATEMENTS.has(part.name));
-    for (const part of parts) {
-      const read = "name" in part ? lineFor(part, block, alone) : lineOfText(part, block);
-      if (read) lines.push(read);
-      if ("name" in part) block = blockAfter(part, block, hiddenBlockEnds);
-    }
-  });
+      parts.length === 1 ||
+      (parts.length < MAX_FIELDS_A_LINE &&
+        parts.every((each) => "name" in each && STATEMENTS.has(each.name)));
+    const line = lineFor(part, block, alone);
+    if (line) lines.push(line);
+    block = blockAfter(part, block, hiddenBlockEnds);
+  }
+
+  for (; index < source.length; index++) {
+    const line = source[index] as SourceLine;
+    const { text } = line;
+    if (
+      text.trimStart()[0] === "#" ||
+      ((block as Block) === "hidden" && !ENDS_HIDDEN_BLOCK.test(text))
+    )
+      continue;
+    if (text.includes("{")) splitAtDirectives(line).forEach(addPart);
+    else lines.push(lineOfText(line, block));
+  }
   return lines;
 }

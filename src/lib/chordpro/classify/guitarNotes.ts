@@ -1,7 +1,7 @@
 import { pitchOf, wrapOctave } from "@/lib/music/note";
 import { headerLine, type ClassifiedLine, type Statement, type TextLine } from "./classifiedLine";
 import { meaningOf } from "./sectionNames";
-import { isBracketedChord, isPlainChordPro, isChord, isProse, type Token } from "./tokens";
+import { isBracketedChord, isChord, isProse, type Token } from "./tokens";
 
 const FRETS = String.raw`(?:[xX\d]{6}|[xX\d]{1,2}(?:[-.,][xX\d]{1,2}){5}|[xX\d]{1,2}(?: {1,2}[xX\d]{1,2}){5}|[0-5]{4}(?= *$| {2}))(?![\dxX])`;
 /** "G 320003", "Em: 0-2-2-0-0-0", "A = X 0 2 2 2 0", "D (xx0232)". */
@@ -48,7 +48,10 @@ function isStrum(text: string, heading: string): boolean {
   const colon = text.indexOf(":");
   const strokes = text.slice(colon + 1).replace(/\(.*\)/, "");
   if (!STROKES.test(strokes)) return false;
-  return /[Uu↓↑]/.test(strokes) || STRUM_WORD.test(colon < 0 ? heading : text);
+  if (/[Uu↓↑]/.test(strokes)) return true;
+  return colon < 0
+    ? strokes.trim().length > 2 && STRUM_WORD.test(heading) && !/: *\S/.test(heading)
+    : STRUM_WORD.test(text);
 }
 
 function isTuning({ tokens, source }: TextLine, heading: string): boolean {
@@ -93,7 +96,7 @@ export function findGuitarNotes(lines: ClassifiedLine[]): ClassifiedLine[] {
     if (line.kind === "label") label = line;
     const open =
       line.kind === "lyric" && line.setting !== "grid" && line.source.text.length <= MAX_LENGTH;
-    if (!open || isPlainChordPro(line.tokens)) return void found.push(line);
+    if (!open) return void found.push(line);
     const { source, tokens } = line;
     const remark: TextLine = { ...line, kind: "remark", tokens: [] };
     if (!tokens.some(isChord)) return void found.push(ONLY_FRETS.test(source.text) ? remark : line);

@@ -10,7 +10,7 @@ import {
 import { readFacts, splitHeader, type Facts } from "./headerFacts";
 import { findKeyChange } from "./keyChanges";
 import { findLabel } from "./labels";
-import { isBracketedChord, isPlainChordPro, gapBetween, isChord, isProse, isSure } from "./tokens";
+import { isBracketedChord, gapBetween, isChord, isProse, isSure } from "./tokens";
 
 /** Planning Center's codes. REDEFINE KEY renames the key and moves no chord. */
 const PLANNING_CODE = /^(?:(?:COLUMN|PAGE)_BREAK|(TRANSPOSE|REDEFINE) KEY ([-+]?\d+))$/;
@@ -128,6 +128,7 @@ function readOpening(lines: ClassifiedLine[]): { opening: ClassifiedLine[]; end:
   let end = opening.length;
   for (; end < lines.length; end++) {
     const line = lines[end] as ClassifiedLine;
+    if (line.kind === "sung") break;
     if (!isText(line)) {
       opening.push(line.kind === "header" ? readSubtitle(line) : line);
       atTop &&= line.kind !== "label";
@@ -160,11 +161,10 @@ function readKeyChange(line: TextLine, above: ClassifiedLine | undefined): Class
   const text = line.source.text.trim();
   const facts = /^(?:do|1) ?=/i.test(text) ? readFacts(text) : null;
   if (facts) return [headerLine(line.source, facts.statements, false)];
-  const change = findKeyChange(text);
-  if (!change) return null;
   const aside = line.setting === "comment" || /[)\]:]$/.test(text);
-  if (!change.whole && !aside && (!change.leads || isRowOfChords(above) || hasBracketedChord(line)))
-    return null;
+  const change = findKeyChange(text, aside);
+  if (!change) return null;
+  if (!change.whole && !aside && (isRowOfChords(above) || hasBracketedChord(line))) return null;
   const statement: Statement = change.name
     ? { name: "key", label: "", value: change.name }
     : { name: "keyChange", label: "", value: String(change.semitones) };
@@ -181,7 +181,7 @@ function readAnywhere(
   begun: boolean,
 ): ClassifiedLine[] {
   const { source, tokens } = line;
-  if (isPlainChordPro(tokens) && !/^ *key/i.test(source.text)) return [line];
+
   const text = source.text.trim();
   const stated = (name: Statement["name"], value: string): ClassifiedLine[] => [
     headerLine(source, [{ name, label: "", value }], false),
@@ -201,36 +201,35 @@ function readAnywhere(
 
 /** Only the first capo before the singing counts. Any other is shown as a comment. */
 function showLaterCapos(lines: ClassifiedLine[], singingStarts: number): ClassifiedLine[] {
+  const shown: ClassifiedLine[] = [];
   let inForce: number | null = null;
-  return lines.flatMap((line, index): ClassifiedLine[] => {
-    if (line.kind !== "header") return [line];
-    const capo = line.statements.find(({ name }) => name === "capo");
+  lines.forEach((line, index) => {
+    const capo = line.kind === "header" && line.statements.find(({ name }) => name === "capo");
     const fret = capo ? readCapo(capo.value) : null;
     if (index < singingStarts) inForce ??= fret;
-    if (fret === null || fret === (inForce ?? 0)) {
-      return [
-        index >= singingStarts && line.statements[0]?.name === "key"
-          ? { ...line, standsAlone: false }
-          : line,
-      ];
-    }
-    const others = headerLine(
-      line.source,
-      line.statements.filter((each) => each !== capo),
-      false,
+    if (!capo || fret === null || fret === (inForce ?? 0)) return void shown.push(line);
+    shown.push(
+      headerLine(
+        line.source,
+        line.statements.filter((each) => each !== capo),
+        false,
+      ),
     );
-    const shown = lines[index + 1]?.kind === "remark";
-    return shown ? [others] : [others, remarkLine(line.source, `Capo ${capo?.value}`)];
+    if (lines[index + 1]?.kind !== "remark")
+      shown.push(remarkLine(line.source, `Capo ${capo.value}`));
   });
+  return shown;
 }
 
 /** Finds the plain lines that state a field, a detail or a key change. */
 export function findHeaders(lines: ClassifiedLine[]): ClassifiedLine[] {
   const { opening: found, end } = readOpening(lines);
   const singingStarts = found.length;
-  for (const line of lines.slice(end)) {
+  lines.slice(end).forEach((line) => {
     if (isText(line)) found.push(...readAnywhere(line, found.at(-1), true));
+    else if (line.kind === "header" && line.statements[0]?.name === "key")
+      found.push({ ...line, standsAlone: false });
     else found.push(line);
-  }
+  });
   return showLaterCapos(found, singingStarts);
 }

@@ -13,10 +13,9 @@ const CHANGE_PHRASE = [
 const LINK = "to|into|in|of|up|down|a|al|à|de|di|em|en|para|pra|nach|zu|vers|ke|the";
 const MODE =
   "(?:[ -](?:major|minor|mayor|menor|maior|majeur|mineur|maggiore|minore|dur|moll|sharp|flat))*";
-const ANNOUNCEMENT = new RegExp(
-  `(?:^|[^a-zà-ÿ])(?:(${CHANGE_PHRASE})|(?<!origin[a-z]* )(?:in (?:the )?)?(?:${KEY_WORD})(?= ?[:=]| of | de ))`,
-  "i",
-);
+const PHRASE = `(?:(${CHANGE_PHRASE})|(?<!origin[a-z]* )(?:in (?:the )?)?(?:${KEY_WORD})(?= ?[:=]| of | de ))`;
+const ANYWHERE = new RegExp(`(?:^|[^a-zà-ÿ])${PHRASE}`, "i");
+const AT_THE_START = new RegExp(`^[ (*[-]*${PHRASE}`, "i");
 const LINKS = new RegExp(`^(?:[ :=→>(–-]|(?:${LINK}|${KEY_WORD})(?![a-zà-ÿ#♯♭]))*`);
 const KEY_NAME = new RegExp(
   `^\\[?([A-H][a-z#♯♭]{0,4}|[DRMFSL][A-Za-zé#♯♭-]{1,4}|[a-h](?:is|es|s)?(?=-moll))${MODE.replace("dur|moll", "[Dd]ur|[Mm]oll")}\\]?(?![a-zà-ÿ\\d])`,
@@ -33,8 +32,6 @@ export interface KeyChange {
   semitones: number;
   /** The text says nothing else. */
   whole: boolean;
-  /** The announcement comes before any other word. */
-  leads: boolean;
 }
 
 function semitonesIn(text: string): number {
@@ -42,10 +39,13 @@ function semitonesIn(text: string): number {
   return /down|baj[ao]|desce|tiefer|turun/i.test(text) ? -size : size;
 }
 
-/** Reads "Key of F", "Key change to A", "(Changement de tonalité : Dm)" or "Modulate up a half step". */
-export function findKeyChange(typed: string): KeyChange | null {
+/**
+ * Reads "Key of F", "Key change to A", "(Changement de tonalité : Dm)" or "Modulate up a half step".
+ * It may stand `anywhere` in a comment or a label. In a line that may be sung, it must come first.
+ */
+export function findKeyChange(typed: string, anywhere: boolean): KeyChange | null {
   const text = typed.length > MAX_LENGTH ? "" : toHalfWidth(typed);
-  const match = ANNOUNCEMENT.exec(text);
+  const match = (anywhere ? ANYWHERE : AT_THE_START).exec(text);
   if (!match) return null;
   const phraseEnd = match.index + match[0].length;
   const linked = LINKS.exec(text.slice(phraseEnd).replace(/Key/, "key")) as RegExpExecArray;
@@ -62,6 +62,5 @@ export function findKeyChange(typed: string): KeyChange | null {
     nameStart,
     semitones: semitonesIn(text),
     whole: name !== "" && leads && /^[ -/:-@[\]]*$/.test(after),
-    leads,
   };
 }

@@ -15,6 +15,7 @@ const WRAPPED = /^([(（<*【《〈「=~_-]+ *)(.*?) *:?[)）>*】》〉」=~_-]
 const SHORT_HEADING = /^[A-ZÀ-Ý][a-zà-ÿA-Z]{2,}(?: \d+| [A-ZÀ-Ý][a-zà-ÿA-Z]+)?$/;
 const ENCLOSED_START = /^(?:[(（]([^()（）]{2,32})[)）]|【([^】]{1,32})】)/;
 const BEFORE_REMARK = /^ ?[(（]|^ [-–—] /;
+const PUNCTUATED = /[:：(（<*【《〈「=~_–—-]/;
 const MAX_LABEL_LENGTH = 60;
 
 function withoutColon(text: string): string {
@@ -28,7 +29,7 @@ function isNameWithRemark(text: string): boolean {
   return (
     length > 0 &&
     BEFORE_REMARK.test(remark) &&
-    splitTokens(remark, true).some(isProse) &&
+    splitTokens(remark).some(isProse) &&
     !remark.includes("[") &&
     !/\) ?\S/.test(remark)
   );
@@ -37,9 +38,9 @@ function isNameWithRemark(text: string): boolean {
 /** A label that fills its line: "Chorus", "(Chorus)", "【サビ】", "Last chorus:". */
 function findWholeLabel(text: string): LabelPlace | null {
   if (text.length > MAX_LABEL_LENGTH) return null;
-  const bare = withoutColon(text);
-  const [, opening = "", name = bare] = WRAPPED.exec(bare) ?? [];
-  const announced = bare !== text && (mentionsSection(name) || SHORT_HEADING.test(name));
+  const unpunctuated = withoutColon(text);
+  const [, opening = "", name = unpunctuated] = WRAPPED.exec(unpunctuated) ?? [];
+  const announced = unpunctuated !== text && (mentionsSection(name) || SHORT_HEADING.test(name));
   const found = announced || isSectionName(name) || isNameWithRemark(name);
   return found
     ? { start: opening.length, end: opening.length + name.length, rest: text.length }
@@ -74,7 +75,7 @@ function findLeadingLabel(text: string, { tokens }: TextLine): LabelPlace | null
   if (end >= 2 && isSectionName(text.slice(start, end).trim()))
     return { start, end, rest: end + 1 };
   const length = tokens.some(isChord) ? leadingNameLength(text) : 0;
-  const rest = length > 0 ? splitTokens(text.slice(length), true) : [];
+  const rest = length > 0 ? splitTokens(text.slice(length)) : [];
   // In "Solo a La", the words after the first only look like chords.
   const chordsFollow =
     rest.some(({ kind }) => kind === "sure" || kind === "plain") && !rest.some(isProse);
@@ -85,10 +86,10 @@ function findLeadingLabel(text: string, { tokens }: TextLine): LabelPlace | null
 export function findLabel(line: TextLine): LabelPlace | null {
   const text = line.source.text.trimStart();
   if (text[0] === "[") return findBracketedLabel(text, line);
-  return (
-    (text.includes("[") && !isSectionName(text) ? null : findWholeLabel(text)) ??
-    findLeadingLabel(text, line)
-  );
+  if (line.tokens.length === 1 && !PUNCTUATED.test(text))
+    return isSectionName(text) ? { start: 0, end: text.length, rest: text.length } : null;
+  const whole = text.includes("[") && !isSectionName(text) ? null : findWholeLabel(text);
+  return whole ?? findLeadingLabel(text, line);
 }
 
 /** "Bridge: 2x" is the label "Bridge 2x", and "Estrofa: 2" is "Estrofa 2". */
@@ -115,10 +116,10 @@ function splitAtLabel(line: TextLine, place: LabelPlace): ClassifiedLine[] {
 /** Finds the labels that need no directive, and parts each from whatever shares its line. */
 export function findLabels(lines: ClassifiedLine[]): ClassifiedLine[] {
   const found: ClassifiedLine[] = [];
-  for (const line of lines) {
+  lines.forEach((line) => {
     const place = line.kind === "lyric" && line.setting !== "grid" ? findLabel(line) : null;
     if (place) found.push(...splitAtLabel(line as TextLine, place));
     else found.push(line);
-  }
+  });
   return found;
 }

@@ -1,7 +1,7 @@
 import { LETTER } from "@/lib/music/characters";
 import { readBracket } from "../chords/inBrackets";
 import type { ClassifiedLine, TextLine } from "./classifiedLine";
-import { isPlainChordPro, isProse, splitTokens } from "./tokens";
+import { isProse, splitTokens } from "./tokens";
 
 const IN_PARENTHESES = /\([^\s()[\]]{1,12}\)/g;
 /** In "Dm   Am (G)", the parentheses mark an optional chord. */
@@ -33,12 +33,7 @@ function weigh({ source: { text }, tokens }: TextLine): number {
 }
 
 function hasParentheses(line: ClassifiedLine): line is TextLine {
-  return (
-    line.kind === "lyric" &&
-    line.setting !== "comment" &&
-    !isPlainChordPro(line.tokens) &&
-    line.source.text.includes("(")
-  );
+  return line.kind === "lyric" && line.setting !== "comment" && line.source.text.includes("(");
 }
 
 /** Where a chart puts its chords in parentheses, "(G)Slow the (D) tram", they count as brackets. */
@@ -50,6 +45,6 @@ export function findParentheses(lines: ClassifiedLine[]): ClassifiedLine[] {
     const text = line.source.text.replace(IN_PARENTHESES, (typed) =>
       isChord(typed) ? `[${typed.slice(1, -1)}]` : typed,
     );
-    return { ...line, tokens: splitTokens(text, line.setting !== "line") };
+    return { ...line, tokens: splitTokens(text) };
   });
 }

@@ -1,4 +1,5 @@
 import { toHalfWidth } from "@/lib/music/characters";
+import { remembering } from "@/lib/music/remember";
 import type { SectionRole } from "../parsedSong";
 
 const PRE = "pr[eéè][- ]?";
@@ -70,9 +71,9 @@ function fold(text: string): string {
 }
 
 /** A section's name and nothing else, in any of the eight languages: "Verse 2", "Refrão (2x)". */
-export function isSectionName(text: string): boolean {
-  return text.length <= MAX_NAME_LENGTH && SECTION_NAME.test(fold(text));
-}
+export const isSectionName = remembering(
+  (text) => text.length <= MAX_NAME_LENGTH && SECTION_NAME.test(fold(text)),
+);
 
 /** The length of the section's name that starts a longer text, as in "Int. C G", or 0. */
 export function leadingNameLength(text: string): number {
@@ -98,7 +99,7 @@ export interface LabelMeaning {
 }
 
 /** What a label says. "Segunda Parte" is a verse with the number 2, and "Part B" has no role. */
-export function meaningOf(label: string): LabelMeaning {
+export const meaningOf = remembering((label): LabelMeaning => {
   const folded = fold(label.slice(0, 80));
   const name = folded.replace(NOT_THE_NAME, "").trim() || folded;
   const ordinal = ORDINAL.exec(name)?.slice(1).findIndex(Boolean) ?? -1;
@@ -108,4 +109,4 @@ export function meaningOf(label: string): LabelMeaning {
     ? "other"
     : ROLES[ROLE.exec(name)?.slice(1).findIndex(Boolean) ?? -1];
   return { name, role: role ?? "other", number };
-}
+});

@@ -7,7 +7,7 @@ const STAFF =
 /** Beside a staff, a string's name and a bar line are enough: "E|-5-8-", "B|3h5 5". */
 const NAMED_STRING =
   /^(?:[A-Ha-h][#b]?|Mi|La|R[eé]|Sol|Si) ?[|:]+[^A-GI-OQ-WYZ]*[-\d][^A-GI-OQ-WYZ]*$/;
-const SHORT_STAFF = /^[A-Ha-h][#b]? ?\|+(?:-+\d[\dhpb/\\~]*)+[-|]*$/;
+const SHORT_STAFF = /^[A-Ha-h][#b]? ?\|+(?:(?:-+\d[\dhpb/\\~]*)+|--)[-|]*$/;
 /** Hammer-ons, pull-offs, slides and palm mutes, as they are written above or below a staff. */
 const PLAYING_MARKS = /^(?:(?:[HPSThpsbrtv~^x/\\]|P\.?M\.?|sl\.?|full|1\/[24])[-.|]*(?: +|$))+$/;
 const RULE = /^[+|]?(?:[-*=_~–—─━＊#] ?){3,}[+|]?$/;

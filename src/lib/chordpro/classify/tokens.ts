@@ -1,6 +1,6 @@
-import { LETTER } from "@/lib/music/characters";
+import { LETTER_RANGES } from "@/lib/music/characters";
 import { readWord, type Word } from "@/lib/music/readWord";
-import { BRACKET, HALF_BRACKETED, readBracket } from "../chords/inBrackets";
+import { HALF_BRACKETED, readBracket } from "../chords/inBrackets";
 
 /** A word of a line, or a pair of brackets with what they hold. */
 export interface Token extends Word {
@@ -12,9 +12,15 @@ export interface Token extends Word {
 }
 
 const WORD = /[|｜:]+|[^ |｜:]+:*/g;
-/** A note's name that is not the start of a sung word or an article: "Bb/D", "(G)", but not "A day". */
-const CHORD_OUTSIDE_BRACKETS =
-  /[|[\]]|(?:^|[ (])(?:[A-H](?![a-zà-ÿ'’]| [a-z])|[BCDFG] |[A-H](?:b?m?(?![a-zà-ÿ])|b?(?:maj|sus|add|dim))(?<=[bmjsd])|(?:Do|Re|Mi|Fa|Sol|La|Si|RE|MI|SOL|LA|SI)[m-]?(?:[#\d/]| {2}))/;
+/**
+ * A sign of chords, or a note's name that is not the start of a sung word or an article: "Bb/D",
+ * "(G)", ": Do", but not "A day". Words with none of these need not be looked at one by one.
+ */
+const CHORDLIKE =
+  /[|｜[\]Ａ-Ｈ]|(?:^|[ (:])(?:[A-H](?:[^a-zà-ÿ'’ ]|$| [^a-z]|(?:b|b?m)(?![a-zà-ÿ])|b?(?:maj|sus|add|dim|aug))|[BCDFG] |(?:Do|R[eéE]|M[iI]|Fa|Sol|SOL|L[aA]|S[iI])[m-]?(?:[#\d/)]| {2}))/;
+/** Before the first bracket, these make a label or a header of the line: "Chorus: [G]Row". */
+const OPENS_LABEL = /[:：(（【]/;
+const SYLLABLE = new RegExp(`[${LETTER_RANGES}]{2}|[\\u3041-\\ud7ff]`);
 const ALSO_A_WORD = /^\(?(?:A|E|Am|Em|Ab)[,.!?]*$/;
 const INITIAL = /^[A-H]\.(?:[A-Z]\.)*$/;
 const PROSE: Word = { kind: "prose", pieces: [], chord: null };
@@ -46,7 +52,8 @@ function addWords(tokens: Token[], line: string, from: number, to: number): void
   const text = line.slice(from, to);
   WORD.lastIndex = 0;
   for (let match = WORD.exec(text); match; match = WORD.exec(text)) {
-    const [typed, start] = [match[0], from + match.index];
+    const typed = match[0];
+    const start = from + match.index;
     const word = readWord(typed);
     tokens.push(
       tokenOf(isPartOfProse(word, typed, line, start) ? PROSE : word, typed, start, false),
@@ -58,7 +65,8 @@ function addWords(tokens: Token[], line: string, from: number, to: number): void
 function addBetween(tokens: Token[], line: string, from: number, to: number): void {
   const text = line.slice(from, to);
   let start = from;
-  for (const match of /[[\]]/.test(text) ? text.matchAll(HALF_BRACKETED) : []) {
+  if (!text.includes("[") && !text.includes("]")) return addWords(tokens, line, from, to);
+  for (const match of text.matchAll(HALF_BRACKETED)) {
     addWords(tokens, line, start, from + match.index);
     const pieces = [{ kind: "untransposed" as const, text: match[0] }];
     tokens.push(
@@ -69,32 +77,52 @@ function addBetween(tokens: Token[], line: string, from: number, to: number): vo
   addWords(tokens, line, start, to);
 }
 
-/**
- * A line's brackets and words. An ordinary ChordPro line, whose sung words hold nothing like a
- * chord, gives its brackets and one token of prose, unless `everyWord` is asked for.
- */
-export function splitTokens(line: string, everyWord: boolean): Token[] {
+export function findBrackets(line: string): Token[] {
   const brackets: Token[] = [];
-  let outside = "";
-  let start = 0;
-  BRACKET.lastIndex = 0;
-  for (let match = line.includes("[") && BRACKET.exec(line); match; match = BRACKET.exec(line)) {
-    outside += line.slice(start, match.index);
-    brackets.push(tokenOf(readBracket(match[0]), match[0], match.index, true));
-    start = BRACKET.lastIndex;
+  for (let open = line.indexOf("["); open >= 0;) {
+    const next = line.indexOf("[", open + 1);
+    const close = line.slice(open, next < 0 ? undefined : next).indexOf("]");
+    if (close > 0) {
+      // "[[C]]" is one bracket.
+      const start = line[open - 1] === "[" && close > 1 ? open - 1 : open;
+      const end = open + close + (start < open && line[open + close + 1] === "]" ? 2 : 1);
+      const text = line.slice(start, end);
+      const { kind, pieces, chord } = readBracket(text);
+      brackets.push({ kind, pieces, chord, text, start, end, bracketed: true });
+    }
+    open = next;
   }
-  outside += line.slice(start);
+  return brackets;
+}
+
+/** Whether a line is plain ChordPro: chords in brackets, among words that can only be sung. */
+export function isPlainChordPro(line: string, brackets: Token[]): boolean {
+  const first = brackets[0];
+  if (!first?.chord) return false;
+  let words = "";
+  for (let index = 0; index < brackets.length; index++)
+    words += line.slice((brackets[index] as Token).end, brackets[index + 1]?.start);
+  const opening = line.slice(0, first.start);
+  // In "[G]     [D]   let ring", the words are a remark beside a row of chords.
+  const row = words.startsWith("   ") && opening.trim() === "";
+  return (
+    !row && SYLLABLE.test(words) && !OPENS_LABEL.test(opening) && !CHORDLIKE.test(opening + words)
+  );
+}
+
+/** A line's brackets and words. A line with nothing like a chord in it is one token of prose. */
+export function splitTokens(line: string, brackets = findBrackets(line)): Token[] {
+  const text = line.trimStart();
+  const space = text.indexOf(" ");
   if (
-    !everyWord &&
-    brackets.some(isChord) &&
-    !CHORD_OUTSIDE_BRACKETS.test(outside) &&
-    isSung(outside)
-  ) {
-    brackets.push(tokenOf(PROSE, "", line.length, false));
-    return brackets;
-  }
+    space > 0 &&
+    !text.includes("  ") &&
+    !CHORDLIKE.test(text) &&
+    readWord(text.slice(0, space)).kind === "prose"
+  )
+    return [tokenOf(PROSE, text, line.length - text.length, false)];
   const tokens: Token[] = [];
-  start = 0;
+  let start = 0;
   for (const bracket of brackets) {
     addBetween(tokens, line, start, bracket.start);
     tokens.push(bracket);
@@ -102,11 +130,6 @@ export function splitTokens(line: string, everyWord: boolean): Token[] {
   }
   addBetween(tokens, line, start, line.length);
   return tokens;
-}
-
-/** Words that run on, as in "Slow the tram", and not a spaced-out remark beside a row of brackets. */
-function isSung(outside: string): boolean {
-  return LETTER.test(outside) && !outside.includes("   ");
 }
 
 /** A chord that is also a common word in one of the eight languages: "La", "es", "A", "Em". */
@@ -136,11 +159,6 @@ export function isUnbracketedChord({ chord, bracketed }: Token): boolean {
 
 export function isBracketedChord({ chord, bracketed }: Token): boolean {
   return chord !== null && bracketed;
-}
-
-/** Whether `splitTokens` found a plain ChordPro line: chords in brackets, among words that are only sung. */
-export function isPlainChordPro(tokens: Token[]): boolean {
-  return tokens[tokens.length - 1]?.text === "";
 }
 
 export function gapBetween(left: Token | undefined, right: Token | undefined): number {

@@ -30,7 +30,7 @@ function nameSymbols({ symbols }: SymbolTable, dialect: Dialect): NamedSymbols {
     symbols: symbols.map(({ pieces, unbracketed, uses }) => ({
       pieces: pieces.map((piece) => (piece.kind === "chord" ? settleChord(piece, dialect) : piece)),
       unbracketed,
-      bare: unbracketed,
+
       key: null,
       spellingKey: null,
       move: 0,

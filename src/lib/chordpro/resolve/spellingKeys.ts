@@ -18,9 +18,13 @@ function splitAtGaps(lines: ChartLine[]): ChartLine[][] {
 }
 
 function symbolsPlayedIn(lines: ChartLine[], symbols: SongSymbol[]): SongSymbol[] {
-  return lines.flatMap(({ segments }) =>
-    segments.flatMap(({ symbol }) => (symbol === NO_SYMBOL ? [] : (symbols[symbol] as SongSymbol))),
+  const played: SongSymbol[] = [];
+  lines.forEach(({ segments }) =>
+    segments.forEach(
+      ({ symbol }) => symbol === NO_SYMBOL || played.push(symbols[symbol] as SongSymbol),
+    ),
   );
+  return played;
 }
 
 function harmonyOfPlayed(played: SongSymbol[]): Harmony {
@@ -51,7 +55,7 @@ function keyMovedTo(harmony: Harmony, home: Key, moved: Key | null): Key | null 
  */
 export function addSpellingKeys(song: ParsedSong): ParsedSong {
   const { key: opening, harmony, keyRegions } = song;
-  if (!opening || (keyRegions.length === 1 && foreignShare(harmony, opening) === 0)) return song;
+  if (!opening || (keyRegions.length === 1 && fitsKey(harmony, opening))) return song;
   const symbols = [...song.symbols];
   const copies = new Map<string, number>();
   let moved: Key | null = null;

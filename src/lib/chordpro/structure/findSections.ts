@@ -31,9 +31,9 @@ function countOpeningNotes(stanzas: Stanza[]): number {
   return Math.max(0, verse >= 0 && verse < song ? verse : song);
 }
 
-function roleOf({ heading, lines }: Stanza, first: boolean): SectionRole {
+function roleOf({ heading, sung }: Stanza, first: boolean): SectionRole {
   if (heading) return heading.role;
-  if (lines.some(isSung)) return "verse";
+  if (sung) return "verse";
   return first ? "intro" : "instrumental";
 }
 
@@ -74,8 +74,7 @@ function sectionOf(
   repeats: Section | null,
 ): Section {
   const { heading, lines } = stanza;
-  const played = lines.filter(isPlayed);
-  const playedIn = (played[0] ?? heading ?? lines[0])?.region ?? 0;
+  const playedIn = (lines.find(isPlayed) ?? heading ?? lines[0])?.region ?? 0;
   const offset = heading?.line ? 1 : 0;
   let region = playedIn;
   const keyChanges: Section["keyChanges"] = [];
@@ -127,7 +126,7 @@ export function findSections(placed: PlacedLine[], hasFlow: boolean): Outline {
 
   for (const stanza of joinStanzas(written, hasFlow)) {
     const { heading, lines } = stanza;
-    const empty = !lines.some(isPlayed);
+    const empty = !stanza.played;
     for (const line of heading || !empty ? stanza.lead : [...stanza.lead, ...lines])
       lead.push(line);
     if (empty && !heading) continue;

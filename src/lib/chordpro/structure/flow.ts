@@ -4,6 +4,9 @@ import { textSegment, type ChartLine } from "../lines";
 import type { Section, SectionRole } from "../parsedSong";
 import type { Outline } from "./findSections";
 
+/** The sections by their labels, by the initials of those, and by their roles. */
+type SectionIndex = Map<string, Section[]>[];
+
 const SHORT_NAMES: Record<string, SectionRole> = {
   i: "intro",
   v: "verse",
@@ -20,8 +23,8 @@ const SHORT_NAMES: Record<string, SectionRole> = {
   o: "outro",
   e: "outro",
 };
-const COUNT = /^\(?(?:[x×](\d)|(\d)[x×])\)?$/;
-const MAX_NAME_WORDS = 3;
+const COUNT = /^\(?(?:[x×]([1-9])|([1-9])[x×])\)?$/i;
+const MAX_NAME_WORDS = 6;
 const MAX_FLOW_LENGTH = 2000;
 
 function fold(text: string): string {
@@ -34,7 +37,7 @@ function initialsOf(label: string): string {
 }
 
 /** Every name by which a flow may call each section. A label comes before initials, and those before a role. */
-function indexSections(sections: Section[]): Map<string, Section[]>[] {
+function indexSections(sections: Section[]): SectionIndex {
   const index = [0, 1, 2].map(() => new Map<string, Section[]>());
   const add = (rank: number, name: string, section: Section): void => {
     const named = index[rank]?.get(name) ?? [];
@@ -55,7 +58,7 @@ function indexSections(sections: Section[]): Map<string, Section[]>[] {
 
 function sectionsNamed(
   name: string,
-  [labels, initials, roles]: Map<string, Section[]>[],
+  [labels, initials, roles]: SectionIndex,
 ): Section[] | undefined {
   const folded = fold(name);
   const [, letters = "", digits = ""] = /^([a-z]{0,3})(\d*)$/.exec(folded) ?? [];
@@ -74,42 +77,48 @@ function sectionsNamed(
   );
 }
 
+/** Splits a flow into names and counts. "Verse 1 Chorus x2" has two names, and "V C" is never one. */
+function splitFlow(flow: string, index: SectionIndex): string[] {
+  const isName = (words: string[]): boolean => {
+    const name = words.join(" ");
+    if (index[0]?.has(fold(name)) && !COUNT.test(words.at(-1) ?? "")) return true;
+    return (
+      !/^\w{1,2}\d? \D| [a-z]$|[x×]\d|\d[x×]/i.test(name) &&
+      sectionsNamed(name, index) !== undefined
+    );
+  };
+  return flow.split(/[,;|→>、]| [-–/] /).flatMap((phrase) => {
+    const words = phrase
+      .replace(/([^ (])(\(?[x×]\d\)?)(?= |$)/g, "$1 $2")
+      .split(" ")
+      .filter(Boolean);
+    const names: string[] = [];
+    while (words.length > 0) {
+      let length = Math.min(words.length, MAX_NAME_WORDS);
+      while (length > 1 && !isName(words.slice(0, length))) length--;
+      names.push(words.splice(0, length).join(" "));
+    }
+    return names;
+  });
+}
+
 /** The sections that a flow names, or null if a name matches none. "V" means the next verse each time. */
 function followFlow(flow: string, sections: Section[]): Section[] | null {
   const index = indexSections(sections);
   const turns = new Map<Section | undefined, number>();
   const order: Section[] = [];
-  for (const phrase of flow.split(/[,;|→>、]| [-–/] /)) {
-    const words = phrase
-      .replace(/(\S)(\(?[x×]\d\)?)(?= |$)/g, "$1 $2")
-      .split(" ")
-      .filter(Boolean);
-    for (let at = 0; at < words.length;) {
-      const count = COUNT.exec(words[at]?.toLowerCase() ?? "");
-      const last = order.at(-1);
-      if (count && last) {
-        order.push(...Array<Section>(Math.max(0, Number(count[1] ?? count[2]) - 1)).fill(last));
-        at++;
-        continue;
-      }
-      const lengths = [words.length - at, MAX_NAME_WORDS, 2, 1].filter(
-        (length) => at + length <= words.length,
-      );
-      const nameOf = (length: number): string => words.slice(at, at + length).join(" ");
-      const length = lengths.find(
-        (each) =>
-          !COUNT.test(words[at + each - 1] ?? "") &&
-          (each === 1 || !/ [A-Za-z]$/.test(nameOf(each)) || index[0]?.has(fold(nameOf(each)))) &&
-          (each === 1 || !/^\w{1,2}\d? \D/.test(nameOf(each))) &&
-          sectionsNamed(nameOf(each), index),
-      );
-      const named = length ? sectionsNamed(nameOf(length), index) : undefined;
-      if (!length || !named) return null;
-      const turn = turns.get(named[0]) ?? 0;
-      if (named.length > 1) turns.set(named[0], turn + 1);
-      order.push(named[Math.min(turn, named.length - 1)] as Section);
-      at += length;
+  for (const name of splitFlow(flow, index)) {
+    const count = COUNT.exec(name);
+    const last = order.at(-1);
+    if (count && last) {
+      order.push(...Array<Section>(Number(count[1] ?? count[2]) - 1).fill(last));
+      continue;
     }
+    const named = sectionsNamed(name, index);
+    if (!named) return null;
+    const turn = turns.get(named[0]) ?? 0;
+    if (named.length > 1) turns.set(named[0], turn + 1);
+    order.push(named[Math.min(turn, named.length - 1)] as Section);
   }
   return order.length > 0 ? order : null;
 }

@@ -1,7 +1,7 @@
 import type { PlacedLine } from "../chords/placeChords";
 import type { SectionRole } from "../parsedSong";
 import { startAlike } from "./sectionIds";
-import { isPlayed, isSung, textOf, type Heading, type Stanza } from "./stanzas";
+import { withLines, isPlayed, isSung, textOf, type Heading, type Stanza } from "./stanzas";
 
 /** How one chart marks its sections. */
 interface Labelling {
@@ -10,6 +10,8 @@ interface Labelling {
   /** Nearly every line has a blank line after it. */
   doubleSpaced: boolean;
   hasFlow: boolean;
+  /** The first words under each label so far. */
+  openings: Map<string, string>;
 }
 
 const WITHOUT_WORDS = new Set<SectionRole | undefined>(["intro", "instrumental", "solo"]);
@@ -27,7 +29,7 @@ export function openingOf(lines: PlacedLine[]): string {
 }
 
 function findLabelling(stanzas: Stanza[], hasFlow: boolean): Labelling {
-  const sungLines = stanzas.map(({ lines }) => lines.filter(isSung).length).filter(Boolean);
+  const sungLines = stanzas.filter(({ sung }) => sung).map(({ lines }) => lines.length);
   const single = sungLines.filter((count) => count === 1).length;
   return {
     labelledVerses: stanzas.filter(
@@ -35,6 +37,7 @@ function findLabelling(stanzas: Stanza[], hasFlow: boolean): Labelling {
     ).length,
     doubleSpaced: single >= 6 && single > 0.8 * sungLines.length,
     hasFlow,
+    openings: new Map(),
   };
 }
 
@@ -45,8 +48,8 @@ function splitOffVerse(stanza: Stanza): Stanza[] {
   if (first < 1 || stanza.lines.length - first < 2 || !stanza.lines.slice(0, first).some(isPlayed))
     return [stanza];
   return [
-    { ...stanza, lines: stanza.lines.slice(0, first) },
-    { heading: null, lines: stanza.lines.slice(first), lead: [], closed: false },
+    withLines(stanza, stanza.lines.slice(0, first)),
+    { ...withLines(stanza, stanza.lines.slice(first)), heading: null, lead: [] },
   ];
 }
 
@@ -57,66 +60,56 @@ function continues(
   { labelledVerses, doubleSpaced, hasFlow }: Labelling,
 ): boolean {
   const { heading } = section;
-  if (section.closed || heading?.recalls) return false;
-  const sung = stanza.lines.some(isSung);
-  if (WITHOUT_WORDS.has(heading?.role) && !section.lines.some(isSung)) return !sung;
-  if (doubleSpaced && stanza.lead.length === 1)
-    return sung === section.lines.some(isSung) || heading !== null;
+  const { sung } = stanza;
+  if (WITHOUT_WORDS.has(heading?.role) && !section.sung) return !sung;
+  if (doubleSpaced && stanza.lead.length === 1) return sung === section.sung || heading !== null;
   if (!heading || (heading.byDirective && heading.role === "chorus")) return false;
   return labelledVerses > 1 || (labelledVerses === 1 && !hasFlow && heading.role !== "chorus");
 }
 
 /**
- * Whether a label only calls for an earlier section, although words follow it. Where verses have no
+ * Whether a label only calls for an earlier chorus, although words follow it. Where verses have no
  * labels, "(Chorus)" is followed by the next verse, whose words are not the chorus's.
  */
-function isCue(
-  heading: Heading,
-  lines: PlacedLine[],
-  openings: Map<string, string>,
-  labelling: Labelling,
-): boolean {
-  const earlier = openings.get(heading.name);
+function isCue(heading: Heading, lines: PlacedLine[], labelling: Labelling): boolean {
+  const earlier = labelling.openings.get(heading.name);
   if (!earlier || labelling.labelledVerses > 0 || heading.role !== "chorus" || heading.byDirective)
     return false;
   return lines.some(isSung) && !startAlike(earlier, openingOf(lines));
 }
 
+/** Whether a stanza is the first of a label that has only a blank line or a comment under it. */
+function belongsToLabel(heading: Heading, lines: PlacedLine[], labelling: Labelling): boolean {
+  const verseAfterIntro =
+    WITHOUT_WORDS.has(heading.role) && labelling.labelledVerses === 0 && lines.some(isSung);
+  return !verseAfterIntro && !isCue(heading, lines, labelling);
+}
+
+function joins(section: Stanza, stanza: Stanza, labelling: Labelling): boolean {
+  if (stanza.heading || section.closed || section.heading?.recalls) return false;
+  return section.heading && !section.played
+    ? belongsToLabel(section.heading, stanza.lines, labelling)
+    : continues(section, stanza, labelling);
+}
+
 /** Joins the stanzas that make one section. A label with nothing under it is left as an empty stanza. */
 export function joinStanzas(written: Stanza[], hasFlow: boolean): Stanza[] {
   const labelling = findLabelling(written, hasFlow);
-  const openings = new Map<string, string>();
+  const { openings } = labelling;
   const sections: Stanza[] = [];
   for (const stanza of labelling.labelledVerses > 0 ? written : written.flatMap(splitOffVerse)) {
     const last = sections.at(-1);
     const { heading, lines, lead } = stanza;
-    const awaitsLines =
-      last?.heading && !last.closed && !last.heading.recalls && !last.lines.some(isPlayed);
-    if (
-      heading &&
-      lead.length === 0 &&
-      last &&
-      isCue(heading, lines, openings, labelling) &&
-      last.heading?.role !== "prechorus" &&
-      !last.heading
-    ) {
-      sections.push({ ...stanza, lines: [] }, { heading: null, lines, lead: [], closed: false });
-    } else if (heading || !last) sections.push({ ...stanza, lines: [...lines] });
-    else if (
-      awaitsLines
-        ? !isCue(last.heading as Heading, lines, openings, labelling) &&
-          !(
-            WITHOUT_WORDS.has(last.heading?.role) &&
-            labelling.labelledVerses === 0 &&
-            lines.some(isSung)
-          )
-        : continues(last, stanza, labelling)
-    ) {
+    const closesVerse = lead.length === 0 && last?.heading === null;
+    if (last && joins(last, stanza, labelling)) {
       for (const line of last.lines.length > 0 ? [...lead, ...lines] : lines) last.lines.push(line);
-    } else sections.push({ ...stanza, lines: [...lines] });
-    const current = sections.at(-1) as Stanza;
-    if (current.heading && !openings.get(current.heading.name))
-      openings.set(current.heading.name, openingOf(lines));
+      last.played ||= stanza.played;
+      last.sung ||= stanza.sung;
+    } else if (heading && closesVerse && isCue(heading, lines, labelling)) {
+      sections.push(withLines(stanza, []), { ...withLines(stanza, lines), heading: null });
+    } else sections.push(withLines(stanza, [...lines]));
+    const name = sections.at(-1)?.heading?.name;
+    if (name !== undefined && !openings.get(name)) openings.set(name, openingOf(lines));
   }
   return sections;
 }

@@ -11,6 +11,8 @@ export interface Heading extends LabelMeaning {
   /** The author's own words, or "" where the app supplies the label. */
   label: string;
   byDirective: boolean;
+  /** The directive itself gives the label, as `{sov: Verse 1}` does. */
+  labelled: boolean;
   recalls: boolean;
   region: number;
 }
@@ -23,6 +25,9 @@ export interface Stanza {
   lead: PlacedLine[];
   /** An `{end_of_…}` ends it, so nothing after it belongs to it. */
   closed: boolean;
+  /** Whether it has words, and whether it has anything to play. */
+  sung: boolean;
+  played: boolean;
 }
 
 export function textOf({ segments }: ChartLine): string {
@@ -31,21 +36,32 @@ export function textOf({ segments }: ChartLine): string {
   return text;
 }
 
+/** "(full band)" on a line of its own says how to play, as a comment does. */
+function isInParentheses({ segments }: ChartLine): boolean {
+  const [only] = segments;
+  return segments.length === 1 && !only?.source && only?.text[0] === "(" && only.text.endsWith(")");
+}
+
 export function isSung({ line }: PlacedLine): boolean {
   return (
     line.kind === "sung" &&
-    line.segments.some(({ text }) => LETTER.test(text) && !isCount(text.trim()))
+    !isInParentheses(line) &&
+    line.segments.some(
+      ({ text }) => LETTER.test(text) && !(text.length < 9 && isCount(text.trim())),
+    )
   );
 }
 
 /** Comments alone say something about a section, and do not make one. */
 export function isPlayed({ line }: PlacedLine): boolean {
-  if (line.kind === "sung") return line.segments.length > 1 || !isCount(textOf(line));
-  return (
-    line.kind === "bars" ||
-    line.kind === "tab" ||
-    (line.kind === "comment" && line.segments.some(({ source }) => source))
-  );
+  if (line.kind === "comment") return line.segments.some(({ source }) => source);
+  return line.kind === "sung"
+    ? !isInParentheses(line)
+    : line.kind === "bars" || line.kind === "tab";
+}
+
+export function withLines(stanza: Stanza, lines: PlacedLine[]): Stanza {
+  return { ...stanza, lines, sung: lines.some(isSung), played: lines.some(isPlayed) };
 }
 
 function suppliedKind(directive: string | null): SectionKind | null {
@@ -57,7 +73,12 @@ function suppliedKind(directive: string | null): SectionKind | null {
 function headingOf({ line, region }: PlacedLine, { directive, recalls }: LabelLine): Heading {
   const text = textOf(line).replace(/ +/g, " ").trim();
   const kind = suppliedKind(directive);
-  const marks = { byDirective: directive !== null, recalls, region };
+  const marks = {
+    byDirective: directive !== null,
+    labelled: directive !== null && text !== "",
+    recalls,
+    region,
+  };
   // The app names "{sov: 2}" and "{chorus: x2}" itself, and keeps the number or the count.
   if (kind && (text === "" || /^\d+\.?$/.test(text) || isCount(text))) {
     const number = isCount(text) ? null : parseInt(text) || null;
@@ -110,40 +131,51 @@ function findClosed(placed: PlacedLine[]): Set<PlacedLine> {
   return closed;
 }
 
+function emptyStanza(heading: Heading | null, lead: PlacedLine[], closed: boolean): Stanza {
+  return { heading, lines: [], lead, closed, sung: false, played: false };
+}
+
+/** Inside a directive, a label starts a new section, unless the directive has one or is a chorus. */
+function stanzaForLabel(
+  open: Stanza | null,
+  label: PlacedLine,
+  heading: Heading,
+  lead: PlacedLine[],
+): Stanza {
+  const joined =
+    open?.heading && open.lines.length === 0 ? joinHeadings(open.heading, heading) : null;
+  const inDirective = open?.closed === true && !heading.byDirective;
+  if (open && joined) open.heading = joined;
+  else if (inDirective && (open.heading?.role === "chorus" || open.heading?.labelled))
+    open.lines.push(label);
+  else return emptyStanza(heading, lead, inDirective);
+  return open;
+}
+
 export function splitStanzas(placed: PlacedLine[]): Stanza[] {
   const closedDirectives = findClosed(placed);
   const stanzas: Stanza[] = [];
   let open: Stanza | null = null;
   let lead: PlacedLine[] = [];
-  const start = (heading: Heading | null): Stanza => {
-    const stanza = { heading, lines: [], lead, closed: false };
-    lead = [];
-    stanzas.push(stanza);
-    return stanza;
-  };
   for (const each of placed) {
     const { line, mark } = each;
-    if (mark && mark !== "end") {
-      const heading = headingOf(each, mark);
-      const joined: Heading | null =
-        open?.heading && open.lines.length === 0 ? joinHeadings(open.heading, heading) : null;
-      if (open && joined) open.heading = joined;
-      else if (open?.closed && !heading.byDirective && open.heading?.role === "chorus")
-        open.lines.push(each);
-      else {
-        const closed: boolean = open?.closed === true && !heading.byDirective;
-        open = start(heading);
-        open.closed = closed;
-      }
-      open.closed ||= closedDirectives.has(each);
-      if (mark.recalls) open = null;
-    } else if (mark === "end" || ((line.kind === "gap" || line.kind === "rule") && !open?.closed)) {
+    const parts = line.kind === "gap" || line.kind === "rule";
+    if (mark === "end" || (parts && !open?.closed)) {
       open = null;
       lead.push(each);
-    } else if (line.kind === "gap" || line.kind === "rule" || line.segments.length > 0) {
-      open ??= start(null);
-      if (line.kind !== "gap" || open.lines.length > 0) open.lines.push(each);
+      continue;
     }
+    if (!mark && !parts && line.segments.length === 0) continue;
+    const stanza: Stanza = mark
+      ? stanzaForLabel(open, each, headingOf(each, mark), lead)
+      : (open ?? emptyStanza(null, lead, false));
+    if (stanza !== open) {
+      stanzas.push(stanza);
+      lead = [];
+    }
+    if (mark) stanza.closed ||= closedDirectives.has(each);
+    else if (line.kind !== "gap" || stanza.lines.length > 0) stanza.lines.push(each);
+    open = mark?.recalls ? null : stanza;
   }
-  return stanzas;
+  return stanzas.map((stanza) => withLines(stanza, stanza.lines));
 }

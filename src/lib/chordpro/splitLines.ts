@@ -1,1 +1,0 @@
-export { LINE_END } from "./lines";
