@@ -116,7 +116,10 @@ export function useChartScroll(
     });
   }
 
-  const jumpTo = useLatestCallback((y: number) => moveTo(y, bookmarkAt(layout, y), true));
+  const jumpTo = useLatestCallback((y: number) => {
+    setOverhang(null);
+    moveTo(y, bookmarkAt(layout, y), true);
+  });
 
   const onContentSizeChange = useLatestCallback(() => {
     if (awaitsContent.current > 0) {

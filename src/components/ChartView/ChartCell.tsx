@@ -24,7 +24,8 @@ function CellSymbol({ index, palette }: { index: number; palette: Palette }): Re
   const height = row.symbolHeight || row.textHeight;
   // The least gap keeps chords apart even over letters that the fonts lack, whose widths are guessed.
   const leastGap = row.symbolHeight > 0 ? Math.floor(row.size * LEAST_SYMBOL_GAP) : 0;
-  const gap = cell.width > cell.textWidth ? cell.width - cell.symbolWidth : 0;
+  const textDecides = row.textHeight > 0 && cell.width === cell.textWidth;
+  const gap = textDecides ? 0 : cell.width - cell.symbolWidth;
   const widened = gap > leastGap && { marginRight: gap };
 
   const lookOf = (piece: SymbolPiece): TextStyle =>
@@ -87,7 +88,7 @@ export function drawCell(cell: Cell, index: number, row: Row, palette: Palette):
       {text}
     </Text>
   );
-  if (words && !boxed) return words;
+  if (!boxed) return words || <View key={index} style={{ width: textWidth }} />;
   return (
     <View
       key={index}

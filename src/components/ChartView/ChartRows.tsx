@@ -6,7 +6,7 @@ import { usePalette } from "@/hooks/usePalette";
 import type { Chart } from "@/lib/chart/chart";
 import { rowIndexOf } from "@/lib/layout/findRows";
 import type { ChartLayout, ChartPoint } from "@/lib/layout/rows";
-import { rowsOnScreen, type Frame } from "@/lib/stage/paging";
+import { firstUnread, rowsOnScreen, type Frame } from "@/lib/stage/paging";
 import {
   placeScrollingRows,
   placeWholeRows,
@@ -14,7 +14,7 @@ import {
   type PlacedRow,
 } from "@/lib/stage/placeRows";
 import { ChartRow } from "./ChartRow";
-import { PageMarker } from "./PageMarker";
+import { MoreSign, PageMarker } from "./PageMarker";
 
 export interface ChartRowsProps extends Frame {
   layout: ChartLayout;
@@ -45,11 +45,13 @@ function useDrawnRows({ layout, chart, top, height, wholeRowsOnly }: ChartRowsPr
 
 /** All that is inside a chart's scrolling view. */
 export const ChartRows = memo(function ChartRows(props: ChartRowsProps): ReactElement {
-  const { layout, chart, furthest, height, marker } = props;
+  const { layout, chart, top, height, furthest, wholeRowsOnly, marker } = props;
   const palette = usePalette();
   const drawn = useDrawnRows(props);
   const markedRow = marker && layout.rows[rowIndexOf(layout, marker)];
   const marked = markedRow && drawn.find(({ row }) => row.top === markedRow.top);
+  const inColumns = layout.columns > 1;
+  const goesOn = (inColumns || wholeRowsOnly) && firstUnread(layout, props) !== undefined;
   return (
     <View style={{ height: furthest + height }}>
       {drawn
@@ -64,6 +66,7 @@ export const ChartRows = memo(function ChartRows(props: ChartRowsProps): ReactEl
           />
         ))}
       {marked && <PageMarker left={marked.left} top={marked.top} width={layout.width} />}
+      {goesOn && <MoreSign foot={(inColumns ? 0 : top) + height} />}
     </View>
   );
 });

@@ -24,7 +24,7 @@ function plain(text: string): Segment[] {
 }
 
 /** What a line says, with the app's own words put in. */
-export function segmentsShown(line: ChartLine, chart: Chart, words: ChartWords): Segment[] {
+function segmentsShown(line: ChartLine, chart: Chart, words: ChartWords): Segment[] {
   const { kind, section, segments } = line;
   if (section) {
     const number = segments.map(({ text }) => text).join("");
