@@ -56,7 +56,7 @@ test("Duplicate at the limit keeps what was typed, and carries on after a purcha
   await importSongs(page, numberedSongs(20));
   await editSong(page, "Song 1");
   await title(page).fill("Encore");
-  await page.getByRole("textbox", { name: "ChordPro body" }).fill("[C]One more");
+  await page.getByRole("textbox", { name: "ChordPro body" }).fill("[G]One more");
   await duplicate(page);
   await expect(buy(page)).toBeVisible();
   await button(page, "Back").click();
@@ -68,7 +68,7 @@ test("Duplicate at the limit keeps what was typed, and carries on after a purcha
   await expect(title(page)).toHaveValue("Encore (copy)");
   expect((await storedSongs(page))[0]).toMatchObject({
     title: "Encore (copy)",
-    body: "[C]One more",
+    body: "[G]One more",
   });
 });
 
