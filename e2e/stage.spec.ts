@@ -18,9 +18,9 @@ import {
   verses,
 } from "./support/stage";
 
-const fontSize = (text) =>
+const drawnSize = (text) =>
   text.evaluate((element) => parseFloat(getComputedStyle(element).fontSize));
-const lyricSize = (page) => fontSize(chart(page).getByTestId("chart-lyric").first());
+const lyricSize = (page) => drawnSize(chart(page).getByTestId("chart-lyric").first());
 const chips = (page) => songMap(page).getByRole("button");
 const litChips = (page) => songMap(page).locator('[aria-selected="true"]');
 
@@ -47,10 +47,10 @@ test.describe("with fingers", () => {
   test("a pinch grows from the size on screen, and the header grows with it", async ({ page }) => {
     await stageWith(page, verses(20));
     const title = header(page).getByRole("heading");
-    const titleSize = await fontSize(title);
+    const titleSize = await drawnSize(title);
     await press(button(page, "Larger font size"), 10);
     expect(await lyricSize(page)).toBe(44);
-    expect(await fontSize(title)).toBeGreaterThan(1.3 * titleSize);
+    expect(await drawnSize(title)).toBeGreaterThan(1.3 * titleSize);
     await touch(
       page,
       [
@@ -63,6 +63,17 @@ test.describe("with fingers", () => {
       ],
     );
     await expect.poll(() => lyricSize(page)).toBeGreaterThan(44);
+  });
+
+  test("in columns, which do not scroll, a swipe upwards turns the page", async ({ page }) => {
+    await page.setViewportSize({ width: 1180, height: 820 });
+    await stageWith(page, verses(30));
+    await expect(litChips(page).first()).toHaveText("V1");
+    await touch(page, [
+      [600, 500],
+      [600, 300],
+    ]);
+    await expect(litChips(page).first()).not.toHaveText("V1");
   });
 });
 
@@ -182,6 +193,19 @@ test("Edit opens at the line being read, holds off the pedal, and returns to tha
   await expect(chart(page).getByText("Mile5b sail it")).toBeInViewport();
   expect(await lineAtTop(page)).toEqual(place);
   await expect(page.getByTestId("set-bar")).toContainText("1 / 2");
+});
+
+test("an order whose section has gone from the text says so", async ({ page }) => {
+  await stageWith(page, BAND_SONG);
+  await chooseFromMenu(page, "Arrange");
+  const sheet = await openSheet(page);
+  await button(sheet, "Add Bridge").click();
+  await closeSheet(sheet);
+  await chooseFromMenu(page, "Edit at this line");
+  await page.locator("textarea").fill(BAND_SONG.replace(stanza("Bridge", "Tide"), ""));
+  await button(page, "Save").click();
+  await expect(page.getByRole("alert")).toContainText("no longer in the text");
+  await expect(chips(page)).toHaveText(["V1", "C", "V2"]);
 });
 
 test("a note typed on stage shows under the header", async ({ page }) => {

@@ -26,7 +26,7 @@ import { useStagePedal } from "./useStagePedal";
 /** A phone on its side has no room for the map beside the toolbar, or for a long note. */
 const LOW_SCREEN = 400;
 
-/** One element, so that a tap that changes the song does not render it again. */
+/** One element, so that it is not rendered again with the chart. */
 const NOTICES = <PassingNotices />;
 
 interface PerformanceProps extends Size {

@@ -7,7 +7,7 @@ import { themedStyles } from "@/hooks/usePalette";
 import { lightHaptic } from "@/services/haptics";
 import { corners, MOST_GROWTH, STAGE_TOUCH_TARGET } from "@/themes/metrics";
 
-interface PillButtonProps extends Omit<TouchableProps, "children" | "onPress" | "style"> {
+interface ToolButtonProps extends Omit<TouchableProps, "children" | "onPress" | "style"> {
   label: string;
   /** An icon or a value, over an optional small caption. */
   icon?: Glyph;
@@ -22,7 +22,7 @@ interface PillButtonProps extends Omit<TouchableProps, "children" | "onPress" | 
 }
 
 /** One round control in a pill. */
-export const PillButton = memo(function PillButton({
+export const ToolButton = memo(function ToolButton({
   label,
   icon,
   sign,
@@ -32,7 +32,7 @@ export const PillButton = memo(function PillButton({
   inverted,
   onPress,
   ...touchable
-}: PillButtonProps): ReactElement {
+}: ToolButtonProps): ReactElement {
   const styles = useStyles();
   return (
     <Touchable

@@ -5,7 +5,7 @@ import { signed } from "@/lib/music/note";
 import { stepCapo, stepTranspose, type KeyTarget } from "@/stores/keyActions";
 import { nudgeSpeed, resize, STEP, useSpeedFactor } from "../sizeAndSpeed";
 import { openKeySheet, openSheet, toggleAutoScroll, useStage } from "../stageStore";
-import { Pill, PillButton } from "./Pill";
+import { Pill, ToolButton } from "./Pill";
 
 const openCapoSheet = (): void => openSheet({ name: "capo" });
 const openMenu = (): void => openSheet({ name: "menu" });
@@ -14,7 +14,7 @@ export const ClosePill = memo(function ClosePill(props: { onClose: () => void })
   const { t } = useTranslation();
   return (
     <Pill>
-      <PillButton icon="close" label={t("stage.close")} onPress={props.onClose} />
+      <ToolButton icon="close" label={t("stage.close")} onPress={props.onClose} />
     </Pill>
   );
 });
@@ -23,7 +23,7 @@ export const MenuPill = memo(function MenuPill(): ReactElement {
   const { t } = useTranslation();
   return (
     <Pill>
-      <PillButton icon="more" label={t("common.more")} onPress={openMenu} />
+      <ToolButton icon="more" label={t("common.more")} onPress={openMenu} />
     </Pill>
   );
 });
@@ -44,7 +44,7 @@ export const TransposePill = memo(function TransposePill({
   const up = useLatestCallback(() => stepTranspose(target(), 1));
   return (
     <Pill>
-      <PillButton
+      <ToolButton
         testID="transpose-down"
         icon="flat"
         sign="minus"
@@ -52,14 +52,14 @@ export const TransposePill = memo(function TransposePill({
         label={t("stage.key.down")}
         onPress={down}
       />
-      <PillButton
+      <ToolButton
         value={signed(value)}
         caption={t("stage.key.transpose")}
         ink="chord"
         label={t("stage.key.choose")}
         onPress={openKeySheet}
       />
-      <PillButton
+      <ToolButton
         testID="transpose-up"
         icon="sharp"
         sign="plus"
@@ -77,14 +77,14 @@ export const CapoPill = memo(function CapoPill({ value, target }: KeyPillProps):
   const up = useLatestCallback(() => stepCapo(target(), 1));
   return (
     <Pill>
-      <PillButton testID="capo-down" icon="minus" label={t("stage.capo.down")} onPress={down} />
-      <PillButton
+      <ToolButton testID="capo-down" icon="minus" label={t("stage.capo.down")} onPress={down} />
+      <ToolButton
         value={String(value)}
         caption={t("stage.capo.short")}
         label={t("stage.capo.choose")}
         onPress={openCapoSheet}
       />
-      <PillButton testID="capo-up" icon="plus" label={t("stage.capo.up")} onPress={up} />
+      <ToolButton testID="capo-up" icon="plus" label={t("stage.capo.up")} onPress={up} />
     </Pill>
   );
 });
@@ -105,8 +105,8 @@ export const SizePill = memo(function SizePill(
   const larger = useLatestCallback(() => resize(songId, fontScale, fontScale + STEP));
   return (
     <Pill>
-      <PillButton icon="smaller" label={t("stage.size.smaller")} onPress={smaller} />
-      <PillButton
+      <ToolButton icon="smaller" label={t("stage.size.smaller")} onPress={smaller} />
+      <ToolButton
         icon="fit"
         role="switch"
         aria-checked={fitted}
@@ -114,7 +114,7 @@ export const SizePill = memo(function SizePill(
         label={t("stage.size.fit")}
         onPress={toggleFit}
       />
-      <PillButton icon="larger" label={t("stage.size.larger")} onPress={larger} />
+      <ToolButton icon="larger" label={t("stage.size.larger")} onPress={larger} />
     </Pill>
   );
 });
@@ -127,8 +127,8 @@ export const ScrollPill = memo(function ScrollPill({ songId }: { songId: string 
   const faster = useLatestCallback(() => nudgeSpeed(songId, STEP));
   return (
     <Pill>
-      <PillButton icon="slower" label={t("stage.scroll.slower")} onPress={slower} />
-      <PillButton
+      <ToolButton icon="slower" label={t("stage.scroll.slower")} onPress={slower} />
+      <ToolButton
         testID="auto-scroll"
         icon={playing ? "pause" : "play"}
         inverted={playing}
@@ -136,7 +136,7 @@ export const ScrollPill = memo(function ScrollPill({ songId }: { songId: string 
         label={t(playing ? "stage.scroll.pause" : "stage.scroll.play")}
         onPress={toggleAutoScroll}
       />
-      <PillButton icon="faster" label={t("stage.scroll.faster")} onPress={faster} />
+      <ToolButton icon="faster" label={t("stage.scroll.faster")} onPress={faster} />
     </Pill>
   );
 });
