@@ -233,8 +233,9 @@ test("the sample saves nothing, whatever is changed on stage", async ({ page }) 
   await button(menu, ENGLISH("rehearsal.note.title")).click();
   const note = await openSheet(page);
   await note.getByRole("textbox").fill("Count in");
-  await button(note, "Save").click();
-  await expect(page.getByTestId("stage-header")).toContainText("Count in");
+  await button(note, "Done").click();
+  await expect(note).toBeHidden();
+  await expect(page.getByText("Count in")).toBeVisible();
   await button(page, "Close").click();
 
   await expect(page.getByText("No songs yet")).toBeVisible();
