@@ -15,14 +15,19 @@ import { GUTTER } from "@/themes/metrics";
 import { BreakRow, EntryRow } from "./ItemRows";
 import { useDragging } from "./useDragging";
 
-/** Screens of rows that are mounted at once. Each row reads its song. */
-const MOUNTED_SCREENS = 7;
+/**
+ * Screens of rows that are mounted at once. A dragged row must stay mounted over a long way, but
+ * each keystroke in a field above the list lays out every mounted row again.
+ */
+const MOUNTED_SCREENS = { usually: 21, whileTyping: 2 };
 
 interface RunningOrderProps {
   setlistId: string;
   items: SetlistItem[];
   /** Scrolls with the list, above it. */
   header: ReactNode;
+  /** One of the fields for name, venue and date has the focus. */
+  typing: boolean;
   onPlay: (entryId: string) => void;
   onOpenItem: (itemId: string) => void;
   onAddSongs: () => void;
@@ -30,7 +35,7 @@ interface RunningOrderProps {
 
 /** The songs and breaks, with each set's total, to be dragged into order. */
 export function RunningOrder(props: RunningOrderProps): ReactElement {
-  const { setlistId, items, header, onPlay, onOpenItem, onAddSongs } = props;
+  const { setlistId, items, header, typing, onPlay, onOpenItem, onAddSongs } = props;
   const { t } = useTranslation();
   const { alphabet, durationOf } = useListedSongs(items);
   const { listProps, isFingerDown } = useDragging(setlistId, items);
@@ -74,7 +79,7 @@ export function RunningOrder(props: RunningOrderProps): ReactElement {
       data={items}
       renderItem={renderItem}
       shouldUpdateActiveItem
-      windowSize={MOUNTED_SCREENS}
+      windowSize={typing ? MOUNTED_SCREENS.whileTyping : MOUNTED_SCREENS.usually}
       keyboardShouldPersistTaps="handled"
       style={styles.fill}
       ListHeaderComponent={

@@ -22,13 +22,20 @@ interface SetlistHeadingProps {
   setlistId: string;
   folded: boolean;
   onFold: (folded: boolean) => void;
+  /** Reports when a field gains or loses the focus. */
+  onTyping: (typing: boolean) => void;
 }
 
 /**
  * The name, venue and date: a heading, or fields that are saved as they are typed. The fields stay
  * open while one of them holds text that could not be saved.
  */
-export function SetlistHeading({ setlistId, folded, onFold }: SetlistHeadingProps): ReactElement {
+export function SetlistHeading({
+  setlistId,
+  folded,
+  onFold,
+  onTyping,
+}: SetlistHeadingProps): ReactElement {
   const { t } = useTranslation();
   const dateLocale = useDateLocale();
   const { name, venue, date } = useSetlists(
@@ -92,7 +99,7 @@ export function SetlistHeading({ setlistId, folded, onFold }: SetlistHeadingProp
     />
   );
   return (
-    <View style={styles.fields}>
+    <View style={styles.fields} onFocus={() => onTyping(true)} onBlur={() => onTyping(false)}>
       <View style={styles.line}>
         {textField("name", name, t("setlists.untitled"))}
         <RoundButton

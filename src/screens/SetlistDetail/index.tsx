@@ -34,6 +34,7 @@ export function SetlistDetailScreen({
   );
   const unsaved = useSetlists((state) => state.unsaved.includes(setlistId));
   const [folded, setFolded] = useState(() => hasDetails(setlistId) || Boolean(items?.length));
+  const [typing, setTyping] = useState(false);
   const [picking, setPicking] = useState(false);
   const [openItemId, setOpenItemId] = useState<string | null>(null);
   useEffect(() => () => discardIfUntouched(setlistId), [setlistId]);
@@ -56,7 +57,13 @@ export function SetlistDetailScreen({
           onPress={() => saveSetlist(setlistId)}
         />
       )}
-      <SetlistHeading key={setlistId} setlistId={setlistId} folded={folded} onFold={setFolded} />
+      <SetlistHeading
+        key={setlistId}
+        setlistId={setlistId}
+        folded={folded}
+        onFold={setFolded}
+        onTyping={setTyping}
+      />
       <SetlistActions
         setlistId={setlistId}
         hasSongs={firstSong !== undefined}
@@ -93,6 +100,7 @@ export function SetlistDetailScreen({
           setlistId={setlistId}
           items={items}
           header={twoPanes ? null : overview}
+          typing={typing && !folded}
           onPlay={play}
           onOpenItem={setOpenItemId}
           onAddSongs={() => {
