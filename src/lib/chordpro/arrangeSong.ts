@@ -1,5 +1,5 @@
 import { isSameKey, shiftKey, type Key } from "@/lib/music/key";
-import { mapSymbols, NO_SYMBOL, type ChartLine } from "./lines";
+import { mapSymbols, NO_SYMBOL, type ChartLine, type Segment } from "./lines";
 import type { KeyRegion, ParsedSong, Section, SongSymbol } from "./parsedSong";
 import { matchIds } from "./structure/sectionIds";
 
@@ -110,7 +110,6 @@ function enterRegion(writing: Writing, region: number, next: ChartLine | undefin
       symbols.push({
         pieces: [],
         unbracketed: false,
-
         key,
         spellingKey: null,
         move,
@@ -138,15 +137,17 @@ function moveLines(
 
 /** Adds a section's lines from `start` up to `end`, in the key in force. */
 function addLines(writing: Writing, section: Section, start: number, end: number): void {
-  const semitones = distanceBetween(writing.parsed, section.playedIn, writing.region);
-  const changes = new Map(
-    changesKey(writing.parsed, section)
-      ? section.keyChanges.map(({ line, region }) => [line, region])
-      : [],
-  );
+  const { parsed, region } = writing;
+  const semitones =
+    region === section.playedIn ? 0 : distanceBetween(parsed, section.playedIn, region);
+  const changes = changesKey(parsed, section) ? section.keyChanges : [];
+  let next = 0;
   moveLines(writing, section.lines.slice(start, end), semitones).forEach((line, index) => {
-    const region = changes.get(start + index);
-    if (region !== undefined) enterRegion(writing, region, line);
+    const change = next < changes.length ? changes[next] : undefined;
+    if (change?.line === start + index) {
+      enterRegion(writing, change.region, line);
+      next++;
+    }
     addLine(writing, line);
   });
 }
@@ -156,13 +157,12 @@ function labelLength({ lines }: Section): number {
 }
 
 function countUses(lines: ChartLine[], symbols: SongSymbol[]): void {
-  for (const { kind, segments } of lines) {
-    if (kind === "key") continue;
-    for (let at = 0; at < segments.length; at++) {
-      const symbol = symbols[segments[at]?.symbol ?? NO_SYMBOL];
-      if (symbol) symbol.uses++;
+  lines.forEach(({ kind, segments }) => {
+    for (let at = 0; kind !== "key" && at < segments.length; at++) {
+      const { symbol } = segments[at] as Segment;
+      if (symbol !== NO_SYMBOL) (symbols[symbol] as SongSymbol).uses++;
     }
-  }
+  });
 }
 
 function writeOut(parsed: ParsedSong, order: Section[]): Omit<Arrangement, "missing"> {

@@ -19,11 +19,17 @@ export function readSong(body: string, germanNames: boolean | null): ParsedSong 
   const classified = classifyLines(splitLines(body));
   const stated = readFields(classified.lines);
   const { placed, table } = placeChords(classified);
-  const outline = applyFlow(findSections(placed, stated.flow !== null), stated.flow);
+  const { preamble, postscript, sections, order } = applyFlow(
+    findSections(placed, stated.flow !== null),
+    stated.flow,
+  );
   const named = resolveNames(table, germanNames, Boolean(stated.fields.capo));
   const keys = resolveKeys(table, named, stated);
   return addSpellingKeys({
-    ...outline,
+    preamble,
+    postscript,
+    sections,
+    order,
     fields: { ...stated.fields, key: keys.named && storedKey(keys.named) },
     details: stated.details,
     fieldLines: stated.fieldLines,

@@ -109,6 +109,7 @@ it.each([
   ["F B C", false, "F B C"],
   ["F B C", null, "F Bb C"],
   ["F B G/H", false, "F B G/B"],
+  ["Fm G# D# A#m B", null, "Fm G# D# A#m B"],
   ["C B Em G", null, "C B Em G"],
   ["Am B7 Dm F C", null, "Am B7 Dm F C"],
   ["C B G", true, "C Bb G"],

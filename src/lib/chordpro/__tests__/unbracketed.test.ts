@@ -48,6 +48,8 @@ describe("chords with no brackets", () => {
       "G Slow the D7 tram\nand Em home to G town",
       ["[A]Slow the [E7]tram", "and [F#m]home to [A]town"],
     ],
+    ["（Ｆ）街の（Ｇ）灯り", ["[G]街の[A]灯り"]],
+    ["Acordes: Do, Sol, Lam", ["Acordes: [Re,] [La,] [Sim]"]],
     ["Int. C G Am", ["label> Int.", "[D] [A] [Bm]"]],
     ["[tab][ch]G[/ch]    [ch]D[/ch]\nSlow the tram[/tab]", ["[A]Slow [E]the tram"]],
     ["[Em]Rain\nEm\n[Em]falls", ["[F#m]Rain", "[F#m]", "[F#m]falls"]],
@@ -62,7 +64,16 @@ describe("chords with no brackets", () => {
     [
       ["A day in May", "La la la", "La La La", "Do Re Mi", "Mi Sol", "Si", "A", "Em", "A a a"],
       ["E a vida", "Em Deus", "Am Brunnen", "Es ist spät", "Desmond waits", "Dessus la mer"],
-      ["Plan B", "Vitamin C and E", "B12 shots", "BAD", "Solo una vez", "A: hello", "(A) Hello"],
+      [
+        "Plan B",
+        "Vitamin C and E",
+        "B12 shots",
+        "Into the drop zone, C-47 comes",
+        "BAD",
+        "Solo una vez",
+        "A: hello",
+        "(A) Hello",
+      ],
       ["||: A day in May :||", "E, A!"],
     ].flat(),
   )("are not found in the lyric %j", (lyric) => {
@@ -121,6 +132,7 @@ describe("what cannot be moved", () => {
     ["[B}Glory [Em]be", "[![B}]Glory [F#m]be"],
     ["[C]home (then D/F# twice)", "[D]home (then [!D/F#] twice)"],
     ["[C]home again – Bb/D", "[D]home again – [!Bb/D]"],
+    ["(Repeat with Em instead of G)", "comment> (Repeat with [!Em] instead of [!G)]"],
     ["End on Em", "comment> End on [!Em]"],
     ["{c: Solo over D}", "comment> Solo over [!D]"],
   ])("is flagged in %j", (text, expected) => {

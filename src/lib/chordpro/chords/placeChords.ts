@@ -1,5 +1,5 @@
 import { LETTER } from "@/lib/music/characters";
-import { isSpacedForWords, type ChordStyles } from "../classify/chordStyles";
+import type { ChordStyles } from "../classify/chordStyles";
 import type { ClassifiedLine, LabelLine, SungLine, TextLine } from "../classify/classifiedLine";
 import type { ClassifiedText } from "../classify/classifyLines";
 import { isSectionName } from "../classify/sectionNames";
@@ -21,6 +21,7 @@ import {
 } from "../lines";
 import { indentOf, sliceLine, type SourceLine } from "../text/sourceLine";
 import { findSyllables, joinRemarks, judgeRow } from "./aboveWords";
+import { pairRows } from "./pairRows";
 import { closeUpEnding, moveOntoWords, placeOf, splitAtCuts, type Cut } from "./segments";
 import {
   applyKeyStatement,
@@ -51,9 +52,9 @@ interface Context {
  * chords in brackets, one without them is only flagged, since it is not clear where it belongs.
  */
 function drawAmongWords(line: TextLine, styles: ChordStyles, underRow: boolean): DrawnToken[] {
-  const { source, tokens, setting } = line;
+  const { tokens, setting } = line;
   const verdicts = tokens.some(isUnbracketedChord)
-    ? findUnbracketedChords({ text: source.text, tokens, setting, underRow, styles })
+    ? findUnbracketedChords(line, styles, underRow)
     : null;
   const onlyFlags =
     verdicts && setting === "line" && tokens.some(isBracketedChord) && !tokens.some(isBar);
@@ -143,23 +144,6 @@ function placeRow(line: TextLine, { table, styles }: Context): [LineKind, Segmen
   ];
 }
 
-function canStandAboveWords({ setting, tokens }: TextLine, styles: ChordStyles): boolean {
-  if (setting !== "line") return false;
-  if (tokens.some(isBar)) return styles.barRows;
-  if (tokens.some(isUnbracketedChord)) return true;
-  return styles.bracketRows && (tokens.length === 1 || isSpacedForWords(tokens));
-}
-
-/** Words can take a row's chords if they have none of their own, or only after the last word. */
-function takesRow(line: ClassifiedLine | undefined): line is TextLine {
-  if (line?.kind !== "lyric" || line.setting !== "line") return false;
-  const { text } = line.source;
-  const first = line.tokens.find(isBracketedChord)?.start ?? text.length;
-  return (
-    LETTER.test(text.slice(0, first)) && !LETTER.test(text.slice(first).replace(/\[[^[\]]*\]/g, ""))
-  );
-}
-
 function placeAboveWords(row: TextLine, lyric: TextLine, { table, styles }: Context): Segment[] {
   const { text } = lyric.source;
   const above = joinRemarks(row.source.text, judgeRow(row, styles));
@@ -202,17 +186,6 @@ function placeLabel({ source, italic }: LabelLine, context: Context): Segment[] 
 function placeText(line: TextLine, context: Context): [LineKind, Segment[]] {
   if (line.kind === "remark") return ["comment", splitAtCuts(line.source, [])];
   return line.kind === "chords" ? placeRow(line, context) : placeLyric(line, context);
-}
-
-/** For each row of chords that stands above words, the index of their line. */
-function pairRows({ lines, styles }: ClassifiedText): Map<number, number> {
-  const pairs = new Map<number, number>();
-  lines.forEach((line, index) => {
-    if (line.kind !== "chords" || !canStandAboveWords(line, styles)) return;
-    const below = styles.doubleSpaced && lines[index + 1]?.kind === "blank" ? index + 2 : index + 1;
-    if (takesRow(lines[below])) pairs.set(index, below);
-  });
-  return pairs;
 }
 
 /** Staff lines that follow each other are one line of the chart, with no blank line at either end. */

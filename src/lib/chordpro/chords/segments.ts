@@ -12,13 +12,11 @@ export interface Cut {
 }
 
 export function placeOf(line: SourceLine, { text, start, bracketed }: Token): SourcePlace {
-  let first = 0;
-  let last = text.length - 1;
-  if (bracketed) {
-    do first++;
-    while (text[first] === "[" || text[first] === " ");
-    do last--;
-    while (last > first && (text[last] === "]" || text[last] === " "));
+  let first = bracketed ? 1 : 0;
+  let last = text.length - 1 - first;
+  if (bracketed && last > first) {
+    while (text[first] === "[" || text[first] === " ") first++;
+    while (last > first && (text[last] === "]" || text[last] === " ")) last--;
   }
   return {
     start: offsetAt(line, start + first),
@@ -27,40 +25,35 @@ export function placeOf(line: SourceLine, { text, start, bracketed }: Token): So
   };
 }
 
-/** Adds the text from `start` to `end` to the cut before it, and splits it where its style changes. */
-function addText(
-  segments: Segment[],
-  line: SourceLine,
-  start: number,
-  end: number,
-  cut: Cut | null,
-): void {
-  const { styles } = line;
-  let from = start;
-  do {
-    const style = styles?.[from] ?? 0;
-    let to = styles ? from : end;
-    while (to < end && (styles?.[to] ?? 0) === style) to++;
-    const text = line.text.slice(from, to);
-    if (cut && from === start && cut.symbol !== NO_SYMBOL)
-      segments.push({ symbol: cut.symbol, text, style, source: cut.source });
-    else if (text !== "") segments.push({ symbol: NO_SYMBOL, text, style });
-    from = to;
-  } while (from < end);
+/** Parts a segment, whose text starts at `start` in its line, wherever the style changes. */
+function splitAtStyles(segment: Segment, start: number, styles: number[]): Segment[] {
+  const parts = [{ ...segment, text: "", style: styles[start] ?? 0 }];
+  for (let at = 0; at < segment.text.length; at++) {
+    const style = styles[start + at] ?? 0;
+    if (style !== parts.at(-1)?.style) parts.push({ symbol: NO_SYMBOL, text: "", style });
+    (parts.at(-1) as Segment).text += segment.text.charAt(at);
+  }
+  return parts;
 }
 
 /** Splits a line, without its indent, at its cuts. These are in order and do not overlap. */
-export function splitAtCuts(line: SourceLine, cuts: Cut[]): Segment[] {
+export function splitAtCuts({ text: line, styles }: SourceLine, cuts: Cut[]): Segment[] {
   const segments: Segment[] = [];
-  let start = indentOf(line.text);
-  let open: Cut | null = null;
-  for (let index = 0; index < cuts.length; index++) {
-    const cut = cuts[index] as Cut;
-    addText(segments, line, start, cut.start > start ? cut.start : start, open);
-    if (cut.end > start) start = cut.end;
-    open = cut;
+  let start = indentOf(line);
+  let symbol = NO_SYMBOL;
+  let source: SourcePlace | undefined;
+  for (let index = 0; index <= cuts.length; index++) {
+    const next = index < cuts.length ? cuts[index] : undefined;
+    const text = line.slice(start, next?.start);
+    if (symbol !== NO_SYMBOL || text !== "") {
+      const segment = { symbol, text, style: 0, source: symbol === NO_SYMBOL ? undefined : source };
+      if (styles) splitAtStyles(segment, start, styles).forEach((part) => segments.push(part));
+      else segments.push(segment);
+    }
+    if (!next) break;
+    ({ symbol, source } = next);
+    if (next.end > start) start = next.end;
   }
-  addText(segments, line, start, line.text.length, open);
   return segments;
 }
 
@@ -72,12 +65,12 @@ export function moveOntoWords(segments: Segment[], spaces: boolean): Segment[] {
   for (let index = 0; index < segments.length; index++) {
     const segment = segments[index] as Segment;
     if (
+      !segment.text.startsWith(" ") ||
       segment.symbol === NO_SYMBOL ||
-      segment.text[0] !== " " ||
       !LETTER.test(segment.text.charAt(1))
     )
       continue;
-    const before = segments[index - 1];
+    const before = index > 0 ? segments[index - 1] : undefined;
     const touches = before !== undefined && before.text !== "" && !before.text.endsWith(" ");
     if (touches) before.text += " ";
     if (touches || (spaces && before?.text !== "")) segment.text = segment.text.slice(1);

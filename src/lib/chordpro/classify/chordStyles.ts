@@ -142,40 +142,65 @@ function findRowLayout(
   };
 }
 
+/** Most brackets have a space on both sides. */
+function spacesBrackets(lines: ClassifiedLine[]): boolean {
+  let balance = 0;
+  lines.forEach((line) => {
+    if (line.kind !== "sung") return;
+    const { text } = line.source;
+    const spaced = text.includes("] ")
+      ? line.brackets.filter(
+          ({ start, end }) => text[end] === " " && (start === 0 || text[start - 1] === " "),
+        ).length
+      : 0;
+    balance += 2 * spaced - line.brackets.length;
+  });
+  return balance > 0;
+}
+
+function bracketedChordsOf(line: ClassifiedLine): Token[] {
+  if (line.kind === "sung") return line.brackets.filter(isBracketedChord);
+  return line.kind === "lyric" && line.setting !== "comment"
+    ? line.tokens.filter(isBracketedChord)
+    : [];
+}
+
 /** `rows` holds, for each line, what it would be as a row of chords. */
 export function findChordStyles(lines: ClassifiedLine[], rows: Rows): ChordStyles {
   const known = new Set<string>();
   const closing: Token[] = [];
-  const count = { withChords: 0, after: 0, between: 0, spaced: 0 };
-  lines.forEach((line, index) => {
-    if (line.kind !== "sung" && (line.kind !== "lyric" || line.setting === "comment")) return;
-    const tokens = line.kind === "sung" ? line.brackets : line.tokens;
-    const { text } = line.source;
-    let bracketed = false;
-    for (let at = 0; at < tokens.length; at++) {
-      const token = tokens[at] as Token;
-      if (!token.bracketed || !token.chord) continue;
-      bracketed = true;
-      known.add(token.chord.text);
-      if (!rows[index])
-        count.spaced += text[token.end] === " " && (text[token.start - 1] ?? " ") === " " ? 1 : -1;
-    }
-    if (rows[index] || bracketed) return void count.withChords++;
-    if (!tokens.some(isUnbracketedChord)) return;
-    const chords = closingChords(tokens);
-    if (chords.length > 0) closing[count.after++] = chords[0] as Token;
-    else if (!rows[index - 1] && hasChordBetweenWords(tokens)) count.between++;
+  let withChords = 0;
+  let between = 0;
+  // Only a chord without brackets can be in doubt.
+  const inDoubt = lines.some(
+    (line) => line.kind === "lyric" && line.tokens.some(isUnbracketedChord),
+  );
+  (inDoubt ? lines : []).forEach((line, index) => {
+    const bracketed = bracketedChordsOf(line);
+    bracketed.forEach(({ chord }) => known.add(chord?.text ?? ""));
+    if (rows[index] || bracketed.length > 0) return void withChords++;
+    if (
+      line.kind !== "lyric" ||
+      line.setting === "comment" ||
+      !line.tokens.some(isUnbracketedChord)
+    )
+      return;
+    const [first] = closingChords(line.tokens);
+    if (first) closing.push(first);
+    else if (!rows[index - 1] && hasChordBetweenWords(line.tokens)) between++;
   });
-  const afterWords = count.after >= CLEAR;
+  const afterWords = closing.length >= CLEAR;
+  const names = findRowStyles(lines, rows, known);
+  if (afterWords) closing.forEach((token) => names.add(noteStyleOf(token)));
+  const { bracketRows, barRows, doubleSpaced } = findRowLayout(lines, rows);
   return {
-    ...findRowLayout(lines, rows),
-    names: new Set([
-      ...findRowStyles(lines, rows, known),
-      ...(afterWords ? closing.map(noteStyleOf) : []),
-    ]),
+    names,
     known,
     afterWords,
-    betweenWords: count.between >= CLEAR && count.between > count.withChords + count.after,
-    spacedBrackets: count.spaced > 0,
+    betweenWords: between >= CLEAR && between > 2 * (withChords + closing.length),
+    spacedBrackets: spacesBrackets(lines),
+    bracketRows,
+    barRows,
+    doubleSpaced,
   };
 }

@@ -44,6 +44,7 @@ const BEATS_A_MINUTE = /(?:^|[^\d])(\d{2,3}) ?bpm\b/i;
 const FRAME = /^[|*([] *(.*?) *[|*)\]]$/;
 const NOTHING_BUT_SIGNS =
   /^(?:[ -/:-@[\]*–—、。]|guitar|with|use|put|con|com|mit|avec|pakai|\ba\b)*$/i;
+const MAY_STATE_A_FACT = /[:：=＝\d０-９]|apo|cejill|tasto|カポ|^\W*(?:key|tonart|time) /i;
 const MAX_FACTS_LENGTH = 160;
 
 /** What a line states, and the part of it that stays on show. */
@@ -105,15 +106,16 @@ function readFact(text: string): Facts {
 
 /** Reads a line above the song. Several facts may share it: "Key: G | Capo 2 | Time: 4/4". */
 export function readFacts(line: string): Facts | null {
+  if (!MAY_STATE_A_FACT.test(line)) return null;
   if (line.length > MAX_FACTS_LENGTH) {
     const named = readNamedFact(line);
     return named && { statements: [named], rest: "" };
   }
   const framed = FRAME.exec(line)?.[1];
   const text = framed === undefined || /[()[\]]/.test(framed) ? line : framed;
-  const pieces = STARTS_WITH_FACT.test(toHalfWidth(text))
-    ? toHalfWidth(text).split(BEFORE_FACT)
-    : [text];
+  const narrow = toHalfWidth(text);
+  const several = STARTS_WITH_FACT.test(narrow) && BEFORE_FACT.test(narrow);
+  const pieces = several ? narrow.split(BEFORE_FACT) : [text];
   const facts = pieces.map((piece) => readFact(piece.replace(/^([^(]*)\)$/, "$1")));
   const statements = facts.flatMap((fact) => fact.statements);
   const rest = facts.flatMap((fact) => fact.rest || []).join(" · ");

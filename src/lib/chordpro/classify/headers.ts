@@ -113,7 +113,7 @@ function readOnSongOpening(lines: ClassifiedLine[]): HeaderLine[] {
 
 /** A subtitle such as "Capo 2" or "Key of G" states a field, and names no artist. */
 function readSubtitle(line: HeaderLine): HeaderLine {
-  const [statement] = line.statements;
+  const statement = line.statements[0];
   const facts = statement?.name === "subtitle" ? readFacts(statement.value) : null;
   const stated = facts?.statements.filter(({ name }) => AFTER_INTRO.has(name)) ?? [];
   if (stated.length === 0) return line;
@@ -136,13 +136,9 @@ function readOpening(lines: ClassifiedLine[]): { opening: ClassifiedLine[]; end:
     }
     const above = opening.at(-1);
     const amongHeaders = atTop && above?.kind === "header" && lines[end - 1]?.kind === "lyric";
-    const lyric =
-      hasBracketedChord(line) &&
-      !splitHeader(line.source.text.trim()) &&
-      !/^ *key/i.test(line.source.text);
-    const facts = lyric
-      ? null
-      : (readFacts(line.source.text.trim()) ?? (amongHeaders ? readOtherHeader(line) : null));
+    const text = line.source.text.trim();
+    const lyric = hasBracketedChord(line) && !splitHeader(text) && !/^key/i.test(text);
+    const facts = lyric ? null : (readFacts(text) ?? (amongHeaders ? readOtherHeader(line) : null));
     const anywhere = facts?.statements.some(({ name }) => AFTER_INTRO.has(name));
     if (facts && (anywhere || (atTop && line.setting === "line"))) {
       opening.push(...linesFor(line, facts));

@@ -4,6 +4,7 @@ import { readWrittenKey } from "@/lib/music/key";
 export const KEY_WORD = "key|tom|tono|tonalidade?|tonart|tonalit[éeà]|nada dasar|キー";
 
 const CHANGE_PHRASE = [
+  "(?:half|whole|1/2)[ -](?:step|tone) up|up a (?:half |whole )?(?:step|(?:semi)?tone)(?=\\W*$)",
   "key ?change|change (?:of |the )?key|new key|modul[aie][a-zçãóé]*",
   "cambi(?:o|a|ar) (?:de |di )?ton[a-zà]*|nuev[oa] ton[a-z]*|sub(?:e|ir) (?:de |el |medio |un )tono|nuova tonalità",
   "mud[a-zç]+ (?:de |o )?tom|novo tom|s[ou]b(?:e|ir) (?:de |o |meio |um )tom",

@@ -61,7 +61,8 @@ function findBracketedLabel(text: string, { tokens: [first] }: TextLine): LabelP
   const alone = close >= text.length - 2 || isCount(text.slice(close + 1).trim());
   const heading =
     alone &&
-    (leadingNameLength(name.trim()) > 0 || (first?.kind === "sign" && mentionsSection(name)));
+    (leadingNameLength(name.trim()) > 0 ||
+      (first?.kind === "sign" && (mentionsSection(name) || text[close - 1] === ":")));
   return heading || isSectionName(name.trim())
     ? { start: 1, end: 1 + name.length, rest: close + 1 }
     : null;

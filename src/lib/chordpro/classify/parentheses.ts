@@ -3,7 +3,7 @@ import { readBracket } from "../chords/inBrackets";
 import type { ClassifiedLine, TextLine } from "./classifiedLine";
 import { isProse, splitTokens } from "./tokens";
 
-const IN_PARENTHESES = /\([^\s()[\]]{1,12}\)/g;
+const IN_PARENTHESES = /[(（][^\s()（）[\]]{1,12}[)）]/g;
 /** In "Dm   Am (G)", the parentheses mark an optional chord. */
 const AFTER_A_WORD = /^ *$|[^A-H\d ][^ \d#] ?$|\b[aI] $/;
 /** One clear chord in parentheses shows the style, and so do two less clear ones. */
@@ -28,12 +28,12 @@ function weigh({ source: { text }, tokens }: TextLine): number {
     )
       weight += 1;
   }
-  const among = tokens.some(isProse) || /\)[a-z]/.test(text);
+  const among = tokens.some(isProse) || /[)）][a-z\u3041-\ud7ff]/.test(text);
   return among ? weight : 0;
 }
 
 function hasParentheses(line: ClassifiedLine): line is TextLine {
-  return line.kind === "lyric" && line.setting !== "comment" && line.source.text.includes("(");
+  return line.kind === "lyric" && line.setting !== "comment" && /[(（]/.test(line.source.text);
 }
 
 /** Where a chart puts its chords in parentheses, "(G)Slow the (D) tram", they count as brackets. */

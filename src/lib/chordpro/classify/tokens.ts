@@ -17,7 +17,7 @@ const WORD = /[|｜:]+|[^ |｜:]+:*/g;
  * "(G)", ": Do", but not "A day". Words with none of these need not be looked at one by one.
  */
 const CHORDLIKE =
-  /[|｜[\]Ａ-Ｈ]|(?:^|[ (:])(?:[A-H](?:[^a-zà-ÿ'’ ]|$| [^a-z]|(?:b|b?m)(?![a-zà-ÿ])|b?(?:maj|sus|add|dim|aug))|[BCDFG] |(?:Do|R[eéE]|M[iI]|Fa|Sol|SOL|L[aA]|S[iI])[m-]?(?:[#\d/)]| {2}))/;
+  /[|｜[\]Ａ-Ｈ]|(?:^|[ (（:])(?:[A-H](?:[^a-zà-ÿ'’ ]|$| [^a-z]|(?:b|b?m)(?![a-zà-ÿ])|b?(?:maj|sus|add|dim|aug))|[BCDFG] |(?:Do|R[eéE]|M[iI]|Fa|Sol|SOL|L[aA]|S[iI])[m-]?(?:[#\d/)]| {2}))|: (?:D[oO]|R[eéE]|M[iI]|F[aA]|S[oO][lL]|L[aA]|S[iI])(?![a-ln-z])/;
 /** Before the first bracket, these make a label or a header of the line: "Chorus: [G]Row". */
 const OPENS_LABEL = /[:：(（【]/;
 const SYLLABLE = new RegExp(`[${LETTER_RANGES}]{2}|[\\u3041-\\ud7ff]`);
@@ -79,35 +79,43 @@ function addBetween(tokens: Token[], line: string, from: number, to: number): vo
 
 export function findBrackets(line: string): Token[] {
   const brackets: Token[] = [];
-  for (let open = line.indexOf("["); open >= 0;) {
-    const next = line.indexOf("[", open + 1);
-    const close = line.slice(open, next < 0 ? undefined : next).indexOf("]");
-    if (close > 0) {
-      // "[[C]]" is one bracket.
-      const start = line[open - 1] === "[" && close > 1 ? open - 1 : open;
-      const end = open + close + (start < open && line[open + close + 1] === "]" ? 2 : 1);
+  let from = 0;
+  for (let close = line.indexOf("]"); close >= 0; close = line.indexOf("]", from)) {
+    let start = close;
+    while (start >= from && line[start] !== "[") start--;
+    let end = close + 1;
+    // "[[C]]" is one bracket.
+    if (start > from && line[start - 1] === "[" && close > start + 1) {
+      start--;
+      if (line.startsWith("]", end)) end++;
+    }
+    if (start >= from) {
       const text = line.slice(start, end);
       const { kind, pieces, chord } = readBracket(text);
       brackets.push({ kind, pieces, chord, text, start, end, bracketed: true });
     }
-    open = next;
+    from = end;
   }
   return brackets;
 }
 
 /** Whether a line is plain ChordPro: chords in brackets, among words that can only be sung. */
 export function isPlainChordPro(line: string, brackets: Token[]): boolean {
-  const first = brackets[0];
-  if (!first?.chord) return false;
-  let words = "";
-  for (let index = 0; index < brackets.length; index++)
-    words += line.slice((brackets[index] as Token).end, brackets[index + 1]?.start);
+  if (brackets.length === 0) return false;
+  const first = brackets[0] as Token;
   const opening = line.slice(0, first.start);
+  let words = "";
+  let start = first.end;
+  for (let index = 1; index < brackets.length; index++) {
+    const bracket = brackets[index] as Token;
+    words += line.slice(start, bracket.start);
+    start = bracket.end;
+  }
   // In "[G]     [D]   let ring", the words are a remark beside a row of chords.
-  const row = words.startsWith("   ") && opening.trim() === "";
-  return (
-    !row && SYLLABLE.test(words) && !OPENS_LABEL.test(opening) && !CHORDLIKE.test(opening + words)
-  );
+  const row = words.startsWith("   ") && (opening + words).trim() === "";
+  words += line.slice(start);
+  if (!first.chord || row || !SYLLABLE.test(words)) return false;
+  return (opening === "" || !OPENS_LABEL.test(opening)) && !CHORDLIKE.test(opening + words);
 }
 
 /** A line's brackets and words. A line with nothing like a chord in it is one token of prose. */

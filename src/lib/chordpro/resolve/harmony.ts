@@ -3,10 +3,6 @@ import { findHarmony, type Harmony } from "@/lib/music/guessKey";
 import type { SymbolTable } from "../chords/symbolTable";
 import type { SongSymbol } from "../parsedSong";
 
-export function chordsIn(symbol: SongSymbol | undefined): Chord[] {
-  return symbol?.pieces.filter((piece) => piece.kind === "chord") ?? [];
-}
-
 /** `symbols` are in the order of first use, and `uses` says how often each is played. */
 export function harmonyOf(
   symbols: SongSymbol[],
@@ -16,13 +12,13 @@ export function harmonyOf(
   const chords: Chord[] = [];
   const counts: number[] = [];
   symbols.forEach(({ pieces }, index) => {
-    for (const piece of pieces) {
-      if (piece.kind !== "chord") continue;
+    pieces.forEach((piece) => {
+      if (piece.kind !== "chord") return;
       chords.push(piece);
       counts.push(uses[index] ?? 0);
-    }
+    });
   });
-  return findHarmony(chords, counts, chordsIn(last).at(-1));
+  return findHarmony(chords, counts, last?.pieces.filter((piece) => piece.kind === "chord").at(-1));
 }
 
 /** The harmony of the chords written in the key regions from `start` up to `end`. */

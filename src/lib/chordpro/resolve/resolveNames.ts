@@ -13,6 +13,7 @@ export interface NamedSymbols {
   symbols: SongSymbol[];
 }
 
+const F_SHARP = 6;
 /** The tonics of F, B♭, E♭ and A♭, and of their minors, whose scales have B flat. */
 const WITH_B_FLAT = { major: [-1, -2, -3, -4], minor: [2, 1, 0, -1] };
 
@@ -39,12 +40,13 @@ function nameSymbols({ symbols }: SymbolTable, dialect: Dialect): NamedSymbols {
   };
 }
 
-/** B is played as a major chord, and nothing speaks for B natural, as Bm, B7, G/B or a Bb would. */
+/** B is played as a major chord, and nothing speaks for B natural, as Bm, B7, G/B, Bb or A# would. */
 function mayMeanBFlat(chords: WrittenChord[]): boolean {
   const onB = chords.filter(({ root }) => root && isBareB(root));
   const against = chords.some(
     ({ root, bass }) =>
       root?.note === B_FLAT ||
+      (root !== null && root.note > F_SHARP) ||
       bass?.note === B_FLAT ||
       (bass && isBareB(bass) && /^[GE]$/.test(root?.text ?? "")),
   );

@@ -23,12 +23,13 @@ function hasSymbols({ lines }: Stanza): boolean {
 
 /** A title, a credit or a tab above the song is no verse: "Slow Tram by The Rails". */
 function countOpeningNotes(stanzas: Stanza[]): number {
-  const labelled = stanzas.some(({ heading }) => heading?.role === "verse");
   const song = stanzas.findIndex((stanza) => stanza.heading !== null || hasSymbols(stanza));
+  if (song <= 0) return 0;
+  const labelled = stanzas.some(({ heading }) => heading?.role === "verse");
   const verse = stanzas.findIndex(
     ({ lines }) => !labelled && lines.filter(isSung).length > MAX_TITLE_LINES,
   );
-  return Math.max(0, verse >= 0 && verse < song ? verse : song);
+  return verse >= 0 && verse < song ? verse : song;
 }
 
 function roleOf({ heading, sung }: Stanza, first: boolean): SectionRole {
@@ -82,8 +83,9 @@ function sectionOf(
     if (each.region > region && isPlayed(each))
       keyChanges.push({ line: index + offset, region: (region = each.region) });
   });
-  const own = heading?.line ? [heading.line, ...linesOf(lines)] : linesOf(lines);
-  if (kind === "chorus") for (const line of own) line.inChorus = true;
+  const own = linesOf(lines);
+  if (heading?.line) own.unshift(heading.line);
+  if (kind === "chorus") own.forEach((line) => (line.inChorus = true));
   return {
     id: "",
     kind,
@@ -127,13 +129,15 @@ export function findSections(placed: PlacedLine[], hasFlow: boolean): Outline {
   for (const stanza of joinStanzas(written, hasFlow)) {
     const { heading, lines } = stanza;
     const empty = !stanza.played;
-    for (const line of heading || !empty ? stanza.lead : [...stanza.lead, ...lines])
-      lead.push(line);
-    if (empty && !heading) continue;
+    stanza.lead.forEach((line) => lead.push(line));
+    if (empty && !heading) {
+      lines.forEach((line) => lead.push(line));
+      continue;
+    }
     if (order.length === 0) [preamble, lead] = [lead, []];
     const repeated = empty && heading ? findRepeated(heading, earlier) : undefined;
-    if (repeated && heading?.region === region && saysNothingNew(stanza, lead, repeated))
-      order.push(repeated);
+    const same = repeated && saysNothingNew(stanza, lead, repeated);
+    if (same && heading?.region === region) order.push(repeated);
     else {
       const section = sectionOf(
         stanza,
@@ -141,8 +145,8 @@ export function findSections(placed: PlacedLine[], hasFlow: boolean): Outline {
         roleOf(stanza, order.length === 0),
         repeated ? (repeated.repeats ?? repeated) : null,
       );
-      const rekeyed = repeated && saysNothingNew(stanza, lead, repeated);
-      if (heading && (!empty || rekeyed))
+      // After a key change, later repeats refer to the one in the new key.
+      if (heading && (!empty || same))
         earlier.set(heading.name, section).set(`role ${section.kind}`, section);
       region = section.keyChanges.at(-1)?.region ?? section.playedIn;
       sections.push(section);

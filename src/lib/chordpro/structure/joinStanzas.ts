@@ -1,7 +1,7 @@
 import type { PlacedLine } from "../chords/placeChords";
 import type { SectionRole } from "../parsedSong";
-import { startAlike } from "./sectionIds";
-import { withLines, isPlayed, isSung, textOf, type Heading, type Stanza } from "./stanzas";
+import { startOf, startAlike } from "./sectionIds";
+import { stanzaOf, isPlayed, isSung, textOf, type Heading, type Stanza } from "./stanzas";
 
 /** How one chart marks its sections. */
 interface Labelling {
@@ -10,7 +10,7 @@ interface Labelling {
   /** Nearly every line has a blank line after it. */
   doubleSpaced: boolean;
   hasFlow: boolean;
-  /** The first words under each label so far. */
+  /** The first words under each chorus's label so far. */
   openings: Map<string, string>;
 }
 
@@ -19,13 +19,7 @@ const MAX_OPENING_LENGTH = 60;
 
 export function openingOf(lines: PlacedLine[]): string {
   const first = lines.find(isSung);
-  const words = first
-    ? textOf(first.line)
-        .slice(0, 2 * MAX_OPENING_LENGTH)
-        .replace(/ +/g, " ")
-        .trim()
-    : "";
-  return words.slice(0, MAX_OPENING_LENGTH).replace(/[\ud800-\udbff]$/, "");
+  return first ? startOf(textOf(first.line).replace(/ {2,}/g, " ").trim(), MAX_OPENING_LENGTH) : "";
 }
 
 function findLabelling(stanzas: Stanza[], hasFlow: boolean): Labelling {
@@ -48,8 +42,8 @@ function splitOffVerse(stanza: Stanza): Stanza[] {
   if (first < 1 || stanza.lines.length - first < 2 || !stanza.lines.slice(0, first).some(isPlayed))
     return [stanza];
   return [
-    withLines(stanza, stanza.lines.slice(0, first)),
-    { ...withLines(stanza, stanza.lines.slice(first)), heading: null, lead: [] },
+    stanzaOf(stanza.heading, stanza.lines.slice(0, first), stanza.lead),
+    stanzaOf(null, stanza.lines.slice(first), []),
   ];
 }
 
@@ -106,10 +100,11 @@ export function joinStanzas(written: Stanza[], hasFlow: boolean): Stanza[] {
       last.played ||= stanza.played;
       last.sung ||= stanza.sung;
     } else if (heading && closesVerse && isCue(heading, lines, labelling)) {
-      sections.push(withLines(stanza, []), { ...withLines(stanza, lines), heading: null });
-    } else sections.push(withLines(stanza, [...lines]));
-    const name = sections.at(-1)?.heading?.name;
-    if (name !== undefined && !openings.get(name)) openings.set(name, openingOf(lines));
+      sections.push(stanzaOf(heading, [], lead), stanzaOf(null, lines, []));
+    } else sections.push(stanza);
+    const current = sections.at(-1)?.heading;
+    if (current?.role === "chorus" && !openings.get(current.name))
+      openings.set(current.name, openingOf(lines));
   }
   return sections;
 }

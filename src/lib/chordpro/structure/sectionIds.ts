@@ -11,19 +11,18 @@ interface Clues {
   words: string;
 }
 
-const NOT_A_WORD = /[\s!-/:-@[-`{-~’“”¡¿、。]+/g;
+const PUNCTUATION = /[!-/:-@[-`{-~’“”¡¿、。]/g;
 const MAX_WORDS_LENGTH = 32;
 /** The share of letter pairs that two openings must have in common to count as the same words. */
 const SIMILAR = 0.6;
 
-function plain(text: string): string {
-  return text.toLowerCase().replace(NOT_A_WORD, " ").trim();
+/** At most `length` units of a text, and never half of an emoji. */
+export function startOf(text: string, length: number): string {
+  return text.length <= length ? text : text.slice(0, length).replace(/[\ud800-\udbff]$/, "");
 }
 
-function wordsOf(opening: string): string {
-  return plain(opening)
-    .slice(0, MAX_WORDS_LENGTH)
-    .replace(/[\ud800-\udbff]$/, "");
+function wordsOf(text: string): string {
+  return startOf(text.toLowerCase().replace(PUNCTUATION, "").trim(), MAX_WORDS_LENGTH);
 }
 
 /** `counts` holds how many sections of each name have had an id so far. */

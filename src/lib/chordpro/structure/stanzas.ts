@@ -2,7 +2,7 @@ import { LETTER } from "@/lib/music/characters";
 import type { PlacedLine } from "../chords/placeChords";
 import type { LabelLine } from "../classify/classifiedLine";
 import { isCount, isSectionName, meaningOf, type LabelMeaning } from "../classify/sectionNames";
-import { textSegment, type ChartLine, type SectionKind } from "../lines";
+import { textSegment, type ChartLine, type SectionKind, type Segment } from "../lines";
 
 /** The start of a section, by a label, a directive or both. */
 export interface Heading extends LabelMeaning {
@@ -31,25 +31,21 @@ export interface Stanza {
 }
 
 export function textOf({ segments }: ChartLine): string {
-  let text = "";
-  for (const segment of segments) text += segment.text;
-  return text;
+  return segments.reduce((text, segment) => text + segment.text, "");
 }
 
 /** "(full band)" on a line of its own says how to play, as a comment does. */
 function isInParentheses({ segments }: ChartLine): boolean {
-  const [only] = segments;
-  return segments.length === 1 && !only?.source && only?.text[0] === "(" && only.text.endsWith(")");
+  const only = segments.length === 1 ? segments[0] : undefined;
+  return only !== undefined && !only.source && only.text.startsWith("(") && only.text.endsWith(")");
+}
+
+function hasWords({ text }: Segment): boolean {
+  return LETTER.test(text) && !(/\d/.test(text) && isCount(text.trim()));
 }
 
 export function isSung({ line }: PlacedLine): boolean {
-  return (
-    line.kind === "sung" &&
-    !isInParentheses(line) &&
-    line.segments.some(
-      ({ text }) => LETTER.test(text) && !(text.length < 9 && isCount(text.trim())),
-    )
-  );
+  return line.kind === "sung" && !isInParentheses(line) && line.segments.some(hasWords);
 }
 
 /** Comments alone say something about a section, and do not make one. */
@@ -60,8 +56,14 @@ export function isPlayed({ line }: PlacedLine): boolean {
     : line.kind === "bars" || line.kind === "tab";
 }
 
-export function withLines(stanza: Stanza, lines: PlacedLine[]): Stanza {
-  return { ...stanza, lines, sung: lines.some(isSung), played: lines.some(isPlayed) };
+export function stanzaOf(
+  heading: Heading | null,
+  lines: PlacedLine[],
+  lead: PlacedLine[],
+  closed = false,
+): Stanza {
+  const sung = lines.some(isSung);
+  return { heading, lines, lead, closed, sung, played: sung || lines.some(isPlayed) };
 }
 
 function suppliedKind(directive: string | null): SectionKind | null {
@@ -70,39 +72,40 @@ function suppliedKind(directive: string | null): SectionKind | null {
     : null;
 }
 
+/** "{start_of_intro}" labels itself. */
+function ownLabel(directive: string | null): string {
+  if (directive === null || directive === "part") return "";
+  const label = directive.charAt(0).toUpperCase() + directive.slice(1).replace("_", "-");
+  return isSectionName(label) ? label : "";
+}
+
 function headingOf({ line, region }: PlacedLine, { directive, recalls }: LabelLine): Heading {
-  const text = textOf(line).replace(/ +/g, " ").trim();
+  const text = textOf(line).replace(/ {2,}/g, " ").trim();
   const kind = suppliedKind(directive);
-  const marks = {
-    byDirective: directive !== null,
-    labelled: directive !== null && text !== "",
-    recalls,
-    region,
-  };
+  const byDirective = directive !== null;
+  const labelled = byDirective && text !== "";
   // The app names "{sov: 2}" and "{chorus: x2}" itself, and keeps the number or the count.
   if (kind && (text === "" || /^\d+\.?$/.test(text) || isCount(text))) {
-    const number = isCount(text) ? null : parseInt(text) || null;
+    const number = text === "" || isCount(text) ? null : parseInt(text);
     const name = number ? `${kind} ${number}` : kind;
-    return { ...marks, line: { ...line, section: kind }, label: "", name, role: kind, number };
+    line.section = kind;
+    return { name, role: kind, number, line, label: "", byDirective, labelled, recalls, region };
   }
-  // "{start_of_intro}" labels itself.
-  const own =
-    directive && directive !== "part"
-      ? directive.charAt(0).toUpperCase() + directive.slice(1).replace("_", "-")
-      : "";
-  const label = text || (isSectionName(own) ? own : "");
-  const meaning = meaningOf(label);
-  const role =
-    kind && (kind !== "verse" || meaning.role === "other") && meaning.role !== "prechorus"
-      ? kind
-      : meaning.role;
-  const shown = text === "" ? { ...line, segments: [textSegment(label)] } : line;
+  const label = text || ownLabel(directive);
+  if (text === "" && label !== "") line.segments = [textSegment(label)];
+  const { name, role, number } = meaningOf(label);
+  // "{sov: Intro}" and "{soc: Pre-Chorus}" are what their labels say.
+  const overruled = kind && role !== "prechorus" && (kind !== "verse" || role === "other");
   return {
-    ...marks,
-    ...meaning,
-    role,
+    name,
+    role: overruled ? kind : role,
+    number,
+    line: line.segments.length > 0 ? line : null,
     label,
-    line: label === "" && line.segments.length === 0 ? null : shown,
+    byDirective,
+    labelled,
+    recalls,
+    region,
   };
 }
 
@@ -122,17 +125,13 @@ function joinHeadings(first: Heading, second: Heading): Heading | null {
 function findClosed(placed: PlacedLine[]): Set<PlacedLine> {
   const closed = new Set<PlacedLine>();
   let open: PlacedLine | null = null;
-  for (const each of placed) {
+  placed.forEach((each) => {
     const { mark } = each;
     if (mark === "end" && open) closed.add(open);
     if (mark === "end") open = null;
     else if (mark?.directive) open = mark.recalls ? null : each;
-  }
+  });
   return closed;
-}
-
-function emptyStanza(heading: Heading | null, lead: PlacedLine[], closed: boolean): Stanza {
-  return { heading, lines: [], lead, closed, sung: false, played: false };
 }
 
 /** Inside a directive, a label starts a new section, unless the directive has one or is a chorus. */
@@ -148,7 +147,7 @@ function stanzaForLabel(
   if (open && joined) open.heading = joined;
   else if (inDirective && (open.heading?.role === "chorus" || open.heading?.labelled))
     open.lines.push(label);
-  else return emptyStanza(heading, lead, inDirective);
+  else return stanzaOf(heading, [], lead, inDirective);
   return open;
 }
 
@@ -157,7 +156,8 @@ export function splitStanzas(placed: PlacedLine[]): Stanza[] {
   const stanzas: Stanza[] = [];
   let open: Stanza | null = null;
   let lead: PlacedLine[] = [];
-  for (const each of placed) {
+  for (let index = 0; index < placed.length; index++) {
+    const each = placed[index] as PlacedLine;
     const { line, mark } = each;
     const parts = line.kind === "gap" || line.kind === "rule";
     if (mark === "end" || (parts && !open?.closed)) {
@@ -168,7 +168,7 @@ export function splitStanzas(placed: PlacedLine[]): Stanza[] {
     if (!mark && !parts && line.segments.length === 0) continue;
     const stanza: Stanza = mark
       ? stanzaForLabel(open, each, headingOf(each, mark), lead)
-      : (open ?? emptyStanza(null, lead, false));
+      : (open ?? stanzaOf(null, [], lead));
     if (stanza !== open) {
       stanzas.push(stanza);
       lead = [];
@@ -177,5 +177,5 @@ export function splitStanzas(placed: PlacedLine[]): Stanza[] {
     else if (line.kind !== "gap" || stanza.lines.length > 0) stanza.lines.push(each);
     open = mark?.recalls ? null : stanza;
   }
-  return stanzas.map((stanza) => withLines(stanza, stanza.lines));
+  return stanzas.map(({ heading, lines, lead, closed }) => stanzaOf(heading, lines, lead, closed));
 }

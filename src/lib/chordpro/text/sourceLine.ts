@@ -11,8 +11,8 @@ export interface SourceLine {
   styles: number[] | null;
 }
 
-export function offsetAt({ offset, offsets }: SourceLine, column: number): number {
-  return offsets?.[column] ?? offset + column;
+export function offsetAt(line: SourceLine, column: number): number {
+  return line.offsets?.[column] ?? line.offset + column;
 }
 
 export function sliceLine(line: SourceLine, start: number, end = line.text.length): SourceLine {

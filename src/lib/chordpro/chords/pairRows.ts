@@ -1,0 +1,34 @@
+import { LETTER } from "@/lib/music/characters";
+import { isSpacedForWords, type ChordStyles } from "../classify/chordStyles";
+import type { ClassifiedLine, TextLine } from "../classify/classifiedLine";
+import type { ClassifiedText } from "../classify/classifyLines";
+import { isBar, isBracketedChord, isUnbracketedChord } from "../classify/tokens";
+
+const BRACKETED = /\[[^[\]]*\]/g;
+
+function canStandAboveWords({ setting, tokens }: TextLine, styles: ChordStyles): boolean {
+  if (setting !== "line") return false;
+  if (tokens.some(isBar)) return styles.barRows;
+  if (tokens.some(isUnbracketedChord)) return true;
+  return styles.bracketRows && (tokens.length === 1 || isSpacedForWords(tokens));
+}
+
+/** Words can take a row's chords if they have none of their own, or only after the last word. */
+function takesRow(line: ClassifiedLine | undefined): line is TextLine {
+  if (line?.kind !== "lyric" || line.setting !== "line") return false;
+  const { text } = line.source;
+  const first = line.tokens.find(isBracketedChord)?.start ?? text.length;
+  const hasWords = (part: string): boolean => LETTER.test(part.replace(BRACKETED, ""));
+  return hasWords(text.slice(0, first)) && !hasWords(text.slice(first));
+}
+
+/** For each row of chords that stands above words, the index of their line. */
+export function pairRows({ lines, styles }: ClassifiedText): Map<number, number> {
+  const pairs = new Map<number, number>();
+  lines.forEach((line, index) => {
+    if (line.kind !== "chords" || !canStandAboveWords(line, styles)) return;
+    const below = styles.doubleSpaced && lines[index + 1]?.kind === "blank" ? index + 2 : index + 1;
+    if (takesRow(lines[below])) pairs.set(index, below);
+  });
+  return pairs;
+}
