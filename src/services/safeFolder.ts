@@ -32,7 +32,6 @@ export function openSafeFolder(folder: string): SafeFolder {
   const previous = (id: string): FilePath => ({ folder: `${folder}-previous`, name: id + STORED });
   const partial = (id: string): FilePath => ({ folder: saving, name: id + PARTIAL });
   const whole = (id: string): FilePath => ({ folder: saving, name: id + WHOLE });
-  const wholeIds = async (): Promise<string[]> => idsEndingIn(WHOLE, await disk.list(saving));
 
   async function finishSave(id: string): Promise<void> {
     await disk.move(stored(id), previous(id));
@@ -52,7 +51,8 @@ export function openSafeFolder(folder: string): SafeFolder {
   return {
     async ids() {
       await recovered();
-      return [...new Set([...idsEndingIn(STORED, await disk.list(folder)), ...(await wholeIds())])];
+      const storedIds = idsEndingIn(STORED, await disk.list(folder));
+      return [...new Set([...storedIds, ...idsEndingIn(WHOLE, await disk.list(saving))])];
     },
     async read(id) {
       await recovered();
@@ -62,7 +62,7 @@ export function openSafeFolder(folder: string): SafeFolder {
     async write(id, text) {
       await recovered();
       // After a move that failed halfway, this is the only copy.
-      if ((await wholeIds()).includes(id)) await finishSave(id);
+      if ((await disk.read(whole(id))) !== null) await finishSave(id);
       try {
         await disk.write(partial(id), text);
         await disk.move(partial(id), whole(id));

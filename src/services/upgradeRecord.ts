@@ -39,51 +39,50 @@ const oldStatesSchema = v.pipe(
 
 type SongRecord = v.InferOutput<typeof songRecordSchema>;
 
-interface Sources {
-  songs: Record<string, SongRecord | null>;
-  oldStates: Record<string, unknown>;
-  oldGuesses: Map<string, string | null>;
+/** What the first release stored beside its songs. */
+interface OldState {
+  remembered: Record<string, unknown>;
+  guessedKeys: Map<string, string | null>;
 }
 
 const records = openCollection("upgrade", recordSchema);
-let sources: Promise<Sources> | undefined;
+let recordedSongs: Promise<Record<string, SongRecord | null>> | undefined;
+let oldState: Promise<OldState> | undefined;
 let hasUnsavedSongs = false;
 
-async function readSources(): Promise<Sources> {
-  const record = await records.read(ID);
-  const states = v.safeParse(
-    oldStatesSchema,
-    await readPreference(PERF_STATES_KEY).catch(() => null),
-  );
+async function readRecordedSongs(): Promise<Record<string, SongRecord | null>> {
+  const result = await records.read(ID);
+  return "document" in result ? result.document.songs : {};
+}
+
+async function readOldState(): Promise<OldState> {
+  const states = v.safeParse(oldStatesSchema, await readPreference(PERF_STATES_KEY));
   const summaries = await readFormatOneSummaries();
   return {
-    songs: "document" in record ? record.document.songs : {},
-    oldStates: states.success ? states.output.data : {},
-    oldGuesses: new Map(summaries.map(({ id, guessedKey }) => [id, guessedKey])),
+    remembered: states.success ? states.output.data : {},
+    guessedKeys: new Map(summaries.map(({ id, guessedKey }) => [id, guessedKey])),
   };
 }
 
 /** Rejects for a song that cannot be read. */
-async function recordSong(
-  songId: string,
-  { oldStates, oldGuesses }: Sources,
-): Promise<SongRecord | null> {
+async function recordSong(songId: string): Promise<SongRecord | null> {
   const stored = await songDocuments.readStored(songId);
   if (stored.format !== 1) return null;
-  const { shift } = upgradeSongFields(readFormatOneSong(stored.data), oldGuesses.get(songId));
+  const { remembered, guessedKeys } = await (oldState ??= readOldState());
+  const { shift } = upgradeSongFields(readFormatOneSong(stored.data), guessedKeys.get(songId));
   if (shift.capoShift === 0 && shift.guessShift === 0) return null;
-  const state = oldStates[songId];
+  const state = remembered[songId];
   const { transpose, capo } = v.is(perfStateSchema, state) ? state : UNTOUCHED;
   return { shift, remembered: { transpose, capo } };
 }
 
 async function recordOf(songId: string): Promise<SongRecord | null> {
-  const known = await (sources ??= readSources());
-  if (songId in known.songs) return known.songs[songId] ?? null;
+  const songs = await (recordedSongs ??= readRecordedSongs());
+  if (songId in songs) return songs[songId] ?? null;
   // A song that cannot be read must not make its setlists unreadable. The next start tries it again.
-  const record = await recordSong(songId, known).catch(() => undefined);
+  const record = await recordSong(songId).catch(() => undefined);
   if (record === undefined) return null;
-  known.songs[songId] = record;
+  songs[songId] = record;
   hasUnsavedSongs = true;
   return record;
 }
@@ -110,7 +109,7 @@ export async function upgradePerfStates(data: unknown): Promise<unknown> {
 
 /** Call it once the setlists and remembered states are loaded. It writes only what is new. */
 export async function saveUpgradeRecord(): Promise<void> {
-  if (!hasUnsavedSongs || !sources) return;
-  await records.replace({ id: ID, songs: (await sources).songs });
+  if (!hasUnsavedSongs || !recordedSongs) return;
+  await records.replace({ id: ID, songs: await recordedSongs });
   hasUnsavedSongs = false;
 }

@@ -1,6 +1,6 @@
 import * as v from "valibot";
 import { keyOfText } from "@/lib/chart/keyAndCapo";
-import { readSong } from "@/lib/chordpro/readSong";
+import { parsedOf } from "@/lib/chordpro/parsedOf";
 import { alphabeticalIn, foldForSearch } from "@/lib/language/search";
 import type { Language } from "@/lib/model/settings";
 import type { Song } from "@/lib/model/song";
@@ -49,7 +49,7 @@ export function summarise(song: Song): SongSummary {
     germanNames,
     writtenChords,
   } = song;
-  const parsed = readSong(body, germanNames);
+  const parsed = parsedOf({ body, germanNames });
   const guess = key === null ? keyOfText(parsed, writtenChords) : null;
   const own = parsed.dialect.main;
   return {

@@ -1,5 +1,5 @@
 import * as v from "valibot";
-import { readSong } from "@/lib/chordpro/readSong";
+import { parsedOf } from "@/lib/chordpro/parsedOf";
 import { splitSongs } from "@/lib/chordpro/splitSongs";
 import { FORMAT } from "@/lib/model/migrations";
 import { perfStateSchema } from "@/lib/model/perfState";
@@ -65,7 +65,7 @@ function readSongParts({ stated, data, body }: SongParts): Imported | null {
   if ((data.format ?? 1) > FORMAT) return { failure: "newer", title: stated.title };
   if (!v.is(songFieldsSchema.entries.body, body))
     return { failure: "songTooLarge", title: stated.title };
-  const namesCapo = (readSong(body, null).fields.capo ?? 0) > 0;
+  const namesCapo = (parsedOf({ body, germanNames: null }).fields.capo ?? 0) > 0;
   if (data.format === undefined) {
     const old = v.safeParse(songFieldsSchema, { ...stated, ...data, body });
     if (!old.success) return null;

@@ -2,7 +2,7 @@ import * as v from "valibot";
 import { fieldsFromText } from "@/lib/chart/fieldsFromText";
 import { capoLift, distance, keyOfText } from "@/lib/chart/keyAndCapo";
 import { firstReleaseCapo } from "@/lib/chordpro/firstReleaseCapo";
-import { readSong } from "@/lib/chordpro/readSong";
+import { parsedOf } from "@/lib/chordpro/parsedOf";
 import type { PerfState } from "@/lib/model/perfState";
 import type { SetlistEntry } from "@/lib/model/setlist";
 import type { SongFields } from "@/lib/model/song";
@@ -46,7 +46,7 @@ export function upgradeSongFields<Fields extends SongFields>(
 ): { song: Fields; shift: SongShift } {
   // Format 1 stored false where the user had not chosen.
   const germanNames = old.germanNames || null;
-  const parsed = readSong(old.body, germanNames);
+  const parsed = parsedOf({ body: old.body, germanNames });
   const oldCapo = firstReleaseCapo(old.body);
   const capoWasMissed = oldCapo === 0 && (parsed.fields.capo ?? 0) > 0;
   // A default capo that the user typed has always been counted from sounding chords.
