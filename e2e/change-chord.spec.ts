@@ -15,6 +15,7 @@ test("a chord typed as it reads on stage is written in the text's own key", asyn
   await sheet.getByRole("textbox").fill("tram");
   await page.keyboard.press("Enter");
   await expect(sheet.getByRole("alert")).toContainText("That is not a chord.");
+  await expect(button(sheet, "Change all 2")).toBeInViewport({ ratio: 1 });
   await sheet.getByRole("textbox").fill("Bm7");
   await button(sheet, "Change this one").click();
   await expect(chords(page)).toHaveText(["A", "Bm7", "E", "D"]);

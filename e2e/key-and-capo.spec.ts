@@ -177,3 +177,15 @@ test("each part has its own chords and header, and only the guitar has a capo", 
   await expect(chart(page)).toHaveText("Slow the tram to Harbour");
   await expect(button(header(page), "Key A. Change key")).toBeVisible();
 });
+
+test("a stored key that its chords contradict is asked about before one is picked", async ({
+  page,
+}) => {
+  await stageWith(page, "{key: G}\n[A]Slow the [D]tram to [E]Harbour [F#m]Road [A]now");
+  await button(page, "Key G. Change key").click();
+  await radio(await openSheet(page), "C").click();
+  await expect(page.getByRole("dialog")).toHaveCount(2);
+  await (await openSheet(page)).getByRole("button").last().click();
+  await expect(chords(page)).toHaveText(["C", "F", "G", "Am", "C"]);
+  await expect(button(header(page), "Key C. Change key")).toHaveText("CA +3");
+});
