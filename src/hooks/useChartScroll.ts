@@ -131,7 +131,7 @@ export function useChartScroll(
   const keepPlace = useEffectEvent(() => {
     const before = shown.current;
     shown.current = { visit, layout, furthest };
-    awaitsContent.current = 0;
+    if (!jump.current) awaitsContent.current = 0;
     const was = scroller.position();
     const opens = before?.visit !== visit;
     const scrolled = !opens && Math.abs(was - kept.current.y) > SLACK;

@@ -6,7 +6,7 @@ import type { ChartWords } from "@/lib/layout/rows";
 
 type NamedSection = Pick<Section, "kind" | "label" | "number">;
 
-export interface SectionWords extends ChartWords {
+interface SectionWords extends ChartWords {
   /** The author's label, or else the app's name for it, such as "Verse 2". */
   sectionName: (section: NamedSection) => string;
   /** For the song's map, such as "V2". */

@@ -17,14 +17,17 @@ export function rowIndexAt({ rows }: ChartLayout, y: number): number {
   return countWhile(rows, (row) => row.top + row.height <= y);
 }
 
-/** The index of the row that shows a point, which may have come from another layout of the song. */
+/**
+ * The index of the row that shows a point, which may have come from another layout of the song.
+ * A line that has no row here, such as chords when only words are shown, gives the next row.
+ */
 export function rowIndexOf({ rows }: ChartLayout, { line, offset }: ChartPoint): number {
   const passed = countWhile(
     rows,
     (row) => row.line < line || (row.line === line && row.offset <= offset),
   );
-  const lineStartsLater = rows[passed]?.line === line && rows[passed - 1]?.line !== line;
-  return lineStartsLater ? passed : Math.max(0, passed - 1);
+  if (rows[passed - 1]?.line === line) return passed - 1;
+  return Math.max(0, Math.min(passed, rows.length - 1));
 }
 
 /** The point that `rowIndexOf` takes to the very first row of a line, above any warning. */

@@ -21,6 +21,7 @@ const COST = {
   chordsAlone: 2,
 };
 
+/** No break costs less, so a point that is too uneven need not be judged. */
 export const LEAST_BREAK_COST = COST.sentenceEnd;
 
 const SENTENCE_ENDS = ".!?;:…—–/。！？";
@@ -62,7 +63,7 @@ export function partsJapaneseWord(text: string, offset: number): boolean {
   return japaneseCost(text, offset) === COST.insideWord;
 }
 
-/** Where the last word but one ends. A break after it leaves a word alone. "x2" is a word, ":||" is not. */
+/** Where the last word but one ends. A break after it leaves a word alone. Signs such as ":||" are no words. */
 function endOfLastWordButOne({ text, wordsEnd, japanese }: MeasuredLine): number {
   if (japanese) return text.length;
   let end = wordsEnd;

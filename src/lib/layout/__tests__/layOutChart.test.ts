@@ -1,5 +1,5 @@
 import fc from "fast-check";
-import { chordCellAt } from "../findRows";
+import { chordCellAt, rowIndexOf, startOfLine } from "../findRows";
 import { layOutChart, rowsInKey } from "../layOutChart";
 import { bundledFonts, widthOf } from "../measurer";
 import { sizeAt } from "../proportions";
@@ -160,7 +160,9 @@ it("sets a span of rows in another key as the whole layout would", () => {
 
 it("leaves no gaps where words alone drops stanzas of chords", () => {
   const chart = chartFrom("[G] [D]\n\n[C]Rain\n\n[G] [D]\n\n[C]Sun\n\n[G]", 0, "words");
-  expect(drawn(layOutChart(chart, optionsFor(358)))).toEqual(["Rain", "", "Sun"]);
+  const layout = layOutChart(chart, optionsFor(358));
+  expect(drawn(layout)).toEqual(["Rain", "", "Sun"]);
+  expect(drawn(layout)[rowIndexOf(layout, startOfLine(4))]).toBe("Sun");
 });
 
 it("says that a tab or an unreadable chord was left behind, only once the chart has moved", () => {

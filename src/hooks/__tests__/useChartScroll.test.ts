@@ -1,0 +1,27 @@
+import { act, renderHook } from "@testing-library/react-native";
+import { layoutFrom, verses } from "@/lib/layout/__tests__/charts";
+import { END, START } from "@/lib/stage/bookmark";
+import { useChartScroll } from "../useChartScroll";
+
+const HEIGHT = 600;
+
+it("reaches the end of the song before on Android, which scrolls before new content mounts", () => {
+  jest.useFakeTimers();
+  const [short, long] = [layoutFrom(verses(5)), layoutFrom(verses(20))];
+  const { result, rerender } = renderHook(
+    ({ layout, opening }) => useChartScroll(layout, HEIGHT, opening),
+    { initialProps: { layout: short, opening: { visit: "2", opensAt: START } } },
+  );
+  const android = { contentHeight: short.height, y: 0 };
+  result.current.scroller.view.current = {
+    scrollTo: ({ y }) => (android.y = Math.min(y, android.contentHeight - HEIGHT)),
+  };
+
+  rerender({ layout: long, opening: { visit: "1", opensAt: END } });
+  act(() => jest.advanceTimersByTime(200));
+  expect(android.y).toBe(short.height - HEIGHT);
+
+  android.contentHeight = long.height;
+  act(() => result.current.handlers.onContentSizeChange());
+  expect(android.y).toBe(long.height - HEIGHT);
+});
