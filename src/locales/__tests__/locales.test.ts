@@ -78,8 +78,8 @@ it("has no key that the source does not use", () => {
     .map((file) => readFileSync(file, "utf8"))
     .join("\n");
   // A key that is put together, such as `stage.section.${kind}`, uses every key of that form.
-  const patterns = [...source.matchAll(/`(\w+\.[\w.]*)\$\{[^}]+\}([\w.]*)`/g)].map(
-    ([, start, end]) => new RegExp(`^${start}\\w+${end}$`),
+  const patterns = [...source.matchAll(/`(\w+\.[\w.]*\$\{[^}]+\}(?:[\w.]|\$\{[^}]+\})*)`/g)].map(
+    ([, key]) => new RegExp(`^${key.replace(/\$\{[^}]+\}/g, "\\w+")}$`),
   );
   const isUsed = (key) =>
     source.includes(`"${key}"`) || patterns.some((pattern) => pattern.test(key));
