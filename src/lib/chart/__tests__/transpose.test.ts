@@ -187,6 +187,7 @@ describe("key changes", () => {
 
   it("moves a repeated chorus as far as a key change in words says", () => {
     expect(chords(`${chorus}{c: Key change, up a half step}\nChorus`)).toBe("G D Ab Eb");
+    expect(chords(`${chorus}{c: Key change +2 half steps}\nChorus`)).toBe("G D A E");
   });
 
   it("spells a stanza that has moved unannounced in its own key, and numbers it in the song's", () => {

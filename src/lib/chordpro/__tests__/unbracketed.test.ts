@@ -50,6 +50,10 @@ describe("chords with no brackets", () => {
     ],
     ["（Ｆ）街の（Ｇ）灯り", ["[G]街の[A]灯り"]],
     ["Acordes: Do, Sol, Lam", ["Acordes: [Re,] [La,] [Sim]"]],
+    [
+      "| G  | D |\nSlow the tram\n| C . |\nhome",
+      ["bars> | [A]  | [E] |", "Slow the tram", "bars> | [D] . |", "home"],
+    ],
     ["Int. C G Am", ["label> Int.", "[D] [A] [Bm]"]],
     ["[tab][ch]G[/ch]    [ch]D[/ch]\nSlow the tram[/tab]", ["[A]Slow [E]the tram"]],
     ["[Em]Rain\nEm\n[Em]falls", ["[F#m]Rain", "[F#m]", "[F#m]falls"]],
@@ -80,12 +84,16 @@ describe("chords with no brackets", () => {
     expect(upTwo(`[C]Rain\n${lyric}\nand more`)).toEqual(["[D]Rain", lyric, "and more"]);
   });
 
-  it.each(["A cappella", "Part A and B together", "Drop D tuning", "Form: A A B A"])(
-    "are not found in the comment %j",
-    (comment) => {
-      expect(upTwo(`{c: ${comment}}`)).toEqual([`comment> ${comment}`]);
-    },
-  );
+  it.each([
+    "A cappella",
+    "Part A and B together",
+    "Drop D tuning",
+    "Performance key: Eb",
+    "Original key - Eb",
+    "Form: A A B A",
+  ])("are not found in the comment %j", (comment) => {
+    expect(upTwo(`{c: ${comment}}`)).toEqual([`comment> ${comment}`]);
+  });
 
   it.each([
     "AM, FM",

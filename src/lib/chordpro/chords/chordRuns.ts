@@ -157,11 +157,18 @@ function isRunOfChords(run: Run, chords: Token[], line: MixedLine): boolean {
   if (inParentheses) return sure || (lettered && (severalRoots || known));
   if (!before) return opensLine(evidence, line);
 
-  const gap = gapBetween(before, first);
-  if (!closes) return severalRoots && (sure || gap > 1) && !line.underRow && !line.aboutOtherThings;
+  const gap = Math.max(
+    gapBetween(before, tokens[0]),
+    gapBetween(tokens[tokens.indexOf(first) - 1], first),
+  );
+  // A dash or a repeat count before the chords sets them apart too.
+  const setApart =
+    gap > 1 || (tokens[0]?.kind === "sign" && severalRoots && !line.aboutOtherThings);
+  if (!closes)
+    return severalRoots && (sure || setApart) && !line.underRow && !line.aboutOtherThings;
   if (gap > 2) return standsToTheRight(run, first, evidence, line);
   return (
-    (gap === 2 && (sure || (lettered && severalRoots))) || followsWord(run, before, evidence, line)
+    (setApart && (sure || (lettered && severalRoots))) || followsWord(run, before, evidence, line)
   );
 }
 

@@ -1,5 +1,5 @@
 import { LETTER } from "@/lib/music/characters";
-import { isSpacedForWords, type ChordStyles } from "../classify/chordStyles";
+import { hasBeats, isSpacedForWords, type ChordStyles } from "../classify/chordStyles";
 import type { ClassifiedLine, TextLine } from "../classify/classifiedLine";
 import type { ClassifiedText } from "../classify/classifyLines";
 import { isBar, isBracketedChord, isUnbracketedChord } from "../classify/tokens";
@@ -8,7 +8,7 @@ const BRACKETED = /\[[^[\]]*\]/g;
 
 function canStandAboveWords({ setting, tokens }: TextLine, styles: ChordStyles): boolean {
   if (setting !== "line") return false;
-  if (tokens.some(isBar)) return styles.barRows;
+  if (tokens.some(isBar)) return styles.barRows && !hasBeats(tokens);
   if (tokens.some(isUnbracketedChord)) return true;
   return styles.bracketRows && (tokens.length === 1 || isSpacedForWords(tokens));
 }

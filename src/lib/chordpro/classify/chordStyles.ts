@@ -50,6 +50,11 @@ export function hasWordsAt(lines: ClassifiedLine[], rows: Rows, index: number): 
   return line.tokens.some(isProse) && !line.tokens.some(isBracketedChord);
 }
 
+/** The dots of "| G . . . |" are beats, so its columns are not those of any words. */
+export function hasBeats(tokens: Token[]): boolean {
+  return tokens.some(({ text }) => text === ".");
+}
+
 /** "[G] [C] [D]" is an intro. Brackets that are spaced or indented are meant to meet syllables. */
 export function isSpacedForWords(tokens: Token[]): boolean {
   return isSpreadOut(tokens, 3) || (tokens[0] as Token).start > 2;
@@ -129,7 +134,7 @@ function findRowLayout(
     if (lines[index + 1]?.kind === "blank" && hasWordsAt(lines, rows, index + 2)) count.overBlank++;
     if (!hasWordsAt(lines, rows, index + 1)) return;
     count.overWords++;
-    if (line.tokens.some(isBar)) count.bars++;
+    if (line.tokens.some(isBar)) count.bars += Number(!hasBeats(line.tokens));
     else if (line.tokens.some(isBracketedChord) && isSpacedForWords(line.tokens)) count.brackets++;
   });
   return {

@@ -14,15 +14,17 @@ const CHANGE_PHRASE = [
 const LINK = "to|into|in|of|up|down|a|al|à|de|di|em|en|para|pra|nach|zu|vers|ke|the";
 const MODE =
   "(?:[ -](?:major|minor|mayor|menor|maior|majeur|mineur|maggiore|minore|dur|moll|sharp|flat))*";
-const PHRASE = `(?:(${CHANGE_PHRASE})|(?<!origin[a-z]* )(?:in (?:the )?)?(?:${KEY_WORD})(?= ?[:=]| of | de ))`;
+/** After another word, as in "Original key: E", a key is a fact about the song and no change. */
+const PHRASE = `(?:(${CHANGE_PHRASE})|(?:in (?:the )?|(?<![a-z] ))(?:${KEY_WORD})(?= ?[:=]| of | de ))`;
 const ANYWHERE = new RegExp(`(?:^|[^a-zà-ÿ])${PHRASE}`, "i");
 const AT_THE_START = new RegExp(`^[ (*[-]*${PHRASE}`, "i");
 const LINKS = new RegExp(`^(?:[ :=→>(–-]|(?:${LINK}|${KEY_WORD})(?![a-zà-ÿ#♯♭]))*`);
 const KEY_NAME = new RegExp(
   `^\\[?([A-H][a-z#♯♭]{0,4}|[DRMFSL][A-Za-zé#♯♭-]{1,4}|[a-h](?:is|es|s)?(?=-moll))${MODE.replace("dur|moll", "[Dd]ur|[Mm]oll")}\\]?(?![a-zà-ÿ\\d])`,
 );
-const HALF_STEP = /half|semi|1\/2|medio|meio|halb|demi|mezzo|半音|setengah|\+ ?1/i;
-const WHOLE_STEP = /whole|full|a (?:step|tone)|u[nm] to[nm]|ganz|全音|satu|\+ ?2/i;
+const COUNTED_STEPS = /[ +]([1-6])(?: ?(?:half|semi|halb|demi|半音)| *\)?$)/i;
+const HALF_STEP = /half|semi|1\/2|medio|meio|halb|demi|mezzo|半音|setengah/i;
+const WHOLE_STEP = /whole|full|a (?:step|tone)|u[nm] to[nm]|ganz|全音|satu/i;
 const MAX_LENGTH = 80;
 
 export interface KeyChange {
@@ -36,7 +38,8 @@ export interface KeyChange {
 }
 
 function semitonesIn(text: string): number {
-  const size = HALF_STEP.test(text) ? 1 : WHOLE_STEP.test(text) ? 2 : 0;
+  const counted = Number(COUNTED_STEPS.exec(text)?.[1] ?? 0);
+  const size = counted || (HALF_STEP.test(text) ? 1 : WHOLE_STEP.test(text) ? 2 : 0);
   return /down|baj[ao]|desce|tiefer|turun/i.test(text) ? -size : size;
 }
 

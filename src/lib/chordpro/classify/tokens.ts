@@ -89,7 +89,8 @@ export function findBrackets(line: string): Token[] {
       start--;
       if (line.startsWith("]", end)) end++;
     }
-    if (start >= from) {
+    // In "[G[]", the empty pair belongs to a mistyped chord.
+    if (start >= from && !(close === start + 1 && line.slice(from, start).includes("["))) {
       const text = line.slice(start, end);
       const { kind, pieces, chord } = readBracket(text);
       brackets.push({ kind, pieces, chord, text, start, end, bracketed: true });
