@@ -24,19 +24,17 @@ export interface TextDetails {
   others: { name: string; value: string }[];
 }
 
-export const SECTION_ROLES = [
-  "intro",
-  "verse",
-  "prechorus",
-  "chorus",
-  "bridge",
-  "instrumental",
-  "solo",
-  "tag",
-  "outro",
-  "other",
-] as const;
-export type SectionRole = (typeof SECTION_ROLES)[number];
+export type SectionRole =
+  | "intro"
+  | "verse"
+  | "prechorus"
+  | "chorus"
+  | "bridge"
+  | "instrumental"
+  | "solo"
+  | "tag"
+  | "outro"
+  | "other";
 
 /** A stretch of the song with one key and one `{transpose}`. */
 export interface KeyRegion {
