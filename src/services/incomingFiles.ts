@@ -1,37 +1,12 @@
-import { randomUUID } from "expo-crypto";
 import { Directory, File, Paths } from "expo-file-system";
 import { addEventListener, clearInitialURL, getLinkingURL } from "expo-linking";
 import { clearSharedPayloads, getSharedPayloads, type SharePayload } from "expo-sharing";
 import { Platform } from "react-native";
-import { asPickedFile } from "./picker";
+import { copyToCache } from "./picker";
 import type { PickedFile } from "./picker.types";
 import { createQueue } from "./queue";
 
 const inTurn = createQueue();
-
-/** Stands for a file that could not be fetched, so that the import's summary says so. */
-function unreadableFile(name: string, cause: unknown): PickedFile {
-  return { name, size: 0, read: () => Promise.reject(cause), release: async () => undefined };
-}
-
-/**
- * The other app's permission to read may end before the stage closes, so the file is copied at once.
- * A copy into a folder also learns the file's name, which a `content://` address does not hold.
- */
-async function copyToCache(source: File): Promise<PickedFile> {
-  try {
-    const folder = new Directory(Paths.cache, "incoming", randomUUID());
-    folder.create({ intermediates: true });
-    await source.copy(folder);
-    const [copy] = folder.list() as [File];
-    return {
-      ...asPickedFile(copy.uri, copy.name, copy.size),
-      release: async () => folder.delete(),
-    };
-  } catch (cause) {
-    return unreadableFile(source.name, cause);
-  }
-}
 
 /** iOS puts its own copy of each opened file in the app's Inbox, where it also outlasts a kill. */
 async function takeInbox(): Promise<PickedFile[]> {
@@ -63,7 +38,10 @@ async function takeIntents(): Promise<PickedFile[]> {
   return Promise.all([...openedFiles, ...shared.map(fromShare)]);
 }
 
-/** Reports each file that is opened with the app or shared to it, also the one that started it. */
+/**
+ * Reports each file that is opened with the app or shared to it, also the one that started it. The
+ * other app's permission to read may end before the stage closes, so each is copied at once.
+ */
 export function onIncomingFiles(receive: (files: PickedFile[]) => void): () => void {
   function collect(): void {
     void inTurn(Platform.OS === "ios" ? takeInbox : takeIntents).then(receive);

@@ -105,6 +105,16 @@ it("reads a file picked on Android where it is, and never deletes it", async () 
   expect([...mockPhone.files.keys()]).toEqual([uri]);
 });
 
+it.each([null, 0])("measures a copy of a picked file whose size is given as %p", async (size) => {
+  const uri = "content://cloud/document/7";
+  phoneWith("android", { [uri]: { text: "x" } });
+  getDocumentAsync.mockResolvedValue({ assets: [{ uri, name: "film.mp4", size }] });
+  const [file] = await pickFiles();
+  expect(file).toMatchObject({ name: "film.mp4", size: 1 });
+  await file.release();
+  expect([...mockPhone.files.keys()]).toEqual([uri]);
+});
+
 it("deletes the copy that the picker makes on iOS", async () => {
   const uri = "file:///cache/DocumentPicker/1.cho";
   phoneWith("ios", { [uri]: { text: "[G]la" } });
