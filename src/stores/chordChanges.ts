@@ -26,11 +26,8 @@ export async function undoChordChange(): Promise<void> {
   const { change } = useLastChordChange.getState();
   const song = change && (await openSong(change.before.id));
   if (!change || !song || !canUndo(change, song)) return;
-  const { before, edit } = change;
-  // A key that the player has confirmed since then stays.
-  const key = song.key === edit.key ? before.key : song.key;
-  const { body, germanNames } = before;
-  if (!(await saveSongChange(song.id, { body, germanNames, key }))) return;
+  const { body, germanNames, keptGuess } = change.before;
+  if (!(await saveSongChange(song.id, { body, germanNames, keptGuess }))) return;
   useLastChordChange.setState({ change: null });
   withdrawNotice(TOPIC);
 }

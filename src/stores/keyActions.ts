@@ -5,13 +5,7 @@ import { CAPO_FRET, clamp, type Song } from "@/lib/model/song";
 import { shiftKey, storedKey, type Key } from "@/lib/music/key";
 import { announce, withdrawNotice } from "./notices";
 import { perfStateOf, rememberForSong } from "./perfStates";
-import {
-  driftedEntries,
-  keyedEntries,
-  notePickedKeys,
-  renameEntryKeys,
-  returnToPickedKeys,
-} from "./pickedKeys";
+import { driftedEntries, notePickedKeys, returnToPickedKeys } from "./pickedKeys";
 import { changeEntry } from "./runningOrder";
 import { saveSongChange } from "./songChanges";
 
@@ -59,14 +53,8 @@ export function pickKey({ songInKey, setlistId }: KeyTarget, key: Key): void {
 }
 
 /** Stores the original key of a song whose key was a guess. No chord moves, here or in any setlist. */
-export async function confirmGuessedKey(songInKey: SongInKey, key: Key): Promise<Song | null> {
-  const { song, keyAndCapo } = songInKey;
-  const guess = keyAndCapo.original;
-  // Read before the save, so that a second tap during it cannot rename the entries twice.
-  const keyed = keyedEntries(song.id);
-  const saved = await saveSongChange(song.id, { key: storedKey(key), keyConfirmed: true });
-  if (saved && guess) renameEntryKeys(keyed, guess, key);
-  return saved;
+export function confirmGuessedKey({ song }: SongInKey, key: Key): Promise<Song | null> {
+  return saveSongChange(song.id, { key: storedKey(key), keptGuess: null, keyConfirmed: true });
 }
 
 export function stepTranspose(target: KeyTarget, step: number): void {

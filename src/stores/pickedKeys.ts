@@ -1,14 +1,15 @@
 import { distance, entryKeys } from "@/lib/chart/keyAndCapo";
+import type { KeyChange } from "@/lib/chart/keyChange";
 import { dayOf } from "@/lib/language/days";
 import { songEntries, type Setlist, type SetlistEntry } from "@/lib/model/setlist";
-import { isSameKey, readKey, shiftKey, storedKey, usualKey, type Key } from "@/lib/music/key";
+import { readKey, shiftKey, storedKey, usualKey, type Key } from "@/lib/music/key";
 import { wrapOctave } from "@/lib/music/note";
 import { perfStateOf, rememberForSong } from "./perfStates";
 import { changeEntry } from "./runningOrder";
 import { setlistsUsing } from "./setlists";
 
 /** An entry that has a key of its own. That key and the song's transpose alone say what it sounds in. */
-export interface KeyedEntry {
+interface KeyedEntry {
   setlist: Setlist;
   entry: SetlistEntry;
   override: Key;
@@ -17,7 +18,7 @@ export interface KeyedEntry {
   picked: Key;
 }
 
-export function keyedEntries(songId: string): KeyedEntry[] {
+function keyedEntries(songId: string): KeyedEntry[] {
   const { transpose } = perfStateOf(songId);
   return setlistsUsing(songId).flatMap((setlist) =>
     songEntries(setlist.entries).flatMap((entry) => {
@@ -53,12 +54,16 @@ export function notePickedKeys(songId: string): void {
   }
 }
 
-/** Sets the song's transpose, and leaves every entry that has a key of its own in its picked key. */
-export function transposeAroundPickedKeys(songId: string, transpose: number): void {
+/** Prepares every entry that has a key of its own, so that it stays in its picked key at this transpose. */
+export function keepPickedKeys(songId: string, transpose: number): void {
   for (const { setlist, entry, picked } of keyedEntries(songId)) {
     const keys = entryKeys(picked, transpose);
     if (keys.keyOverride !== entry.keyOverride) void changeEntry(setlist.id, entry.id, keys);
   }
+}
+
+export function transposeAroundPickedKeys(songId: string, transpose: number): void {
+  keepPickedKeys(songId, transpose);
   rememberForSong(songId, { transpose });
 }
 
@@ -67,12 +72,16 @@ export function forgetTranspose(songId: string): void {
   transposeAroundPickedKeys(songId, 0);
 }
 
-/** A song that was taken to be in G is in Em: an entry that was called A is then F♯m, with the same chords. */
-export function renameEntryKeys(keyed: KeyedEntry[], from: Key, to: Key): void {
-  if (isSameKey(from, to)) return;
+/**
+ * A song that was guessed to be in G is now in Em, with the same chords. An entry that was called A
+ * becomes F♯m, so that none of its chords moves.
+ */
+export function renameEntryKeys(songId: string, change: KeyChange | null): void {
+  if (!change?.guessed || change.movesChords) return;
+  const { from, to } = change;
   const renamed = (key: Key): string =>
     storedKey(usualKey(wrapOctave(key.pitch + to.pitch - from.pitch), to.minor));
-  for (const { setlist, entry, override, picked } of keyed)
+  for (const { setlist, entry, override, picked } of keyedEntries(songId))
     void changeEntry(setlist.id, entry.id, {
       keyOverride: renamed(override),
       pickedKey: renamed(picked),

@@ -6,7 +6,7 @@ import { isSameKey, keyName, readKey, shiftKey, storedKey, type Key } from "@/li
 import type { Notation } from "@/lib/music/notation";
 import { wrapOctave } from "@/lib/music/note";
 
-export type ChartSource = Pick<SongFields, "key" | "defaultCapo" | "writtenChords">;
+export type ChartSource = Pick<SongFields, "key" | "keptGuess" | "defaultCapo" | "writtenChords">;
 type WrittenChords = SongFields["writtenChords"];
 
 /** The key and capo in force. The keys are null only for a song with no key and no chords. */
@@ -40,6 +40,16 @@ export function keyOfText(parsed: ParsedSong, reading: WrittenChords): Key | nul
   return isSameKey(named, heard) ? named : heard;
 }
 
+/** What the audience hears when nothing is shifted: the stored key, or else the guess in force. */
+export function originalKey(parsed: ParsedSong, song: ChartSource): Key | null {
+  const stored = song.key ?? song.keptGuess;
+  return stored === null ? keyOfText(parsed, song.writtenChords) : readKey(stored);
+}
+
+export function isKeyGuessed(parsed: ParsedSong, song: ChartSource): boolean {
+  return song.key === null && parsed.fields.key === null;
+}
+
 /** The key that the opening chords are written in, given the key that they sound in. */
 export function writtenKey(parsed: ParsedSong, reading: WrittenChords, original: Key): Key {
   const key = shiftKey(original, -openingLift(parsed, reading));
@@ -68,8 +78,7 @@ export function resolveKeyAndCapo(
   remembered: Pick<PerfState, "transpose" | "capo">,
   entry: Pick<SetlistEntry, "keyOverride" | "pickedKey" | "capoOverride"> | null,
 ): KeyAndCapo {
-  const stored = song.key === null ? null : readKey(song.key);
-  const original = stored ?? keyOfText(parsed, song.writtenChords);
+  const original = originalKey(parsed, song);
   const wanted = entry?.keyOverride ? readKey(entry.keyOverride) : null;
   const step = original && wanted ? distance(original, wanted) : 0;
   const shift = (step + remembered.transpose) % 12 || 0;
@@ -80,7 +89,7 @@ export function resolveKeyAndCapo(
   const drift = heard && picked ? distance(heard, picked) : 0;
   return {
     original,
-    guessed: original !== null && stored === null && parsed.fields.key === null,
+    guessed: original !== null && isKeyGuessed(parsed, song),
     driftedFrom: original && drift !== 0 ? shiftKey(original, shift + drift) : null,
     shift,
     sounding: capo === 0 ? shapes : heard,

@@ -1,6 +1,6 @@
 import { symbolNamer, type SymbolNaming } from "@/lib/chart/buildChart";
 import type { Chart } from "@/lib/chart/chart";
-import { keyOfText } from "@/lib/chart/keyAndCapo";
+import { keyOfText, originalKey } from "@/lib/chart/keyAndCapo";
 import { nameChord, numberChord } from "@/lib/chart/nameChord";
 import type { SongInKey } from "@/lib/chart/songInKey";
 import { arrangeSong, type Arrangement } from "@/lib/chordpro/arrangeSong";
@@ -40,7 +40,7 @@ export interface ChordToChange extends Occurrence {
 }
 
 /** The fields that a change of chord may set. The last two only keep the rest of the chart as it was. */
-export type ChordEdit = Pick<SongFields, "body" | "germanNames" | "key">;
+export type ChordEdit = Pick<SongFields, "body" | "germanNames" | "keptGuess">;
 
 type Piece = SongSymbol["pieces"][number];
 
@@ -163,11 +163,10 @@ function fingerprint(
   return parts.join("").replace(/\s/g, "");
 }
 
-/** A song with no key stored keeps the one on screen, if the new chord would change the guess. */
-function keyAfter(song: SongFields, before: ParsedSong, after: ParsedSong): string | null {
-  const shown = keyOfText(before, song.writtenChords);
-  const moved = shown && !isSameKey(shown, keyOfText(after, song.writtenChords));
-  return song.key ?? (moved ? storedKey(shown) : null);
+/** A guessed key stays as it is on screen, since the spelling and the numbers of every chord follow it. */
+function guessToKeep(song: SongFields, before: ParsedSong, after: ParsedSong): string | null {
+  const shown = song.key === null ? originalKey(before, song) : null;
+  return shown && !isSameKey(shown, keyOfText(after, song.writtenChords)) ? storedKey(shown) : null;
 }
 
 function editWith(song: SongFields, places: Occurrence[], chord: TypedChord): ChordEdit | null {
@@ -200,7 +199,7 @@ function editWith(song: SongFields, places: Occurrence[], chord: TypedChord): Ch
     for (const germanNames of new Set([song.germanNames, true, false])) {
       const after = readSong(body, germanNames);
       if (fingerprint(after) !== wanted) continue;
-      const edit = { body, germanNames, key: keyAfter(song, parsed, after) };
+      const edit = { body, germanNames, keptGuess: guessToKeep(song, parsed, after) };
       if (after.dialect.letters.naturals.join() === naturals) return edit;
       inOtherNames ??= edit;
     }

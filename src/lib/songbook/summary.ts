@@ -1,5 +1,5 @@
 import * as v from "valibot";
-import { keyOfText } from "@/lib/chart/keyAndCapo";
+import { originalKey } from "@/lib/chart/keyAndCapo";
 import { parsedOf } from "@/lib/chordpro/parsedOf";
 import { alphabeticalIn, foldForSearch } from "@/lib/language/search";
 import type { Language } from "@/lib/model/settings";
@@ -37,20 +37,9 @@ type Titled = Pick<Song, "title" | "artist">;
 export type SongOrder = (a: Titled, b: Titled) => number;
 
 export function summarise(song: Song): SongSummary {
-  const {
-    id,
-    title,
-    artist,
-    key,
-    defaultCapo,
-    durationSec,
-    note,
-    body,
-    germanNames,
-    writtenChords,
-  } = song;
-  const parsed = parsedOf({ body, germanNames });
-  const guess = key === null ? keyOfText(parsed, writtenChords) : null;
+  const { id, title, artist, key, defaultCapo, durationSec, note } = song;
+  const parsed = parsedOf(song);
+  const guess = key === null ? originalKey(parsed, song) : null;
   const own = parsed.dialect.main;
   return {
     id,

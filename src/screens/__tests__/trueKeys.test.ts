@@ -4,6 +4,7 @@ import { keyWords } from "@/hooks/keyWords";
 import { i18n } from "@/i18n";
 import { sharedAlphabet } from "@/lib/chart/sharedAlphabet";
 import { chartOf, putSongInKey } from "@/lib/chart/songInKey";
+import { changeChord, chordToChange } from "@/lib/editing/changeChord";
 import { findEditedKeyConflict, settleKey } from "@/lib/editing/keyConflict";
 import { fillForm } from "@/lib/editing/songForm";
 import { plainEntry } from "@/lib/model/setlist";
@@ -273,6 +274,48 @@ it("moves no chord in any setlist when a guess is confirmed as another key", asy
     ["A♭", "Fm", null],
     ["A♭", "Fm", null],
   ]);
+});
+
+describe("a song guessed to be in G, and played a semitone up in a setlist", () => {
+  const BODY = "[G]One [Em]two [C]three [Em]four [G]five";
+
+  async function playedUp() {
+    const band = new Band();
+    await band.install();
+    await band.edit(1, BODY, {}, "keep");
+    band.app.stepTranspose(await band.target(0, 1), 1);
+    return band;
+  }
+
+  async function shown(band) {
+    const { songInKey } = await band.target(0, 1);
+    const { lines, symbols } = chartOf(songInKey);
+    const pitches = lines[0].segments.map(({ symbol }) => symbols[symbol].chordShapes[0].root);
+    return [keyWords(songInKey, i18n.t).key, songInKey.keyAndCapo.guessed, ...pitches].join(" ");
+  }
+
+  it("keeps its key on screen, still as a guess, when a chord is changed on stage", async () => {
+    const band = await playedUp();
+    const { songInKey } = await band.target(0, 1);
+    const { song } = songInKey;
+    const held = chordToChange(songInKey, chartOf(songInKey), { line: 0, segment: 0, chord: 0 });
+    const edit = changeChord(song, held, "Fm", false);
+    expect(edit.keptGuess).toBe("G");
+    await band.app.changeSong(song.id, edit);
+    expect(await shown(band)).toBe("A♭? true 5 5 1 5 8");
+    expect(band.app.summaryOf(song.id)).toMatchObject({ key: null, guessedKey: "G" });
+  });
+
+  it.each([
+    ["an edit changes the guess", BODY.replace("[G]", "[Em]"), {}, "Fm? true 5 5 1 5 8"],
+    ["its key is typed", null, { key: "Em" }, "Fm false 8 5 1 5 8"],
+    ["it is rewritten in C", "[C]1 [Am]2 [F]3 [Am]4 [C]5", {}, "A♭? true 8 5 1 5 8"],
+    ["its text gains a capo", `{capo: 2}\n${BODY}`, {}, "A♭? true 6 3 11 3 6"],
+  ])("sounds as before there when %s", async (_, body, edits, expected) => {
+    const band = await playedUp();
+    await band.edit(1, body, edits, "rename");
+    expect(await shown(band)).toBe(expected);
+  });
 });
 
 it("offers to keep the key of an entry that was stored with no picked key", async () => {

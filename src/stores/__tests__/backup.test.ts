@@ -119,6 +119,30 @@ test("a phone that has the same songs from other files gets the setlists, and no
   expect(app.perfStateOf(anchor.id).transpose).toBe(2);
 });
 
+test("a backup's transpose moves no key that was picked in another setlist", async () => {
+  const { backup } = await smallSongbook();
+  const app = await install();
+  const id = await app.createSetlist("Mine", [await app.create("Anchor", { key: "G" })]);
+  const [entry] = app.findSetlist(id).entries;
+  await app.changeEntry(id, entry.id, { keyOverride: "E", pickedKey: "E" });
+  await app.import(backup);
+  expect(app.perfStateOf(entry.songId).transpose).toBe(2);
+  expect(app.findSetlist(id).entries).toMatchObject([{ keyOverride: "D", pickedKey: "E" }]);
+});
+
+test("a song stays after a restore that follows a delete which the disk left unfinished", async () => {
+  const { app, songs, backup, original } = await smallSongbook();
+  const stopWatching = app.useSongs.subscribe(({ summaries }) => {
+    device.full = summaries.length === 1;
+  });
+  await app.deleteSong(songs[0].id);
+  stopWatching();
+  device.full = false;
+  await app.import(backup, ["replace"]);
+  await idle();
+  expect(await (await restart()).everything()).toEqual(original);
+});
+
 test("at the free limit setlists keep their places, and a later purchase completes the import", async () => {
   const { backup, original, songs } = await smallSongbook();
   let app = await install();

@@ -2,6 +2,7 @@ import { randomUUID } from "node:crypto";
 import { resolveKeyAndCapo } from "@/lib/chart/keyAndCapo";
 import { parsedOf } from "@/lib/chordpro/parsedOf";
 import { storedKey } from "@/lib/music/key";
+import { device } from "@/services/__tests__/fakeFileSystem";
 import { idle, install, restart, snapshotDevice } from "./songbookRig";
 
 const SONGS = {
@@ -174,5 +175,56 @@ test("a song sent alone opens in the sender's key, and moves none of the receive
     transpose: 2,
     capo: 2,
     fontScale: null,
+  });
+});
+
+test.each([
+  ["a set", sendWedding],
+  [
+    "a song alone",
+    async (app) => ({ "a.cho": await app.shared(() => app.sendSong(idOf(app, "Anchor"))) }),
+  ],
+])("a song rewritten in another key and sent in %s moves no other setlist", async (_, send) => {
+  const { sender, receiver, file } = await band();
+  await receiver((app) => app.import(file));
+  const again = await sender(async (app) => {
+    const body = "{key: A}\n[A]Drop the [D]anchor [E]here";
+    await app.changeSong(idOf(app, "Anchor"), { key: "A", body });
+    return send(app);
+  });
+  await receiver(async (app) => {
+    expect(await app.import(again)).toContain("Anchor replaced");
+    expect(await played(app, "Mine")).toEqual(["Anchor F/5", "Anchor D/5"]);
+  });
+});
+
+test("a sender's answer about a guessed key moves no chord in the receiver's setlists", async () => {
+  const { sender, receiver, file } = await band();
+  await receiver(async (app) => {
+    await app.import(file);
+    const id = await app.createSetlist("Up a tone", [{ id: idOf(app, "Buoy") }]);
+    await app.changeEntry(id, app.findSetlist(id).entries[0].id, { keyOverride: "F#m" });
+  });
+  const again = await sender(async (app) => {
+    await app.changeSong(idOf(app, "Buoy"), { key: "G", keyConfirmed: true });
+    return sendWedding(app);
+  });
+  await receiver(async (app) => {
+    await app.import(again);
+    expect(await played(app, "Up a tone")).toEqual(["Buoy A/0"]);
+  });
+});
+
+test("a sent set keeps its song when a full disk refuses the newer version", async () => {
+  const { sender, receiver, file } = await band();
+  await receiver((app) => app.import(file));
+  const again = await sender(async (app) => {
+    await app.changeSong(idOf(app, "Anchor"), { tempoBpm: 80 });
+    return sendWedding(app);
+  });
+  await receiver(async (app) => {
+    device.full = true;
+    expect(await app.import(again)).toContain("Anchor saveFailed");
+    expect(await played(app, "Wedding")).toEqual(WEDDING);
   });
 });

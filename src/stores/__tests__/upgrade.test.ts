@@ -176,6 +176,14 @@ describe("a song whose capo the first release missed", () => {
     }
   });
 
+  test("keeps them when the disk is full at the first start, and a song is saved later", async () => {
+    device.full = true;
+    const app = await restart();
+    device.full = false;
+    await app.changeSong(PLAIN, { note: "Slow" });
+    expect(await looks(await restart())).toEqual(LOOKS);
+  });
+
   test("keeps them when the upgrade is stopped after each file operation in turn", async () => {
     const putBack = snapshotDevice();
     for (let stepsLeft = 0, finished = false; !finished; stepsLeft++) {

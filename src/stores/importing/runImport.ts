@@ -3,6 +3,7 @@ import { readAndImport } from "@/lib/transfer/importFile";
 import { createPacer } from "@/services/pacing";
 import type { PickedFile } from "@/services/picker.types";
 import { usePerfStates } from "@/stores/perfStates";
+import { finishInterruptedChanges } from "@/stores/recentlyDeleted";
 import { putSongs, type PutSong } from "@/stores/songs";
 import { openKnownSongs } from "./knownSongs";
 import { createMatcher, type Match, type Matcher } from "./matchSongs";
@@ -44,6 +45,8 @@ function isStopped(): boolean {
  * setlists. No question is asked while songs are being saved, since other saves wait for those.
  */
 export async function runImport(files: PickedFile[], outcomes: Outcome[]): Promise<void> {
+  // A delete that a full disk left unfinished would remove its song again at the next start.
+  await finishInterruptedChanges();
   const waitingBefore = await waitingSongs();
   const known = openKnownSongs();
   const intake = openSongIntake(known, waitingBefore);

@@ -1,10 +1,12 @@
 import { randomUUID } from "expo-crypto";
+import { findKeyChange } from "@/lib/chart/keyChange";
 import { UNTOUCHED, type PerfState } from "@/lib/model/perfState";
 import type { Song } from "@/lib/model/song";
 import type { ImportedSong } from "@/lib/transfer/imported";
 import { songFingerprint } from "@/lib/transfer/sameness";
 import { entryKeepingKey } from "@/lib/transfer/sending";
 import { perfStateOf, rememberForSong, usePerfStates } from "@/stores/perfStates";
+import { keepPickedKeys, renameEntryKeys } from "@/stores/pickedKeys";
 import { changeSetlist, setlistsUsing } from "@/stores/setlists";
 import { newSong, type PutSong } from "@/stores/songs";
 import type { KnownSongs } from "./knownSongs";
@@ -55,10 +57,14 @@ function songToStore({ song, stored, purpose }: ImportedSong, id: string): Song 
   return { ...stored, ...sent, id };
 }
 
-/** A song sent alone opens in the sender's key. The receiver's setlists keep the keys that they had. */
-function transposeAsSent(song: Song, transpose: number): void {
+/**
+ * A song sent alone opens in the sender's key, and a sent song may have been rewritten in another.
+ * Either way the receiver's setlists keep the keys that they had, which `song` still gives.
+ */
+function followSender({ remembered: sent }: FoundSong, song: Song, chordsMoved: boolean): void {
   const remembered = perfStateOf(song.id);
-  if (transpose === remembered.transpose) return;
+  const transpose = sent?.transpose ?? remembered.transpose;
+  if (transpose === remembered.transpose && !chordsMoved) return;
   for (const { id, entries } of setlistsUsing(song.id)) {
     const kept = entries.map((item) =>
       item.kind === "song" && item.songId === song.id
@@ -67,7 +73,7 @@ function transposeAsSent(song: Song, transpose: number): void {
     );
     void changeSetlist(id, { entries: kept });
   }
-  rememberForSong(song.id, { transpose });
+  if (transpose !== remembered.transpose) rememberForSong(song.id, { transpose });
 }
 
 export function openSongIntake(known: KnownSongs, waitingBefore: WaitingSong[]): SongIntake {
@@ -120,9 +126,11 @@ export function openSongIntake(known: KnownSongs, waitingBefore: WaitingSong[]):
     return { id, outcome: outcomeOf("skipped", found) };
   }
 
-  function followSender({ purpose, remembered }: FoundSong, song: Song): void {
-    if (purpose === "sent" && remembered?.transpose !== undefined)
-      transposeAsSent(song, remembered.transpose);
+  /** A backup's transpose moves no key that was picked in a setlist on this device. */
+  function rememberAsBackedUp(id: string, state: Partial<PerfState> | undefined): void {
+    const { transpose } = { ...UNTOUCHED, ...state };
+    if (transpose !== perfStateOf(id).transpose) keepPickedKeys(id, transpose);
+    remember(id, state);
   }
 
   return {
@@ -140,17 +148,25 @@ export function openSongIntake(known: KnownSongs, waitingBefore: WaitingSong[]):
     },
     async replace(put, found, local) {
       const taken = await store(put, found, local.id, "replaced");
-      if (!taken.id) return taken;
-      followSender(found, songToStore(found, local.id));
+      // The file's setlists then play the version that is here.
+      if (!taken.id) return { ...taken, id: local.id };
+      const song = songToStore(found, local.id);
+      const keyChange = findKeyChange(local, song);
+      const chordsMoved = keyChange?.movesChords ?? false;
+      renameEntryKeys(local.id, keyChange);
+      if (found.purpose === "sent") followSender(found, chordsMoved ? local : song, chordsMoved);
       if (found.purpose === "backup" && found.stored)
-        remember(local.id, found.remembered ?? (usePerfStates.getState()[local.id] && {}));
+        rememberAsBackedUp(
+          local.id,
+          found.remembered ?? (usePerfStates.getState()[local.id] && {}),
+        );
       return taken;
     },
     async confirm(put, found, local) {
       const { purpose, stored, remembered } = found;
       if (purpose === "backup" && !(local.id in usePerfStates.getState()))
-        remember(local.id, remembered);
-      followSender(found, local);
+        rememberAsBackedUp(local.id, remembered);
+      if (purpose === "sent") followSender(found, local, false);
       const isOwn = local.id === stored?.id && !local.received;
       const isNoted = local.received?.id === stored?.id && local.updatedAt === stored?.updatedAt;
       // If this is not saved, the sender's next version asks before it replaces the song.

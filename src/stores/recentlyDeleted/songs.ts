@@ -3,7 +3,7 @@ import type { Setlist, SetlistItem } from "@/lib/model/setlist";
 import { itemsWith, itemsWithout, placesOf, type DeletedSong } from "@/lib/songbook/deleted";
 import { openCollection } from "@/services/documents";
 import { forgetSong, rememberForSong, usePerfStates } from "@/stores/perfStates";
-import { changeSetlist, useSetlists } from "@/stores/setlists";
+import { changeSetlist, saveSetlist, useSetlists } from "@/stores/setlists";
 import { openSong, putSongs, removeSong, songTitle, summaryOf } from "@/stores/songs";
 import {
   changeDeleted,
@@ -42,9 +42,11 @@ function copyOf(id: string): DeletedSong | undefined {
 /** Changes every setlist, the deleted ones too, and saves the remembered states. True if all were saved. */
 async function changeEverySetlist(itemsOf: (setlist: Setlist) => SetlistItem[]): Promise<boolean> {
   const saves = [usePerfStates.save()];
-  for (const setlist of useSetlists.getState().setlists) {
+  const { setlists, unsaved } = useSetlists.getState();
+  for (const setlist of setlists) {
     const entries = itemsOf(setlist);
     if (entries !== setlist.entries) saves.push(changeSetlist(setlist.id, { entries }));
+    else if (unsaved.includes(setlist.id)) saves.push(saveSetlist(setlist.id));
   }
   for (const copy of deletedSetlistList()) {
     const setlist = { ...copy.setlist, entries: itemsOf(copy.setlist) };
@@ -124,7 +126,7 @@ export function removeUnreadableSong(id: string): Promise<void> {
   });
 }
 
-/** Finishes the deletes and restores that the last run began. Never rejects. */
+/** Finishes the deletes and restores that a kill or a full disk has stopped. Never rejects. */
 export async function finishInterruptedChanges(): Promise<void> {
   const found = await markers.readAll().catch(() => null);
   for (const { id, action } of found?.documents ?? []) {

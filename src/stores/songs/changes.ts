@@ -1,10 +1,11 @@
 import { randomUUID } from "expo-crypto";
+import { findKeyChange } from "@/lib/chart/keyChange";
 import { SAMPLE_SONG_ID, type Song, type SongFields } from "@/lib/model/song";
 import { insertSorted, summarise } from "@/lib/songbook/summary";
 import { songDocuments } from "@/services/songDocuments";
 import { songRoom } from "@/stores/entitlement";
 import { rememberForSong } from "@/stores/perfStates";
-import { forgetTranspose } from "@/stores/pickedKeys";
+import { forgetTranspose, renameEntryKeys } from "@/stores/pickedKeys";
 import { changeSongs, listWithout, songOrder } from "./listing";
 import { openedWith, openedWithout, openSong } from "./opened";
 import { useSongs } from "./state";
@@ -69,7 +70,10 @@ export async function changeSong(id: string, change: Partial<SongFields>): Promi
   }
   return putSongs(async (put) => {
     const before = await openSong(id);
-    return before ? put(changed(before)) : { refusal: "saveFailed" };
+    if (!before) return { refusal: "saveFailed" };
+    const saving = await put(changed(before));
+    if ("song" in saving) renameEntryKeys(id, findKeyChange(before, saving.song));
+    return saving;
   });
 }
 

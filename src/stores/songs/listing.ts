@@ -14,6 +14,7 @@ import { createPacer } from "@/services/pacing";
 import { createQueue } from "@/services/queue";
 import { songDocuments } from "@/services/songDocuments";
 import { dropIndex, readIndex, writeIndex, type SongIndex } from "@/services/songIndex";
+import { saveUpgradeRecord } from "@/services/upgradeRecord";
 import { reportPreviousVersion } from "@/stores/previousVersion";
 import { languageInForce } from "@/stores/settings";
 import { songTitle, summaryOf, useSongs } from "./state";
@@ -139,6 +140,8 @@ export function loadSongs(): Promise<void> {
 export function changeSongs<T>(change: () => Promise<T>): Promise<T> {
   return inTurn(async () => {
     indexIsCurrent = false;
+    // The record is worked out from the old songs and index, and the disk may have been full at the start.
+    await saveUpgradeRecord().catch(() => undefined);
     // If the index cannot be deleted, the next start sees that the folder's stamp has changed.
     await dropIndex().catch(() => undefined);
     return change().finally(scheduleUpkeep);
