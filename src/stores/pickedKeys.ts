@@ -6,7 +6,8 @@ import { readKey, shiftKey, storedKey, usualKey, type Key } from "@/lib/music/ke
 import { wrapOctave } from "@/lib/music/note";
 import { perfStateOf, rememberForSong } from "./perfStates";
 import { changeEntry } from "./runningOrder";
-import { setlistsUsing } from "./setlists";
+import { useSetInPlay } from "./setInPlay";
+import { findSetlist, setlistsUsing } from "./setlists";
 
 /** An entry that has a key of its own. That key and the song's transpose alone say what it sounds in. */
 interface KeyedEntry {
@@ -18,9 +19,17 @@ interface KeyedEntry {
   picked: Key;
 }
 
+/** The saved setlists that play the song, and the set on stage with only its requests as entries. */
+function placesPlaying(songId: string): Setlist[] {
+  const { place, requests } = useSetInPlay.getState();
+  const onStage = place && findSetlist(place.setlistId);
+  const requested = onStage ? [{ ...onStage, entries: requests.map(({ entry }) => entry) }] : [];
+  return [...setlistsUsing(songId), ...requested];
+}
+
 function keyedEntries(songId: string): KeyedEntry[] {
   const { transpose } = perfStateOf(songId);
-  return setlistsUsing(songId).flatMap((setlist) =>
+  return placesPlaying(songId).flatMap((setlist) =>
     songEntries(setlist.entries).flatMap((entry) => {
       const override = entry.songId === songId && entry.keyOverride && readKey(entry.keyOverride);
       if (!override) return [];

@@ -47,7 +47,7 @@ export const setlistSchema = v.object({
   entries: v.array(v.variant("kind", [entrySchema, breakSchema])),
   createdAt: timestampSchema,
   updatedAt: timestampSchema,
-  /** Set for a setlist that someone sent: when they sent this version. */
+  /** Set for a setlist that someone sent: when they sent this version. It equals `updatedAt` until an edit. */
   sentAt: v.optional(timestampSchema),
 });
 

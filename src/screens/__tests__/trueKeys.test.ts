@@ -10,6 +10,7 @@ import { fillForm } from "@/lib/editing/songForm";
 import { plainEntry } from "@/lib/model/setlist";
 import { usualKey } from "@/lib/music/key";
 import { paperFor } from "@/lib/print/paper";
+import { START } from "@/lib/stage/bookmark";
 import { printedSetlist, runningOrderText } from "@/screens/SetlistDetail/handouts";
 import { wipeDevice } from "@/services/__tests__/fakeFileSystem";
 import { idle, restart } from "@/stores/__tests__/songbookRig";
@@ -316,6 +317,20 @@ describe("a song guessed to be in G, and played a semitone up in a setlist", () 
     await band.edit(1, body, edits, "rename");
     expect(await shown(band)).toBe(expected);
   });
+});
+
+it("keeps a request in its picked key when its song is given a new key from the stage", async () => {
+  const band = new Band();
+  await band.install();
+  const { addRequest, markSetPlace, useSetInPlay } = require("@/stores/setInPlay");
+  const { setlistId, songInKey } = await band.target(0, 0);
+  band.app.rememberForSong(songInKey.song.id, { transpose: 2 });
+  const entry = addRequest(songInKey.song.id, songInKey.entry.id);
+  markSetPlace({ setlistId, entryId: entry.id }, START);
+  band.app.pickKey({ setlistId, songInKey: { ...songInKey, entry } }, usualKey(11, false));
+  await band.edit(0, songText({ tonic: 0, namesKey: true }), {}, "keep");
+  expect(band.app.perfStateOf(entry.songId).transpose).toBe(0);
+  expect(useSetInPlay.getState().requests[0].entry.keyOverride).toBe("B");
 });
 
 it("offers to keep the key of an entry that was stored with no picked key", async () => {

@@ -145,6 +145,20 @@ test("sending again updates the set, and asks only about a song that the receive
   });
 });
 
+test("sending again asks before it replaces a set that the receiver has written in", async () => {
+  const { sender, receiver, file } = await band();
+  await receiver(async (app) => {
+    await app.import(file);
+    const { id, entries } = named(app, "Wedding");
+    await app.changeEntry(id, entries[0].id, { note: "I start" });
+  });
+  const again = await sender(sendWedding);
+  await receiver(async (app) => {
+    expect(await app.import(again, ["skip"])).toContain("Wedding?");
+    expect(named(app, "Wedding").entries[0].note).toBe("I start");
+  });
+});
+
 test("a set that comes back changed never replaces its author's without a question", async () => {
   const { sender, receiver, file } = await band();
   const back = await receiver(async (app) => {

@@ -8,7 +8,7 @@ import { putSongs, type PutSong } from "@/stores/songs";
 import { openKnownSongs } from "./knownSongs";
 import { createMatcher, type Match, type Matcher } from "./matchSongs";
 import { createAsker, useImport, type Answer, type Outcome } from "./state";
-import { takeInSetlists, type FoundSetlist } from "./takeInSetlists";
+import { takeInSetlists, uneditedSentSets, type FoundSetlist } from "./takeInSetlists";
 import {
   failureToSave,
   openSongIntake,
@@ -48,6 +48,8 @@ export async function runImport(files: PickedFile[], outcomes: Outcome[]): Promi
   // A delete that a full disk left unfinished would remove its song again at the next start.
   await finishInterruptedChanges();
   const waitingBefore = await waitingSongs();
+  // Noted first, because a song that arrives in a new key changes the setlists that play it.
+  const unedited = uneditedSentSets();
   const known = openKnownSongs();
   const intake = openSongIntake(known, waitingBefore);
   const conflicts: SongConflict[] = [];
@@ -147,7 +149,7 @@ export async function runImport(files: PickedFile[], outcomes: Outcome[]): Promi
   await usePerfStates.save();
   await saveWaitingSongs(intake.stillWaiting());
   if (!isStopped())
-    for (const outcome of await takeInSetlists(setlists, ask)) outcomes.push(outcome);
+    for (const outcome of await takeInSetlists(setlists, unedited, ask)) outcomes.push(outcome);
 }
 
 /** Adds the songs that the free limit kept out of earlier imports. */

@@ -31,16 +31,30 @@ function itemsOf({ setlist, stored, songIds }: FoundSetlist): SetlistItem[] {
 function setlistToStore(found: FoundSetlist): Setlist {
   const now = new Date().toISOString();
   const identity = found.stored ?? { id: randomUUID(), createdAt: now, updatedAt: now };
-  return { ...identity, ...found.setlist, entries: itemsOf(found) };
+  const setlist = { ...identity, ...found.setlist, entries: itemsOf(found) };
+  const sentAt = found.purpose === "sent" && found.stored?.sentAt;
+  return sentAt ? { ...setlist, updatedAt: sentAt } : setlist;
 }
 
-/** A set that was sent before takes the sender's later version without a question. */
-function isUpdate({ purpose, stored }: FoundSetlist, local: Setlist): boolean {
-  return purpose === "sent" && local.sentAt !== undefined && (stored?.sentAt ?? "") > local.sentAt;
+/** The ids of the sets that someone sent, and that have not been edited here since. */
+export function uneditedSentSets(): Set<string> {
+  const unedited = keptSetlists().filter(({ sentAt, updatedAt }) => sentAt === updatedAt);
+  return new Set(unedited.map(({ id }) => id));
 }
 
-/** Takes in an import's setlists, once their songs are in. Another app's setlist is known by its name and date. */
-export async function takeInSetlists(setlists: FoundSetlist[], ask: Ask): Promise<Outcome[]> {
+function isSentLater({ purpose, stored }: FoundSetlist, local: Setlist): boolean {
+  return purpose === "sent" && (stored?.sentAt ?? "") > (local.sentAt ?? "");
+}
+
+/**
+ * Takes in an import's setlists, once their songs are in. Another app's setlist is known by its name
+ * and date. A later sending replaces one of the `unedited` sets without a question.
+ */
+export async function takeInSetlists(
+  setlists: FoundSetlist[],
+  unedited: Set<string>,
+  ask: Ask,
+): Promise<Outcome[]> {
   const fingerprints = new Map(keptSetlists().map((local) => [local, setlistFingerprint(local)]));
   const idsInFiles = new Set(setlists.map(({ stored }) => stored?.id));
   /** By file, so that twins in one file both come in, and the same file picked twice does not. */
@@ -64,7 +78,9 @@ export async function takeInSetlists(setlists: FoundSetlist[], ask: Ask): Promis
     if (same) return { result: "present" };
 
     const conflict = { kind: "setlist", title: setlist.name, file: found.file } as const;
-    const answer = local && (isUpdate(found, local) ? "replace" : await ask(conflict));
+    const answer =
+      local &&
+      (unedited.has(local.id) && isSentLater(found, local) ? "replace" : await ask(conflict));
     if (answer === "skip") return { result: "kept" };
     if (local) setlist = { ...setlist, id: answer === "replace" ? local.id : randomUUID() };
     claimed.add(setlist.id);
