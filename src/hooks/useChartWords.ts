@@ -1,8 +1,7 @@
 import type { TFunction } from "i18next";
-import { useMemo } from "react";
-import { useTranslation } from "react-i18next";
 import type { Section, SectionRole } from "@/lib/chordpro/parsedSong";
 import type { ChartWords } from "@/lib/layout/rows";
+import { translatedWords } from "./translatedWords";
 
 type NamedSection = Pick<Section, "kind" | "label" | "number">;
 
@@ -41,7 +40,4 @@ export function chartWords(t: TFunction): SectionWords {
   };
 }
 
-export function useChartWords(): SectionWords {
-  const { t } = useTranslation();
-  return useMemo(() => chartWords(t), [t]);
-}
+export const useChartWords = translatedWords(chartWords);

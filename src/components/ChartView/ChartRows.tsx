@@ -30,10 +30,7 @@ export interface ChartRowsProps extends Frame {
 /** The rows on screen, and from the next frame on a page either side, so that no scroll shows a blank. */
 function useDrawnRows({ layout, chart, top, height, wholeRowsOnly }: ChartRowsProps): PlacedRow[] {
   const { lines } = chart;
-  const painted = useAfterPaint(
-    useMemo(() => ({ lines, top }), [lines, top]),
-    null,
-  );
+  const painted = useAfterPaint(useMemo(() => ({ lines, top }), [lines, top]));
   const frame = { top, height };
   if (layout.columns > 1) return placeWholeRows(layout, chart, frame);
   const seen = rowsTouching(layout, frame, wholeRowsOnly ? 0 : REPORT_STEP);

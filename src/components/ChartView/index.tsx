@@ -8,7 +8,7 @@ import { rowIndexOf, startOfLine } from "@/lib/layout/findRows";
 import { layOutChart } from "@/lib/layout/layOutChart";
 import { bundledFonts } from "@/lib/layout/measurer";
 import { sizeAt } from "@/lib/layout/proportions";
-import { bottomOf } from "@/lib/layout/rows";
+import { bottomOf, type LayoutOptions } from "@/lib/layout/rows";
 import { GUTTER } from "@/themes/metrics";
 import { ChartRows } from "./ChartRows";
 
@@ -27,16 +27,17 @@ interface Box {
 function MeasuredChart(props: ChartViewProps & Box): ReactElement {
   const { chart, fontScale, line = null, width, height } = props;
   const words = useChartWords();
-  const layout = useMemo(
-    () =>
-      layOutChart(chart, {
-        width: width - 2 * GUTTER,
-        size: sizeAt(fontScale),
-        words,
-        measurer: bundledFonts,
-      }),
-    [chart, width, fontScale, words],
+  const options = useMemo<LayoutOptions>(
+    () => ({
+      width: width - 2 * GUTTER,
+      size: sizeAt(fontScale),
+      words,
+      measurer: bundledFonts,
+      wrappedLines: new Map(),
+    }),
+    [width, fontScale, words],
   );
+  const layout = useMemo(() => layOutChart(chart, options), [chart, options]);
   const { scroller, handlers, jumpTo, furthest, top } = useChartScroll(layout, height);
   const marker = useMemo(() => (line === null ? null : startOfLine(line)), [line]);
 

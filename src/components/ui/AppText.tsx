@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { StyleSheet, Text, type TextProps } from "react-native";
+import { StyleSheet, Text, type TextProps, type TextStyle } from "react-native";
 import { usePalette } from "@/hooks/usePalette";
 import { useSpoken } from "@/hooks/useSpoken";
 import { BOLD } from "@/lib/chordpro/lines";
@@ -30,6 +30,13 @@ export function familyFor(text: string, bold: boolean): string {
   return FONT_FAMILY[faceFor(bold ? BOLD : 0, hasJapanese(text))];
 }
 
+const looks: Record<string, TextStyle> = {};
+
+/** One shared style for each colour and font, so that no style is compiled twice. */
+function lookOf(color: string, fontFamily: string): TextStyle {
+  return (looks[color + fontFamily] ??= StyleSheet.create({ look: { color, fontFamily } }).look);
+}
+
 /** Text that a screen reader speaks when it appears or changes. */
 function LiveText(text: TextProps): ReactElement {
   useSpoken(String(text.children ?? ""));
@@ -41,10 +48,10 @@ export function AppText({ variant = "body", ink, style, ...text }: AppTextProps)
   const palette = usePalette();
   const faint = variant === "secondary" || variant === "label";
   const bold = variant !== "body" && variant !== "secondary";
-  const look = {
-    color: palette[ink ?? (faint ? "faintInk" : "ink")],
-    fontFamily: familyFor(String(text.children), bold),
-  };
+  const look = lookOf(
+    palette[ink ?? (faint ? "faintInk" : "ink")],
+    familyFor(String(text.children), bold),
+  );
   const Drawn = text.role === "alert" || text["aria-live"] ? LiveText : Text;
   return <Drawn {...text} style={[styles[variant], look, style]} />;
 }

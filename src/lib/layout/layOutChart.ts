@@ -42,6 +42,25 @@ function untransposedIn({ segments }: ChartLine, chart: Chart): string {
     .join(" ");
 }
 
+type Wrap = (style: RowStyle, segments: Segment[]) => LinePart[];
+
+/** As `wrap`, but a line that looks the same as one in `kept` takes that one's rows. */
+function keepingWraps(wrap: Wrap, { lines, symbols }: Chart, kept: Map<string, LinePart[]>): Wrap {
+  // Each keystroke leaves one more version of a line behind.
+  if (kept.size > 2 * lines.length) kept.clear();
+  const symbolNames = symbols.map(({ pieces }) =>
+    pieces.map(({ role, text }) => `${role} ${text}`).join("\t"),
+  );
+  return (style, segments) => {
+    let name = `${style.kind} ${style.inChorus}`;
+    for (const { symbol, style: bits, text } of segments)
+      name += `\n${symbolNames[symbol] ?? ""}\n${bits} ${text}`;
+    let parts = kept.get(name);
+    if (!parts) kept.set(name, (parts = wrap(style, segments)));
+    return parts;
+  };
+}
+
 /** The rows of the chart's lines from `firstLine` up to `endLine`, stacked from `firstTop` down. */
 function layOutLines(
   chart: Chart,
@@ -51,13 +70,14 @@ function layOutLines(
   firstTop: number,
 ): Row[] {
   const { lines, symbols } = chart;
-  const { words, measurer } = options;
+  const { words, measurer, wrappedLines } = options;
   const symbolWidths = symbols.map((symbol) => symbolWidth(symbol, measurer));
   const anyUntransposed = symbols.some(({ pieces }) =>
     pieces.some(({ role }) => role === "untransposed"),
   );
   const spacing = Math.round(options.size * LINE_SPACING);
   const styles: Partial<Record<RowKind, RowStyle>>[] = [{}, {}];
+  const wrapOnce = wrappedLines ? keepingWraps(wrap, chart, wrappedLines) : wrap;
   const rows: Row[] = [];
   let top = firstTop;
   let line = firstLine;
@@ -90,8 +110,12 @@ function layOutLines(
     top += height;
   }
 
+  function wrap(style: RowStyle, segments: Segment[]): LinePart[] {
+    return wrapLine(measureLine(segments, symbols, symbolWidths, style), style);
+  }
+
   function addText(style: RowStyle, segments: Segment[]): void {
-    const parts = wrapLine(measureLine(segments, symbols, symbolWidths, style), style);
+    const parts = wrapOnce(style, segments);
     for (let index = 0; index < parts.length; index++) {
       const part = parts[index] as LinePart;
       const { cells } = part;

@@ -82,6 +82,11 @@ export interface LayoutOptions {
   smallestSize?: number;
   words: ChartWords;
   measurer: Measurer;
+  /**
+   * Keeps each line's rows, so that a text being typed has only its changed lines broken again.
+   * Give a new, empty one whenever another option changes.
+   */
+  wrappedLines?: Map<string, LinePart[]>;
 }
 
 /** A chart as one endless column, `width` wide. A screen or a page shows `columns` pieces of it. */

@@ -15,10 +15,10 @@ import { pickAndImport } from "@/stores/importing";
 import { openSample, useSongs } from "@/stores/songs";
 import { FreeCounter } from "./FreeCounter";
 import { ImportStatus } from "./ImportStatus";
+import { IncomingFiles } from "./IncomingFiles";
 import { ReadProblems } from "./ReadProblems";
 import { SAMPLE_SONGS } from "./sampleSongs";
 import { SongRows } from "./SongRows";
-import { useIncomingFiles } from "./useIncomingFiles";
 
 export function SongsTab(): ReactElement {
   const { t } = useTranslation();
@@ -26,7 +26,6 @@ export function SongsTab(): ReactElement {
   const language = useLanguage();
   const offerPro = usePaywall();
   const empty = useSongs((state) => state.summaries.length === 0);
-  useIncomingFiles();
 
   async function openEditor(params: { paste?: boolean }): Promise<void> {
     const hasRoom = songRoom(useSongs.getState().summaries.length) > 0;
@@ -49,6 +48,7 @@ export function SongsTab(): ReactElement {
   );
   return (
     <Page title={t("common.tabs.songs")} actions={empty ? <FreeCounter /> : buttons}>
+      <IncomingFiles />
       <ReadProblems />
       <ImportStatus />
       {empty ? (

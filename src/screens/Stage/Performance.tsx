@@ -48,7 +48,7 @@ export function Performance(props: PerformanceProps): ReactElement {
 
   // The chart is painted first. The toolbar's numbers follow a frame later, and so does the map
   // when the stage opens.
-  const painted = useAfterPaint<SongInKey | null>(songInKey, null);
+  const painted = useAfterPaint(songInKey);
   const latestTarget = useLatestCallback(() => target);
 
   // The chart's height is worked out, so that the first paint is right. Only what notes, notices

@@ -1,6 +1,6 @@
-import { useMemo } from "react";
+import { startTransition, useEffect, useMemo, useState } from "react";
 import useLatestCallback from "use-latest-callback";
-import { useAfterPaint } from "@/hooks/useAfterPaint";
+import { afterPaint } from "@/hooks/useAfterPaint";
 import { useChartWords } from "@/hooks/useChartWords";
 import type { Chart } from "@/lib/chart/chart";
 import { fitToScreen, layOutForScreen } from "@/lib/layout/layOutForScreen";
@@ -11,6 +11,10 @@ import { announce } from "@/stores/notices";
 import { rememberForSong, usePerfStates } from "@/stores/perfStates";
 import { useSettings } from "@/stores/settings";
 import { GUTTER } from "@/themes/metrics";
+
+/** Laying out more lines than this would hold up a second tap, so it waits until the taps have ended. */
+const LONG_CHART_LINES = 500;
+const TAPS_END_MS = 500;
 
 export interface ChartOnStage {
   songId: string;
@@ -31,14 +35,22 @@ export interface StageLayout {
   toggleFit: () => void;
 }
 
-/**
- * Lays a chart out at its song's own size, or fitted to the screen. After a change of key the
- * layout follows a paint later, since the rows on screen can be set without it.
- */
+/** A new song at once, but a change of key only later, since the rows on screen can be set without it. */
+function useChartToLayOut(chart: Chart): Chart {
+  const [earlier, setEarlier] = useState(chart);
+  useEffect(() => {
+    const follow = (): void => startTransition(() => setEarlier(chart));
+    if (chart.lines.length <= LONG_CHART_LINES) return afterPaint(follow);
+    const timer = setTimeout(follow, TAPS_END_MS);
+    return () => clearTimeout(timer);
+  }, [chart]);
+  return earlier.lines === chart.lines ? earlier : chart;
+}
+
+/** Lays a chart out at its song's own size, or fitted to the screen. */
 export function useStageLayout(stage: ChartOnStage): StageLayout {
   const { songId, width, height, leastHeight } = stage;
-  const painted = useAfterPaint(stage.chart);
-  const chart = painted.lines === stage.chart.lines ? painted : stage.chart;
+  const chart = useChartToLayOut(stage.chart);
   const words = useChartWords();
   const usualScale = useSettings((settings) => settings.fontScale);
   const scale = usePerfStates((states) => states[songId]?.fontScale) ?? usualScale;

@@ -296,3 +296,22 @@ describe("over random charts, widths and sizes", () => {
     );
   });
 });
+
+describe("a text being typed", () => {
+  it("has the same rows from its kept lines as from a fresh layout", () => {
+    const text =
+      "[G]Lanterns on the [C]water, all the [D]way back home\n{soc}\n[G]Lanterns on the [C]water, all the [D]way back home\n{eoc}\n{c: Slow [Am]}\n<b>Row</b> it [Bb/D]slow\n| G | C |";
+    const kept = { ...optionsFor(300), wrappedLines: new Map() };
+    const rowsOf = (chart, options) =>
+      layOutChart(chart, options).rows.map(({ cells, ...row }) => ({
+        ...row,
+        cells: cells.map((cell) => ({ ...cell, symbol: cell.symbol?.pieces })),
+      }));
+    for (let at = 0; at <= text.length; at += 3) {
+      for (const typed of [text.slice(0, at), `${text.slice(0, at)}m${text.slice(at)}`]) {
+        const chart = chartFrom(typed);
+        expect(rowsOf(chart, kept)).toEqual(rowsOf(chart, optionsFor(300)));
+      }
+    }
+  });
+});

@@ -115,6 +115,18 @@ describe("what cannot be read", () => {
     expect(bring(content)).toEqual([failure]);
   });
 
+  it("names an XML song that is too long without parsing its lyrics", () => {
+    // The parser would call these lyrics damaged.
+    const lyrics = "<verse>Slow the tram".repeat(MAX_BODY_BYTES);
+    for (const file of [openSongOf(lyrics), openLyricsOf(lyrics)])
+      expect(itemsIn(file)).toEqual([{ failure: "songTooLarge", title: "Slow Tram" }]);
+  });
+
+  it("does not count an OpenSong picture towards the song's length", () => {
+    const picture = `<style><image>${"A".repeat(11 * MAX_BODY_BYTES)}</image></style>`;
+    expect(bring(openSongOf(" Slow the tram", picture))).toMatchObject([{ title: "Slow Tram" }]);
+  });
+
   it("expands no XML entity into a large text", () => {
     const layers = Array.from(
       { length: 9 },

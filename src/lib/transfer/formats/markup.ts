@@ -11,6 +11,9 @@ const WEB_PAGE =
 const XML_START = /^\s*<(?:[?!]|song[\s>]|\w*$)/;
 const CLOSING_TAG = /<\/(?:lyrics|song)>/;
 const EDGE_LENGTH = 1000;
+const SONG_TAG = /<song[\s>]/;
+/** OpenLyrics spends some 40 characters on a chord. Even so, more than this is no song within the limit. */
+const MAX_LYRICS_MARKUP = 10 * MAX_BODY_BYTES;
 
 /** Whether a text is XML, a web page or a link to one, and so no chart as it stands. */
 export function isMarkup(text: string): boolean {
@@ -20,16 +23,30 @@ export function isMarkup(text: string): boolean {
   );
 }
 
+/**
+ * The text with its lyrics emptied, if they are too long to be worth parsing, and else null. The
+ * file's own size decides nothing, since OpenSong may keep a background picture in it.
+ */
+function withoutLongLyrics(text: string): string | null {
+  const start = text.search(/<lyrics[\s>]/);
+  const closing = text.lastIndexOf("</lyrics>");
+  const end = closing < 0 ? text.length : closing;
+  if (start < 0 || end - start <= MAX_LYRICS_MARKUP) return null;
+  return `${text.slice(0, start)}<lyrics>${text.slice(end)}`;
+}
+
 /** OpenSong and OpenLyrics both call their root <song>. Only OpenLyrics has <properties>. */
 export function songFromMarkup(fileName: string, text: string): ImportedSong | FailedImport {
   const start = text.slice(0, EDGE_LENGTH);
-  if (WEB_PAGE.test(start) && !/<song[\s>]/.test(start)) return { failure: "webPage" };
-  const root = readXml(text);
+  if (WEB_PAGE.test(start) && !SONG_TAG.test(start)) return { failure: "webPage" };
+  if (text.length > MAX_LYRICS_MARKUP && !SONG_TAG.test(text)) return { failure: "unknownFormat" };
+  const emptied = withoutLongLyrics(text);
+  const root = readXml(emptied ?? text);
   if (!root) return { failure: "damaged" };
   if (root.name !== "song") return { failure: "unknownFormat" };
   if (elementsAt(root, "lyrics").length === 0) return { failure: "empty" };
   // The limit is generous, since most of the text may be spaces that align the chords.
-  if (textAt(root, "lyrics").length > 4 * MAX_BODY_BYTES) {
+  if (emptied !== null || textAt(root, "lyrics").length > 4 * MAX_BODY_BYTES) {
     return {
       failure: "songTooLarge",
       title: (textAt(root, "title") || textAt(root, "properties/titles/title")).trim(),

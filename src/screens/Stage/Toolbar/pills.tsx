@@ -1,29 +1,53 @@
 import { memo, type ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import useLatestCallback from "use-latest-callback";
+import { translatedWords } from "@/hooks/translatedWords";
 import { signed } from "@/lib/music/note";
 import { stepCapo, stepTranspose, type KeyTarget } from "@/stores/keyActions";
 import { nudgeSpeed, resize, STEP, useSpeedFactor } from "../sizeAndSpeed";
 import { openKeySheet, openSheet, toggleAutoScroll, useStage } from "../stageStore";
 import { Pill, ToolButton } from "./Pill";
 
+const useWords = translatedWords((t) => {
+  const speeds: Record<number, string> = {};
+  return {
+    close: t("stage.close"),
+    more: t("common.more"),
+    transposeDown: t("stage.key.down"),
+    transpose: t("stage.key.transpose"),
+    chooseKey: t("stage.key.choose"),
+    transposeUp: t("stage.key.up"),
+    capoDown: t("stage.capo.down"),
+    capo: t("stage.capo.short"),
+    chooseCapo: t("stage.capo.choose"),
+    capoUp: t("stage.capo.up"),
+    smaller: t("stage.size.smaller"),
+    fit: t("stage.size.fit"),
+    larger: t("stage.size.larger"),
+    slower: t("stage.scroll.slower"),
+    faster: t("stage.scroll.faster"),
+    pause: t("stage.scroll.pause"),
+    play: t("stage.scroll.play"),
+    speed: (speed: number) => (speeds[speed] ??= t("stage.scroll.speed", { speed })),
+  };
+});
+
 const openCapoSheet = (): void => openSheet({ name: "capo" });
 const openMenu = (): void => openSheet({ name: "menu" });
 
 export const ClosePill = memo(function ClosePill(props: { onClose: () => void }): ReactElement {
-  const { t } = useTranslation();
+  const words = useWords();
   return (
     <Pill>
-      <ToolButton icon="close" label={t("stage.close")} onPress={props.onClose} />
+      <ToolButton icon="close" label={words.close} onPress={props.onClose} />
     </Pill>
   );
 });
 
 export const MenuPill = memo(function MenuPill(): ReactElement {
-  const { t } = useTranslation();
+  const words = useWords();
   return (
     <Pill>
-      <ToolButton icon="more" label={t("common.more")} onPress={openMenu} />
+      <ToolButton icon="more" label={words.more} onPress={openMenu} />
     </Pill>
   );
 });
@@ -39,7 +63,7 @@ export const TransposePill = memo(function TransposePill({
   value,
   target,
 }: KeyPillProps): ReactElement {
-  const { t } = useTranslation();
+  const words = useWords();
   const down = useLatestCallback(() => stepTranspose(target(), -1));
   const up = useLatestCallback(() => stepTranspose(target(), 1));
   return (
@@ -49,14 +73,14 @@ export const TransposePill = memo(function TransposePill({
         icon="flat"
         sign="minus"
         ink="chord"
-        label={t("stage.key.down")}
+        label={words.transposeDown}
         onPress={down}
       />
       <ToolButton
         value={signed(value)}
-        caption={t("stage.key.transpose")}
+        caption={words.transpose}
         ink="chord"
-        label={t("stage.key.choose")}
+        label={words.chooseKey}
         onPress={openKeySheet}
       />
       <ToolButton
@@ -64,7 +88,7 @@ export const TransposePill = memo(function TransposePill({
         icon="sharp"
         sign="plus"
         ink="chord"
-        label={t("stage.key.up")}
+        label={words.transposeUp}
         onPress={up}
       />
     </Pill>
@@ -72,19 +96,19 @@ export const TransposePill = memo(function TransposePill({
 });
 
 export const CapoPill = memo(function CapoPill({ value, target }: KeyPillProps): ReactElement {
-  const { t } = useTranslation();
+  const words = useWords();
   const down = useLatestCallback(() => stepCapo(target(), -1));
   const up = useLatestCallback(() => stepCapo(target(), 1));
   return (
     <Pill>
-      <ToolButton testID="capo-down" icon="minus" label={t("stage.capo.down")} onPress={down} />
+      <ToolButton testID="capo-down" icon="minus" label={words.capoDown} onPress={down} />
       <ToolButton
         value={String(value)}
-        caption={t("stage.capo.short")}
-        label={t("stage.capo.choose")}
+        caption={words.capo}
+        label={words.chooseCapo}
         onPress={openCapoSheet}
       />
-      <ToolButton testID="capo-up" icon="plus" label={t("stage.capo.up")} onPress={up} />
+      <ToolButton testID="capo-up" icon="plus" label={words.capoUp} onPress={up} />
     </Pill>
   );
 });
@@ -100,43 +124,43 @@ export const SizePill = memo(function SizePill(
   props: ChartSize & { songId: string },
 ): ReactElement {
   const { songId, fontScale, fitted, toggleFit } = props;
-  const { t } = useTranslation();
+  const words = useWords();
   const smaller = useLatestCallback(() => resize(songId, fontScale, fontScale - STEP));
   const larger = useLatestCallback(() => resize(songId, fontScale, fontScale + STEP));
   return (
     <Pill>
-      <ToolButton icon="smaller" label={t("stage.size.smaller")} onPress={smaller} />
+      <ToolButton icon="smaller" label={words.smaller} onPress={smaller} />
       <ToolButton
         icon="fit"
         role="switch"
         aria-checked={fitted}
         inverted={fitted}
-        label={t("stage.size.fit")}
+        label={words.fit}
         onPress={toggleFit}
       />
-      <ToolButton icon="larger" label={t("stage.size.larger")} onPress={larger} />
+      <ToolButton icon="larger" label={words.larger} onPress={larger} />
     </Pill>
   );
 });
 
 export const ScrollPill = memo(function ScrollPill({ songId }: { songId: string }): ReactElement {
-  const { t } = useTranslation();
+  const words = useWords();
   const playing = useStage(({ autoScroll }) => autoScroll === "playing");
   const speed = useSpeedFactor(songId);
   const slower = useLatestCallback(() => nudgeSpeed(songId, -STEP));
   const faster = useLatestCallback(() => nudgeSpeed(songId, STEP));
   return (
     <Pill>
-      <ToolButton icon="slower" label={t("stage.scroll.slower")} onPress={slower} />
+      <ToolButton icon="slower" label={words.slower} onPress={slower} />
       <ToolButton
         testID="auto-scroll"
         icon={playing ? "pause" : "play"}
         inverted={playing}
-        caption={t("stage.scroll.speed", { speed })}
-        label={t(playing ? "stage.scroll.pause" : "stage.scroll.play")}
+        caption={words.speed(speed)}
+        label={playing ? words.pause : words.play}
         onPress={toggleAutoScroll}
       />
-      <ToolButton icon="faster" label={t("stage.scroll.faster")} onPress={faster} />
+      <ToolButton icon="faster" label={words.faster} onPress={faster} />
     </Pill>
   );
 });

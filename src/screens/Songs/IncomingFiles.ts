@@ -18,8 +18,11 @@ function useUndisturbedScreenOpen(): boolean {
   );
 }
 
-/** Imports the files that other apps hand over, on the Songs tab, as soon as nothing is in the way. */
-export function useIncomingFiles(): void {
+/**
+ * Imports the files that other apps hand over, on the Songs tab, as soon as nothing is in the way.
+ * It is a component of its own, so that the tab is not rendered again whenever a song opens.
+ */
+export function IncomingFiles(): null {
   const navigation = useNavigation();
   const importing = useImport(({ songsRead, summary }) => songsRead !== null || summary !== null);
   // An import's own sheets are not in the way, since a later file joins its summary.
@@ -44,4 +47,5 @@ export function useIncomingFiles(): void {
   useEffect(() => {
     if (!busy) importWaiting();
   }, [busy]);
+  return null;
 }
