@@ -1,4 +1,5 @@
 import { chartOf, putSongInKey } from "@/lib/chart/songInKey";
+import { BLANK_DETAILS } from "@/lib/model/song";
 import { layOutChart } from "../layOutChart";
 import { bundledFonts } from "../measurer";
 
@@ -9,11 +10,11 @@ export const WORDS = {
   tabUntransposed: "Tab not transposed",
 };
 
-const SONG = { key: null, defaultCapo: 0, writtenChords: "shapes", germanNames: null, order: null };
-
 export function chartFrom(body, transpose = 0, part = "guitar") {
   const notation = { spelling: "key", names: "written", part };
-  return chartOf(putSongInKey({ ...SONG, body }, { transpose, capo: null }, null, notation));
+  return chartOf(
+    putSongInKey({ ...BLANK_DETAILS, body }, { transpose, capo: null }, null, notation),
+  );
 }
 
 export const optionsFor = (width, size = 22) => ({
