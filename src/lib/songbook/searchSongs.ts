@@ -40,6 +40,16 @@ function lineWithPhrase({ foldedLines, foldedText }: Lyrics, phrase: string): nu
   return offset < 0 ? -1 : foldedLines.findIndex(({ length }) => (offset -= length) < 0);
 }
 
+const lastMatches = new WeakMap<SongSummary, SongMatch>();
+
+/** The same object while a song is found by the same line, so that a keystroke leaves its row alone. */
+function matchOf(song: SongSummary, matchedLine: string): SongMatch {
+  const last = lastMatches.get(song);
+  const match = last?.matchedLine === matchedLine ? last : { ...song, matchedLine };
+  lastMatches.set(song, match);
+  return match;
+}
+
 /**
  * Matches of title and artist come first. Then come songs that have the query as a phrase, and
  * last those with all its words somewhere in one line: "rain" lists "rain" before "train".
@@ -67,7 +77,7 @@ export function searchSongs(
     const phraseLine = lineWithPhrase(lyrics, phrase);
     const line = phraseLine < 0 ? lyrics.foldedLines.findIndex(holdsWords) : phraseLine;
     const matchedLine = lyrics.lines[line];
-    if (matchedLine) (phraseLine < 0 ? byWords : byPhrase).push({ ...song, matchedLine });
+    if (matchedLine) (phraseLine < 0 ? byWords : byPhrase).push(matchOf(song, matchedLine));
   }
   return [...byName, ...byPhrase, ...byWords];
 }

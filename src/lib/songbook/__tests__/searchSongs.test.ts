@@ -52,3 +52,11 @@ it.each(["am7", "chorus", "softly", "la"])(
     expect(find(query, { X: "{c: Softly}\n[Chorus]\nAm7    G\nLantern [Am7]light" })).toEqual([]);
   },
 );
+
+it("keeps a match from keystroke to keystroke, until another line is the one found", () => {
+  const songs = [{ searchText: "x" }];
+  const lyrics = lyricsOf({ body: "[G]Slow rain\n[D]Slow river", germanNames: null });
+  const matchFor = (query) => searchSongs(songs, query, () => lyrics)[0];
+  expect(matchFor("slow r")).toBe(matchFor("slow ra"));
+  expect(matchFor("slow ri").matchedLine).toBe("Slow river");
+});
