@@ -28,6 +28,15 @@ test("a chord typed as it reads on stage is written in the text's own key", asyn
   );
 });
 
+test("the notice names the new chord as the chart does", async ({ page }) => {
+  await stageWith(page, "{key: G}\n{c: Slowly}\n[D]Hum\n\nChorus:\n[G]Slow the [C]tram [Em]home");
+  const sheet = await startChange(page, "C");
+  await sheet.getByRole("textbox").fill("bbmaj7");
+  await button(sheet, "Change this one").click();
+  await expect(chords(page)).toHaveText(["D", "G", "B♭maj7", "Em"]);
+  await expect(page.getByRole("alert")).toContainText("C is now B♭maj7.");
+});
+
 test("a picked chord replaces all like it, and Undo is in the notice and the sheet", async ({
   page,
 }) => {

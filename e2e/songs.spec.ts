@@ -76,6 +76,19 @@ test("a swipe asks before deleting, and does not open the song", async ({ page }
   await expect(songRows(page)).toHaveText(["Song 2G"]);
 });
 
+test("a long summary starts with its totals, and does not repeat one file's name", async ({
+  page,
+}) => {
+  const text = numberedSongs(32)
+    .map((song) => song.text)
+    .join("\n{new_song}\n");
+  const summary = await pickSongs(page, [{ name: "book.cho", text }]);
+  const totals = summary.getByTestId("import-totals");
+  await expect(totals).toHaveText("Skipped for the 20-song limit: 12Added: 20");
+  await expect(totals).toBeInViewport();
+  await expect(summary).not.toContainText("book.cho");
+});
+
 test("each bad file gets its own reason, and the others still import", async ({ page }) => {
   const good = { name: "good.cho", text: "{title: Good}\n{key: G}\n{capo: 2}\n[G]la" };
   const summary = await pickSongs(page, [

@@ -4,7 +4,12 @@ import { StyleSheet, View } from "react-native";
 import { Button } from "@/components/ui/Button";
 import { Choices } from "@/components/ui/Choices";
 import { Field } from "@/components/ui/Field";
-import { changeChord, chordsToOffer, type ChordToChange } from "@/lib/editing/changeChord";
+import {
+  changeChord,
+  chordsToOffer,
+  type ChordEdit,
+  type ChordToChange,
+} from "@/lib/editing/changeChord";
 import { fitsBody } from "@/lib/editing/songForm";
 import type { Song } from "@/lib/model/song";
 import { saveChordChange } from "@/stores/chordChanges";
@@ -18,11 +23,18 @@ type Failure = "notAChord" | "unwritable" | "tooLong";
 interface ChangeChordFormProps {
   song: Song;
   chord: ChordToChange;
+  /** What the chart calls the chord once an edit is made, such as D♭ for a typed Db. */
+  nameAfter: (edit: ChordEdit) => string | undefined;
   onDone: () => void;
 }
 
 /** Takes a chord as it should read on screen, and writes it into the song's text. */
-export function ChangeChordForm({ song, chord, onDone }: ChangeChordFormProps): ReactElement {
+export function ChangeChordForm({
+  song,
+  chord,
+  nameAfter,
+  onDone,
+}: ChangeChordFormProps): ReactElement {
   const { t } = useTranslation();
   const [typed, setTyped] = useState("");
   const [failure, setFailure] = useState<Failure | null>(null);
@@ -41,8 +53,8 @@ export function ChangeChordForm({ song, chord, onDone }: ChangeChordFormProps): 
     if (typeof edit === "string") return setFailure(edit);
     if (!fitsBody(edit.body)) return setFailure("tooLong");
     setSaving(true);
-    if (await saveChordChange({ before: song, edit, from: chord.name, to: typed.trim() }))
-      return onDone();
+    const to = nameAfter(edit) ?? typed.trim();
+    if (await saveChordChange({ before: song, edit, from: chord.name, to })) return onDone();
     setSaving(false);
   }
 

@@ -5,9 +5,9 @@ import { Button } from "@/components/ui/Button";
 import { Choices } from "@/components/ui/Choices";
 import { Sheet } from "@/components/ui/Sheet";
 import type { Chart } from "@/lib/chart/chart";
-import type { SongInKey } from "@/lib/chart/songInKey";
+import { chartOf, type SongInKey } from "@/lib/chart/songInKey";
 import { NO_SYMBOL } from "@/lib/chordpro/lines";
-import { chordToChange } from "@/lib/editing/changeChord";
+import { chordToChange, type ChordEdit } from "@/lib/editing/changeChord";
 import { canUndo, undoChordChange, useLastChordChange } from "@/stores/chordChanges";
 import { guardNextTap } from "@/stores/tapGuard";
 import { STAGE_TOUCH_TARGET } from "@/themes/metrics";
@@ -40,11 +40,22 @@ export function ChordSheet(props: ChordSheetProps): ReactElement | null {
     [readOnly, songInKey, chart, line, segment, chosen],
   );
 
+  function nameAfter(edit: ChordEdit): string | undefined {
+    const order = chart.sections.map(({ id }) => id);
+    const edited = { ...songInKey, song: { ...songInKey.song, ...edit, order }, entry: null };
+    return chordToChange(edited, chartOf(edited), { line, segment, chord: chosen })?.name;
+  }
+
   // A lone bass note and an unreadable chord have no diagram, so they can only be changed.
   if (editable && (changing || !shape)) {
     return (
       <Sheet title={t("keys.change.title", { chord: editable.name })} onClose={onClose}>
-        <ChangeChordForm song={songInKey.song} chord={editable} onDone={onClose} />
+        <ChangeChordForm
+          song={songInKey.song}
+          chord={editable}
+          nameAfter={nameAfter}
+          onDone={onClose}
+        />
       </Sheet>
     );
   }

@@ -65,10 +65,10 @@ function readSongParts({ stated, data, body }: SongParts): Imported | null {
   if ((data.format ?? 1) > FORMAT) return { failure: "newer", title: stated.title };
   if (!v.is(songFieldsSchema.entries.body, body))
     return { failure: "songTooLarge", title: stated.title };
-  const namesCapo = (parsedOf({ body, germanNames: null }).fields.capo ?? 0) > 0;
   if (data.format === undefined) {
     const old = v.safeParse(songFieldsSchema, { ...stated, ...data, body });
     if (!old.success) return null;
+    const namesCapo = (parsedOf({ body, germanNames: null }).fields.capo ?? 0) > 0;
     return { song: upgradeSongFields(old.output).song, namesCapo, purpose: "backup" };
   }
   if (!v.is(songDataSchema, data)) return null;
@@ -76,7 +76,8 @@ function readSongParts({ stated, data, body }: SongParts): Imported | null {
   if (!success) return null;
   const { purpose, remembered } = data;
   const song = v.parse(songFieldsSchema, stored);
-  return { song, namesCapo, ref: stored.id, remembered, purpose, stored };
+  // The export says how the capo is read, so the summary has no choice to report.
+  return { song, namesCapo: false, ref: stored.id, remembered, purpose, stored };
 }
 
 function readSetlist(value: string): Imported {

@@ -106,7 +106,8 @@ export const EntryRow = memo(function EntryRow(props: EntryRowProps): ReactEleme
   const { name: title, missing, summary, songInKey } = useListedItem(entry);
   const keys = songInKey && keyWords(songInKey, t, alphabet);
   const key = keys?.key;
-  const overridden = entry.keyOverride !== null || entry.pickedKey !== null;
+  // A set that was sent has a key on every entry. Only one that differs from the song's stands out.
+  const overridden = entry.keyOverride !== null && songInKey?.keyAndCapo.shift !== 0;
   const keyInk = overridden ? "reversedInk" : "ink";
   return (
     <DraggableRow

@@ -26,7 +26,11 @@ export function SongFacts({ song, entry, keys }: SongFactsProps): ReactElement {
   const notes = joinFacts(...notesOf(song, entry));
   return (
     <>
-      {facts !== "" && <AppText variant="secondary">{facts}</AppText>}
+      {facts !== "" && (
+        <AppText variant="secondary" numberOfLines={2} testID="user-text">
+          {facts}
+        </AppText>
+      )}
       {notes !== "" && (
         <AppText variant="secondary" ink="ink" numberOfLines={2} testID="user-text">
           {notes}

@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { SectionList, StyleSheet, View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
+import { Card } from "@/components/ui/Card";
 import { Sheet } from "@/components/ui/Sheet";
 import { FREE_SONG_LIMIT } from "@/lib/model/entitlement";
 import { FAILURE_LIMITS } from "@/lib/transfer/importFailure";
@@ -12,6 +13,9 @@ import { GUTTER } from "@/themes/metrics";
 
 /** What needs the user's attention comes first, since hundreds of added songs would bury it. */
 const GROUPS = ["failed", "skipped", "setlists", "replaced", "kept", "added", "present"] as const;
+
+/** After more rows than this, the last group starts out of sight, so all the totals come first. */
+const ROWS_IN_SIGHT = 8;
 
 function groupOf({ result, isSetlist }: Outcome): (typeof GROUPS)[number] {
   return isSetlist && result !== "failed" ? "setlists" : result;
@@ -33,7 +37,13 @@ function noteOn({ result, isSetlist, reason, capoReading }: Outcome, t: TFunctio
     : null;
 }
 
-function OutcomeRow({ outcome }: { outcome: Outcome }): ReactElement {
+function OutcomeRow({
+  outcome,
+  namesFile,
+}: {
+  outcome: Outcome;
+  namesFile: boolean;
+}): ReactElement {
   const { t } = useTranslation();
   const note = noteOn(outcome, t);
   const title = outcome.title || (outcome.isSetlist && t("setlists.untitled"));
@@ -41,7 +51,7 @@ function OutcomeRow({ outcome }: { outcome: Outcome }): ReactElement {
     <View style={styles.row}>
       <View testID="user-text">
         <AppText variant="strong">{title || outcome.file}</AppText>
-        {title ? <AppText variant="secondary">{outcome.file}</AppText> : null}
+        {title && namesFile ? <AppText variant="secondary">{outcome.file}</AppText> : null}
       </View>
       {note && (
         <AppText variant="secondary" ink={outcome.result === "failed" ? "danger" : "ink"}>
@@ -64,6 +74,22 @@ export function ImportSummary({ outcomes, stopped, onClose }: ImportSummaryProps
     key,
     data: outcomes.filter((outcome) => groupOf(outcome) === key),
   })).filter(({ data }) => data.length > 0);
+  // The name of a backup or a sent set would be the same under every row.
+  const namesFiles = outcomes.length === 1 || new Set(outcomes.map(({ file }) => file)).size > 1;
+  const header = (
+    <>
+      {stopped && <AppText>{t("importing.stopped")}</AppText>}
+      {outcomes.length - (sections.at(-1)?.data.length ?? 0) > ROWS_IN_SIGHT && (
+        <Card testID="import-totals" style={styles.totals}>
+          {sections.map(({ key, data }) => (
+            <AppText key={key} ink={key === "failed" ? "danger" : "ink"}>
+              {headingOf(key, data.length, t)}
+            </AppText>
+          ))}
+        </Card>
+      )}
+    </>
+  );
   return (
     <Sheet tall title={t("importing.title")} onClose={onClose}>
       <SectionList
@@ -72,13 +98,13 @@ export function ImportSummary({ outcomes, stopped, onClose }: ImportSummaryProps
         contentContainerStyle={styles.rows}
         initialNumToRender={20}
         stickySectionHeadersEnabled={false}
-        ListHeaderComponent={stopped ? <AppText>{t("importing.stopped")}</AppText> : null}
+        ListHeaderComponent={header}
         renderSectionHeader={({ section: { key, data } }) => (
           <AppText variant="label" role="heading" style={styles.heading}>
             {headingOf(key, data.length, t)}
           </AppText>
         )}
-        renderItem={({ item }) => <OutcomeRow outcome={item} />}
+        renderItem={({ item }) => <OutcomeRow outcome={item} namesFile={namesFiles} />}
       />
       <Button kind="primary" label={t("common.done")} style={styles.done} onPress={onClose} />
     </Sheet>
@@ -88,6 +114,7 @@ export function ImportSummary({ outcomes, stopped, onClose }: ImportSummaryProps
 const styles = StyleSheet.create({
   list: { flex: 1 },
   rows: { paddingHorizontal: GUTTER },
+  totals: { marginTop: 8, padding: 14, gap: 4 },
   heading: { paddingTop: 16 },
   row: { paddingVertical: 6 },
   done: { margin: GUTTER },

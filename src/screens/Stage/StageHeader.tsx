@@ -53,9 +53,12 @@ const TitleLine = memo(function TitleLine(props: { song: Song; growth: number })
         </AppText>
       </View>
       {song.tempoBpm !== null && (
-        <AppText ink="aside" {...grown("tempo", 1)}>
-          {t("stage.tempo", { bpm: song.tempoBpm })}
-        </AppText>
+        // A view does not shrink, so a long title is cut short before the tempo wraps.
+        <View>
+          <AppText ink="aside" {...grown("tempo", 1)}>
+            {t("stage.tempo", { bpm: song.tempoBpm })}
+          </AppText>
+        </View>
       )}
     </View>
   );

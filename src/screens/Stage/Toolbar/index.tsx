@@ -55,11 +55,16 @@ interface ToolbarProps extends ChartSize {
 export const Toolbar = memo(function Toolbar(props: ToolbarProps): ReactElement {
   const { songInKey, target, width, onClose, ...size } = props;
   const { song, notation, keyAndCapo } = songInKey;
+  const rows = rowsAt(width);
+  // Where two rows line up, the missing capo's place stays empty, so that no other button moves.
+  const noCapo = rows.length === 2 && <View key="capo" style={styles.emptyPlace} />;
   const pills = {
     close: <ClosePill key="close" onClose={onClose} />,
     transpose: <TransposePill key="transpose" value={keyAndCapo.shift} target={target} />,
-    capo: usesCapo(notation.part) && (
+    capo: usesCapo(notation.part) ? (
       <CapoPill key="capo" value={keyAndCapo.capo} target={target} />
+    ) : (
+      noCapo
     ),
     size: <SizePill key="size" songId={song.id} {...size} />,
     scroll: <ScrollPill key="scroll" songId={song.id} />,
@@ -67,7 +72,7 @@ export const Toolbar = memo(function Toolbar(props: ToolbarProps): ReactElement 
   };
   return (
     <View role="toolbar" style={styles.toolbar}>
-      {rowsAt(width).map((names) => (
+      {rows.map((names) => (
         <View key={names[0]} style={styles.row}>
           {names.map((name) => pills[name])}
         </View>
@@ -79,4 +84,5 @@ export const Toolbar = memo(function Toolbar(props: ToolbarProps): ReactElement 
 const styles = StyleSheet.create({
   toolbar: { paddingVertical: GAP, gap: GAP },
   row: { flexDirection: "row", justifyContent: "space-evenly" },
+  emptyPlace: { width: 3 * STAGE_TOUCH_TARGET },
 });

@@ -1,7 +1,7 @@
 import type { TFunction } from "i18next";
 import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { Icon } from "@/components/ui/Icon";
 import { Touchable } from "@/components/ui/Touchable";
@@ -15,8 +15,10 @@ import type { SetPosition } from "./useStageQueue";
 const FONT_SIZE = 16;
 const LINE_HEIGHT = 21;
 const PADDING = 3;
+/** From this width on, the next song, its key and its note share one line. */
+const ONE_LINE_FROM = 700;
 
-/** The bar's height while the next song has no note. A note adds one line. */
+/** The bar's height while the next song has no note. On a narrow screen, a note adds one line. */
 export function setBarHeight(growth: number): number {
   return Math.max(STAGE_TOUCH_TARGET, 2 * (Math.round(LINE_HEIGHT * growth) + PADDING) + 1);
 }
@@ -46,6 +48,7 @@ export const SetBar = memo(function SetBar({
   const styles = useStyles();
   const { next, over } = position;
   const { name, notes, songInKey } = useListedItem(next);
+  const oneLine = useWindowDimensions().width >= ONE_LINE_FROM;
   const ink = over ? "page" : "lyric";
   const line = {
     allowFontScaling: false,
@@ -61,19 +64,27 @@ export const SetBar = memo(function SetBar({
       <AppText variant="strong" ink={ink} allowFontScaling={false}>
         {describePlace(position, t)}
       </AppText>
-      <View testID={next ? "user-text" : undefined} aria-live="polite" style={styles.next}>
-        <AppText variant="control" ink={ink} numberOfLines={next ? 1 : 2} {...line}>
-          {next ? t("set.next", { title: name }) : t(over ? "set.over" : "set.last")}
-        </AppText>
+      <View
+        testID={next ? "user-text" : undefined}
+        aria-live="polite"
+        style={[styles.next, oneLine && styles.oneLine]}
+      >
+        <View style={oneLine && styles.title}>
+          <AppText variant="control" ink={ink} numberOfLines={next ? 1 : 2} {...line}>
+            {next ? t("set.next", { title: name }) : t(over ? "set.over" : "set.last")}
+          </AppText>
+        </View>
         {next?.kind === "song" && (
           <AppText variant="control" ink="chord" numberOfLines={1} {...line}>
             {(songInKey && keyWords(songInKey, t).brief) || " "}
           </AppText>
         )}
         {notes !== "" && (
-          <AppText ink="aside" numberOfLines={1} {...line}>
-            {notes}
-          </AppText>
+          <View style={oneLine && styles.note}>
+            <AppText ink="aside" numberOfLines={1} {...line}>
+              {notes}
+            </AppText>
+          </View>
         )}
       </View>
       <Icon name="up" ink={ink} />
@@ -93,4 +104,7 @@ const useStyles = themedStyles((palette) => ({
   },
   over: { backgroundColor: palette.chord },
   next: { flex: 1 },
+  oneLine: { flexDirection: "row", gap: 14 },
+  title: { maxWidth: "55%" },
+  note: { flex: 1 },
 }));
