@@ -23,6 +23,11 @@ describe("labels", () => {
     ["2. Strophe", "2. Strophe"],
     ["Couplet 2\u00a0:", "Couplet 2"],
     ["Rit.", "Rit."],
+    ["Ritornello finale", "Ritornello finale"],
+    ["Ripetere il ritornello", "Ripetere il ritornello"],
+    ["// CORO", "CORO"],
+    ["//Coro//", "Coro"],
+    ["Coro…", "Coro"],
     ["[Aメロ]", "Aメロ"],
     ["【サビ】", "サビ"],
     ["Reff :", "Reff"],
@@ -39,6 +44,15 @@ describe("labels", () => {
       expect(show(text)).toEqual([text]);
     },
   );
+
+  it.each([
+    ["Ritornello", "va piano. RIT.", "chorus verse1 chorus verse2"],
+    ["Chorus", "to town (Chorus)", "chorus verse1 chorus verse2"],
+    ["Chorus", "to town Rit.", "chorus verse1 verse2"],
+    ["Chorus", "to town (slowly)", "chorus verse1 verse2"],
+  ])("after %j, reads the end of the stanza %j", (label, words, sections) => {
+    expect(played(`${label}\nC  G\nRide on\n\nF  C\n${words}\n\nG  C\nHome late`)).toBe(sections);
+  });
 
   it("names a section itself only where the author does not", () => {
     expect(

@@ -54,6 +54,15 @@ describe("chords with no brackets", () => {
       "| G  | D |\nSlow the tram\n| C . |\nhome",
       ["bars> | [A]  | [E] |", "Slow the tram", "bars> | [D] . |", "home"],
     ],
+    ["La m    Mi 7\nLento va el tren", ["[Si m]Lento va [Fa# 7]el tren"]],
+    ["Il tram\n\nSOL DO RE\n\nva piano", ["Il tram", "gap>", "[LA] [RE] [MI]", "gap>", "va piano"]],
+    ["DO    FA   [SOL DO]\nVa piano il tram", ["[RE]Va pia[SOL]no il [LA RE]tram"]],
+    [
+      "Lento va    C  (G)\nel tren    Am  F  (G)\nde noche    G  C\nsin luz    F  C",
+      ["Lento va [D] [(A)]", "el tren [Bm] [G] [(A)]", "de noche [A] [D]", "sin luz [G] [D]"],
+    ],
+    ["Finale in MI", ["comment> Finale in [FA#]"]],
+    ["Last chorus in A", ["comment> Last chorus in [B]"]],
     ["Int. C G Am", ["label> Int.", "[D] [A] [Bm]"]],
     ["[tab][ch]G[/ch]    [ch]D[/ch]\nSlow the tram[/tab]", ["[A]Slow [E]the tram"]],
     ["[Em]Rain\nEm\n[Em]falls", ["[F#m]Rain", "[F#m]", "[F#m]falls"]],
@@ -122,11 +131,22 @@ describe("chords with no brackets", () => {
     "G 320003",
     "Em: 0-2-2-0-0-0",
     "G       C\n320003  x32010",
+    "|---3-5B--3h5--------|",
+    "Play it twice    B|--3--5--|",
+    "G|--4S6--L--9---|\nD|------L------|",
+    "  H.    E  E   Q\nG|--4-----4--4---6--|",
     "A. Writer | B. Singer",
     "Halt es, ewig fest.",
   ])("are not found in the note %j", (note) => {
     expect(chords(`${note}\n\nE    B\nSlow the tram`, { transpose: 2 })).toBe("F# C#");
   });
+
+  it.each(["il tram del   re.", "va pia  - no  - re", "piano,   La la   la", "dove va il   Re?"])(
+    "are not found in the spaced words %j of a Do-Re-Mi chart",
+    (lyric) => {
+      expect(chords(`DO    SOL7\n${lyric}`, { transpose: 2 })).toBe("RE LA7");
+    },
+  );
 
   it("never takes the first letter of a sung word for a chord", () => {
     expect(chords("||: H[B]allowed [E]A-men :||", { names: "letters" })).toBe("B E");
@@ -145,6 +165,15 @@ describe("what cannot be moved", () => {
     ["{c: Solo over D}", "comment> Solo over [!D]"],
   ])("is flagged in %j", (text, expected) => {
     expect(upTwo(text)).toEqual([expected]);
+  });
+
+  it.each([
+    ["Do   Sol7\nVa piano\nLam\nSi", ["[Re]Va pi[La7]ano", "[Sim][!Si]"]],
+    ["LA  MI7\nVa piano\nLA LA\nil tram", ["[SI]Va p[FA#7]iano", "[!LA] [!LA]", "il tram"]],
+    ["G    D7  B\nSlow the tram\nHm", ["[A]Slow [E7]the [C#]tram", "[!Hm]"]],
+    ["       D7\nG Slow the tram\nC home to town", ["[!G] Slow [E7]the tram", "[!C] home to town"]],
+  ])("is flagged where %j may be sung or played", (text, expected) => {
+    expect(upTwo(text)).toEqual(expected);
   });
 
   it("is not flagged while the chart stands as written", () => {

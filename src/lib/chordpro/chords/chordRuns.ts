@@ -75,7 +75,7 @@ function findRuns(tokens: Token[]): Run[] {
 }
 
 /** Leaves out the words that belong to the prose beside the run, as the A of "G7 A day in May". */
-function chordsOf({ tokens, before, after }: Run, { styles }: MixedLine): Token[] {
+function chordsOf({ tokens, before, after }: Run, { styles, underRow }: MixedLine): Token[] {
   const last = tokens.at(-1);
   const leadsProse =
     after?.kind === "prose" && gapBetween(last, after) === 1 && !after.text.startsWith("(");
@@ -93,6 +93,9 @@ function chordsOf({ tokens, before, after }: Run, { styles }: MixedLine): Token[
     if (token.kind !== "doubtful") return true;
     const style = noteStyleOf(token);
     const capitals = token.chord?.root?.casing !== "lower";
+    // Words are spaced to meet their chords, so the "re" of "mio    re" is still sung.
+    const sung = underRow ? !styles.afterWords : !capitals && !isKnown(token, styles);
+    if (sung && !vouched.includes(style)) return false;
     return (
       !(followsProse && index === 0) &&
       (styles.names.has(style) ||

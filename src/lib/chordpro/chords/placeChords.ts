@@ -57,7 +57,11 @@ function drawAmongWords(line: TextLine, styles: ChordStyles, underRow: boolean):
     ? findUnbracketedChords(line, styles, underRow)
     : null;
   const onlyFlags =
-    verdicts && setting === "line" && tokens.some(isBracketedChord) && !tokens.some(isBar);
+    verdicts &&
+    setting === "line" &&
+    tokens.some(isBracketedChord) &&
+    !tokens.some(isBar) &&
+    !(styles.afterWords && !tokens.slice(tokens.findIndex(isBracketedChord)).some(isProse));
   const drawn: DrawnToken[] = [];
   for (const token of tokens) {
     const halfBracketed = token.kind === "untransposed" && /[[\]]/.test(token.text);
@@ -148,16 +152,21 @@ function placeAboveWords(row: TextLine, lyric: TextLine, { table, styles }: Cont
   const { text } = lyric.source;
   const above = joinRemarks(row.source.text, judgeRow(row, styles));
   const own = drawAmongWords(lyric, styles, true);
-  const ending = own.findIndex(({ token }) => token.chord !== null);
+  const ending = own.find(({ token, drawnAs }) => token.chord !== null && drawnAs !== "flag");
   const syllables = findSyllables(
     row.source.text,
     above,
     text,
     indentOf(text),
-    own[ending]?.token.start ?? text.length,
+    ending?.token.start ?? text.length,
   );
+  // A flag or an annotation is drawn whole, so a chord above any part of it goes before it.
+  const wholeFrom = new Map<number, number>();
+  for (const { token } of own)
+    for (let at = token.start; at < token.end; at++) wholeFrom.set(at, token.start);
   const cuts = cutsOf(row.source, above, table, true).map((cut, index) => {
-    const at = syllables[index] as number;
+    const syllable = syllables[index] as number;
+    const at = wholeFrom.get(syllable) ?? syllable;
     return { start: at, end: at, symbol: cut.symbol, source: { ...cut.source, aboveWords: true } };
   });
   const all = [...cuts, ...cutsOf(lyric.source, own, table, false)].sort(

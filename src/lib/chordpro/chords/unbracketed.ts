@@ -1,11 +1,15 @@
-import type { ChordStyles } from "../classify/chordStyles";
+import { opensWithChord, type ChordStyles } from "../classify/chordStyles";
 import type { TextLine } from "../classify/classifiedLine";
 import { findKeyChange } from "../classify/keyChanges";
+import { mentionsSection } from "../classify/sectionNames";
 import {
+  ENDS_IN_A_KEY,
   findAsides,
   gapBetween,
   isAlsoAWord,
   isBracketedChord,
+  isLoneHum,
+  isLoneSyllable,
   isSure,
   isUnbracketedChord,
   type Token,
@@ -44,10 +48,19 @@ function judgeSureChord(token: Token, { styles, underRow, amongChords }: Sentenc
   return known || amongChords || styles.betweenWords ? "chords" : "flag";
 }
 
+/** "G Slow the tram" needs one of two signs: the chart plays G, or starts other lines so. "A tram" needs both. */
+function mayOpenWithChord({ tokens, styles }: Sentence): boolean {
+  if (styles.betweenWords || !opensWithChord(tokens)) return false;
+  const first = tokens[0] as Token;
+  const known = isKnown(first, styles);
+  return isAlsoAWord(first) ? known && styles.beforeWords : known || styles.beforeWords;
+}
+
 /** The C of "G7, last time C" is a chord, the G of "End on G" may be one, and the B of "Plan B" is not. */
 function judgeLetter(index: number, sentence: Sentence, inAside: boolean): DrawnAs | null {
   const { tokens, styles, amongChords } = sentence;
   const [before, token, after] = [tokens[index - 1], tokens[index] as Token, tokens[index + 1]];
+  if (index === 0 && mayOpenWithChord(sentence)) return "flag";
   if (sentence.underRow || NAMES_A_PART.test(before?.text ?? "")) return null;
   const article =
     isAlsoAWord(token) &&
@@ -94,13 +107,30 @@ function judgeInSentence(
   return token.kind === "plain" ? judgeLetter(index, sentence, inAside) : null;
 }
 
+function namesSection(text: string): boolean {
+  return mentionsSection(text.split(" ", 3).join(" "));
+}
+
 /** The key named in a label or a remark, as in "Chorus (key of A)", which moves with the chords. */
 function findNewKey({ source, tokens, setting }: TextLine): Token | undefined {
+  const last = tokens.at(-1) as Token;
+  // "Solo en Mi" could be sung, and "Finale in MI" could not.
+  const named = isUnbracketedChord(last) && !/^(?:Mi|La|Si)\W*$/.test(last.text);
+  if (named && ENDS_IN_A_KEY.test(source.text) && namesSection(source.text)) return last;
   const change =
     setting !== "line" || source.text.endsWith(")") ? findKeyChange(source.text, true) : null;
   if (!change?.name) return undefined;
   return tokens.find(
     ({ start, end, chord }) => chord && start <= change.nameStart && change.nameStart < end,
+  );
+}
+
+/** These may be sung or played: a lone "Hm" among letters, and a lone "Si" or "LA LA" among Do-Re-Mi. */
+function mayBeRow(tokens: Token[], styles: ChordStyles, underRow: boolean): boolean {
+  if (!styles.names.has("solfege")) return !underRow && isLoneHum(tokens);
+  if (isLoneSyllable(tokens)) return true;
+  return (
+    !underRow && tokens.every((token) => /^[A-Z]{2}$/.test(token.text) && isKnown(token, styles))
   );
 }
 
@@ -113,6 +143,7 @@ export function findUnbracketedChords(
   const newKey = underRow ? undefined : findNewKey(line);
   if (newKey) return new Map([[newKey, "chords"]]);
   const { tokens, setting } = line;
+  if (mayBeRow(tokens, styles, underRow)) return new Map(tokens.map((token) => [token, "flag"]));
   const text = line.source.text.slice(0, SENTENCE_LENGTH);
   const mixed = {
     tokens,

@@ -18,14 +18,14 @@ const FRET_NAMES = [
 const ROMAN_FRETS = ["i", "ii", "iii", "iv", "v", "vi", "vii", "viii", "ix", "x", "xi"];
 
 const CAPO_WORD =
-  "[ck]apo(?:traste?|tasto|dastre|daster|dastro)?(?:ed|'d)?|cejill[ao]|barr[eèé](?= .{1,14} tasto)|カポ(?:タスト)?";
+  "[ck]apo(?:traste?|tasto|dastre|daster|dastro)?(?:ed|'d)?|cejill[ao]|transporte(?= .{1,14} traste)|barr[eèé](?= .{1,14} tasto)|カポ(?:タスト)?";
 const FRET_WORD =
-  "frets?|fr|traste|casa|case|frette|bund|tasto|espacio|kolom|position|フレット?目?|f";
+  "frets?|fr|traste|casa|casilla|case|frette|bund|tasto|espacio|kolom|position|フレット?目?|f";
 const LINKING_WORD =
-  "on|at|the|is|to|mobile|en|el|na|no|em|im|in|auf|de[mnr]|al|sul|sur|[aà]|la|di|pada|ke|nr?|を|は|に";
+  "on|at|the|is|to|up|goes|should|be|mobile|en|el|na|no|em|im|in|auf|de[mnr]|al|sul|sur|[aà]|la|di|pada|ke|nr?|を|は|に";
 const END_OF_WORD = "(?![a-zà-ÿ])";
 const ENDING = "(?:st|nd|rd|th|ers?|[eè]re|[iè]*[eè]?me|d[oa]|r[oa]|t[oa]|ten?|[eaoªº°^.])?";
-const BETWEEN = String.raw`(?:[ :=@#+.°º()[\]–-]|(?:${FRET_WORD}|${LINKING_WORD})${END_OF_WORD}){0,12}`;
+const BETWEEN = String.raw`(?:[ :=@#+.°º"“/→>()[\]–-]|(?:${FRET_WORD}|${LINKING_WORD})${END_OF_WORD}){0,12}`;
 const FRET = String.raw`(\d{1,2}(?![\d/x])|[a-zà-ÿ]+${END_OF_WORD}|[一二三四五六七八九])${ENDING}`;
 
 const CAPO = new RegExp(`(?:^|[^a-zà-ÿ])(${CAPO_WORD})${END_OF_WORD}`);
@@ -37,7 +37,7 @@ const NONE_AFTER = new RegExp(String.raw`^[ :=\]-]*(?:${NONE})(?: capo)?\W*$`);
 const NONE_BEFORE = new RegExp(`(?:^|[ (,])(?:${NONE}) $`);
 /** After these, a capo is a story about the song or another way to play it: "Originally capo 4". */
 const NOT_AN_ORDER =
-  /(?:\b(?:origin\w*|optional\w*|or|ou|oder|if|partial|da)[ ,:(]+(?:with |a )*)$/;
+  /(?:\b(?:origin\w*|optional\w*|or|ou|oder|if|partial|da)[ ,:(]+(?:with |a )*|\b(?:can|could) also .{0,24})$/;
 const MAX_LENGTH = 160;
 
 export interface CapoMention {

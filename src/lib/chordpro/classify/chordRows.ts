@@ -93,6 +93,15 @@ function isLowercaseWord(token: Token | undefined): boolean {
 /** The words of "la [G]", "[Bm]Bm [G]G" and "a mi    Fa" are sung, though each could be a chord. */
 function hasSungWords(tokens: Token[]): boolean {
   if (tokens.some(isBracketedChord)) {
+    const bare = tokens.filter(isUnbracketedChord);
+    // In "DO    FA    [SOL DO]", the brackets only group two chords of a row.
+    if (
+      hasSeveralRoots(bare) &&
+      isSpreadOut(bare, 3) &&
+      tokens[0] === bare[0] &&
+      !bare.some(isLowercaseWord)
+    )
+      return false;
     return tokens.some((token, index) => {
       const before = tokens[index - 1];
       return (

@@ -24,6 +24,8 @@ export interface ChordStyles {
   known: Set<string>;
   /** "Slow the tram     G  D" */
   afterWords: boolean;
+  /** "G Slow the tram", whether or not the line's other chords stand above it. */
+  beforeWords: boolean;
   /** "G Slow the tram to D7 town" */
   betweenWords: boolean;
   /** "[G] Slow the [D] tram" */
@@ -60,15 +62,16 @@ export function isSpacedForWords(tokens: Token[]): boolean {
   return isSpreadOut(tokens, 3) || (tokens[0] as Token).start > 2;
 }
 
-/** "DO FA" above "Va piano" is a clear row of chords, "Do Fa" may be one, and "la" says nothing. */
+/** "DO FA SOL", and "DO FA" above "Va piano", are clear rows of chords. "Do Fa" may be one, and "la" says nothing. */
 function weightOf({ likeness, chords }: RowCandidate, aboveWords: boolean): number {
   if (likeness === "sure") return CLEAR;
   const several = hasSeveralRoots(chords);
   if (likeness === "likely")
-    return several || !chords.every(({ text }) => /^(?:[ABCEH]|Am|Em)\W*$/.test(text))
+    return several || !chords.every(({ text }) => /^(?:[ABCEH]|[AEH]m)\W*$/.test(text))
       ? CLEAR
       : Number(aboveWords);
   const casing = chords[0]?.chord?.root?.casing;
+  if (casing === "upper" && several && chords.length > 2) return CLEAR;
   if (!aboveWords || casing === "lower") return 0;
   return Number(casing === "upper") + Number(several);
 }
@@ -100,6 +103,17 @@ function hasChordBetweenWords(tokens: Token[]): boolean {
       token.text === token.chord?.text &&
       !isAlsoAWord(token) &&
       tokens[index + 1]?.kind === "prose",
+  );
+}
+
+/** A capital letter or a minor chord starts the line, and a word follows: "G Slow", "Am slow". */
+export function opensWithChord([first, second]: Token[]): boolean {
+  return (
+    first?.text === first?.chord?.text &&
+    first?.chord?.root?.family === "letter" &&
+    first.chord.root.casing !== "lower" &&
+    second !== undefined &&
+    (isProse(second) || second.kind === "doubtful")
   );
 }
 
@@ -176,6 +190,7 @@ export function findChordStyles(lines: ClassifiedLine[], rows: Rows): ChordStyle
   const closing: Token[] = [];
   let withChords = 0;
   let between = 0;
+  let before = 0;
   // Only a chord without brackets can be in doubt.
   const inDoubt = lines.some(
     (line) => line.kind === "lyric" && line.tokens.some(isUnbracketedChord),
@@ -191,6 +206,7 @@ export function findChordStyles(lines: ClassifiedLine[], rows: Rows): ChordStyle
     )
       return;
     const [first] = closingChords(line.tokens);
+    if (opensWithChord(line.tokens) && !isAlsoAWord(line.tokens[0] as Token)) before++;
     if (first) closing.push(first);
     else if (!rows[index - 1] && hasChordBetweenWords(line.tokens)) between++;
   });
@@ -202,6 +218,7 @@ export function findChordStyles(lines: ClassifiedLine[], rows: Rows): ChordStyle
     names,
     known,
     afterWords,
+    beforeWords: before >= CLEAR,
     betweenWords: between >= CLEAR && between > 2 * (withChords + closing.length),
     spacedBrackets: spacesBrackets(lines),
     bracketRows,

@@ -58,7 +58,7 @@ export interface LabelLine {
   source: SourceLine;
   /** The name in `{start_of_…}`, or null for a label in the text or in a comment. */
   directive: string | null;
-  /** It is `{chorus}`, which has no lines of its own. */
+  /** It is `{chorus}`, or a cue after a stanza's last word, and has no lines of its own. */
   recalls: boolean;
   italic: boolean;
 }

@@ -13,6 +13,8 @@ import {
   isBracketedChord,
   isAlsoAWord,
   isBar,
+  isLoneHum,
+  isLoneSyllable,
   isProse,
   isSpreadOut,
   isUnbracketedChord,
@@ -74,6 +76,19 @@ function isAside({ setting, source, tokens }: TextLine): boolean {
   return (text.length < 12 && isCount(text)) || (enclosed && ABOUT_REPEATS.test(text));
 }
 
+/** "Si" under a single chord may be sung, and so may "Hm" in a chart that never plays it. */
+function isLoneWord(
+  { tokens, setting }: TextLine,
+  above: ClassifiedLine | undefined,
+  { known }: ChordStyles,
+): boolean {
+  if (setting !== "line") return false;
+  if (isLoneHum(tokens)) return !known.has("Hm");
+  const underOneChord =
+    above?.kind === "chords" && above.setting === "line" && above.tokens.length === 1;
+  return underOneChord && isLoneSyllable(tokens);
+}
+
 /** Decides which lines are rows of chords, by each line's neighbours and the whole chart's style. */
 function findChordRows(lines: ClassifiedLine[]): ClassifiedText {
   const rows = lines.map(asRowCandidate);
@@ -89,7 +104,8 @@ function findChordRows(lines: ClassifiedLine[]): ClassifiedText {
       isSpreadOut(above.tokens) &&
       !above.tokens.some(isBar) &&
       !wordsFollow;
-    if (row && isRow(line, row, styles, sungHere)) above = { ...line, kind: "chords" };
+    const maySing = row && !wordsFollow && isLoneWord(line, above, styles);
+    if (row && !maySing && isRow(line, row, styles, sungHere)) above = { ...line, kind: "chords" };
     else if (isAside(line)) above = { ...line, setting: "comment" };
     else above = isInstruction(line) ? { ...line, kind: "instruction" } : line;
     return above;

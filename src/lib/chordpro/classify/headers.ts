@@ -17,6 +17,8 @@ const PLANNING_CODE = /^(?:(?:COLUMN|PAGE)_BREAK|(TRANSPOSE|REDEFINE) KEY ([-+]?
 const COPYRIGHT = /^(?:©|Copyright +(?:©|\(c\)|\d{4})|\([Cc]\) *\d{4})/;
 const SONG_SELECT_FOOTER =
   /^(?:CCLI[ -](?:Song|Licen[cs]e|Lied|Lizenz|#|No)|For use solely with the SongSelect)/i;
+/** "Time signature 6/8" is not sung, even under the chords of an intro. */
+const METER = /^(?:time(?: signature)?|comp[aá]s|compasso|takt|mesure|birama)[ :]+\d+\/\d+$/i;
 /** These count anywhere before the first sung word. Any other header belongs at the very top. */
 const AFTER_INTRO = new Set<Statement["name"]>(["capo", "key", "tempo", "flow"]);
 const MAX_UNNAMED_LINES = 8;
@@ -142,6 +144,10 @@ function readOpening(lines: ClassifiedLine[]): { opening: ClassifiedLine[]; end:
     const anywhere = facts?.statements.some(({ name }) => AFTER_INTRO.has(name));
     if (facts && (anywhere || (atTop && line.setting === "line"))) {
       opening.push(...linesFor(line, facts));
+      continue;
+    }
+    if (METER.test(text)) {
+      opening.push(remarkLine(line.source, text));
       continue;
     }
     const labelled = findLabel(line) !== null;

@@ -1,6 +1,12 @@
 import { indentOf, sliceLine, trimLine, type SourceLine } from "../text/sourceLine";
 import { labelLine, textLine, type ClassifiedLine, type TextLine } from "./classifiedLine";
-import { isCount, isSectionName, leadingNameLength, mentionsSection } from "./sectionNames";
+import {
+  isCount,
+  isSectionName,
+  leadingNameLength,
+  meaningOf,
+  mentionsSection,
+} from "./sectionNames";
 import { isChord, isProse, splitTokens } from "./tokens";
 
 /** Where a label's own words are in its line, and where the rest of the line starts. */
@@ -10,12 +16,15 @@ interface LabelPlace {
   rest: number;
 }
 
-const WRAPPED = /^([(（<*【《〈「=~_-]+ *)(.*?) *:?[)）>*】》〉」=~_-]+$/;
+const WRAPPED = /^([(（<*【《〈「=~_/-]+ *)(.*?) *:?[)）>*】》〉」=~_/-]+$/;
+/** "// Coro", "-Coro x2" and "Coro…" have their signs on one side only. */
+const HALF_WRAPPED = /^((?:\/\/|[*>-]) *|)(.*?)(?:…|\.{3})?$/;
 /** Before a colon, one or two words make a heading. A longer phrase is usually sung. */
 const SHORT_HEADING = /^[A-ZÀ-Ý][a-zà-ÿA-Z]{2,}(?: \d+| [A-ZÀ-Ý][a-zà-ÿA-Z]+)?$/;
 const ENCLOSED_START = /^(?:[(（]([^()（）]{2,32})[)）]|【([^】]{1,32})】)/;
 const BEFORE_REMARK = /^ ?[(（]|^ [-–—] /;
-const PUNCTUATED = /[:：(（<*【《〈「=~_–—-]/;
+const PUNCTUATED = /[:：(（<>*【《〈「=~_/…–—-]|\.{3}/;
+const CLOSING_CUE = / (R(?:it|IT|ef|EF)\.|\([A-Za-zã]{4,10}\))$/;
 const MAX_LABEL_LENGTH = 60;
 
 function withoutColon(text: string): string {
@@ -39,7 +48,8 @@ function isNameWithRemark(text: string): boolean {
 function findWholeLabel(text: string): LabelPlace | null {
   if (text.length > MAX_LABEL_LENGTH) return null;
   const unpunctuated = withoutColon(text);
-  const [, opening = "", name = unpunctuated] = WRAPPED.exec(unpunctuated) ?? [];
+  const [, opening = "", name = unpunctuated] =
+    WRAPPED.exec(unpunctuated) ?? HALF_WRAPPED.exec(unpunctuated) ?? [];
   const announced = unpunctuated !== text && (mentionsSection(name) || SHORT_HEADING.test(name));
   const found = announced || isSectionName(name) || isNameWithRemark(name);
   return found
@@ -114,13 +124,42 @@ function splitAtLabel(line: TextLine, place: LabelPlace): ClassifiedLine[] {
     : [label, textLine(rest, setting === "comment" ? setting : "afterLabel")];
 }
 
+/** A stanza's last line may call for the chorus by the name that the chart gave it: "…to town. Rit." */
+function splitAtClosingCue(line: TextLine, chorus: string): ClassifiedLine[] {
+  const { source, setting } = line;
+  const [cue = "", name = ""] = CLOSING_CUE.exec(source.text.slice(-MAX_LABEL_LENGTH)) ?? [];
+  const bare = name.replace(/[().]/g, "").toLowerCase();
+  if (
+    setting !== "line" ||
+    meaningOf(bare).role !== "chorus" ||
+    !isSectionName(bare) ||
+    !chorus.startsWith(bare)
+  )
+    return [line];
+  const start = source.text.length - cue.length + 1;
+  const words = sliceLine(source, 0, source.text.slice(0, start).trimEnd().length);
+  const label = name.startsWith("(")
+    ? sliceLine(source, start + 1, source.text.length - 1)
+    : sliceLine(source, start);
+  return [textLine(words, setting), labelLine(label, { recalls: true })];
+}
+
 /** Finds the labels that need no directive, and parts each from whatever shares its line. */
 export function findLabels(lines: ClassifiedLine[]): ClassifiedLine[] {
   const found: ClassifiedLine[] = [];
-  lines.forEach((line) => {
-    const place = line.kind === "lyric" && line.setting !== "grid" ? findLabel(line) : null;
-    if (place) found.push(...splitAtLabel(line as TextLine, place));
-    else found.push(line);
+  let chorus = "";
+  lines.forEach((line, index) => {
+    if (line.kind !== "lyric" || line.setting === "grid") return void found.push(line);
+    const place = findLabel(line);
+    const closesStanza = (lines[index + 1]?.kind ?? "blank") === "blank";
+    if (!place)
+      return void found.push(
+        ...(chorus && closesStanza ? splitAtClosingCue(line, chorus) : [line]),
+      );
+    const parts = splitAtLabel(line, place);
+    const { name, role } = meaningOf(parts[0]?.source.text ?? "");
+    if (role === "chorus") chorus = name;
+    found.push(...parts);
   });
   return found;
 }

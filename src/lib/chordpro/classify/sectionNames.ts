@@ -41,9 +41,9 @@ const ORDINALS = [
   "fourth|[cq]uart[ao]|vierte|four|iv",
 ];
 const REPEAT_WORD =
-  "repeat|rep\\.?|rep[eií]t[aei]r?|ripeti|répéter|reprise|wdh\\.?|wiederholung|ulangi?|(?:back|go) to|volta ao|kembali ke";
+  "repeat|rep\\.?|rep[eií]t[aei]r?|ripet(?:i|ere)|répéter|reprise|wdh\\.?|wiederholung|ulangi?|(?:back|go) to|volta ao|kembali ke";
 const BEFORE = String.raw`\d{1,2}(?:st|nd|rd|th|er|re|e|[ªº°.])?|${ORDINALS.join("|")}|last|final|guitar|piano|dernier|letzter|[uú]ltimo|(?:${REPEAT_WORD})(?: the| el| o| le| il)?`;
-const NUMBER = String.raw`\d{1,2}[a-d]?|[ivx]{1,4}|[a-f]|one|two|three|four|final|repeat`;
+const NUMBER = String.raw`\d{1,2}[a-d]?|[ivx]{1,4}|[a-f]|one|two|three|four|finale?|repeat`;
 const COUNT = String.raw`[([]?(?:[x×] ?\d+|\d+ ?(?:[x×]|times|veces|vezes|fois|mal|volte|kali|回)|bis|twice|repeat)[)\]]?`;
 const NAME = String.raw`(?:(?:${BEFORE}) ?)?(?:${SECTION_WORD}|${JAPANESE_NAME})\.?(?: (?:${NUMBER})|\d{1,2})?`;
 

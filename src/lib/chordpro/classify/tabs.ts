@@ -8,6 +8,10 @@ const STAFF =
 const NAMED_STRING =
   /^(?:[A-Ha-h][#b]?|Mi|La|R[eé]|Sol|Si) ?[|:]+[^A-GI-OQ-WYZ]*[-\d][^A-GI-OQ-WYZ]*$/;
 const SHORT_STAFF = /^[A-Ha-h][#b]? ?\|+(?:(?:-+\d[\dhpb/\\~]*)+|--)[-|]*$/;
+/** If it opens with a string's name or a fret, a line that is half dashes is a staff, whatever signs it uses. */
+const OPENS_STRING = /^(?:[A-Ha-h][#b]?\||\|+-+\d)(?!.*- -).{8}/;
+/** The lengths of the notes, as tab editors print them above a staff: "H   Q  E E". */
+const NOTE_LENGTHS = /^(?=.*[WHQSwqs])(?:[+a]?[WHQESTawhqest]\.?(?: +|$))+$/;
 /** Hammer-ons, pull-offs, slides and palm mutes, as they are written above or below a staff. */
 const PLAYING_MARKS = /^(?:(?:[HPSThpsbrtv~^x/\\]|P\.?M\.?|sl\.?|full|1\/[24])[-.|]*(?: +|$))+$/;
 const RULE = /^[+|]?(?:[-*=_~–—─━＊#] ?){3,}[+|]?$/;
@@ -16,6 +20,7 @@ const MAX_MARKS_LENGTH = 200;
 /** Whether a line is one string of a tablature. */
 function isStaffLine(line: string): boolean {
   if (SHORT_STAFF.test(line.slice(0, 80))) return true;
+  if (OPENS_STRING.test(line) && line.split("-").length > line.length / 2) return true;
   const [staff] = STAFF.exec(line) ?? [];
   if (!staff?.includes("--") || !/[|:]|-\d|\d-|^\w ?-{8}/.test(staff)) return false;
   // Bars of beats, as in "|---- ----|[G]---- ----|", are chords and rhythm.
@@ -38,7 +43,7 @@ export function isSungLine(line: string): boolean {
 function belongsToStaff(text: string, staff: string): boolean {
   if (text.length > MAX_MARKS_LENGTH) return false;
   if (/^ *-+$/.test(text)) return text.length === staff.length;
-  return NAMED_STRING.test(text.trimStart()) || PLAYING_MARKS.test(text.trimStart());
+  return [NAMED_STRING, PLAYING_MARKS, NOTE_LENGTHS].some((marks) => marks.test(text.trimStart()));
 }
 
 function spreadToNeighbours(lines: ClassifiedLine[], index: number, step: 1 | -1): void {

@@ -12,17 +12,25 @@ export interface Token extends Word {
 }
 
 const WORD = /[|｜:]+|[^ |｜:]+:*/g;
+const SPACED_CHORD = String.raw`(?:D[oO]|R[eéE]|M[iI]|F[aA]|S[oO][lL]|L[aA]|S[iI])[#b]?(?: ?(?:m7?|M7?|7))?`;
+/** In a row of nothing but Do-Re-Mi chords, a suffix may stand apart: "La m    Mi 7". */
+const SPACED_ROW = new RegExp(`^(?=.* [mM7]7?(?: |$))(?: *${SPACED_CHORD}(?= |$)){1,24}$`);
+const SPACED_WORD = new RegExp(`${SPACED_CHORD}(?= |$)`, "g");
 /**
  * A sign of chords, or a note's name that is not the start of a sung word or an article: "Bb/D",
  * "(G)", ": Do", but not "A day". Words with none of these need not be looked at one by one.
  */
 const CHORDLIKE =
   /[|｜[\]Ａ-Ｈ]|(?:^|[ (（:])(?:[A-H](?:[^a-zà-ÿ'’ ]|$| [^a-z]|(?:b|b?m)(?![a-zà-ÿ])|b?(?:maj|sus|add|dim|aug))|[BCDFG] |(?:Do|R[eéE]|M[iI]|Fa|Sol|SOL|L[aA]|S[iI])[m-]?(?:[#\d/)]| {2}))|: (?:D[oO]|R[eéE]|M[iI]|F[aA]|S[oO][lL]|L[aA]|S[iI])(?![a-ln-z])/;
+/** A heading may end in the key of its section: "Last chorus in A", "Finale in MI". */
+export const ENDS_IN_A_KEY = / (?:in|en|em) (?:[A-H]|[DRMFSL][A-Za-zé]{1,2})[#b]?[m-]?\)?:?$/;
 /** Before the first bracket, these make a label or a header of the line: "Chorus: [G]Row". */
 const OPENS_LABEL = /[:：(（【]/;
 const SYLLABLE = new RegExp(`[${LETTER_RANGES}]{2}|[\\u3041-\\ud7ff]`);
 const ALSO_A_WORD = /^\(?(?:A|E|Am|Em|Ab)[,.!?]*$/;
 const INITIAL = /^[A-H]\.(?:[A-Z]\.)*$/;
+const NAMES_A_STRING = /^[A-Ha-h][#b]?(?:\|+[-\d~]{4}|\|+[-\d~]+-| \|-[-\d]{5})/;
+const MAX_ROW_LENGTH = 200;
 const PROSE: Word = { kind: "prose", pieces: [], chord: null };
 
 function tokenOf(
@@ -34,10 +42,15 @@ function tokenOf(
   return { kind, pieces, chord, text, start, end: start + text.length, bracketed };
 }
 
-/** "A. Writer" has an initial, and "H[G]allowed" and "[G]A-men" have the start of a sung word. */
+/**
+ * "A. Writer" has an initial, "H[G]allowed" and "[G]A-men" have the start of a sung word, and
+ * "Slow the tram   B|--3--|" has the name of a string.
+ */
 function isPartOfProse(word: Word, typed: string, line: string, start: number): boolean {
-  if (word.kind === "sure" || word.chord === null) return false;
+  if (word.chord === null) return false;
   const end = start + typed.length;
+  if (NAMES_A_STRING.test(line.slice(start, end + 12))) return true;
+  if (word.kind === "sure") return false;
   if (line[end] === "[" || line[start - 1] === "]")
     return !line.endsWith(`[${typed}]`, start) || typed === "A";
   if (!INITIAL.test(typed)) return false;
@@ -50,8 +63,9 @@ function isPartOfProse(word: Word, typed: string, line: string, start: number): 
 
 function addWords(tokens: Token[], line: string, from: number, to: number): void {
   const text = line.slice(from, to);
-  WORD.lastIndex = 0;
-  for (let match = WORD.exec(text); match; match = WORD.exec(text)) {
+  const words = line.length <= MAX_ROW_LENGTH && SPACED_ROW.test(line) ? SPACED_WORD : WORD;
+  words.lastIndex = 0;
+  for (let match = words.exec(text); match; match = words.exec(text)) {
     const typed = match[0];
     const start = from + match.index;
     const word = readWord(typed);
@@ -127,6 +141,7 @@ export function splitTokens(line: string, brackets = findBrackets(line)): Token[
     space > 0 &&
     !text.includes("  ") &&
     !CHORDLIKE.test(text) &&
+    !ENDS_IN_A_KEY.test(text) &&
     readWord(text.slice(0, space)).kind === "prose"
   )
     return [tokenOf(PROSE, text, line.length - text.length, false)];
@@ -144,6 +159,21 @@ export function splitTokens(line: string, brackets = findBrackets(line)): Token[
 /** A chord that is also a common word in one of the eight languages: "La", "es", "A", "Em". */
 export function isAlsoAWord({ kind, text }: Token): boolean {
   return kind === "doubtful" || (kind === "plain" && ALSO_A_WORD.test(text));
+}
+
+/** A line that holds only "Hm" is B minor in a German chart, and is hummed in any other. */
+export function isLoneHum(tokens: Token[]): boolean {
+  return tokens.length === 1 && tokens[0]?.chord?.text === "Hm" && !tokens[0].bracketed;
+}
+
+/** A line that holds only "Si" or "La" may be a chord or a sung word. */
+export function isLoneSyllable(tokens: Token[]): boolean {
+  const only = tokens.length === 1 ? tokens[0] : undefined;
+  return (
+    only?.kind === "doubtful" &&
+    only.chord?.root?.family === "solfege" &&
+    only.text === only.chord.root.text
+  );
 }
 
 export function isBar({ kind, text }: Token): boolean {
