@@ -53,22 +53,24 @@ export function NoticeBar({ after = 0, onErrorRead }: NoticeBarProps): ReactElem
   return (
     <View style={styles.place}>
       <View role="alert" aria-live="polite" style={[styles.bar, tone === "error" && styles.error]}>
-        <AppText variant="control" ink="reversedInk" style={styles.message}>
-          {message}
-        </AppText>
-        {action && (
-          <Touchable
-            style={[styles.button, styles.action]}
-            onPress={() => {
-              dismiss();
-              action.onPress();
-            }}
-          >
-            <AppText variant="control" ink="reversedInk" style={styles.actionLabel}>
-              {action.label(t)}
-            </AppText>
-          </Touchable>
-        )}
+        <View style={styles.content}>
+          <AppText variant="control" ink="reversedInk" style={styles.message}>
+            {message}
+          </AppText>
+          {action && (
+            <Touchable
+              style={[styles.button, styles.action]}
+              onPress={() => {
+                dismiss();
+                action.onPress();
+              }}
+            >
+              <AppText variant="control" ink="reversedInk" style={styles.actionLabel}>
+                {action.label(t)}
+              </AppText>
+            </Touchable>
+          )}
+        </View>
         <Touchable aria-label={t("common.dismiss")} style={styles.button} onPress={dismiss}>
           <Icon name="close" ink="reversedInk" />
         </Touchable>
@@ -107,13 +109,22 @@ const useStyles = themedStyles((palette) => ({
     backgroundColor: palette.ink,
   },
   error: { backgroundColor: palette.danger },
-  message: { flex: 1, paddingLeft: GUTTER, paddingVertical: 10 },
+  // A long action goes under the message.
+  content: {
+    flex: 1,
+    paddingLeft: GUTTER,
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    columnGap: 12,
+  },
+  message: { flexGrow: 1, flexBasis: 140, paddingVertical: 10 },
   button: {
     minWidth: STAGE_TOUCH_TARGET,
     minHeight: STAGE_TOUCH_TARGET,
     alignItems: "center",
     justifyContent: "center",
   },
-  action: { maxWidth: "40%", paddingLeft: 12 },
-  actionLabel: { textAlign: "center", textDecorationLine: "underline" },
+  action: { maxWidth: "100%" },
+  actionLabel: { textDecorationLine: "underline" },
 }));
