@@ -270,3 +270,13 @@ test("a damaged song is reported once, and the pedal and the bar pass over it", 
   await pedalTo(page, "Song 1", "G");
   expect(await notice.count()).toBe(0);
 });
+
+test("a break with no song after it promises none", async ({ page }) => {
+  await importSongs(page, numberedSongs(1));
+  await makeSetlist(page, { songs: titles(1) });
+  await addBreak(page);
+  await button(page, "Play").click();
+  await expect(header(page)).toContainText("Song 1");
+  await pedalToBreak(page, "Break");
+  await expect(setBar(page)).toHaveText("BreakThe set is over");
+});

@@ -81,28 +81,30 @@ function Arranger({ song, inSet }: Omit<SongSheetProps, "onClose">): ReactElemen
         contentContainerStyle={styles.pane}
         onContentSizeChange={() => justAdded.current && orderPane.current?.scrollToEnd()}
       >
-        <AppText variant="secondary">
-          {t(inSet ? "rehearsal.arrange.forEntry" : "rehearsal.arrange.forSong")}
-        </AppText>
-        <View style={styles.buttons}>
-          <Button
-            label={t("rehearsal.arrange.clear")}
-            disabled={ids.length === 0}
-            onPress={() => change([])}
-          />
-          <Button
-            icon="reset"
-            label={t("rehearsal.arrange.asWritten")}
-            disabled={order === null && inherited === null}
-            onPress={() => change(inherited && parsed.order)}
-          />
-          {inherited && (
+        <View style={styles.wrapping}>
+          <AppText variant="secondary" style={styles.scope}>
+            {t(inSet ? "rehearsal.arrange.forEntry" : "rehearsal.arrange.forSong")}
+          </AppText>
+          <View style={styles.wrapping}>
             <Button
-              label={t("rehearsal.arrange.useSongs")}
-              disabled={order === null}
-              onPress={() => change(null)}
+              label={t("rehearsal.arrange.clear")}
+              disabled={ids.length === 0}
+              onPress={() => change([])}
             />
-          )}
+            <Button
+              icon="reset"
+              label={t("rehearsal.arrange.asWritten")}
+              disabled={order === null && inherited === null}
+              onPress={() => change(inherited && parsed.order)}
+            />
+            {inherited && (
+              <Button
+                label={t("rehearsal.arrange.useSongs")}
+                disabled={order === null}
+                onPress={() => change(null)}
+              />
+            )}
+          </View>
         </View>
         {missing.length > 0 && (
           <AppText role="alert" ink="danger">
@@ -143,6 +145,14 @@ export function ArrangeSheet({ onClose, ...target }: SongSheetProps): ReactEleme
 const useStyles = themedStyles((palette) => ({
   fill: { flex: 1 },
   pane: { padding: GUTTER, gap: 14 },
-  buttons: { flexDirection: "row", flexWrap: "wrap", gap: 8 },
+  wrapping: {
+    maxWidth: "100%",
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    gap: 8,
+  },
+  // On a phone held sideways, the buttons fit beside this text and leave the chips in view.
+  scope: { flexGrow: 1, flexShrink: 1, flexBasis: 240 },
   sections: { flexGrow: 0, maxHeight: "42%", borderTopWidth: 1, borderTopColor: palette.outline },
 }));

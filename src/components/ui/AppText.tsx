@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, Text, type TextProps, type TextStyle } from "react-native";
 import { usePalette } from "@/hooks/usePalette";
 import { useSpoken } from "@/hooks/useSpoken";
@@ -17,6 +17,8 @@ const styles = StyleSheet.create({
   caption: { fontSize: 11, lineHeight: 14 },
   label: { fontSize: 11, lineHeight: 16, letterSpacing: 0.8, textTransform: "uppercase" },
 });
+
+const SIGN = /([♯♭])/;
 
 export type TextVariant = keyof typeof styles;
 export type Ink = Exclude<keyof Palette, "scheme">;
@@ -37,9 +39,24 @@ function lookOf(color: string, fontFamily: string): TextStyle {
   return (looks[color + fontFamily] ??= StyleSheet.create({ look: { color, fontFamily } }).look);
 }
 
+/** The Japanese font's ♯ and ♭ are as wide as a kanji, which would tear G♯m apart. */
+function withNarrowSigns(children: ReactNode, bold: boolean): ReactNode {
+  if (typeof children !== "string" || !hasJapanese(children) || !SIGN.test(children))
+    return children;
+  return children.split(SIGN).map((part, index) =>
+    SIGN.test(part) ? (
+      <Text key={index} style={{ fontFamily: familyFor(part, bold) }}>
+        {part}
+      </Text>
+    ) : (
+      part
+    ),
+  );
+}
+
 /** Text that a screen reader speaks when it appears or changes. */
-function LiveText(text: TextProps): ReactElement {
-  useSpoken(String(text.children ?? ""));
+function LiveText({ spoken, ...text }: TextProps & { spoken: string }): ReactElement {
+  useSpoken(spoken);
   return <Text aria-live="polite" {...text} />;
 }
 
@@ -52,6 +69,11 @@ export function AppText({ variant = "body", ink, style, ...text }: AppTextProps)
     palette[ink ?? (faint ? "faintInk" : "ink")],
     familyFor(String(text.children), bold),
   );
-  const Drawn = text.role === "alert" || text["aria-live"] ? LiveText : Text;
-  return <Drawn {...text} style={[styles[variant], look, style]} />;
+  const drawn = {
+    ...text,
+    style: [styles[variant], look, style],
+    children: withNarrowSigns(text.children, bold),
+  };
+  const live = text.role === "alert" || text["aria-live"];
+  return live ? <LiveText {...drawn} spoken={String(text.children ?? "")} /> : <Text {...drawn} />;
 }

@@ -107,7 +107,7 @@ export const EntryRow = memo(function EntryRow(props: EntryRowProps): ReactEleme
   const keys = songInKey && keyWords(songInKey, t, alphabet);
   const key = keys?.key;
   // A set that was sent has a key on every entry. Only one that differs from the song's stands out.
-  const overridden = entry.keyOverride !== null && songInKey?.keyAndCapo.shift !== 0;
+  const overridden = entry.keyOverride !== null && (songInKey?.keyAndCapo.shift ?? 0) !== 0;
   const keyInk = overridden ? "reversedInk" : "ink";
   return (
     <DraggableRow

@@ -56,10 +56,12 @@ export function Performance(props: PerformanceProps): ReactElement {
   const toolbarShown = useStage((state) => state.toolbarShown);
   const [taken, setTaken] = useState(0);
   const low = height < LOW_SCREEN;
-  const mapShown = !(low && toolbarShown);
+  // A song of one section has nowhere to jump to, and so no map.
+  const mapRoom = chart.sections.length > 1 ? mapHeight(growth) : 0;
+  const mapShown = mapRoom > 0 && !(low && toolbarShown);
   const room = height - headerHeight(growth) - taken;
-  const leastHeight = room - toolbarHeight(width) - (low ? 0 : mapHeight(growth));
-  const chartHeight = toolbarShown ? leastHeight : room - mapHeight(growth);
+  const leastHeight = room - toolbarHeight(width) - (low ? 0 : mapRoom);
+  const chartHeight = toolbarShown ? leastHeight : room - mapRoom;
   function measureChart({ nativeEvent: { layout } }: LayoutChangeEvent): void {
     // A screen that is covered by another has no size on the web.
     if (layout.width > 0) setTaken(Math.round(chartHeight + taken - layout.height));
@@ -115,7 +117,7 @@ export function Performance(props: PerformanceProps): ReactElement {
       <StageHeader songInKey={songInKey} growth={growth} />
       {notes !== "" && <PlayerNotes text={notes} growth={growth} mostLines={low ? 1 : 4} />}
       <KeyDrift {...target} style={styles.drift} />
-      {mapShown && !painted && <View style={{ height: mapHeight(growth) }} />}
+      {mapShown && !painted && <View style={{ height: mapRoom }} />}
       {mapShown && painted && (
         <SongMap
           sections={chart.sections}

@@ -27,7 +27,7 @@ export function BreakPage({ queue, onClose }: BreakPageProps): ReactElement | nu
         <AppText variant="heading" role="heading" ink="aside" style={styles.centred}>
           {describeBreak(item, t)}
         </AppText>
-        {next && (
+        {next?.kind === "song" && (
           <Touchable style={styles.next} onPress={() => queue.step(1)}>
             <AppText variant="label" ink="aside" style={styles.centred}>
               {t("set.afterBreak")}

@@ -46,7 +46,8 @@ export const SetBar = memo(function SetBar({
 }: SetBarProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { next, over } = position;
+  const { item, next, over } = position;
+  const ending = over || item.kind === "break" ? "set.over" : "set.last";
   const { name, notes, songInKey } = useListedItem(next);
   const oneLine = useWindowDimensions().width >= ONE_LINE_FROM;
   const ink = over ? "page" : "lyric";
@@ -71,7 +72,7 @@ export const SetBar = memo(function SetBar({
       >
         <View style={oneLine && styles.title}>
           <AppText variant="control" ink={ink} numberOfLines={next ? 1 : 2} {...line}>
-            {next ? t("set.next", { title: name }) : t(over ? "set.over" : "set.last")}
+            {next ? t("set.next", { title: name }) : t(ending)}
           </AppText>
         </View>
         {next?.kind === "song" && (
