@@ -280,3 +280,19 @@ test("a break with no song after it promises none", async ({ page }) => {
   await pedalToBreak(page, "Break");
   await expect(setBar(page)).toHaveText("BreakThe set is over");
 });
+
+test("the first of two breaks in a row names the song after both", async ({ page }) => {
+  await importSongs(page, numberedSongs(3));
+  await makeSetlist(page, { songs: titles(1) });
+  await addBreak(page);
+  await addSongs(page, titles(2));
+  await addBreak(page);
+  await addSongs(page, titles(3));
+  await button(await openEntry(page, 1), "Remove from setlist").click();
+  await expect(entryRows(page)).toHaveCount(2);
+  await button(page, "Play").click();
+  await expect(header(page)).toContainText("Song 1");
+  await pedalToBreak(page, "After the breakSong 3");
+  await page.getByTestId("break-page").getByText("Song 3").click();
+  await expect(header(page)).toContainText("Song 3");
+});

@@ -7,6 +7,8 @@ import { Touchable } from "@/components/ui/Touchable";
 import { keyWords } from "@/hooks/keyWords";
 import { describeBreak } from "@/hooks/setlistWords";
 import { useListedItem } from "@/hooks/useListedSongs";
+import { songEntries } from "@/lib/model/setlist";
+import { summaryOf, useSongs } from "@/stores/songs";
 import { GUTTER, STAGE_TOUCH_TARGET } from "@/themes/metrics";
 import type { StageQueue } from "./useStageQueue";
 
@@ -18,7 +20,10 @@ interface BreakPageProps {
 /** What the stage shows during a break: its name, and the song to get ready for. */
 export function BreakPage({ queue, onClose }: BreakPageProps): ReactElement | null {
   const { t } = useTranslation();
-  const { item, next } = queue.position ?? {};
+  const { item, items = [] } = queue.position ?? {};
+  // Another break may come first, or a song that cannot be opened.
+  const later = items.slice(items.findIndex(({ id }) => id === item?.id) + 1);
+  const next = useSongs(() => songEntries(later).find(({ songId }) => summaryOf(songId)));
   const { name, notes, songInKey } = useListedItem(next ?? null);
   if (item?.kind !== "break") return null;
   return (
@@ -27,8 +32,8 @@ export function BreakPage({ queue, onClose }: BreakPageProps): ReactElement | nu
         <AppText variant="heading" role="heading" ink="aside" style={styles.centred}>
           {describeBreak(item, t)}
         </AppText>
-        {next?.kind === "song" && (
-          <Touchable style={styles.next} onPress={() => queue.step(1)}>
+        {next && (
+          <Touchable style={styles.next} onPress={() => queue.jumpTo(next.id)}>
             <AppText variant="label" ink="aside" style={styles.centred}>
               {t("set.afterBreak")}
             </AppText>

@@ -8,6 +8,7 @@ import { Touchable } from "@/components/ui/Touchable";
 import { keyWords } from "@/hooks/keyWords";
 import { useListedItem } from "@/hooks/useListedSongs";
 import { themedStyles } from "@/hooks/usePalette";
+import { useSpoken } from "@/hooks/useSpoken";
 import { songEntries } from "@/lib/model/setlist";
 import { GUTTER, STAGE_TOUCH_TARGET } from "@/themes/metrics";
 import type { SetPosition } from "./useStageQueue";
@@ -49,6 +50,8 @@ export const SetBar = memo(function SetBar({
   const { item, next, over } = position;
   const ending = over || item.kind === "break" ? "set.over" : "set.last";
   const { name, notes, songInKey } = useListedItem(next);
+  const whatComes = next ? t("set.next", { title: name }) : t(ending);
+  useSpoken(whatComes);
   const oneLine = useWindowDimensions().width >= ONE_LINE_FROM;
   const ink = over ? "page" : "lyric";
   const line = {
@@ -72,7 +75,7 @@ export const SetBar = memo(function SetBar({
       >
         <View style={oneLine && styles.title}>
           <AppText variant="control" ink={ink} numberOfLines={next ? 1 : 2} {...line}>
-            {next ? t("set.next", { title: name }) : t(ending)}
+            {whatComes}
           </AppText>
         </View>
         {next?.kind === "song" && (
