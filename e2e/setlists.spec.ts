@@ -345,6 +345,9 @@ test("deleting a setlist asks first, keeps its songs and can be undone, and an u
   expect(await storedSongs(page)).toHaveLength(1);
   await button(page, "Undo").click();
   await expect(button(page, "Delete Friday")).toBeVisible();
+  await expect
+    .poll(async () => Object.keys(await storedFiles(page)))
+    .toContainEqual(expect.stringMatching(/^setlists\/.*\.json$/));
   await page.reload();
   await openTab(page, "Setlists");
   await expect(page.getByRole("button", { name: /\d songs?$/ })).toHaveText(["Friday1 song"]);
