@@ -19,6 +19,8 @@ import { SearchBox } from "./SearchBox";
 
 /** Screens of rows that are mounted at once. Few, since each row may carry a gesture. */
 const MOUNTED_SCREENS = 5;
+/** Fewer still during a search, whose every keystroke refills them. */
+const MOUNTED_SCREENS_OF_MATCHES = 3;
 const FIRST_ROWS = 12;
 
 interface SongListProps {
@@ -78,7 +80,7 @@ export function SongList({
         renderItem={renderItem}
         keyExtractor={keyByPosition}
         initialNumToRender={FIRST_ROWS}
-        windowSize={MOUNTED_SCREENS}
+        windowSize={searching ? MOUNTED_SCREENS_OF_MATCHES : MOUNTED_SCREENS}
         keyboardShouldPersistTaps="handled"
         onScrollBeginDrag={Keyboard.dismiss}
         contentContainerStyle={styles.rows}

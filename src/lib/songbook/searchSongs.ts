@@ -9,10 +9,10 @@ const WORTH_SEARCHING = /.{3}|[ぁ-ゖ]{2}|[一-鿿]/;
 /** A song's sung lines, without chords, labels or comments. */
 export interface Lyrics {
   lines: string[];
-  /** The same lines, folded for search, each after a space. */
-  foldedLines: string[];
-  /** The folded lines as one text, in which a phrase may run on into the next line. */
+  /** The same lines, folded for search, each after a space. A phrase may run on into the next line. */
   foldedText: string;
+  /** Where each line ends in `foldedText`. */
+  lineEnds: number[];
 }
 
 /** A row of the list. `matchedLine` is set on a song that was found by its words. */
@@ -31,13 +31,30 @@ export function lyricsOf({ body, germanNames }: Pick<SongFields, "body" | "germa
   const foldedLines = foldForSearch(lines.join("\n").replace(/ ?- /g, "-"))
     .split("\n")
     .map((line) => ` ${line.trim()}`);
-  return { lines, foldedLines, foldedText: foldedLines.join("") };
+  let end = 0;
+  const lineEnds = foldedLines.map(({ length }) => (end += length));
+  return { lines, foldedText: foldedLines.join(""), lineEnds };
 }
 
 /** The index of the line in which `phrase` starts, or -1. */
-function lineWithPhrase({ foldedLines, foldedText }: Lyrics, phrase: string): number {
-  let offset = foldedText.indexOf(phrase);
-  return offset < 0 ? -1 : foldedLines.findIndex(({ length }) => (offset -= length) < 0);
+function lineWithPhrase({ foldedText, lineEnds }: Lyrics, phrase: string): number {
+  const offset = foldedText.indexOf(phrase);
+  return offset < 0 ? -1 : lineEnds.findIndex((end) => end > offset);
+}
+
+/**
+ * The index of the first line that holds every word, or -1. When a line lacks a word, the search
+ * skips to the next line that has it, and counts the words found from there.
+ */
+function lineWithWords({ foldedText, lineEnds }: Lyrics, words: string[]): number {
+  let line = 0;
+  for (let index = 0, found = 0; found < words.length; index = (index + 1) % words.length) {
+    const offset = foldedText.indexOf(words[index] as string, line > 0 ? lineEnds[line - 1] : 0);
+    if (offset < 0) return -1;
+    found++;
+    for (; offset >= (lineEnds[line] as number); line++) found = 1;
+  }
+  return line;
 }
 
 const lastMatches = new WeakMap<SongSummary, SongMatch>();
@@ -73,10 +90,10 @@ export function searchSongs(
       continue;
     }
     const lyrics = searchesLyrics ? knownLyrics(song) : undefined;
-    if (!lyrics || !holdsWords(lyrics.foldedText)) continue;
+    if (!lyrics) continue;
     const phraseLine = lineWithPhrase(lyrics, phrase);
-    const line = phraseLine < 0 ? lyrics.foldedLines.findIndex(holdsWords) : phraseLine;
-    const matchedLine = lyrics.lines[line];
+    const line = phraseLine < 0 ? lineWithWords(lyrics, words) : phraseLine;
+    const matchedLine = line >= 0 && lyrics.lines[line];
     if (matchedLine) (phraseLine < 0 ? byWords : byPhrase).push(matchOf(song, matchedLine));
   }
   return [...byName, ...byPhrase, ...byWords];

@@ -60,3 +60,10 @@ it("keeps a match from keystroke to keystroke, until another line is the one fou
   expect(matchFor("slow r")).toBe(matchFor("slow ra"));
   expect(matchFor("slow ri").matchedLine).toBe("Slow river");
 });
+
+it("finds the first line that has all the words, past lines that have only some", () => {
+  const body =
+    "[G]Rain on tin\nslow tram, tin\nrain so slow\ntin under slow old rain\nrain tin, slow";
+  expect(find("slow tin rain", { X: body })).toEqual(["X: tin under slow old rain"]);
+  expect(find("tram rain on", { X: body })).toEqual([]);
+});
