@@ -1,5 +1,5 @@
 /** Each folder of `src` imports only from those before it. */
-const LAYERS = ["lib", "services", "stores", "hooks", "components", "screens"];
+const LAYERS = ["lib", "services", "stores", "actions", "hooks", "components", "screens"];
 /** Each folder of `src/lib` imports only from those before it, types included. */
 const LIB_FOLDERS = [
   "music",

@@ -1,12 +1,12 @@
 import { useLocales } from "expo-localization";
 import { hide as hideSplash } from "expo-splash-screen";
 import { useEffect, useState } from "react";
+import { loadSongbook } from "@/actions/loadSongbook";
 import { loadBundledFonts } from "@/services/fonts";
 import { applySystemTheme } from "@/services/systemTheme";
 import { useEditorDrafts } from "@/stores/editorDrafts";
 import { loadEntitlement } from "@/stores/entitlement";
 import { loadInsights } from "@/stores/insights";
-import { loadSongbook } from "@/stores/loadSongbook";
 import { useSetInPlay } from "@/stores/setInPlay";
 import { applyLanguage, useSettings } from "@/stores/settings";
 

@@ -1,8 +1,8 @@
 import { create } from "zustand";
 import type { ChordEdit } from "@/lib/editing/changeChord";
 import type { Song } from "@/lib/model/song";
+import { saveSongChange } from "@/stores/songs/saveFromSheet";
 import { announce, withdrawNotice } from "./notices";
-import { saveSongChange } from "./songChanges";
 import { openSong } from "./songs";
 
 const TOPIC = "chordChange";

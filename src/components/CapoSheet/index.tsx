@@ -1,12 +1,12 @@
 import { useMemo, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { pickCapo, pickKey, type KeyTarget } from "@/actions/changeKey";
 import { HowToPlay } from "@/components/ChordSheet/HowToPlay";
 import { Sheet } from "@/components/ui/Sheet";
 import { SwitchRow } from "@/components/ui/SwitchRow";
 import type { ChordShape } from "@/lib/chart/chart";
 import { capoChoices, soundingChords, type CapoChoice } from "@/lib/fingering/capoChoices";
-import { pickCapo, pickKey, type KeyTarget } from "@/stores/keyActions";
 import { CapoRow } from "./CapoRow";
 import { useCapoAdvice } from "./useCapoAdvice";
 

@@ -15,8 +15,8 @@ import {
   type SettledKey,
 } from "@/lib/editing/keyConflict";
 import type { Song, SongFields } from "@/lib/model/song";
-import { transposeAroundPickedKeys } from "@/stores/pickedKeys";
-import { saveSongChange } from "@/stores/songChanges";
+import { transposeAroundPickedKeys } from "@/stores/setlists/pickedKeys";
+import { saveSongChange } from "@/stores/songs/saveFromSheet";
 
 const SAMPLE_CHORDS = 4;
 

@@ -1,13 +1,13 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
+import { pickKey, type KeyTarget } from "@/actions/changeKey";
 import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
 import { distance } from "@/lib/chart/keyAndCapo";
 import { keyName, type Key } from "@/lib/music/key";
 import { signed } from "@/lib/music/note";
 import type { Alphabet } from "@/lib/music/writeNote";
-import { pickKey, type KeyTarget } from "@/stores/keyActions";
 import { STAGE_TOUCH_TARGET } from "@/themes/metrics";
 
 interface KeyDriftProps extends KeyTarget {

@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { confirmGuessedKey, pickKey, type KeyTarget } from "@/actions/changeKey";
 import { StaleKeySheet } from "@/components/KeyConflictSheet";
 import { KeyDrift } from "@/components/KeyDrift";
 import { AppText } from "@/components/ui/AppText";
@@ -8,7 +9,6 @@ import { putSongInKey } from "@/lib/chart/songInKey";
 import { findKeyConflict } from "@/lib/editing/keyConflict";
 import type { Song } from "@/lib/model/song";
 import type { Key } from "@/lib/music/key";
-import { confirmGuessedKey, pickKey, type KeyTarget } from "@/stores/keyActions";
 import { perfStateOf } from "@/stores/perfStates";
 import { STAGE_TOUCH_TARGET } from "@/themes/metrics";
 import { GuessSheet } from "./GuessSheet";

@@ -1,10 +1,10 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import type { KeyTarget } from "@/actions/changeKey";
 import { KeyPicker } from "@/components/KeyPicker";
 import { Segments } from "@/components/ui/Segments";
 import { Sheet } from "@/components/ui/Sheet";
 import type { Spelling } from "@/lib/music/notation";
-import type { KeyTarget } from "@/stores/keyActions";
 import { changeSettings } from "@/stores/settings";
 
 interface KeySheetProps extends KeyTarget {

@@ -6,8 +6,8 @@ import { Button } from "@/components/ui/Button";
 import { Field } from "@/components/ui/Field";
 import { Sheet } from "@/components/ui/Sheet";
 import { NOTE_LENGTH } from "@/lib/model/song";
-import { changeEntry } from "@/stores/runningOrder";
-import { saveSongChange } from "@/stores/songChanges";
+import { changeEntry } from "@/stores/setlists/runningOrder";
+import { saveSongChange } from "@/stores/songs/saveFromSheet";
 
 const NOTE_BOX = {
   maxLength: NOTE_LENGTH.max,

@@ -4,7 +4,7 @@ import * as v from "valibot";
 import { usePaywall } from "@/hooks/usePaywall";
 import { copyTitle } from "@/lib/editing/songForm";
 import { songFieldsSchema, type Song, type SongFields } from "@/lib/model/song";
-import { transposeAroundPickedKeys } from "@/stores/pickedKeys";
+import { transposeAroundPickedKeys } from "@/stores/setlists/pickedKeys";
 import { createSong, updateSong, type Saving } from "@/stores/songs";
 
 /** A checked form, with the transpose that an answer about its key asks for. */

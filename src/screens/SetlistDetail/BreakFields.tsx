@@ -2,7 +2,7 @@ import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Field } from "@/components/ui/Field";
 import { BREAK_MINUTES, BREAK_NAME_LENGTH, type SetBreak } from "@/lib/model/setlist";
-import { changeBreak } from "@/stores/runningOrder";
+import { changeBreak } from "@/stores/setlists/runningOrder";
 
 /** "15" and "１５" are 15, an empty field is null, and anything else is undefined. */
 function readMinutes(text: string): number | null | undefined {

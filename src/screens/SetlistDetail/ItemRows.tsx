@@ -14,7 +14,7 @@ import { themedStyles } from "@/hooks/usePalette";
 import type { SetBreak, SetlistEntry, SetlistItem } from "@/lib/model/setlist";
 import type { Alphabet } from "@/lib/music/writeNote";
 import { lightHaptic } from "@/services/haptics";
-import { moveEntry } from "@/stores/runningOrder";
+import { moveEntry } from "@/stores/setlists/runningOrder";
 import { corners, GUTTER, TOUCH_TARGET } from "@/themes/metrics";
 import { SongFacts } from "./SongFacts";
 

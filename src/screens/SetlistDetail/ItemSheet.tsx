@@ -1,6 +1,7 @@
 import { useState, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { clearEntryKeyAndCapo, pickCapo } from "@/actions/changeKey";
 import { ArrangeSheet } from "@/components/ArrangeSheet";
 import { KeyPicker } from "@/components/KeyPicker";
 import { NoteSheet } from "@/components/NoteSheet";
@@ -16,8 +17,7 @@ import type { SongInKey } from "@/lib/chart/songInKey";
 import type { SetlistEntry, SetlistItem } from "@/lib/model/setlist";
 import { songNumbers } from "@/lib/model/sets";
 import { CAPO_FRET } from "@/lib/model/song";
-import { clearEntryKeyAndCapo, pickCapo } from "@/stores/keyActions";
-import { addBreak, moveEntry, removeEntry } from "@/stores/runningOrder";
+import { addBreak, moveEntry, removeEntry } from "@/stores/setlists/runningOrder";
 import { BreakFields } from "./BreakFields";
 
 interface ItemSheetProps {

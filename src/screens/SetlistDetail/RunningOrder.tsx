@@ -9,7 +9,7 @@ import { describePlayingTime, describeSet, joinFacts } from "@/hooks/setlistWord
 import { useListedSongs } from "@/hooks/useListedSongs";
 import { songEntries, type SetlistItem } from "@/lib/model/setlist";
 import { divideIntoSets, songNumbers } from "@/lib/model/sets";
-import { addBreak } from "@/stores/runningOrder";
+import { addBreak } from "@/stores/setlists/runningOrder";
 import { guardNextTap } from "@/stores/tapGuard";
 import { GUTTER } from "@/themes/metrics";
 import { BreakRow, EntryRow } from "./ItemRows";

@@ -18,7 +18,7 @@ import { songEntries, type SetlistEntry, type SetlistItem } from "@/lib/model/se
 import type { Alphabet } from "@/lib/music/writeNote";
 import type { SongMatch } from "@/lib/songbook/searchSongs";
 import { lightHaptic } from "@/services/haptics";
-import { addEntry, removeEntry } from "@/stores/runningOrder";
+import { addEntry, removeEntry } from "@/stores/setlists/runningOrder";
 import { useSongs } from "@/stores/songs";
 import { guardNextTap } from "@/stores/tapGuard";
 import { GUTTER } from "@/themes/metrics";

@@ -8,7 +8,7 @@ import type {
 import { scheduleOnRN } from "react-native-worklets";
 import useLatestCallback from "use-latest-callback";
 import type { SetlistItem } from "@/lib/model/setlist";
-import { moveEntry } from "@/stores/runningOrder";
+import { moveEntry } from "@/stores/setlists/runningOrder";
 
 /** A drag must go this far up or down, which leaves sideways swipes to the system's way back. */
 const DRAG_DISTANCE = 8;

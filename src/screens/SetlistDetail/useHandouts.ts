@@ -1,6 +1,7 @@
 import { getLocales } from "expo-localization";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { shareOrCopy } from "@/actions/shareOrCopy";
 import { setlistName } from "@/hooks/setlistWords";
 import { useDateLocale } from "@/hooks/useDateLocale";
 import { useLanguage } from "@/hooks/useLanguage";
@@ -19,7 +20,6 @@ import type { PrintJob } from "@/services/print.types";
 import { isProNow } from "@/stores/entitlement";
 import { announce, withdrawNotice } from "@/stores/notices";
 import { perfStateOf } from "@/stores/perfStates";
-import { shareOrCopy } from "@/stores/shareOrCopy";
 import { openSong, songTitle } from "@/stores/songs";
 import { FONT_ASSET } from "@/themes/fonts";
 import { floorSets, printedSetlist, runningOrderText, type Handout } from "./handouts";

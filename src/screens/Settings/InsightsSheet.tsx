@@ -2,6 +2,7 @@ import type { TFunction } from "i18next";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Platform, View } from "react-native";
+import { shareOrCopy } from "@/actions/shareOrCopy";
 import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
 import { Sheet } from "@/components/ui/Sheet";
@@ -12,7 +13,6 @@ import {
   type InsightLog,
 } from "@/lib/model/insights";
 import { clearInsights, useInsights } from "@/stores/insights";
-import { shareOrCopy } from "@/stores/shareOrCopy";
 
 function findings(log: InsightLog, t: TFunction): { name: string; figures: string }[] {
   const none = t("settings.insights.none");

@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import type { KeyTarget } from "@/actions/changeKey";
 import { ArrangeSheet } from "@/components/ArrangeSheet";
 import { CapoSheet } from "@/components/CapoSheet";
 import { ChordSheet } from "@/components/ChordSheet";
@@ -13,7 +14,6 @@ import type { Chart } from "@/lib/chart/chart";
 import type { SongInKey } from "@/lib/chart/songInKey";
 import { SAMPLE_SONG_ID } from "@/lib/model/song";
 import type { Bookmark } from "@/lib/stage/bookmark";
-import type { KeyTarget } from "@/stores/keyActions";
 import { SectionSheet } from "./SectionSheet";
 import { closeSheet, openSheet, setDetour, useVisit } from "./stageStore";
 import { sectionAt } from "./usePlayedChart";

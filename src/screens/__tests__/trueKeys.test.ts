@@ -49,8 +49,8 @@ async function start() {
   const app = await restart();
   return {
     ...app,
-    ...require("@/stores/keyActions"),
-    ...require("@/stores/pickedKeys"),
+    ...require("@/actions/changeKey"),
+    ...require("@/stores/setlists/pickedKeys"),
     ...require("@/stores/notices"),
   };
 }

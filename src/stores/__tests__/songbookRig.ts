@@ -57,7 +57,7 @@ export async function restart({ pro = false, stepsLeft = Infinity } = {}) {
   const app = {
     ...require("../songs"),
     ...require("../setlists"),
-    ...require("../runningOrder"),
+    ...require("@/stores/setlists/runningOrder"),
     ...require("../recentlyDeleted"),
     ...require("../importing"),
     ...require("../exporting"),
@@ -124,7 +124,7 @@ export async function restart({ pro = false, stepsLeft = Infinity } = {}) {
     },
   };
   if (pro) app.useEntitlement.setState({ entitlement: LIFETIME });
-  await require("../loadSongbook").loadSongbook();
+  await require("@/actions/loadSongbook").loadSongbook();
   return app;
 }
 

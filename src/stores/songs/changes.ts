@@ -5,7 +5,7 @@ import { insertSorted, summarise } from "@/lib/songbook/summary";
 import { songDocuments } from "@/services/songDocuments";
 import { songRoom } from "@/stores/entitlement";
 import { rememberForSong } from "@/stores/perfStates";
-import { forgetTranspose, renameEntryKeys } from "@/stores/pickedKeys";
+import { forgetTranspose, renameEntryKeys } from "@/stores/setlists/pickedKeys";
 import { changeSongs, listWithout, songOrder } from "./listing";
 import { openedWith, openedWithout, openSong } from "./opened";
 import { useSongs } from "./state";

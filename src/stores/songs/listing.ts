@@ -15,7 +15,7 @@ import { createQueue } from "@/services/queue";
 import { songDocuments } from "@/services/songDocuments";
 import { dropIndex, readIndex, writeIndex, type SongIndex } from "@/services/songIndex";
 import { saveUpgradeRecord } from "@/services/upgradeRecord";
-import { reportPreviousVersion } from "@/stores/previousVersion";
+import { reportPreviousVersion } from "@/stores/notices/previousVersion";
 import { languageInForce } from "@/stores/settings";
 import { songTitle, summaryOf, useSongs } from "./state";
 

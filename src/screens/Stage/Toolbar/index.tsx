@@ -1,8 +1,8 @@
 import { memo, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
+import type { KeyTarget } from "@/actions/changeKey";
 import { usesCapo } from "@/lib/chart/parts";
 import type { SongInKey } from "@/lib/chart/songInKey";
-import type { KeyTarget } from "@/stores/keyActions";
 import { STAGE_TOUCH_TARGET } from "@/themes/metrics";
 import {
   CapoPill,

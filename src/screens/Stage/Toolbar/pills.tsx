@@ -1,8 +1,8 @@
 import { memo, type ReactElement } from "react";
 import useLatestCallback from "use-latest-callback";
+import { stepCapo, stepTranspose, type KeyTarget } from "@/actions/changeKey";
 import { translatedWords } from "@/hooks/translatedWords";
 import { signed } from "@/lib/music/note";
-import { stepCapo, stepTranspose, type KeyTarget } from "@/stores/keyActions";
 import { nudgeSpeed, resize, STEP, useSpeedFactor } from "../sizeAndSpeed";
 import { openKeySheet, openSheet, toggleAutoScroll, useStage } from "../stageStore";
 import { Pill, ToolButton } from "./Pill";

@@ -3,11 +3,11 @@ import type { SongInKey } from "@/lib/chart/songInKey";
 import { TRANSPOSE_STEPS } from "@/lib/model/perfState";
 import { CAPO_FRET, clamp, type Song } from "@/lib/model/song";
 import { shiftKey, storedKey, type Key } from "@/lib/music/key";
-import { announce, withdrawNotice } from "./notices";
-import { perfStateOf, rememberForSong } from "./perfStates";
-import { driftedEntries, notePickedKeys, returnToPickedKeys } from "./pickedKeys";
-import { changeEntry } from "./runningOrder";
-import { saveSongChange } from "./songChanges";
+import { announce, withdrawNotice } from "@/stores/notices";
+import { perfStateOf, rememberForSong } from "@/stores/perfStates";
+import { driftedEntries, notePickedKeys, returnToPickedKeys } from "@/stores/setlists/pickedKeys";
+import { changeEntry } from "@/stores/setlists/runningOrder";
+import { saveSongChange } from "@/stores/songs/saveFromSheet";
 
 /** What a change of key or capo is made to: the entry if the song is in a setlist, else the song. */
 export interface KeyTarget {

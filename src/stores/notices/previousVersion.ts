@@ -1,4 +1,4 @@
-import { announce } from "./notices";
+import { announce } from "./index";
 
 /**
  * Says that a song or setlist was damaged, and that the version before its last save is shown. The

@@ -4,10 +4,10 @@ import { dayOf } from "@/lib/language/days";
 import { songEntries, type Setlist, type SetlistEntry } from "@/lib/model/setlist";
 import { readKey, shiftKey, storedKey, usualKey, type Key } from "@/lib/music/key";
 import { wrapOctave } from "@/lib/music/note";
-import { perfStateOf, rememberForSong } from "./perfStates";
+import { perfStateOf, rememberForSong } from "@/stores/perfStates";
+import { useSetInPlay } from "@/stores/setInPlay";
+import { findSetlist, setlistsUsing } from "./index";
 import { changeEntry } from "./runningOrder";
-import { useSetInPlay } from "./setInPlay";
-import { findSetlist, setlistsUsing } from "./setlists";
 
 /** An entry that has a key of its own. That key and the song's transpose alone say what it sounds in. */
 interface KeyedEntry {

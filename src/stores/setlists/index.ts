@@ -5,8 +5,8 @@ import { openCollection, type Unreadable } from "@/services/documents";
 import { afterPaint } from "@/services/pacing";
 import { createQueue } from "@/services/queue";
 import { upgradeSetlist } from "@/services/upgradeRecord";
-import { announce, withdrawNotice } from "./notices";
-import { reportPreviousVersion } from "./previousVersion";
+import { announce, withdrawNotice } from "@/stores/notices";
+import { reportPreviousVersion } from "@/stores/notices/previousVersion";
 
 type SetlistChange = Partial<Pick<Setlist, "name" | "venue" | "date" | "entries">>;
 

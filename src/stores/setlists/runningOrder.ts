@@ -7,8 +7,8 @@ import {
   type SetlistEntry,
   type SetlistItem,
 } from "@/lib/model/setlist";
-import { changeRequest, isRequest } from "./setInPlay";
-import { addSetlist, changeSetlist, findSetlist } from "./setlists";
+import { changeRequest, isRequest } from "@/stores/setInPlay";
+import { addSetlist, changeSetlist, findSetlist } from "./index";
 
 type EntryChange = Partial<Omit<SetlistEntry, "kind" | "id" | "songId">>;
 

@@ -1,10 +1,10 @@
 import { saveUpgradeRecord } from "@/services/upgradeRecord";
-import { useLastBackup } from "./exporting";
-import { watchWaitingSongs } from "./importing";
-import { usePerfStates } from "./perfStates";
-import { finishInterruptedChanges, loadDeleted } from "./recentlyDeleted";
-import { loadSetlists } from "./setlists";
-import { loadSongs } from "./songs";
+import { useLastBackup } from "@/stores/exporting";
+import { watchWaitingSongs } from "@/stores/importing";
+import { usePerfStates } from "@/stores/perfStates";
+import { finishInterruptedChanges, loadDeleted } from "@/stores/recentlyDeleted";
+import { loadSetlists } from "@/stores/setlists";
+import { loadSongs } from "@/stores/songs";
 
 /** Loads the songs, setlists and remembered states, and finishes what the last run left undone. */
 export async function loadSongbook(): Promise<void> {

@@ -1,6 +1,6 @@
 import type { Song, SongFields } from "@/lib/model/song";
-import { announce, withdrawNotice } from "./notices";
-import { changeSong } from "./songs";
+import { announce, withdrawNotice } from "@/stores/notices";
+import { changeSong } from "@/stores/songs";
 
 const TOPIC = "songChangeFailed";
 

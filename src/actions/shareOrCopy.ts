@@ -1,5 +1,5 @@
 import { shareText } from "@/services/sharing";
-import { announce } from "./notices";
+import { announce } from "@/stores/notices";
 
 /** Shares text, and says so when it was copied instead or could not leave at all. */
 export async function shareOrCopy(text: string): Promise<void> {
