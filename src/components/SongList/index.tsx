@@ -20,7 +20,7 @@ import { SearchBox } from "./SearchBox";
 /** Screens of rows that are mounted at once. Few, since each row may carry a gesture. */
 const MOUNTED_SCREENS = 5;
 /** Fewer still during a search, whose every keystroke refills them. */
-const MOUNTED_SCREENS_OF_MATCHES = 3;
+const MOUNTED_SCREENS_OF_MATCHES = 2;
 const FIRST_ROWS = 12;
 
 interface SongListProps {

@@ -57,6 +57,8 @@ function lineWithWords({ foldedText, lineEnds }: Lyrics, words: string[]): numbe
   return line;
 }
 
+/** The last phrase that each song's words lacked. Words without "the ra" cannot have "the rain". */
+const lastMisses = new WeakMap<Lyrics, string>();
 const lastMatches = new WeakMap<SongSummary, SongMatch>();
 
 /** The same object while a song is found by the same line, so that a keystroke leaves its row alone. */
@@ -90,11 +92,13 @@ export function searchSongs(
       continue;
     }
     const lyrics = searchesLyrics ? knownLyrics(song) : undefined;
-    if (!lyrics) continue;
+    const missed = lyrics && lastMisses.get(lyrics);
+    if (!lyrics || (missed && phrase.startsWith(missed))) continue;
     const phraseLine = lineWithPhrase(lyrics, phrase);
     const line = phraseLine < 0 ? lineWithWords(lyrics, words) : phraseLine;
     const matchedLine = line >= 0 && lyrics.lines[line];
     if (matchedLine) (phraseLine < 0 ? byWords : byPhrase).push(matchOf(song, matchedLine));
+    else lastMisses.set(lyrics, phrase);
   }
   return [...byName, ...byPhrase, ...byWords];
 }

@@ -67,3 +67,27 @@ it("finds the first line that has all the words, past lines that have only some"
   expect(find("slow tin rain", { X: body })).toEqual(["X: tin under slow old rain"]);
   expect(find("tram rain on", { X: body })).toEqual([]);
 });
+
+it("finds the same while a query is typed, corrected and erased as when it is given whole", () => {
+  const bodies = { A: "The last train, slow", B: "for the slow rain", C: "slow river" };
+  const songs = Object.keys(bodies).map((title) => ({ title, searchText: "" }));
+  const lyrics = new Map(
+    songs.map((song) => [song, lyricsOf({ body: bodies[song.title], germanNames: null })]),
+  );
+  const typed = [
+    "slow",
+    "slow r",
+    "slow ri",
+    "slow rix",
+    "slow ri",
+    "slow ra",
+    "slow rain",
+    "slow",
+  ];
+  const found = typed.map((query) =>
+    searchSongs(songs, query, (song) => lyrics.get(song))
+      .map(({ title }) => title)
+      .join(""),
+  );
+  expect(found).toEqual(["ABC", "BCA", "C", "", "C", "BA", "BA", "ABC"]);
+});
