@@ -4,6 +4,7 @@ import type { SongInKey } from "@/lib/chart/songInKey";
 import type { SongFields } from "@/lib/model/song";
 import { keyName, type Key } from "@/lib/music/key";
 import type { Alphabet } from "@/lib/music/writeNote";
+import { joinFacts } from "./setlistWords";
 
 /** A song's key and capo in words, for one part. Each is null where there is nothing to say. */
 export interface KeyWords {
@@ -57,7 +58,7 @@ export function keyWords(
   return {
     key,
     detail,
-    brief: [key, detail].filter(Boolean).join(" · "),
+    brief: joinFacts(key, detail),
     note: key === name ? note : partWords(songInKey, name, nameOf, t).note,
     full: note ?? (key && t("setlists.text.key", { key })),
   };

@@ -5,7 +5,7 @@ const PAUSE_EVERY_MS = 40;
 export const PAINT_DELAY_MS = 32;
 
 /** Resolves once a change has been drawn. Unlike a frame callback, it also does so in the background. */
-export function afterPaint(): Promise<void> {
+export function paintDelay(): Promise<void> {
   return new Promise((resume) => setTimeout(resume, PAINT_DELAY_MS));
 }
 

@@ -9,7 +9,7 @@ import {
   TITLE_LENGTH,
   type SongFields,
 } from "@/lib/model/song";
-import { toHalfWidth } from "@/lib/music/characters";
+import { toHalfWidth, truncate } from "@/lib/music/characters";
 import { settleNote, type Dialect } from "@/lib/music/dialect";
 import { isSameKey, keyOf, readWrittenKey, storedKey } from "@/lib/music/key";
 
@@ -130,5 +130,5 @@ export function copyTitle(
   maxLength = TITLE_LENGTH.max,
 ): string {
   const room = maxLength - mark("").length;
-  return mark(title.slice(0, room).replace(/[\ud800-\udbff]$/, ""));
+  return mark(truncate(title, room));
 }

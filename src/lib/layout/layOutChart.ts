@@ -1,5 +1,5 @@
 import type { Chart } from "@/lib/chart/chart";
-import { NO_SYMBOL, type ChartLine, type Segment } from "@/lib/chordpro/lines";
+import { NO_SYMBOL, textSegment, type ChartLine, type Segment } from "@/lib/chordpro/lines";
 import { measureLine } from "./measureLine";
 import { LINE_SPACING, TOP_MARGIN_PX } from "./proportions";
 import type {
@@ -20,7 +20,7 @@ import { wrapTab } from "./wrapTab";
 const NO_CELLS: LinePart = { cells: [], indent: 0, offset: 0 };
 
 function plain(text: string): Segment[] {
-  return [{ symbol: NO_SYMBOL, text, style: 0 }];
+  return [textSegment(text)];
 }
 
 /** What a line says, with the app's own words put in. */

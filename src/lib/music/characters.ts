@@ -12,3 +12,8 @@ export function toHalfWidth(text: string): string {
     String.fromCharCode(wide.charCodeAt(0) - FULL_WIDTH_OFFSET),
   );
 }
+
+/** At most `length` units of a text, and never half of an emoji. */
+export function truncate(text: string, length: number): string {
+  return text.length <= length ? text : text.slice(0, length).replace(/[\ud800-\udbff]$/, "");
+}

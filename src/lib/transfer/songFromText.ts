@@ -10,6 +10,7 @@ import {
   type Range,
   type SongFields,
 } from "@/lib/model/song";
+import { truncate } from "@/lib/music/characters";
 import type { FailedImport, ImportedSong } from "./imported";
 
 /** Enough of a song's text to hold its title. */
@@ -17,10 +18,7 @@ const HEADER_LENGTH = 2000;
 
 /** Cuts a text to a field's length, and never inside a character. */
 export function shorten(text: string, { max }: Range): string {
-  return text
-    .trim()
-    .slice(0, max)
-    .replace(/[\ud800-\udbff]$/, "");
+  return truncate(text.trim(), max);
 }
 
 /** "Tin Roof v1.2.txt" gives "Tin Roof v1.2". "Psalm 23.1" has no extension, and stays. */

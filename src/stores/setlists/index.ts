@@ -2,7 +2,7 @@ import { randomUUID } from "expo-crypto";
 import { create } from "zustand";
 import { setlistSchema, songEntries, type Setlist } from "@/lib/model/setlist";
 import { openCollection, type Unreadable } from "@/services/documents";
-import { afterPaint } from "@/services/pacing";
+import { paintDelay } from "@/services/pacing";
 import { createQueue } from "@/services/queue";
 import { upgradeSetlist } from "@/services/upgradeRecord";
 import { announce, withdrawNotice } from "@/stores/notices";
@@ -70,7 +70,7 @@ export async function loadSetlists(): Promise<void> {
 
 /** Writes the setlist as it is once the change has been drawn, so a burst of typing costs few writes. */
 async function saveLatest(id: string): Promise<boolean> {
-  await afterPaint();
+  await paintDelay();
   return inTurn(async () => {
     const latest = findSetlist(id);
     if (!latest || latest === onDisk.get(id)) return true;

@@ -1,6 +1,7 @@
+import { truncate } from "@/lib/music/characters";
 import type { PlacedLine } from "../chords/placeChords";
 import type { SectionRole } from "../parsedSong";
-import { startOf, startAlike } from "./sectionIds";
+import { startAlike } from "./sectionIds";
 import { stanzaOf, isPlayed, isSung, textOf, type Heading, type Stanza } from "./stanzas";
 
 /** How one chart marks its sections. */
@@ -19,7 +20,9 @@ const MAX_OPENING_LENGTH = 60;
 
 export function openingOf(lines: PlacedLine[]): string {
   const first = lines.find(isSung);
-  return first ? startOf(textOf(first.line).replace(/ {2,}/g, " ").trim(), MAX_OPENING_LENGTH) : "";
+  return first
+    ? truncate(textOf(first.line).replace(/ {2,}/g, " ").trim(), MAX_OPENING_LENGTH)
+    : "";
 }
 
 function findLabelling(stanzas: Stanza[], hasFlow: boolean): Labelling {

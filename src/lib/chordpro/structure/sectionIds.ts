@@ -1,3 +1,4 @@
+import { truncate } from "@/lib/music/characters";
 import type { Section } from "../parsedSong";
 
 /*
@@ -16,13 +17,8 @@ const MAX_WORDS_LENGTH = 32;
 /** The share of letter pairs that two openings must have in common to count as the same words. */
 const SIMILAR = 0.6;
 
-/** At most `length` units of a text, and never half of an emoji. */
-export function startOf(text: string, length: number): string {
-  return text.length <= length ? text : text.slice(0, length).replace(/[\ud800-\udbff]$/, "");
-}
-
 function wordsOf(text: string): string {
-  return startOf(text.toLowerCase().replace(PUNCTUATION, "").trim(), MAX_WORDS_LENGTH);
+  return truncate(text.toLowerCase().replace(PUNCTUATION, "").trim(), MAX_WORDS_LENGTH);
 }
 
 /** `counts` holds how many sections of each name have had an id so far. */
