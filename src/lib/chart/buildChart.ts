@@ -59,26 +59,24 @@ function drawSymbol(symbol: SongSymbol, naming: SymbolNaming): ChartSymbol {
   const { notation, toShown, toSounding } = naming;
   const pieces: SymbolPiece[] = [];
   const chordShapes: ChordShape[] = [];
-  for (const piece of symbol.pieces) {
+  symbol.pieces.forEach((piece) => {
     if (piece.kind !== "chord") {
       const untransposed = piece.kind === "untransposed" && toShown % 12 !== 0;
       pieces.push({ role: untransposed ? "untransposed" : "mark", text: piece.text });
-      continue;
+      return;
     }
     const shape = piece.root === null ? null : shapeOf(piece, piece.root, naming);
     if (shape) chordShapes.push(shape);
     if (notation.names === "nashville") {
       pieces.push(...numberChord(piece, naming.key));
-      continue;
+      return;
     }
     pieces.push({ role: "chord", text: shape?.name ?? nameChord(piece, toShown, naming) });
     if (notation.part === "both" && toSounding !== toShown)
       pieces.push({ role: "sounding", text: ` ${nameChord(piece, toSounding, naming)}` });
-  }
-  let text = "";
-  for (const piece of pieces) text += piece.text;
+  });
   return {
-    text,
+    text: pieces.reduce((text, piece) => text + piece.text, ""),
     pieces,
     chordShapes,
     uses: symbol.uses,

@@ -21,7 +21,7 @@ const MINOR_SIGN = /^(?:min|mi|m(?!a)|m(?=add)|-)/;
 
 /** No word of a suffix has a b in it, so "m7b5" is safely drawn as "m7♭5". */
 function withMusicSigns(suffix: string): string {
-  return suffix.replaceAll("#", "♯").replaceAll("b", "♭");
+  return suffix && suffix.replaceAll("#", "♯").replaceAll("b", "♭");
 }
 
 /** A note's name as typed, with real signs: "bb" is b♭, and "SIB" is SI♭. */

@@ -140,10 +140,11 @@ function addLines(writing: Writing, section: Section, start: number, end: number
   const { parsed, region } = writing;
   const semitones =
     region === section.playedIn ? 0 : distanceBetween(parsed, section.playedIn, region);
-  const changes = changesKey(parsed, section) ? section.keyChanges : [];
+  const lines = moveLines(writing, section.lines.slice(start, end), semitones);
+  if (!changesKey(parsed, section)) return lines.forEach((line) => addLine(writing, line));
   let next = 0;
-  moveLines(writing, section.lines.slice(start, end), semitones).forEach((line, index) => {
-    const change = next < changes.length ? changes[next] : undefined;
+  lines.forEach((line, index) => {
+    const change = section.keyChanges[next];
     if (change?.line === start + index) {
       enterRegion(writing, change.region, line);
       next++;
@@ -156,21 +157,26 @@ function labelLength({ lines }: Section): number {
   return lines[0]?.kind === "label" ? 1 : 0;
 }
 
-function countUses(lines: ChartLine[], symbols: SongSymbol[]): void {
+function countUses(lines: ChartLine[], symbolCount: number): number[] {
+  const uses = Array<number>(symbolCount).fill(0);
   lines.forEach(({ kind, segments }) => {
-    for (let at = 0; kind !== "key" && at < segments.length; at++) {
-      const { symbol } = segments[at] as Segment;
-      if (symbol !== NO_SYMBOL) (symbols[symbol] as SongSymbol).uses++;
+    for (let at = kind === "key" ? 0 : segments.length; at > 0; at--) {
+      const { symbol } = segments[at - 1] as Segment;
+      if (symbol !== NO_SYMBOL) (uses[symbol] as number)++;
     }
   });
+  return uses;
 }
 
-function writeOut(parsed: ParsedSong, order: Section[]): Omit<Arrangement, "missing"> {
-  const symbols = parsed.symbols.map((symbol) => ({ ...symbol, uses: 0 }));
+function writeOut(parsed: ParsedSong, order: Section[], missing: string[]): Arrangement {
+  const symbols = parsed.symbols.slice();
   const writing: Writing = { parsed, lines: [], symbols, moved: new Map(), region: 0 };
   const { lines } = writing;
   const add = (line: ChartLine): void => addLine(writing, line);
-  const places = new Map(parsed.sections.map((section, index) => [section, index]));
+  const previous = new Map<Section, Section>();
+  parsed.sections
+    .slice(1)
+    .forEach((section, index) => previous.set(section, parsed.sections[index] as Section));
   const played = new Set<Section>();
   let repeatedSize = 0;
 
@@ -178,8 +184,7 @@ function writeOut(parsed: ParsedSong, order: Section[]): Omit<Arrangement, "miss
   const sections = order.map((section, index): PlayedSection => {
     const { id, kind, label, number, opening, repeats } = section;
     const again = played.has(section);
-    const followsOn =
-      !again && !repeats && order[index - 1] === parsed.sections[(places.get(section) ?? 0) - 1];
+    const followsOn = !again && !repeats && order[index - 1] === previous.get(section);
     if (!followsOn) add(lineOf("gap", NO_SYMBOL, section.lines[0]));
     if (!again) section.lead.forEach(add);
     const firstLine = lines.length;
@@ -194,26 +199,24 @@ function writeOut(parsed: ParsedSong, order: Section[]): Omit<Arrangement, "miss
   parsed.postscript.forEach(add);
 
   if (lines.at(-1)?.kind === "gap" || lines.at(-1)?.kind === "rule") lines.pop();
-  countUses(lines, symbols);
+  const uses = countUses(lines, symbols.length);
   return {
     lines,
-    symbols,
+    symbols: symbols.map((symbol, index) =>
+      symbol.uses === uses[index] ? symbol : { ...symbol, uses: uses[index] as number },
+    ),
     sections,
+    missing,
     leftOut: parsed.sections.filter((section) => !played.has(section)),
   };
 }
 
 function arrange(parsed: ParsedSong, order: string[]): Arrangement {
   const found = matchIds(order, parsed.sections);
-  const missing = [...new Set(order)].filter((id) => !found.has(id));
+  const missing = [...new Set(order.filter((id) => !found.has(id)))];
   if (found.size === 0 && order !== parsed.order) return { ...arrangeSong(parsed, null), missing };
-  return {
-    ...writeOut(
-      parsed,
-      order.flatMap((id) => found.get(id) ?? []),
-    ),
-    missing,
-  };
+  const sections = order.map((id) => found.get(id)).filter((section) => section !== undefined);
+  return writeOut(parsed, sections, missing);
 }
 
 const arrangements = new WeakMap<ParsedSong, Map<string, Arrangement>>();

@@ -30,7 +30,7 @@ export function readSong(body: string, germanNames: boolean | null): ParsedSong 
     postscript,
     sections,
     order,
-    fields: { ...stated.fields, key: keys.named && storedKey(keys.named) },
+    fields: { key: keys.named && storedKey(keys.named), ...stated.fields },
     details: stated.details,
     fieldLines: stated.fieldLines,
     symbols: keys.symbols,

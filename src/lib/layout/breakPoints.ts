@@ -52,40 +52,40 @@ function mayBreakAfterCell({ text, cells }: MeasuredLine, index: number): boolea
   return symbol !== null && afterGap && beforeGap;
 }
 
+/** True of a space, an accent and the second half of an emoji. */
+function belongsToLetterBefore({ text, edges }: MeasuredLine, offset: number): boolean {
+  return text.charCodeAt(offset) === SPACE || edges[offset + 1] === edges[offset];
+}
+
 /** The line's start, the points that the rules allow, and its end. With `withForced`, all points. */
 function findPoints(line: MeasuredLine, style: RowStyle, withForced: boolean): BreakPoint[] {
-  const { text, cells } = line;
-  const { size, measurer } = style;
+  const { text, edges, cells } = line;
+  const { size } = style;
   const betweenLetters = withForced || line.japanese;
   const points = [LINE_START];
   let left = 0;
-  for (let index = 0; index < cells.length; index++) {
-    const { start, text: own, face, symbolWidth, textWidth, width } = cells[index] as Cell;
-    const widths = measurer(face);
+  for (let index = 0, count = cells.length; index < count; index++) {
+    const { start, text: own, symbolWidth, textWidth, width } = cells[index] as Cell;
     const end = start + own.length;
+    const origin = edges[start] as number;
     let offset = start;
-    let distance = 0;
-    let inked = 0;
+    let inkEnd = start;
     do {
       // Goes on to the next point that is worth asking about: past a space, or past any character.
-      while (offset < end) {
-        const code = text.charCodeAt(offset++);
-        distance += widths[code] as number;
-        if (code === SPACE) break;
-        inked = distance;
-        if (betweenLetters) break;
-      }
+      const from = offset;
+      if (!betweenLetters) offset = start + (own.indexOf(" ", from - start) + 1 || own.length);
+      else if (offset < end) offset++;
+      const wordEnd = text.charCodeAt(offset - 1) === SPACE ? offset - 1 : offset;
+      if (wordEnd > from) inkEnd = wordEnd;
       const inside = offset < end;
       const forced = !(inside ? mayBreakAt(text, offset) : mayBreakAfterCell(line, index));
-      if (forced) {
-        // A space, an accent or half of an emoji belongs to the letter before it.
-        const next = text.charCodeAt(offset);
-        if (!withForced || (inside && (next === SPACE || widths[next] === 0))) continue;
-      }
+      if (forced && (!withForced || (inside && belongsToLetterBefore(line, offset)))) continue;
       const hyphenWidth = forced && splitsWord(text, offset) ? style.hyphenWidth : 0;
-      const wordsEnd = toPixels(inked, size) + hyphenWidth;
+      const wordsEnd = toPixels((edges[inkEnd] as number) - origin, size) + hyphenWidth;
       // Rounded up, so that the rest of the cell is never a pixel wider than it would measure alone.
-      const wordsResume = inside ? ((distance * size + 999) / 1000) | 0 : textWidth;
+      const wordsResume = inside
+        ? ((((edges[offset] as number) - origin) * size + 999) / 1000) | 0
+        : textWidth;
       points.push({
         cell: index,
         offset,

@@ -44,19 +44,24 @@ function untransposedIn({ segments }: ChartLine, chart: Chart): string {
 
 type Wrap = (style: RowStyle, segments: Segment[]) => LinePart[];
 
-/** As `wrap`, but a line that looks the same as one in `kept` takes that one's rows. */
-function keepingWraps(wrap: Wrap, { lines, symbols }: Chart, kept: Map<string, LinePart[]>): Wrap {
+/** As `wrap`, but a line that is sung again, or that looks like one in `kept`, takes the same rows. */
+function keepingWraps(wrap: Wrap, chart: Chart, kept?: Map<string, LinePart[]>): Wrap {
+  const known = kept ?? new Map<string, LinePart[]>();
   // Each keystroke leaves one more version of a line behind.
-  if (kept.size > 2 * lines.length) kept.clear();
-  const symbolNames = symbols.map(({ pieces }) =>
-    pieces.map(({ role, text }) => `${role} ${text}`).join("\t"),
+  if (known.size > 2 * chart.lines.length) known.clear();
+  // A symbol's index holds within one chart, and its look from one chart to the next.
+  const symbolNames = chart.symbols.map(({ pieces }, index) =>
+    kept ? `\n${pieces.map(({ role, text }) => `${role} ${text}`).join("\t")}\n` : `\n${index}\n`,
   );
   return (style, segments) => {
-    let name = `${style.kind} ${style.inChorus}`;
-    for (const { symbol, style: bits, text } of segments)
-      name += `\n${symbolNames[symbol] ?? ""}\n${bits} ${text}`;
-    let parts = kept.get(name);
-    if (!parts) kept.set(name, (parts = wrap(style, segments)));
+    let name = style.inChorus ? `chorus ${style.kind}` : style.kind;
+    for (let index = 0; index < segments.length; index++) {
+      const { symbol, style: bits, text } = segments[index] as Segment;
+      name += (symbol === NO_SYMBOL ? "\n\n" : symbolNames[symbol]) + text;
+      if (bits !== 0) name += `\t${bits}`;
+    }
+    let parts = known.get(name);
+    if (!parts) known.set(name, (parts = wrap(style, segments)));
     return parts;
   };
 }
@@ -71,13 +76,14 @@ function layOutLines(
 ): Row[] {
   const { lines, symbols } = chart;
   const { words, measurer, wrappedLines } = options;
-  const symbolWidths = symbols.map((symbol) => symbolWidth(symbol, measurer));
   const anyUntransposed = symbols.some(({ pieces }) =>
     pieces.some(({ role }) => role === "untransposed"),
   );
   const spacing = Math.round(options.size * LINE_SPACING);
   const styles: Partial<Record<RowKind, RowStyle>>[] = [{}, {}];
-  const wrapOnce = wrappedLines ? keepingWraps(wrap, chart, wrappedLines) : wrap;
+  const sungSize = styleFor("sung", false).size;
+  const symbolWidths = symbols.map((symbol) => symbolWidth(symbol, measurer, sungSize));
+  const wrapOnce = keepingWraps(wrap, chart, wrappedLines);
   const rows: Row[] = [];
   let top = firstTop;
   let line = firstLine;

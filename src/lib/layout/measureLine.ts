@@ -12,6 +12,8 @@ export interface MeasuredLine {
   text: string;
   /** Where `text` ends, but for spaces. */
   wordsEnd: number;
+  /** For each offset in `text`, the width of all before it, in thousandths of an em. */
+  edges: number[];
   japanese: boolean;
   cells: Cell[];
   width: number;
@@ -39,26 +41,22 @@ export function textCell(
   };
 }
 
-/** Puts a symbol over a cell. One that is wider than a row is set smaller. */
-function attachSymbol(cell: Cell, symbol: ChartSymbol, width: number, style: RowStyle): void {
-  const widest = style.room - style.hyphenWidth;
-  cell.symbol = symbol;
-  cell.symbolSize = width > widest ? Math.floor((style.size * widest) / width) : style.size;
-  cell.symbolWidth = width > widest ? widest : width;
-  if (cell.symbolWidth > cell.width) cell.width = cell.symbolWidth;
-}
-
-/** Adds a cell whose symbols stand before its text: in the line, or as the words of a long remark. */
-function addWithSymbolsApart(
-  cells: Cell[],
-  cell: Cell,
-  symbols: ChartSymbol[],
-  style: RowStyle,
-): void {
+/**
+ * Adds a cell whose symbol stands before its text: in the line, or as the words of a remark that is
+ * wider than a row. A word that is still too wide is set smaller.
+ */
+function addWithSymbolApart(cells: Cell[], cell: Cell, whole: ChartSymbol, style: RowStyle): void {
+  const { size, measurer, widestSymbol } = style;
+  const wholeWidth = symbolWidth(whole, measurer, size);
+  const symbols = wholeWidth > widestSymbol ? wordsOf(whole) : [whole];
   symbols.forEach((symbol, index) => {
     const overText = !style.inline && index === symbols.length - 1;
     const under = overText ? cell : textCell(cell.segment, "", cell.start, cell.face, 0);
-    attachSymbol(under, symbol, toPixels(symbolWidth(symbol, style.measurer), style.size), style);
+    const width = symbol === whole ? wholeWidth : symbolWidth(symbol, measurer, size);
+    under.symbol = symbol;
+    under.symbolSize = width > widestSymbol ? Math.floor((size * widestSymbol) / width) : size;
+    under.symbolWidth = Math.min(width, widestSymbol);
+    under.width = Math.max(under.width, under.symbolWidth);
     cells.push(under);
   });
   if (cell.text !== "" && !cell.symbol) cells.push(cell);
@@ -76,56 +74,60 @@ function makeRoom(cell: Cell, next: Cell, text: string, style: RowStyle): void {
   }
 }
 
-/** `symbolWidths` holds the width of each of `symbols`, in thousandths of an em. */
+/** `symbolWidths` holds the width of each of `symbols` above a sung line. */
 export function measureLine(
   segments: Segment[],
   symbols: ChartSymbol[],
   symbolWidths: number[],
   style: RowStyle,
 ): MeasuredLine {
-  const { size, emphasis, inline, symbolGap, measurer } = style;
-  const widest = style.room - style.hyphenWidth;
+  const { size, emphasis, inline, symbolGap, widestSymbol, measurer } = style;
+  const count = segments.length;
   let text = "";
-  for (let index = 0; index < segments.length; index++) text += (segments[index] as Segment).text;
+  for (let index = 0; index < count; index++) text += (segments[index] as Segment).text;
   const japanese = hasJapanese(text);
+  const edges = Array<number>(text.length + 1);
   const cells: Cell[] = [];
   let face = faceFor(emphasis, japanese);
   let widths = measurer(face);
   let faceBits = 0;
-  let offset = 0;
+  let start = 0;
+  let edge = (edges[0] = 0);
 
-  for (let index = 0; index < segments.length; index++) {
+  for (let index = 0; index < count; index++) {
     const { symbol, text: own, style: bits } = segments[index] as Segment;
     if (bits !== faceBits) {
       faceBits = bits;
       face = faceFor(emphasis | bits, japanese);
       widths = measurer(face);
     }
-    const start = offset;
     const end = start + own.length;
-    let distance = 0;
-    while (offset < end) distance += widths[text.charCodeAt(offset++)] as number;
-    const cell = textCell(index, own, start, face, toPixels(distance, size));
+    const left = edge;
+    for (let at = start; at < end; at++)
+      edges[at + 1] = edge += widths[text.charCodeAt(at)] as number;
+    const cell = textCell(index, own, start, face, toPixels(edge - left, size));
+    start = end;
     if (bits & HIGHLIGHT) cell.highlighted = true;
     if (symbol !== NO_SYMBOL) {
-      const whole = symbols[symbol] as ChartSymbol;
-      const width = toPixels(symbolWidths[symbol] as number, size);
-      if (inline || width > widest) {
-        addWithSymbolsApart(cells, cell, width > widest ? wordsOf(whole) : [whole], style);
+      const width = symbolWidths[symbol] as number;
+      if (inline || width > widestSymbol) {
+        addWithSymbolApart(cells, cell, symbols[symbol] as ChartSymbol, style);
         continue;
       }
-      attachSymbol(cell, whole, width, style);
+      cell.symbol = symbols[symbol] as ChartSymbol;
+      cell.symbolSize = size;
+      cell.symbolWidth = width;
+      if (width > cell.width) cell.width = width;
     }
     cells.push(cell);
   }
 
   let width = 0;
-  for (let index = 0; index < cells.length; index++) {
+  for (let index = 0, last = cells.length - 1; index <= last; index++) {
     const cell = cells[index] as Cell;
-    if (cell.symbol && cell.symbolWidth + symbolGap > cell.textWidth && index + 1 < cells.length) {
+    if (index < last && cell.symbolWidth + symbolGap > cell.textWidth && cell.symbol)
       makeRoom(cell, cells[index + 1] as Cell, text, style);
-    }
     width += cell.width;
   }
-  return { text, wordsEnd: text.trimEnd().length, japanese, cells, width };
+  return { text, wordsEnd: text.trimEnd().length, edges, japanese, cells, width };
 }

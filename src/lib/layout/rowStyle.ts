@@ -42,6 +42,7 @@ export interface RowStyle {
   room: number;
   continuationIndent: number;
   hyphenWidth: number;
+  widestSymbol: number;
   symbolGap: number;
   leastSymbolGap: number;
   symbolHeight: number;
@@ -61,6 +62,8 @@ export function rowStyleOf(kind: RowKind, inChorus: boolean, options: LayoutOpti
   const { measurer, width } = options;
   const size = fontSizeOf(kind, options);
   const indent = inChorus ? CHORUS_INDENT_PX : 0;
+  const room = Math.floor(width - indent - (isBoxed(kind) ? 2 * LABEL_PADDING * size : 0));
+  const hyphenWidth = toPixels(measurer("bold")[HYPHEN] as number, size) + 1;
   return {
     kind,
     inChorus,
@@ -69,9 +72,10 @@ export function rowStyleOf(kind: RowKind, inChorus: boolean, options: LayoutOpti
     emphasis: KIND_EMPHASIS[kind] ?? 0,
     inline: kind !== "sung",
     indent,
-    room: Math.floor(width - indent - (isBoxed(kind) ? 2 * LABEL_PADDING * size : 0)),
+    room,
     continuationIndent: Math.round(size * CONTINUATION_INDENT),
-    hyphenWidth: toPixels(measurer("bold")[HYPHEN] as number, size) + 1,
+    hyphenWidth,
+    widestSymbol: room - hyphenWidth,
     symbolGap: Math.round(size * SYMBOL_GAP),
     leastSymbolGap: Math.ceil(size * LEAST_SYMBOL_GAP),
     symbolHeight: kind === "sung" ? Math.round(size * SYMBOL_LEADING) : 0,

@@ -1,7 +1,7 @@
 import { type ChartSymbol, type PieceRole, type SymbolPiece } from "@/lib/chart/chart";
 import { BOLD } from "@/lib/chordpro/lines";
 import { faceFor, hasJapanese, type Face } from "./faces";
-import { widthOf } from "./measurer";
+import { toPixels, widthOf } from "./measurer";
 import type { Measurer } from "./rows";
 
 const ROLE_SCALE: Record<PieceRole, number> = {
@@ -20,13 +20,12 @@ export function pieceSize({ role }: SymbolPiece, symbolSize: number): number {
   return symbolSize * ROLE_SCALE[role];
 }
 
-/** In thousandths of an em. */
-export function symbolWidth(symbol: ChartSymbol, measurer: Measurer): number {
-  let width = 0;
-  for (const piece of symbol.pieces) {
-    width += widthOf(piece.text, measurer(pieceFace(piece)), pieceSize(piece, 1000));
-  }
-  return Math.round(width);
+export function symbolWidth({ pieces }: ChartSymbol, measurer: Measurer, size: number): number {
+  const thousandths = pieces.reduce(
+    (sum, piece) => sum + widthOf(piece.text, measurer(pieceFace(piece)), pieceSize(piece, 1000)),
+    0,
+  );
+  return toPixels(Math.round(thousandths), size);
 }
 
 /** So many characters of an unspaced annotation stay readable in a row at the largest size. */

@@ -1,6 +1,6 @@
 import type { Segment } from "@/lib/chordpro/lines";
 import { textCell } from "./measureLine";
-import { widthOf } from "./measurer";
+import { toPixels, widthOf } from "./measurer";
 import type { LinePart } from "./rows";
 import type { RowStyle } from "./rowStyle";
 
@@ -120,7 +120,13 @@ export function wrapTab(segments: Segment[], style: RowStyle, tallestRow = Infin
     for (const line of stave.lines) passed += line.length + 1;
     return cutStave(stave, style).map(({ column, texts }) => ({
       cells: texts.map((text, index) =>
-        textCell(stave.first + index, text, column, "mono", widthOf(text, widths, style.size)),
+        textCell(
+          stave.first + index,
+          text,
+          column,
+          "mono",
+          toPixels(widthOf(text, widths, 1000), style.size),
+        ),
       ),
       indent: 0,
       offset: offset + column,

@@ -70,7 +70,7 @@ function findLetters(
   const letters = {
     naturals: (usesH || bareBIsFlat ? GERMAN : LETTERS).naturals,
     // "Do = Bes" over chords such as Bb says nothing of how the chords are spelt.
-    spelt: spelt.length > 0 && (german || chordNotes.some((note) => spelt.includes(note))),
+    spelt: spelt.length > 0 && (german || chordNotes.some(({ family }) => family === "spelt")),
     bFlat: bareBIsFlat && naturals.some(isBareB) ? GERMAN.bFlat : longFlat,
   };
   return { letters, bareBIsFlat };

@@ -1,6 +1,6 @@
 import { toHalfWidth } from "./characters";
 import type { NamingSystem, Notation, Spelling } from "./notation";
-import { pitchOf, simplify, spellFrom, withFlats, withSharps, wrapOctave, type Note } from "./note";
+import { pitchOf, simplify, spellFrom, withFlats, withSharps, type Note } from "./note";
 import { NOTE_PATTERN, readNote, type WrittenNote } from "./readNote";
 import { DO_RE_MI, GERMAN, LETTERS, writeNote, type Alphabet } from "./writeNote";
 
@@ -31,9 +31,13 @@ export function keyOf(tonic: Note, minor: boolean): Key {
   return { pitch: pitchOf(tonic), minor, tonic };
 }
 
-/** The key on a pitch, under the name that musicians usually give it. */
+/** The name that musicians usually give to the key on a pitch. */
+export function usualTonic(pitch: number, minor: boolean): Note {
+  return spellFrom(minor ? FLATTEST_MINOR : FLATTEST_MAJOR, pitch);
+}
+
 export function usualKey(pitch: number, minor: boolean): Key {
-  return keyOf(spellFrom(minor ? FLATTEST_MINOR : FLATTEST_MAJOR, pitch), minor);
+  return keyOf(usualTonic(pitch, minor), minor);
 }
 
 export function readWrittenKey(text: string): WrittenKey | null {
@@ -60,7 +64,7 @@ export function storedKey({ tonic, minor }: Key): string {
 
 /** A key that does not move keeps its name, and any other takes its usual one. */
 export function shiftKey(key: Key, semitones: number): Key {
-  return semitones % 12 === 0 ? key : usualKey(wrapOctave(key.pitch + semitones), key.minor);
+  return semitones % 12 === 0 ? key : usualKey(key.pitch + semitones, key.minor);
 }
 
 export function isSameKey(one: Key | null, other: Key | null): boolean {

@@ -14,8 +14,9 @@ const G_FLAT: Note = -6;
 const F_NATURAL: Note = -1;
 const A_SHARP: Note = 10;
 
+/** From 0 to 11. The `| 0` keeps it an integer, which an interpreter stores without allocating. */
 export function wrapOctave(semitones: number): number {
-  return ((semitones % 12) + 12) % 12;
+  return (((semitones % 12) + 12) % 12) | 0;
 }
 
 /** The pitch class, with C as 0. */

@@ -1,4 +1,5 @@
 import { SHARPEN, type Note } from "./note";
+import { remembering } from "./remember";
 
 /** `spelt` names carry their accidental as a syllable, as in Fis, Es and Bes. */
 type NoteFamily = "letter" | "spelt" | "solfege";
@@ -31,7 +32,7 @@ const NAME_PARTS = /^(d[oó]|r[eé]|mi|f[aá]|sol|l[aá]|si|[a-h])(.*)$/;
 function stepsOf(accidental: string): number {
   if (accidental === "is") return 1;
   if (accidental === "es" || accidental === "s") return -1;
-  if (accidental === "♮") return 0;
+  if (accidental === "" || accidental === "♮") return 0;
   return /[#♯]/.test(accidental) ? accidental.length : -accidental.length;
 }
 
@@ -41,7 +42,7 @@ function casingOf(name: string): Casing {
 }
 
 /** Reads text that matches NOTE_PATTERN. */
-export function readNote(text: string): WrittenNote {
+export const readNote = remembering((text): WrittenNote => {
   const [, name = "c", accidental = ""] = NAME_PARTS.exec(text.toLowerCase()) ?? [];
   const spelt = accidental.endsWith("s");
   return {
@@ -50,7 +51,7 @@ export function readNote(text: string): WrittenNote {
     family: name.length > 1 ? "solfege" : spelt ? "spelt" : "letter",
     casing: casingOf(text.slice(0, name.length)),
   };
-}
+});
 
 export function isBareB({ text }: WrittenNote): boolean {
   return text === "B" || text === "b";

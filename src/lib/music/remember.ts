@@ -6,7 +6,7 @@ const MAX_TEXT_LENGTH = 40;
  * and looking one up is far cheaper than matching it again. Callers must not change a result, nor
  * compare results by identity, since any of them may be forgotten.
  */
-export function remembering<Result extends object | boolean>(
+export function remembering<Result extends object | boolean | null>(
   read: (text: string) => Result,
 ): (text: string) => Result {
   const known = new Map<string, Result>();

@@ -1,6 +1,6 @@
-import { applySpelling, usualKey, type Key } from "./key";
+import { applySpelling, usualTonic, type Key } from "./key";
 import type { Spelling } from "./notation";
-import { pitchOf, simplify, spellFrom, wrapOctave, type Note } from "./note";
+import { pitchOf, simplify, spellFrom, type Note } from "./note";
 
 /** A scale is seven neighbours on the line of fifths, starting this far from its tonic. */
 const MAJOR_SCALE_START = -1;
@@ -22,6 +22,6 @@ export function intervalInKey(note: Note, key: Key): Note {
 /** Moves a note of a chart in `key`, and spells it as the new key or the fixed setting would. */
 export function moveNote(note: Note, key: Key, semitones: number, spelling: Spelling): Note {
   if (semitones % 12 === 0) return applySpelling(note, spelling);
-  const { tonic } = usualKey(wrapOctave(key.pitch + semitones), key.minor);
+  const tonic = usualTonic(key.pitch + semitones, key.minor);
   return applySpelling(simplify(tonic + intervalInKey(note, key)), spelling);
 }

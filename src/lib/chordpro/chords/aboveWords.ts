@@ -57,13 +57,14 @@ function isChordInRemark(tokens: Token[], index: number, { known }: ChordStyles)
 }
 
 /** In a row of chords, all but the signs and the words of a remark are chords. */
-export function judgeRow({ tokens, source, setting }: TextLine, styles: ChordStyles): DrawnToken[] {
-  const asides = findAsides(tokens);
+export function judgeRow(line: TextLine, styles: ChordStyles): DrawnToken[] {
+  const { tokens, source, setting } = line;
+  const asides = findAsides(line);
   const strum = setting === "grid" && STRUM_LINE.test(source.text);
   const margin = setting === "grid" && MARGIN_NOTE.test(source.text);
   return tokens.map((token, index) => {
     if (token.bracketed) return { token, drawnAs: "chords" };
-    if (FRETS.test(token.text))
+    if (token.chord === null && FRETS.test(token.text))
       return {
         token: { ...token, pieces: [{ kind: "untransposed", text: token.text }] },
         drawnAs: "chords",

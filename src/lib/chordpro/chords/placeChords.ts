@@ -63,13 +63,13 @@ function drawAmongWords(line: TextLine, styles: ChordStyles, underRow: boolean):
     !tokens.some(isBar) &&
     !(styles.afterWords && !tokens.slice(tokens.findIndex(isBracketedChord)).some(isProse));
   const drawn: DrawnToken[] = [];
-  for (const token of tokens) {
+  tokens.forEach((token) => {
     const halfBracketed = token.kind === "untransposed" && /[[\]]/.test(token.text);
     const verdict = verdicts?.get(token);
     if (token.bracketed) drawn.push({ token, drawnAs: "chords" });
     else if (verdict || halfBracketed)
       drawn.push({ token, drawnAs: onlyFlags ? "flag" : (verdict ?? "flag") });
-  }
+  });
   return drawn;
 }
 
@@ -144,7 +144,9 @@ function placeRow(line: TextLine, { table, styles }: Context): [LineKind, Segmen
   if (drawn.length < tokens.length) return ["bars", segments];
   return [
     "sung",
-    segments.flatMap((segment) => (segment.symbol === NO_SYMBOL ? [] : { ...segment, text: " " })),
+    segments
+      .filter(({ symbol }) => symbol !== NO_SYMBOL)
+      .map((segment) => ({ ...segment, text: " " })),
   ];
 }
 
@@ -182,11 +184,13 @@ function placeLabel({ source, italic }: LabelLine, context: Context): Segment[] 
   const name = source.text.endsWith(":")
     ? sliceLine(source, 0, source.text.slice(0, -1).trimEnd().length)
     : source;
-  const tokens = name.text.includes(" ") && !isSectionName(name.text) ? splitTokens(name.text) : [];
-  const [, segments] = placeLyric(
-    { kind: "lyric", source: name, setting: "comment", tokens },
-    context,
-  );
+  const plain = !name.text.includes(" ") || isSectionName(name.text);
+  const segments = plain
+    ? splitAtCuts(name, [])
+    : placeLyric(
+        { kind: "lyric", source: name, setting: "comment", tokens: splitTokens(name.text) },
+        context,
+      )[1];
   return italic
     ? segments.map((segment) => ({ ...segment, style: segment.style | ITALIC }))
     : segments;

@@ -164,7 +164,7 @@ export function findUnbracketedChords(
     amongChords,
     hasBrackets: tokens.some(isBracketedChord),
   };
-  const asides = findAsides(tokens);
+  const asides = findAsides(line);
   const aboutCapo = /capo/i.test(text);
   tokens.forEach((token, index) => {
     if (!isUnbracketedChord(token) || verdicts.has(token)) return;

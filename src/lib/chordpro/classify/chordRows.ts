@@ -133,10 +133,10 @@ function likenessOf({ tokens, setting }: TextLine, chords: Token[]): RowLikeness
 /** Null for a line that is plainly not a row of chords. */
 export function asRowCandidate(line: ClassifiedLine): RowCandidate | null {
   if (line.kind !== "lyric") return null;
-  const { tokens, setting, source } = line;
+  const { tokens, setting } = line;
   if (!tokens.some(isChord)) return null;
-  const asides = source.text.includes("(") || source.text.includes("（") ? findAsides(tokens) : [];
-  const outside = tokens.filter((_, index) => !asides[index]);
+  const asides = findAsides(line);
+  const outside = asides.includes(true) ? tokens.filter((_, index) => !asides[index]) : tokens;
   const chords = outside.filter(isChord);
   if (setting !== "grid" && (chords.length === 0 || !areRemarks(outside, chords))) return null;
   if (setting === "line" && hasSungWords(outside)) return null;

@@ -210,7 +210,7 @@ export function readDirectives(source: SourceLine[]): ClassifiedLine[] {
     const line = source[index] as SourceLine;
     const { text } = line;
     if (
-      text.trimStart()[0] === "#" ||
+      text.trimStart().startsWith("#") ||
       ((block as Block) === "hidden" && !ENDS_HIDDEN_BLOCK.test(text))
     )
       continue;

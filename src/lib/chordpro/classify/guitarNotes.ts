@@ -35,6 +35,7 @@ function definitionOf(name: string, typed: string): Statement {
 
 /** Six single notes a string apart: "E A D G B e", "Eb Ab Db Gb Bb Eb". */
 function spellsTuning(tokens: Token[]): boolean {
+  if (tokens.length < 6) return false;
   const notes = tokens
     .filter(isChord)
     .map(({ chord }) => (chord?.suffix === "" && chord.root ? pitchOf(chord.root.note) : NaN));
@@ -74,8 +75,10 @@ function readFingerings(
   inSection: boolean,
 ): { definitions: Statement[]; list: boolean } {
   const { source, tokens } = line;
-  const found = /\d/.test(source.text) ? [...source.text.matchAll(FINGERING)] : [];
-  const [first] = found;
+  const found = /\d[-., ]{0,2}[xX\d]|[xX][-., ]{0,2}\d/.test(source.text)
+    ? [...source.text.matchAll(FINGERING)]
+    : [];
+  const first = found[0];
   const leads = first !== undefined && first.index <= (tokens.find(isChord)?.start ?? 0);
   return {
     definitions: found.map(([, name = "", frets = ""]) => definitionOf(name, frets)),
@@ -88,6 +91,10 @@ function textBefore(lines: ClassifiedLine[], index: number): string {
   return (line?.source.text.slice(-MAX_LENGTH) ?? "") + (line?.kind === "label" ? ":" : "");
 }
 
+function asRemark(line: TextLine): TextLine {
+  return { ...line, kind: "remark", tokens: [] };
+}
+
 /** Finds tunings, strumming patterns and lists of fingerings, whose letters stay when the song moves. */
 export function findGuitarNotes(lines: ClassifiedLine[]): ClassifiedLine[] {
   const found: ClassifiedLine[] = [];
@@ -98,8 +105,8 @@ export function findGuitarNotes(lines: ClassifiedLine[]): ClassifiedLine[] {
       line.kind === "lyric" && line.setting !== "grid" && line.source.text.length <= MAX_LENGTH;
     if (!open) return void found.push(line);
     const { source, tokens } = line;
-    const remark: TextLine = { ...line, kind: "remark", tokens: [] };
-    if (!tokens.some(isChord)) return void found.push(ONLY_FRETS.test(source.text) ? remark : line);
+    if (!tokens.some(isChord))
+      return void found.push(ONLY_FRETS.test(source.text) ? asRemark(line) : line);
     const inSection =
       label !== undefined &&
       source.text.includes("(") &&
@@ -112,7 +119,7 @@ export function findGuitarNotes(lines: ClassifiedLine[]): ClassifiedLine[] {
       (standsOverFrets(line, lines[index + 1]?.source.text ?? "") ||
         isTuning(line, heading) ||
         isStrum(source.text, heading));
-    found.push(list || stays ? remark : line);
+    found.push(list || stays ? asRemark(line) : line);
   });
   return found;
 }

@@ -10,7 +10,14 @@ import {
 import { readFacts, splitHeader, type Facts } from "./headerFacts";
 import { findKeyChange } from "./keyChanges";
 import { findLabel } from "./labels";
-import { isBracketedChord, gapBetween, isChord, isProse, isSure } from "./tokens";
+import {
+  isBracketedChord,
+  gapBetween,
+  isChord,
+  isNothingButAChord,
+  isProse,
+  isSure,
+} from "./tokens";
 
 /** Planning Center's codes. REDEFINE KEY renames the key and moves no chord. */
 const PLANNING_CODE = /^(?:(?:COLUMN|PAGE)_BREAK|(TRANSPOSE|REDEFINE) KEY ([-+]?\d+))$/;
@@ -183,13 +190,16 @@ function readAnywhere(
   begun: boolean,
 ): ClassifiedLine[] {
   const { source, tokens } = line;
-
+  if (tokens.every(isNothingButAChord)) return [line];
   const text = source.text.trim();
   const stated = (name: Statement["name"], value: string): ClassifiedLine[] => [
     headerLine(source, [{ name, label: "", value }], false),
   ];
-  const [code, verb, semitones = ""] = PLANNING_CODE.exec(text) ?? [];
-  if (code) return verb ? stated(verb === "TRANSPOSE" ? "transpose" : "keyChange", semitones) : [];
+  const code = PLANNING_CODE.exec(text);
+  if (code) {
+    const [, verb, semitones = ""] = code;
+    return verb ? stated(verb === "TRANSPOSE" ? "transpose" : "keyChange", semitones) : [];
+  }
   if (COPYRIGHT.test(text)) return stated("copyright", text);
   const inFooter =
     above?.kind === "header" &&
@@ -201,15 +211,21 @@ function readAnywhere(
   return (begun && readKeyChange(line, above)) || [line];
 }
 
+function capoOf(line: ClassifiedLine): Statement | undefined {
+  return line.kind === "header" ? line.statements.find(({ name }) => name === "capo") : undefined;
+}
+
 /** Only the first capo before the singing counts. Any other is shown as a comment. */
 function showLaterCapos(lines: ClassifiedLine[], singingStarts: number): ClassifiedLine[] {
+  if (!lines.some(capoOf)) return lines;
   const shown: ClassifiedLine[] = [];
   let inForce: number | null = null;
   lines.forEach((line, index) => {
-    const capo = line.kind === "header" && line.statements.find(({ name }) => name === "capo");
+    const capo = capoOf(line);
     const fret = capo ? readCapo(capo.value) : null;
     if (index < singingStarts) inForce ??= fret;
-    if (!capo || fret === null || fret === (inForce ?? 0)) return void shown.push(line);
+    if (line.kind !== "header" || !capo || fret === null || fret === (inForce ?? 0))
+      return void shown.push(line);
     shown.push(
       headerLine(
         line.source,

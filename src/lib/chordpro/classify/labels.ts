@@ -7,7 +7,7 @@ import {
   meaningOf,
   mentionsSection,
 } from "./sectionNames";
-import { isChord, isProse, splitTokens } from "./tokens";
+import { isChord, isNothingButAChord, isProse, splitTokens } from "./tokens";
 
 /** Where a label's own words are in its line, and where the rest of the line starts. */
 interface LabelPlace {
@@ -48,7 +48,7 @@ function isNameWithRemark(text: string): boolean {
 function findWholeLabel(text: string): LabelPlace | null {
   if (text.length > MAX_LABEL_LENGTH) return null;
   const unpunctuated = withoutColon(text);
-  const [, opening = "", name = unpunctuated] =
+  const { 1: opening = "", 2: name = unpunctuated } =
     WRAPPED.exec(unpunctuated) ?? HALF_WRAPPED.exec(unpunctuated) ?? [];
   const announced = unpunctuated !== text && (mentionsSection(name) || SHORT_HEADING.test(name));
   const found = announced || isSectionName(name) || isNameWithRemark(name);
@@ -95,6 +95,7 @@ function findLeadingLabel(text: string, { tokens }: TextLine): LabelPlace | null
 
 /** Where the label of a line is, if it has one. */
 export function findLabel(line: TextLine): LabelPlace | null {
+  if (line.tokens.every(isNothingButAChord)) return null;
   const text = line.source.text.trimStart();
   if (text[0] === "[") return findBracketedLabel(text, line);
   if (line.tokens.length === 1 && !PUNCTUATED.test(text))

@@ -1,7 +1,7 @@
 import { LETTER } from "@/lib/music/characters";
 import { readBracket } from "../chords/inBrackets";
 import type { ClassifiedLine, TextLine } from "./classifiedLine";
-import { isProse, splitTokens } from "./tokens";
+import { isProse, OPENING_PARENTHESIS, splitTokens } from "./tokens";
 
 const IN_PARENTHESES = /[(（][^\s()（）[\]]{1,12}[)）]/g;
 /** In "Dm   Am (G)", the parentheses mark an optional chord. */
@@ -33,15 +33,19 @@ function weigh({ source: { text }, tokens }: TextLine): number {
 }
 
 function hasParentheses(line: ClassifiedLine): line is TextLine {
-  return line.kind === "lyric" && line.setting !== "comment" && /[(（]/.test(line.source.text);
+  return (
+    line.kind === "lyric" &&
+    line.setting !== "comment" &&
+    OPENING_PARENTHESIS.test(line.source.text)
+  );
 }
 
 /** Where a chart puts its chords in parentheses, "(G)Slow the (D) tram", they count as brackets. */
 export function findParentheses(lines: ClassifiedLine[]): ClassifiedLine[] {
-  const weights = lines.map((line) => (hasParentheses(line) ? weigh(line) : 0));
-  if (weights.reduce((sum, weight) => sum + weight, 0) < CLEAR) return lines;
-  return lines.map((line, index) => {
-    if (!hasParentheses(line) || (weights[index] === 0 && !line.tokens.some(isProse))) return line;
+  if (lines.filter(hasParentheses).reduce((sum, line) => sum + weigh(line), 0) < CLEAR)
+    return lines;
+  return lines.map((line) => {
+    if (!hasParentheses(line) || (weigh(line) === 0 && !line.tokens.some(isProse))) return line;
     const text = line.source.text.replace(IN_PARENTHESES, (typed) =>
       isChord(typed) ? `[${typed.slice(1, -1)}]` : typed,
     );

@@ -32,23 +32,27 @@ function keyHeaderOf(key: Statement | undefined): StatedFields["keyHeader"] {
 /** The first readable statement of each field counts. The subtitle, else the composer, stands in for the artist. */
 export function readFields(lines: ClassifiedLine[]): StatedFields {
   const headers = lines.filter((line) => line.kind === "header");
-  const statements = headers.flatMap((line) => line.statements).filter(({ value }) => value !== "");
-  const all = (wanted: Statement["name"]): Statement[] =>
-    statements.filter(({ name }) => name === wanted);
+  const stated = new Map<Statement["name"], Statement[]>();
+  const others: TextDetails["others"] = [];
+  const all = (name: Statement["name"]): Statement[] => stated.get(name) ?? [];
+  function add(statement: Statement): void {
+    const { name, label, value } = statement;
+    if (value === "") return;
+    if (name === "detail" || name === "composer")
+      others.push({ name: label, value: value.replace(/^\[(.*)\]$/, "$1") });
+    if (!stated.get(name)?.push(statement)) stated.set(name, [statement]);
+  }
+  headers.forEach(({ statements }) => statements.forEach(add));
   function first<Value>(
     name: Statement["name"],
     read: (value: string) => Value | null,
   ): Value | null {
-    for (const statement of statements) {
-      const value = statement.name === name ? read(statement.value) : null;
-      if (value !== null) return value;
-    }
-    return null;
+    return all(name).reduce<Value | null>((found, { value }) => found ?? read(value), null);
   }
   const artistIn = (name: Statement["name"]): string | null =>
     first(name, (value) => readText(value, ARTIST_LENGTH));
   const joined = (name: Statement["name"]): string | null =>
-    [...new Set(all(name).map(({ value }) => value))].join(" · ") || null;
+    stated.has(name) ? [...new Set(all(name).map(({ value }) => value))].join(" · ") : null;
   return {
     fields: {
       title: first("title", (value) => readText(value, TITLE_LENGTH)),
@@ -60,9 +64,7 @@ export function readFields(lines: ClassifiedLine[]): StatedFields {
     details: {
       subtitle: joined("subtitle"),
       copyright: joined("copyright"),
-      others: statements
-        .filter(({ name }) => name === "detail" || name === "composer")
-        .map(({ label, value }) => ({ name: label, value: value.replace(/^\[(.*)\]$/, "$1") })),
+      others,
     },
     keyHeader: keyHeaderOf(all("key").find(({ value }) => readKeyValue(value))),
     flow: all("flow")[0] ?? null,

@@ -1,6 +1,7 @@
 import { LETTER_RANGES } from "@/lib/music/characters";
 import { readWord, type Word } from "@/lib/music/readWord";
 import { HALF_BRACKETED, readBracket } from "../chords/inBrackets";
+import type { SourceLine } from "../text/sourceLine";
 
 /** A word of a line, or a pair of brackets with what they hold. */
 export interface Token extends Word {
@@ -26,6 +27,7 @@ const CHORDLIKE =
 export const ENDS_IN_A_KEY = / (?:in|en|em) (?:[A-H]|[DRMFSL][A-Za-zé]{1,2})[#b]?[m-]?\)?:?$/;
 /** Before the first bracket, these make a label or a header of the line: "Chorus: [G]Row". */
 const OPENS_LABEL = /[:：(（【]/;
+export const OPENING_PARENTHESIS = /[(（]/;
 const SYLLABLE = new RegExp(`[${LETTER_RANGES}]{2}|[\\u3041-\\ud7ff]`);
 const ALSO_A_WORD = /^\(?(?:A|E|Am|Em|Ab)[,.!?]*$/;
 const INITIAL = /^[A-H]\.(?:[A-Z]\.)*$/;
@@ -47,7 +49,6 @@ function tokenOf(
  * "Slow the tram   B|--3--|" has the name of a string.
  */
 function isPartOfProse(word: Word, typed: string, line: string, start: number): boolean {
-  if (word.chord === null) return false;
   const end = start + typed.length;
   if (NAMES_A_STRING.test(line.slice(start, end + 12))) return true;
   if (word.kind === "sure") return false;
@@ -63,22 +64,22 @@ function isPartOfProse(word: Word, typed: string, line: string, start: number): 
 
 function addWords(tokens: Token[], line: string, from: number, to: number): void {
   const text = line.slice(from, to);
-  const words = line.length <= MAX_ROW_LENGTH && SPACED_ROW.test(line) ? SPACED_WORD : WORD;
-  words.lastIndex = 0;
-  for (let match = words.exec(text); match; match = words.exec(text)) {
-    const typed = match[0];
-    const start = from + match.index;
+  const spaced = text === line && line.length <= MAX_ROW_LENGTH && SPACED_ROW.test(line);
+  let start = from;
+  text.match(spaced ? SPACED_WORD : WORD)?.forEach((typed) => {
+    start = line.indexOf(typed, start);
     const word = readWord(typed);
-    tokens.push(
-      tokenOf(isPartOfProse(word, typed, line, start) ? PROSE : word, typed, start, false),
-    );
-  }
+    const prose = word.chord !== null && isPartOfProse(word, typed, line, start);
+    tokens.push(tokenOf(prose ? PROSE : word, typed, start, false));
+    start += typed.length;
+  });
 }
 
 /** Adds the words between two brackets. A chord there that has lost a bracket can only be flagged. */
 function addBetween(tokens: Token[], line: string, from: number, to: number): void {
   const text = line.slice(from, to);
   let start = from;
+  if (text.trim() === "") return;
   if (!text.includes("[") && !text.includes("]")) return addWords(tokens, line, from, to);
   for (const match of text.matchAll(HALF_BRACKETED)) {
     addWords(tokens, line, start, from + match.index);
@@ -192,6 +193,11 @@ export function isChord({ chord }: Token): boolean {
   return chord !== null;
 }
 
+/** "G" and "[G]" are, and "[Chorus in G]" is not. */
+export function isNothingButAChord({ chord, pieces }: Token): boolean {
+  return chord !== null && pieces.length === 1;
+}
+
 export function isUnbracketedChord({ chord, bracketed }: Token): boolean {
   return chord !== null && !bracketed;
 }
@@ -215,11 +221,12 @@ export function hasSeveralRoots(chords: Token[]): boolean {
 }
 
 /** Which tokens stand in parentheses together with a word, as all of "(last time C)" does. */
-export function findAsides(tokens: Token[]): boolean[] {
+export function findAsides({ source, tokens }: { source: SourceLine; tokens: Token[] }): boolean[] {
+  if (!OPENING_PARENTHESIS.test(source.text)) return [];
   const asides = tokens.map(() => false);
   let open = -1;
   tokens.forEach(({ text }, index) => {
-    if (open < 0 && /^[(（]/.test(text)) open = index;
+    if (open < 0 && OPENING_PARENTHESIS.test(text.charAt(0))) open = index;
     if (open < 0 || !(/[)）]\W*$/.test(text.slice(-4)) || index === tokens.length - 1)) return;
     asides.fill(tokens.slice(open, index + 1).some(isProse), open, index + 1);
     open = -1;

@@ -19,9 +19,9 @@ const WITH_B_FLAT = { major: [-1, -2, -3, -4], minor: [2, 1, 0, -1] };
 
 function sureChordsOf({ symbols }: SymbolTable): WrittenChord[] {
   const chords: WrittenChord[] = [];
-  for (const { pieces, sure } of symbols) {
-    for (const piece of pieces) if (sure && piece.kind === "chord") chords.push(piece);
-  }
+  symbols.forEach(({ pieces, sure }) => {
+    if (sure) pieces.forEach((piece) => piece.kind === "chord" && chords.push(piece));
+  });
   return chords;
 }
 
@@ -43,6 +43,7 @@ function nameSymbols({ symbols }: SymbolTable, dialect: Dialect): NamedSymbols {
 /** B is played as a major chord, and nothing speaks for B natural, as Bm, B7, G/B, Bb or A# would. */
 function mayMeanBFlat(chords: WrittenChord[]): boolean {
   const onB = chords.filter(({ root }) => root && isBareB(root));
+  if (onB.length === 0) return false;
   const against = chords.some(
     ({ root, bass }) =>
       root?.note === B_FLAT ||
@@ -50,11 +51,7 @@ function mayMeanBFlat(chords: WrittenChord[]): boolean {
       bass?.note === B_FLAT ||
       (bass && isBareB(bass) && /^[GE]$/.test(root?.text ?? "")),
   );
-  return (
-    onB.length > 0 &&
-    !against &&
-    onB.every(({ quality }) => quality === "major" || quality === "open")
-  );
+  return !against && onB.every(({ quality }) => quality === "major" || quality === "open");
 }
 
 /** The key that the opening chords fit, when they are read in one way. A named key is the only candidate. */

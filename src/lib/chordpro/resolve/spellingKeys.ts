@@ -10,10 +10,10 @@ const LEAST_TRIADS = 3;
 
 function splitAtGaps(lines: ChartLine[]): ChartLine[][] {
   const stanzas: ChartLine[][] = [[]];
-  for (const line of lines) {
-    if (line.kind === "gap") stanzas.push([]);
-    stanzas.at(-1)?.push(line);
-  }
+  lines.forEach((line) => {
+    if (line.kind === "gap") stanzas.push([line]);
+    else stanzas[stanzas.length - 1]?.push(line);
+  });
   return stanzas;
 }
 
@@ -29,7 +29,7 @@ function symbolsPlayedIn(lines: ChartLine[], symbols: SongSymbol[]): SongSymbol[
 
 function harmonyOfPlayed(played: SongSymbol[]): Harmony {
   const uses = new Map<SongSymbol, number>();
-  for (const symbol of played) uses.set(symbol, (uses.get(symbol) ?? 0) + 1);
+  played.forEach((symbol) => uses.set(symbol, (uses.get(symbol) ?? 0) + 1));
   return harmonyOf([...uses.keys()], [...uses.values()], played.at(-1));
 }
 

@@ -57,15 +57,16 @@ const MATCHES: ((old: Clues, now: Clues, alone: boolean) => boolean)[] = [
 
 /** The section that each stored id now means. An id whose section has gone is left out. */
 export function matchIds(ids: string[], sections: Section[]): Map<string, Section> {
-  const unclaimed = new Map(sections.map((section) => [section.id, section]));
+  const unclaimed = new Map<string, Section>();
+  sections.forEach((section) => unclaimed.set(section.id, section));
   const found = new Map<string, Section>();
   const claim = (id: string, section: Section | undefined): void => {
     if (!section) return;
     found.set(id, section);
     unclaimed.delete(section.id);
   };
-  for (const id of ids) claim(id, unclaimed.get(id));
-  const edited = [...new Set(ids)].filter((id) => !found.has(id));
+  ids.forEach((id) => claim(id, unclaimed.get(id)));
+  const edited = [...new Set(ids.filter((id) => !found.has(id)))];
   if (edited.length === 0) return found;
 
   const clues = new Map(sections.map((section) => [section, cluesIn(section.id)]));

@@ -2,10 +2,9 @@ import { LINE_END } from "../lines";
 import { applyMarkup, hasMarkup } from "./markup";
 import { indentOf, joinLines, replaceInLine, sliceLine, type SourceLine } from "./sourceLine";
 
-const LINES_AND_ENDS = new RegExp(`(${LINE_END.source})`);
 const ACCENTS = String.raw`\u0300-\u036f\u1160-\u11ff\u3099\u309a`;
-/** Control characters, unusual spaces, invisible marks and full-width brackets. */
-const ODD = String.raw`\0-\x1f\x7f-\xa0\xad\u1680\u2000-\u200b\u2028-\u202f\u205f\u2060\u3000\ufeff\uff3b\uff3d`;
+/** Control characters that end no line, unusual spaces, invisible marks and full-width brackets. */
+const ODD = String.raw`\0-\t\x0e-\x1f\x7f-\xa0\xad\u1680\u2000-\u200b\u2028-\u202f\u205f\u2060\u3000\ufeff\uff3b\uff3d`;
 const UNTIDY = new RegExp(`[${ODD}${ACCENTS}]`);
 const TO_TIDY = new RegExp(`[${ODD}]|.[${ACCENTS}]{1,4}`, "g");
 const ODD_CHARACTER = new RegExp(`[${ODD}]`);
@@ -41,14 +40,15 @@ function joinContinued(lines: SourceLine[]): SourceLine[] {
 
 /** The text's lines, with composed accents, plain spaces only, and no markup or invisible marks. */
 export function splitLines(body: string): SourceLine[] {
-  const parts = body.split(LINES_AND_ENDS);
-  const lines: SourceLine[] = [];
-  let offset = 0;
-  for (let index = 0; index < parts.length; index += 2) {
-    const text = parts[index] as string;
-    lines.push(tidy({ text, number: index / 2, offset, offsets: null, styles: null }));
-    offset += text.length + (parts[index + 1]?.length ?? 0);
-  }
+  const mayPair = body.includes("\r\n");
+  let next = 0;
+  const typed = body.split(LINE_END).map((text, number): SourceLine => {
+    const offset = next;
+    next += text.length;
+    next += mayPair && body.startsWith("\r\n", next) ? 2 : 1;
+    return { text, number, offset, offsets: null, styles: null };
+  });
+  const lines = UNTIDY.test(body) ? typed.map(tidy) : typed;
   const joined = body.includes("\\") ? joinContinued(lines) : lines;
   return hasMarkup(body) ? applyMarkup(joined) : joined;
 }
