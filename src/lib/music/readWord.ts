@@ -26,8 +26,9 @@ export interface Word {
   chord: WrittenChord | null;
 }
 
+/** The "(h)" of "G(h)A" is a hammer-on, and no German chord. */
 const SIGN_HERE = new RegExp(
-  String.raw`(?:N\.?C\.?|n\.?c\.?|N/C|D\.[CS]\.?|[xX]\d{1,3}|\d{1,3}[xX]|[xX])(?![${LETTER_RANGES}])|[^${LETTER_RANGES}]`,
+  String.raw`(?<=[A-H#b\d])\(h\)|(?:N\.?C\.?|n\.?c\.?|N/C|D\.[CS]\.?|[xX]\d{1,3}|\d{1,3}[xX]|[xX])(?![${LETTER_RANGES}])|[^${LETTER_RANGES}]`,
   "y",
 );
 const PROSE_HERE = new RegExp(String.raw`[${LETTER_RANGES}][\d#♯♭'’${LETTER_RANGES}]*`, "y");

@@ -93,7 +93,7 @@ describe("fields", () => {
         "カポ：2フレット",
         "Pakai capo fret ke-2",
       ],
-      ["Intro: G C D\nCapo 2"],
+      ["Intro: G C D\nCapo 2", "Traste 2", "Barrè II"],
     ].flat(),
   )("reads the capo in %j", (text) => {
     expect(fields(`${text}\n\nG    C\nSlow the tram`).capo).toBe(2);
@@ -106,6 +106,13 @@ describe("fields", () => {
       expect(show(`${text}\n[G]Rain`)).toEqual([text, "[G]Rain"]);
     },
   );
+
+  it("takes a key with no mode as minor where only that fits the chords beside a capo", () => {
+    const text =
+      "{key: E}\n{capo: 2}\n[D]a [A]b [Em]c [Em]d [D]e [A]f [Em]g [D]h [A]i [C]j [C]k [Em]l";
+    expect(fields(text)).toMatchObject({ key: "E", capo: 2 });
+    expect(open(text).key).toBe("F#m");
+  });
 
   it("shows a capo that comes after the first sung word, and moves nothing", () => {
     const text = "[G]Slow\n{capo: 2}\n[G]Late";

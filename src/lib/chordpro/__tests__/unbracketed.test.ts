@@ -161,6 +161,7 @@ describe("what cannot be moved", () => {
     ["[C]home (then D/F# twice)", "[D]home (then [!D/F#] twice)"],
     ["[C]home again – Bb/D", "[D]home again – [!Bb/D]"],
     ["(Repeat with Em instead of G)", "comment> (Repeat with [!Em] instead of [!G)]"],
+    ["Skip the C the 3rd time", "comment> Skip the [!C] the 3rd time"],
     ["End on Em", "comment> End on [!Em]"],
     ["{c: Solo over D}", "comment> Solo over [!D]"],
   ])("is flagged in %j", (text, expected) => {
@@ -174,6 +175,25 @@ describe("what cannot be moved", () => {
     ["       D7\nG Slow the tram\nC home to town", ["[!G] Slow [E7]the tram", "[!C] home to town"]],
   ])("is flagged where %j may be sung or played", (text, expected) => {
     expect(upTwo(text)).toEqual(expected);
+  });
+
+  it.each([
+    ["RE   SOL7\nVa piano\n\nalla fine RE", "comment> alla fine [!RE]"],
+    [
+      "RE   SOL7\nVa piano\n\nUltima strofa in MI con il sax",
+      "comment> Ultima strofa in [!MI] con il sax",
+    ],
+    [
+      "One tram      G\nTwo trams     C\nNo tram      F short break",
+      "No tram      [!F] short break",
+    ],
+  ])("is flagged in the remark of %j", (text, expected) => {
+    expect(upTwo(text).at(-1)).toBe(expected);
+  });
+
+  it("leaves a sung LA, and the h of a hammer-on, as they are", () => {
+    expect(upTwo("LA   SOL7\nLA stella va").at(-1)).toBe("[SI]LA st[LA7]ella va");
+    expect(upTwo("G(h)A  B  Em")).toEqual(["[A(h)B] [C#] [F#m]"]);
   });
 
   it("is not flagged while the chart stands as written", () => {

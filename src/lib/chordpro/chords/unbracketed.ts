@@ -22,7 +22,7 @@ const NOT_ABOUT_CHORDS =
   /\b(?:keys?|tom|tono|tonart|tonalit|tonalidad|capo|tuning|tuned?|drop|strings?|harmonica|harp|form|order|structure|ablauf|meta)(?:\b|[éà])|キー|\b(?:parts?|teil|section) [A-H] /i;
 /** Such a sentence tells the player what to do, so a letter in it may well be a chord. */
 const ABOUT_PLAYING =
-  /\b(?:chords?|repeat|go to|finish|play(?:ing|ed|s)?|ends?|ending|hold|solo|riff|bass|strum|instead|acordes?|tocar?|termina|akkord|spiele?n?|accord[oi]?|jouer?|tieni|kunci)\b|コード/i;
+  /\b(?:chords?|repeat|go to|finish|play(?:ing|ed|s)?|ends?|ending|hold|solo|riff|bass|strum|instead|(?:last|\d(?:st|nd|rd|th)) time|acordes?|tocar?|termina|akkord|spiele?n?|accord[oi]?|jouer?|tieni|kunci)\b|コード/i;
 /** These can be a vitamin, a mark or a road as well: "B12", "C-47", "A+", "A/C", "Bb". */
 const SURE_ONLY_AMONG_CHORDS = /^[A-H](?:-?\d+|\+|-|\/[A-H]|b|m)$/;
 
@@ -61,7 +61,12 @@ function judgeLetter(index: number, sentence: Sentence, inAside: boolean): Drawn
   const { tokens, styles, amongChords } = sentence;
   const [before, token, after] = [tokens[index - 1], tokens[index] as Token, tokens[index + 1]];
   if (index === 0 && mayOpenWithChord(sentence)) return "flag";
-  if (sentence.underRow || NAMES_A_PART.test(before?.text ?? "")) return null;
+  if (NAMES_A_PART.test(before?.text ?? "")) return null;
+  // In "Slow the tram      F short break", the chord stands well apart from the words before it.
+  const known = isKnown(token, styles);
+  if (gapBetween(before, token) > 3 && !isAlsoAWord(token) && (known || styles.afterWords))
+    return "flag";
+  if (sentence.underRow) return null;
   const article =
     isAlsoAWord(token) &&
     after?.kind === "prose" &&
@@ -73,7 +78,6 @@ function judgeLetter(index: number, sentence: Sentence, inAside: boolean): Drawn
   if (article && !minorChord && (index === 0 || !amongChords || /^[A-Z]/.test(after.text)))
     return null;
   if (isBesideChord(tokens, index) && !/^[AE]\W*$/.test(token.text)) return "flag";
-  const known = isKnown(token, styles);
   const instruction = sentence.instruction || inAside;
   if (amongChords) return known || instruction ? "chords" : "flag";
   const likely = instruction
@@ -86,6 +90,20 @@ function isBesideChord(tokens: Token[], index: number): boolean {
   return tokens[index - 1]?.kind === "plain" || tokens[index + 1]?.kind === "plain";
 }
 
+/** The RE of "alla fine RE" and of "finale in RE" may be a chord. The LA of a sung "LA stella" is not. */
+function isSolfegeInRemark(index: number, sentence: Sentence): boolean {
+  const { tokens, styles, underRow, hasBrackets, aboutOtherThings } = sentence;
+  const token = tokens[index] as Token;
+  return (
+    token.kind === "doubtful" &&
+    token.chord?.root?.casing === "upper" &&
+    styles.names.has("solfege") &&
+    !aboutOtherThings &&
+    (tokens[index - 1]?.text === "in" || (isKnown(token, styles) && !underRow && !hasBrackets)) &&
+    tokens.some(({ kind, text }) => kind === "prose" && text !== text.toUpperCase())
+  );
+}
+
 function judgeInSentence(
   index: number,
   sentence: Sentence,
@@ -94,6 +112,7 @@ function judgeInSentence(
 ): DrawnAs | null {
   const { tokens, aboutOtherThings } = sentence;
   const token = tokens[index] as Token;
+  if (isSolfegeInRemark(index, sentence)) return "flag";
   // In a tab's legend, "H = hammer on" explains a sign.
   if (
     token.kind === "doubtful" ||

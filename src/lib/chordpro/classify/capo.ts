@@ -18,7 +18,7 @@ const FRET_NAMES = [
 const ROMAN_FRETS = ["i", "ii", "iii", "iv", "v", "vi", "vii", "viii", "ix", "x", "xi"];
 
 const CAPO_WORD =
-  "[ck]apo(?:traste?|tasto|dastre|daster|dastro)?(?:ed|'d)?|cejill[ao]|transporte(?= .{1,14} traste)|barr[eèé](?= .{1,14} tasto)|カポ(?:タスト)?";
+  "[ck]apo(?:traste?|tasto|dastre|daster|dastro)?(?:ed|'d)?|cejill[ao]|transporte(?= .{1,14} traste)|barr[eèé](?= .{1,14} tasto)|^(?:traste|barr[eèé])(?=[ :]+(?:\\d|[iv]{1,3})\\W*$)|カポ(?:タスト)?";
 const FRET_WORD =
   "frets?|fr|traste|casa|casilla|case|frette|bund|tasto|espacio|kolom|position|フレット?目?|f";
 const LINKING_WORD =

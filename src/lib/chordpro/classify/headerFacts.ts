@@ -44,7 +44,8 @@ const BEATS_A_MINUTE = /(?:^|[^\d])(\d{2,3}) ?bpm\b/i;
 const FRAME = /^[|*([] *(.*?) *[|*)\]]$/;
 const NOTHING_BUT_SIGNS =
   /^(?:[ -/:-@[\]*–—、。]|guitar|with|use|put|con|com|mit|avec|pakai|\ba\b)*$/i;
-const MAY_STATE_A_FACT = /[:：=＝\d０-９]|apo|cejill|tasto|カポ|^\W*(?:key|tonart|time) /i;
+const MAY_STATE_A_FACT =
+  /[:：=＝\d０-９]|apo|cejill|tasto|カポ|^\W*(?:key|tonart|time|traste|barr[eèé])[ :]/i;
 const MAX_FACTS_LENGTH = 160;
 
 /** What a line states, and the part of it that stays on show. */

@@ -22,7 +22,7 @@ const SPACED_WORD = new RegExp(`${SPACED_CHORD}(?= |$)`, "g");
  * "(G)", ": Do", but not "A day". Words with none of these need not be looked at one by one.
  */
 const CHORDLIKE =
-  /[|｜[\]Ａ-Ｈ]|(?:^|[ (（:])(?:[A-H](?:[^a-zà-ÿ'’ ]|$| [^a-z]|(?:b|b?m)(?![a-zà-ÿ])|b?(?:maj|sus|add|dim|aug))|[BCDFG] |(?:Do|R[eéE]|M[iI]|Fa|Sol|SOL|L[aA]|S[iI])[m-]?(?:[#\d/)]| {2}))|: (?:D[oO]|R[eéE]|M[iI]|F[aA]|S[oO][lL]|L[aA]|S[iI])(?![a-ln-z])/;
+  /[|｜[\]Ａ-Ｈ]|(?:^|[ (（:])(?:[A-H](?:[^a-zà-ÿ'’ ]|$| [^a-z]|(?:b|b?m)(?![a-zà-ÿ])|b?(?:maj|sus|add|dim|aug))|[BCDFG] |(?:RE|MI|SOL|LA|SI)(?: [a-z]|$)|(?:Do|R[eéE]|M[iI]|Fa|Sol|SOL|L[aA]|S[iI])[m-]?(?:[#\d/)]| {2}))|: (?:D[oO]|R[eéE]|M[iI]|F[aA]|S[oO][lL]|L[aA]|S[iI])(?![a-ln-z])/;
 /** A heading may end in the key of its section: "Last chorus in A", "Finale in MI". */
 export const ENDS_IN_A_KEY = / (?:in|en|em) (?:[A-H]|[DRMFSL][A-Za-zé]{1,2})[#b]?[m-]?\)?:?$/;
 /** Before the first bracket, these make a label or a header of the line: "Chorus: [G]Row". */

@@ -47,6 +47,24 @@ function bestOffset(key: Key, offsets: number[], harmony: Harmony): number {
   return best;
 }
 
+/**
+ * The key that the opening chords are written in, and how far the named key lies above it. Beside
+ * capo 2, "{key: E}" over chords that fit only Em names their tonic, and not a raised D.
+ */
+function findOpening(
+  named: Key | null,
+  offsets: number[],
+  harmony: Harmony,
+): { opening: Key | null; offset: number } {
+  if (!named) return { opening: guessKey(harmony), offset: 0 };
+  const usual = offsets[0] ?? 0;
+  const offset = bestOffset(named, offsets, harmony);
+  const opening = shiftKey(named, -offset);
+  const minor = shiftKey(keyOf(named.tonic, true), -usual);
+  const namesMinor = offset !== usual && !fitsKey(harmony, opening) && fitsKey(harmony, minor);
+  return namesMinor ? { opening: minor, offset: usual } : { opening, offset };
+}
+
 /** A first `{key}` that comes late names the whole song, unless the chords before it disagree. */
 function namesOpening(key: Key, before: Harmony, after: Harmony): boolean {
   const guess = guessKey(before);
@@ -118,8 +136,7 @@ export function resolveKeys(
   const move = regions[0]?.transpose ?? 0;
   const lift = move + (stated.fields.capo ?? 0);
   const offsets = stated.keyHeader === "sounding" ? [lift, 0] : [0, lift, move];
-  const offset = named && (lift !== 0 || move !== 0) ? bestOffset(named, offsets, harmony) : 0;
-  const opening = named ? shiftKey(named, -offset) : guessKey(harmony);
+  const { opening, offset } = findOpening(named, lift === 0 && move === 0 ? [0] : offsets, harmony);
   const changes = keys.map((key, index) =>
     key && index >= end
       ? shiftKey(key, -bestOffset(key, [offset, ...offsets], harmonyIn(index, index + 1)))
