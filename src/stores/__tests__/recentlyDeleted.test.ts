@@ -141,3 +141,18 @@ test("a deleted song is kept for 30 days, or until Recently deleted is emptied",
     [...device.files.keys()].filter((path) => path.includes(a.id) || path.includes(b.id)),
   ).toEqual([]);
 });
+
+test("a deleted setlist keeps its chords when its song's guessed key gets another name", async () => {
+  let app = await restart();
+  const song = await app.create("Gulls");
+  await app.changeSong(song.id, { key: null, body: "[G]One [Em]two [C]three [Em]four [G]five" });
+  const friday = await app.createSetlist("Friday", [song]);
+  const keys = { keyOverride: "A", pickedKey: "A" };
+  await app.changeEntry(friday, app.findSetlist(friday).entries[0].id, keys);
+  await app.deleteSetlist(friday);
+
+  app = await restart();
+  await app.changeSong(song.id, { key: "Em" });
+  await app.restoreSetlist(friday);
+  expect(app.findSetlist(friday).entries).toMatchObject([{ keyOverride: "F#m", pickedKey: "F#m" }]);
+});

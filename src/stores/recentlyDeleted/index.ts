@@ -1,3 +1,4 @@
+export { isStillDeleted } from "./isStillDeleted";
 export { deleteSetlist, removeUnreadableSetlist, restoreSetlist } from "./setlists";
 export { deleteSong, finishInterruptedChanges, removeUnreadableSong, restoreSong } from "./songs";
-export { emptyDeleted, isStillDeleted, loadDeleted, useDeleted } from "./state";
+export { emptyDeleted, loadDeleted, useDeleted } from "./state";

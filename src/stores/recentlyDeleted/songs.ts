@@ -5,12 +5,13 @@ import { openCollection } from "@/services/documents";
 import { forgetSong, rememberForSong, usePerfStates } from "@/stores/perfStates";
 import { changeSetlist, saveSetlist, useSetlists } from "@/stores/setlists";
 import { openSong, putSongs, removeSong, songTitle, summaryOf } from "@/stores/songs";
+import { isStillDeleted } from "./isStillDeleted";
 import {
   changeDeleted,
+  changeDeletedSetlists,
   deletedSetlistList,
   deletedSongList,
   dropCopy,
-  isStillDeleted,
   keepCopy,
   offerUndo,
   reportFailure,
@@ -48,11 +49,7 @@ async function changeEverySetlist(itemsOf: (setlist: Setlist) => SetlistItem[]):
     if (entries !== setlist.entries) saves.push(changeSetlist(setlist.id, { entries }));
     else if (unsaved.includes(setlist.id)) saves.push(saveSetlist(setlist.id));
   }
-  for (const copy of deletedSetlistList()) {
-    const setlist = { ...copy.setlist, entries: itemsOf(copy.setlist) };
-    if (setlist.entries !== copy.setlist.entries)
-      saves.push(succeeds(keepCopy({ ...copy, setlist })));
-  }
+  saves.push(succeeds(changeDeletedSetlists(itemsOf)));
   return (await Promise.all(saves)).every(Boolean);
 }
 

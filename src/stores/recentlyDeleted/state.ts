@@ -1,4 +1,5 @@
 import { create } from "zustand";
+import type { Setlist, SetlistItem } from "@/lib/model/setlist";
 import {
   daysLeft,
   deletedSetlistSchema,
@@ -10,8 +11,6 @@ import {
 import { openCollection } from "@/services/documents";
 import { createQueue } from "@/services/queue";
 import { announce, withdrawNotice } from "@/stores/notices";
-import { findSetlist } from "@/stores/setlists";
-import { summaryOf } from "@/stores/songs";
 
 const UNDO_TOPIC = "undoDelete";
 
@@ -22,11 +21,6 @@ let loading: Promise<void> | undefined;
 
 /** The copies kept of deleted songs and setlists, by id. */
 export const useDeleted = create<Record<string, Deleted>>(() => ({}));
-
-/** A copy whose original is in the songbook counts for nothing: the delete did not happen, or an import undid it. */
-export function isStillDeleted(item: Deleted): boolean {
-  return ("song" in item ? summaryOf(item.id) : findSetlist(item.id)) === undefined;
-}
 
 export function deletedSongList(): DeletedSong[] {
   return Object.values(useDeleted.getState()).filter((item) => "song" in item);
@@ -46,6 +40,17 @@ export async function keepCopy(item: Deleted): Promise<void> {
 export async function dropCopy(item: Deleted): Promise<void> {
   await ("song" in item ? deletedSongs : deletedSetlists).remove(item.id);
   useDeleted.setState(({ [item.id]: _dropped, ...others }) => others, true);
+}
+
+/** Saves each deleted setlist whose items `itemsOf` changes. Rejects if the disk refuses. */
+export async function changeDeletedSetlists(
+  itemsOf: (setlist: Setlist) => SetlistItem[],
+): Promise<void> {
+  for (const copy of deletedSetlistList()) {
+    const entries = itemsOf(copy.setlist);
+    if (entries !== copy.setlist.entries)
+      await keepCopy({ ...copy, setlist: { ...copy.setlist, entries } });
+  }
 }
 
 async function readCopies(): Promise<void> {

@@ -1,13 +1,22 @@
 import { distance, entryKeys } from "@/lib/chart/keyAndCapo";
 import type { KeyChange } from "@/lib/chart/keyChange";
 import { dayOf } from "@/lib/language/days";
-import { songEntries, type Setlist, type SetlistEntry } from "@/lib/model/setlist";
+import {
+  songEntries,
+  type Setlist,
+  type SetlistEntry,
+  type SetlistItem,
+} from "@/lib/model/setlist";
 import { readKey, shiftKey, storedKey, usualKey, type Key } from "@/lib/music/key";
 import { wrapOctave } from "@/lib/music/note";
+import { announce } from "@/stores/notices";
 import { perfStateOf, rememberForSong } from "@/stores/perfStates";
+import { changeDeleted, changeDeletedSetlists } from "@/stores/recentlyDeleted/state";
 import { useSetInPlay } from "@/stores/setInPlay";
 import { findSetlist, setlistsUsing } from "./index";
 import { changeEntry } from "./runningOrder";
+
+type EntryKeys = ReturnType<typeof entryKeys>;
 
 /** An entry that has a key of its own. That key and the song's transpose alone say what it sounds in. */
 interface KeyedEntry {
@@ -27,16 +36,38 @@ function placesPlaying(songId: string): Setlist[] {
   return [...setlistsUsing(songId), ...requested];
 }
 
+function keyedEntriesIn(setlist: Setlist, songId: string, transpose: number): KeyedEntry[] {
+  return songEntries(setlist.entries).flatMap((entry) => {
+    const override = entry.songId === songId && entry.keyOverride && readKey(entry.keyOverride);
+    if (!override) return [];
+    const sounding = shiftKey(override, transpose);
+    const picked = (entry.pickedKey && readKey(entry.pickedKey)) || sounding;
+    return [{ setlist, entry, override, sounding, picked }];
+  });
+}
+
 function keyedEntries(songId: string): KeyedEntry[] {
   const { transpose } = perfStateOf(songId);
-  return placesPlaying(songId).flatMap((setlist) =>
-    songEntries(setlist.entries).flatMap((entry) => {
-      const override = entry.songId === songId && entry.keyOverride && readKey(entry.keyOverride);
-      if (!override) return [];
-      const sounding = shiftKey(override, transpose);
-      const picked = (entry.pickedKey && readKey(entry.pickedKey)) || sounding;
-      return [{ setlist, entry, override, sounding, picked }];
-    }),
+  return placesPlaying(songId).flatMap((setlist) => keyedEntriesIn(setlist, songId, transpose));
+}
+
+/** Gives new keys to the song's entries, also in deleted setlists, which may be restored. */
+function rewriteKeys(songId: string, keysFor: (keyed: KeyedEntry) => EntryKeys): void {
+  const { transpose } = perfStateOf(songId);
+  const changesIn = (setlist: Setlist): [string, EntryKeys][] =>
+    keyedEntriesIn(setlist, songId, transpose).flatMap((keyed) => {
+      const keys = keysFor(keyed);
+      return keys.keyOverride === keyed.entry.keyOverride ? [] : [[keyed.entry.id, keys]];
+    });
+  function itemsOf(setlist: Setlist): SetlistItem[] {
+    const changes = new Map(changesIn(setlist));
+    if (changes.size === 0) return setlist.entries;
+    return setlist.entries.map((item) => ({ ...item, ...changes.get(item.id) }));
+  }
+  for (const setlist of placesPlaying(songId))
+    for (const [entryId, keys] of changesIn(setlist)) void changeEntry(setlist.id, entryId, keys);
+  changeDeleted(() => changeDeletedSetlists(itemsOf)).catch(() =>
+    announce((t) => t("setlists.saveFailed"), "error"),
   );
 }
 
@@ -65,10 +96,7 @@ export function notePickedKeys(songId: string): void {
 
 /** Prepares every entry that has a key of its own, so that it stays in its picked key at this transpose. */
 export function keepPickedKeys(songId: string, transpose: number): void {
-  for (const { setlist, entry, picked } of keyedEntries(songId)) {
-    const keys = entryKeys(picked, transpose);
-    if (keys.keyOverride !== entry.keyOverride) void changeEntry(setlist.id, entry.id, keys);
-  }
+  rewriteKeys(songId, ({ picked }) => entryKeys(picked, transpose));
 }
 
 export function transposeAroundPickedKeys(songId: string, transpose: number): void {
@@ -90,9 +118,8 @@ export function renameEntryKeys(songId: string, change: KeyChange | null): void 
   const { from, to } = change;
   const renamed = (key: Key): string =>
     storedKey(usualKey(wrapOctave(key.pitch + to.pitch - from.pitch), to.minor));
-  for (const { setlist, entry, override, picked } of keyedEntries(songId))
-    void changeEntry(setlist.id, entry.id, {
-      keyOverride: renamed(override),
-      pickedKey: renamed(picked),
-    });
+  rewriteKeys(songId, ({ override, picked }) => ({
+    keyOverride: renamed(override),
+    pickedKey: renamed(picked),
+  }));
 }
