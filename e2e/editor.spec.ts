@@ -221,6 +221,29 @@ test("unsaved text is offered after a kill, until it is saved or discarded", asy
   expect(await storedSongs(page)).toMatchObject([{ title: "Half Done", artist: "" }]);
 });
 
+test("the draft of a deleted song keeps that song's details", async ({ page }) => {
+  await button(page, "New song").click();
+  await box(page, "Title").fill("Half Done");
+  await box(page, "Artist").fill("The Terns");
+  await box(page, "ChordPro body").fill("[G]one");
+  await button(page, "Save").click();
+  await editSong(page, "Half Done");
+  await box(page, "ChordPro body").fill("[G]one [C]more line");
+  await killWithDraft(page, "more line");
+  await closeSheet(await openSheet(page));
+  await button(page, "More actions").click();
+  await button(await openSheet(page), "Delete").click();
+  await button(await openSheet(page), "Delete").click();
+  await expect.poll(() => storedSongs(page)).toEqual([]);
+
+  await page.reload();
+  await button(await openSheet(page), "Continue editing").click();
+  await button(page, "Save").click();
+  await expect
+    .poll(() => storedSongs(page))
+    .toMatchObject([{ title: "Half Done", artist: "The Terns", body: "[G]one [C]more line" }]);
+});
+
 test("with a keyboard up the text has the screen, under a preview that follows the cursor", async ({
   page,
 }) => {

@@ -1,19 +1,6 @@
 import * as v from "valibot";
-import { editsSchema } from "@/lib/editing/songForm";
+import { draftSchema, type EditorDraft } from "@/lib/editing/draft";
 import { persistedStore } from "./persisted";
-
-const draftSchema = v.object({
-  /** Null for a new song. */
-  songId: v.nullable(v.string()),
-  /** The title that the editor showed, to name the draft by. */
-  title: v.string(),
-  body: v.string(),
-  edits: editsSchema,
-  /** The song's `updatedAt` when the editor opened it. */
-  basedOn: v.nullable(v.string()),
-});
-
-export type EditorDraft = v.InferOutput<typeof draftSchema>;
 
 /** Unsaved edits, one record for each time the editor was open. One outlives it only after a kill. */
 export const useEditorDrafts = persistedStore<Record<string, EditorDraft>>(

@@ -1,6 +1,7 @@
 import * as v from "valibot";
 import { fieldsFromText } from "@/lib/chart/fieldsFromText";
 import { keyOfText } from "@/lib/chart/keyAndCapo";
+import { LINE_END } from "@/lib/chordpro/lines";
 import { parsedOf } from "@/lib/chordpro/parsedOf";
 import {
   asClock,
@@ -117,6 +118,11 @@ export function fillForm(body: string, edits: Edits, saved: SongFields | undefin
     fields.keyConfirmed = isSameKey(textKey, textKeyBefore);
   }
   return { boxes, fields, guessedKey: textOf("key", textKey && storedKey(textKey), dialect) };
+}
+
+/** A text box has one kind of line end. With that kind alone, its lines are the reader's lines. */
+export function withPlainLineEnds(text: string): string {
+  return text.split(LINE_END).join("\n");
 }
 
 export function fitsBody(body: string): boolean {

@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
 import { Sheet } from "@/components/ui/Sheet";
+import { resumedDraft } from "@/lib/editing/draft";
 import { dropDraft, keepDraft, useEditorDrafts } from "@/stores/editorDrafts";
 import { announce } from "@/stores/notices";
 import { useSetInPlay } from "@/stores/setInPlay";
@@ -32,12 +33,10 @@ export function DraftOffer(): ReactElement | null {
   async function carryOn(): Promise<void> {
     const listed = useSongs.getState().summaries.some(({ id }) => id === draft.songId);
     const song = listed && draft.songId !== null ? await openSong(draft.songId) : null;
-    // The edits of a song that has gone become a new song, under the title that they had.
-    if (!song && draft.songId !== null)
-      keepDraft(draftId, { ...draft, edits: { title: draft.title, ...draft.edits } });
-    if (song && song.updatedAt !== draft.basedOn)
-      announce((words) => words("editor.draft.outdated"));
-    navigation.navigate("Editor", { songId: song?.id, draftId });
+    const resumed = resumedDraft(draft, song, (title) => t("editor.copyTitle", { title }));
+    keepDraft(draftId, resumed);
+    if (song && resumed.songId === null) announce((words) => words("editor.draft.outdated"));
+    navigation.navigate("Editor", { songId: resumed.songId ?? undefined, draftId });
     next();
   }
 

@@ -1,11 +1,12 @@
 import { useEffect, useEffectEvent, useMemo, useState } from "react";
 import { readPastedChart, type Clutter, type PastedChart } from "@/lib/editing/paste/pastedChart";
+import { withPlainLineEnds } from "@/lib/editing/songForm";
 import { cursorOnLine } from "@/lib/editing/typingKeys";
 import { MAX_BODY_BYTES } from "@/lib/model/song";
 import { readClipboard } from "@/services/clipboard";
 import { announce, withdrawNotice } from "@/stores/notices";
 import type { BodyText } from "./useBodyText";
-import { withPlainLineEnds, type SongDraft } from "./useSongDraft";
+import type { SongDraft } from "./useSongDraft";
 
 /** A page may be longer than a song, since its clutter can be trimmed. */
 const MAX_PAGE_LENGTH = 2 * MAX_BODY_BYTES;

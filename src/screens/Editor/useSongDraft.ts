@@ -1,10 +1,10 @@
 import { randomUUID } from "expo-crypto";
 import { useEffect, useMemo, useState } from "react";
-import { LINE_END } from "@/lib/chordpro/lines";
 import {
   BOXES,
   fillForm,
   fitsBody,
+  withPlainLineEnds,
   type Box,
   type Edits,
   type SongForm,
@@ -32,11 +32,6 @@ export interface SongDraft extends SongForm {
   finish: () => { fields: SongFields } | { invalid: FieldName };
 }
 
-/** A text box has one kind of line end. With that kind alone, its lines are the reader's lines. */
-export function withPlainLineEnds(text: string): string {
-  return text.split(LINE_END).join("\n");
-}
-
 function useSettledText(text: string): string {
   const [settled, setSettled] = useState(text);
   const live = text.length <= LIVE_LENGTH || settled === "";
@@ -57,13 +52,18 @@ function detailsOf({ fields }: SongForm): string {
  * once: give the caller a new `key` for another song.
  */
 export function useSongDraft(song: Song | undefined, draftId: string | undefined): SongDraft {
-  const [{ id, saved, savedBody, savedDetails, kept }] = useState(() => ({
-    id: draftId ?? randomUUID(),
-    saved: song,
-    savedBody: withPlainLineEnds(song?.body ?? ""),
-    savedDetails: detailsOf(fillForm(song?.body ?? "", {}, song)),
-    kept: useEditorDrafts.getState()[draftId ?? ""],
-  }));
+  const [{ id, songId, saved, savedBody, savedDetails, kept }] = useState(() => {
+    const draft = useEditorDrafts.getState()[draftId ?? ""];
+    return {
+      id: draftId ?? randomUUID(),
+      songId: song?.id ?? null,
+      // A draft that becomes a new song keeps the details of the song that it came from.
+      saved: song ?? draft?.basedOn ?? undefined,
+      savedBody: withPlainLineEnds(song?.body ?? ""),
+      savedDetails: detailsOf(fillForm(song?.body ?? "", {}, song)),
+      kept: draft,
+    };
+  });
   const [edits, setEdits] = useState(kept?.edits ?? {});
   const [body, setBody] = useState(kept?.body ?? savedBody);
   const settled = useSettledText(body);
@@ -80,16 +80,18 @@ export function useSongDraft(song: Song | undefined, draftId: string | undefined
   const { title } = form.fields;
   useEffect(() => {
     if (!changed) return dropDraft(id);
-    const origin = { songId: saved?.id ?? null, basedOn: saved?.updatedAt ?? null };
+    const origin = { songId, basedOn: saved ?? null };
     keepDraft(id, { ...origin, title, edits, body: settled.slice(0, MAX_DRAFT_LENGTH) });
-  }, [id, saved, changed, title, edits, settled]);
+  }, [id, songId, saved, changed, title, edits, settled]);
   useEffect(() => () => dropDraft(id), [id]);
 
   function finish(): ReturnType<SongDraft["finish"]> {
     const { boxes, fields } = fillForm(body.slice(0, MAX_BODY_BYTES), edits, saved);
     const invalid = BOXES.find((box) => !boxes[box].valid) ?? (fitsBody(body) ? null : "body");
     if (invalid) return { invalid };
-    return { fields: saved && body === savedBody ? { ...fields, body: saved.body } : fields };
+    return {
+      fields: songId && saved && body === savedBody ? { ...fields, body: saved.body } : fields,
+    };
   }
 
   const edit = (more: Edits): void => setEdits((before) => ({ ...before, ...more }));
