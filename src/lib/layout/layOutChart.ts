@@ -81,8 +81,7 @@ function layOutLines(
   );
   const spacing = Math.round(options.size * LINE_SPACING);
   const styles: Partial<Record<RowKind, RowStyle>>[] = [{}, {}];
-  const sungSize = styleFor("sung", false).size;
-  const symbolWidths = symbols.map((symbol) => symbolWidth(symbol, measurer, sungSize));
+  const symbolWidths = symbols.map((symbol) => symbolWidth(symbol, measurer));
   const wrapOnce = keepingWraps(wrap, chart, wrappedLines);
   const rows: Row[] = [];
   let top = firstTop;

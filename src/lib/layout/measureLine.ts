@@ -41,22 +41,22 @@ export function textCell(
   };
 }
 
-/**
- * Adds a cell whose symbol stands before its text: in the line, or as the words of a remark that is
- * wider than a row. A word that is still too wide is set smaller.
- */
-function addWithSymbolApart(cells: Cell[], cell: Cell, whole: ChartSymbol, style: RowStyle): void {
+function attachSymbol(cell: Cell, symbol: ChartSymbol, size: number, width: number): void {
+  cell.symbol = symbol;
+  cell.symbolSize = size;
+  cell.symbolWidth = width;
+  if (width > cell.width) cell.width = width;
+}
+
+/** Adds a cell whose symbol is wider than a row, word by word. A word that is still too wide is set smaller. */
+function addWithLongSymbol(cells: Cell[], cell: Cell, whole: ChartSymbol, style: RowStyle): void {
   const { size, measurer, widestSymbol } = style;
-  const wholeWidth = symbolWidth(whole, measurer, size);
-  const symbols = wholeWidth > widestSymbol ? wordsOf(whole) : [whole];
-  symbols.forEach((symbol, index) => {
-    const overText = !style.inline && index === symbols.length - 1;
+  wordsOf(whole).forEach((word, index, words) => {
+    const overText = !style.inline && index === words.length - 1;
     const under = overText ? cell : textCell(cell.segment, "", cell.start, cell.face, 0);
-    const width = symbol === whole ? wholeWidth : symbolWidth(symbol, measurer, size);
-    under.symbol = symbol;
-    under.symbolSize = width > widestSymbol ? Math.floor((size * widestSymbol) / width) : size;
-    under.symbolWidth = Math.min(width, widestSymbol);
-    under.width = Math.max(under.width, under.symbolWidth);
+    const width = toPixels(symbolWidth(word, measurer), size);
+    const fitting = Math.min(size, Math.floor((size * widestSymbol) / width));
+    attachSymbol(under, word, fitting, Math.min(width, widestSymbol));
     cells.push(under);
   });
   if (cell.text !== "" && !cell.symbol) cells.push(cell);
@@ -74,7 +74,7 @@ function makeRoom(cell: Cell, next: Cell, text: string, style: RowStyle): void {
   }
 }
 
-/** `symbolWidths` holds the width of each of `symbols` above a sung line. */
+/** `symbolWidths` holds the width of each of `symbols`, in thousandths of an em. */
 export function measureLine(
   segments: Segment[],
   symbols: ChartSymbol[],
@@ -106,20 +106,18 @@ export function measureLine(
     for (let at = start; at < end; at++)
       edges[at + 1] = edge += widths[text.charCodeAt(at)] as number;
     const cell = textCell(index, own, start, face, toPixels(edge - left, size));
-    start = end;
     if (bits & HIGHLIGHT) cell.highlighted = true;
-    if (symbol !== NO_SYMBOL) {
-      const width = symbolWidths[symbol] as number;
-      if (inline || width > widestSymbol) {
-        addWithSymbolApart(cells, cell, symbols[symbol] as ChartSymbol, style);
-        continue;
-      }
-      cell.symbol = symbols[symbol] as ChartSymbol;
-      cell.symbolSize = size;
-      cell.symbolWidth = width;
-      if (width > cell.width) cell.width = width;
+    const whole = symbol === NO_SYMBOL ? undefined : symbols[symbol];
+    const width = whole ? toPixels(symbolWidths[symbol] as number, size) : 0;
+    if (!whole) cells.push(cell);
+    else if (width > widestSymbol) addWithLongSymbol(cells, cell, whole, style);
+    else {
+      const under = inline ? textCell(index, "", start, face, 0) : cell;
+      attachSymbol(under, whole, size, width);
+      cells.push(under);
+      if (inline && end > start) cells.push(cell);
     }
-    cells.push(cell);
+    start = end;
   }
 
   let width = 0;

@@ -1,7 +1,7 @@
 import { type ChartSymbol, type PieceRole, type SymbolPiece } from "@/lib/chart/chart";
 import { BOLD } from "@/lib/chordpro/lines";
 import { faceFor, hasJapanese, type Face } from "./faces";
-import { toPixels, widthOf } from "./measurer";
+import { widthOf } from "./measurer";
 import type { Measurer } from "./rows";
 
 const ROLE_SCALE: Record<PieceRole, number> = {
@@ -20,12 +20,13 @@ export function pieceSize({ role }: SymbolPiece, symbolSize: number): number {
   return symbolSize * ROLE_SCALE[role];
 }
 
-export function symbolWidth({ pieces }: ChartSymbol, measurer: Measurer, size: number): number {
+/** In thousandths of an em. */
+export function symbolWidth({ pieces }: ChartSymbol, measurer: Measurer): number {
   const thousandths = pieces.reduce(
     (sum, piece) => sum + widthOf(piece.text, measurer(pieceFace(piece)), pieceSize(piece, 1000)),
     0,
   );
-  return toPixels(Math.round(thousandths), size);
+  return Math.round(thousandths);
 }
 
 /** So many characters of an unspaced annotation stay readable in a row at the largest size. */
