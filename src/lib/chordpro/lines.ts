@@ -55,6 +55,10 @@ export function textSegment(text: string): Segment {
   return { symbol: NO_SYMBOL, text, style: 0 };
 }
 
+export function textOf(segments: Segment[]): string {
+  return segments.reduce((text, segment) => text + segment.text, "");
+}
+
 /** The same lines with each symbol replaced. */
 export function mapSymbols(lines: ChartLine[], replace: (symbol: number) => number): ChartLine[] {
   return lines.map((line) => ({

@@ -1,5 +1,5 @@
 import type { Chart } from "@/lib/chart/chart";
-import { NO_SYMBOL, textSegment, type ChartLine, type Segment } from "@/lib/chordpro/lines";
+import { NO_SYMBOL, textOf, textSegment, type ChartLine, type Segment } from "@/lib/chordpro/lines";
 import { measureLine } from "./measureLine";
 import { LINE_SPACING, TOP_MARGIN_PX } from "./proportions";
 import type {
@@ -11,10 +11,12 @@ import type {
   Row,
   RowKind,
   RowSpan,
+  WrappedLine,
 } from "./rows";
 import { isBoxed, rowStyleOf, type RowStyle } from "./rowStyle";
 import { symbolWidth } from "./symbols";
 import { wrapLine } from "./wrapLine";
+import { looksTheSame } from "./wrappedLine";
 import { wrapTab } from "./wrapTab";
 
 const NO_CELLS: LinePart = { cells: [], indent: 0, offset: 0 };
@@ -27,8 +29,7 @@ function plain(text: string): Segment[] {
 function segmentsShown(line: ChartLine, chart: Chart, words: ChartWords): Segment[] {
   const { kind, section, segments } = line;
   if (section) {
-    const number = segments.map(({ text }) => text).join("");
-    return plain(words.section(section, number.trim()));
+    return plain(words.section(section, textOf(segments).trim()));
   }
   if (kind !== "key") return segments;
   return plain(words.keyChange(chart.symbols[segments[0]?.symbol ?? NO_SYMBOL]?.text ?? ""));
@@ -42,30 +43,6 @@ function untransposedIn({ segments }: ChartLine, chart: Chart): string {
     .join(" ");
 }
 
-type Wrap = (style: RowStyle, segments: Segment[]) => LinePart[];
-
-/** As `wrap`, but a line that is sung again, or that looks like one in `kept`, takes the same rows. */
-function keepingWraps(wrap: Wrap, chart: Chart, kept?: Map<string, LinePart[]>): Wrap {
-  const known = kept ?? new Map<string, LinePart[]>();
-  // Each keystroke leaves one more version of a line behind.
-  if (known.size > 2 * chart.lines.length) known.clear();
-  // A symbol's index holds within one chart, and its look from one chart to the next.
-  const symbolNames = chart.symbols.map(({ pieces }, index) =>
-    kept ? `\n${pieces.map(({ role, text }) => `${role} ${text}`).join("\t")}\n` : `\n${index}\n`,
-  );
-  return (style, segments) => {
-    let name = style.inChorus ? `chorus ${style.kind}` : style.kind;
-    for (let index = 0; index < segments.length; index++) {
-      const { symbol, style: bits, text } = segments[index] as Segment;
-      name += (symbol === NO_SYMBOL ? "\n\n" : symbolNames[symbol]) + text;
-      if (bits !== 0) name += `\t${bits}`;
-    }
-    let parts = known.get(name);
-    if (!parts) known.set(name, (parts = wrap(style, segments)));
-    return parts;
-  };
-}
-
 /** The rows of the chart's lines from `firstLine` up to `endLine`, stacked from `firstTop` down. */
 function layOutLines(
   chart: Chart,
@@ -75,14 +52,15 @@ function layOutLines(
   firstTop: number,
 ): Row[] {
   const { lines, symbols } = chart;
-  const { words, measurer, wrappedLines } = options;
+  const { words, measurer, wrappedLines = new Map<string, WrappedLine>() } = options;
   const anyUntransposed = symbols.some(({ pieces }) =>
     pieces.some(({ role }) => role === "untransposed"),
   );
   const spacing = Math.round(options.size * LINE_SPACING);
   const styles: Partial<Record<RowKind, RowStyle>>[] = [{}, {}];
   const symbolWidths = symbols.map((symbol) => symbolWidth(symbol, measurer));
-  const wrapOnce = keepingWraps(wrap, chart, wrappedLines);
+  // Each keystroke leaves one more version of a line behind.
+  if (wrappedLines.size > 2 * lines.length) wrappedLines.clear();
   const rows: Row[] = [];
   let top = firstTop;
   let line = firstLine;
@@ -115,12 +93,24 @@ function layOutLines(
     top += height;
   }
 
+  /** A line that looks like one already wrapped, as a repeated chorus does, takes that one's rows. */
   function wrap(style: RowStyle, segments: Segment[]): LinePart[] {
-    return wrapLine(measureLine(segments, symbols, symbolWidths, style), style);
+    const text = textOf(segments);
+    const earlier = wrappedLines.get(text);
+    if (earlier && looksTheSame(earlier, style, segments, symbols)) return earlier.parts;
+    const parts = wrapLine(measureLine(text, segments, symbols, symbolWidths, style), style);
+    wrappedLines.set(text, {
+      kind: style.kind,
+      inChorus: style.inChorus,
+      segments,
+      symbols,
+      parts,
+    });
+    return parts;
   }
 
   function addText(style: RowStyle, segments: Segment[]): void {
-    const parts = wrapOnce(style, segments);
+    const parts = wrap(style, segments);
     for (let index = 0; index < parts.length; index++) {
       const part = parts[index] as LinePart;
       const { cells } = part;

@@ -1,4 +1,5 @@
 import type { Chart } from "@/lib/chart/chart";
+import { textOf } from "@/lib/chordpro/lines";
 import { FONT_SCALE } from "@/lib/model/perfState";
 import { columnWidth, fillColumns, reachesTheEnd } from "./columns";
 import { faceFor, hasJapanese } from "./faces";
@@ -69,7 +70,7 @@ function columnsThatFit({ lines }: Chart, screen: ScreenOptions, size: number): 
     .slice(0, LINES_SAMPLED)
     .filter(({ kind }) => kind === "sung")
     .map(({ segments, inChorus }) => {
-      const text = segments.map((segment) => segment.text).join("");
+      const text = textOf(segments);
       const face = faceFor(0, hasJapanese(text));
       return (
         widthOf(text.trimEnd(), screen.measurer(face), size) + (inChorus ? CHORUS_INDENT_PX : 0)

@@ -74,8 +74,9 @@ function makeRoom(cell: Cell, next: Cell, text: string, style: RowStyle): void {
   }
 }
 
-/** `symbolWidths` holds the width of each of `symbols`, in thousandths of an em. */
+/** `text` is that of the segments. `symbolWidths` holds the width of each of `symbols`, in thousandths of an em. */
 export function measureLine(
+  text: string,
   segments: Segment[],
   symbols: ChartSymbol[],
   symbolWidths: number[],
@@ -83,8 +84,6 @@ export function measureLine(
 ): MeasuredLine {
   const { size, emphasis, inline, symbolGap, widestSymbol, measurer } = style;
   const count = segments.length;
-  let text = "";
-  for (let index = 0; index < count; index++) text += (segments[index] as Segment).text;
   const japanese = hasJapanese(text);
   const edges = Array<number>(text.length + 1);
   const cells: Cell[] = [];

@@ -1,5 +1,5 @@
 import type { Chart, ChartSymbol } from "@/lib/chart/chart";
-import type { LineKind, SectionKind } from "@/lib/chordpro/lines";
+import type { LineKind, SectionKind, Segment } from "@/lib/chordpro/lines";
 import type { Face } from "./faces";
 
 /** A chord over the text that starts with it. Either may be missing. Lengths are in pixels. */
@@ -37,6 +37,15 @@ export interface ChartPoint {
 export interface LinePart extends Pick<ChartPoint, "offset"> {
   cells: Cell[];
   indent: number;
+}
+
+/** A line's rows, and all that they were made from. */
+export interface WrappedLine {
+  kind: RowKind;
+  inChorus: boolean;
+  segments: Segment[];
+  symbols: ChartSymbol[];
+  parts: LinePart[];
 }
 
 /** One drawn row. In a tab, each cell is a line of its own. */
@@ -83,10 +92,10 @@ export interface LayoutOptions {
   words: ChartWords;
   measurer: Measurer;
   /**
-   * Keeps each line's rows, so that a text being typed has only its changed lines broken again.
+   * Keeps each line's rows by its words, so that a text being typed has only its changed lines broken again.
    * Give a new, empty one whenever another option changes.
    */
-  wrappedLines?: Map<string, LinePart[]>;
+  wrappedLines?: Map<string, WrappedLine>;
 }
 
 /** A chart as one endless column, `width` wide. A screen or a page shows `columns` pieces of it. */

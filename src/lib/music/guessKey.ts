@@ -40,21 +40,20 @@ const HARDLY_ANY = 1e-6;
 /** `chords` are in the order of first use, and `uses` says how often each is played. */
 export function findHarmony(chords: Chord[], uses: number[], last: Chord | undefined): Harmony {
   const triads: Triad[] = [];
-  const byName = new Map<number, Triad>();
+  const byName = Array<Triad | undefined>(24);
   chords.forEach(({ root, bass, quality }, index) => {
     const note = root ?? bass ?? 0;
     const pitch = pitchOf(note);
     const minor = quality === "minor" || quality === "diminished";
     const share = root === null || quality === "diminished" ? HARDLY_ANY : (uses[index] ?? 0);
     const name = minor ? pitch + 12 : pitch;
-    const triad = byName.get(name) ?? { root: note, pitch, minor, share: 0 };
+    const triad = (byName[name] ??= { root: note, pitch, minor, share: 0 });
     if (triad.share === 0) triads.push(triad);
     triad.share += share;
-    byName.set(name, triad);
   });
   // Shares go by the square root of the uses, so that one long vamp cannot outvote the song.
   const total = triads.reduce((sum, { share }) => sum + Math.sqrt(share), 0);
-  for (const triad of triads) triad.share = Math.sqrt(triad.share) / total;
+  triads.forEach((triad) => (triad.share = Math.sqrt(triad.share) / total));
   return { triads, first: chords[0], last };
 }
 

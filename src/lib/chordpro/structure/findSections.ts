@@ -1,10 +1,10 @@
 import type { PlacedLine } from "../chords/placeChords";
 import { isCount } from "../classify/sectionNames";
-import type { ChartLine } from "../lines";
+import { textOf, type ChartLine } from "../lines";
 import type { ParsedSong, Section, SectionRole } from "../parsedSong";
 import { joinStanzas, openingOf } from "./joinStanzas";
 import { sectionId } from "./sectionIds";
-import { isPlayed, isSung, splitStanzas, textOf, type Heading, type Stanza } from "./stanzas";
+import { isPlayed, isSung, splitStanzas, type Heading, type Stanza } from "./stanzas";
 
 export type Outline = Pick<ParsedSong, "preamble" | "postscript" | "sections" | "order">;
 
@@ -60,7 +60,7 @@ function saysNothingNew(
     lead.some((each) => each.line.kind !== "gap" && each.line.kind !== "rule")
   )
     return false;
-  if (label === "") return !line || !isCount(textOf(line));
+  if (label === "") return !line || !isCount(textOf(line.segments));
   const plain = label.toLowerCase();
   return (
     plain === repeated.label.toLowerCase() ||

@@ -1,8 +1,9 @@
 import { truncate } from "@/lib/music/characters";
 import type { PlacedLine } from "../chords/placeChords";
+import { textOf } from "../lines";
 import type { SectionRole } from "../parsedSong";
 import { startAlike } from "./sectionIds";
-import { stanzaOf, isPlayed, isSung, textOf, type Heading, type Stanza } from "./stanzas";
+import { stanzaOf, isPlayed, isSung, type Heading, type Stanza } from "./stanzas";
 
 /** How one chart marks its sections. */
 interface Labelling {
@@ -21,7 +22,7 @@ const MAX_OPENING_LENGTH = 60;
 export function openingOf(lines: PlacedLine[]): string {
   const first = lines.find(isSung);
   return first
-    ? truncate(textOf(first.line).replace(/ {2,}/g, " ").trim(), MAX_OPENING_LENGTH)
+    ? truncate(textOf(first.line.segments).replace(/ {2,}/g, " ").trim(), MAX_OPENING_LENGTH)
     : "";
 }
 

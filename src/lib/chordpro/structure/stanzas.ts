@@ -2,7 +2,7 @@ import { LETTER } from "@/lib/music/characters";
 import type { PlacedLine } from "../chords/placeChords";
 import type { LabelLine } from "../classify/classifiedLine";
 import { isCount, isSectionName, meaningOf, type LabelMeaning } from "../classify/sectionNames";
-import { textSegment, type ChartLine, type SectionKind, type Segment } from "../lines";
+import { textOf, textSegment, type ChartLine, type SectionKind, type Segment } from "../lines";
 
 /** The start of a section, by a label, a directive or both. */
 export interface Heading extends LabelMeaning {
@@ -28,10 +28,6 @@ export interface Stanza {
   /** Whether it has words, and whether it has anything to play. */
   sung: boolean;
   played: boolean;
-}
-
-export function textOf({ segments }: ChartLine): string {
-  return segments.reduce((text, segment) => text + segment.text, "");
 }
 
 /** "(full band)" on a line of its own says how to play, as a comment does. */
@@ -80,7 +76,7 @@ function ownLabel(directive: string | null): string {
 }
 
 function headingOf({ line, region }: PlacedLine, { directive, recalls }: LabelLine): Heading {
-  const text = textOf(line).replace(/ {2,}/g, " ").trim();
+  const text = textOf(line.segments).replace(/ {2,}/g, " ").trim();
   const kind = suppliedKind(directive);
   const byDirective = directive !== null;
   const labelled = byDirective && text !== "";
