@@ -14,5 +14,5 @@ export function isTransposingPart(part: Part): part is "bb" | "eb" {
 
 /** The semitones from what sounds to what the part reads. */
 export function partShift(part: Part, capo: number): number {
-  return usesCapo(part) ? 0 - capo : (READS_ABOVE[part] ?? 0);
+  return usesCapo(part) ? -capo : (READS_ABOVE[part] ?? 0);
 }

@@ -160,8 +160,8 @@ function labelLength({ lines }: Section): number {
 function countUses(lines: ChartLine[], symbolCount: number): number[] {
   const uses = Array<number>(symbolCount).fill(0);
   lines.forEach(({ kind, segments }) => {
-    for (let at = kind === "key" ? 0 : segments.length; at > 0; at--) {
-      const { symbol } = segments[at - 1] as Segment;
+    for (let at = 0; kind !== "key" && at < segments.length; at++) {
+      const { symbol } = segments[at] as Segment;
       if (symbol !== NO_SYMBOL) (uses[symbol] as number)++;
     }
   });
@@ -173,10 +173,7 @@ function writeOut(parsed: ParsedSong, order: Section[], missing: string[]): Arra
   const writing: Writing = { parsed, lines: [], symbols, moved: new Map(), region: 0 };
   const { lines } = writing;
   const add = (line: ChartLine): void => addLine(writing, line);
-  const previous = new Map<Section, Section>();
-  parsed.sections
-    .slice(1)
-    .forEach((section, index) => previous.set(section, parsed.sections[index] as Section));
+  const places = new Map(parsed.sections.map((section, index) => [section, index]));
   const played = new Set<Section>();
   let repeatedSize = 0;
 
@@ -184,7 +181,8 @@ function writeOut(parsed: ParsedSong, order: Section[], missing: string[]): Arra
   const sections = order.map((section, index): PlayedSection => {
     const { id, kind, label, number, opening, repeats } = section;
     const again = played.has(section);
-    const followsOn = !again && !repeats && order[index - 1] === previous.get(section);
+    const followsOn =
+      !again && !repeats && order[index - 1] === parsed.sections[(places.get(section) ?? 0) - 1];
     if (!followsOn) add(lineOf("gap", NO_SYMBOL, section.lines[0]));
     if (!again) section.lead.forEach(add);
     const firstLine = lines.length;

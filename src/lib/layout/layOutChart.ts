@@ -28,9 +28,7 @@ function plain(text: string): Segment[] {
 /** What a line says, with the app's own words put in. */
 function segmentsShown(line: ChartLine, chart: Chart, words: ChartWords): Segment[] {
   const { kind, section, segments } = line;
-  if (section) {
-    return plain(words.section(section, textOf(segments).trim()));
-  }
+  if (section) return plain(words.section(section, textOf(segments).trim()));
   if (kind !== "key") return segments;
   return plain(words.keyChange(chart.symbols[segments[0]?.symbol ?? NO_SYMBOL]?.text ?? ""));
 }

@@ -92,8 +92,8 @@ export interface LayoutOptions {
   words: ChartWords;
   measurer: Measurer;
   /**
-   * Keeps each line's rows by its words, so that a text being typed has only its changed lines broken again.
-   * Give a new, empty one whenever another option changes.
+   * Keeps each line's rows by its words, so that a text being typed has only its changed lines
+   * broken again. Give a new, empty one whenever another option changes.
    */
   wrappedLines?: Map<string, WrappedLine>;
 }

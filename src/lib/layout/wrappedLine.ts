@@ -4,7 +4,7 @@ import type { WrappedLine } from "./rows";
 import type { RowStyle } from "./rowStyle";
 
 function haveSamePieces(one: ChartSymbol | undefined, other: ChartSymbol | undefined): boolean {
-  if (!one || !other || one === other) return one === other;
+  if (!one || !other) return one === other;
   return (
     one.text === other.text &&
     one.pieces.length === other.pieces.length &&
@@ -25,11 +25,12 @@ export function looksTheSame(
     earlier.segments.length === segments.length &&
     earlier.segments.every((old, index) => {
       const { symbol, text, style } = segments[index] as Segment;
-      return (
-        old.text === text &&
-        old.style === style &&
-        haveSamePieces(earlier.symbols[old.symbol], symbols[symbol])
-      );
+      // Within one chart a likeness is not enough: after a key change, the number 1 is another chord.
+      const sameSymbol =
+        earlier.symbols === symbols
+          ? old.symbol === symbol
+          : haveSamePieces(earlier.symbols[old.symbol], symbols[symbol]);
+      return sameSymbol && old.text === text && old.style === style;
     })
   );
 }

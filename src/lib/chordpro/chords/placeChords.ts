@@ -185,12 +185,11 @@ function placeLabel({ source, italic }: LabelLine, context: Context): Segment[] 
     ? sliceLine(source, 0, source.text.slice(0, -1).trimEnd().length)
     : source;
   const plain = !name.text.includes(" ") || isSectionName(name.text);
-  const segments = plain
-    ? splitAtCuts(name, [])
-    : placeLyric(
-        { kind: "lyric", source: name, setting: "comment", tokens: splitTokens(name.text) },
-        context,
-      )[1];
+  const tokens = plain ? [] : splitTokens(name.text);
+  const [, segments] = placeLyric(
+    { kind: "lyric", source: name, setting: "comment", tokens },
+    context,
+  );
   return italic
     ? segments.map((segment) => ({ ...segment, style: segment.style | ITALIC }))
     : segments;

@@ -62,8 +62,8 @@ function judgeLetter(index: number, sentence: Sentence, inAside: boolean): Drawn
   const [before, token, after] = [tokens[index - 1], tokens[index] as Token, tokens[index + 1]];
   if (index === 0 && mayOpenWithChord(sentence)) return "flag";
   if (NAMES_A_PART.test(before?.text ?? "")) return null;
-  // In "Slow the tram      F short break", the chord stands well apart from the words before it.
   const known = isKnown(token, styles);
+  // In "Slow the tram      F short break", the chord stands well apart from the words before it.
   if (gapBetween(before, token) > 3 && !isAlsoAWord(token) && (known || styles.afterWords))
     return "flag";
   if (sentence.underRow) return null;

@@ -115,9 +115,6 @@ function findChordRows(lines: ClassifiedLine[]): ClassifiedText {
 
 /** Says what each line is. Every step looks only at the lines that the steps before it left as lyrics. */
 export function classifyLines(source: SourceLine[]): ClassifiedText {
-  const read = readDirectives(source);
-  const steps = read.some(({ kind }) => kind === "lyric")
-    ? [findTabsAndRules, findHeaders, findLabels, findGuitarNotes, findParentheses]
-    : [findHeaders];
-  return findChordRows(steps.reduce((lines, step) => step(lines), read));
+  const steps = [findTabsAndRules, findHeaders, findLabels, findGuitarNotes, findParentheses];
+  return findChordRows(steps.reduce((lines, step) => step(lines), readDirectives(source)));
 }

@@ -75,9 +75,7 @@ function readFingerings(
   inSection: boolean,
 ): { definitions: Statement[]; list: boolean } {
   const { source, tokens } = line;
-  const found = /\d[-., ]{0,2}[xX\d]|[xX][-., ]{0,2}\d/.test(source.text)
-    ? [...source.text.matchAll(FINGERING)]
-    : [];
+  const found = /\d/.test(source.text) ? [...source.text.matchAll(FINGERING)] : [];
   const first = found[0];
   const leads = first !== undefined && first.index <= (tokens.find(isChord)?.start ?? 0);
   return {

@@ -40,7 +40,8 @@ export function readFields(lines: ClassifiedLine[]): StatedFields {
     if (value === "") return;
     if (name === "detail" || name === "composer")
       others.push({ name: label, value: value.replace(/^\[(.*)\]$/, "$1") });
-    if (!stated.get(name)?.push(statement)) stated.set(name, [statement]);
+    if (stated.has(name)) all(name).push(statement);
+    else stated.set(name, [statement]);
   }
   headers.forEach(({ statements }) => statements.forEach(add));
   function first<Value>(

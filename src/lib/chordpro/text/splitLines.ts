@@ -40,12 +40,11 @@ function joinContinued(lines: SourceLine[]): SourceLine[] {
 
 /** The text's lines, with composed accents, plain spaces only, and no markup or invisible marks. */
 export function splitLines(body: string): SourceLine[] {
-  const mayPair = body.includes("\r\n");
   let next = 0;
   const typed = body.split(LINE_END).map((text, number): SourceLine => {
     const offset = next;
     next += text.length;
-    next += mayPair && body.startsWith("\r\n", next) ? 2 : 1;
+    next += body.startsWith("\r\n", next) ? 2 : 1;
     return { text, number, offset, offsets: null, styles: null };
   });
   const lines = UNTIDY.test(body) ? typed.map(tidy) : typed;

@@ -10,8 +10,8 @@ export const WORDS = {
   tabUntransposed: "Tab not transposed",
 };
 
-export function chartFrom(body, transpose = 0, part = "guitar") {
-  const notation = { spelling: "key", names: "written", part };
+export function chartFrom(body, transpose = 0, part = "guitar", names = "written") {
+  const notation = { spelling: "key", names, part };
   return chartOf(
     putSongInKey({ ...BLANK_DETAILS, body }, { transpose, capo: null }, null, notation),
   );

@@ -297,6 +297,29 @@ describe("over random charts, widths and sizes", () => {
   });
 });
 
+describe("words that are sung again", () => {
+  it("keep their own chords and places", () => {
+    const layout = layoutFrom("[G]Row it slow\n[C]Row it slow\nRow [G]it slow\n[G]Row it slow");
+    expect(drawn(layout)).toEqual([
+      "[G]Row it slow",
+      "[C]Row it slow",
+      "Row [G]it slow",
+      "[G]Row it slow",
+    ]);
+  });
+
+  it("hold another chord under the same number after a key change", () => {
+    const chart = chartFrom("{key: G}\n[G]Row it\n{key: A}\n[A]Row it", 0, "guitar", "nashville");
+    const symbols = layOutChart(chart, optionsFor(358))
+      .rows.filter(({ kind }) => kind === "sung")
+      .map(({ cells: [{ symbol }] }) => [symbol.text, symbol.chordShapes[0].name]);
+    expect(symbols).toEqual([
+      ["1", "G"],
+      ["1", "A"],
+    ]);
+  });
+});
+
 describe("a text being typed", () => {
   it("has the same rows from its kept lines as from a fresh layout", () => {
     const text =
