@@ -46,8 +46,8 @@ export function Performance(props: PerformanceProps): ReactElement {
   const chart = usePlayedChart(songInKey, visit);
   const notes = joinFacts(song.note, entry?.note);
 
-  // The chart is painted first. The toolbar's numbers follow a frame later. When the stage opens,
-  // so do the toolbar itself and the map.
+  // The chart is painted first. The toolbar's numbers follow a frame later, and so does the map
+  // when the stage opens.
   const painted = useAfterPaint(songInKey);
   const latestTarget = useLatestCallback(() => target);
 
@@ -133,10 +133,9 @@ export function Performance(props: PerformanceProps): ReactElement {
         <Countdown />
       </View>
       {NOTICES}
-      {toolbarShown && !painted && <View style={{ height: toolbarHeight(width) }} />}
-      {toolbarShown && painted && (
+      {toolbarShown && (
         <Toolbar
-          songInKey={painted.song.id === song.id ? painted : songInKey}
+          songInKey={painted?.song.id === song.id ? painted : songInKey}
           target={latestTarget}
           width={width}
           fontScale={fontScale}
