@@ -73,10 +73,9 @@ function rewriteKeys(songId: string, keysFor: (keyed: KeyedEntry) => EntryKeys):
 
 /** The song's entries in upcoming and undated setlists that no longer sound in their picked key. */
 export function driftedEntries(songId: string): KeyedEntry[] {
-  const today = dayOf(new Date());
   return keyedEntries(songId).filter(
-    ({ setlist, sounding, picked }) =>
-      (setlist.date ?? today) >= today && distance(sounding, picked) !== 0,
+    ({ setlist: { date }, sounding, picked }) =>
+      distance(sounding, picked) !== 0 && (date === null || date >= dayOf(new Date())),
   );
 }
 
