@@ -1,4 +1,5 @@
 import type { Chart } from "@/lib/chart/chart";
+import { textOf } from "@/lib/chordpro/lines";
 import { layOutForScreen } from "@/lib/layout/layOutForScreen";
 import { bundledFonts } from "@/lib/layout/measurer";
 import type { ChartLayout, ChartWords } from "@/lib/layout/rows";
@@ -20,7 +21,7 @@ function wordsOfRows({ chart, rows }: ChartLayout): string[][] {
   for (const { kind, line, cells } of rows) {
     const printed = byLine[line] ?? [];
     if (kind === "tab") for (const { segment, text } of cells) printed[segment]?.push(text);
-    else if (kind !== "warning") printed[0]?.push(cells.map(({ text }) => text).join(""));
+    else if (kind !== "warning") printed[0]?.push(textOf(cells));
   }
   return byLine.flat();
 }

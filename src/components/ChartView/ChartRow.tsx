@@ -1,5 +1,6 @@
 import { memo, type ReactElement, type ReactNode } from "react";
 import { StyleSheet, Text, View } from "react-native";
+import { textOf } from "@/lib/chordpro/lines";
 import { CHORUS_BAR_PX, LABEL_PADDING } from "@/lib/layout/proportions";
 import { bottomOf, type Cell, type Row } from "@/lib/layout/rows";
 import { isBoxed } from "@/lib/layout/rowStyle";
@@ -44,10 +45,7 @@ function spokenRow({ cells, symbolHeight }: Row): string {
     return cells.map(({ symbol, text }) => (symbol ? `${symbol.text} ` : text)).join("");
   }
   const chords = cells.flatMap(({ symbol }) => symbol?.text ?? []).join(", ");
-  const words = cells
-    .map(({ text }) => text)
-    .join("")
-    .trim();
+  const words = textOf(cells).trim();
   return chords && words ? `${chords}: ${words}` : chords || words;
 }
 

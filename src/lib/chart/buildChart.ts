@@ -1,4 +1,5 @@
 import { arrangeSong } from "@/lib/chordpro/arrangeSong";
+import { textOf } from "@/lib/chordpro/lines";
 import type { ParsedSong, SongSymbol } from "@/lib/chordpro/parsedSong";
 import { fullSuffix, type Chord } from "@/lib/music/dialect";
 import { keyOf, shiftKey } from "@/lib/music/key";
@@ -76,7 +77,7 @@ function drawSymbol(symbol: SongSymbol, naming: SymbolNaming): ChartSymbol {
       pieces.push({ role: "sounding", text: ` ${nameChord(piece, toSounding, naming)}` });
   });
   return {
-    text: pieces.reduce((text, piece) => text + piece.text, ""),
+    text: textOf(pieces),
     pieces,
     chordShapes,
     uses: symbol.uses,

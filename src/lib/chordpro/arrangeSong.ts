@@ -140,11 +140,10 @@ function addLines(writing: Writing, section: Section, start: number, end: number
   const { parsed, region } = writing;
   const semitones =
     region === section.playedIn ? 0 : distanceBetween(parsed, section.playedIn, region);
-  const lines = moveLines(writing, section.lines.slice(start, end), semitones);
-  if (!changesKey(parsed, section)) return lines.forEach((line) => addLine(writing, line));
+  const changes = changesKey(parsed, section) ? section.keyChanges : [];
   let next = 0;
-  lines.forEach((line, index) => {
-    const change = section.keyChanges[next];
+  moveLines(writing, section.lines.slice(start, end), semitones).forEach((line, index) => {
+    const change = next < changes.length ? changes[next] : undefined;
     if (change?.line === start + index) {
       enterRegion(writing, change.region, line);
       next++;

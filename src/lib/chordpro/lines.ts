@@ -55,8 +55,9 @@ export function textSegment(text: string): Segment {
   return { symbol: NO_SYMBOL, text, style: 0 };
 }
 
-export function textOf(segments: Segment[]): string {
-  return segments.reduce((text, segment) => text + segment.text, "");
+/** The joined text of a line's segments, a row's cells or a symbol's pieces. */
+export function textOf(parts: { text: string }[]): string {
+  return parts.reduce((text, part) => text + part.text, "");
 }
 
 /** The same lines with each symbol replaced. */

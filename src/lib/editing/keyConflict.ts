@@ -3,7 +3,6 @@ import { parsedOf } from "@/lib/chordpro/parsedOf";
 import type { SongFields } from "@/lib/model/song";
 import { clashesWithKey, fitsKey, guessKey, type Harmony } from "@/lib/music/guessKey";
 import { isSameKey, readKey, shiftKey, storedKey, usualKey, type Key } from "@/lib/music/key";
-import { wrapOctave } from "@/lib/music/note";
 
 /** A key field that disagrees with the song's text. Both keys are keys that the audience hears. */
 export interface KeyConflict {
@@ -82,7 +81,7 @@ export function findEditedKeyConflict(
 
 /** A transpose keeps the mode, so to play a song in G in A minor, its key is first taken as E minor. */
 function inModeOf(key: Key, { minor }: Key): Key {
-  return key.minor === minor ? key : usualKey(wrapOctave(key.pitch + (minor ? -3 : 3)), minor);
+  return key.minor === minor ? key : usualKey(key.pitch + (minor ? -3 : 3), minor);
 }
 
 /** There is nothing to transpose between a key and its relative, such as G and Em. */

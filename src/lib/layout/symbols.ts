@@ -1,5 +1,5 @@
 import { type ChartSymbol, type PieceRole, type SymbolPiece } from "@/lib/chart/chart";
-import { BOLD } from "@/lib/chordpro/lines";
+import { BOLD, textOf } from "@/lib/chordpro/lines";
 import { faceFor, hasJapanese, type Face } from "./faces";
 import { widthOf } from "./measurer";
 import type { Measurer } from "./rows";
@@ -46,5 +46,5 @@ export function wordsOf(symbol: ChartSymbol): ChartSymbol[] {
   }
   return words
     .filter((pieces) => pieces.length > 0)
-    .map((pieces) => ({ ...symbol, pieces, text: pieces.map(({ text }) => text).join("") }));
+    .map((pieces) => ({ ...symbol, pieces, text: textOf(pieces) }));
 }

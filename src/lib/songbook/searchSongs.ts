@@ -1,3 +1,4 @@
+import { textOf } from "@/lib/chordpro/lines";
 import { readSong } from "@/lib/chordpro/readSong";
 import { foldForSearch, queryWords, searchFor } from "@/lib/language/search";
 import type { SongFields } from "@/lib/model/song";
@@ -24,7 +25,7 @@ export function lyricsOf({ body, germanNames }: Pick<SongFields, "body" | "germa
     ({ kind }) => kind === "sung",
   );
   const lines = sung
-    .map(({ segments }) => segments.map(({ text }) => text).join(""))
+    .map(({ segments }) => textOf(segments))
     .map((line) => line.replace(/\s+/g, " ").trim())
     .filter(Boolean);
   // Charts stretch a word under its chords, as in "glo - ry".

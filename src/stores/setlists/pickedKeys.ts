@@ -8,7 +8,6 @@ import {
   type SetlistItem,
 } from "@/lib/model/setlist";
 import { readKey, shiftKey, storedKey, usualKey, type Key } from "@/lib/music/key";
-import { wrapOctave } from "@/lib/music/note";
 import { announce } from "@/stores/notices";
 import { perfStateOf, rememberForSong } from "@/stores/perfStates";
 import { changeDeleted, changeDeletedSetlists } from "@/stores/recentlyDeleted/state";
@@ -116,7 +115,7 @@ export function renameEntryKeys(songId: string, change: KeyChange | null): void 
   if (!change?.guessed || change.movesChords) return;
   const { from, to } = change;
   const renamed = (key: Key): string =>
-    storedKey(usualKey(wrapOctave(key.pitch + to.pitch - from.pitch), to.minor));
+    storedKey(usualKey(key.pitch + to.pitch - from.pitch, to.minor));
   rewriteKeys(songId, ({ override, picked }) => ({
     keyOverride: renamed(override),
     pickedKey: renamed(picked),

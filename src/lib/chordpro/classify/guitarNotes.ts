@@ -35,7 +35,6 @@ function definitionOf(name: string, typed: string): Statement {
 
 /** Six single notes a string apart: "E A D G B e", "Eb Ab Db Gb Bb Eb". */
 function spellsTuning(tokens: Token[]): boolean {
-  if (tokens.length < 6) return false;
   const notes = tokens
     .filter(isChord)
     .map(({ chord }) => (chord?.suffix === "" && chord.root ? pitchOf(chord.root.note) : NaN));

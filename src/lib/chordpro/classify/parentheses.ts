@@ -42,10 +42,10 @@ function hasParentheses(line: ClassifiedLine): line is TextLine {
 
 /** Where a chart puts its chords in parentheses, "(G)Slow the (D) tram", they count as brackets. */
 export function findParentheses(lines: ClassifiedLine[]): ClassifiedLine[] {
-  if (lines.filter(hasParentheses).reduce((sum, line) => sum + weigh(line), 0) < CLEAR)
-    return lines;
-  return lines.map((line) => {
-    if (!hasParentheses(line) || (weigh(line) === 0 && !line.tokens.some(isProse))) return line;
+  const weights = lines.map((line) => (hasParentheses(line) ? weigh(line) : 0));
+  if (weights.reduce((sum, weight) => sum + weight, 0) < CLEAR) return lines;
+  return lines.map((line, index) => {
+    if (!hasParentheses(line) || (weights[index] === 0 && !line.tokens.some(isProse))) return line;
     const text = line.source.text.replace(IN_PARENTHESES, (typed) =>
       isChord(typed) ? `[${typed.slice(1, -1)}]` : typed,
     );

@@ -1,4 +1,4 @@
-import { NO_SYMBOL, type ChartLine } from "@/lib/chordpro/lines";
+import { NO_SYMBOL, type ChartLine, textOf } from "@/lib/chordpro/lines";
 import { readSong } from "@/lib/chordpro/readSong";
 import { A_WORD, SETTING_NAME, SITE_BUTTON, SITE_PHRASE } from "./siteWords";
 
@@ -72,7 +72,7 @@ export function readPageLines(page: string): PageLine[] {
     // "[Intro] G C D" gives a label and then a line of chords, and counts as the chords.
     if (line.kind === "gap" || (pageLine?.kind !== "text" && pageLine?.kind !== "label")) continue;
     if (pageLine.text.startsWith("{")) continue;
-    const text = line.segments.map((segment) => segment.text).join("");
+    const text = textOf(line.segments);
     pageLine.words = line.kind === "sung" ? text.replace(/\s+/g, " ").trim() : "";
     pageLine.kind = kindOf(line, pageLine.words);
   }
