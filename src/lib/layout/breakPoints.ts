@@ -1,6 +1,6 @@
 import { mayBreakAt, SPACE, splitsWord } from "./breakRules";
 import type { MeasuredLine } from "./measureLine";
-import { toPixels } from "./measurer";
+import { toPixels, toPixelsUp } from "./measurer";
 import { partsJapaneseWord } from "./phrasing";
 import type { Cell } from "./rows";
 import type { RowStyle } from "./rowStyle";
@@ -57,49 +57,72 @@ function belongsToLetterBefore({ text, edges }: MeasuredLine, offset: number): b
   return text.charCodeAt(offset) === SPACE || edges[offset + 1] === edges[offset];
 }
 
-/** The line's start, the points that the rules allow, and its end. With `withForced`, all points. */
-function findPoints(line: MeasuredLine, style: RowStyle, withForced: boolean): BreakPoint[] {
+/** A stretch of a line, in pixels from its left edge. */
+interface Stretch {
+  from: number;
+  to: number;
+}
+
+const WHOLE_LINE: Stretch = { from: 0, to: Infinity };
+
+/**
+ * The line's start, the points in a stretch of it that the rules allow, and its end. With
+ * `withForced`, also the points that they forbid.
+ */
+function findPoints(
+  line: MeasuredLine,
+  style: RowStyle,
+  { from, to }: Stretch,
+  withForced: boolean,
+): BreakPoint[] {
   const { text, edges, cells } = line;
   const { size } = style;
   const betweenLetters = withForced || line.japanese;
+  const lastCell = cells.length - 1;
   const points = [LINE_START];
-  let left = 0;
-  for (let index = 0, count = cells.length; index < count; index++) {
-    const { start, text: own, symbolWidth, textWidth, width } = cells[index] as Cell;
-    const end = start + own.length;
+  let right = 0;
+  cells.forEach((cell, index) => {
+    const left = right;
+    right += cell.width;
+    if ((right < from || left > to) && index < lastCell) return;
+    const { start, text: own, symbolWidth, textWidth } = cell;
+    const { length } = own;
     const origin = edges[start] as number;
-    let offset = start;
-    let inkEnd = start;
+    let at = 0;
     do {
       // Goes on to the next point that is worth asking about: past a space, or past any character.
-      const from = offset;
-      if (!betweenLetters) offset = start + (own.indexOf(" ", from - start) + 1 || own.length);
-      else if (offset < end) offset++;
-      const wordEnd = text.charCodeAt(offset - 1) === SPACE ? offset - 1 : offset;
-      if (wordEnd > from) inkEnd = wordEnd;
-      const inside = offset < end;
+      if (betweenLetters) at += at < length ? 1 : 0;
+      else at = own.indexOf(" ", at) + 1 || length;
+      const offset = start + at;
+      const inside = at < length;
+      const wordsResume = inside ? toPixelsUp((edges[offset] as number) - origin, size) : textWidth;
+      const rowStart = right - textWidth + wordsResume;
+      const endsLine = !inside && index === lastCell;
+      if (rowStart < from && !endsLine) continue;
       const forced = !(inside ? mayBreakAt(text, offset) : mayBreakAfterCell(line, index));
       if (forced && (!withForced || (inside && belongsToLetterBefore(line, offset)))) continue;
+      let inkEnd = at;
+      while (inkEnd > 0 && own[inkEnd - 1] === " ") inkEnd--;
       const hyphenWidth = forced && splitsWord(text, offset) ? style.hyphenWidth : 0;
-      const wordsEnd = toPixels((edges[inkEnd] as number) - origin, size) + hyphenWidth;
-      // Rounded up, so that the rest of the cell is never a pixel wider than it would measure alone.
-      const wordsResume = inside
-        ? ((((edges[offset] as number) - origin) * size + 999) / 1000) | 0
-        : textWidth;
+      const wordsEnd = toPixels((edges[start + inkEnd] as number) - origin, size) + hyphenWidth;
+      const rowEnd = left + (symbolWidth > wordsEnd ? symbolWidth : wordsEnd);
+      if (rowEnd > to && !endsLine) {
+        if (inside) at = length - 1;
+        continue;
+      }
       points.push({
         cell: index,
         offset,
         partsCell: inside,
         wordsEnd,
         wordsResume,
-        rowEnd: left + (symbolWidth > wordsEnd ? symbolWidth : wordsEnd),
-        rowStart: left + width - textWidth + wordsResume,
+        rowEnd,
+        rowStart,
         forced,
         hyphenWidth,
       });
-    } while (offset < end);
-    left += width;
-  }
+    } while (at < length);
+  });
   return points;
 }
 
@@ -123,7 +146,7 @@ function furthestForced(
 }
 
 function withForcedPoints(line: MeasuredLine, style: RowStyle): BreakPoint[] {
-  const all = findPoints(line, style, true);
+  const all = findPoints(line, style, WHOLE_LINE, true);
   const kept = [LINE_START];
   let from = 0;
   for (let to = 1; to < all.length; to++) {
@@ -150,10 +173,18 @@ function neighboursFit(points: BreakPoint[], room: number): boolean {
 
 /** Where a line may break, from its start to its end. What lies between two neighbours fits a row. */
 export function breakPointsOf(line: MeasuredLine, style: RowStyle): BreakPoint[] {
-  const points = findPoints(line, style, false);
+  const points = findPoints(line, style, WHOLE_LINE, false);
   if (line.japanese) {
     const betweenPhrases = points.filter(({ offset }) => !partsJapaneseWord(line.text, offset));
     if (neighboursFit(betweenPhrases, style.room)) return betweenPhrases;
   }
   return neighboursFit(points, style.room) ? points : withForcedPoints(line, style);
+}
+
+/** The line's start and end, and between them only the points that part it into two rows that fit. Null if none does. */
+export function pointsForTwoRows(line: MeasuredLine, style: RowStyle): BreakPoint[] | null {
+  const { room, continuationIndent } = style;
+  const stretch = { from: line.width - room + continuationIndent, to: room };
+  const points = findPoints(line, style, stretch, false);
+  return points.length > 2 ? points : null;
 }

@@ -43,3 +43,8 @@ export function widthOf(text: string, widths: Uint16Array, size: number): number
 export function toPixels(thousandths: number, size: number): number {
   return ((thousandths * size + 500) / 1000) | 0;
 }
+
+/** The rest of a parted text is then never a pixel wider than it would measure alone. */
+export function toPixelsUp(thousandths: number, size: number): number {
+  return ((thousandths * size + 999) / 1000) | 0;
+}

@@ -1,4 +1,4 @@
-import { breakPointsOf, widthBetween, type BreakPoint } from "./breakPoints";
+import { breakPointsOf, pointsForTwoRows, widthBetween, type BreakPoint } from "./breakPoints";
 import { SPACE } from "./breakRules";
 import { textCell, type MeasuredLine } from "./measureLine";
 import { breakCost, LEAST_BREAK_COST, phrasingOf } from "./phrasing";
@@ -128,8 +128,10 @@ function takeRow({ cells }: MeasuredLine, from: BreakPoint, to: BreakPoint): Cel
 /** Breaks a line into the rows that it needs, and uses its cells up. */
 export function wrapLine(line: MeasuredLine, style: RowStyle): LinePart[] {
   if (line.width <= style.room) return [{ cells: line.cells, indent: 0, offset: 0 }];
-  const points = breakPointsOf(line, style);
   const hasBars = style.kind === "bars" || line.text.includes("|") || line.wordsEnd === 0;
+  // Most lines need two rows, and so only the points near their middle.
+  const points =
+    (hasBars || line.japanese ? null : pointsForTwoRows(line, style)) ?? breakPointsOf(line, style);
   const ends =
     (hasBars ? breakByBars(line, points, style) : null) ?? breakByPhrases(line, points, style);
   const parts: LinePart[] = [];
