@@ -80,7 +80,7 @@ function cutOf(
   table: SymbolTable,
   sure: boolean,
 ): Cut {
-  const empty = token.bracketed && token.pieces.length === 0;
+  const empty = token.chord === null && token.bracketed && token.pieces.length === 0;
   const symbol = empty ? NO_SYMBOL : symbolFor(table, token, drawnAs, sure || token.bracketed);
   return { start: token.start, end: token.end, symbol, source: placeOf(line, token) };
 }
@@ -91,7 +91,8 @@ function cutsOf(line: SourceLine, drawn: DrawnToken[], table: SymbolTable, sure:
 
 function placeSung({ source, brackets }: SungLine, { table, styles }: Context): Segment[] {
   const cuts = brackets.map((token) => cutOf(source, token, "chords", table, true));
-  return moveOntoWords(splitAtCuts(source, cuts), styles.spacedBrackets);
+  const segments = splitAtCuts(source, cuts);
+  return source.text.includes("] ") ? moveOntoWords(segments, styles.spacedBrackets) : segments;
 }
 
 function isBarLine(segments: Segment[]): boolean {
