@@ -52,7 +52,7 @@ export interface ChartLine {
 }
 
 export function textSegment(text: string): Segment {
-  return { symbol: NO_SYMBOL, text, style: 0 };
+  return { symbol: NO_SYMBOL, text, style: 0, source: undefined };
 }
 
 /** The joined text of a line's segments, a row's cells or a symbol's pieces. */

@@ -22,12 +22,19 @@ import {
 import { indentOf, sliceLine, type SourceLine } from "../text/sourceLine";
 import { findSyllables, joinRemarks, judgeRow } from "./aboveWords";
 import { pairRows } from "./pairRows";
-import { closeUpEnding, moveOntoWords, placeOf, splitAtCuts, type Cut } from "./segments";
+import {
+  closeUpEnding,
+  moveOntoWords,
+  placeBetween,
+  placeOf,
+  splitAtCuts,
+  type Cut,
+} from "./segments";
 import {
   applyKeyStatement,
   emptyTable,
-  symbolFor,
-  type DrawnAs,
+  symbolForBracket,
+  symbolForToken,
   type DrawnToken,
   type SymbolTable,
 } from "./symbolTable";
@@ -73,25 +80,32 @@ function drawAmongWords(line: TextLine, styles: ChordStyles, underRow: boolean):
   return drawn;
 }
 
-function cutOf(
-  line: SourceLine,
-  token: Token,
-  drawnAs: DrawnAs,
-  table: SymbolTable,
-  sure: boolean,
-): Cut {
-  const empty = token.chord === null && token.bracketed && token.pieces.length === 0;
-  const symbol = empty ? NO_SYMBOL : symbolFor(table, token, drawnAs, sure || token.bracketed);
-  return { start: token.start, end: token.end, symbol, source: placeOf(line, token) };
-}
-
 function cutsOf(line: SourceLine, drawn: DrawnToken[], table: SymbolTable, sure: boolean): Cut[] {
-  return drawn.map(({ token, drawnAs }) => cutOf(line, token, drawnAs, table, sure));
+  return drawn.map(({ token, drawnAs }) => {
+    const { start, end, bracketed } = token;
+    const empty = bracketed && token.pieces.length === 0;
+    const symbol = empty ? NO_SYMBOL : symbolForToken(table, token, drawnAs, sure || bracketed);
+    return { start, end, symbol, source: placeOf(line, token) };
+  });
 }
 
-function placeSung({ source, brackets }: SungLine, { table, styles }: Context): Segment[] {
-  const cuts = brackets.map((token) => cutOf(source, token, "chords", table, true));
-  const segments = splitAtCuts(source, cuts);
+function placeSung({ source, parts }: SungLine, { table, styles }: Context): Segment[] {
+  const opening = parts[0] as string;
+  const words = opening.trimStart();
+  const segments = words === "" ? [] : [textSegment(words)];
+  let column = opening.length;
+  for (let index = 1, count = parts.length; index < count; index += 2) {
+    const bracket = parts[index] as string;
+    const text = parts[index + 1] as string;
+    const end = column + bracket.length;
+    segments.push({
+      symbol: symbolForBracket(table, bracket),
+      text,
+      style: 0,
+      source: placeBetween(source, column + 1, end - 1),
+    });
+    column = end + text.length;
+  }
   return source.text.includes("] ") ? moveOntoWords(segments, styles.spacedBrackets) : segments;
 }
 

@@ -11,6 +11,13 @@ export interface Cut {
   source: SourcePlace;
 }
 
+/** Where the columns of a line from `start` up to `end` are in the stored text. */
+export function placeBetween(line: SourceLine, start: number, end: number): SourcePlace {
+  const first = offsetAt(line, start);
+  const after = line.offsets ? offsetAt(line, end - 1) + 1 : first + end - start;
+  return { start: first, end: after, aboveWords: false };
+}
+
 export function placeOf(line: SourceLine, { text, start, bracketed }: Token): SourcePlace {
   let first = bracketed ? 1 : 0;
   let last = text.length - 1 - first;
@@ -18,11 +25,7 @@ export function placeOf(line: SourceLine, { text, start, bracketed }: Token): So
     while (text[first] === "[" || text[first] === " ") first++;
     while (last > first && (text[last] === "]" || text[last] === " ")) last--;
   }
-  return {
-    start: offsetAt(line, start + first),
-    end: offsetAt(line, start + last) + 1,
-    aboveWords: false,
-  };
+  return placeBetween(line, start + first, start + last + 1);
 }
 
 /** Parts a segment, whose text starts at `start` in its line, wherever the style changes. */

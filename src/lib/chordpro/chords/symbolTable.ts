@@ -3,6 +3,7 @@ import type { WrittenPiece } from "@/lib/music/readWord";
 import type { Statement } from "../classify/classifiedLine";
 import { readKeyValue } from "../classify/fieldValues";
 import type { Token } from "../classify/tokens";
+import { readBracket } from "./inBrackets";
 
 /** How a token is drawn apart from the words: as its own chords, as a plain mark, or as a flag. */
 export type DrawnAs = "chords" | "mark" | "flag";
@@ -14,7 +15,11 @@ export interface DrawnToken {
 
 /** A distinct bracket or chord of one key region, before the naming system is known. */
 export interface WrittenSymbol {
+  /** Its index in the table. */
+  number: number;
   pieces: WrittenPiece[];
+  /** One of its pieces is a chord. */
+  played: boolean;
   unbracketed: boolean;
   /** It stands in brackets or in a row of chords, so it can tell how the chart names its notes. */
   sure: boolean;
@@ -39,7 +44,7 @@ export interface SymbolTable {
   symbols: WrittenSymbol[];
   regions: WrittenRegion[];
   /** The symbols of the last region, by their text. */
-  numbers: Map<string, number>;
+  byText: Map<string, WrittenSymbol>;
   /** Whether a key or a transposition stated now starts a new region. */
   regionHasBegun: boolean;
   /** The transpositions that an empty `{transpose}` returns to. */
@@ -51,39 +56,65 @@ export function emptyTable(): SymbolTable {
   return {
     symbols: [],
     regions: [region],
-    numbers: new Map(),
+    byText: new Map(),
     regionHasBegun: false,
     earlierTransposes: [],
   };
 }
 
-export function symbolFor(
+function addSymbol(
   table: SymbolTable,
-  token: Token,
-  drawnAs: DrawnAs,
-  sure: boolean,
-): number {
-  const { text } = token;
-  const name = drawnAs === "chords" ? text : `${drawnAs} ${text}`;
-  const region = table.regions.length - 1;
-  let number = table.numbers.get(name);
-  if (number === undefined) {
-    const pieces: WrittenPiece[] =
-      drawnAs === "chords"
-        ? token.pieces
-        : [{ kind: drawnAs === "mark" ? "mark" : "untransposed", text }];
-    number =
-      table.symbols.push({ pieces, unbracketed: drawnAs === "flag", sure, region, uses: 0 }) - 1;
-    table.numbers.set(name, number);
-  }
-  const symbol = table.symbols[number] as WrittenSymbol;
+  name: string,
+  pieces: WrittenPiece[],
+  unbracketed: boolean,
+): WrittenSymbol {
+  const { symbols, regions, byText } = table;
+  const played = pieces.some(({ kind }) => kind === "chord");
+  const region = regions.length - 1;
+  const symbol = {
+    number: symbols.length,
+    pieces,
+    played,
+    unbracketed,
+    sure: false,
+    region,
+    uses: 0,
+  };
+  symbols.push(symbol);
+  byText.set(name, symbol);
+  return symbol;
+}
+
+function countUse(table: SymbolTable, symbol: WrittenSymbol, sure: boolean): number {
+  const { number } = symbol;
   symbol.uses++;
-  symbol.sure ||= sure;
-  if (token.chord && drawnAs === "chords") {
-    (table.regions[region] as WrittenRegion).lastChord = number;
+  if (sure) symbol.sure = true;
+  if (symbol.played) {
+    (table.regions[symbol.region] as WrittenRegion).lastChord = number;
     table.regionHasBegun = true;
   }
   return number;
+}
+
+export function symbolForToken(
+  table: SymbolTable,
+  { text, pieces }: Token,
+  drawnAs: DrawnAs,
+  sure: boolean,
+): number {
+  const name = drawnAs === "chords" ? text : `${drawnAs} ${text}`;
+  const kind = drawnAs === "mark" ? "mark" : "untransposed";
+  const symbol =
+    table.byText.get(name) ??
+    addSymbol(table, name, drawnAs === "chords" ? pieces : [{ kind, text }], drawnAs === "flag");
+  return countUse(table, symbol, sure);
+}
+
+/** `typed` is a pair of brackets with what they hold. */
+export function symbolForBracket(table: SymbolTable, typed: string): number {
+  const symbol =
+    table.byText.get(typed) ?? addSymbol(table, typed, readBracket(typed).pieces, false);
+  return countUse(table, symbol, true);
 }
 
 /** Statements that stand together, with nothing played between them, start a single region. */
@@ -98,7 +129,7 @@ function regionStartingHere(table: SymbolTable): WrittenRegion {
     lastChord: -1,
   };
   table.regions.push(region);
-  table.numbers = new Map();
+  table.byText = new Map();
   table.regionHasBegun = false;
   return region;
 }

@@ -1,3 +1,5 @@
+import type { Word } from "@/lib/music/readWord";
+import { readBracket } from "../chords/inBrackets";
 import type { RowCandidate } from "./chordRows";
 import type { ClassifiedLine } from "./classifiedLine";
 import {
@@ -36,6 +38,8 @@ export interface ChordStyles {
   /** A blank line parts each row of chords from its words. */
   doubleSpaced: boolean;
 }
+
+const SPACED_BRACKET = /(?:^| )\[[^\]]*\](?= )/g;
 
 /** A clear line shows a style by itself, and a doubtful one needs another like it. */
 const CLEAR = 2;
@@ -166,19 +170,15 @@ function spacesBrackets(lines: ClassifiedLine[]): boolean {
   let balance = 0;
   lines.forEach((line) => {
     if (line.kind !== "sung") return;
-    const { text } = line.source;
-    const spaced = text.includes("] ")
-      ? line.brackets.filter(
-          ({ start, end }) => text[end] === " " && (start === 0 || text[start - 1] === " "),
-        ).length
-      : 0;
-    balance += 2 * spaced - line.brackets.length;
+    const { parts, source } = line;
+    balance -= parts.length >> 1;
+    if (source.text.includes("] ")) balance += 2 * (source.text.match(SPACED_BRACKET)?.length ?? 0);
   });
   return balance > 0;
 }
 
-function bracketedChordsOf(line: ClassifiedLine): Token[] {
-  if (line.kind === "sung") return line.brackets.filter(isBracketedChord);
+function bracketsOf(line: ClassifiedLine): Word[] {
+  if (line.kind === "sung") return line.parts.filter((_, index) => index % 2).map(readBracket);
   return line.kind === "lyric" && line.setting !== "comment"
     ? line.tokens.filter(isBracketedChord)
     : [];
@@ -196,8 +196,8 @@ export function findChordStyles(lines: ClassifiedLine[], rows: Rows): ChordStyle
     (line) => line.kind === "lyric" && line.tokens.some(isUnbracketedChord),
   );
   (inDoubt ? lines : []).forEach((line, index) => {
-    const bracketed = bracketedChordsOf(line);
-    bracketed.forEach(({ chord }) => known.add(chord?.text ?? ""));
+    const bracketed = bracketsOf(line);
+    bracketed.forEach(({ chord }) => chord && known.add(chord.text));
     if (rows[index] || bracketed.length > 0) return void withChords++;
     if (
       line.kind !== "lyric" ||

@@ -1,5 +1,5 @@
 import type { SourceLine } from "../text/sourceLine";
-import { findBrackets, isPlainChordPro, splitTokens, type Token } from "./tokens";
+import { splitPlainChordPro, splitTokens, type Token } from "./tokens";
 
 /** Where text stands: on a line of its own, in `{comment}`, after a section's label, or in a grid. */
 export type Setting = "line" | "comment" | "afterLabel" | "grid";
@@ -21,7 +21,8 @@ export interface TextLine {
 export interface SungLine {
   kind: "sung";
   source: SourceLine;
-  brackets: Token[];
+  /** Its words and its brackets in turn, with words first and last. */
+  parts: string[];
 }
 
 export type FieldName = "title" | "artist" | "key" | "tempo" | "duration" | "capo";
@@ -72,10 +73,9 @@ export interface PlainLine {
 export type ClassifiedLine = SungLine | TextLine | HeaderLine | LabelLine | PlainLine;
 
 export function textLine(source: SourceLine, setting: Setting): SungLine | TextLine {
-  const brackets = findBrackets(source.text);
-  if (setting === "line" && isPlainChordPro(source.text, brackets))
-    return { kind: "sung", source, brackets };
-  return { kind: "lyric", source, setting, tokens: splitTokens(source.text, brackets) };
+  const parts = setting === "line" && !source.styles ? splitPlainChordPro(source.text) : null;
+  if (parts) return { kind: "sung", source, parts };
+  return { kind: "lyric", source, setting, tokens: splitTokens(source.text) };
 }
 
 /** A comment in the reader's own arrangement of the author's words, with no chords in it. */

@@ -25,6 +25,8 @@ const CHORDLIKE =
   /[|｜[\]Ａ-Ｈ]|(?:^|[ (（:])(?:[A-H](?:[^a-zà-ÿ'’ ]|$| [^a-z]|(?:b|b?m)(?![a-zà-ÿ])|b?(?:maj|sus|add|dim|aug))|[BCDFG] |(?:RE|MI|SOL|LA|SI)(?: [a-z]|$)|(?:Do|R[eéE]|M[iI]|Fa|Sol|SOL|L[aA]|S[iI])[m-]?(?:[#\d/)]| {2}))|: (?:D[oO]|R[eéE]|M[iI]|F[aA]|S[oO][lL]|L[aA]|S[iI])(?![a-ln-z])/;
 /** A heading may end in the key of its section: "Last chorus in A", "Finale in MI". */
 export const ENDS_IN_A_KEY = / (?:in|en|em) (?:[A-H]|[DRMFSL][A-Za-zé]{1,2})[#b]?[m-]?\)?:?$/;
+/** One pair of brackets, with something in it and no padding. */
+const TIDY_BRACKET = /(\[[^[\] ]+(?: +[^[\] ]+)*\])/;
 /** Before the first bracket, these make a label or a header of the line: "Chorus: [G]Row". */
 const OPENS_LABEL = /[:：(（【]/;
 export const OPENING_PARENTHESIS = /[(（]/;
@@ -92,7 +94,7 @@ function addBetween(tokens: Token[], line: string, from: number, to: number): vo
   addWords(tokens, line, start, to);
 }
 
-export function findBrackets(line: string): Token[] {
+function findBrackets(line: string): Token[] {
   const brackets: Token[] = [];
   let from = 0;
   for (let close = line.indexOf("]"); close >= 0; close = line.indexOf("]", from)) {
@@ -115,27 +117,27 @@ export function findBrackets(line: string): Token[] {
   return brackets;
 }
 
-/** Whether a line is plain ChordPro: chords in brackets, among words that can only be sung. */
-export function isPlainChordPro(line: string, brackets: Token[]): boolean {
-  if (brackets.length === 0) return false;
-  const first = brackets[0] as Token;
-  const opening = line.slice(0, first.start);
+/**
+ * Parts a line of plain ChordPro, whose words can only be sung, into its words and brackets in turn:
+ * "[G]Slow the [D]tram" is "", "[G]", "Slow the ", "[D]" and "tram". Null for any other line.
+ */
+export function splitPlainChordPro(line: string): string[] | null {
+  if (!line.includes("]")) return null;
+  const parts = line.split(TIDY_BRACKET);
+  const last = parts.length - 1;
+  if (last === 0 || !readBracket(parts[1] as string).chord) return null;
+  const opening = parts[0] as string;
   let words = "";
-  let start = first.end;
-  for (let index = 1; index < brackets.length; index++) {
-    const bracket = brackets[index] as Token;
-    words += line.slice(start, bracket.start);
-    start = bracket.end;
-  }
+  for (let index = 2; index < last; index += 2) words += parts[index] as string;
   // In "[G]     [D]   let ring", the words are a remark beside a row of chords.
-  const row = words.startsWith("   ") && (opening + words).trim() === "";
-  words += line.slice(start);
-  if (!first.chord || row || !SYLLABLE.test(words)) return false;
-  return (opening === "" || !OPENS_LABEL.test(opening)) && !CHORDLIKE.test(opening + words);
+  if (words[0] === " " && words.startsWith("   ") && (opening + words).trim() === "") return null;
+  words += parts[last] as string;
+  if (!SYLLABLE.test(words) || (opening !== "" && OPENS_LABEL.test(opening))) return null;
+  return CHORDLIKE.test(opening + words) ? null : parts;
 }
 
 /** A line's brackets and words. A line with nothing like a chord in it is one token of prose. */
-export function splitTokens(line: string, brackets = findBrackets(line)): Token[] {
+export function splitTokens(line: string): Token[] {
   const text = line.trimStart();
   const space = text.indexOf(" ");
   if (
@@ -148,7 +150,7 @@ export function splitTokens(line: string, brackets = findBrackets(line)): Token[
     return [tokenOf(PROSE, text, line.length - text.length, false)];
   const tokens: Token[] = [];
   let start = 0;
-  for (const bracket of brackets) {
+  for (const bracket of findBrackets(line)) {
     addBetween(tokens, line, start, bracket.start);
     tokens.push(bracket);
     start = bracket.end;
