@@ -1,6 +1,7 @@
 import * as v from "valibot";
 import { fieldsFromText } from "@/lib/chart/fieldsFromText";
 import { arrangeSong } from "@/lib/chordpro/arrangeSong";
+import { parsedOf } from "@/lib/chordpro/parsedOf";
 import { readSong } from "@/lib/chordpro/readSong";
 import {
   BLANK_DETAILS,
@@ -40,7 +41,7 @@ export function songFromText(
     const { title } = readSong(body.slice(0, HEADER_LENGTH), null).fields;
     return { failure: "songTooLarge", title: title ?? undefined };
   }
-  const parsed = readSong(body, null);
+  const parsed = parsedOf({ body, germanNames: null });
   if (arrangeSong(parsed, null).lines.length === 0 && parsed.fields.title === null)
     return { failure: "empty" };
   const reading = writtenChords ?? parsed.writtenChords;

@@ -1,0 +1,24 @@
+import { parsedOf } from "../parsedOf";
+
+const songOf = (body) => ({ body, germanNames: null });
+
+test("a song is read once, even with another read in between", () => {
+  const song = songOf("[G]Slow the [D]tram");
+  const parsed = parsedOf(song);
+  parsedOf(songOf("[C]Tin [F]roof"));
+  expect(parsedOf(song)).toBe(parsed);
+});
+
+test("a new version of a song with the same text is not read again", () => {
+  const parsed = parsedOf(songOf("[A]Row it [E]home"));
+  expect(parsedOf(songOf("[A]Row it [E]home"))).toBe(parsed);
+});
+
+test("songs that an import holds on to do not all keep their readings", () => {
+  const held = Array.from({ length: 30 }, (_, index) =>
+    songOf(`[G]Verse ${index}\n# ${"long ".repeat(10_000)}`),
+  );
+  const [first] = held.map(parsedOf);
+  expect(parsedOf(held[0])).not.toBe(first);
+  expect(parsedOf(held[0])).toEqual(first);
+});
