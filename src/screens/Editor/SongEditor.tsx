@@ -49,7 +49,7 @@ export function SongEditor({ song, draftId, line, ...props }: SongEditorProps): 
   const { t } = useTranslation();
   const navigation = useNavigation();
   const draft = useSongDraft(song, draftId);
-  const { ref: bodyRef, ...text } = useBodyText(draft.body, line, draft.setBody);
+  const { ref: bodyRef, ...text } = useBodyText(draft.startingBody, line, draft.setBody);
   const pasting = usePaste(draft, text.change, { isNew: !song, atOnce: props.paste });
   const guard = useLeaveGuard(draft.changed);
   const saving = useSaving(song);
@@ -103,7 +103,7 @@ export function SongEditor({ song, draftId, line, ...props }: SongEditorProps): 
   }
 
   const { body, germanNames, key, defaultCapo, writtenChords } = draft.fields;
-  const offerPaste = !song && draft.body === "";
+  const offerPaste = !song && body === "";
   return (
     <Page
       wide

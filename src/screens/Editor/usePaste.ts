@@ -76,7 +76,7 @@ export function usePaste(
   }, [atOnce]);
 
   function trim(): void {
-    const latest = readPastedChart(draft.body);
+    const latest = readPastedChart(draft.typedBody());
     if (latest.clutter) fillIn(latest.clutter.trimmed, latest.proposed);
     setOffering(false);
   }

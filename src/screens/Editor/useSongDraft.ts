@@ -11,18 +11,17 @@ import {
 } from "@/lib/editing/songForm";
 import { MAX_BODY_BYTES, type Song, type SongFields } from "@/lib/model/song";
 import { dropDraft, keepDraft, useEditorDrafts } from "@/stores/editorDrafts";
+import { useTypedText } from "./useTypedText";
 
-/** A text longer than this is read again only when typing pauses, so that no keystroke waits. */
-const LIVE_LENGTH = 6000;
-const PAUSE_MS = 300;
 /** Android's AsyncStorage cannot read back a value of more than 2 MB. */
 const MAX_DRAFT_LENGTH = 3 * MAX_BODY_BYTES;
 
 export type FieldName = Box | "body";
 
 export interface SongDraft extends SongForm {
+  startingBody: string;
   /** The text as typed up to this moment. `fields.body` follows it when typing pauses. */
-  body: string;
+  typedBody: () => string;
   edits: Edits;
   bodyFits: boolean;
   changed: boolean;
@@ -30,17 +29,6 @@ export interface SongDraft extends SongForm {
   setBody: (body: string) => void;
   /** The song as typed up to this moment, or the first field that is wrong. */
   finish: () => { fields: SongFields } | { invalid: FieldName };
-}
-
-function useSettledText(text: string): string {
-  const [settled, setSettled] = useState(text);
-  const live = text.length <= LIVE_LENGTH || settled === "";
-  if (text !== settled && live) setSettled(text);
-  useEffect(() => {
-    const timer = setTimeout(() => setSettled(text), PAUSE_MS);
-    return () => clearTimeout(timer);
-  }, [text]);
-  return settled;
 }
 
 function detailsOf({ fields }: SongForm): string {
@@ -65,15 +53,16 @@ export function useSongDraft(song: Song | undefined, draftId: string | undefined
     };
   });
   const [edits, setEdits] = useState(kept?.edits ?? {});
-  const [body, setBody] = useState(kept?.body ?? savedBody);
-  const settled = useSettledText(body);
+  const startingBody = kept?.body ?? savedBody;
+  const text = useTypedText(startingBody, savedBody);
+  const { settled, latest: typedBody, setText: setBody } = text;
   const bodyFits = useMemo(() => fitsBody(settled), [settled]);
   const form = useMemo(
     () => fillForm(settled.slice(0, MAX_BODY_BYTES), edits, saved),
     [settled, edits, saved],
   );
   const changed =
-    body !== savedBody ||
+    text.differsFromSaved ||
     detailsOf(form) !== savedDetails ||
     BOXES.some((box) => edits[box] && !form.boxes[box].valid);
 
@@ -86,6 +75,7 @@ export function useSongDraft(song: Song | undefined, draftId: string | undefined
   useEffect(() => () => dropDraft(id), [id]);
 
   function finish(): ReturnType<SongDraft["finish"]> {
+    const body = typedBody();
     const { boxes, fields } = fillForm(body.slice(0, MAX_BODY_BYTES), edits, saved);
     const invalid = BOXES.find((box) => !boxes[box].valid) ?? (fitsBody(body) ? null : "body");
     if (invalid) return { invalid };
@@ -95,5 +85,5 @@ export function useSongDraft(song: Song | undefined, draftId: string | undefined
   }
 
   const edit = (more: Edits): void => setEdits((before) => ({ ...before, ...more }));
-  return { ...form, body, edits, bodyFits, changed, edit, setBody, finish };
+  return { ...form, startingBody, typedBody, edits, bodyFits, changed, edit, setBody, finish };
 }
