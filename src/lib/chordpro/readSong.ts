@@ -12,7 +12,7 @@ import { applyFlow } from "./structure/flow";
 import { splitLines } from "./text/splitLines";
 
 /** Raised whenever some text reads differently, so that anything stored from a reading is renewed. */
-export const READER_VERSION = 3;
+export const READER_VERSION = 4;
 
 /** Reads a song's text. It never throws, and it keeps every sung word, whatever the text. */
 export function readSong(body: string, germanNames: boolean | null): ParsedSong {

@@ -67,6 +67,9 @@ describe("chords with no brackets", () => {
     ["[tab][ch]G[/ch]    [ch]D[/ch]\nSlow the tram[/tab]", ["[A]Slow [E]the tram"]],
     ["[Em]Rain\nEm\n[Em]falls", ["[F#m]Rain", "[F#m]", "[F#m]falls"]],
     ["my[Am] heart\n[G] waits[C], and [D]more", ["my [Bm]heart", "[A] waits[D], and [E]more"]],
+    ["[G] Slow the [D] tram", ["[A]Slow the [E]tram"]],
+    ["[ G ] Slow the [[D]] tram", ["[A]Slow the [E]tram"]],
+    ["<b>[G] Slow the [D] tram</b>", ["[A]Slow the [E]tram"]],
     ["{c: Key change to A}", ["comment> Key change to [B]"]],
     ["{sog}\nA | C~D . | % |\n|s d+ dn |", ["bars> A | [D~E] . | % |", "bars> |s d+ dn |"]],
   ])("move in %j", (text, expected) => {

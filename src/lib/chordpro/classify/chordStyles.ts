@@ -39,7 +39,7 @@ export interface ChordStyles {
   doubleSpaced: boolean;
 }
 
-const SPACED_BRACKET = /(?:^| )\[[^\]]*\](?= )/g;
+const SPACED_BRACKET = /(?:^| )\[\[?[^[\]]*\]\]?(?= )/g;
 
 /** A clear line shows a style by itself, and a doubtful one needs another like it. */
 const CLEAR = 2;
@@ -165,14 +165,26 @@ function findRowLayout(
   };
 }
 
-/** Most brackets have a space on both sides. */
-function spacesBrackets(lines: ClassifiedLine[]): boolean {
+function countBracketsAmongWords(line: ClassifiedLine): number {
+  if (line.kind === "sung") return line.parts.length >> 1;
+  const sung =
+    line.kind === "lyric" &&
+    line.setting === "line" &&
+    line.tokens.some(isBracketedChord) &&
+    line.tokens.some(isProse) &&
+    !line.tokens.some(isBar);
+  return sung ? line.tokens.filter(({ bracketed }) => bracketed).length : 0;
+}
+
+/** Most brackets among words have a space on both sides. */
+function spacesBrackets(lines: ClassifiedLine[], rows: Rows): boolean {
   let balance = 0;
-  lines.forEach((line) => {
-    if (line.kind !== "sung") return;
-    const { parts, source } = line;
-    balance -= parts.length >> 1;
-    if (source.text.includes("] ")) balance += 2 * (source.text.match(SPACED_BRACKET)?.length ?? 0);
+  lines.forEach((line, index) => {
+    const brackets = countBracketsAmongWords(line);
+    if (brackets === 0 || rows[index]) return;
+    const { text } = line.source;
+    const spaced = text.includes("] ") ? (text.match(SPACED_BRACKET)?.length ?? 0) : 0;
+    balance += 2 * spaced - brackets;
   });
   return balance > 0;
 }
@@ -220,7 +232,7 @@ export function findChordStyles(lines: ClassifiedLine[], rows: Rows): ChordStyle
     afterWords,
     beforeWords: before >= CLEAR,
     betweenWords: between >= CLEAR && between > 2 * (withChords + closing.length),
-    spacedBrackets: spacesBrackets(lines),
+    spacedBrackets: spacesBrackets(lines, rows),
     bracketRows,
     barRows,
     doubleSpaced,
