@@ -53,6 +53,10 @@ test("a picked chord replaces all like it, and Undo is in the notice and the she
   await changeAll();
   await button(await holdChord(page, "G"), "Undo C → Em").click();
   await expect(chords(page)).toHaveText(["G", "C", "Em", "C"]);
+  await changeAll();
+  await page.getByTestId("transpose-up").click();
+  await button(await holdChord(page, "A♭"), "Undo last chord change").click();
+  await expect(chords(page)).toHaveText(["A♭", "D♭", "Fm", "D♭"]);
 });
 
 test("a change keeps the player's place", async ({ page }) => {

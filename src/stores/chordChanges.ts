@@ -1,4 +1,6 @@
 import { create } from "zustand";
+import { shallow } from "zustand/shallow";
+import type { SongInKey } from "@/lib/chart/songInKey";
 import type { ChordEdit } from "@/lib/editing/changeChord";
 import type { Song } from "@/lib/model/song";
 import { saveSongChange } from "@/stores/songs/saveFromSheet";
@@ -8,7 +10,8 @@ import { openSong } from "./songs";
 const TOPIC = "chordChange";
 
 interface ChordChange {
-  before: Song;
+  /** The song before the change, in the key, capo and notation on screen. */
+  before: SongInKey;
   edit: ChordEdit;
   /** The chord's names on screen. */
   from: string;
@@ -19,14 +22,25 @@ interface ChordChange {
 export const useLastChordChange = create<{ change: ChordChange | null }>(() => ({ change: null }));
 
 export function canUndo(change: ChordChange, song: Song): boolean {
-  return song.id === change.before.id && song.body === change.edit.body;
+  return song.id === change.before.song.id && song.body === change.edit.body;
+}
+
+/** After a transpose, or in other note names, the chart no longer shows the chords by these names. */
+export function namesStillHold(
+  { before }: ChordChange,
+  { keyAndCapo, notation }: SongInKey,
+): boolean {
+  const { shift, capo } = before.keyAndCapo;
+  return (
+    shift === keyAndCapo.shift && capo === keyAndCapo.capo && shallow(before.notation, notation)
+  );
 }
 
 export async function undoChordChange(): Promise<void> {
   const { change } = useLastChordChange.getState();
-  const song = change && (await openSong(change.before.id));
+  const song = change && (await openSong(change.before.song.id));
   if (!change || !song || !canUndo(change, song)) return;
-  const { body, germanNames, keptGuess } = change.before;
+  const { body, germanNames, keptGuess } = change.before.song;
   if (!(await saveSongChange(song.id, { body, germanNames, keptGuess }))) return;
   useLastChordChange.setState({ change: null });
   withdrawNotice(TOPIC);
@@ -35,7 +49,7 @@ export async function undoChordChange(): Promise<void> {
 /** Resolves to whether the change was saved. */
 export async function saveChordChange(change: ChordChange): Promise<boolean> {
   const { before, edit, from, to } = change;
-  if (!(await saveSongChange(before.id, edit))) return false;
+  if (!(await saveSongChange(before.song.id, edit))) return false;
   useLastChordChange.setState({ change });
   announce((t) => t("keys.change.done", { from, to }), "info", {
     topic: TOPIC,

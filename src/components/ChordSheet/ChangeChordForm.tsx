@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { Button } from "@/components/ui/Button";
 import { Choices } from "@/components/ui/Choices";
 import { Field } from "@/components/ui/Field";
+import type { SongInKey } from "@/lib/chart/songInKey";
 import {
   changeChord,
   chordsToOffer,
@@ -11,7 +12,6 @@ import {
   type ChordToChange,
 } from "@/lib/editing/changeChord";
 import { fitsBody } from "@/lib/editing/songForm";
-import type { Song } from "@/lib/model/song";
 import { saveChordChange } from "@/stores/chordChanges";
 import { STAGE_TOUCH_TARGET } from "@/themes/metrics";
 
@@ -21,7 +21,7 @@ const LONGEST_NAME = 40;
 type Failure = "notAChord" | "unwritable" | "tooLong";
 
 interface ChangeChordFormProps {
-  song: Song;
+  songInKey: SongInKey;
   chord: ChordToChange;
   /** What the chart calls the chord once an edit is made, such as D♭ for a typed Db. */
   nameAfter: (edit: ChordEdit) => string | undefined;
@@ -30,11 +30,12 @@ interface ChangeChordFormProps {
 
 /** Takes a chord as it should read on screen, and writes it into the song's text. */
 export function ChangeChordForm({
-  song,
+  songInKey,
   chord,
   nameAfter,
   onDone,
 }: ChangeChordFormProps): ReactElement {
+  const { song } = songInKey;
   const { t } = useTranslation();
   const [typed, setTyped] = useState("");
   const [failure, setFailure] = useState<Failure | null>(null);
@@ -54,7 +55,7 @@ export function ChangeChordForm({
     if (!fitsBody(edit.body)) return setFailure("tooLong");
     setSaving(true);
     const to = nameAfter(edit) ?? typed.trim();
-    if (await saveChordChange({ before: song, edit, from: chord.name, to })) return onDone();
+    if (await saveChordChange({ before: songInKey, edit, from: chord.name, to })) return onDone();
     setSaving(false);
   }
 

@@ -8,7 +8,12 @@ import type { Chart } from "@/lib/chart/chart";
 import { chartOf, type SongInKey } from "@/lib/chart/songInKey";
 import { NO_SYMBOL } from "@/lib/chordpro/lines";
 import { chordToChange, type ChordEdit } from "@/lib/editing/changeChord";
-import { canUndo, undoChordChange, useLastChordChange } from "@/stores/chordChanges";
+import {
+  canUndo,
+  namesStillHold,
+  undoChordChange,
+  useLastChordChange,
+} from "@/stores/chordChanges";
 import { guardNextTap } from "@/stores/tapGuard";
 import { STAGE_TOUCH_TARGET } from "@/themes/metrics";
 import { ChangeChordForm } from "./ChangeChordForm";
@@ -51,7 +56,7 @@ export function ChordSheet(props: ChordSheetProps): ReactElement | null {
     return (
       <Sheet title={t("keys.change.title", { chord: editable.name })} onClose={onClose}>
         <ChangeChordForm
-          song={songInKey.song}
+          songInKey={songInKey}
           chord={editable}
           nameAfter={nameAfter}
           onDone={onClose}
@@ -82,7 +87,11 @@ export function ChordSheet(props: ChordSheetProps): ReactElement | null {
           {lastChange && canUndo(lastChange, songInKey.song) && (
             <Button
               icon="undo"
-              label={t("keys.change.undo", { from: lastChange.from, to: lastChange.to })}
+              label={
+                namesStillHold(lastChange, songInKey)
+                  ? t("keys.change.undo", { from: lastChange.from, to: lastChange.to })
+                  : t("keys.change.undoLast")
+              }
               style={styles.button}
               onPress={() => {
                 void undoChordChange();
