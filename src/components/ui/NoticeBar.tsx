@@ -87,7 +87,8 @@ function dismissWhere(test: (notice: Notice) => boolean): void {
 export function ScreenNotices(props: NoticeBarProps): ReactElement | null {
   const focused = useIsFocused();
   const covered = useAnySheetOpen();
-  return focused && !covered ? <NoticeBar {...props} /> : null;
+  const any = useNotices(({ notices }) => notices.length > 0);
+  return any && focused && !covered ? <NoticeBar {...props} /> : null;
 }
 
 /**

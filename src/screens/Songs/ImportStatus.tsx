@@ -11,8 +11,7 @@ import { Banner } from "./Banner";
 import { ImportQuestion } from "./ImportQuestion";
 import { ImportSummary } from "./ImportSummary";
 
-/** An import's progress and questions, then its summary, then the Paywall if the limit left songs out. */
-export function ImportStatus(): ReactElement | null {
+function RunningImport(): ReactElement | null {
   const { t } = useTranslation();
   const palette = usePalette();
   const offerPro = usePaywall();
@@ -43,3 +42,9 @@ export function ImportStatus(): ReactElement | null {
 const styles = StyleSheet.create({
   words: { flex: 1 },
 });
+
+/** An import's progress and questions, then its summary, then the Paywall if the limit left songs out. */
+export function ImportStatus(): ReactElement | null {
+  const idle = useImport(({ songsRead, summary }) => songsRead === null && summary === null);
+  return idle ? null : <RunningImport />;
+}

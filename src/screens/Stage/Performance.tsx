@@ -116,7 +116,7 @@ export function Performance(props: PerformanceProps): ReactElement {
     <>
       <StageHeader songInKey={songInKey} growth={growth} />
       {notes !== "" && <PlayerNotes text={notes} growth={growth} mostLines={low ? 1 : 4} />}
-      <KeyDrift {...target} style={styles.drift} />
+      {songInKey.keyAndCapo.driftedFrom && <KeyDrift {...target} style={styles.drift} />}
       {mapShown && !painted && <View style={{ height: mapRoom }} />}
       {mapShown && painted && (
         <SongMap

@@ -1,9 +1,9 @@
 import { memo, type ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { View, type TextProps } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { Touchable } from "@/components/ui/Touchable";
 import { keyWords } from "@/hooks/keyWords";
+import { translatedWords } from "@/hooks/translatedWords";
 import { themedStyles } from "@/hooks/usePalette";
 import type { SongInKey } from "@/lib/chart/songInKey";
 import type { Song } from "@/lib/model/song";
@@ -29,6 +29,12 @@ function grown(text: keyof typeof FONT_SIZE, growth: number): TextProps {
   };
 }
 
+const useWords = translatedWords((t) => ({
+  t,
+  key: t("stage.key.short"),
+  guess: t("stage.key.guess"),
+}));
+
 interface HeaderProps {
   songInKey: SongInKey;
   growth: number;
@@ -36,7 +42,7 @@ interface HeaderProps {
 
 const TitleLine = memo(function TitleLine(props: { song: Song; growth: number }): ReactElement {
   const { song, growth } = props;
-  const { t } = useTranslation();
+  const { t } = useWords();
   const styles = useStyles();
   return (
     <View style={styles.titleLine}>
@@ -68,7 +74,7 @@ export const StageHeader = memo(function StageHeader({
   songInKey,
   growth,
 }: HeaderProps): ReactElement {
-  const { t } = useTranslation();
+  const { t, ...captions } = useWords();
   const styles = useStyles();
   const { song, keyAndCapo, nameOf } = songInKey;
   const { original, shift, guessed } = keyAndCapo;
@@ -97,7 +103,7 @@ export const StageHeader = memo(function StageHeader({
             {key}
           </AppText>
           <AppText variant="caption" ink="aside" {...grown("caption", growth)}>
-            {from || t(guessed ? "stage.key.guess" : "stage.key.short")}
+            {from || (guessed ? captions.guess : captions.key)}
           </AppText>
         </Touchable>
       )}
