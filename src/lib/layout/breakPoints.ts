@@ -1,4 +1,4 @@
-import { mayBreakAt, SPACE, splitsWord } from "./breakRules";
+import { endOfInk, isLetter, mayBreakAt, SPACE, splitsWord } from "./breakRules";
 import type { MeasuredLine } from "./measureLine";
 import { toPixels, toPixelsUp } from "./measurer";
 import { partsJapaneseWord } from "./phrasing";
@@ -19,13 +19,15 @@ export interface BreakPoint {
   /** From the line's left edge: the end of the row, and the start of the next. */
   rowEnd: number;
   rowStart: number;
+  /** One space between two letters, as most points are. The rules allow it, and it is no pause. */
+  plainSpace: boolean;
   /** The rules forbid a break here. It is taken only inside a word that is wider than a row. */
   forced: boolean;
   /** The part of `wordsEnd` that a hyphen takes, or 0. */
   hyphenWidth: number;
 }
 
-const LINE_START: BreakPoint = {
+export const LINE_START: BreakPoint = {
   cell: -1,
   offset: 0,
   partsCell: false,
@@ -33,6 +35,7 @@ const LINE_START: BreakPoint = {
   wordsResume: 0,
   rowEnd: 0,
   rowStart: 0,
+  plainSpace: false,
   forced: false,
   hyphenWidth: 0,
 };
@@ -44,9 +47,8 @@ export function widthBetween(from: BreakPoint, to: BreakPoint): number {
 
 /** A row may start with a word, or with a chord that stands between words. */
 function mayBreakAfterCell({ text, cells }: MeasuredLine, index: number): boolean {
-  const next = cells[index + 1];
-  if (!next || mayBreakAt(text, next.start)) return true;
-  const { start, symbol } = next;
+  const { start, symbol } = cells[index + 1] as Cell;
+  if (mayBreakAt(text, start)) return true;
   const afterGap = (cells[index] as Cell).start === start || text.charCodeAt(start - 1) === SPACE;
   const beforeGap = start === 0 || start === text.length || text.charCodeAt(start) === SPACE;
   return symbol !== null && afterGap && beforeGap;
@@ -57,59 +59,78 @@ function belongsToLetterBefore({ text, edges }: MeasuredLine, offset: number): b
   return text.charCodeAt(offset) === SPACE || edges[offset + 1] === edges[offset];
 }
 
-/** A stretch of a line, in pixels from its left edge. */
-interface Stretch {
-  from: number;
-  to: number;
+/** The point after a line's last cell. */
+export function endOfLine(line: MeasuredLine, { size }: RowStyle): BreakPoint {
+  const { text, edges, cells, width } = line;
+  const cell = cells.length - 1;
+  const last = cells[cell] as Cell;
+  const { start, symbolWidth } = last;
+  const inkEnd = line.wordsEnd > start ? line.wordsEnd : start;
+  const wordsEnd = toPixels((edges[inkEnd] as number) - (edges[start] as number), size);
+  return {
+    cell,
+    offset: text.length,
+    partsCell: false,
+    wordsEnd,
+    wordsResume: 0,
+    rowEnd: width - last.width + (symbolWidth > wordsEnd ? symbolWidth : wordsEnd),
+    rowStart: 0,
+    plainSpace: false,
+    forced: false,
+    hyphenWidth: 0,
+  };
 }
 
-const WHOLE_LINE: Stretch = { from: 0, to: Infinity };
-
 /**
- * The line's start, the points in a stretch of it that the rules allow, and its end. With
- * `withForced`, also the points that they forbid.
+ * The points inside a line that the rules allow, between `from` and `to` pixels from its left edge.
+ * With `withForced`, also the points that they forbid.
  */
 function findPoints(
   line: MeasuredLine,
   style: RowStyle,
-  { from, to }: Stretch,
+  from: number,
+  to: number,
   withForced: boolean,
 ): BreakPoint[] {
   const { text, edges, cells } = line;
   const { size } = style;
   const betweenLetters = withForced || line.japanese;
   const lastCell = cells.length - 1;
-  const points = [LINE_START];
+  const points: BreakPoint[] = [];
   let right = 0;
-  cells.forEach((cell, index) => {
+  for (let index = 0; index <= lastCell; index++) {
+    const cell = cells[index] as Cell;
     const left = right;
     right += cell.width;
-    if ((right < from || left > to) && index < lastCell) return;
+    if (right < from) continue;
     const { start, text: own, symbolWidth, textWidth } = cell;
     const { length } = own;
     const origin = edges[start] as number;
     let at = 0;
     do {
       // Goes on to the next point that is worth asking about: past a space, or past any character.
-      if (betweenLetters) at += at < length ? 1 : 0;
-      else at = own.indexOf(" ", at) + 1 || length;
+      const pastSpace = betweenLetters ? 0 : own.indexOf(" ", at) + 1;
+      at = pastSpace || (betweenLetters && at < length ? at + 1 : length);
       const offset = start + at;
       const inside = at < length;
+      if (!inside && index === lastCell) break;
       const wordsResume = inside ? toPixelsUp((edges[offset] as number) - origin, size) : textWidth;
       const rowStart = right - textWidth + wordsResume;
-      const endsLine = !inside && index === lastCell;
-      if (rowStart < from && !endsLine) continue;
-      const forced = !(inside ? mayBreakAt(text, offset) : mayBreakAfterCell(line, index));
-      if (forced && (!withForced || (inside && belongsToLetterBefore(line, offset)))) continue;
-      let inkEnd = at;
-      while (inkEnd > 0 && own[inkEnd - 1] === " ") inkEnd--;
-      const hyphenWidth = forced && splitsWord(text, offset) ? style.hyphenWidth : 0;
-      const wordsEnd = toPixels((edges[start + inkEnd] as number) - origin, size) + hyphenWidth;
-      const rowEnd = left + (symbolWidth > wordsEnd ? symbolWidth : wordsEnd);
-      if (rowEnd > to && !endsLine) {
-        if (inside) at = length - 1;
-        continue;
+      if (rowStart < from) continue;
+      const plainSpace =
+        pastSpace > 0 && isLetter(text.charCodeAt(offset - 2)) && isLetter(text.charCodeAt(offset));
+      let inkEnd = offset - 1;
+      let forced = false;
+      let hyphenWidth = 0;
+      if (!plainSpace) {
+        forced = !(inside ? mayBreakAt(text, offset) : mayBreakAfterCell(line, index));
+        if (forced && (!withForced || (inside && belongsToLetterBefore(line, offset)))) continue;
+        if (forced && splitsWord(text, offset)) hyphenWidth = style.hyphenWidth;
+        inkEnd = endOfInk(text, start, offset);
       }
+      const wordsEnd = toPixels((edges[inkEnd] as number) - origin, size) + hyphenWidth;
+      const rowEnd = left + (symbolWidth > wordsEnd ? symbolWidth : wordsEnd);
+      if (rowEnd > to) return points;
       points.push({
         cell: index,
         offset,
@@ -118,12 +139,20 @@ function findPoints(
         wordsResume,
         rowEnd,
         rowStart,
+        plainSpace,
         forced,
         hyphenWidth,
       });
     } while (at < length);
-  });
+  }
   return points;
+}
+
+function pointsOfWholeLine(line: MeasuredLine, style: RowStyle, withForced: boolean): BreakPoint[] {
+  return [LINE_START].concat(
+    findPoints(line, style, 0, Infinity, withForced),
+    endOfLine(line, style),
+  );
 }
 
 /** The furthest of the forced points before `to` that a row can reach. One after a space wins. */
@@ -146,7 +175,7 @@ function furthestForced(
 }
 
 function withForcedPoints(line: MeasuredLine, style: RowStyle): BreakPoint[] {
-  const all = findPoints(line, style, WHOLE_LINE, true);
+  const all = pointsOfWholeLine(line, style, true);
   const kept = [LINE_START];
   let from = 0;
   for (let to = 1; to < all.length; to++) {
@@ -173,7 +202,7 @@ function neighboursFit(points: BreakPoint[], room: number): boolean {
 
 /** Where a line may break, from its start to its end. What lies between two neighbours fits a row. */
 export function breakPointsOf(line: MeasuredLine, style: RowStyle): BreakPoint[] {
-  const points = findPoints(line, style, WHOLE_LINE, false);
+  const points = pointsOfWholeLine(line, style, false);
   if (line.japanese) {
     const betweenPhrases = points.filter(({ offset }) => !partsJapaneseWord(line.text, offset));
     if (neighboursFit(betweenPhrases, style.room)) return betweenPhrases;
@@ -181,10 +210,9 @@ export function breakPointsOf(line: MeasuredLine, style: RowStyle): BreakPoint[]
   return neighboursFit(points, style.room) ? points : withForcedPoints(line, style);
 }
 
-/** The line's start and end, and between them only the points that part it into two rows that fit. Null if none does. */
-export function pointsForTwoRows(line: MeasuredLine, style: RowStyle): BreakPoint[] | null {
-  const { room, continuationIndent } = style;
-  const stretch = { from: line.width - room + continuationIndent, to: room };
-  const points = findPoints(line, style, stretch, false);
-  return points.length > 2 ? points : null;
+/** The points that part a line into two rows that fit. */
+export function pointsForTwoRows(line: MeasuredLine, style: RowStyle): BreakPoint[] {
+  const { room } = style;
+  const from = line.width - room + style.continuationIndent;
+  return findPoints(line, style, from, room, false);
 }

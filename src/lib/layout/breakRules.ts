@@ -34,6 +34,13 @@ export function isLetter(code: number): boolean {
   return ((code | 0x20) >= 0x61 && (code | 0x20) <= 0x7a) || (code >= 0xc0 && code < 0x2000);
 }
 
+/** Where the text from `start` to `end` ends, but for spaces. */
+export function endOfInk(text: string, start: number, end: number): number {
+  let inkEnd = end;
+  while (inkEnd > start && text.charCodeAt(inkEnd - 1) === SPACE) inkEnd--;
+  return inkEnd;
+}
+
 function isTrailingHalf(code: number): boolean {
   return code >= 0xdc00 && code < 0xe000;
 }

@@ -1,4 +1,4 @@
-import { isHiragana, isKatakana, isLetter, SPACE } from "./breakRules";
+import { endOfInk, isHiragana, isKatakana, isLetter } from "./breakRules";
 import type { MeasuredLine } from "./measureLine";
 
 /**
@@ -104,25 +104,39 @@ export function phrasingOf(line: MeasuredLine): Phrasing {
   };
 }
 
-/** The cost of a row that ends with or in the line's cell `cell`, where the next starts at `offset`. */
-export function breakCost(phrasing: Phrasing, cell: number, offset: number): number {
-  const { text, japanese, wordsEnd, cells } = phrasing.line;
-  let end = offset;
-  while (text.charCodeAt(end - 1) === SPACE) end--;
-  if (end === 0 || offset >= wordsEnd) return COST.chordsAlone;
-  if (offset >= phrasing.lastWord) return COST.loneLastWord;
-  if (phrasing.hasBrackets && isInBrackets(text, end)) return COST.inBrackets;
-
-  const lone = end < phrasing.secondWord ? COST.loneFirstWord : 0;
+/** The cost of a break at punctuation or a wide space, or anywhere in Japanese. Else null. */
+function pauseCost(line: MeasuredLine, cell: number, end: number, offset: number): number | null {
+  const { text, japanese } = line;
   const mayBePunctuated = japanese || !isLetter(text.charCodeAt(end - 1));
   const punctuation = mayBePunctuated ? punctuationCost(text, end, offset) : null;
-  if (punctuation !== null) return lone + punctuation;
+  if (punctuation !== null) return punctuation;
   if (japanese) {
-    const atChord = cells[cell + 1]?.start === offset ? COST.atJapaneseChord : 0;
+    const atChord = line.cells[cell + 1]?.start === offset ? COST.atJapaneseChord : 0;
     return atChord + (end < offset ? COST.wideSpace : japaneseCost(text, offset));
   }
-  if (offset - end > 1 || text[offset] === "(") return lone + COST.wideSpace;
-  // "the", "of" and "y" lean on the word after them.
+  return offset - end > 1 || text[offset] === "(" ? COST.wideSpace : null;
+}
+
+/** "the", "of" and "y" lean on the word after them. */
+function wordSpaceCost(text: string, end: number): number {
   const short = text[end - 2] === " " || text[end - 3] === " " || text[end - 4] === " ";
-  return lone + (short ? COST.afterShortWord : COST.wordSpace);
+  return short ? COST.afterShortWord : COST.wordSpace;
+}
+
+/** The cost of a row that ends with or in the line's cell `cell`, where the next starts at `offset`. */
+export function breakCost(
+  phrasing: Phrasing,
+  cell: number,
+  offset: number,
+  plainSpace: boolean,
+): number {
+  const { line } = phrasing;
+  const { text } = line;
+  const end = plainSpace ? offset - 1 : endOfInk(text, 0, offset);
+  if (end === 0 || offset >= line.wordsEnd) return COST.chordsAlone;
+  if (offset >= phrasing.lastWord) return COST.loneLastWord;
+  if (phrasing.hasBrackets && isInBrackets(text, end)) return COST.inBrackets;
+  const pause = plainSpace ? null : pauseCost(line, cell, end, offset);
+  const cost = pause ?? wordSpaceCost(text, end);
+  return end < phrasing.secondWord ? COST.loneFirstWord + cost : cost;
 }

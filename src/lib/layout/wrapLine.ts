@@ -1,7 +1,14 @@
-import { breakPointsOf, pointsForTwoRows, widthBetween, type BreakPoint } from "./breakPoints";
-import { SPACE } from "./breakRules";
+import {
+  breakPointsOf,
+  endOfLine,
+  LINE_START,
+  pointsForTwoRows,
+  widthBetween,
+  type BreakPoint,
+} from "./breakPoints";
+import { endOfInk } from "./breakRules";
 import { textCell, type MeasuredLine } from "./measureLine";
-import { breakCost, LEAST_BREAK_COST, phrasingOf } from "./phrasing";
+import { breakCost, LEAST_BREAK_COST, phrasingOf, type Phrasing } from "./phrasing";
 import type { Cell, LinePart } from "./rows";
 import type { RowStyle } from "./rowStyle";
 
@@ -32,9 +39,33 @@ function earliestStarts(points: BreakPoint[], style: RowStyle): number[] {
 }
 
 /**
- * The indexes of the points where the rows end. The rows are as few as can be, and each ends where
- * a singer breathes, or else where it takes an even share of what is left.
+ * Which of `choices` a row from `start` best ends at: where a singer breathes, or else where it is
+ * `share` pixels wide.
  */
+function bestEnd(
+  phrasing: Phrasing,
+  start: BreakPoint,
+  choices: BreakPoint[],
+  share: number,
+): number {
+  let best = 0;
+  let least = Infinity;
+  for (let index = 0; index < choices.length; index++) {
+    const point = choices[index] as BreakPoint;
+    const { plainSpace } = point;
+    const width = widthBetween(start, point);
+    const unevenness = (width > share ? width - share : share - width) / (2 * share);
+    if ((plainSpace ? unevenness : unevenness + LEAST_BREAK_COST) > least) continue;
+    const cost = unevenness + breakCost(phrasing, point.cell, point.offset, plainSpace);
+    if (cost < least) {
+      least = cost;
+      best = index;
+    }
+  }
+  return best;
+}
+
+/** The indexes of the points where the rows end. The rows are as few as can be. */
 function breakByPhrases(line: MeasuredLine, points: BreakPoint[], style: RowStyle): number[] {
   const last = points.length - 1;
   const earliest = earliestStarts(points, style);
@@ -44,23 +75,12 @@ function breakByPhrases(line: MeasuredLine, points: BreakPoint[], style: RowStyl
   for (let rowsAfter = earliest.length; rowsAfter > 0 && from + 1 < last; rowsAfter--) {
     const start = points[from] as BreakPoint;
     const share = widthBetween(start, points[last] as BreakPoint) / (rowsAfter + 1);
-    let best = Math.max(from + 1, earliest[rowsAfter - 1] as number);
-    let least = Infinity;
     const room = style.room - indentAt(points, from, style);
-    for (let to = best; to < last; to++) {
-      const point = points[to] as BreakPoint;
-      const width = widthBetween(start, point);
-      if (width > room) break;
-      const unevenness = (width > share ? width - share : share - width) / (2 * share);
-      if (unevenness + LEAST_BREAK_COST > least) break;
-      const cost = unevenness + breakCost(phrasing, point.cell, point.offset);
-      if (cost < least) {
-        least = cost;
-        best = to;
-      }
-    }
-    ends.push(best);
-    from = best;
+    const first = Math.max(from + 1, earliest[rowsAfter - 1] as number);
+    let end = first;
+    while (end < last && widthBetween(start, points[end] as BreakPoint) <= room) end++;
+    from = first + bestEnd(phrasing, start, points.slice(first, end), share);
+    ends.push(from);
   }
   ends.push(last);
   return ends;
@@ -76,8 +96,7 @@ function barEnds({ text, cells }: MeasuredLine, points: BreakPoint[]): number[] 
     if (cell < firstChord || cell >= lastChord) return;
     const { start, symbol } = cells[cell] as Cell;
     const next = cells[cell + 1] as Cell;
-    let end = offset;
-    while (end > start && text.charCodeAt(end - 1) === SPACE) end--;
+    const end = endOfInk(text, start, offset);
     if (end > start ? text.charAt(end - 1) === "|" : symbol?.text.endsWith("|")) after.push(index);
     else if (text.charAt(offset) === "|" && !(next.start === offset && next.symbol))
       before.push(index);
@@ -106,42 +125,57 @@ function breakByBars(line: MeasuredLine, points: BreakPoint[], style: RowStyle):
 }
 
 /** Takes a row's cells from the line, and leaves there the rest of a cell that the row's end parts. */
-function takeRow({ cells }: MeasuredLine, from: BreakPoint, to: BreakPoint): Cell[] {
-  const row = cells.slice(from.partsCell ? from.cell : from.cell + 1, to.cell + 1);
-  const last = cells[to.cell] as Cell;
-  const { segment, text, start, face } = last;
-  const taken = from.cell === to.cell ? from.wordsResume : 0;
+function takeRow(cells: Cell[], from: BreakPoint, to: BreakPoint, indent: number): LinePart {
+  const { cell: fromCell } = from;
+  const { cell: toCell, offset, wordsEnd, hyphenWidth } = to;
+  const row = cells.slice(from.partsCell ? fromCell : fromCell + 1, toCell + 1);
+  const last = cells[toCell] as Cell;
+  const { text, start, symbolWidth } = last;
+  const taken = fromCell === toCell ? from.wordsResume : 0;
+  let kept = text;
   if (to.partsCell) {
     const restWidth = last.textWidth + taken - to.wordsResume;
-    const rest = textCell(segment, text.slice(to.offset - start), to.offset, face, restWidth);
-    rest.highlighted = last.highlighted;
-    cells[to.cell] = rest;
+    const rest = textCell(last.segment, text.slice(offset - start), offset, last.face, restWidth);
+    if (last.highlighted) rest.highlighted = true;
+    cells[toCell] = rest;
+    kept = text.slice(0, offset - start);
   }
-  const wordsWidth = to.wordsEnd > taken ? to.wordsEnd - taken : 0;
-  last.text = text.slice(0, to.offset - start).trimEnd();
-  last.textWidth = wordsWidth - to.hyphenWidth;
-  last.width = wordsWidth > last.symbolWidth ? wordsWidth : last.symbolWidth;
-  last.hyphen = to.hyphenWidth > 0;
-  return row;
+  const wordsWidth = wordsEnd > taken ? wordsEnd - taken : 0;
+  last.text = kept.trimEnd();
+  last.textWidth = wordsWidth - hyphenWidth;
+  last.width = wordsWidth > symbolWidth ? wordsWidth : symbolWidth;
+  last.hyphen = hyphenWidth > 0;
+  return { cells: row, indent, offset: fromCell + 1 + from.offset };
+}
+
+/** Most lines need two rows, and so only the points near their middle. Null for any other line. */
+function wrapInTwo(line: MeasuredLine, style: RowStyle): LinePart[] | null {
+  const choices = pointsForTwoRows(line, style);
+  if (choices.length === 0) return null;
+  const end = endOfLine(line, style);
+  if (end.rowEnd <= style.room) return null;
+  const best =
+    choices.length > 1 ? bestEnd(phrasingOf(line), LINE_START, choices, end.rowEnd / 2) : 0;
+  const middle = choices[best] as BreakPoint;
+  const { cells } = line;
+  return [
+    takeRow(cells, LINE_START, middle, 0),
+    takeRow(cells, middle, end, style.continuationIndent),
+  ];
 }
 
 /** Breaks a line into the rows that it needs, and uses its cells up. */
 export function wrapLine(line: MeasuredLine, style: RowStyle): LinePart[] {
   if (line.width <= style.room) return [{ cells: line.cells, indent: 0, offset: 0 }];
   const hasBars = style.kind === "bars" || line.text.includes("|") || line.wordsEnd === 0;
-  // Most lines need two rows, and so only the points near their middle.
-  const points =
-    (hasBars || line.japanese ? null : pointsForTwoRows(line, style)) ?? breakPointsOf(line, style);
+  const twoRows = hasBars || line.japanese ? null : wrapInTwo(line, style);
+  if (twoRows) return twoRows;
+  const points = breakPointsOf(line, style);
   const ends =
     (hasBars ? breakByBars(line, points, style) : null) ?? breakByPhrases(line, points, style);
-  const parts: LinePart[] = [];
-  for (let index = 0, from = 0; index < ends.length; from = ends[index++] as number) {
-    const start = points[from] as BreakPoint;
-    parts.push({
-      cells: takeRow(line, start, points[ends[index] as number] as BreakPoint),
-      indent: indentAt(points, from, style),
-      offset: start.cell + 1 + start.offset,
-    });
-  }
-  return parts;
+  return ends.map((to, index) => {
+    const from = ends[index - 1] ?? 0;
+    const indent = indentAt(points, from, style);
+    return takeRow(line.cells, points[from] as BreakPoint, points[to] as BreakPoint, indent);
+  });
 }
