@@ -41,25 +41,35 @@ export function textCell(
   };
 }
 
-function attachSymbol(cell: Cell, symbol: ChartSymbol, size: number, width: number): void {
+function attachSymbol(cell: Cell, symbol: ChartSymbol, size: number, width: number): Cell {
   cell.symbol = symbol;
   cell.symbolSize = size;
   cell.symbolWidth = width;
   if (width > cell.width) cell.width = width;
+  return cell;
 }
 
-/** Adds a cell whose symbol is wider than a row, word by word. A word that is still too wide is set smaller. */
-function addWithLongSymbol(cells: Cell[], cell: Cell, whole: ChartSymbol, style: RowStyle): void {
-  const { size, measurer, widestSymbol } = style;
-  wordsOf(whole).forEach((word, index, words) => {
-    const overText = !style.inline && index === words.length - 1;
-    const under = overText ? cell : textCell(cell.segment, "", cell.start, cell.face, 0);
-    const width = toPixels(symbolWidth(word, measurer), size);
+/**
+ * The cells for a symbol that does not simply stand over its text. One in the line gets a cell of
+ * its own. One that is wider than a row goes word by word, and a word that is still too wide is set
+ * smaller.
+ */
+function setSymbolApart(cell: Cell, style: RowStyle): Cell[] {
+  const { size, inline, measurer, widestSymbol } = style;
+  const { segment, symbol, text, start, face } = cell;
+  const tooWide = cell.symbolWidth > widestSymbol;
+  if (!symbol || !(inline || tooWide)) return [cell];
+  const words = textCell(segment, text, start, face, cell.textWidth);
+  words.highlighted = cell.highlighted;
+  const cells = (tooWide ? wordsOf(symbol) : [symbol]).map((part, index, parts) => {
+    const overText = !inline && index === parts.length - 1;
+    const under = overText ? words : textCell(segment, "", start, face, 0);
+    const width = tooWide ? toPixels(symbolWidth(part, measurer), size) : cell.symbolWidth;
     const fitting = Math.min(size, Math.floor((size * widestSymbol) / width));
-    attachSymbol(under, word, fitting, Math.min(width, widestSymbol));
-    cells.push(under);
+    return attachSymbol(under, part, fitting, Math.min(width, widestSymbol));
   });
-  if (cell.text !== "" && !cell.symbol) cells.push(cell);
+  if (text !== "" && !words.symbol) cells.push(words);
+  return cells;
 }
 
 /** Widens a cell whose chord would come too near the next cell. */
@@ -74,6 +84,17 @@ function makeRoom(cell: Cell, next: Cell, text: string, style: RowStyle): void {
   }
 }
 
+/** Keeps each chord clear of the next cell, and gives the line's width. */
+function spaceCells(cells: Cell[], text: string, style: RowStyle): number {
+  const { symbolGap } = style;
+  const last = cells.length - 1;
+  return cells.reduce((width, cell, index) => {
+    if (index < last && cell.symbol && cell.symbolWidth + symbolGap > cell.textWidth)
+      makeRoom(cell, cells[index + 1] as Cell, text, style);
+    return width + cell.width;
+  }, 0);
+}
+
 /** `text` is that of the segments. `symbolWidths` holds the width of each of `symbols`, in thousandths of an em. */
 export function measureLine(
   text: string,
@@ -86,45 +107,54 @@ export function measureLine(
   const count = segments.length;
   const japanese = hasJapanese(text);
   const edges = Array<number>(text.length + 1);
-  const cells: Cell[] = [];
+  let cells = Array<Cell>(count);
   let face = faceFor(emphasis, japanese);
   let widths = measurer(face);
   let faceBits = 0;
-  let start = 0;
+  let offset = 0;
   let edge = (edges[0] = 0);
+  let width = 0;
+  let crowded = false;
+  let symbolsApart = false;
 
   for (let index = 0; index < count; index++) {
-    const { symbol, text: own, style: bits } = segments[index] as Segment;
+    const { symbol: symbolIndex, text: own, style: bits } = segments[index] as Segment;
     if (bits !== faceBits) {
       faceBits = bits;
       face = faceFor(emphasis | bits, japanese);
       widths = measurer(face);
     }
+    const start = offset;
     const end = start + own.length;
     const left = edge;
-    for (let at = start; at < end; at++)
-      edges[at + 1] = edge += widths[text.charCodeAt(at)] as number;
-    const cell = textCell(index, own, start, face, toPixels(edge - left, size));
-    if (bits & HIGHLIGHT) cell.highlighted = true;
-    const whole = symbol === NO_SYMBOL ? undefined : symbols[symbol];
-    const width = whole ? toPixels(symbolWidths[symbol] as number, size) : 0;
-    if (!whole) cells.push(cell);
-    else if (width > widestSymbol) addWithLongSymbol(cells, cell, whole, style);
-    else {
-      const under = inline ? textCell(index, "", start, face, 0) : cell;
-      attachSymbol(under, whole, size, width);
-      cells.push(under);
-      if (inline && end > start) cells.push(cell);
+    while (offset < end) {
+      edge += widths[text.charCodeAt(offset)] as number;
+      edges[++offset] = edge;
     }
-    start = end;
+    const textWidth = toPixels(edge - left, size);
+    const symbol = symbolIndex === NO_SYMBOL ? null : (symbols[symbolIndex] ?? null);
+    const chordWidth = symbol ? toPixels(symbolWidths[symbolIndex] as number, size) : 0;
+    const cellWidth = chordWidth > textWidth ? chordWidth : textWidth;
+    cells[index] = {
+      segment: index,
+      symbol,
+      symbolSize: symbol ? size : 0,
+      symbolWidth: chordWidth,
+      text: own,
+      start,
+      face,
+      highlighted: (bits & HIGHLIGHT) !== 0,
+      textWidth,
+      width: cellWidth,
+      hyphen: false,
+    };
+    width += cellWidth;
+    if (!symbol) continue;
+    if (inline || chordWidth > widestSymbol) symbolsApart = true;
+    else if (chordWidth + symbolGap > textWidth && index + 1 < count) crowded = true;
   }
 
-  let width = 0;
-  for (let index = 0, last = cells.length - 1; index <= last; index++) {
-    const cell = cells[index] as Cell;
-    if (index < last && cell.symbolWidth + symbolGap > cell.textWidth && cell.symbol)
-      makeRoom(cell, cells[index + 1] as Cell, text, style);
-    width += cell.width;
-  }
+  if (symbolsApart) cells = cells.flatMap((cell) => setSymbolApart(cell, style));
+  if (symbolsApart || crowded) width = spaceCells(cells, text, style);
   return { text, wordsEnd: text.trimEnd().length, edges, japanese, cells, width };
 }
