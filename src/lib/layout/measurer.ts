@@ -18,20 +18,22 @@ const GUESSES: [number, number, number][] = [
   [0xfe00, 0xfe10, 0], // variation selectors
 ];
 
-const tables = new Map<Face, Uint16Array>();
+const tables: Partial<Record<Face, Uint16Array>> = {};
 
 function tableFor(face: Face): Uint16Array {
   const table = new Uint16Array(0x10000);
   for (const [from, to, width] of GUESSES) table.fill(width, from, to);
-  for (const [width, characters] of Object.entries<string>(WIDTHS[face])) {
-    for (const character of characters) table[character.charCodeAt(0)] = Number(width);
+  const byWidth: Record<string, string> = WIDTHS[face];
+  for (const key in byWidth) {
+    const characters = byWidth[key] as string;
+    const width = Number(key);
+    for (let at = 0; at < characters.length; at++) table[characters.charCodeAt(at)] = width;
   }
-  tables.set(face, table);
   return table;
 }
 
 /** Measures in the fonts that the app ships. */
-export const bundledFonts: Measurer = (face) => tables.get(face) ?? tableFor(face);
+export const bundledFonts: Measurer = (face) => (tables[face] ??= tableFor(face));
 
 export function widthOf(text: string, widths: Uint16Array, size: number): number {
   let sum = 0;
