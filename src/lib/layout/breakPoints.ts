@@ -1,7 +1,7 @@
 import { endOfInk, isLetter, mayBreakAt, SPACE, splitsWord } from "./breakRules";
 import type { MeasuredLine } from "./measureLine";
 import { toPixels, toPixelsUp } from "./measurer";
-import { partsJapaneseWord } from "./phrasing";
+import { endJudge, partsJapaneseWord, phrasingOf, type EndJudge } from "./phrasing";
 import type { Cell } from "./rows";
 import type { RowStyle } from "./rowStyle";
 
@@ -49,9 +49,9 @@ export function widthBetween(from: BreakPoint, to: BreakPoint): number {
 function mayBreakAfterCell({ text, cells }: MeasuredLine, index: number): boolean {
   const { start, symbol } = cells[index + 1] as Cell;
   if (mayBreakAt(text, start)) return true;
-  const afterGap = (cells[index] as Cell).start === start || text.charCodeAt(start - 1) === SPACE;
   const beforeGap = start === 0 || start === text.length || text.charCodeAt(start) === SPACE;
-  return symbol !== null && afterGap && beforeGap;
+  if (!symbol || !beforeGap) return false;
+  return (cells[index] as Cell).start === start || text.charCodeAt(start - 1) === SPACE;
 }
 
 /** True of a space, an accent and the second half of an emoji. */
@@ -60,7 +60,7 @@ function belongsToLetterBefore({ text, edges }: MeasuredLine, offset: number): b
 }
 
 /** The point after a line's last cell. */
-export function endOfLine(line: MeasuredLine, { size }: RowStyle): BreakPoint {
+function endOfLine(line: MeasuredLine, { size }: RowStyle): BreakPoint {
   const { text, edges, cells, width } = line;
   const cell = cells.length - 1;
   const last = cells[cell] as Cell;
@@ -83,7 +83,8 @@ export function endOfLine(line: MeasuredLine, { size }: RowStyle): BreakPoint {
 
 /**
  * The points inside a line that the rules allow, between `from` and `to` pixels from its left edge.
- * With `withForced`, also the points that they forbid.
+ * With `withForced`, also the points that they forbid. With a judge, only those that it
+ * prefers to all before them.
  */
 function findPoints(
   line: MeasuredLine,
@@ -91,6 +92,7 @@ function findPoints(
   from: number,
   to: number,
   withForced: boolean,
+  isBestSoFar?: EndJudge,
 ): BreakPoint[] {
   const { text, edges, cells } = line;
   const { size } = style;
@@ -131,6 +133,7 @@ function findPoints(
       const wordsEnd = toPixels((edges[inkEnd] as number) - origin, size) + hyphenWidth;
       const rowEnd = left + (symbolWidth > wordsEnd ? symbolWidth : wordsEnd);
       if (rowEnd > to) return points;
+      if (isBestSoFar && !isBestSoFar(index, offset, rowEnd, plainSpace)) continue;
       points.push({
         cell: index,
         offset,
@@ -210,9 +213,10 @@ export function breakPointsOf(line: MeasuredLine, style: RowStyle): BreakPoint[]
   return neighboursFit(points, style.room) ? points : withForcedPoints(line, style);
 }
 
-/** The points that part a line into two rows that fit. */
-export function pointsForTwoRows(line: MeasuredLine, style: RowStyle): BreakPoint[] {
+/** The best of the points that part a line into two rows that fit, if any does. */
+export function pointForTwoRows(line: MeasuredLine, style: RowStyle): BreakPoint | undefined {
   const { room } = style;
-  const from = line.width - room + style.continuationIndent;
-  return findPoints(line, style, from, room, false);
+  const { width } = line;
+  const from = width - room + style.continuationIndent;
+  return findPoints(line, style, from, room, false, endJudge(phrasingOf(line), width / 2)).pop();
 }

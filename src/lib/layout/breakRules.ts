@@ -31,7 +31,8 @@ const CLOSING_GUILLEMET = 0xbb;
 
 /** In any alphabet, roughly: all that lies between Latin-1's signs and general punctuation. */
 export function isLetter(code: number): boolean {
-  return ((code | 0x20) >= 0x61 && (code | 0x20) <= 0x7a) || (code >= 0xc0 && code < 0x2000);
+  if (code < 0x61) return code >= 0x41 && code <= 0x5a;
+  return code <= 0x7a || (code >= 0xc0 && code < 0x2000);
 }
 
 /** Where the text from `start` to `end` ends, but for spaces. */
@@ -89,6 +90,7 @@ function isWordLetter(character: string): boolean {
 /** Whether a gap at `offset` would pull a word of an alphabet apart. */
 export function splitsWord(text: string, offset: number): boolean {
   const before = text.charAt(offset - 1);
+  if (before === " ") return false;
   const after = text.charAt(offset);
   if (isWordLetter(before)) return isWordLetter(after) || after === "'" || after === "’";
   return (before === "'" || before === "’") && isWordLetter(after);

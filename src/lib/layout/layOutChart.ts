@@ -1,9 +1,8 @@
-import type { Chart } from "@/lib/chart/chart";
+import type { Chart, ChartSymbol, SymbolPiece } from "@/lib/chart/chart";
 import { NO_SYMBOL, textOf, textSegment, type ChartLine, type Segment } from "@/lib/chordpro/lines";
 import { measureLine } from "./measureLine";
 import { LINE_SPACING, TOP_MARGIN_PX } from "./proportions";
 import type {
-  Cell,
   ChartLayout,
   ChartWords,
   LayoutOptions,
@@ -11,6 +10,7 @@ import type {
   Row,
   RowKind,
   RowSpan,
+  TextPart,
   WrappedLine,
 } from "./rows";
 import { isBoxed, rowStyleOf, type RowStyle } from "./rowStyle";
@@ -25,18 +25,22 @@ function plain(text: string): Segment[] {
   return [textSegment(text)];
 }
 
-/** What a line says, with the app's own words put in. */
-function segmentsShown(line: ChartLine, chart: Chart, words: ChartWords): Segment[] {
+/** What a label or a key change says, with the app's own words put in. */
+function headingShown(line: ChartLine, chart: Chart, words: ChartWords): Segment[] {
   const { kind, section, segments } = line;
   if (section) return plain(words.section(section, textOf(segments).trim()));
   if (kind !== "key") return segments;
   return plain(words.keyChange(chart.symbols[segments[0]?.symbol ?? NO_SYMBOL]?.text ?? ""));
 }
 
-function untransposedIn({ segments }: ChartLine, chart: Chart): string {
+function isUntransposed({ role }: SymbolPiece): boolean {
+  return role === "untransposed";
+}
+
+function untransposedIn(segments: Segment[], symbols: ChartSymbol[]): string {
   return segments
-    .flatMap(({ symbol }) => chart.symbols[symbol]?.pieces ?? [])
-    .filter(({ role }) => role === "untransposed")
+    .flatMap(({ symbol }) => symbols[symbol]?.pieces ?? [])
+    .filter(isUntransposed)
     .map(({ text }) => text)
     .join(" ");
 }
@@ -51,24 +55,25 @@ function layOutLines(
 ): Row[] {
   const { lines, symbols } = chart;
   const { words, measurer, wrappedLines = new Map<string, WrappedLine>() } = options;
-  const anyUntransposed = symbols.some(({ pieces }) =>
-    pieces.some(({ role }) => role === "untransposed"),
-  );
+  const anyUntransposed = symbols.some(({ pieces }) => pieces.some(isUntransposed));
   const spacing = Math.round(options.size * LINE_SPACING);
-  const styles: Partial<Record<RowKind, RowStyle>>[] = [{}, {}];
+  const plainStyles: Partial<Record<RowKind, RowStyle>> = {};
+  const chorusStyles: Partial<Record<RowKind, RowStyle>> = {};
   const symbolWidths = symbols.map((symbol) => symbolWidth(symbol, measurer));
   // Each keystroke leaves one more version of a line behind.
   if (wrappedLines.size > 2 * lines.length) wrappedLines.clear();
   const rows: Row[] = [];
   let top = firstTop;
   let line = firstLine;
+  let inChorus = false;
 
-  function styleFor(kind: RowKind, inChorus: boolean): RowStyle {
-    const known = styles[inChorus ? 1 : 0] as Partial<Record<RowKind, RowStyle>>;
+  function styleFor(kind: RowKind): RowStyle {
+    const known = inChorus ? chorusStyles : plainStyles;
     return (known[kind] ??= rowStyleOf(kind, inChorus, options));
   }
 
   function addRow(
+    kind: RowKind,
     style: RowStyle,
     { cells, indent, offset }: LinePart,
     symbolHeight: number,
@@ -76,8 +81,8 @@ function layOutLines(
     height: number,
   ): void {
     rows.push({
-      kind: style.kind,
-      inChorus: style.inChorus,
+      kind,
+      inChorus,
       line,
       offset,
       indent: style.indent + indent,
@@ -92,7 +97,7 @@ function layOutLines(
   }
 
   /** A line that looks like one already wrapped, as a repeated chorus does, takes that one's rows. */
-  function wrap(style: RowStyle, segments: Segment[]): LinePart[] {
+  function wrap(style: RowStyle, segments: Segment[]): TextPart[] {
     const text = textOf(segments);
     const earlier = wrappedLines.get(text);
     if (earlier && looksTheSame(earlier, style, segments, symbols)) return earlier.parts;
@@ -107,56 +112,67 @@ function layOutLines(
     return parts;
   }
 
-  function addText(style: RowStyle, segments: Segment[]): void {
+  function addText(kind: RowKind, segments: Segment[]): void {
+    const style = styleFor(kind);
     const parts = wrap(style, segments);
-    for (let index = 0; index < parts.length; index++) {
-      const part = parts[index] as LinePart;
-      const { cells } = part;
-      let hasSymbol = false;
-      let hasText = false;
-      for (let at = 0; at < cells.length && !(hasSymbol && hasText); at++) {
-        const { symbol, text } = cells[at] as Cell;
-        hasSymbol ||= symbol !== null;
-        hasText ||= text.trim() !== "";
-      }
+    const count = parts.length;
+    for (let index = 0; index < count; index++) {
+      const part = parts[index] as TextPart;
+      const { hasSymbol, hasText } = part;
       if (!hasSymbol && !hasText) continue;
-      if (style.kind === "warning") part.offset = index - parts.length;
+      if (kind === "warning") part.offset = index - count;
       const above = hasSymbol ? style.symbolHeight : 0;
       const below = hasText || style.inline ? style.textHeight : 0;
-      addRow(style, part, above, below, above + below + spacing);
+      addRow(kind, style, part, above, below, above + below + spacing);
     }
   }
 
-  function addTab(style: RowStyle, segments: Segment[]): void {
+  function addTab(segments: Segment[]): void {
+    if (chart.shifted) addText("warning", plain(words.tabUntransposed));
+    const style = styleFor("tab");
     const { textHeight } = style;
     for (const part of wrapTab(segments, style, options.tallestRow)) {
       const under = part.spaced ? 2 * spacing : 0;
-      addRow(style, part, 0, textHeight, part.cells.length * textHeight + under);
+      addRow("tab", style, part, 0, textHeight, part.cells.length * textHeight + under);
     }
+  }
+
+  function addGap(): void {
+    const above = rows[rows.length - 1];
+    // Words alone drops whole stanzas of chords, whose gaps would add up.
+    if (!above || above.kind === "gap") return;
+    const style = styleFor("gap");
+    addRow("gap", style, NO_CELLS, 0, 0, style.size);
+  }
+
+  function addRule(): void {
+    const style = styleFor("rule");
+    addRow("rule", style, NO_CELLS, 0, style.size, style.size + spacing);
+  }
+
+  function makeRoomForBox(): void {
+    const above = rows[rows.length - 1];
+    if (!above || above.kind === "gap" || isBoxed(above.kind)) return;
+    above.height += spacing;
+    top += spacing;
   }
 
   for (; line < endLine; line++) {
     const source = lines[line] as ChartLine;
-    const { kind, inChorus } = source;
-    const style = styleFor(kind, inChorus);
-    const above = rows[rows.length - 1];
-    // Words alone drops whole stanzas of chords, whose gaps would add up.
-    if (kind === "gap" && (!above || above.kind === "gap")) continue;
-    if (isBoxed(kind) && above && above.kind !== "gap" && !isBoxed(above.kind)) {
-      above.height += spacing;
-      top += spacing;
-    }
-    if (kind === "gap") addRow(style, NO_CELLS, 0, 0, style.size);
-    else if (kind === "rule") addRow(style, NO_CELLS, 0, style.size, style.size + spacing);
-    else if (kind === "tab") {
-      if (chart.shifted) addText(styleFor("warning", inChorus), plain(words.tabUntransposed));
-      addTab(style, source.segments);
-    } else {
-      const untransposed = anyUntransposed ? untransposedIn(source, chart) : "";
-      if (untransposed) {
-        addText(styleFor("warning", inChorus), plain(words.untransposed(untransposed)));
+    const { kind } = source;
+    let { segments } = source;
+    inChorus = source.inChorus;
+    if (kind === "gap") addGap();
+    else if (kind === "rule") addRule();
+    else if (kind === "tab") addTab(segments);
+    else {
+      const untransposed = anyUntransposed ? untransposedIn(segments, symbols) : "";
+      if (isBoxed(kind)) {
+        makeRoomForBox();
+        segments = headingShown(source, chart, words);
       }
-      addText(style, segmentsShown(source, chart, words));
+      if (untransposed) addText("warning", plain(words.untransposed(untransposed)));
+      addText(kind, segments);
     }
   }
   if (rows.at(-1)?.kind === "gap") rows.pop();

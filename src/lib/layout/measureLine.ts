@@ -15,6 +15,7 @@ export interface MeasuredLine {
   /** For each offset in `text`, the width of all before it, in thousandths of an em. */
   edges: number[];
   japanese: boolean;
+  hasSymbol: boolean;
   cells: Cell[];
   width: number;
 }
@@ -41,34 +42,42 @@ export function textCell(
   };
 }
 
-function attachSymbol(cell: Cell, symbol: ChartSymbol, size: number, width: number): Cell {
+function attachSymbol(cell: Cell, symbol: ChartSymbol, size: number, width: number): void {
   cell.symbol = symbol;
   cell.symbolSize = size;
   cell.symbolWidth = width;
   if (width > cell.width) cell.width = width;
-  return cell;
 }
 
-/**
- * The cells for a symbol that does not simply stand over its text. One in the line gets a cell of
- * its own. One that is wider than a row goes word by word, and a word that is still too wide is set
- * smaller.
- */
-function setSymbolApart(cell: Cell, style: RowStyle): Cell[] {
-  const { size, inline, measurer, widestSymbol } = style;
-  const { segment, symbol, text, start, face } = cell;
-  const tooWide = cell.symbolWidth > widestSymbol;
-  if (!symbol || !(inline || tooWide)) return [cell];
-  const words = textCell(segment, text, start, face, cell.textWidth);
-  words.highlighted = cell.highlighted;
-  const cells = (tooWide ? wordsOf(symbol) : [symbol]).map((part, index, parts) => {
-    const overText = !inline && index === parts.length - 1;
-    const under = overText ? words : textCell(segment, "", start, face, 0);
-    const width = tooWide ? toPixels(symbolWidth(part, measurer), size) : cell.symbolWidth;
+/** Adds a cell whose symbol is wider than a row, word by word. A word that is still too wide is set smaller. */
+function addWithLongSymbol(cells: Cell[], cell: Cell, whole: ChartSymbol, style: RowStyle): void {
+  const { size, measurer, widestSymbol } = style;
+  wordsOf(whole).forEach((word, index, words) => {
+    const overText = !style.inline && index === words.length - 1;
+    const under = overText ? cell : textCell(cell.segment, "", cell.start, cell.face, 0);
+    const width = toPixels(symbolWidth(word, measurer), size);
     const fitting = Math.min(size, Math.floor((size * widestSymbol) / width));
-    return attachSymbol(under, part, fitting, Math.min(width, widestSymbol));
+    attachSymbol(under, word, fitting, Math.min(width, widestSymbol));
+    cells.push(under);
   });
-  if (text !== "" && !words.symbol) cells.push(words);
+  if (cell.text !== "" && !cell.symbol) cells.push(cell);
+}
+
+/** Gives cells of their own to the symbols that stand in the line, or are wider than a row. */
+function setSymbolsApart(joined: Cell[], style: RowStyle): Cell[] {
+  const cells: Cell[] = [];
+  joined.forEach((cell) => {
+    const { segment, symbol, symbolWidth: width, text, start, face } = cell;
+    const tooWide = width > style.widestSymbol;
+    if (!symbol || !(tooWide || style.inline)) return void cells.push(cell);
+    const words = textCell(segment, text, start, face, cell.textWidth);
+    words.highlighted = cell.highlighted;
+    if (tooWide) return addWithLongSymbol(cells, words, symbol, style);
+    const alone = textCell(segment, "", start, face, 0);
+    attachSymbol(alone, symbol, style.size, width);
+    cells.push(alone);
+    if (text !== "") cells.push(words);
+  });
   return cells;
 }
 
@@ -112,8 +121,9 @@ export function measureLine(
   let widths = measurer(face);
   let faceBits = 0;
   let offset = 0;
-  let edge = (edges[0] = 0);
+  let edge = 0;
   let width = 0;
+  let hasSymbol = false;
   let crowded = false;
   let symbolsApart = false;
 
@@ -127,9 +137,9 @@ export function measureLine(
     const start = offset;
     const end = start + own.length;
     const left = edge;
-    while (offset < end) {
+    for (; offset < end; offset++) {
+      edges[offset] = edge;
       edge += widths[text.charCodeAt(offset)] as number;
-      edges[++offset] = edge;
     }
     const textWidth = toPixels(edge - left, size);
     const symbol = symbolIndex === NO_SYMBOL ? null : (symbols[symbolIndex] ?? null);
@@ -150,11 +160,13 @@ export function measureLine(
     };
     width += cellWidth;
     if (!symbol) continue;
+    hasSymbol = true;
     if (inline || chordWidth > widestSymbol) symbolsApart = true;
     else if (chordWidth + symbolGap > textWidth && index + 1 < count) crowded = true;
   }
+  edges[offset] = edge;
 
-  if (symbolsApart) cells = cells.flatMap((cell) => setSymbolApart(cell, style));
+  if (symbolsApart) cells = setSymbolsApart(cells, style);
   if (symbolsApart || crowded) width = spaceCells(cells, text, style);
-  return { text, wordsEnd: text.trimEnd().length, edges, japanese, cells, width };
+  return { text, wordsEnd: text.trimEnd().length, edges, japanese, hasSymbol, cells, width };
 }

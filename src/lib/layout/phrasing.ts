@@ -21,9 +21,6 @@ const COST = {
   chordsAlone: 2,
 };
 
-/** No break costs less, so a point that is too uneven need not be judged. */
-export const LEAST_BREAK_COST = COST.sentenceEnd;
-
 const SENTENCE_ENDS = ".!?;:…—–/。！？";
 const COMMAS = ",、，";
 /** Japanese gives a kanji's reading in brackets, inside a phrase: "主(しゅ)よ". */
@@ -124,12 +121,7 @@ function wordSpaceCost(text: string, end: number): number {
 }
 
 /** The cost of a row that ends with or in the line's cell `cell`, where the next starts at `offset`. */
-export function breakCost(
-  phrasing: Phrasing,
-  cell: number,
-  offset: number,
-  plainSpace: boolean,
-): number {
+function breakCost(phrasing: Phrasing, cell: number, offset: number, plainSpace: boolean): number {
   const { line } = phrasing;
   const { text } = line;
   const end = plainSpace ? offset - 1 : endOfInk(text, 0, offset);
@@ -139,4 +131,29 @@ export function breakCost(
   const pause = plainSpace ? null : pauseCost(line, cell, end, offset);
   const cost = pause ?? wordSpaceCost(text, end);
   return end < phrasing.secondWord ? COST.loneFirstWord + cost : cost;
+}
+
+/**
+ * A judge is called with each point that a row may end at, and the row's width there. It says
+ * whether that point is better than all before it.
+ */
+export type EndJudge = (
+  cell: number,
+  offset: number,
+  width: number,
+  plainSpace: boolean,
+) => boolean;
+
+/** A row best ends where a singer breathes, or else where it is `share` pixels wide. */
+export function endJudge(phrasing: Phrasing, share: number): EndJudge {
+  let least = Infinity;
+  return (cell, offset, width, plainSpace) => {
+    const unevenness = (width > share ? width - share : share - width) / (2 * share);
+    // A plain space makes up for no unevenness, and nothing makes up for more than a sentence's end.
+    if ((plainSpace ? unevenness : unevenness + COST.sentenceEnd) > least) return false;
+    const cost = unevenness + breakCost(phrasing, cell, offset, plainSpace);
+    const isBest = cost < least;
+    if (isBest) least = cost;
+    return isBest;
+  };
 }

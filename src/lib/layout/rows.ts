@@ -39,13 +39,19 @@ export interface LinePart extends Pick<ChartPoint, "offset"> {
   indent: number;
 }
 
+/** A row of any line but a tab. It takes no height for the chords or the words that it lacks. */
+export interface TextPart extends LinePart {
+  hasSymbol: boolean;
+  hasText: boolean;
+}
+
 /** A line's rows, and all that they were made from. */
 export interface WrappedLine {
   kind: RowKind;
   inChorus: boolean;
   segments: Segment[];
   symbols: ChartSymbol[];
-  parts: LinePart[];
+  parts: TextPart[];
 }
 
 /** One drawn row. In a tab, each cell is a line of its own. */

@@ -1,15 +1,14 @@
 import {
   breakPointsOf,
-  endOfLine,
   LINE_START,
-  pointsForTwoRows,
+  pointForTwoRows,
   widthBetween,
   type BreakPoint,
 } from "./breakPoints";
 import { endOfInk } from "./breakRules";
 import { textCell, type MeasuredLine } from "./measureLine";
-import { breakCost, LEAST_BREAK_COST, phrasingOf, type Phrasing } from "./phrasing";
-import type { Cell, LinePart } from "./rows";
+import { endJudge, phrasingOf } from "./phrasing";
+import type { Cell, TextPart } from "./rows";
 import type { RowStyle } from "./rowStyle";
 
 /** The indent of a row that starts at a point. A long word gives it up to stay whole. */
@@ -39,33 +38,9 @@ function earliestStarts(points: BreakPoint[], style: RowStyle): number[] {
 }
 
 /**
- * Which of `choices` a row from `start` best ends at: where a singer breathes, or else where it is
- * `share` pixels wide.
+ * The indexes of the points where the rows end. The rows are as few as can be, and each aims at an
+ * even share of what is left.
  */
-function bestEnd(
-  phrasing: Phrasing,
-  start: BreakPoint,
-  choices: BreakPoint[],
-  share: number,
-): number {
-  let best = 0;
-  let least = Infinity;
-  for (let index = 0; index < choices.length; index++) {
-    const point = choices[index] as BreakPoint;
-    const { plainSpace } = point;
-    const width = widthBetween(start, point);
-    const unevenness = (width > share ? width - share : share - width) / (2 * share);
-    if ((plainSpace ? unevenness : unevenness + LEAST_BREAK_COST) > least) continue;
-    const cost = unevenness + breakCost(phrasing, point.cell, point.offset, plainSpace);
-    if (cost < least) {
-      least = cost;
-      best = index;
-    }
-  }
-  return best;
-}
-
-/** The indexes of the points where the rows end. The rows are as few as can be. */
 function breakByPhrases(line: MeasuredLine, points: BreakPoint[], style: RowStyle): number[] {
   const last = points.length - 1;
   const earliest = earliestStarts(points, style);
@@ -76,11 +51,16 @@ function breakByPhrases(line: MeasuredLine, points: BreakPoint[], style: RowStyl
     const start = points[from] as BreakPoint;
     const share = widthBetween(start, points[last] as BreakPoint) / (rowsAfter + 1);
     const room = style.room - indentAt(points, from, style);
-    const first = Math.max(from + 1, earliest[rowsAfter - 1] as number);
-    let end = first;
-    while (end < last && widthBetween(start, points[end] as BreakPoint) <= room) end++;
-    from = first + bestEnd(phrasing, start, points.slice(first, end), share);
-    ends.push(from);
+    const isBestSoFar = endJudge(phrasing, share);
+    let best = Math.max(from + 1, earliest[rowsAfter - 1] as number);
+    for (let to = best; to < last; to++) {
+      const point = points[to] as BreakPoint;
+      const width = widthBetween(start, point);
+      if (width > room) break;
+      if (isBestSoFar(point.cell, point.offset, width, point.plainSpace)) best = to;
+    }
+    ends.push(best);
+    from = best;
   }
   ends.push(last);
   return ends;
@@ -124,49 +104,60 @@ function breakByBars(line: MeasuredLine, points: BreakPoint[], style: RowStyle):
   return allFit(ends) ? ends : rowsOf(most);
 }
 
+/** The row of the cells from a point up to the index `end`. */
+function rowFrom(cells: Cell[], from: BreakPoint, end: number, indent: number): TextPart {
+  const { cell } = from;
+  const own = cells.slice(from.partsCell ? cell : cell + 1, end);
+  return {
+    cells: own,
+    indent,
+    offset: cell + 1 + from.offset,
+    hasSymbol: own.some(({ symbol }) => symbol !== null),
+    hasText: own.some(({ text }) => text.trim() !== ""),
+  };
+}
+
 /** Takes a row's cells from the line, and leaves there the rest of a cell that the row's end parts. */
-function takeRow(cells: Cell[], from: BreakPoint, to: BreakPoint, indent: number): LinePart {
-  const { cell: fromCell } = from;
-  const { cell: toCell, offset, wordsEnd, hyphenWidth } = to;
-  const row = cells.slice(from.partsCell ? fromCell : fromCell + 1, toCell + 1);
-  const last = cells[toCell] as Cell;
+function takeRow(cells: Cell[], from: BreakPoint, to: BreakPoint, indent: number): TextPart {
+  const { cell, offset, wordsEnd, hyphenWidth } = to;
+  const last = cells[cell] as Cell;
   const { text, start, symbolWidth } = last;
-  const taken = fromCell === toCell ? from.wordsResume : 0;
-  let kept = text;
-  if (to.partsCell) {
-    const restWidth = last.textWidth + taken - to.wordsResume;
-    const rest = textCell(last.segment, text.slice(offset - start), offset, last.face, restWidth);
-    if (last.highlighted) rest.highlighted = true;
-    cells[toCell] = rest;
-    kept = text.slice(0, offset - start);
-  }
+  const taken = from.cell === cell ? from.wordsResume : 0;
+  const restWidth = last.textWidth + taken - to.wordsResume;
   const wordsWidth = wordsEnd > taken ? wordsEnd - taken : 0;
-  last.text = kept.trimEnd();
+  last.text = text.slice(0, offset - start).trimEnd();
   last.textWidth = wordsWidth - hyphenWidth;
   last.width = wordsWidth > symbolWidth ? wordsWidth : symbolWidth;
   last.hyphen = hyphenWidth > 0;
-  return { cells: row, indent, offset: fromCell + 1 + from.offset };
+  const row = rowFrom(cells, from, cell + 1, indent);
+  if (to.partsCell) {
+    const rest = textCell(last.segment, text.slice(offset - start), offset, last.face, restWidth);
+    if (last.highlighted) rest.highlighted = true;
+    cells[cell] = rest;
+  }
+  return row;
 }
 
 /** Most lines need two rows, and so only the points near their middle. Null for any other line. */
-function wrapInTwo(line: MeasuredLine, style: RowStyle): LinePart[] | null {
-  const choices = pointsForTwoRows(line, style);
-  if (choices.length === 0) return null;
-  const end = endOfLine(line, style);
-  if (end.rowEnd <= style.room) return null;
-  const best =
-    choices.length > 1 ? bestEnd(phrasingOf(line), LINE_START, choices, end.rowEnd / 2) : 0;
-  const middle = choices[best] as BreakPoint;
+function wrapInTwo(line: MeasuredLine, style: RowStyle): TextPart[] | null {
   const { cells } = line;
+  const count = cells.length;
+  // The second row takes the last cell as it is, so that cell must have no spaces to lose.
+  if ((cells[count - 1] as Cell).text.endsWith(" ")) return null;
+  const middle = pointForTwoRows(line, style);
+  if (!middle) return null;
   return [
     takeRow(cells, LINE_START, middle, 0),
-    takeRow(cells, middle, end, style.continuationIndent),
+    rowFrom(cells, middle, count, style.continuationIndent),
   ];
 }
 
 /** Breaks a line into the rows that it needs, and uses its cells up. */
-export function wrapLine(line: MeasuredLine, style: RowStyle): LinePart[] {
-  if (line.width <= style.room) return [{ cells: line.cells, indent: 0, offset: 0 }];
+export function wrapLine(line: MeasuredLine, style: RowStyle): TextPart[] {
+  if (line.width <= style.room) {
+    const { cells, hasSymbol } = line;
+    return [{ cells, indent: 0, offset: 0, hasSymbol, hasText: line.wordsEnd > 0 }];
+  }
   const hasBars = style.kind === "bars" || line.text.includes("|") || line.wordsEnd === 0;
   const twoRows = hasBars || line.japanese ? null : wrapInTwo(line, style);
   if (twoRows) return twoRows;
