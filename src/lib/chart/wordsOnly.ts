@@ -1,6 +1,5 @@
-import type { Arrangement } from "@/lib/chordpro/arrangeSong";
 import { NO_SYMBOL, type ChartLine, type Segment } from "@/lib/chordpro/lines";
-import type { SongSymbol } from "@/lib/chordpro/parsedSong";
+import type { Arrangement, SongSymbol } from "@/lib/chordpro/parsedSong";
 import { LETTER } from "@/lib/music/characters";
 
 /** While a line is tidied, these private characters stand for a chord and for a character taken out. */

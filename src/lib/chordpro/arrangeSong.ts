@@ -1,26 +1,16 @@
 import { isSameKey, shiftKey, type Key } from "@/lib/music/key";
 import { mapSymbols, NO_SYMBOL, type ChartLine, type Segment } from "./lines";
-import type { KeyRegion, ParsedSong, Section, SongSymbol } from "./parsedSong";
+import type {
+  Arrangement,
+  KeyRegion,
+  ParsedSong,
+  PlayedSection,
+  Section,
+  SongSymbol,
+} from "./parsedSong";
 import { matchIds } from "./structure/sectionIds";
 
-/** One playing of a section. Its lines run from `firstLine` up to the next one's. */
-export interface PlayedSection extends Pick<
-  Section,
-  "id" | "kind" | "label" | "number" | "opening"
-> {
-  firstLine: number;
-}
-
-/** A song's sections, written out in playing order. */
-export interface Arrangement {
-  lines: ChartLine[];
-  /** The parsed song's symbols, then those of repeats in other keys. `uses` counts this order. */
-  symbols: SongSymbol[];
-  sections: PlayedSection[];
-  /** The ids in the order whose section is no longer in the text. */
-  missing: string[];
-  leftOut: Section[];
-}
+export type { PlayedSection };
 
 /** Repeats may add this many characters to a song. After that only their labels show. */
 const MAX_REPEATED_SIZE = 100_000;
@@ -216,17 +206,15 @@ function arrange(parsed: ParsedSong, order: string[]): Arrangement {
   return writeOut(parsed, sections, missing);
 }
 
-const arrangements = new WeakMap<ParsedSong, Map<string, Arrangement>>();
-
 /**
  * Writes a song out in an order of section ids. Null, or an order with no section left, gives the
  * text's own. The same song and ids give the same object, so a key change keeps the same lines.
  */
 export function arrangeSong(parsed: ParsedSong, order: string[] | null): Arrangement {
-  const known = arrangements.get(parsed) ?? new Map<string, Arrangement>();
+  const known = (parsed.arrangements ??= new Map<string, Arrangement>());
   const name = order?.join("\n") ?? "";
   const arrangement = known.get(name) ?? arrange(parsed, order?.length ? order : parsed.order);
   if (known.size > MAX_KEPT_ORDERS) known.clear();
-  arrangements.set(parsed, known.set(name, arrangement));
+  known.set(name, arrangement);
   return arrangement;
 }

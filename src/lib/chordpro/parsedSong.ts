@@ -106,6 +106,27 @@ export interface ParsedSong {
   fingerings: OwnFingering[];
   /** The lines of the text, counted from 0, that do nothing but state a field. */
   fieldLines: number[];
+  /** The orders that `arrangeSong` has written it out in. They last as long as the reading does. */
+  arrangements?: Map<string, Arrangement>;
+}
+
+/** One playing of a section. Its lines run from `firstLine` up to the next one's. */
+export interface PlayedSection extends Pick<
+  Section,
+  "id" | "kind" | "label" | "number" | "opening"
+> {
+  firstLine: number;
+}
+
+/** A song's sections, written out in playing order. */
+export interface Arrangement {
+  lines: ChartLine[];
+  /** The parsed song's symbols, then those of repeats in other keys. `uses` counts this order. */
+  symbols: SongSymbol[];
+  sections: PlayedSection[];
+  /** The ids in the order whose section is no longer in the text. */
+  missing: string[];
+  leftOut: Section[];
 }
 
 /** A `{define}` from the song's text. */
