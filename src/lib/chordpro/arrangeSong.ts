@@ -36,9 +36,9 @@ function keyHeardIn({ key, keyRegions }: ParsedSong, region: number): Key | null
 }
 
 function changesKey(parsed: ParsedSong, { playedIn, keyChanges }: Section): boolean {
-  return keyChanges.some(
-    ({ region }) => !isSameKey(keyHeardIn(parsed, region), keyHeardIn(parsed, playedIn)),
-  );
+  if (keyChanges.length === 0) return false;
+  const opening = keyHeardIn(parsed, playedIn);
+  return keyChanges.some(({ region }) => !isSameKey(keyHeardIn(parsed, region), opening));
 }
 
 /**
@@ -76,11 +76,16 @@ interface Writing {
 }
 
 /** No gap or rule comes first, and none comes twice in a row. A rule stands in for the gaps beside it. */
-function addLine({ lines }: Writing, line: ChartLine): void {
-  if (line.kind !== "gap" && line.kind !== "rule") return void lines.push(line);
-  const last = lines.at(-1)?.kind ?? "rule";
-  if (last === "gap" && line.kind === "rule") lines.pop();
-  if (last !== "rule" && last !== line.kind) lines.push(line);
+function addLines(lines: ChartLine[], added: ChartLine[]): void {
+  added.forEach((line) => {
+    const { kind } = line;
+    if (kind === "gap" || kind === "rule") {
+      const last = lines.length > 0 ? (lines[lines.length - 1] as ChartLine).kind : "rule";
+      if (last === "rule" || last === kind) return;
+      if (last === "gap") lines.pop();
+    }
+    lines.push(line);
+  });
 }
 
 function lineOf(kind: "gap" | "key", symbol: number, next: ChartLine | undefined): ChartLine {
@@ -90,11 +95,9 @@ function lineOf(kind: "gap" | "key", symbol: number, next: ChartLine | undefined
 
 /** Announces the key of a region, if it is not the one already heard. */
 function enterRegion(writing: Writing, region: number, next: ChartLine | undefined): void {
+  if (region === writing.region) return;
   const { parsed, symbols } = writing;
-  if (
-    region !== writing.region &&
-    !isSameKey(keyHeardIn(parsed, region), keyHeardIn(parsed, writing.region))
-  ) {
+  if (!isSameKey(keyHeardIn(parsed, region), keyHeardIn(parsed, writing.region))) {
     const { key, move } = parsed.keyRegions[region] as KeyRegion;
     const symbol =
       symbols.push({
@@ -105,7 +108,7 @@ function enterRegion(writing: Writing, region: number, next: ChartLine | undefin
         move,
         uses: 0,
       }) - 1;
-    addLine(writing, lineOf("key", symbol, next));
+    writing.lines.push(lineOf("key", symbol, next));
   }
   writing.region = region;
 }
@@ -125,85 +128,95 @@ function moveLines(
   });
 }
 
-/** Adds a section's lines from `start` up to `end`, in the key in force. */
-function addLines(writing: Writing, section: Section, start: number, end: number): void {
-  const { parsed, region } = writing;
-  const semitones =
-    region === section.playedIn ? 0 : distanceBetween(parsed, section.playedIn, region);
-  const changes = changesKey(parsed, section) ? section.keyChanges : [];
-  let next = 0;
-  moveLines(writing, section.lines.slice(start, end), semitones).forEach((line, index) => {
-    const change = next < changes.length ? changes[next] : undefined;
-    if (change?.line === start + index) {
-      enterRegion(writing, change.region, line);
-      next++;
-    }
-    addLine(writing, line);
-  });
+/** Adds a run of a section's lines, which starts at its line `start`, in the key in force. */
+function addInKey(writing: Writing, section: Section, run: ChartLine[], start: number): void {
+  const { parsed, lines, region } = writing;
+  const { playedIn } = section;
+  const moved =
+    region === playedIn ? run : moveLines(writing, run, distanceBetween(parsed, playedIn, region));
+  if (!changesKey(parsed, section)) return addLines(lines, moved);
+  let added = 0;
+  for (const change of section.keyChanges) {
+    const end = change.line - start;
+    if (end < added || end >= moved.length) break;
+    addLines(lines, moved.slice(added, end));
+    enterRegion(writing, change.region, moved[end]);
+    added = end;
+  }
+  addLines(lines, moved.slice(added));
 }
 
 function labelLength({ lines }: Section): number {
   return lines[0]?.kind === "label" ? 1 : 0;
 }
 
-function countUses(lines: ChartLine[], symbolCount: number): number[] {
-  const uses = Array<number>(symbolCount).fill(0);
+function withUsesIn(lines: ChartLine[], symbols: SongSymbol[]): SongSymbol[] {
+  const uses = symbols.map(() => 0);
+  const count = ({ symbol }: Segment): void => {
+    if (symbol !== NO_SYMBOL) (uses[symbol] as number)++;
+  };
   lines.forEach(({ kind, segments }) => {
-    for (let at = 0; kind !== "key" && at < segments.length; at++) {
-      const { symbol } = segments[at] as Segment;
-      if (symbol !== NO_SYMBOL) (uses[symbol] as number)++;
-    }
+    if (kind !== "key" && kind !== "gap") segments.forEach(count);
   });
-  return uses;
+  return symbols.map((symbol, index) =>
+    symbol.uses === uses[index] ? symbol : { ...symbol, uses: uses[index] as number },
+  );
 }
 
-function writeOut(parsed: ParsedSong, order: Section[], missing: string[]): Arrangement {
+/** `order` holds indexes into the song's sections. */
+function writeOut(parsed: ParsedSong, order: number[], missing: string[]): Arrangement {
   const symbols = parsed.symbols.slice();
-  const writing: Writing = { parsed, lines: [], symbols, moved: new Map(), region: 0 };
-  const { lines } = writing;
-  const add = (line: ChartLine): void => addLine(writing, line);
-  const places = new Map(parsed.sections.map((section, index) => [section, index]));
-  const played = new Set<Section>();
+  const lines: ChartLine[] = [];
+  const writing: Writing = { parsed, lines, symbols, moved: new Map(), region: 0 };
+  const played = parsed.sections.map(() => false);
+  let previous = -1;
   let repeatedSize = 0;
 
-  parsed.preamble.forEach(add);
-  const sections = order.map((section, index): PlayedSection => {
-    const { id, kind, label, number, opening, repeats } = section;
-    const again = played.has(section);
-    const followsOn =
-      !again && !repeats && order[index - 1] === parsed.sections[(places.get(section) ?? 0) - 1];
-    if (!followsOn) add(lineOf("gap", NO_SYMBOL, section.lines[0]));
-    if (!again) section.lead.forEach(add);
+  addLines(lines, parsed.preamble);
+  const sections = order.map((place): PlayedSection => {
+    const section = parsed.sections[place] as Section;
+    const { id, kind, label, number, opening, repeats, lines: own } = section;
+    const again = played[place] as boolean;
+    const followsOn = !again && !repeats && place === previous + 1;
+    if (!followsOn) addLines(lines, [lineOf("gap", NO_SYMBOL, own[0])]);
+    if (!again) addLines(lines, section.lead);
     const firstLine = lines.length;
-    enterRegion(writing, regionFor(parsed, section, writing.region, again), section.lines[0]);
+    enterRegion(writing, regionFor(parsed, section, writing.region, again), own[0]);
     const room = repeatedSize < MAX_REPEATED_SIZE;
-    addLines(writing, section, 0, room || !again ? Infinity : labelLength(section));
-    if (repeats && room) addLines(writing, repeats, labelLength(repeats), Infinity);
+    addInKey(writing, section, room || !again ? own : own.slice(0, labelLength(section)), 0);
+    if (repeats && room) {
+      const start = labelLength(repeats);
+      addInKey(writing, repeats, repeats.lines.slice(start), start);
+    }
     if (again || repeats) repeatedSize += sizeOf(lines.slice(firstLine), symbols);
-    played.add(section);
+    played[place] = true;
+    previous = place;
     return { id, kind, label, number, opening, firstLine };
   });
-  parsed.postscript.forEach(add);
+  addLines(lines, parsed.postscript);
 
-  if (lines.at(-1)?.kind === "gap" || lines.at(-1)?.kind === "rule") lines.pop();
-  const uses = countUses(lines, symbols.length);
+  const last = lines.at(-1)?.kind;
+  if (last === "gap" || last === "rule") lines.pop();
   return {
     lines,
-    symbols: symbols.map((symbol, index) =>
-      symbol.uses === uses[index] ? symbol : { ...symbol, uses: uses[index] as number },
-    ),
+    symbols: withUsesIn(lines, symbols),
     sections,
     missing,
-    leftOut: parsed.sections.filter((section) => !played.has(section)),
+    leftOut: parsed.sections.filter((_, place) => !played[place]),
   };
 }
 
 function arrange(parsed: ParsedSong, order: string[]): Arrangement {
-  const found = matchIds(order, parsed.sections);
+  const { sections } = parsed;
+  if (order.every((id, place) => id === sections[place]?.id)) {
+    const places = order.map((_, place) => place);
+    return writeOut(parsed, places, []);
+  }
+  const found = matchIds(order, sections);
   const missing = [...new Set(order.filter((id) => !found.has(id)))];
-  if (found.size === 0 && order !== parsed.order) return { ...arrangeSong(parsed, null), missing };
-  const sections = order.map((id) => found.get(id)).filter((section) => section !== undefined);
-  return writeOut(parsed, sections, missing);
+  if (found.size === 0) return { ...arrangeSong(parsed, null), missing };
+  const places = order.map((id) => found.get(id)).filter((place) => place !== undefined);
+  return writeOut(parsed, places, missing);
 }
 
 /**

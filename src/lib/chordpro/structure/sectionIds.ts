@@ -55,32 +55,30 @@ const MATCHES: ((old: Clues, now: Clues, alone: boolean) => boolean)[] = [
   (old, now) => old.name === now.name && areSimilar(old.words, now.words),
 ];
 
-/** The section that each stored id now means. An id whose section has gone is left out. */
-export function matchIds(ids: string[], sections: Section[]): Map<string, Section> {
-  const unclaimed = new Map<string, Section>();
-  sections.forEach((section) => unclaimed.set(section.id, section));
-  const found = new Map<string, Section>();
-  const claim = (id: string, section: Section | undefined): void => {
-    if (!section) return;
-    found.set(id, section);
-    unclaimed.delete(section.id);
+/** The index of the section that each stored id now means. An id whose section has gone is left out. */
+export function matchIds(ids: string[], sections: Section[]): Map<string, number> {
+  const unclaimed = new Map<string, number>();
+  sections.forEach(({ id }, index) => unclaimed.set(id, index));
+  const found = new Map<string, number>();
+  const claim = (id: string, index: number | undefined): void => {
+    if (index === undefined) return;
+    found.set(id, index);
+    unclaimed.delete((sections[index] as Section).id);
   };
   ids.forEach((id) => claim(id, unclaimed.get(id)));
   const edited = [...new Set(ids.filter((id) => !found.has(id)))];
   if (edited.length === 0) return found;
 
-  const clues = new Map(sections.map((section) => [section, cluesIn(section.id)]));
-  const shared = new Set(
-    [...clues.values()].filter(({ place }) => place !== "1").map(({ name }) => name),
-  );
+  const clues = sections.map(({ id }) => cluesIn(id));
+  const shared = new Set(clues.filter(({ place }) => place !== "1").map(({ name }) => name));
   for (const matches of MATCHES) {
     for (const id of edited.filter((each) => !found.has(each))) {
       const old = cluesIn(id);
-      const section = [...unclaimed.values()].find((candidate) => {
-        const now = clues.get(candidate) as Clues;
+      const index = [...unclaimed.values()].find((candidate) => {
+        const now = clues[candidate] as Clues;
         return matches(old, now, !shared.has(now.name));
       });
-      claim(id, section);
+      claim(id, index);
     }
   }
   return found;
