@@ -18,7 +18,8 @@ export const READER_VERSION = 4;
 export function readSong(body: string, germanNames: boolean | null): ParsedSong {
   const classified = classifyLines(splitLines(body));
   const stated = readFields(classified.lines);
-  const { placed, table } = placeChords(classified);
+  const placed = placeChords(classified);
+  const { table } = placed;
   const { preamble, postscript, sections, order } = applyFlow(
     findSections(placed, stated.flow !== null),
     stated.flow,

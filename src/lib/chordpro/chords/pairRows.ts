@@ -1,7 +1,6 @@
 import { LETTER } from "@/lib/music/characters";
 import { hasBeats, isSpacedForWords, type ChordStyles } from "../classify/chordStyles";
 import type { ClassifiedLine, TextLine } from "../classify/classifiedLine";
-import type { ClassifiedText } from "../classify/classifyLines";
 import { isBar, isBracketedChord, isUnbracketedChord } from "../classify/tokens";
 
 const BRACKETED = /\[[^[\]]*\]/g;
@@ -22,13 +21,14 @@ function takesRow(line: ClassifiedLine | undefined): line is TextLine {
   return hasWords(text.slice(0, first)) && !hasWords(text.slice(first));
 }
 
-/** For each row of chords that stands above words, the index of their line. */
-export function pairRows({ lines, styles }: ClassifiedText): Map<number, number> {
-  const pairs = new Map<number, number>();
-  lines.forEach((line, index) => {
-    if (line.kind !== "chords" || !canStandAboveWords(line, styles)) return;
-    const below = styles.doubleSpaced && lines[index + 1]?.kind === "blank" ? index + 2 : index + 1;
-    if (takesRow(lines[below])) pairs.set(index, below);
-  });
-  return pairs;
+/** The index of the words under a line, if it is a row of chords that stands above words. */
+export function findWordsUnder(
+  lines: ClassifiedLine[],
+  index: number,
+  styles: ChordStyles,
+): number | null {
+  const line = lines[index];
+  if (line?.kind !== "chords" || !canStandAboveWords(line, styles)) return null;
+  const below = styles.doubleSpaced && lines[index + 1]?.kind === "blank" ? index + 2 : index + 1;
+  return takesRow(lines[below]) ? below : null;
 }

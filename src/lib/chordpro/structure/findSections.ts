@@ -1,4 +1,4 @@
-import type { PlacedLine } from "../chords/placeChords";
+import type { PlacedText } from "../chords/placeChords";
 import { isCount } from "../classify/sectionNames";
 import { textOf, type ChartLine } from "../lines";
 import type { ParsedSong, Section, SectionRole } from "../parsedSong";
@@ -9,16 +9,15 @@ import { isPlayed, isSung, splitStanzas, type Heading, type Stanza } from "./sta
 export type Outline = Pick<ParsedSong, "preamble" | "postscript" | "sections" | "order">;
 
 /** The latest section with lines of its own, by its label's name and by its role. */
-type Earlier = Map<string, Section>;
+interface Earlier {
+  byName: Map<string, Section>;
+  byRole: Map<SectionRole, Section>;
+}
 
 const MAX_TITLE_LINES = 2;
 
-function linesOf(placed: PlacedLine[]): ChartLine[] {
-  return placed.map(({ line }) => line);
-}
-
 function hasSymbols({ lines }: Stanza): boolean {
-  return lines.some(({ line }) => line.segments.some(({ source }) => source));
+  return lines.some(({ segments }) => segments.some(({ source }) => source));
 }
 
 /** A title, a credit or a tab above the song is no verse: "Slow Tram by The Rails". */
@@ -32,34 +31,26 @@ function countOpeningNotes(stanzas: Stanza[]): number {
   return verse >= 0 && verse < song ? verse : song;
 }
 
-function roleOf({ heading, sung }: Stanza, first: boolean): SectionRole {
+function roleOf({ heading, firstSung }: Stanza, first: boolean): SectionRole {
   if (heading) return heading.role;
-  if (sung) return "verse";
+  if (firstSung) return "verse";
   return first ? "intro" : "instrumental";
 }
 
 /** "Chorus 1" is found by its name. "{chorus: Final}" and "Coro" mean the last chorus of any name. */
-function findRepeated(heading: Heading, earlier: Earlier): Section | undefined {
+function findRepeated(heading: Heading, { byName, byRole }: Earlier): Section | undefined {
   const { name, role, number, recalls } = heading;
   const anyOfRole =
     recalls ||
     (number === null && (role === "chorus" || role === "prechorus" || role === "bridge"));
-  if (recalls && heading.label === "" && number === null) return earlier.get("role chorus");
-  return earlier.get(name) ?? (anyOfRole ? earlier.get(`role ${role}`) : undefined);
+  if (recalls && heading.label === "" && number === null) return byRole.get("chorus");
+  return byName.get(name) ?? (anyOfRole ? byRole.get(role) : undefined);
 }
 
 /** A repeat is the same section again, unless it has its own count, remark or name. */
-function saysNothingNew(
-  { heading, lines }: Stanza,
-  lead: PlacedLine[],
-  repeated: Section,
-): boolean {
+function saysNothingNew({ heading, lines }: Stanza, lead: ChartLine[], repeated: Section): boolean {
   const { label, line, name } = heading as Heading;
-  if (
-    lines.length > 0 ||
-    lead.some((each) => each.line.kind !== "gap" && each.line.kind !== "rule")
-  )
-    return false;
+  if (lines.length > 0 || lead.some(({ kind }) => kind !== "gap" && kind !== "rule")) return false;
   if (label === "") return !line || !isCount(textOf(line.segments));
   const plain = label.toLowerCase();
   return (
@@ -68,35 +59,41 @@ function saysNothingNew(
   );
 }
 
+/** Notes the key region that a section starts in, and each of its lines that starts a later one. */
+function findKeyChanges(
+  section: Section,
+  { heading, lines }: Stanza,
+  { regions }: PlacedText,
+): void {
+  const regionOf = (line: ChartLine): number => regions.get(line) ?? 0;
+  const first = lines.find(isPlayed);
+  let region = first ? regionOf(first) : (heading?.region ?? 0);
+  section.playedIn = region;
+  section.lines.forEach((line, index) => {
+    if (regionOf(line) > region && isPlayed(line))
+      section.keyChanges.push({ line: index, region: (region = regionOf(line)) });
+  });
+}
+
 function sectionOf(
-  stanza: Stanza,
-  lead: PlacedLine[],
+  { heading, lines, firstSung }: Stanza,
+  lead: ChartLine[],
   kind: SectionRole,
   repeats: Section | null,
 ): Section {
-  const { heading, lines } = stanza;
-  const playedIn = (lines.find(isPlayed) ?? heading ?? lines[0])?.region ?? 0;
-  const offset = heading?.line ? 1 : 0;
-  let region = playedIn;
-  const keyChanges: Section["keyChanges"] = [];
-  lines.forEach((each, index) => {
-    if (each.region > region && isPlayed(each))
-      keyChanges.push({ line: index + offset, region: (region = each.region) });
-  });
-  const own = linesOf(lines);
-  if (heading?.line) own.unshift(heading.line);
+  const own = heading?.line ? [heading.line].concat(lines) : lines;
   if (kind === "chorus") own.forEach((line) => (line.inChorus = true));
   return {
     id: "",
     kind,
     label: heading?.label ?? "",
     number: repeats ? repeats.number : (heading?.number ?? null),
-    opening: repeats ? repeats.opening : openingOf(lines),
+    opening: repeats ? repeats.opening : openingOf(firstSung),
     lines: own,
     repeats,
-    lead: linesOf(lead),
-    playedIn,
-    keyChanges,
+    lead,
+    playedIn: 0,
+    keyChanges: [],
   };
 }
 
@@ -104,62 +101,61 @@ function sectionOf(
 function numberVerses(sections: Section[]): void {
   const verses = sections.filter(({ kind, repeats }) => kind === "verse" && !repeats);
   let last = 0;
-  for (const verse of verses.length > 1 ? verses : []) last = verse.number ??= last + 1;
+  if (verses.length > 1) verses.forEach((verse) => (last = verse.number ??= last + 1));
 }
 
 function giveIds(sections: Section[]): void {
   const counts = new Map<string, number>();
-  for (const section of sections) {
+  sections.forEach((section) => {
     const name = section.label || (section.kind === "verse" ? "" : section.kind);
     section.id = sectionId(name, section.opening, counts);
-  }
+  });
 }
 
 /** Groups the lines into sections, and lists them as written, with each repeat as a reference. */
-export function findSections(placed: PlacedLine[], hasFlow: boolean): Outline {
-  const written = splitStanzas(placed);
+export function findSections(placed: PlacedText, hasFlow: boolean): Outline {
+  const written = splitStanzas(placed.lines);
   const notes = written.splice(0, countOpeningNotes(written));
   const sections: Section[] = [];
   const order: Section[] = [];
-  const earlier: Earlier = new Map();
-  let lead = notes.flatMap((stanza) => [...stanza.lead, ...stanza.lines]);
-  let preamble: PlacedLine[] = [];
+  const earlier: Earlier = { byName: new Map(), byRole: new Map() };
+  let preamble: ChartLine[] = [];
+  /** The lines since the last section that belong to none. */
+  const between: ChartLine[] = [];
   let region = 0;
-
-  for (const stanza of joinStanzas(written, hasFlow)) {
-    const { heading, lines } = stanza;
-    const empty = !stanza.played;
-    stanza.lead.forEach((line) => lead.push(line));
-    if (empty && !heading) {
-      lines.forEach((line) => lead.push(line));
-      continue;
-    }
-    if (order.length === 0) [preamble, lead] = [lead, []];
-    const repeated = empty && heading ? findRepeated(heading, earlier) : undefined;
-    const same = repeated && saysNothingNew(stanza, lead, repeated);
-    if (same && heading?.region === region) order.push(repeated);
-    else {
-      const section = sectionOf(
-        stanza,
-        lead,
-        roleOf(stanza, order.length === 0),
-        repeated ? (repeated.repeats ?? repeated) : null,
-      );
-      // After a key change, later repeats refer to the one in the new key.
-      if (heading && (!empty || same))
-        earlier.set(heading.name, section).set(`role ${section.kind}`, section);
-      region = section.keyChanges.at(-1)?.region ?? section.playedIn;
-      sections.push(section);
-      order.push(section);
-    }
-    lead = [];
+  function setAside(stanza: Stanza): void {
+    stanza.lead.concat(stanza.lines).forEach((line) => between.push(line));
   }
+
+  notes.forEach(setAside);
+  joinStanzas(written, hasFlow).forEach((stanza) => {
+    const { heading, played } = stanza;
+    if (!played && !heading) return setAside(stanza);
+    let { lead } = stanza;
+    if (between.length > 0) lead = between.splice(0).concat(lead);
+    const first = order.length === 0;
+    if (first) {
+      preamble = lead;
+      lead = [];
+    }
+    const repeated = !played && heading ? findRepeated(heading, earlier) : undefined;
+    const same = repeated && saysNothingNew(stanza, lead, repeated);
+    if (same && heading?.region === region) return void order.push(repeated);
+    const repeats = repeated ? (repeated.repeats ?? repeated) : null;
+    const section = sectionOf(stanza, lead, roleOf(stanza, first), repeats);
+    if (placed.regions.size > 0) {
+      findKeyChanges(section, stanza, placed);
+      region = section.keyChanges.at(-1)?.region ?? section.playedIn;
+    }
+    // After a key change, later repeats refer to the one in the new key.
+    if (heading && (played || same)) {
+      earlier.byName.set(heading.name, section);
+      earlier.byRole.set(section.kind, section);
+    }
+    sections.push(section);
+    order.push(section);
+  });
   numberVerses(sections);
   giveIds(sections);
-  return {
-    preamble: linesOf(preamble),
-    postscript: linesOf(lead),
-    sections,
-    order: order.map(({ id }) => id),
-  };
+  return { preamble, postscript: between, sections, order: order.map(({ id }) => id) };
 }

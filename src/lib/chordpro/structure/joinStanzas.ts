@@ -1,9 +1,8 @@
 import { truncate } from "@/lib/music/characters";
-import type { PlacedLine } from "../chords/placeChords";
-import { textOf } from "../lines";
+import type { ChartLine } from "../lines";
 import type { SectionRole } from "../parsedSong";
 import { startAlike } from "./sectionIds";
-import { stanzaOf, isPlayed, isSung, type Heading, type Stanza } from "./stanzas";
+import { stanzaOf, isPlayed, plainTextOf, type Heading, type Stanza } from "./stanzas";
 
 /** How one chart marks its sections. */
 interface Labelling {
@@ -12,43 +11,37 @@ interface Labelling {
   /** Nearly every line has a blank line after it. */
   doubleSpaced: boolean;
   hasFlow: boolean;
-  /** The first words under each chorus's label so far. */
-  openings: Map<string, string>;
+  /** The first sung line under each chorus's label so far. */
+  openings: Map<string, ChartLine>;
 }
 
 const WITHOUT_WORDS = new Set<SectionRole | undefined>(["intro", "instrumental", "solo"]);
 const MAX_OPENING_LENGTH = 60;
 
-export function openingOf(lines: PlacedLine[]): string {
-  const first = lines.find(isSung);
-  return first
-    ? truncate(textOf(first.line.segments).replace(/ {2,}/g, " ").trim(), MAX_OPENING_LENGTH)
-    : "";
+export function openingOf(firstSung: ChartLine | undefined): string {
+  return firstSung ? truncate(plainTextOf(firstSung), MAX_OPENING_LENGTH) : "";
 }
 
 function findLabelling(stanzas: Stanza[], hasFlow: boolean): Labelling {
-  const sungLines = stanzas.filter(({ sung }) => sung).map(({ lines }) => lines.length);
-  const single = sungLines.filter((count) => count === 1).length;
-  return {
-    labelledVerses: stanzas.filter(
-      ({ heading }) => heading?.role === "verse" && !heading.byDirective,
-    ).length,
-    doubleSpaced: single >= 6 && single > 0.8 * sungLines.length,
-    hasFlow,
-    openings: new Map(),
-  };
+  let labelledVerses = 0;
+  let sung = 0;
+  let single = 0;
+  stanzas.forEach(({ heading, lines, firstSung }) => {
+    if (heading?.role === "verse" && !heading.byDirective) labelledVerses++;
+    if (firstSung) sung++;
+    if (firstSung && lines.length === 1) single++;
+  });
+  const doubleSpaced = single >= 6 && single > 0.8 * sung;
+  return { labelledVerses, doubleSpaced, hasFlow, openings: new Map() };
 }
 
 /** "Intro: G C" with the first verse straight after it is two sections, where verses have no labels. */
-function splitOffVerse(stanza: Stanza): Stanza[] {
-  const first =
-    stanza.closed || !WITHOUT_WORDS.has(stanza.heading?.role) ? -1 : stanza.lines.findIndex(isSung);
-  if (first < 1 || stanza.lines.length - first < 2 || !stanza.lines.slice(0, first).some(isPlayed))
-    return [stanza];
-  return [
-    stanzaOf(stanza.heading, stanza.lines.slice(0, first), stanza.lead),
-    stanzaOf(null, stanza.lines.slice(first), []),
-  ];
+function splitOffVerse({ heading, lines, lead, closed, firstSung }: Stanza): Stanza[] | null {
+  if (!heading || !firstSung || closed || !WITHOUT_WORDS.has(heading.role)) return null;
+  const first = lines.indexOf(firstSung);
+  const intro = lines.slice(0, first);
+  if (lines.length - first < 2 || !intro.some(isPlayed)) return null;
+  return [stanzaOf(heading, intro, lead), stanzaOf(null, lines.slice(first), [])];
 }
 
 /** Whether a stanza with no label goes on with the section before it. */
@@ -58,9 +51,9 @@ function continues(
   { labelledVerses, doubleSpaced, hasFlow }: Labelling,
 ): boolean {
   const { heading } = section;
-  const { sung } = stanza;
-  if (WITHOUT_WORDS.has(heading?.role) && !section.sung) return !sung;
-  if (doubleSpaced && stanza.lead.length === 1) return sung === section.sung || heading !== null;
+  if (!section.firstSung && WITHOUT_WORDS.has(heading?.role)) return !stanza.firstSung;
+  if (doubleSpaced && stanza.lead.length === 1)
+    return !stanza.firstSung === !section.firstSung || heading !== null;
   if (!heading || (heading.byDirective && heading.role === "chorus")) return false;
   return labelledVerses > 1 || (labelledVerses === 1 && !hasFlow && heading.role !== "chorus");
 }
@@ -69,24 +62,29 @@ function continues(
  * Whether a label only calls for an earlier chorus, although words follow it. Where verses have no
  * labels, "(Chorus)" is followed by the next verse, whose words are not the chorus's.
  */
-function isCue(heading: Heading, lines: PlacedLine[], labelling: Labelling): boolean {
-  const earlier = labelling.openings.get(heading.name);
-  if (!earlier || labelling.labelledVerses > 0 || heading.role !== "chorus" || heading.byDirective)
+function isCue(heading: Heading, { firstSung }: Stanza, labelling: Labelling): boolean {
+  if (
+    !firstSung ||
+    labelling.labelledVerses > 0 ||
+    heading.role !== "chorus" ||
+    heading.byDirective
+  )
     return false;
-  return lines.some(isSung) && !startAlike(earlier, openingOf(lines));
+  const earlier = labelling.openings.get(heading.name);
+  return earlier !== undefined && !startAlike(openingOf(earlier), openingOf(firstSung));
 }
 
 /** Whether a stanza is the first of a label that has only a blank line or a comment under it. */
-function belongsToLabel(heading: Heading, lines: PlacedLine[], labelling: Labelling): boolean {
+function belongsToLabel(heading: Heading, stanza: Stanza, labelling: Labelling): boolean {
   const verseAfterIntro =
-    WITHOUT_WORDS.has(heading.role) && labelling.labelledVerses === 0 && lines.some(isSung);
-  return !verseAfterIntro && !isCue(heading, lines, labelling);
+    WITHOUT_WORDS.has(heading.role) && labelling.labelledVerses === 0 && stanza.firstSung;
+  return !verseAfterIntro && !isCue(heading, stanza, labelling);
 }
 
 function joins(section: Stanza, stanza: Stanza, labelling: Labelling): boolean {
   if (stanza.heading || section.closed || section.heading?.recalls) return false;
   return section.heading && !section.played
-    ? belongsToLabel(section.heading, stanza.lines, labelling)
+    ? belongsToLabel(section.heading, stanza, labelling)
     : continues(section, stanza, labelling);
 }
 
@@ -95,20 +93,30 @@ export function joinStanzas(written: Stanza[], hasFlow: boolean): Stanza[] {
   const labelling = findLabelling(written, hasFlow);
   const { openings } = labelling;
   const sections: Stanza[] = [];
-  for (const stanza of labelling.labelledVerses > 0 ? written : written.flatMap(splitOffVerse)) {
-    const last = sections.at(-1);
-    const { heading, lines, lead } = stanza;
+  let last: Stanza | undefined;
+  function add(stanza: Stanza): void {
+    const { heading, lines, lead, firstSung } = stanza;
     const closesVerse = lead.length === 0 && last?.heading === null;
     if (last && joins(last, stanza, labelling)) {
-      for (const line of last.lines.length > 0 ? [...lead, ...lines] : lines) last.lines.push(line);
+      const joined = last.lines;
+      (joined.length > 0 ? lead.concat(lines) : lines).forEach((line) => joined.push(line));
       last.played ||= stanza.played;
-      last.sung ||= stanza.sung;
-    } else if (heading && closesVerse && isCue(heading, lines, labelling)) {
-      sections.push(stanzaOf(heading, [], lead), stanzaOf(null, lines, []));
-    } else sections.push(stanza);
-    const current = sections.at(-1)?.heading;
-    if (current?.role === "chorus" && !openings.get(current.name))
-      openings.set(current.name, openingOf(lines));
+      last.firstSung ??= firstSung;
+    } else if (heading && closesVerse && isCue(heading, stanza, labelling)) {
+      last = stanzaOf(null, lines, []);
+      sections.push(stanzaOf(heading, [], lead), last);
+    } else {
+      last = stanza;
+      sections.push(stanza);
+    }
+    const current = last.heading;
+    if (firstSung && current?.role === "chorus" && !openings.has(current.name))
+      openings.set(current.name, firstSung);
   }
+  written.forEach((stanza) => {
+    const parts = labelling.labelledVerses === 0 ? splitOffVerse(stanza) : null;
+    if (parts) parts.forEach(add);
+    else add(stanza);
+  });
   return sections;
 }

@@ -18,7 +18,7 @@ const MAX_WORDS_LENGTH = 32;
 const SIMILAR = 0.6;
 
 function wordsOf(text: string): string {
-  return truncate(text.toLowerCase().replace(PUNCTUATION, "").trim(), MAX_WORDS_LENGTH);
+  return text && truncate(text.toLowerCase().replace(PUNCTUATION, "").trim(), MAX_WORDS_LENGTH);
 }
 
 /** `counts` holds how many sections of each name have had an id so far. */

@@ -1,6 +1,5 @@
 import { LETTER } from "@/lib/music/characters";
-import type { PlacedLine } from "../chords/placeChords";
-import type { LabelLine } from "../classify/classifiedLine";
+import type { PlacedLabel, PlacedLine } from "../chords/placeChords";
 import { isCount, isSectionName, meaningOf, type LabelMeaning } from "../classify/sectionNames";
 import { textOf, textSegment, type ChartLine, type SectionKind, type Segment } from "../lines";
 
@@ -20,13 +19,13 @@ export interface Heading extends LabelMeaning {
 /** Lines that stand together: from a label or a blank line to the next, or between two directives. */
 export interface Stanza {
   heading: Heading | null;
-  lines: PlacedLine[];
+  lines: ChartLine[];
   /** The gaps and rules before it. */
-  lead: PlacedLine[];
+  lead: ChartLine[];
   /** An `{end_of_…}` ends it, so nothing after it belongs to it. */
   closed: boolean;
-  /** Whether it has words, and whether it has anything to play. */
-  sung: boolean;
+  /** Its first line with words, and whether it has anything to play. */
+  firstSung: ChartLine | undefined;
   played: boolean;
 }
 
@@ -40,26 +39,39 @@ function hasWords({ text }: Segment): boolean {
   return LETTER.test(text) && !(/\d/.test(text) && isCount(text.trim()));
 }
 
-export function isSung({ line }: PlacedLine): boolean {
+export function isSung(line: ChartLine): boolean {
   return line.kind === "sung" && !isInParentheses(line) && line.segments.some(hasWords);
 }
 
 /** Comments alone say something about a section, and do not make one. */
-export function isPlayed({ line }: PlacedLine): boolean {
+export function isPlayed(line: ChartLine): boolean {
   if (line.kind === "comment") return line.segments.some(({ source }) => source);
   return line.kind === "sung"
     ? !isInParentheses(line)
     : line.kind === "bars" || line.kind === "tab";
 }
 
-export function stanzaOf(
-  heading: Heading | null,
-  lines: PlacedLine[],
-  lead: PlacedLine[],
-  closed = false,
-): Stanza {
-  const sung = lines.some(isSung);
-  return { heading, lines, lead, closed, sung, played: sung || lines.some(isPlayed) };
+function emptyStanza(heading: Heading | null, lead: ChartLine[], closed: boolean): Stanza {
+  return { heading, lines: [], lead, closed, firstSung: undefined, played: false };
+}
+
+function addToStanza(stanza: Stanza, line: ChartLine): void {
+  stanza.lines.push(line);
+  if (stanza.firstSung) return;
+  if (isSung(line)) stanza.firstSung = line;
+  stanza.played ||= stanza.firstSung !== undefined || isPlayed(line);
+}
+
+export function stanzaOf(heading: Heading | null, lines: ChartLine[], lead: ChartLine[]): Stanza {
+  const stanza = emptyStanza(heading, lead, false);
+  lines.forEach((line) => addToStanza(stanza, line));
+  return stanza;
+}
+
+/** A line's text, with single spaces only and none at either end. */
+export function plainTextOf({ segments }: ChartLine): string {
+  const text = textOf(segments).trim();
+  return text.includes("  ") ? text.replace(/ {2,}/g, " ") : text;
 }
 
 function suppliedKind(directive: string | null): SectionKind | null {
@@ -75,8 +87,8 @@ function ownLabel(directive: string | null): string {
   return isSectionName(label) ? label : "";
 }
 
-function headingOf({ line, region }: PlacedLine, { directive, recalls }: LabelLine): Heading {
-  const text = textOf(line.segments).replace(/ {2,}/g, " ").trim();
+function headingOf({ line, label: { directive, recalls }, region }: PlacedLabel): Heading {
+  const text = plainTextOf(line);
   const kind = suppliedKind(directive);
   const byDirective = directive !== null;
   const labelled = byDirective && text !== "";
@@ -117,61 +129,64 @@ function joinHeadings(first: Heading, second: Heading): Heading | null {
   return { ...label, role, byDirective: true, recalls: directive.recalls, region: second.region };
 }
 
-/** The directives that an `{end_of_…}` closes before another one starts. */
-function findClosed(placed: PlacedLine[]): Set<PlacedLine> {
-  const closed = new Set<PlacedLine>();
-  let open: PlacedLine | null = null;
-  placed.forEach((each) => {
-    const { mark } = each;
-    if (mark === "end" && open) closed.add(open);
-    if (mark === "end") open = null;
-    else if (mark?.directive) open = mark.recalls ? null : each;
-  });
-  return closed;
+/** Whether an `{end_of_…}` follows a line before another directive does. */
+function isClosedAfter(placed: PlacedLine[], start: number): boolean {
+  for (let index = start + 1, count = placed.length; index < count; index++) {
+    const each = placed[index] as PlacedLine;
+    if (each.kind === "end") return true;
+    if (each.kind === "start" && each.label.directive) return false;
+  }
+  return false;
 }
 
 /** Inside a directive, a label starts a new section, unless the directive has one or is a chorus. */
-function stanzaForLabel(
-  open: Stanza | null,
-  label: PlacedLine,
-  heading: Heading,
-  lead: PlacedLine[],
-): Stanza {
+function stanzaForLabel(open: Stanza | null, label: PlacedLabel, lead: ChartLine[]): Stanza {
+  const heading = headingOf(label);
   const joined =
     open?.heading && open.lines.length === 0 ? joinHeadings(open.heading, heading) : null;
   const inDirective = open?.closed === true && !heading.byDirective;
   if (open && joined) open.heading = joined;
   else if (inDirective && (open.heading?.role === "chorus" || open.heading?.labelled))
-    open.lines.push(label);
-  else return stanzaOf(heading, [], lead, inDirective);
+    open.lines.push(label.line);
+  else return emptyStanza(heading, lead, inDirective);
   return open;
 }
 
 export function splitStanzas(placed: PlacedLine[]): Stanza[] {
-  const closedDirectives = findClosed(placed);
   const stanzas: Stanza[] = [];
   let open: Stanza | null = null;
-  let lead: PlacedLine[] = [];
-  for (let index = 0; index < placed.length; index++) {
-    const each = placed[index] as PlacedLine;
-    const { line, mark } = each;
-    const parts = line.kind === "gap" || line.kind === "rule";
-    if (mark === "end" || (parts && !open?.closed)) {
-      open = null;
-      lead.push(each);
-      continue;
-    }
-    if (!mark && !parts && line.segments.length === 0) continue;
-    const stanza: Stanza = mark
-      ? stanzaForLabel(open, each, headingOf(each, mark), lead)
-      : (open ?? stanzaOf(null, [], lead));
-    if (stanza !== open) {
-      stanzas.push(stanza);
-      lead = [];
-    }
-    if (mark) stanza.closed ||= closedDirectives.has(each);
-    else if (line.kind !== "gap" || stanza.lines.length > 0) stanza.lines.push(each);
-    open = mark?.recalls ? null : stanza;
+  let lead: ChartLine[] = [];
+  function begin(stanza: Stanza): Stanza {
+    stanzas.push(stanza);
+    lead = [];
+    return stanza;
   }
-  return stanzas.map(({ heading, lines, lead, closed }) => stanzaOf(heading, lines, lead, closed));
+
+  placed.forEach((each, index) => {
+    switch (each.kind) {
+      case "gap":
+      case "rule":
+        if (!open?.closed) {
+          open = null;
+          lead.push(each);
+        } else if (each.kind === "rule" || open.lines.length > 0) open.lines.push(each);
+        break;
+      case "end":
+        open = null;
+        lead.push(each.line);
+        break;
+      case "start": {
+        const { directive, recalls } = each.label;
+        const stanza = stanzaForLabel(open, each, lead);
+        if (stanza !== open) begin(stanza);
+        if (directive && !recalls) stanza.closed ||= isClosedAfter(placed, index);
+        open = recalls ? null : stanza;
+        break;
+      }
+      default:
+        if (each.segments.length > 0)
+          addToStanza((open ??= begin(emptyStanza(null, lead, false))), each);
+    }
+  });
+  return stanzas;
 }
