@@ -26,7 +26,7 @@ export function readSong(body: string, germanNames: boolean | null): ParsedSong 
   );
   const named = resolveNames(table, germanNames, Boolean(stated.fields.capo));
   const keys = resolveKeys(table, named, stated);
-  return addSpellingKeys({
+  const song: ParsedSong = {
     preamble,
     postscript,
     sections,
@@ -42,5 +42,7 @@ export function readSong(body: string, germanNames: boolean | null): ParsedSong 
     openingMove: keys.regions[0]?.move ?? 0,
     writtenChords: stated.keyHeader === "onSong" && !keys.namesSound ? "sounding" : "shapes",
     fingerings: stated.definitions.flatMap((value) => readDefinition(value, named.dialect) ?? []),
-  });
+  };
+  addSpellingKeys(song);
+  return song;
 }

@@ -1,6 +1,7 @@
 import type { Chord } from "./dialect";
 import { keyOf, type Key } from "./key";
 import { pitchOf, simplify, type Note } from "./note";
+import type { Remark } from "./readWord";
 
 /** A major or minor triad, and its share of a song. */
 interface Triad {
@@ -15,6 +16,12 @@ export interface Harmony {
   triads: Triad[];
   first: Chord | undefined;
   last: Chord | undefined;
+}
+
+/** What one bracket holds, and how often it is played. */
+export interface PlayedSymbol {
+  pieces: (Chord | Remark)[];
+  uses: number;
 }
 
 /**
@@ -37,24 +44,31 @@ const PLAINLY_WORSE = 6;
 /** A diminished chord or a lone bass could belong to any key, so it counts only when nothing else does. */
 const HARDLY_ANY = 1e-6;
 
-/** `chords` are in the order of first use, and `uses` says how often each is played. */
-export function findHarmony(chords: Chord[], uses: number[], last: Chord | undefined): Harmony {
+/** `played` is in the order of first use, and `closing` is what is played last. */
+export function findHarmony(played: PlayedSymbol[], closing: PlayedSymbol | undefined): Harmony {
   const triads: Triad[] = [];
   const byName = Array<Triad | undefined>(24);
-  chords.forEach(({ root, bass, quality }, index) => {
-    const note = root ?? bass ?? 0;
-    const pitch = pitchOf(note);
-    const minor = quality === "minor" || quality === "diminished";
-    const share = root === null || quality === "diminished" ? HARDLY_ANY : (uses[index] ?? 0);
-    const name = minor ? pitch + 12 : pitch;
-    const triad = (byName[name] ??= { root: note, pitch, minor, share: 0 });
-    if (triad.share === 0) triads.push(triad);
-    triad.share += share;
+  let first: Chord | undefined;
+  played.forEach(({ pieces, uses }) => {
+    for (let index = 0, count = pieces.length; index < count; index++) {
+      const chord = pieces[index] as Chord | Remark;
+      if (chord.kind !== "chord") continue;
+      first ??= chord;
+      const { root, quality } = chord;
+      const note = root ?? chord.bass ?? 0;
+      const pitch = pitchOf(note);
+      const minor = quality === "minor" || quality === "diminished";
+      const share = root === null || quality === "diminished" ? HARDLY_ANY : uses;
+      const name = minor ? pitch + 12 : pitch;
+      const known = byName[name];
+      if (known) known.share += share;
+      else triads.push((byName[name] = { root: note, pitch, minor, share }));
+    }
   });
   // Shares go by the square root of the uses, so that one long vamp cannot outvote the song.
-  const total = triads.reduce((sum, { share }) => sum + Math.sqrt(share), 0);
-  triads.forEach((triad) => (triad.share = Math.sqrt(triad.share) / total));
-  return { triads, first: chords[0], last };
+  const total = triads.reduce((sum, triad) => sum + (triad.share = Math.sqrt(triad.share)), 0);
+  triads.forEach((triad) => (triad.share /= total));
+  return { triads, first, last: closing?.pieces.findLast((piece) => piece.kind === "chord") };
 }
 
 function weightOf({ pitch, minor }: Triad, key: Pick<Key, "pitch" | "minor">): number {
@@ -71,18 +85,14 @@ export function scoreKey(
   { triads, first, last }: Harmony,
   key: Pick<Key, "pitch" | "minor">,
 ): number {
-  let score =
+  const onTonic =
     (isTonic(first, key) ? OPENS_ON_TONIC : 0) + (isTonic(last, key) ? CLOSES_ON_TONIC : 0);
-  for (let index = 0; index < triads.length; index++) {
-    const triad = triads[index] as Triad;
-    score += triad.share * weightOf(triad, key);
-  }
-  return score;
+  return triads.reduce((score, triad) => score + triad.share * weightOf(triad, key), onTonic);
 }
 
 /** The share of the chords that do not belong to a key. */
 export function foreignShare({ triads }: Harmony, key: Key): number {
-  return triads.reduce((sum, triad) => sum + (weightOf(triad, key) < 0 ? triad.share : 0), 0);
+  return triads.reduce((sum, triad) => (weightOf(triad, key) < 0 ? sum + triad.share : sum), 0);
 }
 
 /** Whether the key's own chord is played, and hardly any chord is foreign to it. */
@@ -93,21 +103,35 @@ export function fitsKey(harmony: Harmony, key: Key): boolean {
   );
 }
 
-/** The keys whose own chord is played, the likeliest first, each spelt as that chord is. */
+/** The key whose own chord this is, spelt as the chord is. */
+function keyOn({ root, minor }: Triad): Key {
+  return keyOf(simplify(root), minor);
+}
+
+/** The keys whose own chord is played, the likeliest first. */
 export function rankKeys(harmony: Harmony): Key[] {
   return harmony.triads
     .map((triad) => ({ triad, score: scoreKey(harmony, triad) }))
     .sort((one, other) => other.score - one.score)
-    .map(({ triad }) => keyOf(simplify(triad.root), triad.minor));
+    .map(({ triad }) => keyOn(triad));
 }
 
 /** Whether a key is plainly not that of the chords: D over G C D Em is possible, and B♭ is not. */
 export function clashesWithKey(harmony: Harmony, key: Key): boolean {
-  const [best] = rankKeys(harmony);
+  const best = guessKey(harmony);
   if (!best || fitsKey(harmony, key)) return false;
   return scoreKey(harmony, best) - scoreKey(harmony, key) > PLAINLY_WORSE;
 }
 
+/** The first of `rankKeys`. */
 export function guessKey(harmony: Harmony): Key | null {
-  return rankKeys(harmony)[0] ?? null;
+  let best: Triad | undefined;
+  let bestScore = -Infinity;
+  harmony.triads.forEach((triad) => {
+    const score = scoreKey(harmony, triad);
+    if (score <= bestScore) return;
+    best = triad;
+    bestScore = score;
+  });
+  return best ? keyOn(best) : null;
 }

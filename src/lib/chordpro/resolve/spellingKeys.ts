@@ -1,36 +1,55 @@
-import { fitsKey, foreignShare, guessKey, type Harmony } from "@/lib/music/guessKey";
+import {
+  findHarmony,
+  fitsKey,
+  foreignShare,
+  guessKey,
+  type Harmony,
+  type PlayedSymbol,
+} from "@/lib/music/guessKey";
 import type { Key } from "@/lib/music/key";
-import { mapSymbols, NO_SYMBOL, type ChartLine } from "../lines";
+import { mapSymbols, NO_SYMBOL, type ChartLine, type Segment } from "../lines";
 import type { ParsedSong, SongSymbol } from "../parsedSong";
-import { harmonyOf } from "./harmony";
 
 /** A stanza has left its key when this share of its chords is foreign to that key. */
 const PLAINLY_FOREIGN = 0.4;
 const LEAST_TRIADS = 3;
 
-function splitAtGaps(lines: ChartLine[]): ChartLine[][] {
-  const stanzas: ChartLine[][] = [[]];
-  lines.forEach((line) => {
-    if (line.kind === "gap") stanzas.push([line]);
-    else stanzas[stanzas.length - 1]?.push(line);
-  });
-  return stanzas;
+/** The symbols of a stanza. */
+interface Tally {
+  /** Each of them once, in the order of first use, with its uses in the stanza. */
+  played: PlayedSymbol[];
+  first: SongSymbol;
+  last: SongSymbol;
 }
 
-function symbolsPlayedIn(lines: ChartLine[], symbols: SongSymbol[]): SongSymbol[] {
-  const played: SongSymbol[] = [];
-  lines.forEach(({ segments }) =>
-    segments.forEach(
-      ({ symbol }) => symbol === NO_SYMBOL || played.push(symbols[symbol] as SongSymbol),
-    ),
-  );
-  return played;
+/** Null for a stanza with no symbols. */
+function tallyOf(stanza: ChartLine[], symbols: SongSymbol[]): Tally | null {
+  const played: PlayedSymbol[] = [];
+  const byIndex: Record<number, PlayedSymbol> = {};
+  let first = NO_SYMBOL;
+  let last = NO_SYMBOL;
+  function count({ symbol }: Segment): void {
+    if (symbol === NO_SYMBOL) return;
+    last = symbol;
+    const known = byIndex[symbol];
+    if (known) return void known.uses++;
+    if (first === NO_SYMBOL) first = symbol;
+    played.push((byIndex[symbol] = { pieces: (symbols[symbol] as SongSymbol).pieces, uses: 1 }));
+  }
+  stanza.forEach(({ segments }) => segments.forEach(count));
+  if (first === NO_SYMBOL) return null;
+  return { played, first: symbols[first] as SongSymbol, last: symbols[last] as SongSymbol };
 }
 
-function harmonyOfPlayed(played: SongSymbol[]): Harmony {
-  const uses = new Map<SongSymbol, number>();
-  played.forEach((symbol) => uses.set(symbol, (uses.get(symbol) ?? 0) + 1));
-  return harmonyOf([...uses.keys()], [...uses.values()], played.at(-1));
+/** Replaces the lines between each two gaps, where `replace` gives others for them. */
+function replaceStanzas(
+  lines: ChartLine[],
+  replace: (stanza: ChartLine[]) => ChartLine[] | null,
+): void {
+  for (let start = 0, end = 0, count = lines.length; start < count; start = ++end) {
+    while (end < count && (lines[end] as ChartLine).kind !== "gap") end++;
+    replace(lines.slice(start, end))?.forEach((line, index) => (lines[start + index] = line));
+  }
 }
 
 /** `moved` is the key that the stanza before had moved to. Two chords are enough to stay there. */
@@ -51,20 +70,29 @@ function keyMovedTo(harmony: Harmony, home: Key, moved: Key | null): Key | null 
 
 /**
  * Finds the stanzas that have moved to another key unannounced, such as "E F#m E/G# A" in a song in
- * E♭, and gives their chords symbols of their own, to be spelt in that key.
+ * E♭, and gives their chords symbols of their own, to be spelt in that key. It changes the song that
+ * it is given.
  */
-export function addSpellingKeys(song: ParsedSong): ParsedSong {
-  const { key: opening, harmony, keyRegions } = song;
-  if (!opening || (keyRegions.length === 1 && fitsKey(harmony, opening))) return song;
-  const symbols = [...song.symbols];
+export function addSpellingKeys({
+  key: opening,
+  harmony,
+  keyRegions,
+  symbols,
+  sections,
+}: ParsedSong): void {
+  if (!opening || (keyRegions.length === 1 && fitsKey(harmony, opening))) return;
   const copies = new Map<string, number>();
   let moved: Key | null = null;
-  const respell = (stanza: ChartLine[]): ChartLine[] => {
-    const played = symbolsPlayedIn(stanza, symbols);
-    const home = played[0]?.key ?? null;
-    if (played.length === 0 || played.at(-1)?.key !== home) return stanza;
-    const spellingKey = (moved = keyMovedTo(harmonyOfPlayed(played), home ?? opening, moved));
-    if (!spellingKey) return stanza;
+  const respell = (stanza: ChartLine[]): ChartLine[] | null => {
+    const tally = tallyOf(stanza, symbols);
+    if (!tally || tally.first.key !== tally.last.key) return null;
+    const { played, first, last } = tally;
+    const spellingKey = (moved = keyMovedTo(
+      findHarmony(played, last),
+      first.key ?? opening,
+      moved,
+    ));
+    if (!spellingKey) return null;
     return mapSymbols(stanza, (index) => {
       const name = `${index} ${spellingKey.tonic} ${spellingKey.minor}`;
       if (!copies.has(name))
@@ -72,13 +100,5 @@ export function addSpellingKeys(song: ParsedSong): ParsedSong {
       return copies.get(name) as number;
     });
   };
-  const respelt = new Map(
-    song.sections.map((section) => [
-      section,
-      { ...section, lines: splitAtGaps(section.lines).flatMap(respell) },
-    ]),
-  );
-  const sections = [...respelt.values()];
-  for (const section of sections) section.repeats &&= respelt.get(section.repeats) ?? null;
-  return { ...song, symbols, sections };
+  sections.forEach(({ lines }) => replaceStanzas(lines, respell));
 }
