@@ -5,9 +5,10 @@ import { fullSuffix, type Chord } from "@/lib/music/dialect";
 import { keyOf, shiftKey } from "@/lib/music/key";
 import type { Notation } from "@/lib/music/notation";
 import { pitchOf, type Note } from "@/lib/music/note";
+import type { Remark } from "@/lib/music/readWord";
 import type { Chart, ChartSymbol, ChordShape, SymbolPiece } from "./chart";
 import { capoLift, songKeyName, writtenKey, type ChartSource, type KeyAndCapo } from "./keyAndCapo";
-import { nameChord, numberChord, spellNote, type Naming } from "./nameChord";
+import { nameChord, nameWithNotes, numberChord, spellNote, type Naming } from "./nameChord";
 import { isTransposingPart, partShift } from "./parts";
 import { wordsOnly } from "./wordsOnly";
 
@@ -44,7 +45,7 @@ export function shapeOf(chord: Chord, root: Note, naming: SymbolNaming): ChordSh
   const { toShown, toSounding } = naming;
   const rootNote = spellNote(root, toShown, naming);
   const bassNote = chord.bass === null ? null : spellNote(chord.bass, toShown, naming);
-  const name = nameChord(chord, toShown, naming);
+  const name = nameWithNotes(chord, rootNote, bassNote, naming);
   return {
     root: pitchOf(rootNote),
     bass: bassNote === null ? null : pitchOf(bassNote),
@@ -56,34 +57,36 @@ export function shapeOf(chord: Chord, root: Note, naming: SymbolNaming): ChordSh
   };
 }
 
-function drawSymbol(symbol: SongSymbol, naming: SymbolNaming): ChartSymbol {
+/** Draws one piece of a symbol. A chord with a root also adds its shape to `shapes`. */
+function drawPiece(
+  piece: Chord | Remark,
+  naming: SymbolNaming,
+  shapes: ChordShape[],
+): SymbolPiece[] {
   const { notation, toShown, toSounding } = naming;
-  const pieces: SymbolPiece[] = [];
-  const chordShapes: ChordShape[] = [];
-  symbol.pieces.forEach((piece) => {
-    if (piece.kind !== "chord") {
-      const untransposed = piece.kind === "untransposed" && toShown % 12 !== 0;
-      pieces.push({ role: untransposed ? "untransposed" : "mark", text: piece.text });
-      return;
-    }
-    const shape = piece.root === null ? null : shapeOf(piece, piece.root, naming);
-    if (shape) chordShapes.push(shape);
-    if (notation.names === "nashville") {
-      pieces.push(...numberChord(piece, naming.key));
-      return;
-    }
-    pieces.push({ role: "chord", text: shape?.name ?? nameChord(piece, toShown, naming) });
-    if (notation.part === "both" && toSounding !== toShown)
-      pieces.push({ role: "sounding", text: ` ${nameChord(piece, toSounding, naming)}` });
-  });
-  return {
-    text: textOf(pieces),
-    pieces,
-    chordShapes,
-    uses: symbol.uses,
-    written: symbol,
-    unbracketed: symbol.unbracketed,
+  if (piece.kind !== "chord") {
+    const untransposed = piece.kind === "untransposed" && toShown % 12 !== 0;
+    return [{ role: untransposed ? "untransposed" : "mark", text: piece.text }];
+  }
+  const shape = piece.root === null ? null : shapeOf(piece, piece.root, naming);
+  if (shape) shapes.push(shape);
+  if (notation.names === "nashville") return numberChord(piece, naming.key);
+  const name: SymbolPiece = {
+    role: "chord",
+    text: shape?.name ?? nameChord(piece, toShown, naming),
   };
+  if (toSounding === toShown || notation.part !== "both") return [name];
+  return [name, { role: "sounding", text: ` ${nameChord(piece, toSounding, naming)}` }];
+}
+
+function drawSymbol(symbol: SongSymbol, naming: SymbolNaming): ChartSymbol {
+  const { pieces: written, uses, unbracketed } = symbol;
+  const chordShapes: ChordShape[] = [];
+  const pieces =
+    written.length === 1
+      ? drawPiece(written[0] as Chord | Remark, naming, chordShapes)
+      : written.flatMap((piece) => drawPiece(piece, naming, chordShapes));
+  return { text: textOf(pieces), pieces, chordShapes, uses, written: symbol, unbracketed };
 }
 
 /** A key change names the key that sounds, or for a horn the key that it reads. */
@@ -104,10 +107,12 @@ export function buildChart(
 ): Chart {
   const arrangement = arrangeSong(parsed, order);
   const namingOf = symbolNamer(parsed, song, keyAndCapo, notation);
-  let shifted =
-    namingOf({ key: null, spellingKey: null, move: parsed.openingMove }).toShown % 12 !== 0;
+  const move = parsed.openingMove;
+  const opening = namingOf({ key: null, spellingKey: null, move });
+  let shifted = opening.toShown % 12 !== 0;
   const symbols = arrangement.symbols.map((symbol) => {
-    const naming = namingOf(symbol);
+    const inOpeningKey = symbol.move === move && !symbol.key && !symbol.spellingKey;
+    const naming = inOpeningKey ? opening : namingOf(symbol);
     shifted ||= naming.toShown % 12 !== 0;
     return symbol.pieces.length > 0 ? drawSymbol(symbol, naming) : drawKeyChange(parsed, naming);
   });

@@ -21,7 +21,9 @@ const MINOR_SIGN = /^(?:min|mi|m(?!a)|m(?=add)|-)/;
 
 /** No word of a suffix has a b in it, so "m7b5" is safely drawn as "m7♭5". */
 function withMusicSigns(suffix: string): string {
-  return suffix && suffix.replaceAll("#", "♯").replaceAll("b", "♭");
+  // Most suffixes are one of these.
+  if (suffix === "" || suffix === "m" || suffix === "7") return suffix;
+  return suffix.replaceAll("#", "♯").replaceAll("b", "♭");
 }
 
 /** A note's name as typed, with real signs: "bb" is b♭, and "SIB" is SI♭. */
@@ -33,10 +35,13 @@ export function spellNote(note: Note, semitones: number, { spellingKey, notation
   return moveNote(note, spellingKey, semitones, notation.spelling);
 }
 
-function nameNote(note: Note, written: WrittenNote, semitones: number, naming: Naming): string {
-  const { dialect, notation } = naming;
-  const moved = spellNote(note, semitones, naming);
-  if (notation.names !== "written") return writeNote(moved, alphabetFor(notation.names));
+function nameNote(
+  note: Note,
+  moved: Note,
+  written: WrittenNote,
+  { dialect, notation: { names } }: Naming,
+): string {
+  if (names !== "written") return writeNote(moved, alphabetFor(names));
   if (moved === note) return typedName(written);
   return writeNote(
     moved,
@@ -45,21 +50,35 @@ function nameNote(note: Note, written: WrittenNote, semitones: number, naming: N
   );
 }
 
-/** Moves the root and the bass, and keeps the rest as typed. Numbers get letters here. */
-export function nameChord(chord: Chord, semitones: number, naming: Naming): string {
+/** A chord's name with its root and bass moved to these notes, and the rest as typed. */
+export function nameWithNotes(
+  chord: Chord,
+  newRoot: Note | null,
+  newBass: Note | null,
+  naming: Naming,
+): string {
   const { written, root, bass } = chord;
   const suffix = withMusicSigns(
     naming.notation.names === "written" ? written.suffix : fullSuffix(chord),
   );
   const head =
-    written.root && root !== null ? nameNote(root, written.root, semitones, naming) + suffix : "";
-  if (!written.bass || bass === null) return head;
+    written.root && root !== null && newRoot !== null
+      ? nameNote(root, newRoot, written.root, naming) + suffix
+      : "";
+  if (bass === null || newBass === null || !written.bass) return head;
   return (
     head +
     written.link +
-    nameNote(bass, written.bass, semitones, naming) +
+    nameNote(bass, newBass, written.bass, naming) +
     withMusicSigns(written.tail)
   );
+}
+
+/** Moves the root and the bass, and keeps the rest as typed. Numbers get letters here. */
+export function nameChord(chord: Chord, semitones: number, naming: Naming): string {
+  const spell = (note: Note | null): Note | null =>
+    note === null ? null : spellNote(note, semitones, naming);
+  return nameWithNotes(chord, spell(chord.root), spell(chord.bass), naming);
 }
 
 /** A Nashville number. The sign for minor stays on the baseline, and the rest is raised. */

@@ -57,6 +57,7 @@ export function textSegment(text: string): Segment {
 
 /** The joined text of a line's segments, a row's cells or a symbol's pieces. */
 export function textOf(parts: { text: string }[]): string {
+  if (parts.length === 1) return (parts[0] as { text: string }).text;
   return parts.reduce((text, part) => text + part.text, "");
 }
 

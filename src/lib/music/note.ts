@@ -4,6 +4,7 @@
  */
 export type Note = number;
 
+export const F_NATURAL: Note = -1;
 export const B_NATURAL: Note = 5;
 export const B_FLAT: Note = -2;
 /** Seven fifths up is the same letter, a semitone higher. */
@@ -11,7 +12,6 @@ export const SHARPEN = 7;
 
 const FIFTH = 7;
 const G_FLAT: Note = -6;
-const F_NATURAL: Note = -1;
 const A_SHARP: Note = 10;
 
 /** From 0 to 11. The `| 0` keeps it an integer, which an interpreter stores without allocating. */
@@ -29,12 +29,17 @@ export function spellFrom(flattest: Note, pitch: number): Note {
   return flattest + wrapOctave(pitch * FIFTH - flattest);
 }
 
+/** The same for a note. Twelve fifths up is the same pitch, so F♯ from G♭ is G♭. */
+export function respellFrom(flattest: Note, note: Note): Note {
+  return flattest + wrapOctave(note - flattest);
+}
+
 export function withSharps(note: Note): Note {
-  return spellFrom(F_NATURAL, pitchOf(note));
+  return respellFrom(F_NATURAL, note);
 }
 
 export function withFlats(note: Note): Note {
-  return spellFrom(G_FLAT, pitchOf(note));
+  return respellFrom(G_FLAT, note);
 }
 
 /** Double accidentals, E♯, B♯, C♭ and F♭ become their plain equals. */

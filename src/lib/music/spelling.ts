@@ -1,6 +1,6 @@
 import { applySpelling, usualTonic, type Key } from "./key";
 import type { Spelling } from "./notation";
-import { pitchOf, simplify, spellFrom, type Note } from "./note";
+import { respellFrom, simplify, type Note } from "./note";
 
 /** A scale is seven neighbours on the line of fifths, starting this far from its tonic. */
 const MAJOR_SCALE_START = -1;
@@ -13,10 +13,10 @@ const SHARPEST_INTERVAL = 9;
 export function intervalInKey(note: Note, key: Key): Note {
   const interval = note - key.tonic;
   const start = key.minor ? MINOR_SCALE_START : MAJOR_SCALE_START;
-  const inScale = spellFrom(start, pitchOf(interval));
+  const inScale = respellFrom(start, interval);
   if (inScale < start + 7) return inScale;
   if (interval >= FLATTEST_INTERVAL && interval <= SHARPEST_INTERVAL) return interval;
-  return spellFrom(-5, pitchOf(interval));
+  return respellFrom(-5, interval);
 }
 
 /** Moves a note of a chart in `key`, and spells it as the new key or the fixed setting would. */

@@ -1,4 +1,4 @@
-import { accidentalOf, B_FLAT, B_NATURAL, letterOf, simplify, type Note } from "./note";
+import { accidentalOf, B_FLAT, B_NATURAL, F_NATURAL, letterOf, simplify, type Note } from "./note";
 import type { Casing } from "./readNote";
 
 /** One way of naming the notes. */
@@ -26,16 +26,15 @@ const DEGREES = "4152637";
 
 function signOf(note: Note): string {
   const steps = accidentalOf(note);
-  if (steps === 0) return "";
   return steps > 0 ? "♯".repeat(steps) : "♭".repeat(-steps);
 }
 
 function nameIn({ naturals, spelt, bFlat }: Alphabet, note: Note): string {
+  if (note >= F_NATURAL && note <= B_NATURAL) return naturals[note - F_NATURAL] as string;
   if (note === B_FLAT) return bFlat;
   const natural = naturals[letterOf(note)] ?? "";
   if (!spelt) return natural + signOf(note);
   if (note > B_NATURAL) return `${natural}is`;
-  if (note >= -1) return natural;
   return natural === "A" || natural === "E" ? `${natural}s` : `${natural}es`;
 }
 
