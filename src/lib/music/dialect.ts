@@ -31,8 +31,9 @@ export interface Chord {
   impliedMinor: boolean;
 }
 
-/** A chart's notes, and how many of its distinct chords are written in each way. */
+/** How many of a chart's distinct chords are written in each way. */
 interface Census {
+  /** The notes whose names tell something about the chart. */
   notes: WrittenNote[];
   letters: number;
   solfege: number;
@@ -54,12 +55,18 @@ function isDoubtfulFlat({ root, suffix }: WrittenChord): boolean {
   return FLAT_OR_WORD.test(root.text) || (root.text.length === 2 && SHORT_SUS.test(suffix));
 }
 
+/** Every chart in letters writes C, F♯ and E♭ alike. They differ on B and B♭. */
+function isTelling({ family, note }: WrittenNote): boolean {
+  return family !== "letter" || note === B_NATURAL || note === B_FLAT;
+}
+
 function findLetters(
   chordNotes: WrittenNote[],
   tonics: WrittenNote[],
   germanNames: boolean | null,
 ): Pick<Dialect, "letters" | "bareBIsFlat"> {
   const notes = chordNotes.concat(tonics);
+  if (notes.length === 0 && !germanNames) return { letters: LETTERS, bareBIsFlat: false };
   const naturals = notes.filter(({ note, family }) => note === B_NATURAL && family === "letter");
   const spelt = notes.filter(({ family }) => family === "spelt");
   const flat = notes.find(({ note, family }) => note === B_FLAT && family !== "solfege");
@@ -88,21 +95,24 @@ function takeCensus(chords: WrittenChord[]): Census {
     lowercaseMinors: 0,
     circles: 0,
   };
-  for (const chord of chords) {
+  chords.forEach((chord) => {
     const { root, bass, quality, suffix } = chord;
-    if (bass) census.notes.push(bass);
-    if (!root || isDoubtfulFlat(chord)) continue;
-    census.notes.push(root);
+    if (bass && isTelling(bass)) census.notes.push(bass);
+    if (!root || (root.family === "spelt" && isDoubtfulFlat(chord))) return;
+    if (isTelling(root)) census.notes.push(root);
     const lowercase = root.casing === "lower";
     if (root.family !== "solfege") census.letters++;
-    else census.solfege++;
-    if (root.family === "solfege" && !lowercase && root.text !== "Do") census.sureSolfege++;
+    else {
+      census.solfege++;
+      if (!lowercase && root.text !== "Do") census.sureSolfege++;
+    }
     if (!lowercase) census.capitals++;
-    if (quality === "minor") census.minors++;
-    else if (lowercase && quality !== "open") census.plainLowercase++;
-    if (quality === "minor" && lowercase) census.lowercaseMinors++;
-    if (suffix[0] === "o") census.circles++;
-  }
+    if (quality === "minor") {
+      census.minors++;
+      if (lowercase) census.lowercaseMinors++;
+    } else if (lowercase && quality !== "open") census.plainLowercase++;
+    if (suffix !== "" && suffix[0] === "o") census.circles++;
+  });
   return census;
 }
 
@@ -115,7 +125,9 @@ export function findDialect(
   const census = takeCensus(chords);
   // A song in the key of H whose chords say B can only mean B natural.
   const writesB = census.notes.some(isBareB);
-  const telling = tonics.filter(({ note }) => !writesB || note !== B_NATURAL);
+  const telling = tonics.filter(
+    (tonic) => isTelling(tonic) && !(writesB && tonic.note === B_NATURAL),
+  );
   const { letters, bareBIsFlat } = findLetters(census.notes, telling, germanNames);
   const accented =
     census.solfege > 0 && census.notes.concat(tonics).some(({ text }) => /^ré/i.test(text));

@@ -1,9 +1,16 @@
 import type { WrittenChord } from "@/lib/music/chordGrammar";
-import { findDialect, settleChord, settleNote, type Dialect } from "@/lib/music/dialect";
+import {
+  findDialect,
+  settleChord,
+  settleNote,
+  type Chord,
+  type Dialect,
+} from "@/lib/music/dialect";
 import { fitsKey, guessKey } from "@/lib/music/guessKey";
 import { keyOf } from "@/lib/music/key";
 import { B_FLAT } from "@/lib/music/note";
 import { isBareB } from "@/lib/music/readNote";
+import type { Remark, WrittenPiece } from "@/lib/music/readWord";
 import type { SymbolTable } from "../chords/symbolTable";
 import type { SongSymbol } from "../parsedSong";
 import { harmonyOfRegions } from "./harmony";
@@ -19,19 +26,19 @@ const WITH_B_FLAT = { major: [-1, -2, -3, -4], minor: [2, 1, 0, -1] };
 
 function sureChordsOf({ symbols }: SymbolTable): WrittenChord[] {
   const chords: WrittenChord[] = [];
-  symbols.forEach(({ pieces, sure }) => {
-    if (sure) pieces.forEach((piece) => piece.kind === "chord" && chords.push(piece));
-  });
+  const add = (piece: WrittenPiece): unknown => piece.kind === "chord" && chords.push(piece);
+  symbols.forEach(({ pieces, sure }) => sure && pieces.forEach(add));
   return chords;
 }
 
 function nameSymbols({ symbols }: SymbolTable, dialect: Dialect): NamedSymbols {
+  const settle = (piece: WrittenPiece): Chord | Remark =>
+    piece.kind === "chord" ? settleChord(piece, dialect) : piece;
   return {
     dialect,
     symbols: symbols.map(({ pieces, unbracketed, uses }) => ({
-      pieces: pieces.map((piece) => (piece.kind === "chord" ? settleChord(piece, dialect) : piece)),
+      pieces: pieces.map(settle),
       unbracketed,
-
       key: null,
       spellingKey: null,
       move: 0,
@@ -78,7 +85,9 @@ export function resolveNames(
   capo: boolean,
 ): NamedSymbols {
   const chords = sureChordsOf(table);
-  const tonics = table.regions.flatMap(({ named }) => named?.tonic ?? []);
+  const tonics = table.regions
+    .map(({ named }) => named?.tonic)
+    .filter((tonic) => tonic !== undefined);
   const asWritten = nameSymbols(table, findDialect(chords, tonics, germanNames));
   if (
     germanNames !== null ||
