@@ -21,7 +21,13 @@ import {
   splitAtCuts,
   type Cut,
 } from "./segments";
-import { symbolForBracket, symbolForToken, type DrawnToken, type SymbolTable } from "./symbolTable";
+import {
+  addBracket,
+  countUse,
+  symbolForToken,
+  type DrawnToken,
+  type SymbolTable,
+} from "./symbolTable";
 import { findUnbracketedChords } from "./unbracketed";
 
 /** What a line is placed with, beside its own text. */
@@ -72,8 +78,10 @@ function cutsOf(line: SourceLine, drawn: DrawnToken[], table: SymbolTable, sure:
 }
 
 export function placeSung({ source, parts }: SungLine, { table, styles }: Context): Segment[] {
+  const { byText, region } = table;
+  const { offset, offsets } = source;
   const opening = parts[0] as string;
-  const words = opening.trimStart();
+  const words = opening && opening.trimStart();
   const segments = words === "" ? [] : [textSegment(words)];
   let column = opening.length;
   for (let index = 1, count = parts.length; index < count; index += 2) {
@@ -81,10 +89,12 @@ export function placeSung({ source, parts }: SungLine, { table, styles }: Contex
     const text = parts[index + 1] as string;
     const end = column + bracket.length;
     segments.push({
-      symbol: symbolForBracket(table, bracket),
+      symbol: countUse(region, byText.get(bracket) ?? addBracket(table, bracket)),
       text,
       style: 0,
-      source: placeBetween(source, column + 1, end - 1),
+      source: offsets
+        ? placeBetween(source, column + 1, end - 1)
+        : { start: offset + column + 1, end: offset + end - 1, aboveWords: false },
     });
     column = end + text.length;
   }

@@ -65,19 +65,15 @@ export function splitAtCuts({ text: line, styles }: SourceLine, cuts: Cut[]): Se
  * With a space on both sides it stays a beat ahead of the word, unless the author always `spaces` so.
  */
 export function moveOntoWords(segments: Segment[], spaces: boolean): Segment[] {
-  for (let index = 0; index < segments.length; index++) {
-    const segment = segments[index] as Segment;
-    if (
-      !segment.text.startsWith(" ") ||
-      segment.symbol === NO_SYMBOL ||
-      !LETTER.test(segment.text.charAt(1))
-    )
-      continue;
+  segments.forEach((segment, index) => {
+    const { text } = segment;
+    if (text.length < 2 || text[0] !== " " || segment.symbol === NO_SYMBOL) return;
+    if (!LETTER.test(text.charAt(1))) return;
     const before = index > 0 ? segments[index - 1] : undefined;
     const touches = before !== undefined && before.text !== "" && !before.text.endsWith(" ");
     if (touches) before.text += " ";
-    if (touches || (spaces && before?.text !== "")) segment.text = segment.text.slice(1);
-  }
+    if (touches || (spaces && before?.text !== "")) segment.text = text.slice(1);
+  });
   return segments;
 }
 

@@ -43,9 +43,10 @@ export interface WrittenRegion {
 export interface SymbolTable {
   symbols: WrittenSymbol[];
   regions: WrittenRegion[];
-  /** The symbols of the last region, by their text. */
+  /** The last of the regions, and its symbols by their text. */
+  region: WrittenRegion;
   byText: Map<string, WrittenSymbol>;
-  /** Whether a key or a transposition stated now starts a new region. */
+  /** The last region has words or a label, so it has begun even if it has no chords. */
   regionHasBegun: boolean;
   /** The transpositions that an empty `{transpose}` returns to. */
   earlierTransposes: number[];
@@ -56,28 +57,31 @@ export function emptyTable(): SymbolTable {
   return {
     symbols: [],
     regions: [region],
+    region,
     byText: new Map(),
     regionHasBegun: false,
     earlierTransposes: [],
   };
 }
 
+function isChordPiece({ kind }: WrittenPiece): boolean {
+  return kind === "chord";
+}
+
 function addSymbol(
-  table: SymbolTable,
+  { symbols, regions, byText }: SymbolTable,
   name: string,
   pieces: WrittenPiece[],
   unbracketed: boolean,
+  sure: boolean,
 ): WrittenSymbol {
-  const { symbols, regions, byText } = table;
-  const played = pieces.some(({ kind }) => kind === "chord");
-  const region = regions.length - 1;
   const symbol = {
     number: symbols.length,
     pieces,
-    played,
+    played: pieces.some(isChordPiece),
     unbracketed,
-    sure: false,
-    region,
+    sure,
+    region: regions.length - 1,
     uses: 0,
   };
   symbols.push(symbol);
@@ -85,14 +89,16 @@ function addSymbol(
   return symbol;
 }
 
-function countUse(table: SymbolTable, symbol: WrittenSymbol, sure: boolean): number {
+/** Adds a pair of brackets, with what they hold, that `byText` does not have yet. */
+export function addBracket(table: SymbolTable, typed: string): WrittenSymbol {
+  return addSymbol(table, typed, readBracket(typed).pieces, false, true);
+}
+
+/** Notes that a symbol of this region is used once more, and gives its number. */
+export function countUse(region: WrittenRegion, symbol: WrittenSymbol): number {
   const { number } = symbol;
   symbol.uses++;
-  if (sure) symbol.sure = true;
-  if (symbol.played) {
-    (table.regions[symbol.region] as WrittenRegion).lastChord = number;
-    table.regionHasBegun = true;
-  }
+  if (symbol.played) region.lastChord = number;
   return number;
 }
 
@@ -106,29 +112,30 @@ export function symbolForToken(
   const kind = drawnAs === "mark" ? "mark" : "untransposed";
   const symbol =
     table.byText.get(name) ??
-    addSymbol(table, name, drawnAs === "chords" ? pieces : [{ kind, text }], drawnAs === "flag");
-  return countUse(table, symbol, sure);
-}
-
-/** `typed` is a pair of brackets with what they hold. */
-export function symbolForBracket(table: SymbolTable, typed: string): number {
-  const symbol =
-    table.byText.get(typed) ?? addSymbol(table, typed, readBracket(typed).pieces, false);
-  return countUse(table, symbol, true);
+    addSymbol(
+      table,
+      name,
+      drawnAs === "chords" ? pieces : [{ kind, text }],
+      drawnAs === "flag",
+      sure,
+    );
+  if (sure) symbol.sure = true;
+  return countUse(table.region, symbol);
 }
 
 /** Statements that stand together, with nothing played between them, start a single region. */
 function regionStartingHere(table: SymbolTable): WrittenRegion {
-  const last = table.regions.at(-1) as WrittenRegion;
-  if (!table.regionHasBegun) return last;
+  const last = table.region;
+  if (last.lastChord < 0 && !table.regionHasBegun) return last;
   const region = {
-    ...last,
     named: null,
     announced: null,
+    transpose: last.transpose,
     firstSymbol: table.symbols.length,
     lastChord: -1,
   };
   table.regions.push(region);
+  table.region = region;
   table.byText = new Map();
   table.regionHasBegun = false;
   return region;
