@@ -38,7 +38,7 @@ function settleKey(written: WrittenKey, dialect: Dialect, harmony: () => Harmony
 /** Of the distances by which a named key may lie above the written chords, the one that fits. */
 function bestOffset(key: Key, offsets: number[], harmony: Harmony): number {
   let best = offsets[0] ?? 0;
-  if (fitsKey(harmony, shiftKey(key, -best))) return best;
+  if (offsets.length === 1 || fitsKey(harmony, shiftKey(key, -best))) return best;
   let bestScore = scoreKey(harmony, shiftKey(key, -best)) + CLEARLY_BETTER;
   for (const offset of offsets) {
     const score = scoreKey(harmony, shiftKey(key, -offset));
@@ -60,8 +60,9 @@ function findOpening(
   const usual = offsets[0] ?? 0;
   const offset = bestOffset(named, offsets, harmony);
   const opening = shiftKey(named, -offset);
+  if (offset === usual) return { opening, offset };
   const minor = shiftKey(keyOf(named.tonic, true), -usual);
-  const namesMinor = offset !== usual && !fitsKey(harmony, opening) && fitsKey(harmony, minor);
+  const namesMinor = !fitsKey(harmony, opening) && fitsKey(harmony, minor);
   return namesMinor ? { opening: minor, offset: usual } : { opening, offset };
 }
 
