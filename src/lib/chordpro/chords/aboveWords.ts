@@ -64,7 +64,7 @@ export function judgeRow(line: TextLine, styles: ChordStyles): DrawnToken[] {
   const margin = setting === "grid" && MARGIN_NOTE.test(source.text);
   return tokens.map((token, index) => {
     if (token.bracketed) return { token, drawnAs: "chords" };
-    if (token.chord === null && FRETS.test(token.text))
+    if (token.chord === null && token.text[0] === "(" && FRETS.test(token.text))
       return {
         token: { ...token, pieces: [{ kind: "untransposed", text: token.text }] },
         drawnAs: "chords",

@@ -142,7 +142,7 @@ function followsWord({ after }: Run, before: Token, evidence: Evidence, line: Mi
 
 function isRunOfChords(run: Run, chords: Token[], line: MixedLine): boolean {
   const { tokens, before, after } = run;
-  const [first] = chords;
+  const first = chords[0];
   // A line of nothing else has already been found to be no row of chords.
   if (!first || !(before || after)) return false;
   const last = tokens.at(-1) as Token;
@@ -177,8 +177,10 @@ function isRunOfChords(run: Run, chords: Token[], line: MixedLine): boolean {
 
 /** The chords that stand apart from a line's words: at either end, after a colon, between bar lines. */
 export function findChordRuns(line: MixedLine): Token[] {
-  return findRuns(line.tokens).flatMap((run) => {
+  const found: Token[] = [];
+  findRuns(line.tokens).forEach((run) => {
     const chords = chordsOf(run, line);
-    return isRunOfChords(run, chords, line) ? chords : [];
+    if (isRunOfChords(run, chords, line)) chords.forEach((chord) => found.push(chord));
   });
+  return found;
 }

@@ -18,10 +18,11 @@ export function placeBetween(line: SourceLine, start: number, end: number): Sour
   return { start: first, end: after, aboveWords: false };
 }
 
-export function placeOf(line: SourceLine, { text, start, bracketed }: Token): SourcePlace {
-  let first = bracketed ? 1 : 0;
-  let last = text.length - 1 - first;
-  if (bracketed && last > first) {
+export function placeOf(line: SourceLine, { text, start, end, bracketed }: Token): SourcePlace {
+  if (!bracketed) return placeBetween(line, start, end);
+  let first = 1;
+  let last = text.length - 2;
+  if (last > first) {
     while (text[first] === "[" || text[first] === " ") first++;
     while (last > first && (text[last] === "]" || text[last] === " ")) last--;
   }

@@ -114,12 +114,7 @@ function judgeInSentence(
   const token = tokens[index] as Token;
   if (isSolfegeInRemark(index, sentence)) return "flag";
   // In a tab's legend, "H = hammer on" explains a sign.
-  if (
-    token.kind === "doubtful" ||
-    token.chord?.root?.casing === "lower" ||
-    tokens[index + 1]?.text === "="
-  )
-    return null;
+  if (token.kind === "doubtful" || tokens[index + 1]?.text === "=") return null;
   if (aboutOtherThings && !NEVER_A_KEY.test(token.text))
     return aboutCapo && isBesideChord(tokens, index) ? "flag" : null;
   if (isSure(token)) return judgeSureChord(token, sentence);
@@ -164,29 +159,34 @@ export function findUnbracketedChords(
   const { tokens, setting } = line;
   if (mayBeRow(tokens, styles, underRow)) return new Map(tokens.map((token) => [token, "flag"]));
   const text = line.source.text.slice(0, SENTENCE_LENGTH);
-  const mixed = {
-    tokens,
-    setting,
-    underRow,
-    styles,
-    aboutOtherThings: NOT_ABOUT_CHORDS.test(text),
-  };
-  const verdicts = new Map<Token, DrawnAs>(findChordRuns(mixed).map((token) => [token, "chords"]));
+  const aboutOtherThings = NOT_ABOUT_CHORDS.test(text);
+  const verdicts = new Map<Token, DrawnAs>();
+  findChordRuns({ tokens, setting, underRow, styles, aboutOtherThings }).forEach((token) =>
+    verdicts.set(token, "chords"),
+  );
+  const isUndecided = (token: Token): boolean =>
+    isUnbracketedChord(token) && token.chord?.root?.casing !== "lower" && !verdicts.has(token);
+  if (!tokens.some(isUndecided)) return verdicts;
 
   const instruction = setting === "comment" || ABOUT_PLAYING.test(text);
   const amongChords =
     verdicts.has(tokens[0] as Token) ||
     (instruction && tokens.some((token) => isSure(token) && !token.bracketed));
+  const hasBrackets = tokens.some(isBracketedChord);
   const sentence = {
-    ...mixed,
+    tokens,
+    setting,
+    underRow,
+    styles,
+    aboutOtherThings,
     instruction,
     amongChords,
-    hasBrackets: tokens.some(isBracketedChord),
+    hasBrackets,
   };
   const asides = findAsides(line);
-  const aboutCapo = /capo/i.test(text);
+  const aboutCapo = aboutOtherThings && /capo/i.test(text);
   tokens.forEach((token, index) => {
-    if (!isUnbracketedChord(token) || verdicts.has(token)) return;
+    if (!isUndecided(token)) return;
     const inAside = asides[index] === true || (index > 0 && /^\(.*\)/.test(token.text));
     const verdict = judgeInSentence(index, sentence, inAside, aboutCapo);
     if (verdict) verdicts.set(token, verdict);
