@@ -24,7 +24,7 @@ export type PlacedLine = ChartLine | PlacedLabel | PlacedEnd;
 /** The chart as the text has it, before sections are known. A blank line is a `gap`. */
 export interface PlacedText {
   lines: PlacedLine[];
-  /** For each line after the first key region, its index into the table's `regions`. */
+  /** Each line's index into the table's `regions`. The lines of the first region are left out. */
   regions: Map<ChartLine, number>;
   table: SymbolTable;
 }

@@ -164,6 +164,7 @@ export function findUnbracketedChords(
   findChordRuns({ tokens, setting, underRow, styles, aboutOtherThings }).forEach((token) =>
     verdicts.set(token, "chords"),
   );
+  // Outside a run of chords, a name in lower case is only a word.
   const isUndecided = (token: Token): boolean =>
     isUnbracketedChord(token) && token.chord?.root?.casing !== "lower" && !verdicts.has(token);
   if (!tokens.some(isUndecided)) return verdicts;

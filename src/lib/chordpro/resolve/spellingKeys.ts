@@ -73,13 +73,8 @@ function keyMovedTo(harmony: Harmony, home: Key, moved: Key | null): Key | null 
  * E♭, and gives their chords symbols of their own, to be spelt in that key. It changes the song that
  * it is given.
  */
-export function addSpellingKeys({
-  key: opening,
-  harmony,
-  keyRegions,
-  symbols,
-  sections,
-}: ParsedSong): void {
+export function addSpellingKeys(song: ParsedSong): void {
+  const { key: opening, harmony, keyRegions, symbols, sections } = song;
   if (!opening || (keyRegions.length === 1 && fitsKey(harmony, opening))) return;
   const copies = new Map<string, number>();
   let moved: Key | null = null;
@@ -87,11 +82,8 @@ export function addSpellingKeys({
     const tally = tallyOf(stanza, symbols);
     if (!tally || tally.first.key !== tally.last.key) return null;
     const { played, first, last } = tally;
-    const spellingKey = (moved = keyMovedTo(
-      findHarmony(played, last),
-      first.key ?? opening,
-      moved,
-    ));
+    moved = keyMovedTo(findHarmony(played, last), first.key ?? opening, moved);
+    const spellingKey = moved;
     if (!spellingKey) return null;
     return mapSymbols(stanza, (index) => {
       const name = `${index} ${spellingKey.tonic} ${spellingKey.minor}`;

@@ -60,7 +60,7 @@ function saysNothingNew({ heading, lines }: Stanza, lead: ChartLine[], repeated:
 }
 
 /** Notes the key region that a section starts in, and each of its lines that starts a later one. */
-function findKeyChanges(
+function addKeyRegions(
   section: Section,
   { heading, lines }: Stanza,
   { regions }: PlacedText,
@@ -143,8 +143,9 @@ export function findSections(placed: PlacedText, hasFlow: boolean): Outline {
     if (same && heading?.region === region) return void order.push(repeated);
     const repeats = repeated ? (repeated.repeats ?? repeated) : null;
     const section = sectionOf(stanza, lead, roleOf(stanza, first), repeats);
+    // A song in one key has every section in its first region.
     if (placed.regions.size > 0) {
-      findKeyChanges(section, stanza, placed);
+      addKeyRegions(section, stanza, placed);
       region = section.keyChanges.at(-1)?.region ?? section.playedIn;
     }
     // After a key change, later repeats refer to the one in the new key.
