@@ -1,5 +1,5 @@
 import { isRunTogether } from "@/lib/music/readWord";
-import type { ClassifiedLine, TextLine } from "./classifiedLine";
+import type { TextLine } from "./classifiedLine";
 import {
   isBracketedChord,
   isUnbracketedChord,
@@ -131,8 +131,7 @@ function likenessOf({ tokens, setting }: TextLine, chords: Token[]): RowLikeness
 }
 
 /** Null for a line that is plainly not a row of chords. */
-export function asRowCandidate(line: ClassifiedLine): RowCandidate | null {
-  if (line.kind !== "lyric") return null;
+export function asRowCandidate(line: TextLine): RowCandidate | null {
   const { tokens, setting } = line;
   if (!tokens.some(isChord)) return null;
   const asides = findAsides(line);

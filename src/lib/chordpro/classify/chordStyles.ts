@@ -1,7 +1,7 @@
-import type { Word } from "@/lib/music/readWord";
 import { readBracket } from "../chords/inBrackets";
 import type { RowCandidate } from "./chordRows";
-import type { ClassifiedLine } from "./classifiedLine";
+import type { ClassifiedLine, TextLine } from "./classifiedLine";
+import { forEachLyric, type Draft } from "./draft";
 import {
   isBar,
   isBracketedChord,
@@ -16,7 +16,8 @@ import {
 
 export type NoteStyle = "letters" | "lowercase" | "solfege";
 
-type Rows = (RowCandidate | null)[];
+/** What each line would be as a row of chords. A line that is plainly none leaves a hole. */
+export type Rows = RowCandidate[];
 
 /** How one chart writes its chords. A doubtful word or line is read by what the clear ones show. */
 export interface ChordStyles {
@@ -125,16 +126,15 @@ function findRowStyles(lines: ClassifiedLine[], rows: Rows, known: Set<string>):
   const weights = { letters: 0, lowercase: 0, solfege: 0 };
   const inBrackets = known.size > 0;
   rows.forEach((row, index) => {
-    if (!row) return;
     const weight = weightOf(row, !inBrackets && hasWordsAt(lines, rows, index + 1));
     // Among letters, a line such as "Mi Sol" needs a sure row of its own kind.
     if (row.likeness === "doubtful" && weights.letters > weights.solfege) return;
     const clear = row.likeness === "sure" || (weight === CLEAR && !rows[index - 1]);
-    for (const token of row.chords) {
-      if (!token.bracketed && (token === row.chords[0] || row.likeness === "sure"))
+    row.chords.forEach((token, position) => {
+      if (!token.bracketed && (position === 0 || row.likeness === "sure"))
         weights[noteStyleOf(token)] += weight;
       if (clear) known.add(token.chord?.text ?? "");
-    }
+    });
   });
   if (known.size === 0) weights.letters = CLEAR;
   return new Set((Object.keys(weights) as NoteStyle[]).filter((style) => weights[style] >= CLEAR));
@@ -146,8 +146,9 @@ function findRowLayout(
   rows: Rows,
 ): Pick<ChordStyles, "bracketRows" | "barRows" | "doubleSpaced"> {
   const count = { all: 0, overWords: 0, overBlank: 0, brackets: 0, bars: 0 };
-  lines.forEach((line, index) => {
-    if (!rows[index] || line.kind !== "lyric" || line.setting !== "line") return;
+  rows.forEach((_, index) => {
+    const line = lines[index] as TextLine;
+    if (line.setting !== "line") return;
     count.all++;
     if (lines[index + 1]?.kind === "blank" && hasWordsAt(lines, rows, index + 2)) count.overBlank++;
     if (!hasWordsAt(lines, rows, index + 1)) return;
@@ -165,23 +166,23 @@ function findRowLayout(
   };
 }
 
-function countBracketsAmongWords(line: ClassifiedLine): number {
-  if (line.kind === "sung") return line.parts.length >> 1;
+function countBracketsAmongWords({ setting, tokens }: TextLine): number {
   const sung =
-    line.kind === "lyric" &&
-    line.setting === "line" &&
-    line.tokens.some(isBracketedChord) &&
-    line.tokens.some(isProse) &&
-    !line.tokens.some(isBar);
-  return sung ? line.tokens.filter(({ bracketed }) => bracketed).length : 0;
+    setting === "line" &&
+    tokens.some(isBracketedChord) &&
+    tokens.some(isProse) &&
+    !tokens.some(isBar);
+  return sung ? tokens.filter(({ bracketed }) => bracketed).length : 0;
 }
 
 /** Most brackets among words have a space on both sides. */
 function spacesBrackets(lines: ClassifiedLine[], rows: Rows): boolean {
   let balance = 0;
   lines.forEach((line, index) => {
-    const brackets = countBracketsAmongWords(line);
-    if (brackets === 0 || rows[index]) return;
+    let brackets = 0;
+    if (line.kind === "sung") brackets = line.parts.length >> 1;
+    else if (line.kind === "lyric" && !rows[index]) brackets = countBracketsAmongWords(line);
+    if (brackets === 0) return;
     const { text } = line.source;
     const spaced = text.includes("] ") ? (text.match(SPACED_BRACKET)?.length ?? 0) : 0;
     balance += 2 * spaced - brackets;
@@ -189,28 +190,34 @@ function spacesBrackets(lines: ClassifiedLine[], rows: Rows): boolean {
   return balance > 0;
 }
 
-function bracketsOf(line: ClassifiedLine): Word[] {
-  if (line.kind === "sung") return line.parts.filter((_, index) => index % 2).map(readBracket);
-  return line.kind === "lyric" && line.setting !== "comment"
-    ? line.tokens.filter(isBracketedChord)
-    : [];
+/** Adds a line's chords in brackets to `known`, and says whether it has any. */
+function addBracketedChords(known: Set<string>, line: ClassifiedLine): boolean {
+  if (line.kind === "sung") {
+    const { parts } = line;
+    for (let index = 1; index < parts.length; index += 2) {
+      const { chord } = readBracket(parts[index] as string);
+      if (chord) known.add(chord.text);
+    }
+    return true;
+  }
+  if (line.kind !== "lyric" || line.setting === "comment") return false;
+  const bracketed = line.tokens.filter(isBracketedChord);
+  bracketed.forEach(({ chord }) => chord && known.add(chord.text));
+  return bracketed.length > 0;
 }
 
-/** `rows` holds, for each line, what it would be as a row of chords. */
-export function findChordStyles(lines: ClassifiedLine[], rows: Rows): ChordStyles {
+export function findChordStyles(draft: Draft, rows: Rows): ChordStyles {
+  const { lines } = draft;
   const known = new Set<string>();
   const closing: Token[] = [];
   let withChords = 0;
   let between = 0;
   let before = 0;
   // Only a chord without brackets can be in doubt.
-  const inDoubt = lines.some(
-    (line) => line.kind === "lyric" && line.tokens.some(isUnbracketedChord),
-  );
+  let inDoubt = false;
+  forEachLyric(draft, ({ tokens }) => (inDoubt ||= tokens.some(isUnbracketedChord)));
   (inDoubt ? lines : []).forEach((line, index) => {
-    const bracketed = bracketsOf(line);
-    bracketed.forEach(({ chord }) => chord && known.add(chord.text));
-    if (rows[index] || bracketed.length > 0) return void withChords++;
+    if (addBracketedChords(known, line) || rows[index]) return void withChords++;
     if (
       line.kind !== "lyric" ||
       line.setting === "comment" ||

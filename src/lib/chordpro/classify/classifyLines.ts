@@ -1,14 +1,21 @@
 import type { SourceLine } from "../text/sourceLine";
 import { asRowCandidate, type RowCandidate } from "./chordRows";
-import { findChordStyles, hasWordsAt, noteStyleOf, type ChordStyles } from "./chordStyles";
+import {
+  findChordStyles,
+  hasWordsAt,
+  noteStyleOf,
+  type ChordStyles,
+  type Rows,
+} from "./chordStyles";
 import type { ClassifiedLine, TextLine } from "./classifiedLine";
 import { readDirectives } from "./directives";
+import { draftOf, forEachLyric, type Draft } from "./draft";
 import { findGuitarNotes } from "./guitarNotes";
 import { findHeaders } from "./headers";
 import { findLabels } from "./labels";
 import { findParentheses } from "./parentheses";
 import { isCount } from "./sectionNames";
-import { findTabsAndRules } from "./tabs";
+import { markTabsAndRules } from "./tabs";
 import {
   isBracketedChord,
   isAlsoAWord,
@@ -89,32 +96,46 @@ function isLoneWord(
   return underOneChord && isLoneSyllable(tokens);
 }
 
+/** Words are due under a row of spaced chords. */
+function awaitsWords(line: ClassifiedLine | undefined): boolean {
+  return (
+    line?.kind === "chords" &&
+    line.setting === "line" &&
+    isSpreadOut(line.tokens) &&
+    !line.tokens.some(isBar)
+  );
+}
+
 /** Decides which lines are rows of chords, by each line's neighbours and the whole chart's style. */
-function findChordRows(lines: ClassifiedLine[]): ClassifiedText {
-  const rows = lines.map(asRowCandidate);
-  const styles = findChordStyles(lines, rows);
-  let above: ClassifiedLine | undefined;
-  const decided = lines.map((line, index): ClassifiedLine => {
-    if (line.kind !== "lyric") return (above = line);
-    const row = rows[index];
-    const wordsFollow = hasWordsAt(lines, rows, index + 1);
-    const sungHere =
-      above?.kind === "chords" &&
-      above.setting === "line" &&
-      isSpreadOut(above.tokens) &&
-      !above.tokens.some(isBar) &&
-      !wordsFollow;
-    const maySing = row && !wordsFollow && isLoneWord(line, above, styles);
-    if (row && !maySing && isRow(line, row, styles, sungHere)) above = { ...line, kind: "chords" };
-    else if (isAside(line)) above = { ...line, setting: "comment" };
-    else above = isInstruction(line) ? { ...line, kind: "instruction" } : line;
-    return above;
+function findChordRows(draft: Draft): ClassifiedText {
+  const { lines } = draft;
+  const rows: Rows = [];
+  forEachLyric(draft, (line, index) => {
+    const row = asRowCandidate(line);
+    if (row) rows[index] = row;
   });
-  return { lines: decided, styles };
+  const styles = findChordStyles(draft, rows);
+  function holdsChords(line: TextLine, index: number): boolean {
+    const row = rows[index];
+    if (!row) return false;
+    const above = lines[index - 1];
+    if (hasWordsAt(lines, rows, index + 1)) return isRow(line, row, styles, false);
+    if (isLoneWord(line, above, styles)) return false;
+    return isRow(line, row, styles, awaitsWords(above));
+  }
+
+  forEachLyric(draft, (line, index) => {
+    if (holdsChords(line, index)) line.kind = "chords";
+    else if (isAside(line)) line.setting = "comment";
+    else if (isInstruction(line)) line.kind = "instruction";
+  });
+  return { lines, styles };
 }
 
 /** Says what each line is. Every step looks only at the lines that the steps before it left as lyrics. */
 export function classifyLines(source: SourceLine[]): ClassifiedText {
-  const steps = [findTabsAndRules, findHeaders, findLabels, findGuitarNotes, findParentheses];
-  return findChordRows(steps.reduce((lines, step) => step(lines), readDirectives(source)));
+  const lines = readDirectives(source);
+  markTabsAndRules(lines);
+  const steps = [findLabels, findGuitarNotes, findParentheses];
+  return findChordRows(steps.reduce((draft, step) => step(draft), draftOf(findHeaders(lines))));
 }

@@ -1,5 +1,6 @@
 import { pitchOf, wrapOctave } from "@/lib/music/note";
 import { headerLine, type ClassifiedLine, type Statement, type TextLine } from "./classifiedLine";
+import { reviseLyrics, type Draft } from "./draft";
 import { meaningOf } from "./sectionNames";
 import { isBracketedChord, isChord, isProse, type Token } from "./tokens";
 
@@ -9,6 +10,8 @@ const FINGERING = new RegExp(
   String.raw`(?:^|[ ,;|])\[?([A-HLMRS][^ :=[\]]{0,14}?)\]?(?: *[:=–-]+ *[[({]?| +[[({]?|[[({])(${FRETS})`,
   "g",
 );
+/** Every way to write frets starts like this. */
+const TWO_FRETS = /[xX\d][-., ]{0,2}[xX\d]/;
 const ONLY_FRETS = new RegExp(String.raw`^(?: *[[(]?${FRETS}[\])]?)+$`);
 const EACH_FRETS = new RegExp(FRETS, "g");
 const TUNING_WORD =
@@ -35,10 +38,11 @@ function definitionOf(name: string, typed: string): Statement {
 
 /** Six single notes a string apart: "E A D G B e", "Eb Ab Db Gb Bb Eb". */
 function spellsTuning(tokens: Token[]): boolean {
-  const notes = tokens
-    .filter(isChord)
-    .map(({ chord }) => (chord?.suffix === "" && chord.root ? pitchOf(chord.root.note) : NaN));
-  if (notes.length < 6 || notes.length > 8) return false;
+  const chords = tokens.filter(isChord);
+  if (chords.length < 6 || chords.length > 8) return false;
+  const notes = chords.map(({ chord }) =>
+    chord?.suffix === "" && chord.root ? pitchOf(chord.root.note) : NaN,
+  );
   const steps = notes.slice(1).map((pitch, index) => wrapOctave(pitch - (notes[index] as number)));
   return TUNINGS.test(steps.join());
 }
@@ -68,19 +72,14 @@ function standsOverFrets({ tokens }: TextLine, below: string): boolean {
   return below.match(EACH_FRETS)?.length === tokens.filter(isChord).length;
 }
 
+function findFingerings(text: string): RegExpExecArray[] {
+  return TWO_FRETS.test(text) && /\d/.test(text) ? [...text.matchAll(FINGERING)] : [];
+}
+
 /** Inside a section, "Gm (355333)" is a chord to play. Anywhere else it is an entry in a list. */
-function readFingerings(
-  line: TextLine,
-  inSection: boolean,
-): { definitions: Statement[]; list: boolean } {
-  const { source, tokens } = line;
-  const found = /\d/.test(source.text) ? [...source.text.matchAll(FINGERING)] : [];
-  const first = found[0];
-  const leads = first !== undefined && first.index <= (tokens.find(isChord)?.start ?? 0);
-  return {
-    definitions: found.map(([, name = "", frets = ""]) => definitionOf(name, frets)),
-    list: leads && !(inSection && first[0].includes("(")),
-  };
+function isList(first: RegExpExecArray, { tokens }: TextLine, label: string | undefined): boolean {
+  if (first.index > (tokens.find(isChord)?.start ?? 0)) return false;
+  return label === undefined || !first[0].includes("(") || meaningOf(label).role === "other";
 }
 
 function textBefore(lines: ClassifiedLine[], index: number): string {
@@ -92,31 +91,42 @@ function asRemark(line: TextLine): TextLine {
   return { ...line, kind: "remark", tokens: [] };
 }
 
+/** Whether a line's letters name strings, strokes or the fingerings below them. */
+function explainsGuitar(line: TextLine, lines: ClassifiedLine[], index: number): boolean {
+  const { source, tokens } = line;
+  if (tokens.some(isBracketedChord)) return false;
+  const heading = textBefore(lines, index);
+  return (
+    standsOverFrets(line, lines[index + 1]?.source.text ?? "") ||
+    isTuning(line, heading) ||
+    isStrum(source.text, heading)
+  );
+}
+
 /** Finds tunings, strumming patterns and lists of fingerings, whose letters stay when the song moves. */
-export function findGuitarNotes(lines: ClassifiedLine[]): ClassifiedLine[] {
-  const found: ClassifiedLine[] = [];
-  let label: ClassifiedLine | undefined;
-  lines.forEach((line, index) => {
-    if (line.kind === "label") label = line;
-    const open =
-      line.kind === "lyric" && line.setting !== "grid" && line.source.text.length <= MAX_LENGTH;
-    if (!open) return void found.push(line);
-    const { source, tokens } = line;
-    if (!tokens.some(isChord))
-      return void found.push(ONLY_FRETS.test(source.text) ? asRemark(line) : line);
-    const inSection =
-      label !== undefined &&
-      source.text.includes("(") &&
-      meaningOf(label.source.text).role !== "other";
-    const { definitions, list } = readFingerings(line, inSection);
-    if (definitions.length > 0) found.push(headerLine(source, definitions, false));
-    const heading = textBefore(lines, index);
-    const stays =
-      !tokens.some(isBracketedChord) &&
-      (standsOverFrets(line, lines[index + 1]?.source.text ?? "") ||
-        isTuning(line, heading) ||
-        isStrum(source.text, heading));
-    found.push(list || stays ? asRemark(line) : line);
+export function findGuitarNotes(draft: Draft): Draft {
+  const { lines } = draft;
+  let label: string | undefined;
+  let searched = 0;
+  function labelAbove(index: number): string | undefined {
+    for (; searched < index; searched++) {
+      const { kind, source } = lines[searched] as ClassifiedLine;
+      if (kind === "label") label = source.text;
+    }
+    return label;
+  }
+
+  return reviseLyrics(draft, (line, index) => {
+    const { source, tokens, setting } = line;
+    const { text } = source;
+    if (setting === "grid" || text.length > MAX_LENGTH) return null;
+    if (!tokens.some(isChord)) return ONLY_FRETS.test(text) ? [asRemark(line)] : null;
+    const stays = explainsGuitar(line, lines, index);
+    const fingerings = findFingerings(text);
+    const first = fingerings[0];
+    if (!first) return stays ? [asRemark(line)] : null;
+    const definitions = fingerings.map(([, name = "", frets = ""]) => definitionOf(name, frets));
+    const remark = stays || isList(first, line, labelAbove(index));
+    return [headerLine(source, definitions, false), remark ? asRemark(line) : line];
   });
-  return found;
 }

@@ -1,5 +1,6 @@
 import { indentOf, sliceLine, trimLine, type SourceLine } from "../text/sourceLine";
 import { labelLine, textLine, type ClassifiedLine, type TextLine } from "./classifiedLine";
+import { reviseLyrics, type Draft } from "./draft";
 import {
   isCount,
   isSectionName,
@@ -126,9 +127,11 @@ function splitAtLabel(line: TextLine, place: LabelPlace): ClassifiedLine[] {
 }
 
 /** A stanza's last line may call for the chorus by the name that the chart gave it: "…to town. Rit." */
-function splitAtClosingCue(line: TextLine, chorus: string): ClassifiedLine[] {
+function splitAtClosingCue(line: TextLine, chorus: string): ClassifiedLine[] | null {
   const { source, setting } = line;
-  const [cue = "", name = ""] = CLOSING_CUE.exec(source.text.slice(-MAX_LABEL_LENGTH)) ?? [];
+  const match = CLOSING_CUE.exec(source.text.slice(-MAX_LABEL_LENGTH));
+  if (!match) return null;
+  const [cue, name = ""] = match;
   const bare = name.replace(/[().]/g, "").toLowerCase();
   if (
     setting !== "line" ||
@@ -136,7 +139,7 @@ function splitAtClosingCue(line: TextLine, chorus: string): ClassifiedLine[] {
     !isSectionName(bare) ||
     !chorus.startsWith(bare)
   )
-    return [line];
+    return null;
   const start = source.text.length - cue.length + 1;
   const words = sliceLine(source, 0, source.text.slice(0, start).trimEnd().length);
   const label = name.startsWith("(")
@@ -146,21 +149,18 @@ function splitAtClosingCue(line: TextLine, chorus: string): ClassifiedLine[] {
 }
 
 /** Finds the labels that need no directive, and parts each from whatever shares its line. */
-export function findLabels(lines: ClassifiedLine[]): ClassifiedLine[] {
-  const found: ClassifiedLine[] = [];
+export function findLabels(draft: Draft): Draft {
   let chorus = "";
-  lines.forEach((line, index) => {
-    if (line.kind !== "lyric" || line.setting === "grid") return void found.push(line);
+  return reviseLyrics(draft, (line, index) => {
+    if (line.setting === "grid") return null;
     const place = findLabel(line);
-    const closesStanza = (lines[index + 1]?.kind ?? "blank") === "blank";
-    if (!place)
-      return void found.push(
-        ...(chorus && closesStanza ? splitAtClosingCue(line, chorus) : [line]),
-      );
+    if (!place) {
+      const mayRecall = chorus !== "" && (draft.lines[index + 1]?.kind ?? "blank") === "blank";
+      return mayRecall ? splitAtClosingCue(line, chorus) : null;
+    }
     const parts = splitAtLabel(line, place);
     const { name, role } = meaningOf(parts[0]?.source.text ?? "");
     if (role === "chorus") chorus = name;
-    found.push(...parts);
+    return parts;
   });
-  return found;
 }

@@ -1,6 +1,7 @@
 import { LETTER } from "@/lib/music/characters";
 import { readBracket } from "../chords/inBrackets";
-import type { ClassifiedLine, TextLine } from "./classifiedLine";
+import type { TextLine } from "./classifiedLine";
+import { forEachLyric, reviseLyrics, type Draft } from "./draft";
 import { isProse, OPENING_PARENTHESIS, splitTokens } from "./tokens";
 
 const IN_PARENTHESES = /[(（][^\s()（）[\]]{1,12}[)）]/g;
@@ -32,23 +33,22 @@ function weigh({ source: { text }, tokens }: TextLine): number {
   return among ? weight : 0;
 }
 
-function hasParentheses(line: ClassifiedLine): line is TextLine {
-  return (
-    line.kind === "lyric" &&
-    line.setting !== "comment" &&
-    OPENING_PARENTHESIS.test(line.source.text)
-  );
-}
-
 /** Where a chart puts its chords in parentheses, "(G)Slow the (D) tram", they count as brackets. */
-export function findParentheses(lines: ClassifiedLine[]): ClassifiedLine[] {
-  const weights = lines.map((line) => (hasParentheses(line) ? weigh(line) : 0));
-  if (weights.reduce((sum, weight) => sum + weight, 0) < CLEAR) return lines;
-  return lines.map((line, index) => {
-    if (!hasParentheses(line) || (weights[index] === 0 && !line.tokens.some(isProse))) return line;
+export function findParentheses(draft: Draft): Draft {
+  const weights: number[] = [];
+  let total = 0;
+  forEachLyric(draft, (line, index) => {
+    if (line.setting === "comment" || !OPENING_PARENTHESIS.test(line.source.text)) return;
+    weights[index] = weigh(line);
+    total += weights[index];
+  });
+  if (total < CLEAR) return draft;
+  return reviseLyrics(draft, (line, index) => {
+    const weight = weights[index];
+    if (weight === undefined || (weight === 0 && !line.tokens.some(isProse))) return null;
     const text = line.source.text.replace(IN_PARENTHESES, (typed) =>
       isChord(typed) ? `[${typed.slice(1, -1)}]` : typed,
     );
-    return { ...line, tokens: splitTokens(text) };
+    return [{ ...line, tokens: splitTokens(text) }];
   });
 }

@@ -56,22 +56,22 @@ function spreadToNeighbours(lines: ClassifiedLine[], index: number, step: 1 | -1
   }
 }
 
-/** Finds the tablatures that no directive marks, and the lines of dashes or asterisks. */
-export function findTabsAndRules(lines: ClassifiedLine[]): ClassifiedLine[] {
+/** Marks, in place, the tablatures that no directive marks, and the lines of dashes or asterisks. */
+export function markTabsAndRules(lines: ClassifiedLine[]): void {
   const staves: number[] = [];
-  const found = lines.map((line, index): ClassifiedLine => {
-    if (line.kind !== "lyric" || line.setting === "grid") return line;
+  lines.forEach((line, index) => {
+    if (line.kind !== "lyric" || line.setting === "grid") return;
     const { source, tokens, setting } = line;
     const text = source.text.trimStart();
     if (tokens[0]?.kind === "sign" && RULE.test(text.slice(0, 200)) && !text.startsWith("|-"))
-      return { kind: "rule", source };
-    if (setting !== "line" || !text.includes("-") || !isStaffLine(text)) return line;
-    staves.push(index);
-    return { kind: "tab", source };
+      lines[index] = { kind: "rule", source };
+    else if (setting === "line" && text.includes("-") && isStaffLine(text)) {
+      lines[index] = { kind: "tab", source };
+      staves.push(index);
+    }
   });
-  for (const index of staves) {
-    spreadToNeighbours(found, index, -1);
-    spreadToNeighbours(found, index, 1);
-  }
-  return found;
+  staves.forEach((index) => {
+    spreadToNeighbours(lines, index, -1);
+    spreadToNeighbours(lines, index, 1);
+  });
 }
