@@ -1,5 +1,6 @@
 import { LETTER_RANGES } from "@/lib/music/characters";
 import { readWord, type Word } from "@/lib/music/readWord";
+import { remembering } from "@/lib/music/remember";
 import { HALF_BRACKETED, readBracket } from "../chords/inBrackets";
 import type { SourceLine } from "../text/sourceLine";
 
@@ -13,16 +14,24 @@ export interface Token extends Word {
 }
 
 const WORD = /[|｜:]+|[^ |｜:]+:*/g;
-const SPACED_CHORD = String.raw`(?:D[oO]|R[eéE]|M[iI]|F[aA]|S[oO][lL]|L[aA]|S[iI])[#b]?(?: ?(?:m7?|M7?|7))?`;
+const SOLFEGE = "(?:D[oO]|R[eéE]|M[iI]|F[aA]|S[oO][lL]|L[aA]|S[iI])";
+const SPACED_CHORD = `${SOLFEGE}[#b]?(?: ?(?:m7?|M7?|7))?`;
 /** In a row of nothing but Do-Re-Mi chords, a suffix may stand apart: "La m    Mi 7". */
-const SPACED_ROW = new RegExp(`^(?=.* [mM7]7?(?: |$))(?: *${SPACED_CHORD}(?= |$)){1,24}$`);
+const SPACED_ROW = new RegExp(`^(?: *${SPACED_CHORD}(?= |$)){1,24}$(?<= [mM7]7?(?: .*)?)`);
 const SPACED_WORD = new RegExp(`${SPACED_CHORD}(?= |$)`, "g");
+const SOLFEGE_AFTER_COLON = `(?<=: )${SOLFEGE}(?![a-ln-z])`;
+const NOTE_OUT_OF_PLACE =
+  /(?<=^|[ (（:])(?:[A-H](?:[^a-zà-ÿ'’ ]|$| [^a-z]|(?:b|b?m)(?![a-zà-ÿ])|b?(?:maj|sus|add|dim|aug))|[BCDFG] |(?:RE|MI|SOL|LA|SI)(?: [a-z]|$)|(?:Do|R[eéE]|M[iI]|Fa|Sol|SOL|L[aA]|S[iI])[m-]?(?:[#\d/)]| {2}))/
+    .source;
+const CHORD_SIGNS = String.raw`|｜[\]Ａ-Ｈ`;
 /**
  * A sign of chords, or a note's name that is not the start of a sung word or an article: "Bb/D",
  * "(G)", ": Do", but not "A day". Words with none of these need not be looked at one by one.
+ * The pattern skips to a sign or to a note's initial, and tries the alternatives only there.
  */
-const CHORDLIKE =
-  /[|｜[\]Ａ-Ｈ]|(?:^|[ (（:])(?:[A-H](?:[^a-zà-ÿ'’ ]|$| [^a-z]|(?:b|b?m)(?![a-zà-ÿ])|b?(?:maj|sus|add|dim|aug))|[BCDFG] |(?:RE|MI|SOL|LA|SI)(?: [a-z]|$)|(?:Do|R[eéE]|M[iI]|Fa|Sol|SOL|L[aA]|S[iI])[m-]?(?:[#\d/)]| {2}))|: (?:D[oO]|R[eéE]|M[iI]|F[aA]|S[oO][lL]|L[aA]|S[iI])(?![a-ln-z])/;
+const CHORDLIKE = new RegExp(
+  `[${CHORD_SIGNS}A-HLMRS](?<=(?=[${CHORD_SIGNS}]|${NOTE_OUT_OF_PLACE}|${SOLFEGE_AFTER_COLON}).)`,
+);
 /** A heading may end in the key of its section: "Last chorus in A", "Finale in MI". */
 export const ENDS_IN_A_KEY = / (?:in|en|em) (?:[A-H]|[DRMFSL][A-Za-zé]{1,2})[#b]?[m-]?\)?:?$/;
 /** One pair of brackets, with something in it and no padding. */
@@ -137,7 +146,7 @@ export function splitPlainChordPro(line: string): string[] | null {
 }
 
 /** A line's brackets and words. A line with nothing like a chord in it is one token of prose. */
-export function splitTokens(line: string): Token[] {
+export const splitTokens = remembering((line): Token[] => {
   const text = line.trimStart();
   const space = text.indexOf(" ");
   if (
@@ -157,7 +166,7 @@ export function splitTokens(line: string): Token[] {
   }
   addBetween(tokens, line, start, line.length);
   return tokens;
-}
+});
 
 /** A chord that is also a common word in one of the eight languages: "La", "es", "A", "Em". */
 export function isAlsoAWord({ kind, text }: Token): boolean {
