@@ -18,29 +18,33 @@ export interface WrittenChord {
 }
 
 const NEXT_NOTE = "[A-H]|Re|RE|Mi|MI|Sol|SOL|La|LA|Si|SI";
+/** After a slash, these go on with the suffix, and name no bass: "6/9", "m/maj7". */
+const AFTER_SLASH = String.raw`[#b♯♭+-]?\d|maj|M7|add|sus`;
 const ATOM = [
   SUFFIX_WORD_PATTERN,
   String.raw`\d(?![xX](?!\d))(?:rd|th|[#b♯♭](?!\d))?`,
   String.raw`[#b♯♭](?=\d)|(?<=#)b`,
   "[²⁴⁵⁶⁷⁹]",
   `[-−–](?![-−–>]|${NEXT_NOTE})`,
-  String.raw`/(?=[#b♯♭+-]?\d|maj|M7|add|sus)`,
+  `/(?=${AFTER_SLASH})`,
 ].join("|");
-const GROUP = String.raw`\((?:${ATOM})(?:${ATOM}|[,.]|/| (?=[#b\d])){0,16}\)`;
+/** Parts of a suffix in parentheses. Separators may follow the first part: "(b9, #11)". */
+const GROUP = String.raw`\((?![,. ]|/(?!${AFTER_SLASH}))(?:${ATOM}|[,./]| (?=[#b\d])){1,17}\)`;
 const SUFFIX = String.raw`(?:o(?![a-z]))?(?:${ATOM}|${GROUP}|,(?=[#b]?\d)){0,16}`;
 /** A chord ends at a sign, a repeat count, or the capital that starts the next chord. */
 const END = String.raw`(?=${NEXT_NOTE}|[xX]\d|\d[xX]|[^\d#♯♭${LETTER_RANGES}]|$)`;
 const BASS_END = `(?![+º°])${END}`;
 
-function chordPattern(gap: string): string {
-  const slash = `(${gap}[/\\\\]${gap}|${gap}/?on${gap}(?=[A-Z]))(${NOTE_PATTERN})(${GROUP})?${BASS_END}`;
-  const bracketed = String.raw`(\((?:on ?|/))(${NOTE_PATTERN})(\))`;
-  const suffix = gap ? `(?: (?=[msda7(]))?${SUFFIX}` : SUFFIX;
-  return `(${NOTE_PATTERN})(${suffix})(?:${slash}|${bracketed}|${END})`;
-}
+const SLASH_BASS = String.raw`( *[/\\] *| */?on *(?=[A-Z]))(${NOTE_PATTERN})(${GROUP})?${BASS_END}`;
+const BRACKETED_BASS = String.raw`(\((?:on ?|/))(${NOTE_PATTERN})(\))`;
+/** In a text that ends with this mark, a chord matches only if it reaches the mark. */
+const MUST_REACH = "\n";
 
-const CHORD_HERE = new RegExp(chordPattern(""), "y");
-const SPACED_CHORD = new RegExp(`^${chordPattern(" *")}$`);
+/** It is slow to compile, so the same pattern reads a chord within a word and one that fills its text. */
+const CHORD_HERE = new RegExp(
+  `(${NOTE_PATTERN})((?: (?=[msda7(]))?${SUFFIX})(?:${SLASH_BASS}|${BRACKETED_BASS}|${END})(?![^]+${MUST_REACH})`,
+  "y",
+);
 const BASS_HERE = new RegExp(`(/|on(?=[A-Z]))(${NOTE_PATTERN})${BASS_END}`, "y");
 /** Fm# and Sim♭ are slips for F#m and Si♭m. */
 const LATE_SIGN = /^([A-H]|Do|Re|Mi|Fa|Sol|La|Si|DO|RE|MI|FA|SOL|LA|SI)(m|-)([#♯b♭])$/;
@@ -71,8 +75,9 @@ export function matchChord(text: string, at: number): WrittenChord | null {
 
 export function matchLoneBass(text: string, at: number): WrittenChord | null {
   BASS_HERE.lastIndex = at;
-  const [whole, link = "", name] = BASS_HERE.exec(text) ?? [];
-  if (whole === undefined || name === undefined) return null;
+  const match = BASS_HERE.exec(text);
+  if (!match) return null;
+  const [whole, link = "", name = ""] = match;
   const bass = readNote(name);
   return {
     kind: "chord",
@@ -89,7 +94,7 @@ export function matchLoneBass(text: string, at: number): WrittenChord | null {
 /** Reads text that is one chord and nothing else. It may hold spaces, as "D / F#" does. */
 export function readChord(text: string): WrittenChord | null {
   if (text.length > 40) return null;
-  return chordFrom(SPACED_CHORD.exec(text.replace(LATE_SIGN, "$1$3$2")));
+  return matchChord(text.replace(LATE_SIGN, "$1$3$2") + MUST_REACH, 0);
 }
 
 export type Quality = "major" | "minor" | "dominant" | "diminished" | "open";

@@ -1,4 +1,4 @@
-import { LETTER_RANGES, toHalfWidth } from "./characters";
+import { LETTER, LETTER_RANGES, toHalfWidth } from "./characters";
 import { matchChord, matchLoneBass, readChord, type WrittenChord } from "./chordGrammar";
 import { remembering } from "./remember";
 
@@ -88,11 +88,13 @@ function scan(text: string): { pieces: WrittenPiece[]; prose: boolean } {
   for (let at = 0; at < text.length;) {
     const sign = lengthAt(SIGN_HERE, text, at);
     const run = sign > 1 ? [] : matchChordRun(text, at);
-    for (const chord of run) {
-      pieces.push(chord);
-      at += chord.text.length;
+    if (run.length > 0) {
+      for (const chord of run) {
+        pieces.push(chord);
+        at += chord.text.length;
+      }
+      continue;
     }
-    if (run.length > 0) continue;
     const part = text.slice(at, at + (sign || lengthAt(PROSE_HERE, text, at)));
     const untransposed = sign === 0 && LOOKS_LIKE_CHORD.test(part);
     prose ||= sign === 0 && !untransposed;
@@ -124,29 +126,38 @@ export function isRunTogether(pieces: WrittenPiece[]): boolean {
   return pieces.some(({ kind }, index) => kind === "chord" && pieces[index + 1]?.kind === "chord");
 }
 
-/** A word that is no chord and holds none. "hmm" would otherwise be H minor twice over. */
+/** A word that is no chord and holds none. "hmm" would otherwise be H minor twice over, and "Amb" is a slip for Abm. */
 function isOrdinaryWord(text: string): boolean {
   return (
-    HUMMED.test(text) ||
     (ONLY_LETTERS.test(text) &&
       !matchChord(text, 0) &&
       !LOOKS_LIKE_CHORD.test(text) &&
-      !readChord(text))
+      !(text.endsWith("mb") && readChord(text))) ||
+    HUMMED.test(text)
   );
+}
+
+function isMark({ kind }: WrittenPiece): boolean {
+  return kind === "mark";
+}
+
+function withoutChords(kind: WordKind, text: string): Word {
+  return { kind, pieces: [{ kind: "mark", text }], chord: null };
 }
 
 /** Reads text with no spaces in it. */
 export const readWord = remembering((typed): Word => {
   if (typed.length > LONGEST_WORD)
     return { kind: "prose", pieces: [{ kind: "untransposed", text: typed }], chord: null };
-  if (isOrdinaryWord(typed))
-    return { kind: "prose", pieces: [{ kind: "mark", text: typed }], chord: null };
+  if (isOrdinaryWord(typed)) return withoutChords("prose", typed);
   const text = toHalfWidth(typed).replace(CYRILLIC_TWIN, (twin) =>
     "ABCEH".charAt("АВСЕН".indexOf(twin)),
   );
+  if (!LETTER.test(text)) return withoutChords("sign", typed);
   const whole = readChord(text);
   if (whole) return { kind: certaintyOf(whole), pieces: [whole], chord: whole };
   const scanned = scan(text);
+  if (scanned.pieces.every(isMark)) return withoutChords(scanned.prose ? "prose" : "sign", typed);
   const pieces = scanned.pieces.map((piece, index): WrittenPiece =>
     piece.kind === "chord" && scanned.prose && !standsApart(scanned.pieces, index, piece)
       ? { kind: "mark", text: piece.text }
@@ -160,10 +171,6 @@ export const readWord = remembering((typed): Word => {
   if (pieces[0]?.kind === "untransposed" && pieces[1]?.text === "/") {
     return { kind: "untransposed", pieces: [{ kind: "untransposed", text: typed }], chord: null };
   }
-  const untouched = pieces.every((piece) => piece.kind === "mark");
-  return {
-    kind,
-    pieces: untouched ? [{ kind: "mark", text: typed }] : pieces,
-    chord: chords[0] ?? null,
-  };
+  if (pieces.every(isMark)) return withoutChords(kind, typed);
+  return { kind, pieces, chord: chords[0] ?? null };
 });
