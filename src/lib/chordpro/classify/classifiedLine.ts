@@ -96,6 +96,9 @@ export function headerLine(
   return { kind: "header", source, statements, standsAlone };
 }
 
-export function labelLine(source: SourceLine, options: Partial<LabelLine> = {}): LabelLine {
-  return { kind: "label", source, directive: null, recalls: false, italic: false, ...options };
+export function labelLine(
+  source: SourceLine,
+  { directive = null, recalls = false, italic = false }: Partial<LabelLine>,
+): LabelLine {
+  return { kind: "label", source, directive, recalls, italic };
 }

@@ -16,12 +16,13 @@ export function offsetAt(line: SourceLine, column: number): number {
 }
 
 export function sliceLine(line: SourceLine, start: number, end = line.text.length): SourceLine {
+  const { offsets, styles } = line;
   return {
     text: line.text.slice(start, end),
     number: line.number,
     offset: offsetAt(line, start),
-    offsets: line.offsets && line.offsets.slice(start, end),
-    styles: line.styles && line.styles.slice(start, end),
+    offsets: offsets && offsets.slice(start, end),
+    styles: styles && styles.slice(start, end),
   };
 }
 
