@@ -9,7 +9,7 @@ import {
 } from "./chordStyles";
 import type { ClassifiedLine, TextLine } from "./classifiedLine";
 import { readDirectives } from "./directives";
-import { draftOf, forEachLyric, type Draft } from "./draft";
+import { forEachLyric, type Draft } from "./draft";
 import { findGuitarNotes } from "./guitarNotes";
 import { findHeaders } from "./headers";
 import { findLabels } from "./labels";
@@ -137,5 +137,5 @@ export function classifyLines(source: SourceLine[]): ClassifiedText {
   const lines = readDirectives(source);
   markTabsAndRules(lines);
   const steps = [findLabels, findGuitarNotes, findParentheses];
-  return findChordRows(steps.reduce((draft, step) => step(draft), draftOf(findHeaders(lines))));
+  return findChordRows(steps.reduce((draft, step) => step(draft), findHeaders(lines)));
 }

@@ -1,5 +1,6 @@
 import { ARTIST_LENGTH, TITLE_LENGTH } from "@/lib/model/song";
 import { toHalfWidth } from "@/lib/music/characters";
+import { remembering } from "@/lib/music/remember";
 import { findCapo } from "./capo";
 import type { Statement } from "./classifiedLine";
 import { readDuration, readKeyValue, readTempo, readText } from "./fieldValues";
@@ -81,7 +82,7 @@ function readNamedFact(text: string): Statement | null {
     header &&
     HEADER_NAME.exec(toHalfWidth(header.label).toLowerCase())?.slice(1).findIndex(Boolean);
   const name = HEADER_NAMES[index ?? -1]?.[0];
-  const statement = header && name ? { name, ...header } : null;
+  const statement = header && name ? { name, label: header.label, value: header.value } : null;
   return statement && isReadable(statement, text) ? statement : null;
 }
 
@@ -94,7 +95,8 @@ function readFact(text: string): Facts {
     return { statements: [named], rest: saysMore ? text : "" };
   }
   const capo = findCapo(text);
-  const [, tempo] = BEATS_A_MINUTE.exec(text) ?? [];
+  const tempo = BEATS_A_MINUTE.exec(text)?.[1];
+  if (!capo && !tempo) return { statements: [], rest: text };
   const statements: Statement[] = [];
   if (capo) statements.push({ name: "capo", label: "Capo", value: String(capo.fret) });
   if (tempo) statements.push({ name: "tempo", label: "Tempo", value: tempo });
@@ -102,11 +104,23 @@ function readFact(text: string): Facts {
     /\d+ ?bpm/i,
     "",
   );
-  return { statements, rest: statements.length > 0 && NOTHING_BUT_SIGNS.test(others) ? "" : text };
+  return { statements, rest: NOTHING_BUT_SIGNS.test(others) ? "" : text };
+}
+
+/** Reads one fact of a line, without the parenthesis that an earlier one opened. */
+function readPiece(text: string): Facts {
+  return readFact(text.endsWith(")") && !text.includes("(") ? text.slice(0, -1) : text);
+}
+
+function joinFacts(facts: Facts[]): Facts {
+  return {
+    statements: facts.flatMap((fact) => fact.statements),
+    rest: facts.flatMap((fact) => fact.rest || []).join(" · "),
+  };
 }
 
 /** Reads a line above the song. Several facts may share it: "Key: G | Capo 2 | Time: 4/4". */
-export function readFacts(line: string): Facts | null {
+export const readFacts = remembering((line): Facts | null => {
   if (!MAY_STATE_A_FACT.test(line)) return null;
   if (line.length > MAX_FACTS_LENGTH) {
     const named = readNamedFact(line);
@@ -116,9 +130,6 @@ export function readFacts(line: string): Facts | null {
   const text = framed === undefined || /[()[\]]/.test(framed) ? line : framed;
   const narrow = toHalfWidth(text);
   const several = STARTS_WITH_FACT.test(narrow) && BEFORE_FACT.test(narrow);
-  const pieces = several ? narrow.split(BEFORE_FACT) : [text];
-  const facts = pieces.map((piece) => readFact(piece.replace(/^([^(]*)\)$/, "$1")));
-  const statements = facts.flatMap((fact) => fact.statements);
-  const rest = facts.flatMap((fact) => fact.rest || []).join(" · ");
-  return statements.length > 0 ? { statements, rest } : null;
-}
+  const facts = several ? joinFacts(narrow.split(BEFORE_FACT).map(readPiece)) : readPiece(text);
+  return facts.statements.length > 0 ? facts : null;
+});

@@ -1,4 +1,3 @@
-import { readCapo } from "./capo";
 import {
   headerLine,
   remarkLine,
@@ -7,9 +6,11 @@ import {
   type Statement,
   type TextLine,
 } from "./classifiedLine";
+import { draftOf, reviseLyrics, type Draft } from "./draft";
 import { readFacts, splitHeader, type Facts } from "./headerFacts";
 import { findKeyChange } from "./keyChanges";
 import { findLabel } from "./labels";
+import { capoOf, showLaterCapos } from "./laterCapos";
 import {
   isBracketedChord,
   gapBetween,
@@ -143,7 +144,7 @@ function readOpening(lines: ClassifiedLine[]): { opening: ClassifiedLine[]; end:
       atTop &&= line.kind !== "label";
       continue;
     }
-    const above = opening.at(-1);
+    const above = opening[opening.length - 1];
     const amongHeaders = atTop && above?.kind === "header" && lines[end - 1]?.kind === "lyric";
     const text = line.source.text.trim();
     const lyric = hasBracketedChord(line) && !splitHeader(text) && !/^key/i.test(text);
@@ -160,7 +161,9 @@ function readOpening(lines: ClassifiedLine[]): { opening: ClassifiedLine[]; end:
     const labelled = findLabel(line) !== null;
     if (isSung(line, above) && !(labelled && line.tokens.filter(isProse).length < 3)) break;
     atTop &&= !labelled && !isRowOfChords(line) && ++unnamed < MAX_UNNAMED_LINES;
-    opening.push(...readAnywhere(line, above, false));
+    const parts = readAnywhere(line, above, false);
+    if (parts) opening.push(...parts);
+    else opening.push(line);
   }
   return { opening, end };
 }
@@ -183,71 +186,62 @@ function readKeyChange(line: TextLine, above: ClassifiedLine | undefined): Class
     : [header, findLabel(line) ? line : { ...line, setting: "comment" }];
 }
 
-/** Reads what may be stated on any line: a key change, a Planning Center code, a copyright. */
+function statedLines({ source }: TextLine, name: Statement["name"], value: string): HeaderLine[] {
+  return [headerLine(source, [{ name, label: "", value }], false)];
+}
+
+/** Reads what may be stated on any line: a key change, a Planning Center code, a copyright. Null for none. */
 function readAnywhere(
   line: TextLine,
   above: ClassifiedLine | undefined,
   begun: boolean,
-): ClassifiedLine[] {
+): ClassifiedLine[] | null {
   const { source, tokens } = line;
-  if (tokens.every(isNothingButAChord)) return [line];
+  if (tokens.every(isNothingButAChord)) return null;
   const text = source.text.trim();
-  const stated = (name: Statement["name"], value: string): ClassifiedLine[] => [
-    headerLine(source, [{ name, label: "", value }], false),
-  ];
   const code = PLANNING_CODE.exec(text);
   if (code) {
     const [, verb, semitones = ""] = code;
-    return verb ? stated(verb === "TRANSPOSE" ? "transpose" : "keyChange", semitones) : [];
+    return verb
+      ? statedLines(line, verb === "TRANSPOSE" ? "transpose" : "keyChange", semitones)
+      : [];
   }
-  if (COPYRIGHT.test(text)) return stated("copyright", text);
+  if (COPYRIGHT.test(text)) return statedLines(line, "copyright", text);
   const inFooter =
     above?.kind === "header" &&
     above.statements[0]?.label === "" &&
     above.statements[0].name === "detail" &&
     !tokens.some(isSure) &&
     !findLabel(line);
-  if (SONG_SELECT_FOOTER.test(text) || (begun && inFooter)) return stated("detail", text);
-  return (begun && readKeyChange(line, above)) || [line];
+  if (SONG_SELECT_FOOTER.test(text) || (begun && inFooter))
+    return statedLines(line, "detail", text);
+  return begun ? readKeyChange(line, above) : null;
 }
 
-function capoOf(line: ClassifiedLine): Statement | undefined {
-  return line.kind === "header" ? line.statements.find(({ name }) => name === "capo") : undefined;
-}
-
-/** Only the first capo before the singing counts. Any other is shown as a comment. */
-function showLaterCapos(lines: ClassifiedLine[], singingStarts: number): ClassifiedLine[] {
-  if (!lines.some(capoOf)) return lines;
-  const shown: ClassifiedLine[] = [];
-  let inForce: number | null = null;
-  lines.forEach((line, index) => {
-    const capo = capoOf(line);
-    const fret = capo ? readCapo(capo.value) : null;
-    if (index < singingStarts) inForce ??= fret;
-    if (line.kind !== "header" || !capo || fret === null || fret === (inForce ?? 0))
-      return void shown.push(line);
-    shown.push(
-      headerLine(
-        line.source,
-        line.statements.filter((each) => each !== capo),
-        false,
-      ),
-    );
-    if (lines[index + 1]?.kind !== "remark")
-      shown.push(remarkLine(line.source, `Capo ${capo.value}`));
+/** Reads what is stated in mid-song, which starts at the index `singingStarts`. */
+function readSinging(draft: Draft, singingStarts: number): Draft {
+  let above: ClassifiedLine | undefined;
+  let next = -1;
+  return reviseLyrics(draft, (line, index) => {
+    if (index < singingStarts || line.setting === "grid") return null;
+    if (index !== next) above = draft.lines[index - 1];
+    const parts = readAnywhere(line, above, true);
+    above = parts ? (parts.at(-1) ?? above) : line;
+    next = index + 1;
+    return parts;
   });
-  return shown;
 }
 
 /** Finds the plain lines that state a field, a detail or a key change. */
-export function findHeaders(lines: ClassifiedLine[]): ClassifiedLine[] {
-  const { opening: found, end } = readOpening(lines);
-  const singingStarts = found.length;
-  lines.slice(end).forEach((line) => {
-    if (isText(line)) found.push(...readAnywhere(line, found.at(-1), true));
-    else if (line.kind === "header" && line.statements[0]?.name === "key")
-      found.push({ ...line, standsAlone: false });
-    else found.push(line);
+export function findHeaders(lines: ClassifiedLine[]): Draft {
+  const { opening, end } = readOpening(lines);
+  const singingStarts = opening.length;
+  const draft = readSinging(draftOf(opening.concat(lines.slice(end))), singingStarts);
+  let hasCapo = false;
+  draft.lines.forEach((line, index) => {
+    if (line.kind !== "header") return;
+    if (index >= singingStarts && line.statements[0]?.name === "key") line.standsAlone = false;
+    hasCapo ||= capoOf(line) !== undefined;
   });
-  return showLaterCapos(found, singingStarts);
+  return hasCapo ? draftOf(showLaterCapos(draft.lines, singingStarts)) : draft;
 }

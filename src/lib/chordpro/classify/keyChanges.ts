@@ -16,8 +16,10 @@ const MODE =
   "(?:[ -](?:major|minor|mayor|menor|maior|majeur|mineur|maggiore|minore|dur|moll|sharp|flat))*";
 /** After another word, as in "Original key: E", a key is a fact about the song and no change. */
 const PHRASE = `(?:(${CHANGE_PHRASE})|(?:in (?:the )?|(?<![a-z] ))(?:${KEY_WORD})(?= ?[:=]| of | de ))`;
-const ANYWHERE = new RegExp(`(?:^|[^a-zà-ÿ])${PHRASE}`, "i");
-const AT_THE_START = new RegExp(`^[ (*[-]*${PHRASE}`, "i");
+const ANYWHERE = new RegExp(`(^|[^a-zà-ÿ])${PHRASE}`, "i");
+/** Every phrase holds one of these, unless it is in full-width letters. Few lyrics do. */
+const STEM_OF_A_PHRASE = /key|to[mn]|step|modul|rückung|nada|kunci|転調|キー|[Ａ-ｚ]/i;
+const OPENING_SIGNS = /^[ (*[-]*$/;
 const LINKS = new RegExp(`^(?:[ :=→>(–-]|(?:${LINK}|${KEY_WORD})(?![a-zà-ÿ#♯♭]))*`);
 const KEY_NAME = new RegExp(
   `^\\[?([A-H][a-z#♯♭]{0,4}|[DRMFSL][A-Za-zé#♯♭-]{1,4}|[a-h](?:is|es|s)?(?=-moll))${MODE.replace("dur|moll", "[Dd]ur|[Mm]oll")}\\]?(?![a-zà-ÿ\\d])`,
@@ -48,9 +50,11 @@ function semitonesIn(text: string): number {
  * It may stand `anywhere` in a comment or a label. In a line that may be sung, it must come first.
  */
 export function findKeyChange(typed: string, anywhere: boolean): KeyChange | null {
-  const text = typed.length > MAX_LENGTH ? "" : toHalfWidth(typed);
-  const match = (anywhere ? ANYWHERE : AT_THE_START).exec(text);
-  if (!match) return null;
+  if (typed.length > MAX_LENGTH || !STEM_OF_A_PHRASE.test(typed)) return null;
+  const text = toHalfWidth(typed);
+  const match = ANYWHERE.exec(text);
+  if (!match || !(anywhere || OPENING_SIGNS.test(text.slice(0, match.index) + match[1])))
+    return null;
   const phraseEnd = match.index + match[0].length;
   const linked = LINKS.exec(text.slice(phraseEnd).replace(/Key/, "key")) as RegExpExecArray;
   const nameStart = phraseEnd + linked[0].length;
@@ -59,7 +63,7 @@ export function findKeyChange(typed: string, anywhere: boolean): KeyChange | nul
   const key = written.replace(/[[\]]/g, "");
   const article = key === "A" && /^ (?:half|whole|full|step|semi|tone)/i.test(after);
   const name = readWrittenKey(key) && !article ? key : "";
-  if (name === "" && match[1] === undefined) return null;
+  if (name === "" && match[2] === undefined) return null;
   const leads = /^\W*$/.test(text.slice(0, match.index));
   return {
     name,

@@ -1,3 +1,4 @@
+import { remembering } from "@/lib/music/remember";
 import { indentOf, sliceLine, trimLine, type SourceLine } from "../text/sourceLine";
 import { labelLine, textLine, type ClassifiedLine, type TextLine } from "./classifiedLine";
 import { reviseLyrics, type Draft } from "./draft";
@@ -25,6 +26,8 @@ const SHORT_HEADING = /^[A-ZÀ-Ý][a-zà-ÿA-Z]{2,}(?: \d+| [A-ZÀ-Ý][a-zà-ÿA
 const ENCLOSED_START = /^(?:[(（]([^()（）]{2,32})[)）]|【([^】]{1,32})】)/;
 const BEFORE_REMARK = /^ ?[(（]|^ [-–—] /;
 const PUNCTUATED = /[:：(（<>*【《〈「=~_/…–—-]|\.{3}/;
+/** Outside brackets, a label has three letters in a row, is a short "V1", or is not in ASCII. "| G | Am7 |" is none. */
+const MAY_HOLD_A_NAME = /[a-z]{3}|v\d|[^ -~]/i;
 const CLOSING_CUE = / (R(?:it|IT|ef|EF)\.|\([A-Za-zã]{4,10}\))$/;
 const MAX_LABEL_LENGTH = 60;
 
@@ -46,7 +49,7 @@ function isNameWithRemark(text: string): boolean {
 }
 
 /** A label that fills its line: "Chorus", "(Chorus)", "【サビ】", "Last chorus:". */
-function findWholeLabel(text: string): LabelPlace | null {
+const findWholeLabel = remembering((text): LabelPlace | null => {
   if (text.length > MAX_LABEL_LENGTH) return null;
   const unpunctuated = withoutColon(text);
   const { 1: opening = "", 2: name = unpunctuated } =
@@ -56,7 +59,7 @@ function findWholeLabel(text: string): LabelPlace | null {
   return found
     ? { start: opening.length, end: opening.length + name.length, rest: text.length }
     : null;
-}
+});
 
 /** "[Chorus]" before anything, and "[Refrão — todos]" or "[Guitar riff]" on a line of its own. */
 function findBracketedLabel(text: string, { tokens: [first] }: TextLine): LabelPlace | null {
@@ -101,6 +104,7 @@ export function findLabel(line: TextLine): LabelPlace | null {
   if (text[0] === "[") return findBracketedLabel(text, line);
   if (line.tokens.length === 1 && !PUNCTUATED.test(text))
     return isSectionName(text) ? { start: 0, end: text.length, rest: text.length } : null;
+  if (!MAY_HOLD_A_NAME.test(text)) return null;
   const whole = text.includes("[") && !isSectionName(text) ? null : findWholeLabel(text);
   return whole ?? findLeadingLabel(text, line);
 }
@@ -114,13 +118,15 @@ function withCount(label: SourceLine, rest: string): SourceLine | null {
 
 function splitAtLabel(line: TextLine, place: LabelPlace): ClassifiedLine[] {
   const { source, setting } = line;
-  const indent = indentOf(source.text);
+  const { text } = source;
+  const italic = setting === "comment";
+  if (place.end - place.start === text.length) return [labelLine(trimLine(source), { italic })];
+  const indent = indentOf(text);
   const name = trimLine(sliceLine(source, indent + place.start, indent + place.end));
-  const [separator = ""] =
-    /^ *(?::(?!\|)|[-–—] )? */.exec(source.text.slice(indent + place.rest)) ?? [];
+  const separator = /^ *(?::(?!\|)|[-–—] )? */.exec(text.slice(indent + place.rest))?.[0] ?? "";
   const rest = sliceLine(source, indent + place.rest + separator.length);
   const counted = rest.text === "" ? name : withCount(name, rest.text);
-  const label = labelLine(counted ?? name, { italic: setting === "comment" });
+  const label = labelLine(counted ?? name, { italic });
   return counted
     ? [label]
     : [label, textLine(rest, setting === "comment" ? setting : "afterLabel")];

@@ -25,55 +25,67 @@ const FIELD_NAMES = new Set<Statement["name"]>([
 ]);
 
 function keyHeaderOf(key: Statement | undefined): StatedFields["keyHeader"] {
-  if (/^key$/i.test(key?.label ?? "") && key?.value.startsWith("[")) return "onSong";
-  return /^(?:tom|do|1)$/i.test(key?.label ?? "") ? "sounding" : "standard";
+  if (!key) return "standard";
+  if (key.value.startsWith("[") && /^key$/i.test(key.label)) return "onSong";
+  return /^(?:tom|do|1)$/i.test(key.label) ? "sounding" : "standard";
+}
+
+function firstReadable<Value>(
+  statements: Statement[] | undefined,
+  read: (value: string) => Value | null,
+): Value | null {
+  return statements?.reduce<Value | null>((found, { value }) => found ?? read(value), null) ?? null;
+}
+
+function readTitle(value: string): string | null {
+  return readText(value, TITLE_LENGTH);
+}
+
+function readArtist(value: string): string | null {
+  return readText(value, ARTIST_LENGTH);
+}
+
+function joinValues(statements: Statement[] | undefined): string | null {
+  return statements ? [...new Set(statements.map(({ value }) => value))].join(" · ") : null;
 }
 
 /** The first readable statement of each field counts. The subtitle, else the composer, stands in for the artist. */
 export function readFields(lines: ClassifiedLine[]): StatedFields {
-  const headers = lines.filter((line) => line.kind === "header");
-  const stated = new Map<Statement["name"], Statement[]>();
+  const stated: Partial<Record<Statement["name"], Statement[]>> = {};
   const others: TextDetails["others"] = [];
-  const all = (name: Statement["name"]): Statement[] => stated.get(name) ?? [];
+  const fieldLines: number[] = [];
   function add(statement: Statement): void {
     const { name, label, value } = statement;
     if (value === "") return;
     if (name === "detail" || name === "composer")
       others.push({ name: label, value: value.replace(/^\[(.*)\]$/, "$1") });
-    if (stated.has(name)) all(name).push(statement);
-    else stated.set(name, [statement]);
+    (stated[name] ??= []).push(statement);
   }
-  headers.forEach(({ statements }) => statements.forEach(add));
-  function first<Value>(
-    name: Statement["name"],
-    read: (value: string) => Value | null,
-  ): Value | null {
-    return all(name).reduce<Value | null>((found, { value }) => found ?? read(value), null);
-  }
-  const artistIn = (name: Statement["name"]): string | null =>
-    first(name, (value) => readText(value, ARTIST_LENGTH));
-  const joined = (name: Statement["name"]): string | null =>
-    stated.has(name) ? [...new Set(all(name).map(({ value }) => value))].join(" · ") : null;
+  lines.forEach((line) => {
+    if (line.kind !== "header") return;
+    line.statements.forEach(add);
+    if (line.standsAlone && line.statements.some(({ name }) => FIELD_NAMES.has(name)))
+      fieldLines.push(line.source.number);
+  });
   return {
     fields: {
-      title: first("title", (value) => readText(value, TITLE_LENGTH)),
-      artist: artistIn("artist") ?? artistIn("subtitle") ?? artistIn("composer"),
-      tempoBpm: first("tempo", readTempo),
-      durationSec: first("duration", readDuration),
-      capo: first("capo", readCapo),
+      title: firstReadable(stated.title, readTitle),
+      artist:
+        firstReadable(stated.artist, readArtist) ??
+        firstReadable(stated.subtitle, readArtist) ??
+        firstReadable(stated.composer, readArtist),
+      tempoBpm: firstReadable(stated.tempo, readTempo),
+      durationSec: firstReadable(stated.duration, readDuration),
+      capo: firstReadable(stated.capo, readCapo),
     },
     details: {
-      subtitle: joined("subtitle"),
-      copyright: joined("copyright"),
+      subtitle: joinValues(stated.subtitle),
+      copyright: joinValues(stated.copyright),
       others,
     },
-    keyHeader: keyHeaderOf(all("key").find(({ value }) => readKeyValue(value))),
-    flow: all("flow")[0] ?? null,
-    definitions: all("define").map(({ value }) => value),
-    fieldLines: headers
-      .filter(
-        (line) => line.standsAlone && line.statements.some(({ name }) => FIELD_NAMES.has(name)),
-      )
-      .map(({ source }) => source.number),
+    keyHeader: keyHeaderOf(stated.key?.find(({ value }) => readKeyValue(value))),
+    flow: stated.flow?.[0] ?? null,
+    definitions: stated.define?.map(({ value }) => value) ?? [],
+    fieldLines,
   };
 }
