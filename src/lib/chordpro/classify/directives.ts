@@ -1,3 +1,4 @@
+import { remembering } from "@/lib/music/remember";
 import { replaceInLine, sliceLine, trimLine, type SourceLine } from "../text/sourceLine";
 import {
   headerLine,
@@ -13,7 +14,9 @@ interface Directive {
   type: DirectiveType;
   /** The condition in `{capo-guitar: 2}`. */
   selector: string | undefined;
-  value: SourceLine;
+  /** Where its value is in its line. */
+  start: number;
+  end: number;
 }
 
 const MAX_FIELDS_A_LINE = 8;
@@ -34,11 +37,15 @@ function unescape(value: SourceLine): SourceLine {
 }
 
 /** Reads the text between a pair of braces. */
-function parseDirective(line: SourceLine, start: number, end: number): Directive {
-  const inner = line.text.slice(start, end).trimEnd();
+function parseDirective(text: string, start: number, end: number): Directive {
+  const inner = text.slice(start, end).trimEnd();
   const { 0: head, 1: typed = "", 2: selector } = NAME_AND_SELECTOR.exec(inner) as RegExpExecArray;
-  const value = sliceLine(line, start + head.length, start + inner.length);
-  return { type: directiveTypeOf(typed), selector, value };
+  return {
+    type: directiveTypeOf(typed),
+    selector,
+    start: start + head.length,
+    end: start + inner.length,
+  };
 }
 
 /** Directives belong alone on a line, but people also put them side by side, or beside a lyric. */
@@ -48,7 +55,7 @@ function splitMixedLine(line: SourceLine): (Directive | SourceLine)[] {
   let start = 0;
   for (const match of line.text.matchAll(BRACED)) {
     const end = match.index + match[0].length;
-    const directive = parseDirective(line, match.index + 1, end - 1);
+    const directive = parseDirective(line.text, match.index + 1, end - 1);
     if (!onlyDirectives && !directive.type.known && !/^\{\w+:/.test(match[0])) continue;
     parts.push(trimLine(sliceLine(line, start, match.index)), directive);
     start = end;
@@ -59,23 +66,24 @@ function splitMixedLine(line: SourceLine): (Directive | SourceLine)[] {
 }
 
 /** The directive that fills a line. "{title: Unclosed" and "{title: A {quiet} one}" are one each. */
-function readLoneDirective(line: SourceLine, open: number): Directive | null {
-  const text = line.text.trimEnd();
+const readLoneDirective = remembering((line): Directive | null => {
+  const text = line.trimEnd();
+  const open = text.indexOf("{");
   const close = text.indexOf("}");
-  const directive = parseDirective(line, open + 1, text.length - (close < 0 ? 0 : 1));
+  const directive = parseDirective(text, open + 1, text.length - (close < 0 ? 0 : 1));
   if (close === text.length - 1) return directive;
   const unclosed = close < 0 && text.includes(":");
   const nested =
     text.endsWith("}") &&
-    !directive.value.text.startsWith("}") &&
+    !text.slice(directive.start, directive.end).startsWith("}") &&
     (text.lastIndexOf("{", close) > open ||
       !text.includes("{", open + 1) ||
       text[close - 1] === "\\");
   return (unclosed || nested) && directive.type.known ? directive : null;
-}
+});
 
 /** The label in `{sov: Verse 1}`, `{sov label="Verse 1"}` or `{sog: 4x4 Solo}`. */
-function labelOf({ type, value }: Directive): SourceLine {
+function labelOf(type: DirectiveType, value: SourceLine): SourceLine {
   if (value.text === "") return value;
   const quoted = value.text.includes("=") && /\blabel=(["'])(.*?)\1/.exec(value.text);
   if (quoted) {
@@ -92,10 +100,10 @@ function appliesToGuitar({ selector }: Directive): boolean {
   return !selector || /^guitar/i.test(selector) !== selector.endsWith("!");
 }
 
-function statementOf(directive: Directive): Statement | null {
-  const { type, value } =
-    directive.type.name === "meta" ? parseDirective(directive.value, 0, Infinity) : directive;
-  const { states } = type;
+function statementOf(directive: Directive, source: SourceLine): Statement | null {
+  const meta = directive.type.name === "meta" ? parseDirective(source.text, 0, Infinity) : null;
+  const value = meta ? sliceLine(source, meta.start, meta.end) : source;
+  const { states } = (meta ?? directive).type;
   if (!states || (states.name !== "define" && !appliesToGuitar(directive))) return null;
   return { name: states.name, label: states.label, value: unescape(value).text.trim() };
 }
@@ -105,29 +113,36 @@ function statesAField(part: Directive | SourceLine): boolean {
 }
 
 /** The line that a directive stands for. A tab or a grid may sit inside a section without ending it. */
-function lineFor(directive: Directive, block: Block, alone: boolean): ClassifiedLine | null {
-  const { type, value: source } = directive;
+function lineFor(
+  directive: Directive,
+  line: SourceLine,
+  block: Block,
+  alone: boolean,
+): ClassifiedLine | null {
+  const { type } = directive;
+  const source = sliceLine(line, directive.start, directive.end);
   const { name, starts } = type;
   if (type.ends)
     return block === "lyrics" || name === "end_of_chorus" ? { kind: "end", source } : null;
   if (starts !== null) {
     if (type.block === "hidden") return null;
-    const label = labelOf(directive);
+    const label = labelOf(type, source);
     if (type.block === "lyrics") return labelLine(label, { directive: starts });
     return label.text === "" ? null : labelLine(label, {});
   }
   if (name === "comment") return source.text === "" ? null : textLine(unescape(source), "comment");
-  if (name === "chorus") return labelLine(labelOf(directive), { directive: name, recalls: true });
+  if (name === "chorus")
+    return labelLine(labelOf(type, source), { directive: name, recalls: true });
   if (name === "new_song") return { kind: "blank", source };
-  const statement = statementOf(directive);
+  const statement = statementOf(directive, source);
   return statement && headerLine(source, [statement], alone);
 }
 
 function lineOfText(line: SourceLine, block: Block): ClassifiedLine {
-  const { length } = line.text.trimEnd();
-  const source = length === line.text.length ? line : sliceLine(line, 0, length);
-  if (block === "tab" && !isSungLine(source.text)) return { kind: "tab", source };
-  if (length === 0) return { kind: "blank", source };
+  const text = line.text.trimEnd();
+  const source = text === line.text ? line : sliceLine(line, 0, text.length);
+  if (block === "tab" && !isSungLine(text)) return { kind: "tab", source };
+  if (text === "") return { kind: "blank", source };
   return textLine(source, block === "grid" ? "grid" : "line");
 }
 
@@ -141,7 +156,7 @@ export function readDirectives(source: SourceLine[]): ClassifiedLine[] {
     return lastHiddenEnd > index;
   }
   function addDirective(directive: Directive, alone: boolean, index: number): void {
-    const line = lineFor(directive, block, alone);
+    const line = lineFor(directive, source[index] as SourceLine, block, alone);
     if (line) lines.push(line);
     const next = directive.type.block;
     // With no end in sight, hiding a score could hide the rest of the song.
@@ -159,13 +174,14 @@ export function readDirectives(source: SourceLine[]): ClassifiedLine[] {
 
   source.forEach((line, index) => {
     const { text } = line;
-    const first = text && text.trimStart()[0];
-    if (first === "#" || (block === "hidden" && !ENDS_HIDDEN_BLOCK.test(text))) return;
-    const open = text ? text.indexOf("{") : -1;
-    if (open < 0) return void lines.push(lineOfText(line, block));
-    const directive = first === "{" ? readLoneDirective(line, open) : null;
+    if (block === "hidden" && !ENDS_HIDDEN_BLOCK.test(text)) return;
+    if (text === "") return void lines.push(lineOfText(line, block));
+    const first = text.trimStart()[0];
+    if (first === "#") return;
+    const directive = first === "{" ? readLoneDirective(text) : null;
     if (directive) addDirective(directive, true, index);
-    else addMixedLine(line, index);
+    else if (text.includes("{")) addMixedLine(line, index);
+    else lines.push(lineOfText(line, block));
   });
   return lines;
 }
