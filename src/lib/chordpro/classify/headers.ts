@@ -8,7 +8,7 @@ import {
 } from "./classifiedLine";
 import { draftOf, reviseLyrics, type Draft } from "./draft";
 import { readFacts, splitHeader, type Facts } from "./headerFacts";
-import { findKeyChange } from "./keyChanges";
+import { findKeyChange, mayChangeKey } from "./keyChanges";
 import { findLabel } from "./labels";
 import { capoOf, showLaterCapos } from "./laterCapos";
 import {
@@ -25,6 +25,8 @@ const PLANNING_CODE = /^(?:(?:COLUMN|PAGE)_BREAK|(TRANSPOSE|REDEFINE) KEY ([-+]?
 const COPYRIGHT = /^(?:©|Copyright +(?:©|\(c\)|\d{4})|\([Cc]\) *\d{4})/;
 const SONG_SELECT_FOOTER =
   /^(?:CCLI[ -](?:Song|Licen[cs]e|Lied|Lizenz|#|No)|For use solely with the SongSelect)/i;
+/** How each of these starts, and "Do = G" too. */
+const OPENS_STATEMENT = /^(?:[a-z]+_break|[a-z]+ key|©|copyright|\(c|ccli|for use|(?:do|1) ?=)/i;
 /** "Time signature 6/8" is not sung, even under the chords of an intro. */
 const METER = /^(?:time(?: signature)?|comp[aá]s|compasso|takt|mesure|birama)[ :]+\d+\/\d+$/i;
 /** These count anywhere before the first sung word. Any other header belongs at the very top. */
@@ -197,8 +199,14 @@ function readAnywhere(
   begun: boolean,
 ): ClassifiedLine[] | null {
   const { source, tokens } = line;
-  if (tokens.every(isNothingButAChord)) return null;
   const text = source.text.trim();
+  const afterDetail =
+    begun &&
+    above?.kind === "header" &&
+    above.statements[0]?.label === "" &&
+    above.statements[0].name === "detail";
+  if (!afterDetail && !OPENS_STATEMENT.test(text) && !(begun && mayChangeKey(text))) return null;
+  if (tokens.every(isNothingButAChord)) return null;
   const code = PLANNING_CODE.exec(text);
   if (code) {
     const [, verb, semitones = ""] = code;
@@ -207,14 +215,8 @@ function readAnywhere(
       : [];
   }
   if (COPYRIGHT.test(text)) return statedLines(line, "copyright", text);
-  const inFooter =
-    above?.kind === "header" &&
-    above.statements[0]?.label === "" &&
-    above.statements[0].name === "detail" &&
-    !tokens.some(isSure) &&
-    !findLabel(line);
-  if (SONG_SELECT_FOOTER.test(text) || (begun && inFooter))
-    return statedLines(line, "detail", text);
+  const inFooter = afterDetail && !tokens.some(isSure) && !findLabel(line);
+  if (SONG_SELECT_FOOTER.test(text) || inFooter) return statedLines(line, "detail", text);
   return begun ? readKeyChange(line, above) : null;
 }
 

@@ -45,12 +45,16 @@ function semitonesIn(text: string): number {
   return /down|baj[ao]|desce|tiefer|turun/i.test(text) ? -size : size;
 }
 
+export function mayChangeKey(text: string): boolean {
+  return text.length <= MAX_LENGTH && STEM_OF_A_PHRASE.test(text);
+}
+
 /**
  * Reads "Key of F", "Key change to A", "(Changement de tonalité : Dm)" or "Modulate up a half step".
  * It may stand `anywhere` in a comment or a label. In a line that may be sung, it must come first.
  */
 export function findKeyChange(typed: string, anywhere: boolean): KeyChange | null {
-  if (typed.length > MAX_LENGTH || !STEM_OF_A_PHRASE.test(typed)) return null;
+  if (!mayChangeKey(typed)) return null;
   const text = toHalfWidth(typed);
   const match = ANYWHERE.exec(text);
   if (!match || !(anywhere || OPENING_SIGNS.test(text.slice(0, match.index) + match[1])))

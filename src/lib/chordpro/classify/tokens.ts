@@ -233,7 +233,7 @@ export function hasSeveralRoots(chords: Token[]): boolean {
 
 /** Which tokens stand in parentheses together with a word, as all of "(last time C)" does. */
 export function findAsides({ source, tokens }: { source: SourceLine; tokens: Token[] }): boolean[] {
-  if (!OPENING_PARENTHESIS.test(source.text)) return [];
+  if (!tokens.some(isProse) || !OPENING_PARENTHESIS.test(source.text)) return [];
   const asides = tokens.map(() => false);
   let open = -1;
   tokens.forEach(({ text }, index) => {
