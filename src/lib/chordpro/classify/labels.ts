@@ -8,6 +8,7 @@ import {
   leadingNameLength,
   meaningOf,
   mentionsSection,
+  opensAsAName,
 } from "./sectionNames";
 import { isChord, isNothingButAChord, isProse, splitTokens } from "./tokens";
 
@@ -26,13 +27,12 @@ const SHORT_HEADING = /^[A-ZÀ-Ý][a-zà-ÿA-Z]{2,}(?: \d+| [A-ZÀ-Ý][a-zà-ÿA
 const ENCLOSED_START = /^(?:[(（]([^()（）]{2,32})[)）]|【([^】]{1,32})】)/;
 const BEFORE_REMARK = /^ ?[(（]|^ [-–—] /;
 const PUNCTUATED = /[:：(（<>*【《〈「=~_/…–—-]|\.{3}/;
-/** Outside brackets, a label has three letters in a row, is a short "V1", or is not in ASCII. "| G | Am7 |" is none. */
-const MAY_HOLD_A_NAME = /[a-z]{3}|v\d|[^ -~]/i;
+const OPENING_SIGNS = /^[ (（<>*【《〈「=~_/-]+/;
 const CLOSING_CUE = / (R(?:it|IT|ef|EF)\.|\([A-Za-zã]{4,10}\))$/;
 const MAX_LABEL_LENGTH = 60;
 
 function withoutColon(text: string): string {
-  return /[:：]$/.test(text) ? text.slice(0, -1).trimEnd() : text;
+  return text.endsWith(":") || text.endsWith("：") ? text.slice(0, -1).trimEnd() : text;
 }
 
 /** "Intro - full band" and "Chorus (softly)" are labels. In "Intro (G C D)" the chords stand apart. */
@@ -102,9 +102,10 @@ export function findLabel(line: TextLine): LabelPlace | null {
   if (line.tokens.every(isNothingButAChord)) return null;
   const text = line.source.text.trimStart();
   if (text[0] === "[") return findBracketedLabel(text, line);
+  // Only a colon at its end can make a label of a line that starts with any other word.
+  if (!opensAsAName(text.replace(OPENING_SIGNS, "")) && withoutColon(text) === text) return null;
   if (line.tokens.length === 1 && !PUNCTUATED.test(text))
     return isSectionName(text) ? { start: 0, end: text.length, rest: text.length } : null;
-  if (!MAY_HOLD_A_NAME.test(text)) return null;
   const whole = text.includes("[") && !isSectionName(text) ? null : findWholeLabel(text);
   return whole ?? findLeadingLabel(text, line);
 }

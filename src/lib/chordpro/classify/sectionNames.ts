@@ -16,6 +16,7 @@ const NUMBER = String.raw`\d{1,2}[a-d]?|[ivx]{1,4}|[a-f]|one|two|three|four|fina
 const COUNT = String.raw`[([]?(?:[x×] ?\d+|\d+ ?(?:[x×]|times|veces|vezes|fois|mal|volte|kali|回)|bis|twice|repeat)[)\]]?`;
 
 const BEFORE_NAME = new RegExp(`^(?:${BEFORE}) ?$`);
+const OPENS_AS_A_NAME = new RegExp(String.raw`^(?:${BEFORE}|v\d)`);
 const AFTER_NAME = new RegExp(String.raw`^\.?(?: (?:${NUMBER})|\d{1,2})?(?::? ?${COUNT})?$`);
 const SHORT_VERSE = new RegExp(String.raw`^v\d(?::? ?${COUNT})?$`);
 const ENDS_LEADING_NAME = /^\.?(?: ?\d{1,2})?(?=[ (])/;
@@ -40,6 +41,12 @@ export const isSectionName = remembering((typed) => {
       AFTER_NAME.test(text.slice(end)) && (start === 0 || BEFORE_NAME.test(text.slice(0, start))),
   );
   return named || SHORT_VERSE.test(text);
+});
+
+/** Whether a text starts as a section's name may: "Chorus of birds" and "Last night" do, and "Slow the tram" does not. */
+export const opensAsAName = remembering((typed) => {
+  const text = fold(typed.slice(0, MAX_NAME_LENGTH));
+  return findSectionWords(text, 0).length > 0 || OPENS_AS_A_NAME.test(text);
 });
 
 /** The length of the section's name that starts a longer text, as in "Int. C G", or 0. */
