@@ -8,6 +8,7 @@ import {
   type Statement,
 } from "./classifiedLine";
 import { directiveTypeOf, HIDDEN_BLOCK, type Block, type DirectiveType } from "./directiveTypes";
+import { isSectionName } from "./sectionNames";
 import { isSungLine } from "./tabs";
 
 interface Directive {
@@ -25,6 +26,7 @@ const ENDS_HIDDEN_BLOCK = new RegExp(`^ *\\{ *end_of_${HIDDEN_BLOCK}`, "i");
 const NAME_AND_SELECTOR = /^ *(\w*)(?:-(\w*!?))? *[:：]? */;
 const BRACED = /\{([^{}]*)\}/g;
 const ESCAPE = /\\(?:u([\da-fA-F]{4})|([{}\\])|n(?=[A-Z\d(]))/g;
+const PLAIN_NAME = /^[A-Za-z]+(?: \d)?$/;
 const GRID_SHAPE = /^(?:\d+\+)?\d+(?:x\d+)?(?:\+\d+)?(?: +|$)/;
 
 function unescape(value: SourceLine): SourceLine {
@@ -112,6 +114,13 @@ function statesAField(part: Directive | SourceLine): boolean {
   return "type" in part && part.type.states !== null && part.type.states.name !== "detail";
 }
 
+/** `{c: Verse 2}` is a label, whatever stands around it. */
+function commentLine(source: SourceLine): ClassifiedLine {
+  return PLAIN_NAME.test(source.text) && isSectionName(source.text)
+    ? labelLine(trimLine(source), { italic: true })
+    : textLine(source, "comment");
+}
+
 /** The line that a directive stands for. A tab or a grid may sit inside a section without ending it. */
 function lineFor(
   directive: Directive,
@@ -130,7 +139,7 @@ function lineFor(
     if (type.block === "lyrics") return labelLine(label, { directive: starts });
     return label.text === "" ? null : labelLine(label, {});
   }
-  if (name === "comment") return source.text === "" ? null : textLine(unescape(source), "comment");
+  if (name === "comment") return source.text === "" ? null : commentLine(unescape(source));
   if (name === "chorus")
     return labelLine(labelOf(type, source), { directive: name, recalls: true });
   if (name === "new_song") return { kind: "blank", source };

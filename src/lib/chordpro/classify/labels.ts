@@ -134,7 +134,7 @@ function splitAtLabel(line: TextLine, place: LabelPlace): ClassifiedLine[] {
 }
 
 /** A stanza's last line may call for the chorus by the name that the chart gave it: "…to town. Rit." */
-function splitAtClosingCue(line: TextLine, chorus: string): ClassifiedLine[] | null {
+function splitAtClosingCue(line: TextLine, chorusName: () => string): ClassifiedLine[] | null {
   const { source, setting } = line;
   const match = CLOSING_CUE.exec(source.text.slice(-MAX_LABEL_LENGTH));
   if (!match) return null;
@@ -144,7 +144,7 @@ function splitAtClosingCue(line: TextLine, chorus: string): ClassifiedLine[] | n
     setting !== "line" ||
     meaningOf(bare).role !== "chorus" ||
     !isSectionName(bare) ||
-    !chorus.startsWith(bare)
+    !chorusName().startsWith(bare)
   )
     return null;
   const start = source.text.length - cue.length + 1;
@@ -157,17 +157,33 @@ function splitAtClosingCue(line: TextLine, chorus: string): ClassifiedLine[] | n
 
 /** Finds the labels that need no directive, and parts each from whatever shares its line. */
 export function findLabels(draft: Draft): Draft {
+  const { lines } = draft;
   let chorus = "";
+  let searched = 0;
+  function noteChorus({ source }: ClassifiedLine, index: number): void {
+    const { name, role } = meaningOf(source.text);
+    if (role !== "chorus") return;
+    chorus = name;
+    searched = index;
+  }
+  /** The latest chorus's name may be in a comment that was a label before this step. */
+  function chorusAbove(index: number): string {
+    for (; searched < index; searched++) {
+      const line = lines[searched] as ClassifiedLine;
+      if (line.kind === "label" && line.italic) noteChorus(line, searched);
+    }
+    return chorus;
+  }
+
   return reviseLyrics(draft, (line, index) => {
     if (line.setting === "grid") return null;
     const place = findLabel(line);
     if (!place) {
-      const mayRecall = chorus !== "" && (draft.lines[index + 1]?.kind ?? "blank") === "blank";
-      return mayRecall ? splitAtClosingCue(line, chorus) : null;
+      const closesStanza = (lines[index + 1]?.kind ?? "blank") === "blank";
+      return closesStanza ? splitAtClosingCue(line, () => chorusAbove(index)) : null;
     }
     const parts = splitAtLabel(line, place);
-    const { name, role } = meaningOf(parts[0]?.source.text ?? "");
-    if (role === "chorus") chorus = name;
+    noteChorus(parts[0] as ClassifiedLine, index);
     return parts;
   });
 }
