@@ -48,6 +48,7 @@ describe("labels", () => {
   it.each([
     ["Ritornello", "va piano. RIT.", "chorus verse1 chorus verse2"],
     ["Chorus", "to town (Chorus)", "chorus verse1 chorus verse2"],
+    ["{c: Chorus}", "to town (Chorus)", "chorus verse1 chorus verse2"],
     ["Chorus", "to town Rit.", "chorus verse1 verse2"],
     ["Chorus", "to town (slowly)", "chorus verse1 verse2"],
   ])("after %j, reads the end of the stanza %j", (label, words, sections) => {

@@ -25,7 +25,7 @@ const PLANNING_CODE = /^(?:(?:COLUMN|PAGE)_BREAK|(TRANSPOSE|REDEFINE) KEY ([-+]?
 const COPYRIGHT = /^(?:©|Copyright +(?:©|\(c\)|\d{4})|\([Cc]\) *\d{4})/;
 const SONG_SELECT_FOOTER =
   /^(?:CCLI[ -](?:Song|Licen[cs]e|Lied|Lizenz|#|No)|For use solely with the SongSelect)/i;
-/** How each of these starts, and "Do = G" too. */
+/** A Planning Center code, a copyright, a footer and "Do = G" each start in one of these ways. */
 const OPENS_STATEMENT = /^(?:[a-z]+_break|[a-z]+ key|©|copyright|\(c|ccli|for use|(?:do|1) ?=)/i;
 /** "Time signature 6/8" is not sung, even under the chords of an intro. */
 const METER = /^(?:time(?: signature)?|comp[aá]s|compasso|takt|mesure|birama)[ :]+\d+\/\d+$/i;
