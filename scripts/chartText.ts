@@ -1,6 +1,6 @@
 import type { Chart, ChartSymbol } from "@/lib/chart/chart";
-import type { PlayedSection } from "@/lib/chordpro/arrangeSong";
 import type { ChartLine } from "@/lib/chordpro/lines";
+import type { PlayedSection } from "@/lib/chordpro/parsedSong";
 import { readChord } from "@/lib/music/chordGrammar";
 
 const SECTION_NAMES = { chorus: "Chorus", verse: "Verse", bridge: "Bridge" };

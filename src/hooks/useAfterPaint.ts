@@ -10,3 +10,11 @@ export function useAfterPaint<T>(value: T): T | null {
   useEffect(() => afterPaint(() => startTransition(() => setPainted(value))), [value]);
   return painted;
 }
+
+/** False for a component's first frame, and true from its second on. */
+export function useFirstFrameDone(): boolean {
+  const [done, setDone] = useState(false);
+  // A timer that is set in a frame runs once that frame is painted.
+  useEffect(() => void requestAnimationFrame(() => setTimeout(() => setDone(true))), []);
+  return done;
+}

@@ -16,6 +16,7 @@ import { readLyrics, useLyrics } from "@/stores/lyrics";
 import { useSongs } from "@/stores/songs";
 import { GUTTER } from "@/themes/metrics";
 import { SearchBox } from "./SearchBox";
+import { useReadAhead } from "./useReadAhead";
 
 /** Screens of rows that are mounted at once. Few, since each row may carry a gesture. */
 const MOUNTED_SCREENS = 5;
@@ -30,6 +31,8 @@ interface SongListProps {
   besideSearch?: ReactNode;
   /** Shown in place of the whole songbook while nothing is typed. */
   whenBlank?: ReactNode;
+  /** A tap on a row opens its song, so the songs in view are read ahead. */
+  opensSongs?: boolean;
   /** Its `clearSearch` shows every song again. */
   ref?: Ref<SongListHandle>;
 }
@@ -43,6 +46,7 @@ export function SongList({
   renderItem,
   besideSearch,
   whenBlank,
+  opensSongs = false,
   ref,
 }: SongListProps): ReactElement {
   const { t } = useTranslation();
@@ -58,6 +62,7 @@ export function SongList({
   useEffect(() => {
     if (searching) void readLyrics();
   }, [searching, summaries]);
+  const onRowsInView = useReadAhead(matches, opensSongs);
   useImperativeHandle(ref, () => ({ clearSearch: () => setQuery("") }), []);
 
   function search(text: string): void {
@@ -82,6 +87,7 @@ export function SongList({
         initialNumToRender={FIRST_ROWS}
         windowSize={searching ? MOUNTED_SCREENS_OF_MATCHES : MOUNTED_SCREENS}
         keyboardShouldPersistTaps="handled"
+        onViewableItemsChanged={onRowsInView}
         onScrollBeginDrag={Keyboard.dismiss}
         contentContainerStyle={styles.rows}
         ItemSeparatorComponent={RowGap}

@@ -1,6 +1,5 @@
-import type { PlayedSection } from "@/lib/chordpro/arrangeSong";
 import type { ChartLine } from "@/lib/chordpro/lines";
-import type { OwnFingering, Section, SongSymbol } from "@/lib/chordpro/parsedSong";
+import type { OwnFingering, PlayedSection, Section, SongSymbol } from "@/lib/chordpro/parsedSong";
 import type { Note } from "@/lib/music/note";
 
 /**

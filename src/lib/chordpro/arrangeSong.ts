@@ -10,8 +10,6 @@ import type {
 } from "./parsedSong";
 import { matchIds } from "./structure/sectionIds";
 
-export type { PlayedSection };
-
 /** Repeats may add this many characters to a song. After that only their labels show. */
 const MAX_REPEATED_SIZE = 100_000;
 /** What a segment counts for beside its text, so that a chorus of chords alone has a size too. */

@@ -47,11 +47,13 @@ export function reachOf(frets: number[]): { lowest: number; highest: number } {
 }
 
 export function barresOf({ frets, fingers }: Fingering): Barre[] {
-  return FINGERS.flatMap((finger) => {
+  const barres: Barre[] = [];
+  FINGERS.forEach((finger) => {
     const from = fingers.indexOf(finger);
     const to = fingers.lastIndexOf(finger);
-    return to > from ? [{ fret: frets[from] ?? OPEN, from, to }] : [];
+    if (to > from) barres.push({ fret: frets[from] ?? OPEN, from, to });
   });
+  return barres;
 }
 
 /** Whether a hand can do it: a finger on every pressed string, and no barre over a lower note. */
@@ -95,8 +97,11 @@ export function holdFrets(frets: number[], given: number[] | null): Fingering | 
   const pressed = frets.filter((fret) => fret > OPEN).length;
   const { lowest } = reachOf(frets);
   const barreFirst = pressed >= FINGERS.length && frets[frets.length - 1] === lowest;
-  const ways = [barreFirst, !barreFirst].map((barre) => placeFingers(frets, barre));
-  return ways.find((way) => isHoldable(way) && !opensUnderIndex(way)) ?? null;
+  const hold = (barre: boolean): Fingering | null => {
+    const way = placeFingers(frets, barre);
+    return isHoldable(way) && !opensUnderIndex(way) ? way : null;
+  };
+  return hold(barreFirst) ?? hold(!barreFirst);
 }
 
 /** The index finger, laid flat, also covers every string beyond its last note. */

@@ -30,6 +30,11 @@ function database(instrument: Instrument): Database {
     : require("@tombatossals/chords-db/lib/ukulele.json");
 }
 
+/** Loads the database and reads its suffixes, which the first capo sheet or diagram would otherwise wait for. */
+export function prepareLibrary(instrument: Instrument): void {
+  database(instrument).chords.C?.forEach(({ suffix }) => formulaOf(suffix));
+}
+
 function filedPositions({ root, formula, instrument }: Target): Position[] {
   const { keys, chords } = database(instrument);
   const onRoot = chords[keys[root]?.replace("#", "sharp") ?? ""] ?? [];

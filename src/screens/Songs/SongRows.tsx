@@ -51,7 +51,7 @@ export function SongRows(): ReactElement {
 
   return (
     <>
-      <SongList ref={list} renderItem={renderRow} besideSearch={<FreeCounter />} />
+      <SongList ref={list} opensSongs renderItem={renderRow} besideSearch={<FreeCounter />} />
       {sheet?.kind === "menu" && (
         <MenuSheet
           title={sheet.song.title}

@@ -4,7 +4,7 @@ import useLatestCallback from "use-latest-callback";
 import { KeyDrift } from "@/components/KeyDrift";
 import { PassingNotices } from "@/components/ui/NoticeBar";
 import { joinFacts } from "@/hooks/setlistWords";
-import { useAfterPaint } from "@/hooks/useAfterPaint";
+import { useAfterPaint, useFirstFrameDone } from "@/hooks/useAfterPaint";
 import type { SongInKey } from "@/lib/chart/songInKey";
 import { lightHaptic } from "@/services/haptics";
 import { GUTTER } from "@/themes/metrics";
@@ -46,8 +46,9 @@ export function Performance(props: PerformanceProps): ReactElement {
   const chart = usePlayedChart(songInKey, visit);
   const notes = joinFacts(song.note, entry?.note);
 
-  // The chart is painted first. The toolbar's numbers follow a frame later, and so does the map
-  // when the stage opens.
+  // The chart is painted first. The toolbar's numbers follow it, and so do the toolbar's buttons and
+  // the map when the stage opens.
+  const opened = useFirstFrameDone();
   const painted = useAfterPaint(songInKey);
   const latestTarget = useLatestCallback(() => target);
 
@@ -133,7 +134,8 @@ export function Performance(props: PerformanceProps): ReactElement {
         <Countdown />
       </View>
       {NOTICES}
-      {toolbarShown && (
+      {toolbarShown && !opened && <View role="toolbar" style={{ height: toolbarHeight(width) }} />}
+      {toolbarShown && opened && (
         <Toolbar
           songInKey={painted?.song.id === song.id ? painted : songInKey}
           target={latestTarget}

@@ -13,3 +13,4 @@ export {
 export { loadSongs } from "./listing";
 export { holdSong, openSample, openSong, readStoredSong } from "./opened";
 export { songTitle, summaryOf, useSongs, useSongTitle, useSummary } from "./state";
+export { readSongAhead } from "./readAhead";
