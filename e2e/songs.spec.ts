@@ -136,6 +136,32 @@ test("a tap opens the stage, also after a restart", async ({ page }) => {
   await expect(page.getByTestId("chart-chord")).toHaveText(["G", "D"]);
 });
 
+test("a song in view has been read by the time that it is tapped", async ({ page }) => {
+  await importSongs(page, numberedSongs(3));
+  // With its index written, the next start reads no song for the list itself.
+  await page.reload();
+  await expect.poll(async () => Object.keys(await storedFiles(page))).toContain("index/songs.json");
+  await page.addInitScript(() => {
+    const { get } = IDBObjectStore.prototype;
+    window.pathsRead = [];
+    IDBObjectStore.prototype.get = function (path) {
+      window.pathsRead.push(path);
+      return get.call(this, path);
+    };
+  });
+  await page.reload();
+  const songs = await storedSongs(page);
+  async function readsOf(title) {
+    const { id } = songs.find((song) => song.title === title);
+    const paths = await page.evaluate(() => window.pathsRead);
+    return paths.filter((path) => path === `songs/${id}.json`).length;
+  }
+  await expect.poll(() => readsOf("Song 2")).toBe(1);
+  await songRow(page, "Song 2").click();
+  await expect(page.getByTestId("chart-chord")).toHaveText(["G", "D"]);
+  expect(await readsOf("Song 2")).toBe(1);
+});
+
 test("the list names keys in the system that its songs share, else in letters", async ({
   page,
 }) => {

@@ -101,6 +101,7 @@ export function Performance(props: PerformanceProps): ReactElement {
 
   useStagePedal({ turnPage: view.turn, changeSong: step, toggleScroll: toggleAutoScroll });
   const gestures = useChartGestures({
+    attached: opened,
     fontScale,
     inColumns: view.inColumns,
     onPinch: (from, wanted) => resize(song.id, from, wanted),

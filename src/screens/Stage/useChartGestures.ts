@@ -11,6 +11,8 @@ const FLICK_SECONDS = 0.1;
 const TAP_SLOP = 12;
 
 interface ChartTouches {
+  /** False while the stage opens, since attaching the gestures would hold up its first frame. */
+  attached: boolean;
   /** The size on screen, which a pinch starts from. */
   fontScale: number;
   /** Columns do not scroll, so there a swipe up or down turns the page too. */
@@ -68,6 +70,9 @@ function chartGestures(latest: () => ChartTouches, inColumns: boolean): Composed
 /** Any touch pauses auto-scroll and shows the toolbar. Otherwise a tap shows or hides the toolbar. */
 export function useChartGestures(touches: ChartTouches): ComposedGesture {
   const latest = useLatestCallback(() => touches);
-  const { inColumns } = touches;
-  return useMemo(() => chartGestures(latest, inColumns), [latest, inColumns]);
+  const { attached, inColumns } = touches;
+  return useMemo(
+    () => (attached ? chartGestures(latest, inColumns) : Gesture.Race()),
+    [attached, latest, inColumns],
+  );
 }

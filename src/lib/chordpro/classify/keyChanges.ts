@@ -17,7 +17,7 @@ const MODE =
 /** After another word, as in "Original key: E", a key is a fact about the song and no change. */
 const PHRASE = `(?:(${CHANGE_PHRASE})|(?:in (?:the )?|(?<![a-z] ))(?:${KEY_WORD})(?= ?[:=]| of | de ))`;
 const ANYWHERE = new RegExp(`(^|[^a-zà-ÿ])${PHRASE}`, "i");
-/** Every phrase holds one of these, unless it is in full-width letters. Few lyrics do. */
+/** Every key word and phrase above must hold one of these, or it is never looked for. Few lyrics do. */
 const STEM_OF_A_PHRASE = /key|to[mn]|step|modul|rückung|nada|kunci|転調|キー|[Ａ-ｚ]/i;
 const OPENING_SIGNS = /^[ (*[-]*$/;
 const LINKS = new RegExp(`^(?:[ :=→>(–-]|(?:${LINK}|${KEY_WORD})(?![a-zà-ÿ#♯♭]))*`);
