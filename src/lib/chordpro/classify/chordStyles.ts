@@ -1,7 +1,7 @@
 import { readBracket } from "../chords/inBrackets";
 import type { RowCandidate } from "./chordRows";
 import type { ClassifiedLine, TextLine } from "./classifiedLine";
-import { forEachLyric, type Draft } from "./draft";
+import { forEachLyric, type PendingLines } from "./pendingLines";
 import {
   isBar,
   isBracketedChord,
@@ -206,8 +206,8 @@ function addBracketedChords(known: Set<string>, line: ClassifiedLine): boolean {
   return bracketed.length > 0;
 }
 
-export function findChordStyles(draft: Draft, rows: Rows): ChordStyles {
-  const { lines } = draft;
+export function findChordStyles(pending: PendingLines, rows: Rows): ChordStyles {
+  const { lines } = pending;
   const known = new Set<string>();
   const closing: Token[] = [];
   let withChords = 0;
@@ -215,7 +215,7 @@ export function findChordStyles(draft: Draft, rows: Rows): ChordStyles {
   let before = 0;
   // Only a chord without brackets can be in doubt.
   let inDoubt = false;
-  forEachLyric(draft, ({ tokens }) => (inDoubt ||= tokens.some(isUnbracketedChord)));
+  forEachLyric(pending, ({ tokens }) => (inDoubt ||= tokens.some(isUnbracketedChord)));
   (inDoubt ? lines : []).forEach((line, index) => {
     if (addBracketedChords(known, line) || rows[index]) return void withChords++;
     if (

@@ -9,11 +9,11 @@ import {
 } from "./chordStyles";
 import type { ClassifiedLine, TextLine } from "./classifiedLine";
 import { readDirectives } from "./directives";
-import { forEachLyric, type Draft } from "./draft";
 import { findGuitarNotes } from "./guitarNotes";
 import { findHeaders } from "./headers";
 import { findLabels } from "./labels";
 import { findParentheses } from "./parentheses";
+import { forEachLyric, type PendingLines } from "./pendingLines";
 import { isCount } from "./sectionNames";
 import { markTabsAndRules } from "./tabs";
 import {
@@ -107,14 +107,14 @@ function awaitsWords(line: ClassifiedLine | undefined): boolean {
 }
 
 /** Decides which lines are rows of chords, by each line's neighbours and the whole chart's style. */
-function findChordRows(draft: Draft): ClassifiedText {
-  const { lines } = draft;
+function findChordRows(pending: PendingLines): ClassifiedText {
+  const { lines } = pending;
   const rows: Rows = [];
-  forEachLyric(draft, (line, index) => {
+  forEachLyric(pending, (line, index) => {
     const row = asRowCandidate(line);
     if (row) rows[index] = row;
   });
-  const styles = findChordStyles(draft, rows);
+  const styles = findChordStyles(pending, rows);
   function holdsChords(line: TextLine, index: number): boolean {
     const row = rows[index];
     if (!row) return false;
@@ -124,7 +124,7 @@ function findChordRows(draft: Draft): ClassifiedText {
     return isRow(line, row, styles, awaitsWords(above));
   }
 
-  forEachLyric(draft, (line, index) => {
+  forEachLyric(pending, (line, index) => {
     if (holdsChords(line, index)) line.kind = "chords";
     else if (isAside(line)) line.setting = "comment";
     else if (isInstruction(line)) line.kind = "instruction";
@@ -137,5 +137,5 @@ export function classifyLines(source: SourceLine[]): ClassifiedText {
   const lines = readDirectives(source);
   markTabsAndRules(lines);
   const steps = [findLabels, findGuitarNotes, findParentheses];
-  return findChordRows(steps.reduce((draft, step) => step(draft), findHeaders(lines)));
+  return findChordRows(steps.reduce((pending, step) => step(pending), findHeaders(lines)));
 }

@@ -1,6 +1,6 @@
 import { pitchOf, wrapOctave } from "@/lib/music/note";
 import { headerLine, type ClassifiedLine, type Statement, type TextLine } from "./classifiedLine";
-import { reviseLyrics, type Draft } from "./draft";
+import { reviseLyrics, type PendingLines } from "./pendingLines";
 import { meaningOf } from "./sectionNames";
 import { isBracketedChord, isChord, isProse, type Token } from "./tokens";
 
@@ -104,8 +104,8 @@ function explainsGuitar(line: TextLine, lines: ClassifiedLine[], index: number):
 }
 
 /** Finds tunings, strumming patterns and lists of fingerings, whose letters stay when the song moves. */
-export function findGuitarNotes(draft: Draft): Draft {
-  const { lines } = draft;
+export function findGuitarNotes(pending: PendingLines): PendingLines {
+  const { lines } = pending;
   let label: string | undefined;
   let searched = 0;
   function labelAbove(index: number): string | undefined {
@@ -116,7 +116,7 @@ export function findGuitarNotes(draft: Draft): Draft {
     return label;
   }
 
-  return reviseLyrics(draft, (line, index) => {
+  return reviseLyrics(pending, (line, index) => {
     const { source, tokens, setting } = line;
     const { text } = source;
     if (setting === "grid" || text.length > MAX_LENGTH) return null;

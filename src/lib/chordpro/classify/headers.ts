@@ -6,11 +6,11 @@ import {
   type Statement,
   type TextLine,
 } from "./classifiedLine";
-import { draftOf, reviseLyrics, type Draft } from "./draft";
 import { readFacts, splitHeader, type Facts } from "./headerFacts";
 import { findKeyChange, mayChangeKey } from "./keyChanges";
 import { findLabel } from "./labels";
 import { capoOf, showLaterCapos } from "./laterCapos";
+import { pendingLinesOf, reviseLyrics, type PendingLines } from "./pendingLines";
 import {
   isBracketedChord,
   gapBetween,
@@ -221,12 +221,12 @@ function readAnywhere(
 }
 
 /** Reads what is stated in mid-song, which starts at the index `singingStarts`. */
-function readSinging(draft: Draft, singingStarts: number): Draft {
+function readSinging(pending: PendingLines, singingStarts: number): PendingLines {
   let above: ClassifiedLine | undefined;
   let next = -1;
-  return reviseLyrics(draft, (line, index) => {
+  return reviseLyrics(pending, (line, index) => {
     if (index < singingStarts || line.setting === "grid") return null;
-    if (index !== next) above = draft.lines[index - 1];
+    if (index !== next) above = pending.lines[index - 1];
     const parts = readAnywhere(line, above, true);
     above = parts ? (parts.at(-1) ?? above) : line;
     next = index + 1;
@@ -235,15 +235,15 @@ function readSinging(draft: Draft, singingStarts: number): Draft {
 }
 
 /** Finds the plain lines that state a field, a detail or a key change. */
-export function findHeaders(lines: ClassifiedLine[]): Draft {
+export function findHeaders(lines: ClassifiedLine[]): PendingLines {
   const { opening, end } = readOpening(lines);
   const singingStarts = opening.length;
-  const draft = readSinging(draftOf(opening.concat(lines.slice(end))), singingStarts);
+  const pending = readSinging(pendingLinesOf(opening.concat(lines.slice(end))), singingStarts);
   let hasCapo = false;
-  draft.lines.forEach((line, index) => {
+  pending.lines.forEach((line, index) => {
     if (line.kind !== "header") return;
     if (index >= singingStarts && line.statements[0]?.name === "key") line.standsAlone = false;
     hasCapo ||= capoOf(line) !== undefined;
   });
-  return hasCapo ? draftOf(showLaterCapos(draft.lines, singingStarts)) : draft;
+  return hasCapo ? pendingLinesOf(showLaterCapos(pending.lines, singingStarts)) : pending;
 }

@@ -1,7 +1,7 @@
 import { remembering } from "@/lib/music/remember";
 import { indentOf, sliceLine, trimLine, type SourceLine } from "../text/sourceLine";
 import { labelLine, textLine, type ClassifiedLine, type TextLine } from "./classifiedLine";
-import { reviseLyrics, type Draft } from "./draft";
+import { reviseLyrics, type PendingLines } from "./pendingLines";
 import {
   isCount,
   isSectionName,
@@ -156,8 +156,8 @@ function splitAtClosingCue(line: TextLine, chorusName: () => string): Classified
 }
 
 /** Finds the labels that need no directive, and parts each from whatever shares its line. */
-export function findLabels(draft: Draft): Draft {
-  const { lines } = draft;
+export function findLabels(pending: PendingLines): PendingLines {
+  const { lines } = pending;
   let chorus = "";
   let searched = 0;
   function noteChorus({ source }: ClassifiedLine, index: number): void {
@@ -175,7 +175,7 @@ export function findLabels(draft: Draft): Draft {
     return chorus;
   }
 
-  return reviseLyrics(draft, (line, index) => {
+  return reviseLyrics(pending, (line, index) => {
     if (line.setting === "grid") return null;
     const place = findLabel(line);
     if (!place) {

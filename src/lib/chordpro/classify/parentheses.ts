@@ -1,7 +1,7 @@
 import { LETTER } from "@/lib/music/characters";
 import { readBracket } from "../chords/inBrackets";
 import type { TextLine } from "./classifiedLine";
-import { forEachLyric, reviseLyrics, type Draft } from "./draft";
+import { forEachLyric, reviseLyrics, type PendingLines } from "./pendingLines";
 import { isProse, OPENING_PARENTHESIS, splitTokens } from "./tokens";
 
 const IN_PARENTHESES = /[(（][^\s()（）[\]]{1,12}[)）]/g;
@@ -34,16 +34,16 @@ function weigh({ source: { text }, tokens }: TextLine): number {
 }
 
 /** Where a chart puts its chords in parentheses, "(G)Slow the (D) tram", they count as brackets. */
-export function findParentheses(draft: Draft): Draft {
+export function findParentheses(pending: PendingLines): PendingLines {
   const weights: number[] = [];
   let total = 0;
-  forEachLyric(draft, (line, index) => {
+  forEachLyric(pending, (line, index) => {
     if (line.setting === "comment" || !OPENING_PARENTHESIS.test(line.source.text)) return;
     weights[index] = weigh(line);
     total += weights[index];
   });
-  if (total < CLEAR) return draft;
-  return reviseLyrics(draft, (line, index) => {
+  if (total < CLEAR) return pending;
+  return reviseLyrics(pending, (line, index) => {
     const weight = weights[index];
     if (weight === undefined || (weight === 0 && !line.tokens.some(isProse))) return null;
     const text = line.source.text.replace(IN_PARENTHESES, (typed) =>
