@@ -31,8 +31,8 @@ interface SongListProps {
   besideSearch?: ReactNode;
   /** Shown in place of the whole songbook while nothing is typed. */
   whenBlank?: ReactNode;
-  /** A tap on a row opens its song, so the songs in view are read ahead. */
-  opensSongs?: boolean;
+  /** While it says so, the songs in view are read before they are tapped. */
+  readsAhead?: () => boolean;
   /** Its `clearSearch` shows every song again. */
   ref?: Ref<SongListHandle>;
 }
@@ -46,7 +46,7 @@ export function SongList({
   renderItem,
   besideSearch,
   whenBlank,
-  opensSongs = false,
+  readsAhead,
   ref,
 }: SongListProps): ReactElement {
   const { t } = useTranslation();
@@ -62,7 +62,7 @@ export function SongList({
   useEffect(() => {
     if (searching) void readLyrics();
   }, [searching, summaries]);
-  const onRowsInView = useReadAhead(matches, opensSongs);
+  const onRowsInView = useReadAhead(matches, readsAhead);
   useImperativeHandle(ref, () => ({ clearSearch: () => setQuery("") }), []);
 
   function search(text: string): void {

@@ -13,7 +13,10 @@ type OnRowsInView = (rows: { viewableItems: ViewToken[] }) => void;
  * Reads the songs in view, one at a time, whenever the list has come to rest, so that a tap on one
  * opens it sooner. Give the result to the list's `onViewableItemsChanged`.
  */
-export function useReadAhead(songs: SongSummary[], enabled: boolean): OnRowsInView {
+export function useReadAhead(
+  songs: SongSummary[],
+  wanted: (() => boolean) | undefined,
+): OnRowsInView {
   const indexesInView = useRef<(number | null)[]>([]);
   const timer = useRef<ReturnType<typeof setTimeout>>(undefined);
 
@@ -24,11 +27,11 @@ export function useReadAhead(songs: SongSummary[], enabled: boolean): OnRowsInVi
 
   const readAfterRest = useLatestCallback(() => {
     stop();
-    if (!enabled) return;
+    if (!wanted) return;
     const started = setTimeout(async () => {
       for (const index of indexesInView.current) {
         const song = songs[index ?? -1];
-        if (!song || timer.current !== started) return;
+        if (!song || timer.current !== started || !wanted()) return;
         await readSongAhead(song.id);
         await nextTask();
       }

@@ -51,7 +51,12 @@ export function SongRows(): ReactElement {
 
   return (
     <>
-      <SongList ref={list} opensSongs renderItem={renderRow} besideSearch={<FreeCounter />} />
+      <SongList
+        ref={list}
+        readsAhead={() => navigation.isFocused()}
+        renderItem={renderRow}
+        besideSearch={<FreeCounter />}
+      />
       {sheet?.kind === "menu" && (
         <MenuSheet
           title={sheet.song.title}
