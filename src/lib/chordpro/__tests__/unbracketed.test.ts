@@ -194,6 +194,23 @@ describe("what cannot be moved", () => {
     expect(upTwo(text).at(-1)).toBe(expected);
   });
 
+  it.each([
+    ["Stop on D", "comment> Stop on [!D]"],
+    ["Slide up to F", "comment> Slide up to [!F]"],
+    ["Go from C to D slowly", "comment> Go from [!C] to [!D] slowly"],
+    ["Hit the G twice", "comment> Hit the [!G] twice"],
+    ["Here comes an E > C", "comment> Here comes an [!E] > [!C]"],
+    ["Use F or C here", "comment> Use [!F] or [!C] here"],
+    ["Auf D bleiben", "comment> Auf [!D] bleiben"],
+    ["Rester sur D", "comment> Rester sur [!D]"],
+    ["Berhenti di G", "comment> Berhenti di [!G]"],
+    ["From A to B we go", "From A to B we go"],
+    ["Take the D train home", "Take the D train home"],
+    ["We stay on A street", "We stay on A street"],
+  ])("is flagged only where the wording of %j names a chord", (line, expected) => {
+    expect(upTwo(`[G]Slow the [D]tram [C]down\n\n${line}`).at(-1)).toBe(expected);
+  });
+
   it("leaves a sung LA, and the h of a hammer-on, as they are", () => {
     expect(upTwo("LA   SOL7\nLA stella va").at(-1)).toBe("[SI]LA st[LA7]ella va");
     expect(upTwo("G(h)A  B  Em")).toEqual(["[A(h)B] [C#] [F#m]"]);

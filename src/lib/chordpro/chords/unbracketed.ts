@@ -22,7 +22,12 @@ const NOT_ABOUT_CHORDS =
   /\b(?:keys?|tom|tono|tonart|tonalit|tonalidad|capo|tuning|tuned?|drop|strings?|harmonica|harp|form|order|structure|ablauf|meta)(?:\b|[éà])|キー|\b(?:parts?|teil|section) [A-H] /i;
 /** Such a sentence tells the player what to do, so a letter in it may well be a chord. */
 const ABOUT_PLAYING =
-  /\b(?:chords?|repeat|go to|finish|play(?:ing|ed|s)?|ends?|ending|hold|solo|riff|bass|strum|instead|(?:last|\d(?:st|nd|rd|th)) time|acordes?|tocar?|termina|akkord|spiele?n?|accord[oi]?|jouer?|tieni|kunci)\b|コード/i;
+  /\b(?:chords?|repeat|go to|finish|play(?:ing|ed|s)?|ends?|ending|hold|solo|riff|bass|strum|vamp|twice|instead|(?:last|\d(?:st|nd|rd|th)) time|acordes?|tocar?|termina|akkord|spiele?n?|accord[oi]?|jouer?|tieni|kunci)\b|コード/i;
+/** After these, a letter is where the music goes or stays: "Stop on D", "Schluss auf G". */
+const LEADS_TO_A_CHORD =
+  /^(?:on|(?:in|on)?to|from|auf|nach|zu|von|sur|vers|à|en|hasta|no|para|até|su|sul|di|ke)$/i;
+/** Between two letters, these make a change of chord, or a choice: "E > C", "F or C". */
+const LINKS_CHORDS = /^(?:[-–=]*[>→]|[-–]|or|ou|oder|atau)$/;
 /** These can be a vitamin, a mark or a road as well: "B12", "C-47", "A+", "A/C", "Bb". */
 const SURE_ONLY_AMONG_CHORDS = /^[A-H](?:-?\d+|\+|-|\/[A-H]|b|m)$/;
 
@@ -83,7 +88,20 @@ function judgeLetter(index: number, sentence: Sentence, inAside: boolean): Drawn
   const likely = instruction
     ? index > 0 || known
     : known && sentence.hasBrackets && !isAlsoAWord(token);
-  return likely ? "flag" : null;
+  return likely || isWordedAsChord(index, sentence) ? "flag" : null;
+}
+
+/** In a line with no chords of its own, "Stop on D" and "E > C" name some. "From A to B" is a saying. */
+function isWordedAsChord(index: number, { tokens, styles, hasBrackets }: Sentence): boolean {
+  if (hasBrackets) return false;
+  const token = tokens[index] as Token;
+  const linked = [-1, 1].some(
+    (side) =>
+      tokens[index + 2 * side]?.kind === "plain" &&
+      LINKS_CHORDS.test((tokens[index + side] as Token).text),
+  );
+  const likelyName = isKnown(token, styles) || !/^[ABH]\W*$/.test(token.text);
+  return linked || (likelyName && LEADS_TO_A_CHORD.test(tokens[index - 1]?.text ?? ""));
 }
 
 function isBesideChord(tokens: Token[], index: number): boolean {
