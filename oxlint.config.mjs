@@ -31,14 +31,13 @@ const NOT_PURE = {
   message: "lib is pure TypeScript: no React, device, theme or locale.",
 };
 
-/** TypeScript and Chromium know these, and a phone's JavaScript engine does not. */
+/** A phone's JavaScript engine lacks these parts of ES2023. `tsconfig.json` refuses later built-ins. */
 const MISSING_IN_HERMES = [
   { property: "toSorted" },
-  { object: "Object", property: "groupBy" },
-  { object: "Map", property: "groupBy" },
-  { object: "Array", property: "fromAsync" },
   { object: "Intl", property: "Segmenter" },
+  { object: "Intl", property: "DisplayNames" },
   { object: "Intl", property: "ListFormat" },
+  { object: "Intl", property: "Locale" },
   { object: "Intl", property: "RelativeTimeFormat" },
 ].map((member) => ({ ...member, message: "Hermes does not have it." }));
 
