@@ -12,17 +12,17 @@ walk("backups, damage and Recently deleted", async ({ page, t, look }) => {
     "setlists/later.json": '{"format":9,"data":{"name":"Tour"}}',
   });
   await page.reload();
-  const fix = button(page, t("backup.unreadable.show"));
-  await page.getByText(t("backup.unreadable.several", { total: 2 })).waitFor();
+  const fix = button(page, t("storage.unreadable.show"));
+  await page.getByText(t("storage.unreadable.several", { total: 2 })).waitFor();
   await look("unreadable-warning");
   await fix.click();
   await openSheet(page);
   await look("unreadable");
-  await button(page, t("backup.unreadable.remove")).click();
+  await button(page, t("storage.unreadable.remove")).click();
   const removal = await openSheet(page);
   await look("unreadable-remove");
-  await button(removal, t("backup.unreadable.remove")).click();
-  await closeSheet(page.getByRole("dialog", { name: t("backup.unreadable.title") }), t);
+  await button(removal, t("storage.unreadable.remove")).click();
+  await closeSheet(page.getByRole("dialog", { name: t("storage.unreadable.title") }), t);
 
   const question = await pickSongs(page, [{ name: "backup.cho", text: fixtureOf(2).exported }], t);
   await look("import-question");
@@ -41,15 +41,15 @@ walk("backups, damage and Recently deleted", async ({ page, t, look }) => {
   await button(page, t("common.undo")).waitFor();
   await look("undo-delete");
   await openTab(page, "Settings");
-  await button(page, t("backup.deleted.title")).scrollIntoViewIfNeeded();
+  await button(page, t("storage.deleted.title")).scrollIntoViewIfNeeded();
   await look("settings-backup");
-  await button(page, t("backup.deleted.title")).click();
+  await button(page, t("storage.deleted.title")).click();
   await openSheet(page);
   await look("recently-deleted");
-  await button(page, t("backup.deleted.empty")).click();
+  await button(page, t("storage.deleted.empty")).click();
   const emptying = await openSheet(page);
   await look("recently-deleted-empty");
-  await button(emptying, t("backup.deleted.empty")).click();
-  await page.getByText(t("backup.deleted.nothing")).waitFor();
+  await button(emptying, t("storage.deleted.empty")).click();
+  await page.getByText(t("storage.deleted.nothing")).waitFor();
   await look("recently-deleted-nothing");
 });

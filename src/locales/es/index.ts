@@ -13,6 +13,8 @@ import setlists from "./setlists.json";
 import settings from "./settings.json";
 import songs from "./songs.json";
 import stage from "./stage.json";
+import storage from "./storage.json";
+import timing from "./timing.json";
 
 export default {
   backup,
@@ -30,4 +32,6 @@ export default {
   settings,
   songs,
   stage,
+  storage,
+  timing,
 };

@@ -1,47 +1,14 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { AppText } from "@/components/ui/AppText";
 import { Group } from "@/components/ui/Group";
 import { Icon } from "@/components/ui/Icon";
 import { ListRow } from "@/components/ui/ListRow";
-import { useDateLocale } from "@/hooks/useDateLocale";
 import { usePaywall } from "@/hooks/usePaywall";
-import { dayOf, formatDay } from "@/lib/language/days";
-import { exportSongbook, useExport, useLastBackup } from "@/stores/exporting";
 import { restoreSong } from "@/stores/recentlyDeleted";
-import { guardNextTap } from "@/stores/tapGuard";
+import { BackupRow } from "./BackupRow";
 import { InsightsSheet } from "./InsightsSheet";
 import { RecentlyDeletedSheet } from "./RecentlyDeletedSheet";
-
-/** "Export all songs", on every tier, with its progress or the day of the last backup. */
-function BackupRow(): ReactElement {
-  const { t } = useTranslation();
-  const dateLocale = useDateLocale();
-  const { progress } = useExport();
-  const { madeAt } = useLastBackup();
-  const lastBackup = madeAt
-    ? t("backup.export.last", { date: formatDay(dayOf(new Date(madeAt)), dateLocale, "short") })
-    : t("backup.export.never");
-  return (
-    <ListRow
-      aria-label={t("settings.export")}
-      accessibilityHint={lastBackup}
-      title={t("settings.export")}
-      detail={t("backup.export.hint")}
-      below={
-        <AppText variant="secondary" ink="ink">
-          {progress?.total ? t("backup.export.progress", progress) : lastBackup}
-        </AppText>
-      }
-      trailing={<Icon name="share" size={18} ink="faintInk" />}
-      onPress={() => {
-        guardNextTap();
-        void exportSongbook();
-      }}
-    />
-  );
-}
 
 export function DeviceSection(): ReactElement {
   const { t } = useTranslation();
@@ -65,7 +32,7 @@ export function DeviceSection(): ReactElement {
       />
       <BackupRow />
       <ListRow
-        title={t("backup.deleted.title")}
+        title={t("storage.deleted.title")}
         trailing={onward}
         onPress={() => setSheet("deleted")}
       />

@@ -50,12 +50,12 @@ export function RecentlyDeletedSheet({
   function detailOf(item: Deleted): string {
     const parts =
       "song" in item
-        ? [t("backup.kind.song"), item.song.artist]
+        ? [t("storage.kind.song"), item.song.artist]
         : [
-            t("backup.kind.setlist"),
+            t("storage.kind.setlist"),
             item.setlist.date && formatDay(item.setlist.date, dateLocale, "short"),
           ];
-    return joinFacts(...parts, t("backup.deleted.daysLeft", { count: daysLeft(item, now) }));
+    return joinFacts(...parts, t("storage.deleted.daysLeft", { count: daysLeft(item, now) }));
   }
 
   async function restore(item: Deleted): Promise<void> {
@@ -64,7 +64,7 @@ export function RecentlyDeletedSheet({
     else if ((await restoreSong(item.id)) === "overLimit") return onOverLimit(item.id);
     if (!isStillDeleted(item))
       announce(
-        (words) => words("backup.deleted.restored", { title: titleOf(item, words) }),
+        (words) => words("storage.deleted.restored", { title: titleOf(item, words) }),
         "info",
         { topic: "restored" },
       );
@@ -73,9 +73,9 @@ export function RecentlyDeletedSheet({
   if (emptying) {
     return (
       <ConfirmSheet
-        title={t("backup.deleted.emptyTitle")}
-        message={t("backup.deleted.emptyMessage")}
-        action={t("backup.deleted.empty")}
+        title={t("storage.deleted.emptyTitle")}
+        message={t("storage.deleted.emptyMessage")}
+        action={t("storage.deleted.empty")}
         onCancel={() => setEmptying(false)}
         onConfirm={() => {
           setEmptying(false);
@@ -85,12 +85,12 @@ export function RecentlyDeletedSheet({
     );
   }
   return (
-    <Sheet tall title={t("backup.deleted.title")} onClose={onClose}>
+    <Sheet tall title={t("storage.deleted.title")} onClose={onClose}>
       {items.length === 0 ? (
         <EmptyState
           icon="trash"
-          title={t("backup.deleted.nothing")}
-          hint={t("backup.deleted.hint", { days: KEPT_DAYS })}
+          title={t("storage.deleted.nothing")}
+          hint={t("storage.deleted.hint", { days: KEPT_DAYS })}
         />
       ) : (
         <FlatList
@@ -98,13 +98,13 @@ export function RecentlyDeletedSheet({
           contentContainerStyle={styles.rows}
           renderItem={({ item }) => (
             <ActionRow title={titleOf(item, t)} detail={detailOf(item)}>
-              <Button label={t("backup.deleted.restore")} onPress={() => void restore(item)} />
+              <Button label={t("storage.deleted.restore")} onPress={() => void restore(item)} />
             </ActionRow>
           )}
           ListFooterComponent={
             <Button
               kind="danger"
-              label={t("backup.deleted.empty")}
+              label={t("storage.deleted.empty")}
               style={styles.empty}
               onPress={() => setEmptying(true)}
             />

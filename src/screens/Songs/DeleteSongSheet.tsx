@@ -24,14 +24,14 @@ export function DeleteSongSheet({ song, onClose }: DeleteSongSheetProps): ReactE
   const dateLocale = useDateLocale();
   const [today] = useState(() => dayOf(new Date()));
   const setlists = groupByPeriod(setlistsUsing(song.id), today).flatMap((group) => group.setlists);
-  const lines = [t("backup.deleted.songMessage", { title: song.title, days: KEPT_DAYS })];
+  const lines = [t("storage.deleted.songMessage", { title: song.title, days: KEPT_DAYS })];
   if (setlists.length > 0) lines.push("", t("songs.delete.used", { count: setlists.length }));
   for (const setlist of setlists.slice(0, MOST_SETLISTS_NAMED)) {
     const date = setlist.date && formatDay(setlist.date, dateLocale, "short");
     lines.push(`• ${joinFacts(setlistName(setlist, t), date)}`);
   }
   if (setlists.length > MOST_SETLISTS_NAMED)
-    lines.push(t("backup.deleted.moreSetlists", { total: setlists.length - MOST_SETLISTS_NAMED }));
+    lines.push(t("storage.deleted.moreSetlists", { total: setlists.length - MOST_SETLISTS_NAMED }));
   return (
     <ConfirmSheet
       title={t("songs.delete.title")}

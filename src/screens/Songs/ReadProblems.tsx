@@ -14,8 +14,8 @@ function describe(items: UnreadableItem[], t: TFunction): string | null {
   const [first] = items;
   if (!first) return null;
   return items.length === 1
-    ? t("backup.unreadable.single", { title: unreadableName(first, t) })
-    : t("backup.unreadable.several", { total: items.length });
+    ? t("storage.unreadable.single", { title: unreadableName(first, t) })
+    : t("storage.unreadable.several", { total: items.length });
 }
 
 /** Shown at every start while songs or setlists are missing, so that nobody finds out at the gig. */
@@ -39,7 +39,7 @@ export function ReadProblems(): ReactElement | null {
         {message}
       </AppText>
       {items.length > 0 && (
-        <Button label={t("backup.unreadable.show")} onPress={() => setShowing(true)} />
+        <Button label={t("storage.unreadable.show")} onPress={() => setShowing(true)} />
       )}
       <RoundButton icon="close" label={t("common.dismiss")} onPress={() => setDismissed(message)} />
       {showing && <UnreadableSheet items={items} onClose={() => setShowing(false)} />}

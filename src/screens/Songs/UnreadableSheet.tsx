@@ -13,7 +13,7 @@ import { removeUnreadableSetlist, removeUnreadableSong } from "@/stores/recently
 export type UnreadableItem = Unreadable & { kind: "song" | "setlist" };
 
 export function unreadableName({ title, kind }: UnreadableItem, t: TFunction): string {
-  return title || t(kind === "song" ? "backup.unreadable.unknownSong" : "setlists.untitled");
+  return title || t(kind === "song" ? "storage.unreadable.unknownSong" : "setlists.untitled");
 }
 
 interface UnreadableSheetProps {
@@ -29,9 +29,9 @@ export function UnreadableSheet({ items, onClose }: UnreadableSheetProps): React
     const remove = removing.kind === "song" ? removeUnreadableSong : removeUnreadableSetlist;
     return (
       <ConfirmSheet
-        title={t("backup.unreadable.removeTitle", { title: unreadableName(removing, t) })}
-        message={t(`backup.unreadable.removeMessage.${removing.kind}`)}
-        action={t("backup.unreadable.remove")}
+        title={t("storage.unreadable.removeTitle", { title: unreadableName(removing, t) })}
+        message={t(`storage.unreadable.removeMessage.${removing.kind}`)}
+        action={t("storage.unreadable.remove")}
         onCancel={() => setRemoving(null)}
         onConfirm={() => {
           setRemoving(null);
@@ -41,8 +41,8 @@ export function UnreadableSheet({ items, onClose }: UnreadableSheetProps): React
     );
   }
   return (
-    <Sheet title={t("backup.unreadable.title")} onClose={onClose}>
-      <AppText>{t("backup.unreadable.hint")}</AppText>
+    <Sheet title={t("storage.unreadable.title")} onClose={onClose}>
+      <AppText>{t("storage.unreadable.hint")}</AppText>
       <Button
         kind="primary"
         icon="import"
@@ -56,12 +56,12 @@ export function UnreadableSheet({ items, onClose }: UnreadableSheetProps): React
         <ActionRow
           key={item.id}
           title={unreadableName(item, t)}
-          detail={`${t(`backup.kind.${item.kind}`)} · ${t(`backup.unreadable.${item.problem}`)}`}
+          detail={`${t(`storage.kind.${item.kind}`)} · ${t(`storage.unreadable.${item.problem}`)}`}
         >
           {item.problem === "damaged" && (
             <Button
               kind="danger"
-              label={t("backup.unreadable.remove")}
+              label={t("storage.unreadable.remove")}
               onPress={() => setRemoving(item)}
             />
           )}

@@ -10,13 +10,13 @@ export function reportPreviousVersion(
   keep: () => Promise<unknown>,
 ): void {
   announce(
-    (t) => t("backup.previousVersion", { title: title || t("setlists.untitled") }),
+    (t) => t("storage.previousVersion", { title: title || t("setlists.untitled") }),
     "error",
     {
       topic: `previousVersion:${id}`,
       // If the save fails, the file is still damaged and the notice comes back when it is next read.
       action: {
-        label: (t) => t("backup.keepVersion"),
+        label: (t) => t("storage.keepVersion"),
         onPress: () => void keep().catch(() => undefined),
       },
     },

@@ -74,11 +74,11 @@ export function emptyDeleted(): Promise<void> {
   withdrawNotice(UNDO_TOPIC);
   return changeDeleted(async () => {
     for (const item of Object.values(useDeleted.getState())) await dropCopy(item);
-  }).catch(() => announce((t) => t("backup.deleted.emptyFailed"), "error"));
+  }).catch(() => announce((t) => t("storage.deleted.emptyFailed"), "error"));
 }
 
 export function offerUndo(title: string, undo: () => Promise<unknown>): void {
-  announce((t) => t("backup.deleted.notice", { title: title || t("setlists.untitled") }), "info", {
+  announce((t) => t("storage.deleted.notice", { title: title || t("setlists.untitled") }), "info", {
     topic: UNDO_TOPIC,
     action: { label: (t) => t("common.undo"), onPress: () => void undo() },
   });
@@ -89,7 +89,7 @@ export function reportFailure(
   title: string,
 ): void {
   announce(
-    (t) => t(`backup.deleted.${failure}`, { title: title || t("setlists.untitled") }),
+    (t) => t(`storage.deleted.${failure}`, { title: title || t("setlists.untitled") }),
     "error",
     { topic: UNDO_TOPIC },
   );
