@@ -8,13 +8,12 @@ export default defineConfig({
   fullyParallel: true,
   timeout: 90_000,
   expect: { timeout: 10_000 },
-  // A shared machine can stall a timed test. One that passes on its second try is reported as flaky.
-  retries: process.env.CI ? 1 : 0,
   reporter: "list",
   use: {
     baseURL: `http://localhost:${port}`,
     viewport: { width: 390, height: 844 },
     locale: "en-US",
+    serviceWorkers: "block",
     actionTimeout: 15_000,
     launchOptions: { executablePath: findBrowser() },
   },
