@@ -14,6 +14,10 @@ export const perfStateSchema = v.object({
   /** Null until the player fits or sizes this song: the default from Settings applies. */
   fitToScreen: v.nullable(v.boolean()),
   scrollSpeedFactor: numberWithin(SCROLL_FACTOR),
+  /** Null until the player folds or opens this song's tabs: the part decides. */
+  tabsFolded: v.optional(v.nullable(v.boolean()), null),
+  /** Verses without chords show those of the matching earlier section. */
+  borrowsChords: v.optional(v.boolean(), false),
 });
 
 /** What the stage remembers about one song. */
@@ -25,4 +29,6 @@ export const UNTOUCHED: PerfState = {
   fontScale: null,
   fitToScreen: null,
   scrollSpeedFactor: 1,
+  tabsFolded: null,
+  borrowsChords: false,
 };

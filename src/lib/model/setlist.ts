@@ -28,6 +28,8 @@ export const entrySchema = v.object({
   /** Null for the song's own order. */
   order: v.nullable(sectionOrderSchema),
   note: textWithin(NOTE_LENGTH),
+  /** The song runs straight on into the next one. */
+  segue: v.optional(v.boolean(), false),
 });
 
 const breakSchema = v.object({
@@ -71,7 +73,7 @@ export function withEntryAt(
 /** An entry that plays a song as the song itself is set. */
 export function plainEntry(id: string, songId: string): SetlistEntry {
   const overrides = { keyOverride: null, pickedKey: null, capoOverride: null, order: null };
-  return { kind: "song", id, songId, ...overrides, note: "" };
+  return { kind: "song", id, songId, ...overrides, note: "", segue: false };
 }
 
 /** A running order without its breaks. */

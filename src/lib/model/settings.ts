@@ -6,6 +6,7 @@ import { numberWithin } from "./song";
 export const LANGUAGES = ["en", "es", "pt", "de", "fr", "it", "ja", "id"] as const;
 export const THEME_CHOICES = ["system", "light", "dark"] as const;
 export const INSTRUMENTS = ["guitar", "ukulele"] as const;
+export const TUNINGS = [0, 1, 2] as const;
 
 export type Language = (typeof LANGUAGES)[number];
 export type Instrument = (typeof INSTRUMENTS)[number];
@@ -22,11 +23,17 @@ export const settingsSchema = v.object({
   part: v.picklist(PARTS),
   instrument: v.picklist(INSTRUMENTS),
   leftHanded: v.boolean(),
+  /** How many semitones the player's guitar is tuned below standard. */
+  tunedDown: v.picklist(TUNINGS),
   /** A key name, or null for the default keys. */
   pedalNext: v.nullable(v.string()),
   pedalPrev: v.nullable(v.string()),
   /** The key that starts and pauses auto-scroll, or null for none. */
   pedalScroll: v.nullable(v.string()),
+  /** The stage shows a large button that turns the page. */
+  pageButton: v.boolean(),
+  /** The first "next" at the top of a timed song starts its auto-scroll. */
+  nextStartsTiming: v.boolean(),
 });
 
 export type Settings = v.InferOutput<typeof settingsSchema>;
@@ -42,7 +49,10 @@ export const FIRST_RUN_SETTINGS: Settings = {
   part: "guitar",
   instrument: "guitar",
   leftHanded: false,
+  tunedDown: 0,
   pedalNext: null,
   pedalPrev: null,
   pedalScroll: null,
+  pageButton: false,
+  nextStartsTiming: false,
 };

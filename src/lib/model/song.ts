@@ -11,6 +11,7 @@ export const TEMPO_BPM: Range = { min: 20, max: 300 };
 export const DURATION_SEC: Range = { min: 10, max: 3600 };
 export const CAPO_FRET: Range = { min: 0, max: 11 };
 export const NOTE_LENGTH: Range = { min: 0, max: 200 };
+export const TAG_LENGTH: Range = { min: 1, max: 40 };
 export const MAX_BODY_BYTES = 100 * 1024;
 
 /** The song behind "Try a sample". Nothing about it is ever stored. */
@@ -57,6 +58,7 @@ export const songFieldsSchema = v.object({
   /** Null for the text's own order. */
   order: v.nullable(sectionOrderSchema),
   note: textWithin(NOTE_LENGTH),
+  tags: v.optional(v.array(textWithin(TAG_LENGTH)), []),
 });
 
 export const songSchema = v.object({
@@ -94,6 +96,7 @@ export const BLANK_DETAILS: SongDetails = {
   keyConfirmed: false,
   order: null,
   note: "",
+  tags: [],
 };
 
 export function numberWithin({ min, max }: Range): v.GenericSchema<number> {
