@@ -10,21 +10,20 @@ import {
 } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
 import useLatestCallback from "use-latest-callback";
+import { furthestTop, ROUNDING_PX, settledPosition } from "@/lib/layout/onScreen";
 import type { ChartLayout } from "@/lib/layout/rows";
 import { bookmarkAt, positionOf, START, type Bookmark } from "@/lib/stage/bookmark";
 import { afterPaint } from "./useAfterPaint";
 
 /** While the chart scrolls, React hears of its position each time it has moved this far. */
 export const REPORT_STEP = 40;
-/** Scroll positions are rounded to device pixels. */
-const SLACK = 1;
 
 /** The scrolling view and its position. The object stays the same for as long as the view lives. */
 export interface Scroller {
   view: AnimatedRef<Animated.ScrollView>;
   /** In columns nothing scrolls, and this is the top of the page's first row. */
   offset: SharedValue<number>;
-  /** Where the chart is, or is about to be after a jump. */
+  /** Where the chart is, or is about to be. After a jump it is exact, however the device rounds. */
   position: () => number;
 }
 
@@ -58,7 +57,7 @@ export function useChartScroll(
   const view = useAnimatedRef<Animated.ScrollView>();
   const offset = useSharedValue(0);
   /** The position last reported, and how far from it the next report is due. Null in columns. */
-  const reported = useSharedValue<{ y: number; step: number } | null>({ y: 0, step: SLACK });
+  const reported = useSharedValue<{ y: number; step: number } | null>({ y: 0, step: ROUNDING_PX });
   const [heard, setHeard] = useState({ visit, bookmark: opensAt, jumped: true });
   /** When the view grows at the chart's end, blank space below keeps the chart from moving. */
   const [overhang, setOverhang] = useState<{ layout: ChartLayout; y: number } | null>(null);
@@ -72,12 +71,15 @@ export function useChartScroll(
 
   const current = heard.visit === visit ? heard : { bookmark: opensAt, jumped: true };
   const inColumns = layout.columns > 1;
-  const furthest = inColumns
-    ? 0
-    : Math.max(0, layout.height - height, overhang?.layout === layout ? overhang.y : 0);
+  const end = useMemo(() => furthestTop(layout, height), [layout, height]);
+  const furthest = end > 0 && overhang?.layout === layout ? Math.max(end, overhang.y) : end;
 
   const scroller = useMemo<Scroller>(
-    () => ({ view, offset, position: () => jump.current?.y ?? offset.get() }),
+    () => ({
+      view,
+      offset,
+      position: () => jump.current?.y ?? settledPosition(kept.current.y, offset.get()),
+    }),
     [view, offset],
   );
 
@@ -106,13 +108,13 @@ export function useChartScroll(
     kept.current = { bookmark, y };
     awaitsContent.current = inColumns ? 0 : y;
     offset.set(y);
-    reported.set(inColumns ? null : { y, step: jumped ? SLACK : REPORT_STEP });
+    reported.set(inColumns ? null : { y, step: jumped ? ROUNDING_PX : REPORT_STEP });
     setHeard({ visit, bookmark, jumped });
     view.current?.scrollTo({ y: awaitsContent.current, animated: false });
     afterPaint(() => {
       if (jump.current !== target) return;
       jump.current = null;
-      if (Math.abs(offset.get() - y) > SLACK) report();
+      if (Math.abs(offset.get() - y) > ROUNDING_PX) report();
     });
   }
 
@@ -134,19 +136,19 @@ export function useChartScroll(
     if (!jump.current) awaitsContent.current = 0;
     const was = scroller.position();
     const opens = before?.visit !== visit;
-    const scrolled = !opens && Math.abs(was - kept.current.y) > SLACK;
+    const scrolled = !opens && Math.abs(was - kept.current.y) > ROUNDING_PX;
     let bookmark = opens ? opensAt : kept.current.bookmark;
     if (scrolled) bookmark = bookmarkAt(before.layout, was);
 
-    const onlyGrew = !opens && !inColumns && before.layout === layout && was > furthest + SLACK;
+    const onlyGrew = !opens && furthest > 0 && before.layout === layout && was > furthest;
     const y = onlyGrew ? was : positionOf(layout, bookmark, height, furthest);
     if (onlyGrew) setOverhang({ layout, y });
     kept.current = { bookmark, y };
     const reshaped = (before?.layout.columns ?? 1) !== layout.columns;
     const resized = y > 0 && (opens || before.furthest !== furthest);
-    if (reshaped || resized || Math.abs(y - was) > SLACK) {
+    if (reshaped || resized || Math.abs(y - was) > ROUNDING_PX) {
       moveTo(y, bookmark, opens || (current.jumped && !scrolled));
-    } else if (opens && !inColumns) reported.set({ y, step: SLACK });
+    } else if (opens && !inColumns) reported.set({ y, step: ROUNDING_PX });
   });
   useLayoutEffect(() => keepPlace(), [layout, height, furthest, visit]);
 

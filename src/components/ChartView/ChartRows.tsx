@@ -5,8 +5,9 @@ import { REPORT_STEP } from "@/hooks/useChartScroll";
 import { usePalette } from "@/hooks/usePalette";
 import type { Chart } from "@/lib/chart/chart";
 import { rowIndexOf } from "@/lib/layout/findRows";
+import { rowsOnScreen, type Frame } from "@/lib/layout/onScreen";
 import type { ChartLayout, ChartPoint } from "@/lib/layout/rows";
-import { firstUnread, rowsOnScreen, type Frame } from "@/lib/stage/paging";
+import { firstUnread } from "@/lib/stage/paging";
 import {
   placeScrollingRows,
   placeWholeRows,

@@ -1,7 +1,7 @@
 import type { Chart, ChartSymbol, SymbolPiece } from "@/lib/chart/chart";
 import { NO_SYMBOL, textOf, textSegment, type ChartLine, type Segment } from "@/lib/chordpro/lines";
 import { measureLine } from "./measureLine";
-import { LINE_SPACING, TOP_MARGIN_PX } from "./proportions";
+import { spacingAt, TOP_MARGIN_PX } from "./proportions";
 import type {
   ChartLayout,
   ChartWords,
@@ -56,7 +56,7 @@ function layOutLines(
   const { lines, symbols } = chart;
   const { words, measurer, wrappedLines = new Map<string, WrappedLine>() } = options;
   const anyUntransposed = symbols.some(({ pieces }) => pieces.some(isUntransposed));
-  const spacing = Math.round(options.size * LINE_SPACING);
+  const spacing = options.spacing ?? spacingAt(options.size);
   const plainStyles: Partial<Record<RowKind, RowStyle>> = {};
   const chorusStyles: Partial<Record<RowKind, RowStyle>> = {};
   const symbolWidths = symbols.map((symbol) => symbolWidth(symbol, measurer));

@@ -12,6 +12,11 @@ export function scaleOf(size: number): number {
   return size / BASE_SIZE;
 }
 
+/** The pixels under each row, so that a chord is nearer to its own words than to the line above. */
+export function spacingAt(size: number): number {
+  return Math.round(size * 0.32);
+}
+
 /** The rest are in ems. */
 export const KIND_SIZE: Record<RowKind, number> = {
   sung: 1,
@@ -26,8 +31,6 @@ export const KIND_SIZE: Record<RowKind, number> = {
 };
 export const SYMBOL_LEADING = 1.1;
 export const TEXT_LEADING = 1.24;
-/** Under each row, so that a chord is nearer to its own words than to the line above. */
-export const LINE_SPACING = 0.32;
 export const CONTINUATION_INDENT = 0.9;
 /** Between two chords: the space wanted, and the least accepted to keep a word in one piece. */
 export const SYMBOL_GAP = 0.45;

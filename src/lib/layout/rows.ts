@@ -91,6 +91,8 @@ export interface LayoutOptions {
   width: number;
   /** The lyrics' font size. */
   size: number;
+  /** The pixels under each row, where they are not the usual ones for the size. */
+  spacing?: number;
   /** A tab is set smaller, or cut between its lines, to be no taller than this. */
   tallestRow?: number;
   /** Labels, comments and tabs are set smaller than lyrics, but not below this. */

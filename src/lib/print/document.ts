@@ -43,8 +43,9 @@ mark{background:none;color:inherit;text-decoration:underline;text-decoration-thi
 .comment,.mark,.sounding{color:#333}
 .untransposed{text-decoration:underline}`;
 
+/** expo-print does not wait for fonts, so text must not be invisible while one loads. */
 function fontRules({ face, base64 }: EmbeddedFont): string {
-  return `@font-face{font-family:songbook-${face};src:url(data:font/otf;base64,${base64})}
+  return `@font-face{font-family:songbook-${face};font-display:swap;src:url(data:font/otf;base64,${base64})}
 .${face}{font-family:songbook-${face},sans-serif}`;
 }
 

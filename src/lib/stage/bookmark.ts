@@ -1,5 +1,5 @@
 import { rowIndexAt, rowIndexOf } from "@/lib/layout/findRows";
-import { showsWholeChart } from "@/lib/layout/layOutForScreen";
+import { showsWholeChart } from "@/lib/layout/onScreen";
 import { TOP_MARGIN_PX } from "@/lib/layout/proportions";
 import type { ChartLayout, ChartPoint } from "@/lib/layout/rows";
 import { pageShowing } from "./paging";

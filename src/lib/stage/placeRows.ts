@@ -2,9 +2,9 @@ import type { Chart } from "@/lib/chart/chart";
 import { columnLeft } from "@/lib/layout/columns";
 import { rowIndexAt } from "@/lib/layout/findRows";
 import { rowsInKey } from "@/lib/layout/layOutChart";
+import { rowsOnScreen, type Frame } from "@/lib/layout/onScreen";
 import { TOP_MARGIN_PX } from "@/lib/layout/proportions";
 import type { ChartLayout, Row, RowSpan } from "@/lib/layout/rows";
-import { rowsOnScreen, type Frame } from "./paging";
 
 /** A row and its place in the scrolling view. */
 export interface PlacedRow {

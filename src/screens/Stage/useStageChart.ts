@@ -3,16 +3,10 @@ import useLatestCallback from "use-latest-callback";
 import { useChartScroll, type Scroller } from "@/hooks/useChartScroll";
 import type { ChartSymbol } from "@/lib/chart/chart";
 import { chordCellAt, rowIndexOf, startOfLine } from "@/lib/layout/findRows";
+import { rowsOnScreen, type Frame } from "@/lib/layout/onScreen";
 import type { ChartLayout, ChartPoint } from "@/lib/layout/rows";
 import { bookmarkAt, bookmarkFor, positionOf, type Bookmark } from "@/lib/stage/bookmark";
-import {
-  firstUnread,
-  pageAfter,
-  pageBefore,
-  rowsOnScreen,
-  showsRow,
-  type Frame,
-} from "@/lib/stage/paging";
+import { firstUnread, pageAfter, pageBefore, showsRow } from "@/lib/stage/paging";
 import { placeWholeRows } from "@/lib/stage/placeRows";
 import { lightHaptic } from "@/services/haptics";
 import { recordTiming } from "@/stores/insights";
@@ -24,8 +18,6 @@ import { useStageLayout, type ChartOnStage, type StageLayout } from "./useStageL
 const FINGER_REACH = 24;
 
 interface StageChartOptions extends ChartOnStage {
-  /** When it changes, the chart opens afresh at `opensAt`. */
-  visit: string;
   opensAt: Bookmark;
   /** Called before each page turn or jump, with the position that it goes to. */
   onJump: (y: number) => void;
@@ -50,6 +42,8 @@ export interface StageChartView extends StageLayout {
   turn: (direction: 1 | -1) => boolean;
   /** Brings a line to the top of the screen, as far as the chart allows, and marks it. */
   jumpToLine: (line: number) => void;
+  /** Jumps to a position, and marks a point as where to read on. */
+  moveTo: (y: number, point?: ChartPoint) => void;
   bookmark: () => Bookmark;
   /** Takes a point in the scrolling view's content. */
   chordAt: (x: number, y: number) => HeldChord | null;
@@ -81,11 +75,11 @@ export function useStageChart(options: StageChartOptions): StageChartView {
   const positionFor = (point: ChartPoint): number =>
     positionOf(layout, bookmarkFor(point), height, furthest);
 
-  function moveTo(y: number, point: ChartPoint | undefined): void {
+  const moveTo = useLatestCallback((y: number, point?: ChartPoint) => {
     onJump(y);
     jumpTo(y);
     setMarked(point ? { visit, point: { line: point.line, offset: point.offset } } : null);
-  }
+  });
 
   const turn = useLatestCallback((direction: 1 | -1) => {
     const askedAt = performance.now();
@@ -142,6 +136,7 @@ export function useStageChart(options: StageChartOptions): StageChartView {
     linesOnScreen: useLinesOnScreen(layout, { top, height }),
     turn,
     jumpToLine,
+    moveTo,
     bookmark,
     chordAt,
     drawing: { rows, scroller, handlers },

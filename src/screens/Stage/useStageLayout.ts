@@ -3,7 +3,9 @@ import useLatestCallback from "use-latest-callback";
 import { afterPaint } from "@/hooks/useAfterPaint";
 import { useChartWords } from "@/hooks/useChartWords";
 import type { Chart } from "@/lib/chart/chart";
-import { fitToScreen, layOutForScreen } from "@/lib/layout/layOutForScreen";
+import { textOf } from "@/lib/chordpro/lines";
+import { findFit, layOutFitted, SMALLEST_KEPT } from "@/lib/layout/fit";
+import { layOutForScreen } from "@/lib/layout/layOutForScreen";
 import { bundledFonts } from "@/lib/layout/measurer";
 import { scaleOf, sizeAt } from "@/lib/layout/proportions";
 import type { ChartLayout } from "@/lib/layout/rows";
@@ -18,11 +20,15 @@ const TAPS_END_MS = 500;
 
 export interface ChartOnStage {
   songId: string;
+  /** When it changes, the chart opens afresh. */
+  visit: string;
   chart: Chart;
   width: number;
   /** Of the chart's area as it is now, and as it is with the toolbar shown. */
   height: number;
   leastHeight: number;
+  playingHeight?: number;
+  openingHeight?: number;
   /** Auto-scroll needs one column, unless Fit shows the whole song. */
   oneColumn: boolean;
 }
@@ -47,15 +53,39 @@ function useChartToLayOut(chart: Chart): Chart {
   return earlier.lines === chart.lines ? earlier : chart;
 }
 
+/** The chart as it was when `occasion` last changed. */
+function useChartAsOf(chart: Chart, occasion: string): Chart {
+  const [kept, setKept] = useState({ chart, occasion });
+  if (kept.occasion === occasion) return kept.chart;
+  setKept({ chart, occasion });
+  return chart;
+}
+
+/** How much a chart shows, in characters and chords. A new key or a changed chord leaves it the same. */
+function lengthOf(lines: Chart["lines"]): number {
+  return lines.reduce(
+    (length, { segments }) => length + segments.length + textOf(segments).length,
+    0,
+  );
+}
+
 /** Lays a chart out at its song's own size, or fitted to the screen. */
 export function useStageLayout(stage: ChartOnStage): StageLayout {
-  const { songId, width, height, leastHeight } = stage;
+  const {
+    songId,
+    visit,
+    width,
+    leastHeight,
+    playingHeight = stage.height,
+    openingHeight = stage.height,
+  } = stage;
   const chart = useChartToLayOut(stage.chart);
   const words = useChartWords();
   const usualScale = useSettings((settings) => settings.fontScale);
   const scale = usePerfStates((states) => states[songId]?.fontScale) ?? usualScale;
   const usuallyFits = useSettings((settings) => settings.fitToScreen);
-  const wantsFit = usePerfStates((states) => states[songId]?.fitToScreen) ?? usuallyFits;
+  const ownFit = usePerfStates((states) => states[songId]?.fitToScreen);
+  const wantsFit = ownFit ?? usuallyFits;
   const alwaysOneColumn = useSettings((settings) => settings.oneColumn);
   const screen = useMemo(
     () => ({
@@ -67,20 +97,29 @@ export function useStageLayout(stage: ChartOnStage): StageLayout {
     [width, alwaysOneColumn, words],
   );
 
-  const fit = useMemo(
-    () => (wantsFit ? fitToScreen(chart, { ...screen, height }) : null),
-    [wantsFit, chart, screen, height],
+  // Fit is worked out once, and again only for another screen or when the player changes what is shown.
+  const length = useMemo(() => wantsFit && lengthOf(chart.lines), [wantsFit, chart.lines]);
+  const opened = useChartAsOf(
+    chart,
+    wantsFit ? `${visit} ${width} ${openingHeight} ${length}` : "",
   );
-  // The toolbar's coming and going changes neither the size nor the number of columns.
+  const smallest = ownFit ? SMALLEST_KEPT : undefined;
+  const fit = useMemo(
+    () => (wantsFit ? findFit(opened, { ...screen, height: openingHeight }, smallest) : null),
+    [wantsFit, opened, screen, openingHeight, smallest],
+  );
+  // The toolbar and notices change neither the size nor the number of columns.
   const oneColumn = alwaysOneColumn || stage.oneColumn;
   const layout = useMemo(
     () =>
-      fit ?? layOutForScreen(chart, { ...screen, height: leastHeight, oneColumn }, sizeAt(scale)),
-    [fit, chart, screen, leastHeight, oneColumn, scale],
+      fit
+        ? layOutFitted(chart, { ...screen, height: playingHeight }, fit)
+        : layOutForScreen(chart, { ...screen, height: leastHeight, oneColumn }, sizeAt(scale)),
+    [fit, chart, screen, playingHeight, leastHeight, oneColumn, scale],
   );
 
   const toggleFit = useLatestCallback(() => {
-    if (fit || fitToScreen(chart, { ...screen, height })) {
+    if (fit || findFit(chart, { ...screen, height: openingHeight })) {
       rememberForSong(songId, { fitToScreen: !fit });
     } else announce((t) => t("chart.tooLongToFit"));
   });

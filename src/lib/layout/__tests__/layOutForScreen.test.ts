@@ -1,5 +1,5 @@
 import { fillColumns } from "../columns";
-import { fitToScreen, layOutForScreen, showsWholeChart } from "../layOutForScreen";
+import { layOutForScreen } from "../layOutForScreen";
 import { bottomOf } from "../rows";
 import { chartFrom, screenOf, verses } from "./charts";
 
@@ -30,28 +30,4 @@ it("ends a column with a whole stanza where that costs little, and never with a 
     const page = fillColumns(layout, 0, height);
     expect(page.map(({ first }) => layout.rows[first].kind)).toEqual(["label", "label"]);
   }
-});
-
-describe("fit to screen", () => {
-  const fit = (count, width, height) =>
-    fitToScreen(chartFrom(verses(count)), screenOf(width, height));
-
-  it("makes a short song large but not a word a row, and a longer one smaller", () => {
-    expect(fit(1, 358, 660).size).toBe(35);
-    expect(fit(4, 358, 660).size).toBeLessThan(30);
-  });
-
-  it.each([
-    [2, 788, 1000, 1],
-    [10, 788, 1000, 2],
-    [14, 1148, 700, 3],
-  ])("shows all of %i verses at %i by %i, in %i columns", (count, width, height, columns) => {
-    const layout = fit(count, width, height);
-    expect(layout.columns).toBe(columns);
-    expect(showsWholeChart(layout, height)).toBe(true);
-  });
-
-  it("gives up on a song that would be too small to read", () => {
-    expect(fit(12, 358, 660)).toBeNull();
-  });
 });

@@ -2,9 +2,10 @@ import fc from "fast-check";
 import { chartFrom, layoutFrom, screenOf, verses } from "@/lib/layout/__tests__/charts";
 import { rowIndexOf } from "@/lib/layout/findRows";
 import { layOutForScreen } from "@/lib/layout/layOutForScreen";
+import { furthestTop, linesOnScreen, rowsOnScreen, settledPosition } from "@/lib/layout/onScreen";
 import { bottomOf } from "@/lib/layout/rows";
 import { bookmarkAt, END, positionOf, START } from "../bookmark";
-import { pageAfter, pageBefore, rowsOnScreen } from "../paging";
+import { pageAfter, pageBefore } from "../paging";
 import { placeWholeRows } from "../placeRows";
 
 const inColumns = layOutForScreen(chartFrom(verses(30)), screenOf(1148, 680), 22);
@@ -24,7 +25,7 @@ it("turns about 85% of what columns show, so that one page's last stanza leads t
   expect(pageBefore(inColumns, { top, height: 680 })).toBe(0);
 });
 
-it("shows every row whole and in order, both ways, in any number of columns", () => {
+it("shows every row whole and in order, both ways, in any number of columns and at any pixel density", () => {
   const stanza = fc.constantFrom(
     verses(1),
     "[G]Row it [C]slow\n[D]Row it home",
@@ -39,22 +40,31 @@ it("shows every row whole and in order, both ways, in any number of columns", ()
       .map((all) => all.join("\n\n")),
     size: fc.oneof(fc.integer({ min: 18, max: 30 }), fc.integer({ min: 18, max: 66 })),
     width: fc.integer({ min: 288, max: 1400 }),
-    height: fc.integer({ min: 99, max: 900 }),
+    points: fc.integer({ min: 100, max: 900 }),
+    density: fc.constantFrom(1, 1.5, 2, 2.625, 2.75, 3, 3.5),
+    round: fc.constantFrom(Math.round, Math.floor, Math.ceil),
     shift: fc.constantFrom(0, 2),
   });
   const columnsTried = new Set();
   fc.assert(
-    fc.property(cases, ({ text, size, width, height, shift }) => {
+    fc.property(cases, ({ text, size, width, points, density, round, shift }) => {
+      const onDevice = (length) => round(length * density) / density;
+      const height = onDevice(points);
       const chart = chartFrom(text, shift);
       const layout = layOutForScreen(chart, screenOf(width, height), size);
       columnsTried.add(layout.columns);
+      const furthest = furthestTop(layout, height);
       const inked = layout.rows.filter((row) => row.kind !== "gap");
 
       function screensFrom(start, turn) {
         const screens = [];
-        for (let top = start; top !== null; top = turn(layout, { top, height })) {
+        for (let asked = start; asked !== null;) {
+          // The stage draws from the page's bookmark, and turns from what the device reports.
+          const top = positionOf(layout, bookmarkAt(layout, asked), height, furthest);
+          const reported = layout.columns === 1 ? onDevice(asked) : asked;
+          asked = turn(layout, { top: settledPosition(asked, reported), height });
           const placed = placeWholeRows(layout, chart, { top, height });
-          const scrolled = layout.columns === 1 ? top : 0;
+          const scrolled = layout.columns === 1 ? reported : 0;
           const cutOff = placed.filter(
             ({ row, left, top: y }) =>
               y < scrolled - 1 ||
@@ -67,16 +77,35 @@ it("shows every row whole and in order, both ways, in any number of columns", ()
         return screens;
       }
 
-      const end = positionOf(layout, END, height, Math.max(0, layout.height - height));
+      const end = positionOf(layout, END, height, furthest);
       for (const screens of [screensFrom(0, pageAfter), screensFrom(end, pageBefore).reverse()]) {
         expect([...new Set(screens.flat())].map(({ top }) => top)).toEqual(
           inked.map(({ top }) => top),
         );
       }
     }),
-    { numRuns: 120, seed: 12 },
+    { numRuns: 200, seed: 12 },
   );
   expect([...columnsTried].sort()).toEqual([1, 2, 3]);
+});
+
+it("counts a wrapped line as on screen only when all of its rows are", () => {
+  const layout = layoutFrom(verses(2));
+  const [, first, second, third] = layout.rows;
+  expect(second.line).toBe(first.line);
+  expect(linesOnScreen(layout, { top: 0, height: bottomOf(second) })).toEqual({
+    first: 0,
+    last: 1,
+  });
+  expect(linesOnScreen(layout, { top: 0, height: bottomOf(second) - 0.5 })).toEqual({
+    first: 0,
+    last: 0,
+  });
+  expect(linesOnScreen(layout, { top: second.top, height: bottomOf(third) - second.top })).toEqual({
+    first: 2,
+    last: 2,
+  });
+  expect(linesOnScreen(layout, { top: second.top, height: second.height })).toBeNull();
 });
 
 it("keeps the line being read from one layout to another, through columns too", () => {
