@@ -1,4 +1,5 @@
 import * as v from "valibot";
+import { descentSchema } from "./descent";
 import {
   CAPO_FRET,
   integerWithin,
@@ -7,6 +8,7 @@ import {
   storedKeySchema,
   textWithin,
   timestampSchema,
+  TITLE_LENGTH,
   uuidSchema,
   type Range,
 } from "./song";
@@ -17,6 +19,14 @@ export const VENUE_LENGTH: Range = { min: 0, max: 120 };
 export const BREAK_NAME_LENGTH: Range = { min: 0, max: 80 };
 export const BREAK_MINUTES: Range = { min: 1, max: 240 };
 
+/** "2027-02-30" has the form of a day, and is none. */
+function isRealDay(day: string): boolean {
+  return new Date(`${day}T00:00:00Z`).getUTCDate() === Number(day.slice(-2));
+}
+
+/** A calendar day, the same in every time zone. */
+export const daySchema = v.pipe(v.string(), v.isoDate(), v.check(isRealDay));
+
 export const entrySchema = v.object({
   kind: v.literal("song"),
   id: uuidSchema,
@@ -25,11 +35,13 @@ export const entrySchema = v.object({
   /** The key that sounded when the user picked it. A later transpose of the song moves the entry away from it. */
   pickedKey: v.nullable(storedKeySchema),
   capoOverride: v.nullable(integerWithin(CAPO_FRET)),
-  /** Null for the song's own order. */
+  /** Null for the song's own order. Empty for the text's, even if the song is arranged. */
   order: v.nullable(sectionOrderSchema),
   note: textWithin(NOTE_LENGTH),
   /** The song runs straight on into the next one. */
   segue: v.optional(v.boolean(), false),
+  /** The title of a song that an imported set named and its file lacked. */
+  missingTitle: v.optional(textWithin(TITLE_LENGTH)),
 });
 
 const breakSchema = v.object({
@@ -43,14 +55,14 @@ export const setlistSchema = v.object({
   id: uuidSchema,
   name: textWithin(SETLIST_NAME_LENGTH),
   venue: textWithin(VENUE_LENGTH),
-  /** A calendar day, the same in every time zone. */
-  date: v.nullable(v.pipe(v.string(), v.isoDate())),
+  date: v.nullable(daySchema),
   /** In running order. They live in their setlist's document, so one save changes them all or none. */
   entries: v.array(v.variant("kind", [entrySchema, breakSchema])),
   createdAt: timestampSchema,
   updatedAt: timestampSchema,
   /** Set for a setlist that someone sent: when they sent this version. It equals `updatedAt` until an edit. */
   sentAt: v.optional(timestampSchema),
+  descent: v.optional(descentSchema),
 });
 
 export type SetlistEntry = v.InferOutput<typeof entrySchema>;
