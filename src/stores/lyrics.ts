@@ -1,5 +1,6 @@
 import { create } from "zustand";
-import { lyricsOf, type Lyrics } from "@/lib/songbook/searchSongs";
+import { lyricsOf, type Lyrics } from "@/lib/songbook/searchLyrics";
+import { namesOf } from "@/lib/songbook/searchNames";
 import { createPacer } from "@/services/pacing";
 import { songDocuments, useSongs, type SongSummary } from "./songs";
 
@@ -36,6 +37,11 @@ export async function readLyrics(): Promise<void> {
   if (useLyrics.getState().reading || unreadSongs().length === 0) return;
   useLyrics.setState({ reading: true });
   const pace = createPacer();
+  // The first keystroke needs every song's names, so they are folded while the keyboard opens.
+  for (const song of unreadSongs()) {
+    namesOf(song);
+    await pace();
+  }
   for (let songs = unreadSongs(); songs.length > 0; songs = unreadSongs()) {
     for (const song of songs.slice(0, SONGS_PER_UPDATE)) {
       await readLyricsOf(song);

@@ -1,10 +1,11 @@
-import type { ReactElement } from "react";
+import type { ReactElement, Ref } from "react";
 import { useTranslation } from "react-i18next";
-import { ActivityIndicator, StyleSheet, View } from "react-native";
+import { ActivityIndicator, StyleSheet, View, type TextInput } from "react-native";
 import { Input } from "@/components/ui/Field";
 import { Icon } from "@/components/ui/Icon";
 import { Touchable } from "@/components/ui/Touchable";
 import { usePalette } from "@/hooks/usePalette";
+import { TITLE_LENGTH } from "@/lib/model/song";
 import { TOUCH_TARGET } from "@/themes/metrics";
 
 interface SearchBoxProps {
@@ -13,14 +14,25 @@ interface SearchBoxProps {
   onFocus: () => void;
   /** More songs may still be found. */
   busy: boolean;
+  /** Without it, Enter puts the keyboard away. */
+  onEnter?: () => void;
+  ref: Ref<TextInput>;
 }
 
-export function SearchBox({ query, onChange, onFocus, busy }: SearchBoxProps): ReactElement {
+export function SearchBox({
+  query,
+  onChange,
+  onFocus,
+  busy,
+  onEnter,
+  ref,
+}: SearchBoxProps): ReactElement {
   const { t } = useTranslation();
   const palette = usePalette();
   return (
     <View style={styles.box}>
       <Input
+        ref={ref}
         label={t("songs.search")}
         placeholder={t("songs.searchHint")}
         value={query}
@@ -28,7 +40,11 @@ export function SearchBox({ query, onChange, onFocus, busy }: SearchBoxProps): R
         onFocus={onFocus}
         autoCapitalize="none"
         autoCorrect={false}
-        enterKeyHint="search"
+        maxLength={TITLE_LENGTH.max}
+        enterKeyHint={onEnter ? "enter" : "search"}
+        // React Native for Web does not know `submitBehavior`, which replaces this on phones.
+        blurOnSubmit={!onEnter}
+        onSubmitEditing={onEnter}
         style={[styles.input, query !== "" && styles.beforeClear]}
       />
       <View style={styles.lens}>

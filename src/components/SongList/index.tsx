@@ -1,5 +1,4 @@
 import {
-  useEffect,
   useImperativeHandle,
   useMemo,
   useRef,
@@ -9,66 +8,73 @@ import {
   type Ref,
 } from "react";
 import { useTranslation } from "react-i18next";
-import { FlatList, Keyboard, StyleSheet, View, type ListRenderItem } from "react-native";
+import { StyleSheet, View, type TextInput } from "react-native";
+import { Button } from "@/components/ui/Button";
 import { EmptyState } from "@/components/ui/EmptyState";
-import { searchSongs, type SongMatch } from "@/lib/songbook/searchSongs";
+import type { SongMatch } from "@/lib/songbook/searchSongs";
+import { songsTagged } from "@/lib/songbook/tagFilter";
 import { readLyrics, useLyrics } from "@/stores/lyrics";
 import { useSongs } from "@/stores/songs";
 import { GUTTER } from "@/themes/metrics";
 import { SearchBox } from "./SearchBox";
-import { useReadAhead } from "./useReadAhead";
+import { SongScroller, useIsSongbookLong, type SongScrollerProps } from "./SongScroller";
+import { TagChips } from "./TagChips";
+import { useFoundSongs } from "./useFoundSongs";
 
-/** Screens of rows that are mounted at once. Few, since each row may carry a gesture. */
-const MOUNTED_SCREENS = 5;
-/** Fewer still during a search, whose every keystroke refills them. */
-const MOUNTED_SCREENS_OF_MATCHES = 2;
-const FIRST_ROWS = 12;
+const NO_TAGS: string[] = [];
 
-interface SongListProps {
-  /** A row shows why it was found with `MatchedLine`. */
-  renderItem: ListRenderItem<SongMatch>;
+interface SongListProps extends Pick<SongScrollerProps, "renderItem" | "readsAhead"> {
   /** Shown at the end of the search box's line. */
   besideSearch?: ReactNode;
-  /** Shown in place of the whole songbook while nothing is typed. */
+  /** Shown in place of the whole songbook, its tags and its rail while nothing is typed. */
   whenBlank?: ReactNode;
-  /** While it says so, the songs in view are read before they are tapped. */
-  readsAhead?: () => boolean;
-  /** Its `clearSearch` shows every song again. */
+  /** Enter in the search box gives it the best match, and the box keeps the keyboard. */
+  onEnter?: (song: SongMatch) => void;
   ref?: Ref<SongListHandle>;
 }
 
 export interface SongListHandle {
-  clearSearch: () => void;
+  /** Drops the search and the chosen tags. */
+  showAll: () => void;
+  /** If something has been typed, empties the box and gives it the keyboard for the next title. */
+  searchAgain: () => void;
+  /** The songs that the search and the tags leave. */
+  shownSongs: () => SongMatch[];
 }
 
-/** Every song, sorted by title, under a box that searches titles, artists and words. It fills its parent. */
+/** Every song, sorted by title, under a search box and the tags to filter by. It fills its parent. */
 export function SongList({
-  renderItem,
   besideSearch,
   whenBlank,
-  readsAhead,
+  onEnter,
   ref,
+  ...rows
 }: SongListProps): ReactElement {
   const { t } = useTranslation();
   const summaries = useSongs((state) => state.summaries);
-  const { knownLyrics, reading } = useLyrics();
+  const reading = useLyrics((state) => state.reading);
+  const long = useIsSongbookLong();
+  const box = useRef<TextInput>(null);
   const [query, setQuery] = useState("");
-  const list = useRef<FlatList<SongMatch>>(null);
+  const [tagIds, setTagIds] = useState(NO_TAGS);
+  const tagged = useMemo(() => songsTagged(summaries, tagIds), [summaries, tagIds]);
+  // The last song with these tags has been deleted or retagged.
+  if (tagged.length === 0 && tagIds.length > 0) setTagIds(NO_TAGS);
+  const matches = useFoundSongs(tagged, query);
   const searching = query.trim() !== "";
-  const matches = useMemo(
-    () => searchSongs(summaries, query, knownLyrics),
-    [summaries, query, knownLyrics],
-  );
-  useEffect(() => {
-    if (searching) void readLyrics();
-  }, [searching, summaries]);
-  const onRowsInView = useReadAhead(matches, readsAhead);
-  useImperativeHandle(ref, () => ({ clearSearch: () => setQuery("") }), []);
 
-  function search(text: string): void {
-    list.current?.scrollToOffset({ offset: 0, animated: false });
-    setQuery(text);
-  }
+  useImperativeHandle(ref, () => ({
+    showAll() {
+      setQuery("");
+      setTagIds(NO_TAGS);
+    },
+    searchAgain() {
+      if (!searching) return;
+      setQuery("");
+      box.current?.focus();
+    },
+    shownSongs: () => matches,
+  }));
 
   function results(): ReactNode {
     if (!searching && whenBlank) return whenBlank;
@@ -76,21 +82,21 @@ export function SongList({
       return <EmptyState icon="search" title={t("songs.searchingWords")} />;
     }
     if (matches.length === 0) {
-      return <EmptyState icon="search" title={t("songs.noMatch")} hint={t("songs.noMatchHint")} />;
+      return (
+        <EmptyState icon="search" title={t("songs.noMatch")} hint={t("songs.noMatchHint")}>
+          {tagIds.length > 0 && (
+            <Button label={t("songs.tags.searchAll")} onPress={() => setTagIds(NO_TAGS)} />
+          )}
+        </EmptyState>
+      );
     }
     return (
-      <FlatList
-        ref={list}
-        data={matches}
-        renderItem={renderItem}
-        keyExtractor={keyByPosition}
-        initialNumToRender={FIRST_ROWS}
-        windowSize={searching ? MOUNTED_SCREENS_OF_MATCHES : MOUNTED_SCREENS}
-        keyboardShouldPersistTaps="handled"
-        onViewableItemsChanged={onRowsInView}
-        onScrollBeginDrag={Keyboard.dismiss}
-        contentContainerStyle={styles.rows}
-        ItemSeparatorComponent={RowGap}
+      <SongScroller
+        {...rows}
+        songs={matches}
+        searching={searching}
+        even={long && !whenBlank}
+        filter={[query, ...tagIds].join()}
       />
     );
   }
@@ -98,22 +104,20 @@ export function SongList({
   return (
     <>
       <View style={styles.search}>
-        <SearchBox query={query} onChange={search} onFocus={readLyrics} busy={reading} />
+        <SearchBox
+          ref={box}
+          query={query}
+          busy={reading}
+          onChange={setQuery}
+          onFocus={readLyrics}
+          onEnter={onEnter && (() => searching && matches[0] && onEnter(matches[0]))}
+        />
         {besideSearch}
       </View>
+      {!whenBlank && <TagChips songs={tagged} chosenIds={tagIds} onChange={setTagIds} />}
       {results()}
     </>
   );
-}
-
-/** Rows are keyed by position, so a keystroke refills the mounted rows and builds no new gestures. */
-function keyByPosition(_: SongMatch, index: number): string {
-  return String(index);
-}
-
-/** A separator and not `gap`, which the list's spacers leave out of their sums. */
-function RowGap(): ReactElement {
-  return <View style={styles.gap} />;
 }
 
 const styles = StyleSheet.create({
@@ -124,6 +128,4 @@ const styles = StyleSheet.create({
     alignItems: "center",
     gap: 12,
   },
-  rows: { paddingHorizontal: GUTTER, paddingBottom: GUTTER },
-  gap: { height: 8 },
 });

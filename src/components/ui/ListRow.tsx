@@ -1,11 +1,28 @@
-import { useRef, type ReactElement, type ReactNode } from "react";
+import { createContext, useContext, useRef, type ReactElement, type ReactNode } from "react";
 import { StyleSheet, View, type GestureResponderEvent } from "react-native";
-import { AppText } from "./AppText";
+import { AppText, type Ink } from "./AppText";
 import { Card } from "./Card";
 import { Touchable, type TouchableProps } from "./Touchable";
 
 /** A press that ends this far from where it began was a swipe. */
 const SWIPE_PX = 40;
+const TITLE_LINE = 23;
+const LINE_BELOW = 19;
+const PADDING_AND_BORDER = 22;
+
+/** In a list that sets its rows' height, a row fills it, and each of its texts keeps to one line. */
+export const EvenRows = createContext(false);
+
+/** The height of a row with a one-line title and this many lines under it. */
+export function evenRowHeight(linesBelow: number, fontScale: number): number {
+  return Math.ceil((TITLE_LINE + linesBelow * LINE_BELOW) * fontScale) + PADDING_AND_BORDER;
+}
+
+/** A line of the user's own text under a row's title. */
+export function RowText(text: { ink?: Ink; children: string }): ReactElement {
+  const lines = useContext(EvenRows) ? 1 : 2;
+  return <AppText variant="secondary" numberOfLines={lines} testID="user-text" {...text} />;
+}
 
 interface ListRowProps extends Omit<TouchableProps, "children" | "style"> {
   title: string;
@@ -30,6 +47,8 @@ export function ListRow({
   ...touchable
 }: ListRowProps): ReactElement {
   const pressedAtX = useRef(0);
+  const even = useContext(EvenRows);
+  const lines = even ? 1 : undefined;
 
   // A swipe cancels a finger's press, but a mouse still clicks at the end of one.
   function press(event: GestureResponderEvent): void {
@@ -39,17 +58,23 @@ export function ListRow({
   }
 
   return (
-    <Card style={styles.card}>
+    <Card style={[styles.card, even && styles.fill]}>
       <Touchable
         {...touchable}
-        style={styles.main}
+        style={[styles.main, even && Boolean(actions) && styles.closeToActions]}
         onPressIn={({ nativeEvent }) => (pressedAtX.current = nativeEvent.pageX)}
         onPress={press}
       >
         {leading}
-        <View style={styles.text}>
-          <AppText variant="strong">{title}</AppText>
-          {detail ? <AppText variant="secondary">{detail}</AppText> : null}
+        <View style={styles.fill}>
+          <AppText variant="strong" numberOfLines={lines}>
+            {title}
+          </AppText>
+          {detail ? (
+            <AppText variant="secondary" numberOfLines={lines}>
+              {detail}
+            </AppText>
+          ) : null}
           {below}
         </View>
         {trailing}
@@ -70,5 +95,6 @@ const styles = StyleSheet.create({
     alignItems: "center",
     gap: 12,
   },
-  text: { flex: 1 },
+  closeToActions: { paddingRight: 0 },
+  fill: { flex: 1 },
 });

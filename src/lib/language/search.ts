@@ -13,12 +13,13 @@ const KATAKANA_TO_HIRAGANA = 0x60;
 
 /**
  * Text without case, accents, punctuation, width or the kind of kana, and with single spaces.
- * "Don’t  Go" gives "dont go". "10,000" and "10 000" give "10000".
+ * "Don’t  Go" gives "dont go". "10,000" and "10 000" give "10000", and "&" gives "and".
  */
 export function foldForSearch(text: string): string {
   return text
     .normalize("NFKD")
     .toLowerCase()
+    .replaceAll("&", " and ")
     .replace(/[\u0300-\u036fʼ`\p{P}]/gu, "")
     .normalize("NFC")
     .replace(/[ßæœøłđı]/g, (letter) => PLAIN_LETTERS[letter] ?? letter)
@@ -29,7 +30,7 @@ export function foldForSearch(text: string): string {
 
 /** The folded words of a query. "Rock-n-Roll" gives three, so that it finds "Rock 'n' Roll". */
 export function queryWords(query: string): string[] {
-  return foldForSearch(query.replace(/[-/\n]/g, " "))
+  return foldForSearch(query.replace(/[-–—_/\n]/g, " "))
     .split(" ")
     .filter(Boolean);
 }

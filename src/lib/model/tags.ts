@@ -1,4 +1,4 @@
-export const LONGEST_TAG = 60;
+import { TAG_LENGTH } from "./song";
 
 /** "Wedding" and "wedding" are one tag, and have one id. */
 export function tagId(name: string): string {
@@ -9,7 +9,7 @@ export function tagId(name: string): string {
 export function tidyTags(names: readonly string[]): string[] {
   const byId = new Map<string, string>();
   for (const name of names) {
-    const tidy = name.normalize("NFC").replace(/\s+/g, " ").trim().slice(0, LONGEST_TAG).trim();
+    const tidy = name.normalize("NFC").replace(/\s+/g, " ").trim().slice(0, TAG_LENGTH.max).trim();
     if (tidy !== "" && !byId.has(tagId(tidy))) byId.set(tagId(tidy), tidy);
   }
   return [...byId.values()];

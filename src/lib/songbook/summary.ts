@@ -1,7 +1,8 @@
 import * as v from "valibot";
 import { originalKey } from "@/lib/chart/keyAndCapo";
 import { parsedOf } from "@/lib/chordpro/parsedOf";
-import { alphabeticalIn, foldForSearch } from "@/lib/language/search";
+import { filedAs } from "@/lib/language/initials";
+import { alphabeticalIn } from "@/lib/language/search";
 import type { Language } from "@/lib/model/settings";
 import type { Song } from "@/lib/model/song";
 import { storedKey } from "@/lib/music/key";
@@ -15,6 +16,7 @@ export const summarySchema = v.object({
   defaultCapo: v.number(),
   durationSec: v.nullable(v.number()),
   note: v.string(),
+  tags: v.array(v.string()),
   /** From the chords, for a song that names no key. */
   guessedKey: v.nullable(v.string()),
   /** How the song writes notes, if not in plain letters, so that a list names its key as the stage does. */
@@ -27,8 +29,6 @@ export const summarySchema = v.object({
   ),
   /** The id under which someone sent this song. */
   receivedId: v.optional(v.string()),
-  /** Title and artist, folded ahead of time so that a search keystroke folds only the query. */
-  searchText: v.string(),
 });
 
 /** What a list needs of a song, without its text. */
@@ -37,7 +37,7 @@ type Titled = Pick<Song, "title" | "artist">;
 export type SongOrder = (a: Titled, b: Titled) => number;
 
 export function summarise(song: Song): SongSummary {
-  const { id, title, artist, key, defaultCapo, durationSec, note } = song;
+  const { id, title, artist, key, defaultCapo, durationSec, note, tags } = song;
   const parsed = parsedOf(song);
   const guess = key === null ? originalKey(parsed, song) : null;
   const own = parsed.dialect.main;
@@ -49,17 +49,17 @@ export function summarise(song: Song): SongSummary {
     defaultCapo,
     durationSec,
     note,
+    tags,
     guessedKey: guess && storedKey(guess),
     alphabet: own.naturals === LETTERS.naturals && !own.spelt ? null : own,
     receivedId: song.received?.id,
-    searchText: foldForSearch(`${title} ${artist}`),
   };
 }
 
 /** By title, then by artist. */
 export function songOrderIn(language: Language): SongOrder {
   const compare = alphabeticalIn(language);
-  return (a, b) => compare(a.title, b.title) || compare(a.artist, b.artist);
+  return (a, b) => compare(filedAs(a.title), filedAs(b.title)) || compare(a.artist, b.artist);
 }
 
 /**

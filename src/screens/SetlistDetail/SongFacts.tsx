@@ -1,6 +1,6 @@
-import type { ReactElement } from "react";
+import { useContext, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { AppText } from "@/components/ui/AppText";
+import { EvenRows, RowText } from "@/components/ui/ListRow";
 import type { KeyWords } from "@/hooks/keyWords";
 import { joinFacts, notesOf } from "@/hooks/setlistWords";
 import type { SetlistEntry } from "@/lib/model/setlist";
@@ -17,6 +17,7 @@ interface SongFactsProps {
 /** What a row says under a song's title: the capo, duration and artist, and then the notes. */
 export function SongFacts({ song, entry, keys }: SongFactsProps): ReactElement {
   const { t } = useTranslation();
+  const hasRoomForNotes = !useContext(EvenRows);
   const facts = joinFacts(
     keys?.detail,
     song.durationSec !== null && asClock(song.durationSec),
@@ -26,16 +27,8 @@ export function SongFacts({ song, entry, keys }: SongFactsProps): ReactElement {
   const notes = joinFacts(...notesOf(song, entry));
   return (
     <>
-      {facts !== "" && (
-        <AppText variant="secondary" numberOfLines={2} testID="user-text">
-          {facts}
-        </AppText>
-      )}
-      {notes !== "" && (
-        <AppText variant="secondary" ink="ink" numberOfLines={2} testID="user-text">
-          {notes}
-        </AppText>
-      )}
+      {facts !== "" && <RowText>{facts}</RowText>}
+      {notes !== "" && hasRoomForNotes && <RowText ink="ink">{notes}</RowText>}
     </>
   );
 }

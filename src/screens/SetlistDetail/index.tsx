@@ -6,7 +6,7 @@ import { Button } from "@/components/ui/Button";
 import { Page } from "@/components/ui/Page";
 import { useSetlistsWhileFocused } from "@/hooks/useSetlistsWhileFocused";
 import type { RouteProps } from "@/screens/Root/routes";
-import { discardIfUntouched, findSetlist, saveSetlist, useSetlists } from "@/stores/setlists";
+import { discardIfUntouched, findSetlist } from "@/stores/setlists";
 import { GUTTER } from "@/themes/metrics";
 import { ItemSheet } from "./ItemSheet";
 import { RunningOrder } from "./RunningOrder";
@@ -32,7 +32,6 @@ export function SetlistDetailScreen({
   const items = useSetlistsWhileFocused(
     (setlists) => setlists.find(({ id }) => id === setlistId)?.entries,
   );
-  const unsaved = useSetlists((state) => state.unsaved.includes(setlistId));
   const [folded, setFolded] = useState(() => hasDetails(setlistId) || Boolean(items?.length));
   const [typing, setTyping] = useState(false);
   const [picking, setPicking] = useState(false);
@@ -50,13 +49,6 @@ export function SetlistDetailScreen({
   const openItem = items.find(({ id }) => id === openItemId);
   const overview = (
     <View style={styles.overview}>
-      {unsaved && (
-        <Button
-          kind="danger"
-          label={t("setlists.saveAgain")}
-          onPress={() => saveSetlist(setlistId)}
-        />
-      )}
       <SetlistHeading
         key={setlistId}
         setlistId={setlistId}

@@ -23,11 +23,11 @@ export function SongRows(): ReactElement {
     [summaries],
   );
 
-  // A search typed earlier would hide a song that has just been saved or imported.
+  // An earlier search or filter would hide a song that has just been saved or imported.
   useEffect(
     () =>
       useSongs.subscribe((now, before) => {
-        if (now.summaries.length > before.summaries.length) list.current?.clearSearch();
+        if (now.summaries.length > before.summaries.length) list.current?.showAll();
       }),
     [],
   );

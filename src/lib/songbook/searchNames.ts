@@ -1,0 +1,94 @@
+import UFuzzy from "@leeoniya/ufuzzy";
+import { foldForSearch, queryWords, searchFor } from "@/lib/language/search";
+import type { SongSummary } from "./summary";
+
+/** Japanese and Chinese have no spaces, so a word of theirs may start anywhere. */
+const UNSPACED = /^[ぁ-ゖー一-鿿]/;
+
+/** A song's names, folded for search. Each string also holds those above it, with a space before every word. */
+interface Names {
+  title: string;
+  artist: string;
+  tags: string;
+  /** Also with their hyphens and slashes closed up, so that "acdc" finds "AC/DC". */
+  all: string;
+}
+
+/** A save replaces the song's summary. Names are folded at the first search, and never at start-up. */
+const namesBySong = new WeakMap<SongSummary, Names>();
+
+function spacedWords(text: string): string {
+  return text === "" ? "" : ` ${queryWords(text).join(" ")}`;
+}
+
+export function namesOf(song: SongSummary): Names {
+  const known = namesBySong.get(song);
+  if (known) return known;
+  const title = spacedWords(song.title);
+  const artist = title + spacedWords(song.artist);
+  const tags = artist + spacedWords(song.tags.join(" "));
+  const names = {
+    title,
+    artist,
+    tags,
+    all: `${tags} ${foldForSearch(`${song.title} ${song.artist}`)}`,
+  };
+  namesBySong.set(song, names);
+  return names;
+}
+
+export interface NameMatches {
+  songs: SongSummary[];
+  /** The query is the whole title of the first. */
+  hasWholeTitle: boolean;
+}
+
+/**
+ * The songs whose title, artist or tags hold every word, best first. "sing" lists "Sing", "Sing
+ * Again", "We Sing", a song by The Singers, one tagged "singalong", and last "Losing".
+ */
+export function matchNames(songs: SongSummary[], query: string): NameMatches {
+  const words = queryWords(query);
+  const phrase = ` ${words.join(" ")}`;
+  const starts = words.map((word) => (UNSPACED.test(word) ? word : ` ${word}`));
+  const startsWordsOf = (text: string): boolean => starts.every((start) => text.includes(start));
+  const ranks: ((names: Names) => boolean)[] = [
+    ({ title }) => title === phrase,
+    ({ title }) => title.startsWith(phrase),
+    ({ title }) => startsWordsOf(title),
+    ({ artist }) => startsWordsOf(artist),
+    ({ tags }) => startsWordsOf(tags),
+    () => true,
+  ];
+  const ranked = ranks.map((): SongSummary[] => []);
+  const holdsWords = searchFor(query);
+  for (const song of songs) {
+    const names = namesOf(song);
+    if (holdsWords(names.all)) ranked[ranks.findIndex((fits) => fits(names))]?.push(song);
+  }
+  return { songs: ranked.flat(), hasWholeTitle: Boolean(ranked[0]?.length) };
+}
+
+/**
+ * The songs whose names have every word, give or take one wrong, missing, added or swapped letter.
+ * Titles come first. A short word may only have two letters swapped, and a number must be exact.
+ */
+export function matchNamesWithTypo(songs: SongSummary[], words: string[]): SongSummary[] {
+  const fuzzy = new UFuzzy({
+    intraMode: 1,
+    intraSlice: [0, Infinity],
+    // Folded text has no capitals, and everything beyond ASCII counts as a letter.
+    interSplit: "[^a-z\\d\\u0080-\\uffff]+",
+    intraChars: "\\S",
+    // Nothing is sorted here, and the default would make a collator at each keystroke.
+    compare: () => 0,
+  });
+  const matchesIn = (field: keyof Names): number[] => {
+    const texts = songs.map((song) => namesOf(song)[field]);
+    const everyIndex = texts.map((_, index) => index);
+    return words.reduce((indexes, word) => fuzzy.filter(texts, word, indexes) ?? [], everyIndex);
+  };
+  return [...new Set([...matchesIn("title"), ...matchesIn("all")])].flatMap(
+    (index) => songs[index] ?? [],
+  );
+}
