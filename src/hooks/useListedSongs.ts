@@ -25,7 +25,7 @@ interface ListedItem {
 export function useListedItem(item: SetlistItem | null): ListedItem {
   const { t } = useTranslation();
   const entry = item?.kind === "song" ? item : null;
-  const title = useSongTitle(entry?.songId);
+  const title = useSongTitle(entry?.songId) ?? entry?.missingTitle;
   const summary = useSummary(entry?.songId);
   return {
     name: item?.kind === "break" ? describeBreak(item, t) : (title ?? t("setlists.entry.missing")),

@@ -2,7 +2,7 @@ import { memo, useMemo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { FlatList, StyleSheet, View } from "react-native";
 import { Chip } from "@/components/ui/Chip";
-import { tagsInUse } from "@/lib/songbook/tagFilter";
+import { tagsInUse } from "@/lib/songbook/tagsInUse";
 import type { SongSummary } from "@/stores/songs";
 import { guardNextTap } from "@/stores/tapGuard";
 import { GUTTER } from "@/themes/metrics";

@@ -12,7 +12,7 @@ import { StyleSheet, View, type TextInput } from "react-native";
 import { Button } from "@/components/ui/Button";
 import { EmptyState } from "@/components/ui/EmptyState";
 import type { SongMatch } from "@/lib/songbook/searchSongs";
-import { songsTagged } from "@/lib/songbook/tagFilter";
+import { songsTagged } from "@/lib/songbook/tagsInUse";
 import { readLyrics, useLyrics } from "@/stores/lyrics";
 import { useSongs } from "@/stores/songs";
 import { GUTTER } from "@/themes/metrics";

@@ -29,6 +29,8 @@ const Swiper = memo(function Swiper({
     <Swipeable
       ref={row}
       overshootRight={false}
+      containerStyle={styles.fill}
+      childrenContainerStyle={styles.fill}
       renderRightActions={() => (
         <View style={styles.bin}>
           <Icon name="trash" ink="reversedInk" />
@@ -54,6 +56,7 @@ export function SwipeToDelete({ onDelete, children }: SwipeToDeleteProps): React
 }
 
 const useStyles = themedStyles((palette) => ({
+  fill: { flexGrow: 1 },
   bin: {
     ...corners("medium"),
     width: 80,

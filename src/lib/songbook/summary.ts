@@ -3,6 +3,7 @@ import { originalKey } from "@/lib/chart/keyAndCapo";
 import { parsedOf } from "@/lib/chordpro/parsedOf";
 import { filedAs } from "@/lib/language/initials";
 import { alphabeticalIn } from "@/lib/language/search";
+import { aliasesOf } from "@/lib/model/descent";
 import type { Language } from "@/lib/model/settings";
 import type { Song } from "@/lib/model/song";
 import { storedKey } from "@/lib/music/key";
@@ -29,6 +30,8 @@ export const summarySchema = v.object({
   ),
   /** The id under which someone sent this song. */
   receivedId: v.optional(v.string()),
+  /** The ids that this song has on other devices. */
+  aliases: v.array(v.string()),
 });
 
 /** What a list needs of a song, without its text. */
@@ -53,6 +56,7 @@ export function summarise(song: Song): SongSummary {
     guessedKey: guess && storedKey(guess),
     alphabet: own.naturals === LETTERS.naturals && !own.spelt ? null : own,
     receivedId: song.received?.id,
+    aliases: aliasesOf(song),
   };
 }
 

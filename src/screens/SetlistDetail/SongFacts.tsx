@@ -21,7 +21,7 @@ export function SongFacts({ song, entry, keys }: SongFactsProps): ReactElement {
   const facts = joinFacts(
     keys?.detail,
     song.durationSec !== null && asClock(song.durationSec),
-    entry?.order && t("setlists.entry.arranged"),
+    Boolean(entry?.order?.length) && t("setlists.entry.arranged"),
     song.artist,
   );
   const notes = joinFacts(...notesOf(song, entry));

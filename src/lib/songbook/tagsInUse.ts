@@ -1,6 +1,8 @@
 import { tagId } from "@/lib/model/tags";
 import type { SongSummary } from "./summary";
 
+const MOST_SUGGESTIONS = 12;
+
 type Tagged = Pick<SongSummary, "tags">;
 
 export interface TagUse {
@@ -26,4 +28,24 @@ export function tagsInUse(songs: Tagged[]): TagUse[] {
 export function songsTagged<Song extends Tagged>(songs: Song[], tagIds: string[]): Song[] {
   if (tagIds.length === 0) return songs;
   return songs.filter(({ tags }) => tagIds.every((id) => tags.some((name) => tagId(name) === id)));
+}
+
+interface TagSuggestion {
+  name: string;
+  /** The whole list once it is taken. */
+  tagsWithIt: string[];
+}
+
+/** Known tags that a list lacks. If its last tag is only the start of some, as "wed" is of "wedding", they complete it. */
+export function suggestTags(known: TagUse[], tags: string[]): TagSuggestion[] {
+  const ids = tags.map(tagId);
+  const last = ids.at(-1);
+  const lacking = known.filter(({ id }) => !ids.includes(id));
+  const isUnfinished = last !== undefined && !known.some(({ id }) => id === last);
+  const completions = isUnfinished ? lacking.filter(({ id }) => id.startsWith(last)) : [];
+  const [offered, kept] =
+    completions.length > 0 ? [completions, tags.slice(0, -1)] : [lacking, tags];
+  return offered
+    .slice(0, MOST_SUGGESTIONS)
+    .map(({ name }) => ({ name, tagsWithIt: [...kept, name] }));
 }
