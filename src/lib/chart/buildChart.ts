@@ -7,9 +7,10 @@ import type { Notation } from "@/lib/music/notation";
 import { pitchOf, type Note } from "@/lib/music/note";
 import type { Remark } from "@/lib/music/readWord";
 import type { Chart, ChartSymbol, ChordShape, SymbolPiece } from "./chart";
-import { capoLift, songKeyName, writtenKey, type ChartSource, type KeyAndCapo } from "./keyAndCapo";
+import { keyAsWritten, songKeyName, type ChartSource, type KeyAndCapo } from "./keyAndCapo";
 import { nameChord, nameWithNotes, numberChord, spellNote, type Naming } from "./nameChord";
 import { isTransposingPart, partShift } from "./parts";
+import { liftOfText } from "./reading";
 import { wordsOnly } from "./wordsOnly";
 
 /** How a symbol's chords are named, and how far they are from what sounds and from what is shown. */
@@ -25,12 +26,14 @@ const ANY_KEY = keyOf(0, false);
 export function symbolNamer(
   parsed: ParsedSong,
   song: ChartSource,
-  { original, shift, capo }: KeyAndCapo,
+  keyAndCapo: KeyAndCapo,
   notation: Notation,
 ): (symbol: Pick<SongSymbol, "key" | "spellingKey" | "move">) => SymbolNaming {
-  const opening = original ? writtenKey(parsed, song.writtenChords, original) : ANY_KEY;
-  const toSounding = capoLift(parsed, song.writtenChords) + shift;
-  const toShown = toSounding + partShift(notation.part, capo);
+  const { original, shift } = keyAndCapo;
+  const opening = original ? keyAsWritten(song, original) : ANY_KEY;
+  // Each symbol's move includes the opening `{transpose}`, for which the stored reading stands in.
+  const toSounding = liftOfText(song) - parsed.openingMove + shift;
+  const toShown = toSounding + partShift(notation.part, keyAndCapo);
   return ({ key, spellingKey, move }) => ({
     key: key ?? opening,
     spellingKey: spellingKey ?? key ?? opening,

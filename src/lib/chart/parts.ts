@@ -13,6 +13,6 @@ export function isTransposingPart(part: Part): part is "bb" | "eb" {
 }
 
 /** The semitones from what sounds to what the part reads. */
-export function partShift(part: Part, capo: number): number {
-  return usesCapo(part) ? -capo : (READS_ABOVE[part] ?? 0);
+export function partShift(part: Part, guitar: { capo: number; tunedDown: number }): number {
+  return usesCapo(part) ? guitar.tunedDown - guitar.capo : (READS_ABOVE[part] ?? 0);
 }

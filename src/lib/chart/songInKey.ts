@@ -6,7 +6,7 @@ import type { Key } from "@/lib/music/key";
 import type { Notation } from "@/lib/music/notation";
 import { buildChart } from "./buildChart";
 import type { Chart } from "./chart";
-import { resolveKeyAndCapo, shownKey, songKeyName, type KeyAndCapo } from "./keyAndCapo";
+import { keyAndCapoOf, shownKey, songKeyName, type KeyAndCapo } from "./keyAndCapo";
 import { partShift } from "./parts";
 
 /** A song as it is played, in a setlist or alone. The stage, the row, the shared text and the PDF all start here. */
@@ -29,15 +29,15 @@ export function putSongInKey<Fields extends SongFields>(
   notation: Notation,
 ): SongInKey<Fields> {
   const parsed = parsedOf(song);
-  const keyAndCapo = resolveKeyAndCapo(parsed, song, remembered, entry);
-  const { original, shift, capo } = keyAndCapo;
-  const toPart = shift + partShift(notation.part, capo);
+  const keyAndCapo = keyAndCapoOf(song, remembered, entry, notation.tunedDown);
+  const { original, shift } = keyAndCapo;
+  const toPart = shift + partShift(notation.part, keyAndCapo);
   return {
     song,
     entry,
     notation,
     keyAndCapo,
-    partKey: original && shownKey(parsed, song.writtenChords, original, toPart),
+    partKey: original && shownKey(song, original, toPart),
     nameOf: (key) => songKeyName(parsed, key, notation),
   };
 }

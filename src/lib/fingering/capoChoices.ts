@@ -1,6 +1,6 @@
 import { shapeOf, symbolNamer } from "@/lib/chart/buildChart";
 import type { ChordShape } from "@/lib/chart/chart";
-import { resolveKeyAndCapo, type KeyAndCapo } from "@/lib/chart/keyAndCapo";
+import { keyAndCapoOf, type KeyAndCapo } from "@/lib/chart/keyAndCapo";
 import { orderInForce, type SongInKey } from "@/lib/chart/songInKey";
 import { arrangeSong } from "@/lib/chordpro/arrangeSong";
 import { parsedOf } from "@/lib/chordpro/parsedOf";
@@ -62,7 +62,7 @@ export function capoChoices(
   const parsed = parsedOf(song);
   return Array.from({ length: CAPO_FRET.max + 1 }, (_, fret) => {
     const transpose = now.shift + (keepShapes ? fret - now.capo : 0);
-    const keyAndCapo = resolveKeyAndCapo(parsed, song, { transpose, capo: fret }, null);
+    const keyAndCapo = keyAndCapoOf(song, { transpose, capo: fret }, null, now.tunedDown);
     const namingOf = symbolNamer(parsed, song, keyAndCapo, notation);
     const chords = sounding
       .slice(0, CHORDS_SHOWN)

@@ -1,4 +1,5 @@
 import * as v from "valibot";
+import { timingSchema } from "./timing";
 
 export interface Range {
   min: number;
@@ -10,6 +11,7 @@ export const ARTIST_LENGTH: Range = { min: 0, max: 120 };
 export const TEMPO_BPM: Range = { min: 20, max: 300 };
 export const DURATION_SEC: Range = { min: 10, max: 3600 };
 export const CAPO_FRET: Range = { min: 0, max: 11 };
+const TUNED_DOWN: Range = { min: 0, max: 2 };
 export const NOTE_LENGTH: Range = { min: 0, max: 200 };
 export const TAG_LENGTH: Range = { min: 1, max: 40 };
 export const MAX_BODY_BYTES = 100 * 1024;
@@ -38,6 +40,22 @@ export const storedKeySchema = v.pipe(v.string(), v.regex(/^[A-G][#b]?m?$/));
 /** The ids of a song's sections, in the order played. An id may come more than once. */
 export const sectionOrderSchema = v.array(v.string());
 
+/** What the reader found in a song's text that decides its pitch, or its key's name. */
+const readingSchema = v.object({
+  /** The fret that the text states, or 0. */
+  capo: integerWithin(CAPO_FRET),
+  /** The `{transpose}` in force at the first chord. */
+  transpose: v.pipe(v.number(), v.integer()),
+  /** The semitones by which the text's tuning lowers its chords. */
+  tunedDown: integerWithin(TUNED_DOWN),
+  /** The key that the opening chords are written in. */
+  key: v.nullable(storedKeySchema),
+  /** The text names no key, or one that does not fit its chords. */
+  keyGuessed: v.boolean(),
+});
+
+export type Reading = v.InferOutput<typeof readingSchema>;
+
 export const songFieldsSchema = v.object({
   title: textWithin(TITLE_LENGTH),
   artist: textWithin(ARTIST_LENGTH),
@@ -51,14 +69,20 @@ export const songFieldsSchema = v.object({
   body: v.pipe(v.string(), v.maxBytes(MAX_BODY_BYTES)),
   /** When the text names a capo: whether its chords are the shapes to finger or what sounds. */
   writtenChords: v.picklist(["shapes", "sounding"]),
-  /** Whether a bare B in the text is B flat. Null leaves that to the chart's own chords. */
+  /** Whether a bare B in the text is B flat. Null until the text has been read. */
   germanNames: v.nullable(v.boolean()),
+  /** Stored so that no later reader changes the song's key or shapes. Null until the text has been read. */
+  reading: v.optional(v.nullable(readingSchema), null),
   /** The user has said that `key` is right, although the text or its chords suggest another. */
   keyConfirmed: v.boolean(),
   /** Null for the text's own order. */
   order: v.nullable(sectionOrderSchema),
   note: textWithin(NOTE_LENGTH),
   tags: v.optional(v.array(textWithin(TAG_LENGTH)), []),
+  /** Null until the player keeps one. */
+  timing: v.optional(v.nullable(timingSchema), null),
+  /** What the player has said needs no look. Each names one doubt, so a new doubt is still listed. */
+  dismissedDoubts: v.optional(v.array(v.string()), []),
 });
 
 export const songSchema = v.object({
@@ -93,10 +117,13 @@ export const BLANK_DETAILS: SongDetails = {
   defaultCapo: 0,
   writtenChords: "shapes",
   germanNames: null,
+  reading: null,
   keyConfirmed: false,
   order: null,
   note: "",
   tags: [],
+  timing: null,
+  dismissedDoubts: [],
 };
 
 export function numberWithin({ min, max }: Range): v.GenericSchema<number> {

@@ -12,4 +12,6 @@ export interface Notation {
   spelling: Spelling;
   names: NamingSystem;
   part: Part;
+  /** The semitones by which the player's guitar is tuned down. Absent for standard tuning. */
+  tunedDown?: number;
 }

@@ -1,0 +1,68 @@
+import { parsedOf } from "@/lib/chordpro/parsedOf";
+import { pitchOf, wrapOctave } from "@/lib/music/note";
+import { songKey, type ChartSource } from "./keyAndCapo";
+import { liftOfText } from "./reading";
+
+/** A major chord is its root's pitch class, and a minor chord is 12 more. */
+type Triad = number;
+
+const EVERY_MOVE = Array.from({ length: 12 }, (_, semitones) => semitones);
+
+function raised(triad: Triad, semitones: number): Triad {
+  return wrapOctave(triad + semitones) + (triad < 12 ? 0 : 12);
+}
+
+/** Each written chord by its place: its syllables, and how often those have had a chord before. */
+function chordsByPlace(song: ChartSource): Map<string, Triad> {
+  const { sections, symbols } = parsedOf(song);
+  const chords = new Map<string, Triad>();
+  const counts = new Map<string, number>();
+  const segments = sections.flatMap(({ lines }) => lines).flatMap((line) => line.segments);
+  for (const { symbol, text } of segments) {
+    for (const piece of symbols[symbol]?.pieces ?? []) {
+      if (piece.kind !== "chord" || piece.root === null) continue;
+      const words = text.trim();
+      const count = counts.get(words) ?? 0;
+      counts.set(words, count + 1);
+      chords.set(`${count} ${words}`, pitchOf(piece.root) + (piece.quality === "minor" ? 12 : 0));
+    }
+  }
+  return chords;
+}
+
+/**
+ * How far the chords were rewritten, or null if either text has none. A move counts by the chords
+ * that the texts then share, and by those that stand on the same syllable. So G C D to A D E is 2.
+ * G C D to G A D is 0, although G C D raised by 7 has those chords too.
+ */
+function writtenMove(before: ChartSource, after: ChartSource): number | null {
+  const [old, now] = [chordsByPlace(before), chordsByPlace(after)];
+  if (old.size === 0 || now.size === 0) return null;
+  const [oldTriads, newTriads] = [[...new Set(old.values())], new Set(now.values())];
+  const changes = new Map<string, [Triad, Triad]>();
+  old.forEach((from, place) => {
+    const to = now.get(place);
+    if (to !== undefined) changes.set(`${from} ${to}`, [from, to]);
+  });
+  const shared = (move: number): number =>
+    oldTriads.filter((triad) => newTriads.has(raised(triad, move))).length /
+    Math.min(oldTriads.length, newTriads.size);
+  const inPlace = (move: number): number =>
+    [...changes.values()].filter(([from, to]) => raised(from, move) === to).length /
+    (changes.size || 1);
+  const likeness = (move: number): number => shared(move) + inPlace(move);
+  return EVERY_MOVE.filter(
+    (move) => shared(move) > shared(0) || (likeness(move) === 2 && old.size === now.size),
+  ).reduce((best, move) => (likeness(move) > likeness(best) ? move : best), 0);
+}
+
+/** The semitones, up to whole octaves, by which one version of a song sounds above another. */
+export function pitchMove(before: ChartSource, after: ChartSource): number {
+  const written = writtenMove(before, after);
+  if (written !== null) return written + liftOfText(after) - liftOfText(before);
+  // With no chords to compare, the keys tell. G and Em are the same pitches.
+  const [from, to] = [before, after]
+    .map(songKey)
+    .map((key) => key && key.pitch + (key.minor ? 3 : 0));
+  return typeof from === "number" && typeof to === "number" ? to - from : 0;
+}
