@@ -1,4 +1,5 @@
 import * as v from "valibot";
+import { descentSchema } from "./descent";
 import { timingSchema } from "./timing";
 
 export interface Range {
@@ -95,6 +96,7 @@ export const songSchema = v.object({
    * here when its own `updatedAt` is another.
    */
   received: v.optional(v.object({ id: uuidSchema, updatedAt: timestampSchema })),
+  descent: v.optional(descentSchema),
 });
 
 /** What an import or the editor supplies. */
