@@ -1,5 +1,5 @@
-import { useEffect, useEffectEvent, useState, type ReactElement } from "react";
-import { StyleSheet, View, type LayoutChangeEvent } from "react-native";
+import { useEffect, useEffectEvent, type ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
 import useLatestCallback from "use-latest-callback";
 import { KeyDrift } from "@/components/KeyDrift";
 import { PassingNotices } from "@/components/ui/NoticeBar";
@@ -19,6 +19,7 @@ import { openSheet, toggleAutoScroll, useStage, useVisit } from "./stageStore";
 import { Toolbar, toolbarHeight } from "./Toolbar";
 import { useAutoScroll } from "./useAutoScroll";
 import { useChartGestures } from "./useChartGestures";
+import { useChartRoom } from "./useChartRoom";
 import { sectionAt, usePlayedChart } from "./usePlayedChart";
 import { useStageChart } from "./useStageChart";
 import { useStagePedal } from "./useStagePedal";
@@ -52,28 +53,24 @@ export function Performance(props: PerformanceProps): ReactElement {
   const painted = useAfterPaint(songInKey);
   const latestTarget = useLatestCallback(() => target);
 
-  // The chart's height is worked out, so that the first paint is right. Only what notes, notices
-  // and wrapped text take from it is measured.
   const toolbarShown = useStage((state) => state.toolbarShown);
-  const [taken, setTaken] = useState(0);
   const low = height < LOW_SCREEN;
   // A song of one section has nowhere to jump to, and so no map.
   const mapRoom = chart.sections.length > 1 ? mapHeight(growth) : 0;
   const mapShown = mapRoom > 0 && !(low && toolbarShown);
-  const room = height - headerHeight(growth) - taken;
-  const leastHeight = room - toolbarHeight(width) - (low ? 0 : mapRoom);
-  const chartHeight = toolbarShown ? leastHeight : room - mapRoom;
-  function measureChart({ nativeEvent: { layout } }: LayoutChangeEvent): void {
-    // A screen that is covered by another has no size on the web.
-    if (layout.width > 0) setTaken(Math.round(chartHeight + taken - layout.height));
-  }
+  const { heights, outer, inner } = useChartRoom({
+    visit,
+    height: height - headerHeight(growth),
+    takenInPlay: mapRoom,
+    takenWithToolbar: toolbarHeight(width) + (low ? 0 : mapRoom),
+    toolbarShown,
+  });
 
   const view = useStageChart({
     songId: song.id,
     chart,
     width,
-    height: chartHeight,
-    leastHeight,
+    ...heights,
     visit,
     opensAt,
     oneColumn: useVisit(visit, ({ autoScroll }) => autoScroll !== "off"),
@@ -119,34 +116,38 @@ export function Performance(props: PerformanceProps): ReactElement {
       <StageHeader songInKey={songInKey} growth={growth} />
       {notes !== "" && <PlayerNotes text={notes} growth={growth} mostLines={low ? 1 : 4} />}
       {songInKey.keyAndCapo.driftedFrom && <KeyDrift {...target} style={styles.drift} />}
-      {mapShown && !painted && <View style={{ height: mapRoom }} />}
-      {mapShown && painted && (
-        <SongMap
-          sections={chart.sections}
-          firstLit={sectionAt(chart, linesOnScreen.first)}
-          lastLit={sectionAt(chart, linesOnScreen.last)}
-          width={width}
-          growth={growth}
-          onJump={jumpToSection}
-        />
-      )}
-      <View style={styles.fill} onLayout={measureChart}>
-        <StageChart drawing={view.drawing} gestures={gestures} />
-        <Countdown />
+      <View style={styles.fill} {...outer}>
+        {mapShown && !painted && <View style={{ height: mapRoom }} />}
+        {mapShown && painted && (
+          <SongMap
+            sections={chart.sections}
+            firstLit={sectionAt(chart, linesOnScreen.first)}
+            lastLit={sectionAt(chart, linesOnScreen.last)}
+            width={width}
+            growth={growth}
+            onJump={jumpToSection}
+          />
+        )}
+        <View style={styles.fill} {...inner}>
+          <StageChart drawing={view.drawing} gestures={gestures} />
+          <Countdown />
+        </View>
+        {NOTICES}
+        {toolbarShown && !opened && (
+          <View role="toolbar" style={{ height: toolbarHeight(width) }} />
+        )}
+        {toolbarShown && opened && (
+          <Toolbar
+            songInKey={painted?.song.id === song.id ? painted : songInKey}
+            target={latestTarget}
+            width={width}
+            fontScale={fontScale}
+            fitted={view.fitted}
+            toggleFit={view.toggleFit}
+            onClose={onClose}
+          />
+        )}
       </View>
-      {NOTICES}
-      {toolbarShown && !opened && <View role="toolbar" style={{ height: toolbarHeight(width) }} />}
-      {toolbarShown && opened && (
-        <Toolbar
-          songInKey={painted?.song.id === song.id ? painted : songInKey}
-          target={latestTarget}
-          width={width}
-          fontScale={fontScale}
-          fitted={view.fitted}
-          toggleFit={view.toggleFit}
-          onClose={onClose}
-        />
-      )}
       <SongSheets
         visit={visit}
         chart={chart}

@@ -1,5 +1,4 @@
 import { useIsFocused } from "@react-navigation/native";
-import { useKeepAwake } from "expo-keep-awake";
 import { StatusBar } from "expo-status-bar";
 import { useEffect, useLayoutEffect, useState, type ReactElement } from "react";
 import { Dimensions, View } from "react-native";
@@ -7,6 +6,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { usePalette } from "@/hooks/usePalette";
 import type { RouteProps } from "@/screens/Root/routes";
 import { takeBackButton } from "@/services/backButton";
+import { useScreenAwake } from "@/services/screenAwake";
 import { holdInsightWrites, recordTiming } from "@/stores/insights";
 import { announce } from "@/stores/notices";
 import { Performance } from "./Performance";
@@ -96,7 +96,7 @@ export function StageScreen(props: RouteProps<"Stage">): ReactElement {
   const size = { width: frame.width - left - right, height: frame.height - top - bottom };
 
   useLayoutEffect(() => resetStage, []);
-  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  useScreenAwake();
   useEffect(() => {
     holdInsightWrites(true);
     return () => holdInsightWrites(false);
