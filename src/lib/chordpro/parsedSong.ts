@@ -14,6 +14,7 @@ export interface TextFields {
   tempoBpm: number | null;
   durationSec: number | null;
   capo: number | null;
+  tags: string[];
 }
 
 /** What the text says about the song that is neither a field nor part of the chart. */
@@ -101,6 +102,10 @@ export interface ParsedSong {
   key: Key | null;
   /** The `{transpose}` in force at the first chord. */
   openingMove: number;
+  /** The semitones by which the text's tuning lowers its chords, where its named key fits them only so. */
+  tunedDown: 0 | 1 | 2;
+  /** `fields.artist` is a subtitle or a composer, since the text names no artist. */
+  artistInferred: boolean;
   /** What the text's own dialect means by the chords beside a capo. */
   writtenChords: SongFields["writtenChords"];
   fingerings: OwnFingering[];

@@ -40,6 +40,8 @@ export function readSong(body: string, germanNames: boolean | null): ParsedSong 
     harmony: keys.harmony,
     keyRegions: keys.regions,
     openingMove: keys.regions[0]?.move ?? 0,
+    tunedDown: keys.tunedDown,
+    artistInferred: stated.artistInferred,
     writtenChords: stated.keyHeader === "onSong" && !keys.namesSound ? "sounding" : "shapes",
     fingerings: stated.definitions.flatMap((value) => readDefinition(value, named.dialect) ?? []),
   };

@@ -26,6 +26,13 @@ const MINOR_WORD = /^(?:-|[- ]*(?:m|mi|min|minore?|menor|mineur|moll?|マイナ�
 const MAJOR_WORD = /^[- ]*(?:maj|major|mayor|maior|majeur|magg|maggiore|dur|メジャー|長調)\.?$/i;
 const SHARP_WORD = /[- ]*(?:sharp|sostenido|sustenido|di[eè]se|diesis)/i;
 const FLAT_WORD = /[- ]*(?:flat|b[eé]mol(?:le)?)/i;
+/** In Japanese, the notes from A to G are these, after 嬰 for sharp or 変 for flat: 嬰ヘ短調 is F♯m. */
+const IROHA = "イロハニホヘト";
+const IROHA_NOTE = new RegExp(`^([嬰変]?)([${IROHA}])(?=[長短]調)`);
+
+function irohaAsLetter(_: string, sign: string, name: string): string {
+  return "ABCDEFG".charAt(IROHA.indexOf(name)) + ({ 嬰: "#", 変: "b" }[sign] ?? "♮");
+}
 
 export function keyOf(tonic: Note, minor: boolean): Key {
   return { pitch: pitchOf(tonic), minor, tonic };
@@ -42,12 +49,18 @@ export function usualKey(pitch: number, minor: boolean): Key {
 
 export function readWrittenKey(text: string): WrittenKey | null {
   if (text.length > 40) return null;
-  const signed = toHalfWidth(text).trim().replace(SHARP_WORD, "#").replace(FLAT_WORD, "b");
+  const signed = toHalfWidth(text)
+    .trim()
+    .replace(IROHA_NOTE, irohaAsLetter)
+    .replace(SHARP_WORD, "#")
+    .replace(FLAT_WORD, "b");
   const [, name, mode = ""] = KEY_NAME.exec(signed.replace(/ (?=[#♯♭])/, "")) ?? [];
   if (name === undefined) return null;
   const tonic = readNote(name);
   if (mode === "") return { tonic, minor: null };
-  if (mode.trim() === "M" || MAJOR_WORD.test(mode)) return { tonic, minor: false };
+  // "LaM" is major, and "LAM" is "Lam" in capitals.
+  if (mode.trim() === "M") return { tonic, minor: tonic.casing === "upper" };
+  if (MAJOR_WORD.test(mode)) return { tonic, minor: false };
   return MINOR_WORD.test(mode) ? { tonic, minor: true } : null;
 }
 

@@ -11,6 +11,7 @@ import {
   type Range,
   type SongFields,
 } from "@/lib/model/song";
+import { tidyTags } from "@/lib/model/tags";
 import { truncate } from "@/lib/music/characters";
 import type { FailedImport, ImportedSong } from "./imported";
 
@@ -51,6 +52,7 @@ export function songFromText(
       ...BLANK_DETAILS,
       title: titleFromName(fileName),
       ...stated,
+      tags: tidyTags(parsed.fields.tags),
       writtenChords: reading,
       body,
     },

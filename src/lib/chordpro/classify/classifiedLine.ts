@@ -34,6 +34,7 @@ export interface Statement {
     | FieldName
     | "transpose"
     | "keyChange"
+    | "tags"
     | "flow"
     | "define"
     | "subtitle"

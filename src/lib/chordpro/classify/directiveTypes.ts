@@ -29,6 +29,9 @@ const LONG_NAMES = new Map([
     chord: "define",
     metronome: "tempo",
     bpm: "tempo",
+    tag: "tags",
+    keywords: "tags",
+    topic: "tags",
     footer: "copyright",
   }),
   ...["c", "ci", "cb", "comment_italic", "comment_box", "comment_bold", "highlight"].map(
@@ -40,7 +43,7 @@ const LONG_NAMES = new Map([
   ]),
 ]);
 const STATEMENTS = new Set(
-  "title artist key tempo duration capo transpose flow define subtitle composer copyright".split(
+  "title artist key tempo duration capo transpose tags flow define subtitle composer copyright".split(
     " ",
   ),
 );

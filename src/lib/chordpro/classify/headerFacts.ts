@@ -20,12 +20,13 @@ const HEADER_NAMES: [Statement["name"], string][] = [
     "flow",
     "flow|order|sequence|orden|ordem|sequ[eê]ncia|ablauf|reihenfolge|ordre|ordine|urutan|構成",
   ],
+  ["tags", "tags|keywords|topics?"],
   ["subtitle", "subtitle"],
   ["composer", "composer|composit(?:or|eur|ore)|composição|komponist|pencipta|cipt\\.?|作曲"],
   ["copyright", "copyright"],
   [
     "detail",
-    "(?:[a-z]+ )key|(?:tom|tono|tonalidad) original|originaltonart|原曲キー|play|book|notes?|ccli(?: song| licen[cs]e)?(?: #)?|aut(?:h?or|eur|ore)|[aá]lbum|year|time|comp[aá]s|compasso|takt|keywords|topics?|difficulty|(?:tabbed|transcribed|words|music) by|scripture.*|作詞",
+    "(?:[a-z]+ )key|(?:tom|tono|tonalidad) original|originaltonart|原曲キー|play|book|notes?|ccli(?: song| licen[cs]e)?(?: #)?|aut(?:h?or|eur|ore)|[aá]lbum|year|time|comp[aá]s|compasso|takt|difficulty|(?:tabbed|transcribed|words|music) by|scripture.*|作詞",
   ],
 ];
 const HEADER_NAME = new RegExp(`^(?:${HEADER_NAMES.map(([, names]) => `(${names})`).join("|")})$`);

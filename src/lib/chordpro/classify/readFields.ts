@@ -3,6 +3,7 @@ import type { TextDetails, TextFields } from "../parsedSong";
 import { readCapo } from "./capo";
 import type { ClassifiedLine, Statement } from "./classifiedLine";
 import { readDuration, readKeyValue, readTempo, readText } from "./fieldValues";
+import { readTuning } from "./tuning";
 
 /** What the text's directives and headers say, apart from its keys. */
 export interface StatedFields {
@@ -11,6 +12,8 @@ export interface StatedFields {
   /** "Key: [A]" is OnSong's form. "Tom: A" and "Do = A" name the key that is heard. */
   keyHeader: "standard" | "onSong" | "sounding";
   flow: Statement | null;
+  tuning: 0 | 1 | 2;
+  artistInferred: boolean;
   definitions: string[];
   fieldLines: number[];
 }
@@ -77,7 +80,14 @@ export function readFields(lines: ClassifiedLine[]): StatedFields {
       tempoBpm: firstReadable(stated.tempo, readTempo),
       durationSec: firstReadable(stated.duration, readDuration),
       capo: firstReadable(stated.capo, readCapo),
+      tags: (stated.tags ?? []).flatMap(({ value }) => value.split(/[,;、] */)).filter(Boolean),
     },
+    artistInferred: !stated.artist && Boolean(stated.subtitle ?? stated.composer),
+    tuning:
+      lines
+        .filter(({ kind }) => kind === "remark")
+        .map(({ source }) => readTuning(source.text))
+        .find(Boolean) ?? 0,
     details: {
       subtitle: joinValues(stated.subtitle),
       copyright: joinValues(stated.copyright),

@@ -1,10 +1,9 @@
-import { settleNote, type Dialect } from "@/lib/music/dialect";
 import { clashesWithKey, fitsKey, guessKey, scoreKey, type Harmony } from "@/lib/music/guessKey";
-import { isSameKey, keyOf, shiftKey, type Key, type WrittenKey } from "@/lib/music/key";
-import { simplify } from "@/lib/music/note";
+import { isSameKey, keyOf, shiftKey, type Key } from "@/lib/music/key";
+import { settleKey } from "@/lib/music/settleKey";
 import type { SymbolTable, WrittenRegion } from "../chords/symbolTable";
 import type { StatedFields } from "../classify/readFields";
-import type { KeyRegion, SongSymbol } from "../parsedSong";
+import type { KeyRegion, ParsedSong, SongSymbol } from "../parsedSong";
 import { harmonyOfRegions } from "./harmony";
 import type { NamedSymbols } from "./resolveNames";
 
@@ -18,6 +17,7 @@ export interface ResolvedKeys {
   symbols: SongSymbol[];
   /** Whether the named key is the one heard with the capo on, and not that of the shapes. */
   namesSound: boolean;
+  tunedDown: ParsedSong["tunedDown"];
 }
 
 /** The harmony of the key regions from `start` up to `end`. */
@@ -25,15 +25,6 @@ type HarmonyIn = (start: number, end: number) => Harmony;
 
 /** How much better another reading of a named key must score before it replaces the usual one. */
 const CLEARLY_BETTER = 1.5;
-
-/** A lowercase key is minor in German, and major when typed in haste. The chords decide. */
-function settleKey(written: WrittenKey, dialect: Dialect, harmony: () => Harmony): Key {
-  const tonic = simplify(settleNote(written.tonic, dialect));
-  if (written.minor !== null || written.tonic.casing !== "lower")
-    return keyOf(tonic, written.minor ?? false);
-  const [chords, major, minor] = [harmony(), keyOf(tonic, false), keyOf(tonic, true)];
-  return scoreKey(chords, minor) > scoreKey(chords, major) ? minor : major;
-}
 
 /** Of the distances by which a named key may lie above the written chords, the one that fits. */
 function bestOffset(key: Key, offsets: number[], harmony: Harmony): number {
@@ -116,7 +107,7 @@ export function resolveKeys(
   const { regions } = table;
   const harmonyIn: HarmonyIn = (start, end) => harmonyOfRegions(table, symbols, start, end);
   const keys = regions.map(
-    ({ named }, index) => named && settleKey(named, dialect, () => harmonyIn(index, index + 1)),
+    ({ named }, index) => named && settleKey(named, dialect, harmonyIn(index, index + 1)),
   );
   const nextChange = (from: number): number => {
     const found = regions.findIndex(
@@ -136,8 +127,9 @@ export function resolveKeys(
 
   const move = regions[0]?.transpose ?? 0;
   const lift = move + (stated.fields.capo ?? 0);
-  const offsets = stated.keyHeader === "sounding" ? [lift, 0] : [0, lift, move];
-  const { opening, offset } = findOpening(named, lift === 0 && move === 0 ? [0] : offsets, harmony);
+  const untuned = stated.keyHeader === "sounding" ? [lift, 0] : [0, lift, move];
+  const offsets = [...new Set([...untuned, lift - stated.tuning])];
+  const { opening, offset } = findOpening(named, offsets, harmony);
   const changes = keys.map((key, index) =>
     key && index >= end
       ? shiftKey(key, -bestOffset(key, [offset, ...offsets], harmonyIn(index, index + 1)))
@@ -157,5 +149,6 @@ export function resolveKeys(
             ...resolved[table.symbols[index]?.region ?? 0],
           })),
     namesSound: offset !== 0 && offset !== move,
+    tunedDown: untuned.includes(offset) ? 0 : stated.tuning,
   };
 }
