@@ -1,5 +1,5 @@
 import * as v from "valibot";
-import { plainEntry, setlistSchema, type Setlist } from "./setlist";
+import { daySchema, plainEntry, setlistSchema, type Setlist } from "./setlist";
 import { BLANK_DETAILS, songSchema, type Song } from "./song";
 
 /** The version of everything that the app stores and exports. */
@@ -11,6 +11,12 @@ export const versionedSchema = v.pipe(
   v.parseJson(),
   v.object({ format: v.number(), data: v.optional(v.unknown()) }),
 );
+
+/** A record as it was stored or exported, and the format that it is in. */
+export interface Stored<Data = unknown> {
+  format: number;
+  data: Data;
+}
 
 /** Turns data of an older format into today's, at once or as a promise. It throws on damaged data. */
 export type Upgrade = (data: unknown, format: number) => unknown;
@@ -33,17 +39,29 @@ export function readFormatOneSong(data: unknown): Song {
 }
 
 export function readFormatOneSetlist(data: unknown): Setlist {
-  const entries = v.array(v.looseObject({ id: v.string(), songId: v.string() }));
-  const setlist = v.parse(v.looseObject({ name: v.string(), entries }), data);
+  return upgradeSetlist(data, 1);
+}
+
+const oldSetlistSchema = v.looseObject({
+  name: v.string(),
+  // Earlier formats let a day such as 30 February in.
+  date: v.fallback(v.nullable(daySchema), null),
+  entries: v.array(v.looseObject({})),
+});
+
+/** A setlist in today's shape. `upgradeSong` settles its entries' keys. It throws on damaged data. */
+export function upgradeSetlist(data: unknown, format: number): Setlist {
+  const setlist = v.parse(oldSetlistSchema, data);
   return v.parse(setlistSchema, {
     ...setlist,
-    name: FORMAT_ONE_UNTITLED.includes(setlist.name) ? "" : setlist.name,
-    entries: setlist.entries.map((entry) => ({ ...plainEntry(entry.id, entry.songId), ...entry })),
+    name: format === 1 && FORMAT_ONE_UNTITLED.includes(setlist.name) ? "" : setlist.name,
+    entries: setlist.entries.map((item) => ({ ...plainEntry("", ""), ...item })),
   });
 }
 
 /** Format 1's capo display becomes the part. A setting that is absent takes its default. */
-export const upgradeSettings: Upgrade = (data) => {
+export const upgradeSettings: Upgrade = (data, format) => {
+  if (format > 1) return data;
   const { capoDisplay = "shapes", ...settings } = v.parse(v.looseObject({}), data);
   return { ...settings, part: capoDisplay === "shapes" ? "guitar" : capoDisplay };
 };

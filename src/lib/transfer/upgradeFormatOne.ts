@@ -1,13 +1,13 @@
 import * as v from "valibot";
 import { fieldsFromText } from "@/lib/chart/fieldsFromText";
 import { capoLift, distance, keyOfText } from "@/lib/chart/keyAndCapo";
-import { firstReleaseCapo } from "@/lib/chordpro/firstReleaseCapo";
 import { parsedOf } from "@/lib/chordpro/parsedOf";
 import type { PerfState } from "@/lib/model/perfState";
 import type { SetlistEntry } from "@/lib/model/setlist";
 import type { SongFields } from "@/lib/model/song";
 import { isSameKey, readKey, shiftKey, storedKey } from "@/lib/music/key";
 import { wrapOctave } from "@/lib/music/note";
+import { firstReleaseCapo } from "./upgrade/firstReleaseCapo";
 
 /*
  * Today's reader finds capos that the first release missed. Written chords beside a capo are shapes,
@@ -47,7 +47,7 @@ export function upgradeSongFields<Fields extends SongFields>(
   // Format 1 stored false where the user had not chosen.
   const germanNames = old.germanNames || null;
   const parsed = parsedOf({ body: old.body, germanNames });
-  const oldCapo = firstReleaseCapo(old.body);
+  const oldCapo = firstReleaseCapo(old.body, parsed);
   const capoWasMissed = oldCapo === 0 && (parsed.fields.capo ?? 0) > 0;
   // A default capo that the user typed has always been counted from sounding chords.
   const chordsSound = old.defaultCapo > 0 || parsed.writtenChords === "sounding";
