@@ -24,6 +24,8 @@ export interface Segment {
   style: number;
   /** Absent where there is no symbol, and on a key change. */
   source?: SourcePlace;
+  /** The column of its line at which its symbol, or else its text, is typed. */
+  column?: number;
 }
 
 /** The sections that the app names itself, in the user's language, when the text gives no label. */

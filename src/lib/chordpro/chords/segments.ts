@@ -44,18 +44,25 @@ function splitAtStyles(segment: Segment, start: number, styles: number[]): Segme
 export function splitAtCuts({ text: line, styles }: SourceLine, cuts: Cut[]): Segment[] {
   const segments: Segment[] = [];
   let start = indentOf(line);
+  let column = start;
   let symbol = NO_SYMBOL;
   let source: SourcePlace | undefined;
   for (let index = 0; index <= cuts.length; index++) {
     const next = index < cuts.length ? cuts[index] : undefined;
     const text = line.slice(start, next?.start);
     if (symbol !== NO_SYMBOL || text !== "") {
-      const segment = { symbol, text, style: 0, source: symbol === NO_SYMBOL ? undefined : source };
+      const segment = {
+        symbol,
+        text,
+        style: 0,
+        source: symbol === NO_SYMBOL ? undefined : source,
+        column,
+      };
       if (styles) splitAtStyles(segment, start, styles).forEach((part) => segments.push(part));
       else segments.push(segment);
     }
     if (!next) break;
-    ({ symbol, source } = next);
+    ({ symbol, source, start: column } = next);
     if (next.end > start) start = next.end;
   }
   return segments;
