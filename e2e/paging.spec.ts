@@ -9,6 +9,7 @@ import {
   leftToScroll,
   openOnStage,
   press,
+  pressPedal,
   scrollTop,
   showToolbar,
   stageWith,
@@ -23,9 +24,6 @@ import {
 const setBar = (page) => page.getByTestId("set-bar");
 
 const marker = (page) => page.getByTestId("page-marker");
-
-/** As long as a foot takes. Quicker presses are a held pedal's repeats, which change no song. */
-const pressPedal = (page, key = "PageDown") => page.keyboard.press(key, { delay: 150 });
 
 /** Runs in the page: the rows that the screen shows any part of, in reading order. */
 function rowsShown(view) {

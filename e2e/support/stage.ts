@@ -34,6 +34,9 @@ export async function press(control, times) {
   for (let count = 0; count < times; count++) await control.click();
 }
 
+/** As long as a foot takes. A quicker, steady run of presses is a held pedal, which changes no song. */
+export const pressPedal = (page, key = "PageDown") => page.keyboard.press(key, { delay: 550 });
+
 export const songMap = (page) => page.getByRole("navigation").filter({ visible: true });
 export const toolbar = (page) => page.getByRole("toolbar");
 

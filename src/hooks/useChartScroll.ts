@@ -102,20 +102,26 @@ export function useChartScroll(
     [report],
   );
 
-  function moveTo(y: number, bookmark: Bookmark, jumped: boolean): void {
+  /** Scrolls the view, and goes by `y` and not by what the view reports until it has had time to. */
+  function scrollView(y: number, next?: () => void): void {
     const target = { y };
     jump.current = target;
-    kept.current = { bookmark, y };
-    awaitsContent.current = inColumns ? 0 : y;
     offset.set(y);
-    reported.set(inColumns ? null : { y, step: jumped ? ROUNDING_PX : REPORT_STEP });
-    setHeard({ visit, bookmark, jumped });
-    view.current?.scrollTo({ y: awaitsContent.current, animated: false });
+    view.current?.scrollTo({ y: inColumns ? 0 : y, animated: false });
     afterPaint(() => {
       if (jump.current !== target) return;
       jump.current = null;
-      if (Math.abs(offset.get() - y) > ROUNDING_PX) report();
+      if (next) next();
+      else if (Math.abs(offset.get() - y) > ROUNDING_PX) report();
     });
+  }
+
+  function moveTo(y: number, bookmark: Bookmark, jumped: boolean): void {
+    kept.current = { bookmark, y };
+    awaitsContent.current = inColumns ? 0 : y;
+    reported.set(inColumns ? null : { y, step: jumped ? ROUNDING_PX : REPORT_STEP });
+    setHeard({ visit, bookmark, jumped });
+    scrollView(y);
   }
 
   const jumpTo = useLatestCallback((y: number) => {
@@ -124,10 +130,10 @@ export function useChartScroll(
   });
 
   const onContentSizeChange = useLatestCallback(() => {
-    if (awaitsContent.current > 0) {
-      view.current?.scrollTo({ y: awaitsContent.current, animated: false });
-    }
+    const y = awaitsContent.current;
     awaitsContent.current = 0;
+    // This event is sent before the content is mounted, so the same frame may still be too early.
+    if (y > 0) scrollView(y, () => scrollView(y));
   });
 
   const keepPlace = useEffectEvent(() => {

@@ -1,6 +1,7 @@
 import type { TFunction } from "i18next";
 import type { Section, SectionRole } from "@/lib/chordpro/parsedSong";
 import type { ChartWords } from "@/lib/layout/rows";
+import { readChord } from "@/lib/music/chordGrammar";
 import { translatedWords } from "./translatedWords";
 
 type NamedSection = Pick<Section, "kind" | "label" | "number">;
@@ -14,6 +15,12 @@ interface SectionWords extends ChartWords {
 
 /** So much of a label that names no usual section stands for it in the map: "Guitar riff" is "Guit". */
 const LABEL_START = /[\p{L}\p{N}][\p{L}\p{M}\p{N}]{0,3}/u;
+
+/** A label that could be read as a chord gets a section sign: "B" is "§B". */
+function shortLabel(label: string): string | undefined {
+  const start = LABEL_START.exec(label)?.[0];
+  return start && (/^\d/.test(start) || readChord(start)) ? `§${start}` : start;
+}
 
 export function chartWords(t: TFunction): SectionWords {
   // Each name is looked up once, since a long song has hundreds of sections.
@@ -32,8 +39,7 @@ export function chartWords(t: TFunction): SectionWords {
     section: (kind, number) => nameOf("section", kind, number),
     sectionName: ({ kind, label, number }) => label || nameOf("section", kind, `${number ?? ""}`),
     shortSectionName: ({ kind, label, number }) =>
-      (kind === "other" ? LABEL_START.exec(label)?.[0] : null) ??
-      nameOf("short", kind, `${number ?? ""}`),
+      (kind === "other" ? shortLabel(label) : null) ?? nameOf("short", kind, `${number ?? ""}`),
     keyChange: (key) => t("chart.keyChange", { key }),
     untransposed: (chords) => t("chart.untransposed", { chords }),
     tabUntransposed: t("chart.tabUntransposed"),

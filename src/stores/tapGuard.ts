@@ -10,8 +10,10 @@ interface Spot {
   y: number;
 }
 
-/** The spot on the screen that takes no tap just now. */
-export const useTapGuard = create<{ spot: Spot | null }>(() => ({ spot: null }));
+/** The spot on the screen that is covered just now, and what a tap there does instead. */
+export const useTapGuard = create<{ spot: Spot | null; onTap?: () => void }>(() => ({
+  spot: null,
+}));
 
 let lastTouch: (Spot & { at: number }) | null = null;
 let timer: ReturnType<typeof setTimeout> | undefined;
@@ -26,7 +28,12 @@ export function noteTouch(spot: Spot): void {
  */
 export function guardNextTap(): void {
   if (!lastTouch || performance.now() - lastTouch.at > TOUCH_MEMORY_MS) return;
-  useTapGuard.setState({ spot: lastTouch });
+  coverSpot(lastTouch);
+}
+
+/** Keeps the second half of a double tap from whatever the first half has brought under the finger. */
+export function coverSpot(spot: Spot, onTap?: () => void): void {
+  useTapGuard.setState({ spot, onTap });
   clearTimeout(timer);
   timer = setTimeout(() => useTapGuard.setState({ spot: null }), GUARD_MS);
 }

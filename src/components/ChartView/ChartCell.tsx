@@ -2,8 +2,10 @@ import { createContext, useContext, type ReactElement } from "react";
 import { StyleSheet, Text, View, type TextStyle } from "react-native";
 import type { SymbolPiece } from "@/lib/chart/chart";
 import { LEAST_SYMBOL_GAP } from "@/lib/layout/proportions";
+import { markedRightToLeft } from "@/lib/layout/rightToLeft";
 import type { Cell, Row } from "@/lib/layout/rows";
 import { pieceFace, pieceSize } from "@/lib/layout/symbols";
+import { INK_ROOM } from "@/services/inkRoom";
 import type { Palette } from "@/themes/palette";
 import { CHART_TEXT, pieceInk, textInk, textLook } from "./looks";
 
@@ -26,35 +28,37 @@ function CellSymbol({ index, palette }: { index: number; palette: Palette }): Re
   const leastGap = row.symbolHeight > 0 ? Math.floor(row.size * LEAST_SYMBOL_GAP) : 0;
   const textDecides = row.textHeight > 0 && cell.width === cell.textWidth;
   const gap = textDecides ? 0 : cell.width - cell.symbolWidth;
-  const widened = gap > leastGap && { marginRight: gap };
-
+  const [first, second] = pieces;
+  const bare = !second && !row.rightToLeft;
   const lookOf = (piece: SymbolPiece): TextStyle =>
     textLook(
       pieceFace(piece),
       Math.floor(pieceSize(piece, cell.symbolSize)),
       piece.role === "raised" ? Math.round(height * RAISED_LEADING) : height,
       palette[pieceInk(row, piece.role)],
-      pieces.length === 1 ? leastGap : 0,
+      false,
+      bare ? leastGap : 0,
     );
 
-  const [first, second] = pieces;
   const testID = chordShapes.length > 0 ? "chart-chord" : "chart-mark";
-  if (first && !second) {
+  if (first && bare) {
+    const look = lookOf(first);
     return (
       <Text
         {...CHART_TEXT}
         testID={testID}
-        style={widened ? [lookOf(first), widened] : lookOf(first)}
+        style={gap > leastGap ? [look, { paddingRight: gap - leastGap }] : look}
       >
-        {first.text}
+        {first.text + INK_ROOM}
       </Text>
     );
   }
+  const margin = { [row.rightToLeft ? "marginLeft" : "marginRight"]: Math.max(gap, leastGap) };
   return (
-    <View testID={testID} style={[styles.pieces, widened || { marginRight: leastGap }]}>
+    <View testID={testID} style={[styles.pieces, margin]}>
       {pieces.map((piece, place) => (
         <Text {...CHART_TEXT} key={place} style={lookOf(piece)}>
-          {piece.text}
+          {piece.text + INK_ROOM}
         </Text>
       ))}
     </View>
@@ -76,7 +80,8 @@ export function sameButForChord(a: Cell, b: Cell): boolean {
 /** A chord over its text, in one box, so that they line up whatever the text really measures. */
 export function drawCell(cell: Cell, index: number, row: Row, palette: Palette): ReactElement {
   const { symbol, text, face, textWidth, hyphen, highlighted } = cell;
-  const look = textLook(face, row.size, row.textHeight, palette[textInk(row)]);
+  const { rightToLeft } = row;
+  const look = textLook(face, row.size, row.textHeight, palette[textInk(row)], rightToLeft);
   const boxed = symbol !== null || hyphen;
   const words = text !== "" && row.textHeight > 0 && (
     <Text
@@ -85,7 +90,7 @@ export function drawCell(cell: Cell, index: number, row: Row, palette: Palette):
       testID={row.kind === "sung" ? "chart-lyric" : undefined}
       style={[look, !boxed && styles.foot, highlighted && { backgroundColor: palette.outline }]}
     >
-      {text}
+      {(rightToLeft ? markedRightToLeft(text) : text) + INK_ROOM}
     </Text>
   );
   if (!boxed) return words || <View key={index} style={{ width: textWidth }} />;
@@ -93,7 +98,7 @@ export function drawCell(cell: Cell, index: number, row: Row, palette: Palette):
     <View
       key={index}
       style={[
-        styles.cell,
+        rightToLeft ? styles.cellFromRight : styles.cell,
         !symbol && styles.foot,
         hyphen && { minWidth: textWidth + row.size * HYPHEN_ROOM },
       ]}
@@ -101,8 +106,8 @@ export function drawCell(cell: Cell, index: number, row: Row, palette: Palette):
       {symbol && <CellSymbol index={index} palette={palette} />}
       {words}
       {hyphen && row.textHeight > 0 && (
-        <View aria-hidden style={[styles.hyphen, { left: textWidth }]}>
-          <Text {...CHART_TEXT} testID="chart-hyphen" style={look}>
+        <View aria-hidden style={[styles.hyphen, { [rightToLeft ? "right" : "left"]: textWidth }]}>
+          <Text {...CHART_TEXT} testID="chart-hyphen" style={[look, styles.noMargin]}>
             {HYPHEN}
           </Text>
         </View>
@@ -113,7 +118,9 @@ export function drawCell(cell: Cell, index: number, row: Row, palette: Palette):
 
 const styles = StyleSheet.create({
   cell: { alignItems: "flex-start" },
+  cellFromRight: { alignItems: "flex-end" },
   foot: { alignSelf: "flex-end", flexShrink: 0 },
+  noMargin: { marginLeft: 0, marginRight: 0 },
   pieces: { flexDirection: "row", alignItems: "flex-start" },
-  hyphen: { position: "absolute", right: 0, bottom: 0, alignItems: "center" },
+  hyphen: { position: "absolute", left: 0, right: 0, bottom: 0, alignItems: "center" },
 });

@@ -5,6 +5,7 @@ import { CHORUS_BAR_PX, LABEL_PADDING } from "@/lib/layout/proportions";
 import { bottomOf, type Cell, type Row } from "@/lib/layout/rows";
 import { isBoxed } from "@/lib/layout/rowStyle";
 import type { PlacedRow } from "@/lib/stage/placeRows";
+import { INK_ROOM } from "@/services/inkRoom";
 import { GUTTER } from "@/themes/metrics";
 import type { Palette } from "@/themes/palette";
 import { drawCell, RowContext, sameButForChord } from "./ChartCell";
@@ -24,7 +25,7 @@ function drawContent({ row, palette }: ChartRowProps): ReactNode {
   if (row.kind === "tab") {
     return (
       <Text {...CHART_TEXT} style={textLook("mono", row.size, row.textHeight, palette.lyric)}>
-        {row.cells.map(({ text }) => text).join("\n")}
+        {row.cells.map(({ text }) => text + INK_ROOM).join("\n")}
       </Text>
     );
   }
@@ -36,7 +37,7 @@ function drawContent({ row, palette }: ChartRowProps): ReactNode {
     borderColor: palette[fill ?? "aside"],
     paddingHorizontal: row.size * LABEL_PADDING - 1,
   };
-  return <View style={[styles.box, box]}>{cells}</View>;
+  return <View style={[styles.box, box, row.rightToLeft && styles.reversed]}>{cells}</View>;
 }
 
 /** What a screen reader says for a row, in one stop: "G, D: Hello world". */
@@ -49,16 +50,20 @@ function spokenRow({ cells, symbolHeight }: Row): string {
   return chords && words ? `${chords}: ${words}` : chords || words;
 }
 
+/** No text may be made to wrap, and Android widens all of it by rounding font sizes up to its own pixels. */
+function spareWidth({ row, width }: ChartRowProps): number {
+  return Math.ceil(width / row.size) + 2 * row.size;
+}
+
 function drawFrame(props: ChartRowProps): ReactElement {
   const { row, left, top, width, palette } = props;
   const bar = row.inChorus ? CHORUS_BAR_PX : 0;
   const place = {
     left: GUTTER + left,
     top,
-    // The gutter takes up any rounding, so that no text is ever made to wrap.
-    width: row.kind === "rule" ? width : width + GUTTER,
+    width: row.kind === "rule" || row.rightToLeft ? width : width + spareWidth(props),
     height: row.height,
-    paddingLeft: row.indent - bar,
+    paddingLeft: row.rightToLeft ? 0 : row.indent - bar,
     paddingBottom: row.top + row.height - bottomOf(row),
   };
   const spoken = row.cells.length > 0;
@@ -69,7 +74,15 @@ function drawFrame(props: ChartRowProps): ReactElement {
       aria-label={spoken ? spokenRow(row) : undefined}
       style={[styles.row, place, bar > 0 && [styles.chorus, { borderLeftColor: palette.lyric }]]}
     >
-      {drawContent(props)}
+      {row.rightToLeft ? (
+        <View
+          style={[styles.fromRight, { marginLeft: -spareWidth(props), marginRight: row.indent }]}
+        >
+          {drawContent(props)}
+        </View>
+      ) : (
+        drawContent(props)
+      )}
     </View>
   );
 }
@@ -107,6 +120,8 @@ export const ChartRow = memo(function ChartRow(props: ChartRowProps): ReactEleme
 
 const styles = StyleSheet.create({
   row: { position: "absolute", flexDirection: "row" },
+  fromRight: { flex: 1, flexDirection: "row-reverse" },
+  reversed: { flexDirection: "row-reverse" },
   chorus: { borderLeftWidth: CHORUS_BAR_PX },
   rule: { flex: 1, height: 1, alignSelf: "center" },
   box: { flexDirection: "row", borderRadius: 6, borderWidth: 1, marginVertical: -1 },

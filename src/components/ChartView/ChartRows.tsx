@@ -51,7 +51,7 @@ export const ChartRows = memo(function ChartRows(props: ChartRowsProps): ReactEl
   const inColumns = layout.columns > 1;
   const goesOn = (inColumns || wholeRowsOnly) && firstUnread(layout, props) !== undefined;
   return (
-    <View style={{ height: furthest + height }}>
+    <View style={{ height: furthest + height, overflow: "hidden" }}>
       {drawn
         .filter(({ row }) => row.kind !== "gap" || row.inChorus)
         .map((placed) => (

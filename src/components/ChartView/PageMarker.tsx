@@ -29,7 +29,7 @@ const useStyles = themedStyles((palette) => ({
     marginLeft: GUTTER,
     marginTop: -2 * THICKNESS,
     height: THICKNESS,
-    backgroundColor: palette.chord,
+    backgroundColor: palette.aside,
     pointerEvents: "none",
   },
   more: {
@@ -48,7 +48,7 @@ const useStyles = themedStyles((palette) => ({
     left: -POINTER - THICKNESS,
     top: 0,
     borderLeftWidth: POINTER,
-    borderLeftColor: palette.chord,
+    borderLeftColor: palette.lyric,
     borderTopWidth: POINTER,
     borderBottomWidth: POINTER,
     borderTopColor: "transparent",

@@ -1,8 +1,10 @@
 import { StyleSheet, type TextStyle } from "react-native";
 import type { PieceRole } from "@/lib/chart/chart";
 import type { Face } from "@/lib/layout/faces";
+import { bundledFonts, widthOf } from "@/lib/layout/measurer";
 import type { Row, RowKind } from "@/lib/layout/rows";
 import { fontStack } from "@/services/fontStack";
+import { INK_ROOM } from "@/services/inkRoom";
 import { FONT_FAMILY } from "@/themes/fonts";
 import type { Palette } from "@/themes/palette";
 
@@ -47,15 +49,19 @@ export const CHART_TEXT = { allowFontScaling: false, textBreakStrategy: "simple"
 
 const looks = new Map<string, TextStyle>();
 
-/** One shared style for each kind of text, so that no style is compiled twice. */
+/**
+ * One shared style for each kind of text, so that no style is compiled twice. Its margin takes back
+ * the room for ink, which is on the left of a text that runs from right to left.
+ */
 export function textLook(
   face: Face,
   fontSize: number,
   lineHeight: number,
   color: string,
-  marginRight = 0,
+  rightToLeft = false,
+  gapAfter = 0,
 ): TextStyle {
-  const name = `${face} ${fontSize} ${lineHeight} ${color} ${marginRight}`;
+  const name = `${face} ${fontSize} ${lineHeight} ${color} ${rightToLeft} ${gapAfter}`;
   let look = looks.get(name);
   if (!look) {
     const text = {
@@ -63,7 +69,8 @@ export function textLook(
       fontSize,
       lineHeight,
       color,
-      marginRight,
+      [rightToLeft ? "marginLeft" : "marginRight"]:
+        gapAfter - widthOf(INK_ROOM, bundledFonts(face), fontSize),
     };
     look = StyleSheet.create({ text: { ...text, includeFontPadding: false } }).text;
     looks.set(name, look);

@@ -21,7 +21,9 @@ it("reaches the end of the song before on Android, which scrolls before new cont
   act(() => jest.advanceTimersByTime(200));
   expect(android.y).toBe(short.height - HEIGHT);
 
-  android.contentHeight = long.height;
+  // The size is reported at the commit, and that frame's commands run before its content is mounted.
   act(() => result.current.handlers.onContentSizeChange());
+  android.contentHeight = long.height;
+  act(() => jest.advanceTimersByTime(200));
   expect(android.y).toBe(long.height - HEIGHT);
 });

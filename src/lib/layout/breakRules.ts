@@ -1,4 +1,5 @@
 import { LineBreaker } from "linebreak";
+import { isInRightToLeftWord } from "./rightToLeft";
 
 export const SPACE = 0x20;
 const IDEOGRAPH = "漢";
@@ -84,7 +85,7 @@ export function mayBreakAt(text: string, offset: number): boolean {
 }
 
 function isWordLetter(character: string): boolean {
-  return character.toLowerCase() !== character.toUpperCase();
+  return character.toLowerCase() !== character.toUpperCase() || isInRightToLeftWord(character);
 }
 
 /** Whether a gap at `offset` would pull a word of an alphabet apart. */

@@ -35,7 +35,7 @@ export function startOfLine(line: number): ChartPoint {
   return { line, offset: Number.MIN_SAFE_INTEGER };
 }
 
-/** The cell whose chord is nearest to `x`, within `reach` pixels. `x` counts from the column's edge. */
+/** The cell whose chord is nearest to `x`, within `reach` pixels. `x` counts from the edge that the row starts at. */
 export function chordCellAt({ indent, cells }: Row, x: number, reach: number): Cell | null {
   let nearest: Cell | null = null;
   let least = reach;

@@ -2,6 +2,7 @@ import type { Chart, ChartSymbol, SymbolPiece } from "@/lib/chart/chart";
 import { NO_SYMBOL, textOf, textSegment, type ChartLine, type Segment } from "@/lib/chordpro/lines";
 import { measureLine } from "./measureLine";
 import { spacingAt, TOP_MARGIN_PX } from "./proportions";
+import { keepLettersJoined, runsRightToLeft } from "./rightToLeft";
 import type {
   ChartLayout,
   ChartWords,
@@ -79,10 +80,12 @@ function layOutLines(
     symbolHeight: number,
     textHeight: number,
     height: number,
+    rightToLeft = false,
   ): void {
     rows.push({
       kind,
       inChorus,
+      rightToLeft,
       line,
       offset,
       indent: style.indent + indent,
@@ -114,7 +117,8 @@ function layOutLines(
 
   function addText(kind: RowKind, segments: Segment[]): void {
     const style = styleFor(kind);
-    const parts = wrap(style, segments);
+    const rightToLeft = runsRightToLeft(textOf(segments));
+    const parts = wrap(style, rightToLeft ? keepLettersJoined(segments) : segments);
     const count = parts.length;
     for (let index = 0; index < count; index++) {
       const part = parts[index] as TextPart;
@@ -123,7 +127,7 @@ function layOutLines(
       if (kind === "warning") part.offset = index - count;
       const above = hasSymbol ? style.symbolHeight : 0;
       const below = hasText || style.inline ? style.textHeight : 0;
-      addRow(kind, style, part, above, below, above + below + spacing);
+      addRow(kind, style, part, above, below, above + below + spacing, rightToLeft);
     }
   }
 

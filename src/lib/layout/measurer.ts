@@ -8,6 +8,9 @@ const GUESSES: [number, number, number][] = [
   [0x0300, 0x0370, 0], // combining accents
   [0x03ac, 0x03d0, 660], // Greek small letters
   [0x0430, 0x0460, 680], // Cyrillic small letters
+  [0x0591, 0x05c8, 0], // Hebrew points
+  [0x05d0, 0x0700, 640], // Hebrew and Arabic letters
+  [0x064b, 0x0660, 0], // Arabic vowels
   [0x1100, 0x1200, 1000], // Hangul
   [0x2000, 0x10000, 1000],
   [0x200b, 0x2010, 0], // joiners and direction marks

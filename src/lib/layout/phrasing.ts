@@ -21,8 +21,8 @@ const COST = {
   chordsAlone: 2,
 };
 
-const SENTENCE_ENDS = ".!?;:…—–/。！？";
-const COMMAS = ",、，";
+const SENTENCE_ENDS = ".!?;:…—–/。！？؟؛";
+const COMMAS = ",、，،";
 /** Japanese gives a kanji's reading in brackets, inside a phrase: "主(しゅ)よ". */
 const CLOSING_BRACKETS = ")）」』";
 const CLOSING_QUOTES = `"”’»`;

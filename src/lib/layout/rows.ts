@@ -58,6 +58,8 @@ export interface WrappedLine {
 export interface Row extends ChartPoint, LinePart {
   kind: RowKind;
   inChorus: boolean;
+  /** Its cells, and its indent, start at the column's right edge. */
+  rightToLeft: boolean;
   /** From the top of the chart, as if it were one endless column. */
   top: number;
   /** With the space under it. */

@@ -1,6 +1,6 @@
 import escapeHtml from "escape-html";
 import type { Face } from "@/lib/layout/faces";
-import { LABEL_PADDING } from "@/lib/layout/proportions";
+import { LABEL_PADDING, LEAST_SYMBOL_GAP } from "@/lib/layout/proportions";
 import { printableArea, type Paper } from "./paper";
 
 interface EmbeddedFont {
@@ -35,7 +35,9 @@ mark{background:none;color:inherit;text-decoration:underline;text-decoration-thi
 .row{position:relative;white-space:pre;page-break-inside:avoid}
 .chorus::before{content:"";position:absolute;left:0;top:0;bottom:0;border-left:4px solid #000}
 .cells{display:grid;width:max-content}
-.cells>div{display:flex}
+.cells>div,bdi{display:flex}
+.over{box-sizing:border-box;padding-inline-end:${LEAST_SYMBOL_GAP}em}
+.over:empty{padding:0}
 .boxed{padding:0 ${LABEL_PADDING}em;border-radius:5px;outline:1px solid #000;outline-offset:-1px}
 .hyphen{flex:1;width:0;text-align:center}
 .chord,.raised{color:#0a2f8c}

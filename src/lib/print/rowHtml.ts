@@ -25,7 +25,7 @@ function symbolHtml({ symbol, symbolSize }: Cell, set: Typesetter): string {
     (piece) =>
       `<span class="${piece.role}" style="font-size:${px(pieceSize(piece, symbolSize))}">${set(piece.text, pieceFace(piece))}</span>`,
   );
-  return pieces.join("");
+  return symbol ? `<bdi dir="ltr">${pieces.join("")}</bdi>` : "";
 }
 
 function textHtml({ text, face, hyphen, highlighted }: Cell, set: Typesetter): string {
@@ -38,17 +38,18 @@ function textHtml({ text, face, hyphen, highlighted }: Cell, set: Typesetter): s
 
 /** A grid with the chords in one line and the words in the next: each chord shares its word's column. */
 function cellsHtml({ cells, symbolHeight, textHeight, kind }: Row, set: Typesetter): string {
-  const line = (height: number, content: (cell: Cell) => string): string =>
+  const line = (name: string, height: number, content: (cell: Cell) => string): string =>
     height === 0
       ? ""
       : cells
           .map(
             (cell) =>
-              `<div style="min-width:${px(cell.width)};height:${height}px;line-height:${height}px">${content(cell)}</div>`,
+              `<div class="${name}" style="min-width:${px(cell.width > cell.textWidth ? cell.width : 0)};height:${height}px;line-height:${height}px">${content(cell)}</div>`,
           )
           .join("");
-  const above = line(symbolHeight, (cell) => symbolHtml(cell, set));
+  const above = line("over", symbolHeight, (cell) => symbolHtml(cell, set));
   const below = line(
+    "under",
     textHeight,
     (cell) => (symbolHeight ? "" : symbolHtml(cell, set)) + textHtml(cell, set),
   );
@@ -68,8 +69,8 @@ function contentHtml(row: Row, set: Typesetter): string {
 }
 
 function rowHtml(row: Row, set: Typesetter): string {
-  const box = `height:${row.height}px;padding-left:${px(row.indent)};font-size:${row.size}px`;
-  return `<div class="row ${row.kind}${row.inChorus ? " chorus" : ""}" style="${box}">${contentHtml(row, set)}</div>`;
+  const box = `height:${row.height}px;padding-inline-start:${px(row.indent)};font-size:${row.size}px`;
+  return `<div class="row ${row.kind}${row.inChorus ? " chorus" : ""}" style="${box}"${row.rightToLeft ? ' dir="rtl"' : ""}>${contentHtml(row, set)}</div>`;
 }
 
 /** One page of a chart. */

@@ -11,12 +11,14 @@ function watchTouch({ nativeEvent }: GestureResponderEvent): boolean {
 }
 
 function Cover(): ReactElement | null {
-  const spot = useTapGuard((state) => state.spot);
+  const { spot, onTap } = useTapGuard();
   if (!spot) return null;
   return (
     <View
       testID="tap-guard"
       collapsable={false}
+      onStartShouldSetResponder={() => onTap !== undefined}
+      onResponderRelease={onTap}
       style={[styles.cover, { left: spot.x - REACH, top: spot.y - REACH }]}
     />
   );

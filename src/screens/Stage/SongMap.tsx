@@ -5,19 +5,18 @@ import { AppText } from "@/components/ui/AppText";
 import { Touchable } from "@/components/ui/Touchable";
 import { useChartWords } from "@/hooks/useChartWords";
 import { themedStyles } from "@/hooks/usePalette";
-import { BOLD } from "@/lib/chordpro/lines";
 import type { PlayedSection } from "@/lib/chordpro/parsedSong";
 import { faceFor, hasJapanese } from "@/lib/layout/faces";
 import { bundledFonts, widthOf } from "@/lib/layout/measurer";
-import { corners, GUTTER, STAGE_TOUCH_TARGET } from "@/themes/metrics";
+import { GUTTER, STAGE_TOUCH_TARGET } from "@/themes/metrics";
 
-const HEIGHT = 38;
-const CHIP_HEIGHT = 26;
-const FONT_SIZE = 15;
-const GAP = 4;
-const PADDING = 6;
-/** Chips narrow so that a whole song fits the row. One that still does not fit scrolls. */
-const CHIP_WIDTH = { least: 34, most: 64 };
+const HEIGHT = 24;
+const FONT_SIZE = 13;
+const PADDING = 5;
+/** A target reaches this far into the header, whose own padding it is, and the rest into the chart. */
+const REACH_ABOVE = 4;
+/** Targets narrow so that a whole song fits the row. One that still does not fit scrolls. */
+const TARGET_WIDTH = { least: 44, most: 64 };
 /** A very long song's map is drawn in stretches of this many sections, three at a time. */
 const STRETCH = 16;
 
@@ -25,23 +24,24 @@ export function mapHeight(growth: number): number {
   return Math.round(HEIGHT * growth);
 }
 
-function chipWidths(names: string[], room: number, growth: number): number[] {
+function targetWidths(names: string[], room: number, growth: number): number[] {
   const needed = names.map((name) => {
-    const text = widthOf(name, bundledFonts(faceFor(BOLD, hasJapanese(name))), FONT_SIZE * growth);
-    return Math.max(CHIP_WIDTH.least, Math.ceil(text) + 2 * PADDING + GAP);
+    const text = widthOf(name, bundledFonts(faceFor(0, hasJapanese(name))), FONT_SIZE * growth);
+    return Math.max(TARGET_WIDTH.least, Math.ceil(text) + 2 * PADDING);
   });
   const spare = Math.max(0, Math.floor((room - sum(needed)) / names.length));
-  return needed.map((width) => Math.max(width, Math.min(width + spare, CHIP_WIDTH.most * growth)));
+  return needed.map((width) =>
+    Math.max(width, Math.min(width + spare, TARGET_WIDTH.most * growth)),
+  );
 }
 
 function sum(widths: number[]): number {
   return widths.reduce((total, width) => total + width, 0);
 }
 
-interface ChipProps {
+interface StopProps {
   /** Its place in the playing order. */
   index: number;
-  chorus: boolean;
   name: string;
   label: string;
   lit: boolean;
@@ -50,11 +50,10 @@ interface ChipProps {
   onJump: (section: number) => void;
 }
 
-/** A chorus is round and has the accent colour, and any other section is square. No name has that colour, or C would read as a chord. */
-const Chip = memo(function Chip(props: ChipProps): ReactElement {
-  const { index, chorus, name, label, lit, width, growth, onJump } = props;
+/** One section's name. The line under the map is drawn stronger for the sections on screen. */
+const Stop = memo(function Stop(props: StopProps): ReactElement {
+  const { index, name, label, lit, width, growth, onJump } = props;
   const styles = useStyles();
-  const look = chorus ? [styles.chorus, lit && styles.litChorus] : lit && styles.lit;
   return (
     <Touchable
       aria-label={label}
@@ -62,12 +61,11 @@ const Chip = memo(function Chip(props: ChipProps): ReactElement {
       style={[styles.target, { width }]}
       onPress={() => onJump(index)}
     >
-      <View style={[styles.chip, look, { height: CHIP_HEIGHT * growth }]}>
+      <View style={[styles.name, lit && styles.lit, { height: mapHeight(growth) }]}>
         <AppText
-          variant="control"
-          ink={lit ? "page" : "aside"}
+          ink={lit ? "lyric" : "aside"}
           allowFontScaling={false}
-          style={{ fontSize: FONT_SIZE * growth }}
+          style={{ fontSize: FONT_SIZE * growth, lineHeight: mapHeight(growth) - 4 }}
         >
           {name}
         </AppText>
@@ -86,19 +84,19 @@ interface SongMapProps {
   onJump: (section: number) => void;
 }
 
-/** One row of short section names in playing order, such as V1 C V2 C B C. */
+/** One row of short section names in playing order, such as V1 Ch V2 Ch Br Ch. */
 export const SongMap = memo(function SongMap(props: SongMapProps): ReactElement {
   const { sections, firstLit, lastLit, width, growth, onJump } = props;
   const { t } = useTranslation();
   const styles = useStyles();
   const words = useChartWords();
   const row = useRef<ScrollView>(null);
-  const room = width - 2 * GUTTER + GAP;
+  const room = width - 2 * GUTTER;
   const start = Math.max(0, Math.floor(firstLit / STRETCH) - 1) * STRETCH;
   const { drawn, names, widths } = useMemo(() => {
     const stretches = sections.slice(start, start + 3 * STRETCH);
     const short = stretches.map(words.shortSectionName);
-    return { drawn: stretches, names: short, widths: chipWidths(short, room, growth) };
+    return { drawn: stretches, names: short, widths: targetWidths(short, room, growth) };
   }, [sections, start, words, room, growth]);
 
   // A map that is wider than the screen keeps what is lit a quarter of the way in.
@@ -112,7 +110,7 @@ export const SongMap = memo(function SongMap(props: SongMapProps): ReactElement 
   }
   useEffect(scrollToLit, [x, overflows, drawn]);
 
-  const overhang = Math.min(0, (mapHeight(growth) - STAGE_TOUCH_TARGET) / 2);
+  const reachBelow = STAGE_TOUCH_TARGET - REACH_ABOVE - mapHeight(growth);
   return (
     <View
       role="navigation"
@@ -120,20 +118,20 @@ export const SongMap = memo(function SongMap(props: SongMapProps): ReactElement 
       testID="fixed-size"
       style={[styles.map, { height: mapHeight(growth) }]}
     >
+      <View style={styles.rule} />
       <ScrollView
         ref={row}
         testID="user-text"
         horizontal
         showsHorizontalScrollIndicator={false}
-        style={{ marginVertical: overhang }}
+        style={{ marginTop: -REACH_ABOVE, marginBottom: -reachBelow }}
         contentContainerStyle={styles.row}
         onContentSizeChange={scrollToLit}
       >
         {drawn.map((section, index) => (
-          <Chip
+          <Stop
             key={index}
             index={start + index}
-            chorus={section.kind === "chorus"}
             name={names[index] ?? ""}
             label={words.sectionName(section)}
             lit={start + index >= firstLit && start + index <= lastLit}
@@ -148,22 +146,17 @@ export const SongMap = memo(function SongMap(props: SongMapProps): ReactElement 
 });
 
 const useStyles = themedStyles((palette) => ({
-  // The touch targets hang over the header and the chart, to be of full size in a lower row.
-  map: { zIndex: 1, borderBottomWidth: 1, borderBottomColor: palette.outline },
-  row: { paddingHorizontal: GUTTER - GAP / 2 },
-  target: { paddingHorizontal: GAP / 2, justifyContent: "center" },
-  chip: {
-    borderRadius: 5,
-    alignItems: "center",
-    justifyContent: "center",
-    backgroundColor: palette.well,
+  map: { zIndex: 1 },
+  rule: {
+    position: "absolute",
+    left: 0,
+    right: 0,
+    bottom: 0,
+    height: 1,
+    backgroundColor: palette.outline,
   },
-  lit: { backgroundColor: palette.lyric },
-  chorus: {
-    ...corners("round"),
-    borderWidth: 2,
-    borderColor: palette.chord,
-    backgroundColor: palette.page,
-  },
-  litChorus: { backgroundColor: palette.chord },
+  row: { paddingHorizontal: GUTTER },
+  target: { height: STAGE_TOUCH_TARGET, paddingTop: REACH_ABOVE },
+  name: { alignItems: "center" },
+  lit: { borderBottomWidth: 2, borderBottomColor: palette.aside },
 }));

@@ -1,6 +1,7 @@
 import { useMemo } from "react";
 import { Gesture, type ComposedGesture, type PanGesture } from "react-native-gesture-handler";
 import useLatestCallback from "use-latest-callback";
+import { coverSpot } from "@/stores/tapGuard";
 import { isAutoScrolling, pauseAutoScroll, showToolbar, toggleToolbar } from "./stageStore";
 
 /** In pixels: sideways travel that makes a drag a swipe, and that makes a swipe turn the page. */
@@ -20,6 +21,8 @@ interface ChartTouches {
   onPinch: (from: number, wanted: number) => void;
   /** In the chart's own coordinates. */
   onHold: (x: number, y: number) => void;
+  /** True if the chart has a use for a tap there, which then leaves the toolbar alone. */
+  onTap?: (x: number, y: number) => boolean;
   onSwipe: (direction: 1 | -1) => void;
 }
 
@@ -41,13 +44,20 @@ function chartGestures(latest: () => ChartTouches, inColumns: boolean): Composed
   // The worklets plugin gives each callback its own copy of a variable, so they share an object.
   const touch = { pinchedFrom: 1, pausedScroll: false };
   return Gesture.Race(
-    Gesture.Pinch()
-      .runOnJS(true)
-      .onStart(() => void (touch.pinchedFrom = latest().fontScale))
-      .onUpdate(({ scale }) => {
-        // A new size replaces the row under the finger, which must outlive the event that it is in.
-        requestAnimationFrame(() => latest().onPinch(touch.pinchedFrom, touch.pinchedFrom * scale));
-      }),
+    Gesture.Simultaneous(
+      // Android's pinch starts after three touch slops, and the scroll view cancels it after one. This
+      // starts as the second finger lands, and so takes the touch from the scroll view first.
+      Gesture.Pan().runOnJS(true).minPointers(2).minDistance(0),
+      Gesture.Pinch()
+        .runOnJS(true)
+        .onStart(() => void (touch.pinchedFrom = latest().fontScale))
+        .onUpdate(({ scale }) => {
+          // A new size replaces the row under the finger, which must outlive the event that it is in.
+          requestAnimationFrame(() =>
+            latest().onPinch(touch.pinchedFrom, touch.pinchedFrom * scale),
+          );
+        }),
+    ),
     swipeGesture((direction) => latest().onSwipe(direction), inColumns),
     Gesture.LongPress()
       .runOnJS(true)
@@ -61,8 +71,12 @@ function chartGestures(latest: () => ChartTouches, inColumns: boolean): Composed
         pauseAutoScroll();
         showToolbar(true);
       })
-      .onEnd((_event, completed) => {
-        if (completed && !touch.pausedScroll) toggleToolbar();
+      .onEnd(({ x, y, absoluteX, absoluteY }, completed) => {
+        if (!completed) return;
+        const taken = !touch.pausedScroll && latest().onTap?.(x, y);
+        // The toolbar may come up under the finger, where a second tap would change the key.
+        coverSpot({ x: absoluteX, y: absoluteY }, taken ? undefined : toggleToolbar);
+        if (!taken && !touch.pausedScroll) toggleToolbar();
       }),
   );
 }

@@ -117,7 +117,9 @@ export function useStageChart(options: StageChartOptions): StageChartView {
   const chordAt = useLatestCallback((x: number, y: number) => {
     for (const { row, left, top: rowTop } of placeWholeRows(layout, chart, frameNow())) {
       const under = y >= rowTop && y < rowTop + row.height;
-      const cell = under && chordCellAt(row, x - GUTTER - left, FINGER_REACH);
+      const inColumn = x - GUTTER - left;
+      const along = row.rightToLeft ? layout.width - inColumn : inColumn;
+      const cell = under && chordCellAt(row, along, FINGER_REACH);
       if (cell && cell.symbol)
         return { symbol: cell.symbol, line: row.line, segment: cell.segment };
     }

@@ -23,7 +23,7 @@ function songChanges(pageTurns, gaps) {
 
 const hold = (firstRepeat, gap, repeats) => [5000, firstRepeat, ...Array(repeats).fill(gap)];
 
-describe.each([33, 50, 100])("a held pedal that repeats every %i ms", (gap) => {
+describe.each([33, 50, 100, 140, 200, 250])("a held pedal that repeats every %i ms", (gap) => {
   it.each([gap, 250, 500, 750])("stops at the end, with its first repeat at %i ms", (first) => {
     for (const pageTurns of [1, 2, 3, 12])
       expect(songChanges(pageTurns, hold(first, gap, 40))).toBe(0);
@@ -42,7 +42,16 @@ describe.each([33, 50, 100])("a held pedal that repeats every %i ms", (gap) => {
   });
 });
 
-it.each([125, 200, 400, 1000])("counts every press of a foot, %i ms apart", (gap) => {
+it.each([300, 400, 500])("stays in the song through a steady run of presses %i ms apart", (gap) => {
+  const uneven = Array.from({ length: 40 }, (_, index) => gap + (index % 2 ? 10 : -10));
+  for (const pageTurns of [1, 2, 12]) expect(songChanges(pageTurns, [5000, ...uneven])).toBe(0);
+});
+
+it.each([125, 200, 400])("takes two presses %i ms apart for a turn and the next song", (gap) => {
+  expect(songChanges(1, [5000, gap])).toBe(1);
+});
+
+it.each([600, 750, 1000])("counts every press of a foot, %i ms apart", (gap) => {
   expect(songChanges(0, Array(9).fill(gap))).toBe(9);
   expect(songChanges(2, Array(9).fill(gap))).toBe(3);
 });

@@ -1,0 +1,2 @@
+/** A browser wraps by the widths that it measures, so a chart's texts need no more room. */
+export const INK_ROOM: string = "";
