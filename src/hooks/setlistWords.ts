@@ -21,6 +21,14 @@ export function describePlayingTime(durations: (number | null)[], t: TFunction):
   );
 }
 
+/** "12 songs · 47 min · 3 untimed". With no duration at all, only the count. */
+export function describeTotals(durations: (number | null)[], t: TFunction): string {
+  return joinFacts(
+    t("setlists.songCount", { count: durations.length }),
+    durations.some(Boolean) && describePlayingTime(durations, t),
+  );
+}
+
 /** "Set 2 · 47 min · 3 untimed". */
 export function describeSet(number: number, durations: (number | null)[], t: TFunction): string {
   return joinFacts(t("set.numbered", { number }), describePlayingTime(durations, t));

@@ -55,3 +55,9 @@ export function useListedSongs(items: SetlistItem[]): ListedSongs {
     };
   }, [items, summaries]);
 }
+
+/** The one naming system for the keys in a list of the whole songbook. */
+export function useSongbookAlphabet(): Alphabet {
+  const summaries = useSongs((state) => state.summaries);
+  return useMemo(() => sharedAlphabet(summaries.map(({ alphabet }) => alphabet)), [summaries]);
+}

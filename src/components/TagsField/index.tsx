@@ -14,17 +14,22 @@ interface TagsFieldProps {
   onChange: (tags: string[]) => void;
   /** "Tags" by default. */
   label?: string;
+  /** Tags not to offer. */
+  unwantedIds?: string[];
 }
 
 /** Tags typed with commas between them, over the songbook's own tags to add with a tap. */
-export function TagsField({ tags, onChange, label }: TagsFieldProps): ReactElement {
+export function TagsField({ tags, onChange, label, unwantedIds }: TagsFieldProps): ReactElement {
   const { t } = useTranslation();
   const summaries = useSongs((state) => state.summaries);
   const known = useMemo(() => tagsInUse(summaries), [summaries]);
   const [typed, setTyped] = useState("");
   // The tags can also change from outside, when the song's text names one.
   const text = tidyTags([typed]).join() === tags.join() ? typed : tags.join(", ");
-  const suggestions = suggestTags(known, tags);
+  const suggestions = suggestTags(
+    known.filter(({ id }) => !unwantedIds?.includes(id)),
+    tags,
+  );
 
   function change(newText: string): void {
     setTyped(newText);

@@ -1,8 +1,9 @@
 import * as v from "valibot";
-import { originalKey } from "@/lib/chart/keyAndCapo";
+import { songKey } from "@/lib/chart/keyAndCapo";
 import { parsedOf } from "@/lib/chordpro/parsedOf";
 import { filedAs } from "@/lib/language/initials";
 import { alphabeticalIn } from "@/lib/language/search";
+import { hasJapanese } from "@/lib/layout/faces";
 import { aliasesOf } from "@/lib/model/descent";
 import type { Language } from "@/lib/model/settings";
 import type { Song } from "@/lib/model/song";
@@ -32,6 +33,8 @@ export const summarySchema = v.object({
   receivedId: v.optional(v.string()),
   /** The ids that this song has on other devices. */
   aliases: v.array(v.string()),
+  /** Drawing the song needs the Japanese fonts. */
+  japanese: v.boolean(),
 });
 
 /** What a list needs of a song, without its text. */
@@ -42,7 +45,7 @@ export type SongOrder = (a: Titled, b: Titled) => number;
 export function summarise(song: Song): SongSummary {
   const { id, title, artist, key, defaultCapo, durationSec, note, tags } = song;
   const parsed = parsedOf(song);
-  const guess = key === null ? originalKey(parsed, song) : null;
+  const guess = key === null ? songKey(song) : null;
   const own = parsed.dialect.main;
   return {
     id,
@@ -57,6 +60,7 @@ export function summarise(song: Song): SongSummary {
     alphabet: own.naturals === LETTERS.naturals && !own.spelt ? null : own,
     receivedId: song.received?.id,
     aliases: aliasesOf(song),
+    japanese: [title, artist, note, ...tags, song.body].some(hasJapanese),
   };
 }
 

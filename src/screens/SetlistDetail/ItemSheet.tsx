@@ -8,75 +8,15 @@ import { NoteSheet } from "@/components/NoteSheet";
 import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
 import { Group } from "@/components/ui/Group";
-import { RoundButton } from "@/components/ui/RoundButton";
 import { Sheet } from "@/components/ui/Sheet";
 import { Stepper } from "@/components/ui/Stepper";
 import { useListedItem } from "@/hooks/useListedSongs";
 import { usesCapo } from "@/lib/chart/parts";
 import type { SongInKey } from "@/lib/chart/songInKey";
-import type { SetlistEntry, SetlistItem } from "@/lib/model/setlist";
-import { songNumbers } from "@/lib/model/sets";
+import type { SetlistEntry } from "@/lib/model/setlist";
 import { CAPO_FRET } from "@/lib/model/song";
-import { addBreak, moveEntry, removeEntry } from "@/stores/setlists/runningOrder";
 import { BreakFields } from "./BreakFields";
-
-interface ItemSheetProps {
-  setlistId: string;
-  items: SetlistItem[];
-  item: SetlistItem;
-  onClose: () => void;
-}
-
-/** Moves a song or a break a step at a time, for those who can't drag, or takes it out. */
-function PlaceControls({ setlistId, items, item, onClose }: ItemSheetProps): ReactElement {
-  const { t } = useTranslation();
-  const index = items.indexOf(item);
-  const songsUpToHere = songNumbers(items.slice(0, index + 1)).size;
-  const place = { place: songsUpToHere, total: songNumbers(items).size };
-  const breakPlace = songsUpToHere === 0 ? "setlists.break.first" : "setlists.break.after";
-  return (
-    <>
-      <Group label={t("setlists.runningOrder")}>
-        <View style={styles.line}>
-          <RoundButton
-            icon="up"
-            label={t("setlists.entry.moveUp")}
-            disabled={index === 0}
-            onPress={() => moveEntry(setlistId, item.id, index - 1)}
-          />
-          <AppText aria-live="polite" style={styles.place}>
-            {t(item.kind === "song" ? "setlists.entry.place" : breakPlace, place)}
-          </AppText>
-          <RoundButton
-            icon="down"
-            label={t("setlists.entry.moveDown")}
-            disabled={index === items.length - 1}
-            onPress={() => moveEntry(setlistId, item.id, index + 1)}
-          />
-        </View>
-      </Group>
-      {item.kind === "song" && items[index + 1]?.kind !== "break" && (
-        <Button
-          icon="cup"
-          label={t("setlists.break.addAfter")}
-          onPress={() => {
-            void addBreak(setlistId, index + 1);
-            onClose();
-          }}
-        />
-      )}
-      <Button
-        kind="danger"
-        icon="trash"
-        label={t("setlists.entry.remove")}
-        onPress={() => {
-          void removeEntry(setlistId, item.id);
-          onClose();
-        }}
-      />
-    </>
-  );
-}
+import { PlaceControls, type PlaceControlsProps } from "./PlaceControls";
 
 interface KeyAndCapoControlsProps {
   setlistId: string;
@@ -161,7 +101,7 @@ function EntrySheet({ setlistId, entry, onClose, children }: EntrySheetProps): R
 }
 
 /** All that can be changed about one song or break of a setlist. */
-export function ItemSheet(props: ItemSheetProps): ReactElement {
+export function ItemSheet(props: PlaceControlsProps): ReactElement {
   const { t } = useTranslation();
   const { setlistId, item, onClose } = props;
   if (item.kind === "song") {
@@ -180,8 +120,6 @@ export function ItemSheet(props: ItemSheetProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  line: { flexDirection: "row", alignItems: "center", gap: 12 },
-  place: { flex: 1, textAlign: "center" },
   buttons: { flexDirection: "row", flexWrap: "wrap", gap: 8 },
   grow: { flexGrow: 1 },
 });

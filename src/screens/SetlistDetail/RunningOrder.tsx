@@ -5,7 +5,7 @@ import { StyleSheet, View } from "react-native";
 import ReorderableList from "react-native-reorderable-list";
 import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
-import { describePlayingTime, describeSet, joinFacts } from "@/hooks/setlistWords";
+import { describeSet, describeTotals } from "@/hooks/setlistWords";
 import { useListedSongs } from "@/hooks/useListedSongs";
 import { songEntries, type SetlistItem } from "@/lib/model/setlist";
 import { divideIntoSets, songNumbers } from "@/lib/model/sets";
@@ -43,7 +43,6 @@ export function RunningOrder(props: RunningOrderProps): ReactElement {
   const sets = useMemo(() => divideIntoSets(items), [items]);
   const durations = songEntries(items).map(durationOf);
   const count = durations.length;
-  const total = durations.some(Boolean) && describePlayingTime(durations, t);
 
   /** The heading of the set that starts with this item, in a night of several sets. */
   function headingAbove(item: SetlistItem | undefined): ReactNode {
@@ -91,7 +90,7 @@ export function RunningOrder(props: RunningOrderProps): ReactElement {
                 {t("setlists.runningOrder")}
               </AppText>
               <AppText variant="secondary" ink="ink">
-                {joinFacts(t("setlists.songCount", { count }), total)}
+                {describeTotals(durations, t)}
               </AppText>
             </View>
             <Button

@@ -1,125 +1,129 @@
-import { useMemo, type ReactElement } from "react";
+import { useMemo, useRef, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { SongList } from "@/components/SongList";
-import { MatchedLine } from "@/components/SongList/MatchedLine";
+import useLatestCallback from "use-latest-callback";
+import { insertSong, swapEntry } from "@/actions/buildSetlist";
+import { SongList, type SongListHandle } from "@/components/SongList";
 import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
 import { EmptyState } from "@/components/ui/EmptyState";
-import { Icon } from "@/components/ui/Icon";
-import { ListRow } from "@/components/ui/ListRow";
-import { RoundButton } from "@/components/ui/RoundButton";
 import { Sheet } from "@/components/ui/Sheet";
-import { keyWords } from "@/hooks/keyWords";
-import { useSong } from "@/hooks/useSong";
-import { useSongInKey } from "@/hooks/useSongInKey";
-import { sharedAlphabet } from "@/lib/chart/sharedAlphabet";
-import { songEntries, type SetlistEntry, type SetlistItem } from "@/lib/model/setlist";
-import type { Alphabet } from "@/lib/music/writeNote";
-import type { SongMatch } from "@/lib/songbook/searchSongs";
+import { describeTotals } from "@/hooks/setlistWords";
+import { useListedSongs, useSongbookAlphabet } from "@/hooks/useListedSongs";
+import { songEntries, type SetlistItem } from "@/lib/model/setlist";
 import { lightHaptic } from "@/services/haptics";
-import { addEntry, removeEntry } from "@/stores/setlists/runningOrder";
-import { useSongs } from "@/stores/songs";
+import { removeEntry } from "@/stores/setlists/runningOrder";
+import { songTitle, useSongs, type SongSummary } from "@/stores/songs";
 import { guardNextTap } from "@/stores/tapGuard";
 import { GUTTER } from "@/themes/metrics";
-import { SongFacts } from "./SongFacts";
+import { PickerRow } from "./PickerRow";
 
-interface PickerRowProps {
-  setlistId: string;
-  entries: SetlistEntry[];
-  song: SongMatch;
-  alphabet: Alphabet;
-}
-
-function PickerRow({ setlistId, entries, song, alphabet }: PickerRowProps): ReactElement {
-  const { t } = useTranslation();
-  const { id, title } = song;
-  const songInKey = useSongInKey(useSong(id), null);
-  const keys = songInKey && keyWords(songInKey, t, alphabet);
-  const numbers = entries.flatMap(({ songId }, index) => (songId === id ? [index + 1] : []));
-  const last = entries.filter(({ songId }) => songId === id).at(-1);
-  const inSet = last && t("setlists.picker.places", { places: numbers.join(", ") });
-  const spoken = [t("setlists.picker.add", { title }), inSet, song.artist, keys?.brief];
-
-  function changeOnce(change: () => Promise<boolean>): void {
-    guardNextTap();
-    lightHaptic();
-    void change();
-  }
-
-  return (
-    <ListRow
-      aria-label={spoken.filter(Boolean).join(", ")}
-      title={title}
-      below={
-        <>
-          <SongFacts song={song} entry={null} keys={keys} />
-          <MatchedLine song={song} />
-        </>
-      }
-      leading={
-        <View style={styles.mark}>
-          <Icon name={last ? "check" : "plus"} size={18} ink={last ? "ink" : "faintInk"} />
-          {last && (
-            <AppText variant="caption" style={styles.numbers}>
-              {numbers.join(", ")}
-            </AppText>
-          )}
-        </View>
-      }
-      trailing={<AppText variant="strong">{keys?.key}</AppText>}
-      actions={
-        last && (
-          <RoundButton
-            icon="minus"
-            label={t("setlists.picker.takeBack", { title })}
-            style={styles.takeBack}
-            onPress={() => changeOnce(() => removeEntry(setlistId, last.id))}
-          />
-        )
-      }
-      onPress={() => changeOnce(() => addEntry(setlistId, id))}
-    />
-  );
-}
+/** Where picked songs go: before an item, at the end if that is null, or in the place of an entry. */
+export type Picking =
+  | { purpose: "add"; beforeId: string | null }
+  | { purpose: "swap"; entryId: string };
 
 interface SongPickerProps {
   setlistId: string;
   items: SetlistItem[];
+  picking: Picking;
   onClose: () => void;
 }
 
-/** Each tap adds a song to the end of the set, so songs are picked in order, and one may come twice. */
-export function SongPicker({ setlistId, items, onClose }: SongPickerProps): ReactElement {
+/** The count and running time so far, and the song that was added last, which an emptied search no longer shows. */
+function SoFar({ items }: Pick<SongPickerProps, "items">): ReactElement {
   const { t } = useTranslation();
-  const summaries = useSongs((state) => state.summaries);
-  const alphabet = useMemo(
-    () => sharedAlphabet(summaries.map((song) => song.alphabet)),
-    [summaries],
-  );
+  const { durationOf } = useListedSongs(items);
+  const [earlierIds] = useState(() => new Set(items.map(({ id }) => id)));
   const entries = songEntries(items);
+  const place = entries.findLastIndex(({ id }) => !earlierIds.has(id));
+  const latest = entries[place];
   return (
-    <Sheet tall title={t("setlists.addSongs")} onClose={onClose}>
+    <View testID="picked-so-far" style={styles.fill}>
+      <AppText variant="control">{describeTotals(entries.map(durationOf), t)}</AppText>
+      {latest && (
+        <AppText variant="secondary" numberOfLines={1} aria-live="polite" testID="user-text">
+          {t("setlists.picker.latest", { place: place + 1, title: songTitle(latest.songId) })}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+/** A tap or Enter adds a song after the one picked before, and the search is ready for the next. A song may come twice. */
+export function SongPicker({ setlistId, items, picking, onClose }: SongPickerProps): ReactElement {
+  const { t } = useTranslation();
+  const list = useRef<SongListHandle>(null);
+  const hasSongs = useSongs((state) => state.summaries.length > 0);
+  const alphabet = useSongbookAlphabet();
+  const adding = picking.purpose === "add";
+  const placesBySong = useMemo(() => {
+    const places = new Map<string, string>();
+    songEntries(items).forEach(({ songId }, index) => {
+      places.set(songId, [places.get(songId), index + 1].filter(Boolean).join(", "));
+    });
+    return places;
+  }, [items]);
+
+  const pick = useLatestCallback(({ id }: SongSummary) => {
+    guardNextTap();
+    lightHaptic();
+    if (adding) {
+      insertSong(setlistId, id, picking.beforeId);
+      list.current?.searchAgain();
+    } else {
+      onClose();
+      swapEntry(setlistId, picking.entryId, id);
+    }
+  });
+  const takeBack = useLatestCallback(({ id }: SongSummary) => {
+    const entry = songEntries(items).findLast(({ songId }) => songId === id);
+    guardNextTap();
+    lightHaptic();
+    if (entry) void removeEntry(setlistId, entry.id);
+  });
+
+  return (
+    <Sheet tall title={t(adding ? "setlists.addSongs" : "setlists.entry.swap")} onClose={onClose}>
       <View style={styles.list}>
-        {summaries.length > 0 ? (
+        {hasSongs ? (
           <SongList
+            ref={list}
+            onEnter={pick}
             renderItem={({ item }) => (
-              <PickerRow setlistId={setlistId} entries={entries} song={item} alphabet={alphabet} />
+              <PickerRow
+                song={item}
+                alphabet={alphabet}
+                purpose={picking.purpose}
+                places={placesBySong.get(item.id) ?? ""}
+                onPick={pick}
+                onTakeBack={takeBack}
+              />
             )}
           />
         ) : (
           <EmptyState icon="song" title={t("songs.empty")} hint={t("setlists.picker.noSongs")} />
         )}
       </View>
-      <Button kind="primary" label={t("common.done")} style={styles.done} onPress={onClose} />
+      {adding && (
+        <View style={styles.foot}>
+          <SoFar items={items} />
+          <Button kind="primary" label={t("common.done")} style={styles.done} onPress={onClose} />
+        </View>
+      )}
     </Sheet>
   );
 }
 
 const styles = StyleSheet.create({
   list: { flex: 1, paddingTop: 10 },
-  mark: { width: 28, alignItems: "center" },
-  numbers: { textAlign: "center" },
-  takeBack: { marginRight: 6 },
-  done: { marginHorizontal: GUTTER, marginVertical: 10 },
+  foot: {
+    paddingHorizontal: GUTTER,
+    paddingVertical: 10,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 12,
+  },
+  fill: { flex: 1 },
+  done: { minWidth: 96 },
 });

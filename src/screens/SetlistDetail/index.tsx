@@ -12,7 +12,7 @@ import { ItemSheet } from "./ItemSheet";
 import { RunningOrder } from "./RunningOrder";
 import { SetlistActions } from "./SetlistActions";
 import { SetlistHeading } from "./SetlistHeading";
-import { SongPicker } from "./SongPicker";
+import { SongPicker, type Picking } from "./SongPicker";
 
 /** From this width, the heading and the actions stand beside the running order. */
 const TWO_PANES_FROM = 760;
@@ -34,9 +34,13 @@ export function SetlistDetailScreen({
   );
   const [folded, setFolded] = useState(() => hasDetails(setlistId) || Boolean(items?.length));
   const [typing, setTyping] = useState(false);
-  const [picking, setPicking] = useState(false);
+  const [picking, setPicking] = useState<Picking | null>(null);
   const [openItemId, setOpenItemId] = useState<string | null>(null);
   useEffect(() => () => discardIfUntouched(setlistId), [setlistId]);
+  // An Undo can take away the setlist that is open.
+  useEffect(() => {
+    if (!items) navigation.goBack();
+  }, [items, navigation]);
 
   const play = useLatestCallback((entryId: string) => {
     // A text box that kept the focus would keep the pedal's keys too.
@@ -96,19 +100,28 @@ export function SetlistDetailScreen({
           onPlay={play}
           onOpenItem={setOpenItemId}
           onAddSongs={() => {
-            setPicking(true);
+            setPicking({ purpose: "add", beforeId: null });
             if (hasDetails(setlistId)) setFolded(true);
           }}
         />
       </View>
       {picking && (
-        <SongPicker setlistId={setlistId} items={items} onClose={() => setPicking(false)} />
+        <SongPicker
+          setlistId={setlistId}
+          items={items}
+          picking={picking}
+          onClose={() => setPicking(null)}
+        />
       )}
       {openItem && (
         <ItemSheet
           setlistId={setlistId}
           items={items}
           item={openItem}
+          onPickSongs={(wanted) => {
+            setOpenItemId(null);
+            setPicking(wanted);
+          }}
           onClose={() => setOpenItemId(null)}
         />
       )}
