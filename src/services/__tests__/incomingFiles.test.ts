@@ -35,22 +35,44 @@ jest.mock("expo-file-system", () => {
     }
   }
   class File extends Entry {
-    size = 1;
+    get exists() {
+      return mockPhone.files.has(this.uri);
+    }
+    get size() {
+      const { text, size = text.length } = mockPhone.files.get(this.uri);
+      return size;
+    }
     async bytes() {
       return Buffer.from(mockPhone.files.get(this.uri).text);
     }
+    write(contents) {
+      mockPhone.files.set(this.uri, { text: Buffer.from(contents).toString() });
+    }
+    // Android's copy transfers as many bytes as the channel's size, which is 0 for a pipe.
     async copy(folder) {
-      const { text, displayName = this.name } = mockPhone.files.get(this.uri);
-      mockPhone.files.set(`${folder.uri}/${displayName}`, { text });
+      const { text, piped, displayName = this.name } = mockPhone.files.get(this.uri);
+      mockPhone.files.set(`${folder.uri}/${displayName}`, { text: piped ? "" : text });
     }
   }
   class Directory extends Entry {
     exists = true;
     create() {}
-    list() {
+    paths() {
       return [...mockPhone.files.keys()]
         .filter((uri) => uri.startsWith(`${this.uri}/`))
-        .map((uri) => new File(uri));
+        .map((uri) => uri.slice(this.uri.length + 1));
+    }
+    list() {
+      return this.paths().map((path) =>
+        path.includes("/") ? new Directory(this, path.split("/")[0]) : new File(this, path),
+      );
+    }
+    async move(parent) {
+      for (const path of this.paths()) {
+        const file = mockPhone.files.get(`${this.uri}/${path}`);
+        mockPhone.files.set(`${parent.uri}/${this.name}/${path}`, file);
+      }
+      this.delete();
     }
   }
   return {
@@ -130,9 +152,9 @@ it("takes the file that started the app on Android once, by its own name, and th
   expect(await received()).toEqual(["Tin Roof.cho: [G]la"]);
 
   mockPhone.shared = [{ value: "content://mail/gone" }, { value: "Slow Tram\n[C]li" }];
-  mockPhone.onUrl();
+  mockPhone.onUrl({ url: "songbook://expo-sharing" });
   expect(await received()).toEqual(["gone: unreadable", "Slow Tram.txt: Slow Tram\n[C]li"]);
-  mockPhone.onUrl();
+  mockPhone.onUrl({ url: "songbook://expo-sharing" });
   expect(await received()).toEqual([]);
   expect([...mockPhone.files.keys()]).toEqual(Object.keys(files));
 });
@@ -146,4 +168,43 @@ it("empties the Inbox on iOS, and touches no other document", async () => {
   });
   expect(await startApp()()).toEqual(["a.cho: [G]la", "b.cho: [C]li"]);
   expect([...mockPhone.files.keys()]).toEqual([song]);
+});
+
+it("takes a file that iOS has put outside the Inbox, by its address", async () => {
+  const openedUrl = "file:///app/tmp/songbook-Inbox/a.cho";
+  phoneWith("ios", { [openedUrl]: { text: "[G]la" } }, { openedUrl });
+  const received = startApp();
+  expect(await received()).toEqual(["a.cho: [G]la"]);
+
+  const url = "file:///cloud/Band/b.cho";
+  mockPhone.files.set(url, { text: "[C]li" });
+  mockPhone.onUrl({ url });
+  expect(await received()).toEqual(["b.cho: [C]li"]);
+  expect([...mockPhone.files.keys()]).toEqual([url]);
+});
+
+it("takes a file in the Inbox once, although its address names it too", async () => {
+  const openedUrl = "file:///documents/Inbox/a.cho";
+  phoneWith("ios", { [openedUrl]: { text: "[G]la" } }, { openedUrl });
+  expect(await startApp()()).toEqual(["a.cho: [G]la"]);
+});
+
+it("reads a file that its provider streams, unless it would not fit in memory", async () => {
+  const files = {
+    "content://mail/1": { text: "[G]la", displayName: "Friday.cho", piped: true },
+    "content://mail/film": { text: "x", size: 2 ** 31, piped: true },
+  };
+  phoneWith("android", files, { shared: Object.keys(files).map((value) => ({ value })) });
+  expect(await startApp()()).toEqual(["Friday.cho: [G]la", "film: unreadable"]);
+});
+
+it("keeps a waiting file across a kill and an emptied cache, until it has been imported", async () => {
+  const files = { "content://chat/41": { text: "[G]la", displayName: "Friday.cho" } };
+  phoneWith("android", files, { openedUrl: "content://chat/41", shared: [{ value: "Bus" }] });
+  expect(await new Promise(onIncomingFiles)).toHaveLength(2);
+  for (const uri of mockPhone.files.keys())
+    if (!uri.startsWith("file:///documents")) mockPhone.files.delete(uri);
+
+  expect((await startApp()()).sort()).toEqual(["Bus.txt: Bus", "Friday.cho: [G]la"]);
+  expect(await startApp()()).toEqual([]);
 });
