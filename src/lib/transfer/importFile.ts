@@ -1,9 +1,9 @@
 import { getBOMEncoding, isomorphicDecode, TextDecoder } from "@exodus/bytes/encoding-lite.js";
 import { splitSongs } from "@/lib/chordpro/splitSongs";
 import { isMarkup, songFromMarkup } from "./formats/markup";
-import { isSongbookProData, readSongbookPro } from "./formats/songbookPro";
+import { isSongbookProData, readSongbookPro, SONGBOOK_PRO_DATA } from "./formats/songbookPro";
 import { failureByName, failureBySignature } from "./formats/unreadable";
-import { fullAllowance, isZip, SONGBOOK_PRO_DATA, unpackZip, type Allowance } from "./formats/zip";
+import { fullAllowance, isZip, unpackZip, type Allowance } from "./formats/zip";
 import type { Imported } from "./imported";
 import { MAX_ARCHIVE_BYTES, MAX_FILE_BYTES, type ImportFailure } from "./importFailure";
 import { isOwnExport, readExport } from "./readExport";

@@ -15,6 +15,8 @@ import type {
 import { shorten, songFromText } from "../songFromText";
 import { writeDirectives } from "./writeChordPro";
 
+/** A SongbookPro file is a ZIP that keeps its songs and sets in this one file. */
+export const SONGBOOK_PRO_DATA = "dataFile.txt";
 /** The data file's first line is its version, and the rest is JSON. */
 const VERSION_LINE = /^\d+\.\d+\r?\n(?=\{")/;
 const TEXT_SONG = 1;

@@ -1,30 +1,15 @@
-import { legacyHookDecode } from "@exodus/bytes/encoding-lite.js";
-import { unzipSync, ZipPassThrough, type UnzipFileInfo, type UnzipOptions } from "fflate";
+import { inflateSync, ZipPassThrough } from "fflate";
 import { MAX_ARCHIVE_BYTES, MAX_ARCHIVE_FILES, type ImportFailure } from "../importFailure";
 import { failureByEntries, failureByName } from "./unreadable";
+import { packedBytes, readZipDirectory, type ZipEntry } from "./zipDirectory";
 
-/** Files are unpacked this much at a time, so that memory stays small and progress shows. */
-const BATCH_BYTES = 1024 ** 2;
 /** Folders, hidden files, and what macOS, Windows, Word, OpenSong and SongbookPro keep for themselves. */
 const SYSTEM_FILE =
-  /\/$|(?:^|\/)(?:__MACOSX\/|\.[_a-z]|~\$|(?:thumbs\.db|desktop\.ini|Icon\r|_cache|dataFile\.hash|settings\.hive)$)/i;
-/** SongbookPro keeps everything in this one file. The others beside it are its settings. */
-export const SONGBOOK_PRO_DATA = "dataFile.txt";
-/** Each broken file costs another pass over its batch, so the rest of a badly broken batch is given up. */
-const RETRIES = 3;
+  /\/$|(?:^|\/)(?:__MACOSX\/|\.[_a-z]|~\$|(?:thumbs\.db|desktop\.ini|Icon\r|_cache|dataFile\.hash)$)|\.hive$/i;
 const STORED = 0;
 const DEFLATED = 8;
-/** Where the fields that fflate does not report stand in a record of the ZIP's directory. */
-const RECORD = { signature: 0x02014b50, flags: 8, checksum: 16, length: 46 };
-/** Old tools write names in a code page that the ZIP does not name. Newer ones write UTF-8. */
-const NAMES: UnzipOptions = { filenameDecoder: (name) => legacyHookDecode(name, "utf-8") };
-
-interface Entry extends UnzipFileInfo {
-  index: number;
-  path: string;
-  checksum: number;
-  encrypted: boolean;
-}
+/** Deflating cannot pack anything smaller than this share of its size. */
+const TIGHTEST_PACKING = 1 / 1032;
 
 /** What an archive, together with the archives inside it, may still unpack. */
 export interface Allowance {
@@ -44,38 +29,16 @@ export function isZip([p, k, kind = 0]: Uint8Array): boolean {
   return p === 0x50 && k === 0x4b && (kind === 3 || kind === 5);
 }
 
-/** fflate checks neither checksums nor passwords, so both are taken from the directory, at the ZIP's end. */
-function withChecksums(zip: Uint8Array, files: UnzipFileInfo[]): Entry[] {
-  const view = new DataView(zip.buffer, zip.byteOffset, zip.length);
-  let at = zip.length;
-  const entries: Entry[] = [];
-  for (const [index, file] of [...files.entries()].reverse()) {
-    at -= RECORD.length;
-    while (view.getUint32(at, true) !== RECORD.signature) at--;
-    const checksum = view.getInt32(at + RECORD.checksum, true);
-    const encrypted = (view.getUint8(at + RECORD.flags) & 1) === 1;
-    entries.push({ ...file, index, path: file.name.replaceAll("\\", "/"), checksum, encrypted });
-  }
-  return entries.reverse();
-}
-
-/** Reads the directory only. Nothing is unpacked. */
-function listEntries(zip: Uint8Array): Entry[] | ImportFailure {
-  const files: UnzipFileInfo[] = [];
-  // A Mac adds a hidden twin for each file, and folders are listed too.
-  const tooMany = (): boolean => files.length > 3 * MAX_ARCHIVE_FILES;
+function listEntries(zip: Uint8Array): ZipEntry[] | ImportFailure {
+  const entries: ZipEntry[] = [];
   try {
-    unzipSync(zip, {
-      ...NAMES,
-      filter(file) {
-        files.push(file);
-        if (tooMany()) throw new RangeError("Too many entries.");
-        return false;
-      },
-    });
-    return withChecksums(zip, files);
+    for (const entry of readZipDirectory(zip)) {
+      // A Mac adds a hidden twin for each file, and folders are listed too.
+      if (entries.push(entry) > 3 * MAX_ARCHIVE_FILES) return "archiveTooLarge";
+    }
+    return entries;
   } catch {
-    return tooMany() ? "archiveTooLarge" : "damaged";
+    return "damaged";
   }
 }
 
@@ -87,48 +50,26 @@ function checksumOf(bytes: Uint8Array): number {
 }
 
 /** Known without unpacking, so that recordings and PDFs beside the songs cost no time. */
-function failureOf({
-  path,
-  encrypted,
-  compression,
-  size,
-  originalSize,
-}: Entry): ImportFailure | undefined {
+function failureOf(entry: ZipEntry): ImportFailure | undefined {
+  const { path, encrypted, compression, size, originalSize } = entry;
   if (encrypted) return "password";
   if (compression !== STORED && compression !== DEFLATED) return "unknownFormat";
+  if (compression === DEFLATED && size < originalSize * TIGHTEST_PACKING) return "damaged";
   // Packing never makes a file much larger, so this one would unpack to more than it admits.
   return size > 2 * originalSize + 1024 ? "damaged" : failureByName(path);
 }
 
-/** A ZIP may list one name twice, and fflate returns files by name, so a repeat starts a new batch. */
-function* batchesOf(entries: Entry[]): Generator<Entry[]> {
-  let batch = new Map<string, Entry>();
-  let bytes = 0;
-  for (const entry of entries) {
-    if (bytes >= BATCH_BYTES || batch.has(entry.name)) {
-      yield [...batch.values()];
-      batch = new Map();
-      bytes = 0;
-    }
-    batch.set(entry.name, entry);
-    bytes += failureOf(entry) ? 0 : entry.originalSize;
-  }
-  yield [...batch.values()];
-}
-
-function unpackBatch(
-  zip: Uint8Array,
-  batch: Entry[],
-  retries = RETRIES,
-): Record<string, Uint8Array> {
-  const wanted = new Set(batch.filter((entry) => !failureOf(entry)).map(({ index }) => index));
-  let index = 0;
+function unpackEntry(zip: Uint8Array, entry: ZipEntry): Unpacked {
+  const { path, compression, originalSize, checksum } = entry;
+  const failure = failureOf(entry);
+  if (failure) return { path, failure };
   try {
-    return unzipSync(zip, { ...NAMES, filter: () => wanted.has(index++) });
+    const packed = packedBytes(zip, entry);
+    const bytes =
+      compression === STORED ? packed : inflateSync(packed, { out: new Uint8Array(originalSize) });
+    return checksumOf(bytes) === checksum ? { path, bytes } : { path, failure: "damaged" };
   } catch {
-    // One broken file stops fflate. It is the last one that it asked about.
-    const intact = batch.filter((entry) => entry.index !== index - 1);
-    return retries > 0 ? unpackBatch(zip, intact, retries - 1) : {};
+    return { path, failure: "damaged" };
   }
 }
 
@@ -139,10 +80,7 @@ export function* unpackZip(zip: Uint8Array, allowance: Allowance): Generator<Unp
   const otherKind = failureByEntries(listed.map(({ path }) => path));
   if (otherKind) return yield { failure: otherKind };
 
-  const isSongbookPro = listed.some(({ path }) => path === SONGBOOK_PRO_DATA);
-  const entries = listed.filter(({ path }) =>
-    isSongbookPro ? path === SONGBOOK_PRO_DATA : !SYSTEM_FILE.test(path),
-  );
+  const entries = listed.filter(({ path }) => !SYSTEM_FILE.test(path));
   if (entries.length === 0) return yield { failure: "empty" };
   const bytes = entries.reduce(
     (sum, entry) => sum + (failureOf(entry) ? 0 : entry.originalSize),
@@ -153,14 +91,5 @@ export function* unpackZip(zip: Uint8Array, allowance: Allowance): Generator<Unp
   }
   allowance.files -= entries.length;
   allowance.bytes -= bytes;
-
-  for (const batch of batchesOf(entries)) {
-    const files = unpackBatch(zip, batch);
-    for (const entry of batch) {
-      const { path, name, checksum } = entry;
-      const file = files[name];
-      if (file && checksumOf(file) === checksum) yield { path, bytes: file };
-      else yield { path, failure: failureOf(entry) ?? "damaged" };
-    }
-  }
+  for (const entry of entries) yield unpackEntry(zip, entry);
 }
