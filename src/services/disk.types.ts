@@ -1,22 +1,21 @@
-/** A file in one of the app's own folders. */
-export interface FilePath {
-  folder: string;
-  name: string;
+/** A path is one of the app's own folders and a name, such as "songs/1.json". */
+export interface FileChange {
+  path: string;
+  /** Null removes the file, if there is one. */
+  text: string | null;
+  /** Where the text that this replaces is kept. */
+  keepAs?: string;
 }
 
-/** The few file operations that documents need. None of them is atomic. */
 export interface Disk {
   list(folder: string): Promise<string[]>;
   /** Null when there is no such file. */
-  read(path: FilePath): Promise<string | null>;
-  write(path: FilePath, text: string): Promise<void>;
+  read(path: string): Promise<string | null>;
   /**
-   * Replaces the target. A phone deletes it first, so a crash can leave only the source. Does
-   * nothing when there is no source.
+   * Makes all of the changes, or rejects and makes none, wherever the app is stopped. Removals alone
+   * also work on a full disk. Wait for one call before the next.
    */
-  move(from: FilePath, to: FilePath): Promise<void>;
-  /** Does nothing when there is no such file. */
-  remove(path: FilePath): Promise<void>;
+  change(files: FileChange[]): Promise<void>;
   /** A value that changes when the folder's files change in number or size. */
   stamp(folder: string): Promise<string>;
 }

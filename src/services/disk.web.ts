@@ -1,17 +1,22 @@
-import { createStore, del, get, promisifyRequest, set } from "idb-keyval";
-import type { Disk, FilePath } from "./disk.types";
+import { createStore, get, promisifyRequest } from "idb-keyval";
+import type { Disk, FileChange } from "./disk.types";
 
 const files = createStore("songbook", "files");
-
-function keyOf({ folder, name }: FilePath): string {
-  return `${folder}/${name}`;
-}
 
 function pathsIn(folder: string): IDBKeyRange {
   return IDBKeyRange.bound(`${folder}/`, `${folder}/\uffff`);
 }
 
-/** The phone's files, kept in IndexedDB under their paths. */
+function request(store: IDBObjectStore, { path, text, keepAs }: FileChange): void {
+  if (keepAs !== undefined) {
+    const replaced = store.get(path);
+    replaced.onsuccess = () => replaced.result !== undefined && store.put(replaced.result, keepAs);
+  }
+  if (text === null) store.delete(path);
+  else store.put(text, path);
+}
+
+/** The phone's files, kept in IndexedDB under their paths. A change is one transaction. */
 export const disk: Disk = {
   async list(folder) {
     const paths = await files("readonly", (store) =>
@@ -20,24 +25,19 @@ export const disk: Disk = {
     return paths.map((path) => String(path).slice(folder.length + 1));
   },
   async read(path) {
-    return (await get<string>(keyOf(path), files)) ?? null;
+    return (await get<string>(path, files)) ?? null;
   },
-  write(path, text) {
-    return set(keyOf(path), text, files);
-  },
-  move(from, to) {
+  change(changes) {
     return files("readwrite", (store) => {
-      const source = store.get(keyOf(from));
-      source.onsuccess = () => {
-        if (source.result === undefined) return;
-        store.put(source.result, keyOf(to));
-        store.delete(keyOf(from));
-      };
+      try {
+        for (const change of changes) request(store, change);
+      } catch (error) {
+        // The requests that were already made would otherwise go through.
+        store.transaction.abort();
+        throw error;
+      }
       return promisifyRequest(store.transaction);
     });
-  },
-  remove(path) {
-    return del(keyOf(path), files);
   },
   async stamp(folder) {
     const texts = await files("readonly", (store) =>

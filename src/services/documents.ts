@@ -1,8 +1,13 @@
 import * as v from "valibot";
 import { FORMAT, versionedSchema, type Upgrade } from "@/lib/model/migrations";
+import { disk } from "./disk";
+import type { FileChange } from "./disk.types";
 import { createPacer } from "./pacing";
-import { createQueue } from "./queue";
-import { openSafeFolder } from "./safeFolder";
+import { inTurn } from "./storage";
+
+const ENDING = ".json";
+/** A browser answers many reads at once far sooner than one after another. */
+const READS_AT_ONCE = 25;
 
 /** A document that is on the disk and cannot be used. */
 export const unreadableSchema = v.object({
@@ -20,27 +25,25 @@ export type ReadResult<T> =
   | Unreadable
   | { problem: "missing" };
 
-interface Contents<T> {
+export interface Contents<T> {
   documents: T[];
   /** Those of the documents that are previous versions. */
   fallbacks: T[];
   unreadable: Unreadable[];
 }
 
-export interface Collection<T> {
+export interface DocumentFolder<T> {
   /** Rejects if the folder cannot be listed. */
-  ids(): Promise<string[]>;
+  ids(this: void): Promise<string[]>;
   /** Never rejects. */
-  read(id: string): Promise<ReadResult<T>>;
-  /** Reads the documents with these ids, or all. Rejects only if the folder cannot be listed. */
-  readAll(ids?: string[]): Promise<Contents<T>>;
+  read(this: void, id: string): Promise<ReadResult<T>>;
   /** A document's format and data as they are stored, with no upgrade. Rejects if it has neither. */
   readStored(id: string): Promise<v.InferOutput<typeof versionedSchema>>;
-  /** Rejects if the disk fails, the schema is broken, or the stored document could not be read. */
-  save(document: T): Promise<void>;
-  /** Saves over a damaged document too. It is for the user's own choice, and for caches. */
-  replace(document: T): Promise<void>;
-  remove(id: string): Promise<void>;
+  /**
+   * What saving a document, or removing it, does to the files. Throws if it breaks the schema, or if
+   * the stored one is of a newer format.
+   */
+  changesFor(id: string, document: T | undefined): FileChange[];
   /** Changes when documents come, go or change size. It reads none of them on a phone. */
   stamp(): Promise<string>;
 }
@@ -53,24 +56,38 @@ function titleIn(text: string | null): string | null {
   return v.parse(titleSchema, TITLE_FIELD.exec(text ?? "")?.[1]);
 }
 
-/**
- * A folder of versioned, schema-checked JSON documents, one a file. Operations run in the order
- * asked, so of two saves at once the later one stays. A document of an older format is upgraded as
- * it is read, and its file changes only at its next save. Open each folder once.
- */
-export function openCollection<T extends { id: string }>(
-  name: string,
+/** Reads many documents, and lets the screen draw meanwhile. */
+export async function readEach<T>(
+  ids: string[],
+  read: DocumentFolder<T>["read"],
+): Promise<Contents<T>> {
+  const contents: Contents<T> = { documents: [], fallbacks: [], unreadable: [] };
+  const pace = createPacer();
+  for (let start = 0; start < ids.length; start += READS_AT_ONCE) {
+    for (const result of await Promise.all(ids.slice(start, start + READS_AT_ONCE).map(read))) {
+      if ("id" in result) contents.unreadable.push(result);
+      if ("document" in result) contents.documents.push(result.document);
+      if ("isPrevious" in result) contents.fallbacks.push(result.document);
+    }
+    await pace();
+  }
+  return contents;
+}
+
+/** A folder of versioned, schema-checked JSON documents, one a file, each with its previous version. */
+export function openDocumentFolder<T extends { id: string }>(
+  folder: string,
   schema: v.GenericSchema<unknown, T>,
   upgrade: Upgrade = (data) => data,
-): Collection<T> {
-  const folder = openSafeFolder(name);
-  const inTurn = createQueue();
-  const problems = new Map<string, Unreadable["problem"]>();
+): DocumentFolder<T> {
+  const latestPath = (id: string): string => `${folder}/${id}${ENDING}`;
+  const previousPath = (id: string): string => `${folder}-previous/${id}${ENDING}`;
+  const newer = new Set<string>();
 
-  async function readVersion(id: string, reading: Promise<string | null>): Promise<ReadResult<T>> {
+  async function readVersion(id: string, path: string): Promise<ReadResult<T>> {
     let text: string | null = null;
     try {
-      text = await reading;
+      text = await disk.read(path);
       if (text === null) return { problem: "missing" };
       const { format, data } = v.parse(versionedSchema, text);
       if (format > FORMAT) return { id, problem: "newer", title: titleIn(text) };
@@ -81,54 +98,37 @@ export function openCollection<T extends { id: string }>(
     }
   }
 
-  function read(id: string): Promise<ReadResult<T>> {
-    return inTurn(async () => {
-      problems.delete(id);
-      const latest = await readVersion(id, folder.read(id));
-      if (!("id" in latest)) return latest;
-      const previous =
-        latest.problem === "damaged" ? await readVersion(id, folder.readPrevious(id)) : latest;
-      if ("document" in previous) return { ...previous, isPrevious: true };
-      problems.set(id, latest.problem);
-      return latest;
-    });
-  }
-
-  function write(document: T, replacesDamaged: boolean): Promise<void> {
-    return inTurn(async () => {
-      const problem = problems.get(document.id);
-      if (problem === "newer" || (problem === "damaged" && !replacesDamaged)) {
-        throw new Error(`${name}/${document.id} could not be read, so it is not replaced.`);
-      }
-      const data = v.parse(schema, document);
-      await folder.write(document.id, JSON.stringify({ format: FORMAT, data }));
-      problems.delete(document.id);
-    });
-  }
-
   return {
-    ids: () => inTurn(folder.ids),
-    read,
-    async readAll(ids) {
-      const contents: Contents<T> = { documents: [], fallbacks: [], unreadable: [] };
-      const pace = createPacer();
-      for (const id of ids ?? (await inTurn(folder.ids))) {
-        const result = await read(id);
-        if ("id" in result) contents.unreadable.push(result);
-        if ("document" in result) contents.documents.push(result.document);
-        if ("isPrevious" in result) contents.fallbacks.push(result.document);
-        await pace();
-      }
-      return contents;
+    async ids() {
+      const names = (await disk.list(folder)).filter((name) => name.endsWith(ENDING));
+      return names.map((name) => name.slice(0, -ENDING.length));
     },
-    readStored: (id) => inTurn(async () => v.parse(versionedSchema, await folder.read(id))),
-    save: (document) => write(document, false),
-    replace: (document) => write(document, true),
-    remove: (id) =>
-      inTurn(async () => {
-        await folder.remove(id);
-        problems.delete(id);
-      }),
-    stamp: () => inTurn(folder.stamp),
+    async read(id) {
+      const latest = await readVersion(id, latestPath(id));
+      if (!("id" in latest)) return latest;
+      if (latest.problem === "newer") newer.add(id);
+      const previous = newer.has(id) ? latest : await readVersion(id, previousPath(id));
+      return "document" in previous ? { ...previous, isPrevious: true } : latest;
+    },
+    readStored: async (id) => v.parse(versionedSchema, await disk.read(latestPath(id))),
+    changesFor(id, document) {
+      if (newer.has(id)) throw new Error(`${latestPath(id)} is of a newer format, so it stays.`);
+      if (!document)
+        return [previousPath(id), latestPath(id)].map((path) => ({ path, text: null }));
+      const text = JSON.stringify({ format: FORMAT, data: v.parse(schema, document) });
+      return [{ path: latestPath(id), text, keepAs: previousPath(id) }];
+    },
+    stamp: () => disk.stamp(folder),
   };
+}
+
+/** For the callers that do not write through `commit` yet. */
+export function openCollection<T extends { id: string }>(
+  name: string,
+  schema: v.GenericSchema<unknown, T>,
+): DocumentFolder<T> & { replace(document: T): Promise<void>; remove(id: string): Promise<void> } {
+  const folder = openDocumentFolder(name, schema);
+  const save = (id: string, document?: T): Promise<void> =>
+    inTurn(async () => disk.change(folder.changesFor(id, document)));
+  return { ...folder, replace: (document) => save(document.id, document), remove: save };
 }

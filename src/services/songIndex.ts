@@ -1,9 +1,13 @@
 import * as v from "valibot";
+import { FORMAT } from "@/lib/model/migrations";
 import { LANGUAGES } from "@/lib/model/settings";
 import { summarySchema } from "@/lib/songbook/summary";
-import { openCollection, unreadableSchema } from "./documents";
+import { disk } from "./disk";
+import type { FileChange } from "./disk.types";
+import { openDocumentFolder, unreadableSchema } from "./documents";
 
 const ID = "songs";
+const PATH = `index/${ID}.json`;
 
 const indexSchema = v.object({
   id: v.literal(ID),
@@ -27,7 +31,7 @@ const formatOneIndexSchema = v.object({
 export type SongIndex = Omit<v.InferOutput<typeof indexSchema>, "id">;
 type FormatOneSummaries = v.InferOutput<typeof formatOneIndexSchema>["data"]["summaries"];
 
-const indexes = openCollection("index", indexSchema);
+const indexes = openDocumentFolder("index", indexSchema);
 
 /** The index is only a cache of the song documents, so one that cannot be read is simply absent. */
 export async function readIndex(): Promise<SongIndex | null> {
@@ -41,12 +45,13 @@ export async function readFormatOneSummaries(): Promise<FormatOneSummaries> {
   return v.is(formatOneIndexSchema, stored) ? stored.data.summaries : [];
 }
 
-export function dropIndex(): Promise<void> {
-  return indexes.remove(ID);
+/** Every change of a song includes this, so an index on the disk never misses a save. */
+export function indexRemoval(): FileChange[] {
+  return [{ path: PATH, text: null }];
 }
 
-/** The old index is dropped first, so that it is never kept as a previous version. */
-export async function writeIndex(index: SongIndex): Promise<void> {
-  await dropIndex();
-  await indexes.save({ id: ID, ...index });
+/** Call it inside `inTurn`. */
+export function writeIndex(index: SongIndex): Promise<void> {
+  const text = JSON.stringify({ format: FORMAT, data: { id: ID, ...index } });
+  return disk.change([{ path: PATH, text }]);
 }

@@ -8,9 +8,8 @@ import {
   upgradeRemembered,
   upgradeSongFields,
 } from "@/lib/transfer/upgradeFormatOne";
-import { openCollection } from "./documents";
+import { openCollection, openDocumentFolder } from "./documents";
 import { readPreference } from "./preferences";
-import { songDocuments } from "./songDocuments";
 import { readFormatOneSummaries } from "./songIndex";
 
 /*
@@ -66,7 +65,7 @@ async function readOldState(): Promise<OldState> {
 
 /** Rejects for a song that cannot be read. */
 async function recordSong(songId: string): Promise<SongRecord | null> {
-  const stored = await songDocuments.readStored(songId);
+  const stored = await openDocumentFolder("songs", recordSchema).readStored(songId);
   if (stored.format !== 1) return null;
   const { remembered, guessedKeys } = await (oldState ??= readOldState());
   const { shift } = upgradeSongFields(readFormatOneSong(stored.data), guessedKeys.get(songId));

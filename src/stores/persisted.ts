@@ -1,60 +1,69 @@
 import * as v from "valibot";
 import { create, type StoreApi, type UseBoundStore } from "zustand";
+import type { Change } from "@/lib/model/change";
 import { FORMAT, versionedSchema, type Upgrade } from "@/lib/model/migrations";
-import { nextTask } from "@/services/pacing";
-import { readPreference, writePreference } from "@/services/preferences";
+import { SAMPLE_SONG_ID } from "@/lib/model/song";
+import { readKey, type StoredText } from "@/services/storage";
 import { announce } from "./notices";
+import { commitAtOnce } from "./saving";
+import { declareKind, withRecords } from "./saving/kinds";
 
+type Fields = Record<string, unknown>;
+
+/** Its `setState` is `commitAtOnce`. */
 export type PersistedStore<T> = UseBoundStore<StoreApi<T>> & {
   /** Reads the stored state. Nothing is written before this has finished. */
   load: () => Promise<void>;
-  /** Writes the state now, and resolves to whether it was saved. */
-  save: () => Promise<boolean>;
+  /** The change that sets these fields, and removes those that are undefined. */
+  put: (fields: Partial<T>) => Change;
 };
 
 const fieldsSchema = v.record(v.string(), v.unknown());
 
-/** The keys whose last save failed. A full disk is reported when the first one is added. */
-const unsavedKeys = new Set<string>();
-
 /**
- * A store that is kept in the preferences under `key`, as `{ format, data }`. A field that is absent
- * or damaged takes its value from `initial`, and the others stay. Text that could not be used whole
- * is copied to `<key>.unreadable` before anything replaces it. When storage cannot be read at all,
- * changes last for this run only.
+ * A store that is kept in AsyncStorage under `key`, and whose fields are each a record. One that is
+ * absent or damaged takes its value from `initial`, and the others stay. Text that could not be used
+ * whole is copied to `<key>.unreadable` when it is replaced. When the key cannot be read at all, it
+ * is left alone, and changes last for this run only.
  */
 export function persistedStore<T extends object>(
   key: string,
   schema: v.GenericSchema<unknown, T>,
   initial: T,
   upgrade: Upgrade = (data) => data,
-  partToStore: (state: T) => T = (state) => state,
 ): PersistedStore<T> {
   const store = create<T>(() => initial);
-  let writable = false;
-  let scheduled = false;
+  const show = store.setState;
+  const fieldsNow = (): Fields => store.getState() as Fields;
+  let status: "unread" | "unreadable" | "read" = "unread";
+  let damaged: StoredText[] = [];
 
-  async function save(): Promise<boolean> {
-    scheduled = false;
-    if (!writable) return false;
-    try {
-      const data = partToStore(store.getState());
-      await writePreference(key, JSON.stringify({ format: FORMAT, data }));
-      unsavedKeys.delete(key);
-      return true;
-    } catch {
-      if (unsavedKeys.size === 0) announce((t) => t("common.preferencesNotSaved"), "error");
-      unsavedKeys.add(key);
-      return false;
-    }
+  declareKind(key, {
+    current: (field) => fieldsNow()[field],
+    show: (records) => show(withRecords(fieldsNow(), records) as T, true),
+    texts(records) {
+      if (status === "unreadable")
+        announce((t) => t("common.preferencesNotSaved"), "error", { topic: "preferences" });
+      if (status !== "read") return [];
+      const data = withRecords(fieldsNow(), records);
+      delete data[SAMPLE_SONG_ID];
+      return [...damaged, { key, text: JSON.stringify({ format: FORMAT, data }) }];
+    },
+  });
+
+  function put(fields: Partial<T>): Change {
+    return Object.entries(fields).map(([id, value]) => ({ kind: key, id, value }));
   }
 
-  // The write waits for the next task, so that a tap is painted first.
-  store.subscribe(() => {
-    if (!writable || scheduled) return;
-    scheduled = true;
-    void nextTask().then(() => scheduled && save());
-  });
+  function setState(update: Partial<T> | ((state: T) => Partial<T>), replace = false): void {
+    const fields = typeof update === "function" ? update(store.getState()) : update;
+    if (status === "unread") return replace ? show(fields as T, true) : show(fields);
+    const dropped = replace ? Object.keys(fieldsNow()).filter((id) => !(id in fields)) : [];
+    commitAtOnce([
+      ...dropped.map((id) => ({ kind: key, id, value: undefined })),
+      ...put(fields).filter(({ id, value }) => value !== fieldsNow()[id]),
+    ]);
+  }
 
   /** Puts the usable fields in the store, and returns whether that was all of them. */
   async function adopt(text: string): Promise<boolean> {
@@ -63,24 +72,23 @@ export function persistedStore<T extends object>(
     const fields = v.parse(fieldsSchema, format < FORMAT ? await upgrade(data, format) : data);
     const { issues = [] } = v.safeParse(schema, { ...initial, ...fields });
     for (const { path } of issues) delete fields[String(path?.[0].key)];
-    store.setState(v.parse(schema, { ...initial, ...fields }), true);
+    show(v.parse(schema, { ...initial, ...fields }), true);
     return issues.length === 0;
   }
 
-  async function read(): Promise<boolean> {
-    const text = await readPreference(key);
-    const whole = text === null || (await adopt(text).catch(() => false));
-    if (!whole) await writePreference(`${key}.unreadable`, text);
-    writable = true;
-    return whole;
-  }
-
   async function load(): Promise<void> {
-    writable = false;
-    const whole = await read().catch(() => false);
-    if (!whole)
-      announce((t) => t("common.preferencesNotRead"), "error", { topic: "preferencesNotRead" });
+    status = "unread";
+    try {
+      const text = await readKey(key);
+      const isWhole = text === null || (await adopt(text).catch(() => false));
+      damaged = isWhole ? [] : [{ key: `${key}.unreadable`, text }];
+      status = "read";
+    } catch {
+      status = "unreadable";
+    }
+    if (status === "unreadable" || damaged.length > 0)
+      announce((t) => t("common.preferencesNotRead"), "error", { topic: "preferences" });
   }
 
-  return Object.assign(store, { load, save });
+  return Object.assign(store, { setState, load, put });
 }

@@ -11,6 +11,7 @@ import { arrangeSong } from "@/lib/chordpro/arrangeSong";
 import { parsedOf } from "@/lib/chordpro/parsedOf";
 import type { SetlistEntry } from "@/lib/model/setlist";
 import type { Song } from "@/lib/model/song";
+import type { CommitOptions } from "@/stores/saving";
 import { changeEntry } from "@/stores/setlists/runningOrder";
 import { saveSongChange } from "@/stores/songs/saveFromSheet";
 import { guardNextTap } from "@/stores/tapGuard";
@@ -32,23 +33,31 @@ function Arranger({ song, inSet }: Omit<SongSheetProps, "onClose">): ReactElemen
   const { t } = useTranslation();
   const styles = useStyles();
   const { sectionName } = useChartWords();
-  // Kept here because an empty order, from which a new one is tapped in, is never stored.
-  const [order, setOrder] = useState(inSet ? inSet.entry.order : song.order);
+  const stored = inSet ? inSet.entry.order : song.order;
+  // The order last tapped in, until it is saved. An empty one, from which a new one starts, stays.
+  const [tapped, setTapped] = useState<{ order: string[] | null } | null>(null);
+  const isCleared = tapped?.order?.length === 0 && stored === null;
+  const order = tapped && tapped.order?.length !== 0 ? tapped.order : stored;
   const orderPane = useRef<ScrollView>(null);
   const justAdded = useRef(false);
   const parsed = parsedOf(song);
   const inherited = inSet ? song.order : null;
   const arrangement = arrangeSong(parsed, order ?? inherited);
-  const played = order?.length === 0 ? [] : arrangement.sections;
+  const played = isCleared ? [] : arrangement.sections;
   const ids = played.map(({ id }) => id);
   const { missing } = arrangement;
 
   async function change(next: string[] | null): Promise<void> {
     justAdded.current = next?.length === ids.length + 1;
-    setOrder(next);
-    const stored = { order: next?.length ? next : null };
-    if (inSet) await changeEntry(inSet.setlistId, inSet.entry.id, stored);
-    else if (!(await saveSongChange(song.id, stored))) setOrder(song.order);
+    const latest = { order: next };
+    setTapped(latest);
+    const clears = next?.length === 0;
+    const patch = { order: clears ? null : next };
+    const options: CommitOptions =
+      clears && order !== null ? { undo: (words) => words("rehearsal.arrange.cleared") } : {};
+    if (inSet) changeEntry(inSet.setlistId, inSet.entry.id, patch, options);
+    else await saveSongChange(song.id, patch, options);
+    if (!clears) setTapped((now) => (now === latest ? null : now));
   }
 
   function remove(removed: number): void {

@@ -1,89 +1,83 @@
-import * as v from "valibot";
-import { perfStateSchema } from "@/lib/model/perfState";
-import {
-  entrySchema,
-  setlistSchema,
-  songEntries,
-  type Setlist,
-  type SetlistItem,
-} from "@/lib/model/setlist";
-import { songSchema, timestampSchema } from "@/lib/model/song";
+import { putDeleted, removeRemembered, removeSong, type Change } from "@/lib/model/change";
+import { newestFirst, type DeletedSong, type Deletion } from "@/lib/model/deleted";
+import { songEntries, type Setlist, type SetlistItem } from "@/lib/model/setlist";
+import { changeItems, type Songbook } from "@/lib/model/songbook";
 
-export const KEPT_DAYS = 30;
-const DAY_MS = 24 * 60 * 60 * 1000;
+export { KEPT_DAYS } from "@/lib/model/deleted";
 
-const placesSchema = v.object({
-  setlistId: v.string(),
-  entries: v.array(entrySchema),
-  /** The ids of the setlist's items in running order, those of other deleted songs included. */
-  order: v.array(v.string()),
-});
+type Place = DeletedSong["places"][number];
 
-export const deletedSongSchema = v.object({
-  id: v.string(),
-  deletedAt: timestampSchema,
-  song: songSchema,
-  remembered: v.nullable(perfStateSchema),
-  places: v.array(placesSchema),
-});
-
-export const deletedSetlistSchema = v.object({
-  id: v.string(),
-  deletedAt: timestampSchema,
-  setlist: setlistSchema,
-});
-
-export type DeletedSong = v.InferOutput<typeof deletedSongSchema>;
-export type DeletedSetlist = v.InferOutput<typeof deletedSetlistSchema>;
-export type Deleted = DeletedSong | DeletedSetlist;
-
-/** Whole days, rounded up. At 0 the item is gone for good. */
-export function daysLeft({ deletedAt }: Deleted, now: Date): number {
-  const daysGone = Math.max(0, now.getTime() - Date.parse(deletedAt)) / DAY_MS;
-  return Math.max(0, Math.ceil(KEPT_DAYS - daysGone));
-}
-
-export function newestFirst<Item extends Deleted>(items: Item[]): Item[] {
-  return [...items].sort((a, b) => Date.parse(b.deletedAt) - Date.parse(a.deletedAt));
-}
-
-/** The setlist's items without a song's entries. The same array if it has none. */
-export function itemsWithout({ entries }: Setlist, songId: string): SetlistItem[] {
-  const kept = entries.filter((item) => item.kind === "break" || item.songId !== songId);
-  return kept.length === entries.length ? entries : kept;
+/**
+ * The items with a deleted song's entries back, each after the nearest item that stood before it
+ * and is still there.
+ */
+export function itemsWith(items: SetlistItem[], { entries, order }: Place): SetlistItem[] {
+  const all = [...items];
+  for (const entry of entries) {
+    const positions = new Map(all.map(({ id }, position) => [id, position]));
+    if (positions.has(entry.id)) continue;
+    const before = order.slice(0, order.indexOf(entry.id)).findLast((id) => positions.has(id));
+    all.splice((positions.get(before ?? "") ?? -1) + 1, 0, entry);
+  }
+  return all;
 }
 
 /**
- * The setlist's items with a deleted song's entries back, each after the nearest item that stood
- * before it and is still there. The same array if there is nothing to put back.
+ * The setlists that a deleted song leaves and returns to: the one version of each that counts. An
+ * earlier version keeps its entries, and plays the song again once that is back.
  */
-export function itemsWith({ id, entries }: Setlist, { places }: DeletedSong): SetlistItem[] {
-  const { entries: removed = [], order = [] } =
-    places.find(({ setlistId }) => setlistId === id) ?? {};
-  let items = entries;
-  for (const entry of removed) {
-    const ids = items.map((item) => item.id);
-    if (ids.includes(entry.id)) continue;
-    const earlier = order.slice(0, order.indexOf(entry.id)).reverse();
-    const at = ids.indexOf(earlier.find((other) => ids.includes(other)) ?? "") + 1;
-    items = [...items.slice(0, at), entry, ...items.slice(at)];
-  }
-  return items;
+export function currentSetlists(book: Songbook): Pick<Songbook, "setlists" | "deletedSetlists"> {
+  const seen = new Set(book.setlists.map(({ id }) => id));
+  const deletedSetlists = newestFirst(book.deletedSetlists).filter(
+    ({ replaced, setlist }) => !replaced && !seen.has(setlist.id) && seen.add(setlist.id),
+  );
+  return { setlists: book.setlists, deletedSetlists };
 }
 
-/** Where a song stands in these setlists. Songs deleted earlier count, so that any order of restoring works. */
-export function placesOf(
-  songId: string,
-  setlists: Setlist[],
-  deletedEarlier: DeletedSong[],
-): DeletedSong["places"] {
-  return setlists.flatMap((setlist) => {
-    const entries = songEntries(setlist.entries).filter((entry) => entry.songId === songId);
-    if (entries.length === 0) return [];
-    const everyItem = newestFirst(deletedEarlier).reduce(
-      (items, song) => itemsWith({ ...setlist, entries: items }, song),
-      setlist.entries,
-    );
-    return [{ setlistId: setlist.id, entries, order: everyItem.map(({ id }) => id) }];
-  });
+/** Where each of `book.songs` stands. Songs deleted earlier count, so that they can come back in any order. */
+function placesBySong(book: Songbook): Map<string, Place[]> {
+  const { setlists, deletedSetlists } = currentSetlists(book);
+  const earlier = newestFirst(book.deletedSongs).flatMap(({ places }) => places);
+  const found = new Map<string, Place[]>();
+  function note({ id: setlistId, entries: items }: Setlist): void {
+    const leaving = songEntries(items).filter(({ songId }) => book.songs.has(songId));
+    if (leaving.length === 0) return;
+    const gone = earlier.filter((place) => place.setlistId === setlistId);
+    const order = gone.reduce(itemsWith, items).map(({ id }) => id);
+    for (const songId of new Set(leaving.map((entry) => entry.songId))) {
+      const entries = leaving.filter((entry) => entry.songId === songId);
+      found.set(songId, [...(found.get(songId) ?? []), { setlistId, entries, order }]);
+    }
+  }
+  [...setlists, ...deletedSetlists.map(({ setlist }) => setlist)].forEach(note);
+  return found;
+}
+
+/** Removes what the songbook holds about these songs: what they remember, and their entries. */
+export function forgettingSongs(book: Songbook, songIds: string[]): Change {
+  const ids = new Set(songIds);
+  return [
+    ...songIds.filter((id) => id in book.remembered).map(removeRemembered),
+    ...changeItems(currentSetlists(book), ({ entries }) =>
+      entries.filter((item) => item.kind !== "song" || !ids.has(item.songId)),
+    ),
+  ];
+}
+
+/** Moves each of `book.songs` to Recently deleted, with what it remembers and with its places. */
+export function deletingSongs(book: Songbook, newDeletion: () => Deletion): Change {
+  const places = placesBySong(book);
+  return [
+    ...[...book.songs.values()].flatMap((song) => [
+      removeSong(song.id),
+      putDeleted({
+        ...newDeletion(),
+        replaced: false,
+        song,
+        remembered: book.remembered[song.id] ?? null,
+        places: places.get(song.id) ?? [],
+      }),
+    ]),
+    ...forgettingSongs(book, [...book.songs.keys()]),
+  ];
 }

@@ -1,11 +1,12 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { putBack } from "@/actions/puttingBack";
 import { Group } from "@/components/ui/Group";
 import { Icon } from "@/components/ui/Icon";
 import { ListRow } from "@/components/ui/ListRow";
 import { usePaywall } from "@/hooks/usePaywall";
-import { restoreSong } from "@/stores/recentlyDeleted";
+import type { Deleted } from "@/lib/model/deleted";
 import { BackupRow } from "./BackupRow";
 import { InsightsSheet } from "./InsightsSheet";
 import { RecentlyDeletedSheet } from "./RecentlyDeletedSheet";
@@ -17,9 +18,9 @@ export function DeviceSection(): ReactElement {
   const [sheet, setSheet] = useState<"deleted" | "insights" | null>(null);
   const close = (): void => setSheet(null);
 
-  async function restoreAfterPaywall(songId: string): Promise<void> {
+  async function restoreAfterPaywall(item: Deleted): Promise<void> {
     close();
-    if (await offerPro("songs")) await restoreSong(songId);
+    if (await offerPro("songs")) await putBack(item);
   }
 
   const onward = <Icon name="forward" size={18} ink="faintInk" />;

@@ -2,6 +2,8 @@ import type { TFunction } from "i18next";
 import { useEffect, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { FlatList, StyleSheet } from "react-native";
+import { emptyDeleted } from "@/actions/deleting";
+import { putBack } from "@/actions/puttingBack";
 import { ActionRow } from "@/components/ActionRow";
 import { Button } from "@/components/ui/Button";
 import { ConfirmSheet } from "@/components/ui/ConfirmSheet";
@@ -10,16 +12,8 @@ import { Sheet } from "@/components/ui/Sheet";
 import { joinFacts, setlistName } from "@/hooks/setlistWords";
 import { useDateLocale } from "@/hooks/useDateLocale";
 import { formatDay } from "@/lib/language/days";
-import { daysLeft, KEPT_DAYS, newestFirst, type Deleted } from "@/lib/songbook/deleted";
-import { announce } from "@/stores/notices";
-import {
-  emptyDeleted,
-  isStillDeleted,
-  loadDeleted,
-  restoreSetlist,
-  restoreSong,
-  useDeleted,
-} from "@/stores/recentlyDeleted";
+import { daysLeft, KEPT_DAYS, newestFirst, type Deleted } from "@/lib/model/deleted";
+import { loadDeletedSongs, useDeleted } from "@/stores/deleted";
 import { guardNextTap } from "@/stores/tapGuard";
 import { GUTTER } from "@/themes/metrics";
 
@@ -29,7 +23,7 @@ function titleOf(item: Deleted, t: TFunction): string {
 
 interface RecentlyDeletedSheetProps {
   /** The free limit has blocked a restore. */
-  onOverLimit: (songId: string) => void;
+  onOverLimit: (item: Deleted) => void;
   onClose: () => void;
 }
 
@@ -39,13 +33,11 @@ export function RecentlyDeletedSheet({
 }: RecentlyDeletedSheetProps): ReactElement {
   const { t } = useTranslation();
   const dateLocale = useDateLocale();
-  const copies = useDeleted();
+  const { songs, setlists } = useDeleted();
   const [now] = useState(() => new Date());
   const [emptying, setEmptying] = useState(false);
-  useEffect(() => void loadDeleted(), []);
-  const items = newestFirst(Object.values(copies)).filter(
-    (item) => isStillDeleted(item) && daysLeft(item, now) > 0,
-  );
+  useEffect(() => void loadDeletedSongs(), []);
+  const items = newestFirst([...songs, ...setlists]).filter((item) => daysLeft(item, now) > 0);
 
   function detailOf(item: Deleted): string {
     const parts =
@@ -55,19 +47,16 @@ export function RecentlyDeletedSheet({
             t("storage.kind.setlist"),
             item.setlist.date && formatDay(item.setlist.date, dateLocale, "short"),
           ];
-    return joinFacts(...parts, t("storage.deleted.daysLeft", { count: daysLeft(item, now) }));
+    return joinFacts(
+      ...parts,
+      item.replaced ? t("storage.deleted.replaced") : null,
+      t("storage.deleted.daysLeft", { count: daysLeft(item, now) }),
+    );
   }
 
   async function restore(item: Deleted): Promise<void> {
     guardNextTap();
-    if (!("song" in item)) await restoreSetlist(item.id);
-    else if ((await restoreSong(item.id)) === "overLimit") return onOverLimit(item.id);
-    if (!isStillDeleted(item))
-      announce(
-        (words) => words("storage.deleted.restored", { title: titleOf(item, words) }),
-        "info",
-        { topic: "restored" },
-      );
+    if ((await putBack(item)) === "overLimit") onOverLimit(item);
   }
 
   if (emptying) {

@@ -1,6 +1,7 @@
 import type { TFunction } from "i18next";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { deleteSetlistForGood, deleteSongsForGood } from "@/actions/deleting";
 import { ActionRow } from "@/components/ActionRow";
 import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
@@ -8,7 +9,6 @@ import { ConfirmSheet } from "@/components/ui/ConfirmSheet";
 import { Sheet } from "@/components/ui/Sheet";
 import type { Unreadable } from "@/services/documents";
 import { pickAndImport } from "@/stores/importing";
-import { removeUnreadableSetlist, removeUnreadableSong } from "@/stores/recentlyDeleted";
 
 export type UnreadableItem = Unreadable & { kind: "song" | "setlist" };
 
@@ -26,7 +26,7 @@ export function UnreadableSheet({ items, onClose }: UnreadableSheetProps): React
   const { t } = useTranslation();
   const [removing, setRemoving] = useState<UnreadableItem | null>(null);
   if (removing) {
-    const remove = removing.kind === "song" ? removeUnreadableSong : removeUnreadableSetlist;
+    const { id, kind } = removing;
     return (
       <ConfirmSheet
         title={t("storage.unreadable.removeTitle", { title: unreadableName(removing, t) })}
@@ -35,7 +35,7 @@ export function UnreadableSheet({ items, onClose }: UnreadableSheetProps): React
         onCancel={() => setRemoving(null)}
         onConfirm={() => {
           setRemoving(null);
-          void remove(removing.id);
+          void (kind === "song" ? deleteSongsForGood([id]) : deleteSetlistForGood(id));
         }}
       />
     );

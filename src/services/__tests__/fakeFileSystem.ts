@@ -67,6 +67,9 @@ export class File {
     return Buffer.byteLength(device.files.get(this.uri) ?? "");
   }
   async text() {
+    return this.textSync();
+  }
+  textSync() {
     device.reads.push(this.uri);
     if (!this.exists || device.locked.has(this.uri)) throw new Error(`Can't read ${this.uri}`);
     return device.files.get(this.uri);
@@ -85,11 +88,13 @@ export class File {
     if (!this.exists) throw new Error(`No file ${this.uri}`);
     step(() => device.files.delete(this.uri));
   }
-  async move(target: File, { overwrite = false } = {}) {
+  async move(target: File, options = {}) {
+    this.moveSync(target, options);
+  }
+  moveSync(target: File, { overwrite = false } = {}) {
     requireParent(target.uri);
     if (target.exists && !overwrite) throw new Error(`${target.uri} exists`);
     if (target.exists) target.delete();
-    await Promise.resolve();
     if (!this.exists) throw new Error(`No file ${this.uri}`);
     step(() => {
       device.files.set(target.uri, device.files.get(this.uri));

@@ -2,7 +2,7 @@ import type { TFunction } from "i18next";
 import { create } from "zustand";
 
 /** A function, so that a notice raised before the language is known, or left up, follows it. */
-type Words = (t: TFunction) => string;
+export type Words = (t: TFunction) => string;
 
 interface NoticeOptions {
   /** A button in the notice, such as Undo. Pressing it also dismisses the notice. */

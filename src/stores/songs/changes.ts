@@ -1,80 +1,59 @@
 import { randomUUID } from "expo-crypto";
 import { findKeyChange } from "@/lib/chart/keyChange";
-import { SAMPLE_SONG_ID, type Song, type SongFields } from "@/lib/model/song";
-import { insertSorted, summarise } from "@/lib/songbook/summary";
-import { songDocuments } from "@/services/songDocuments";
-import { songRoom } from "@/stores/entitlement";
+import { withReading } from "@/lib/chart/reading";
+import { putSong } from "@/lib/model/change";
+import type { Song, SongFields } from "@/lib/model/song";
 import { rememberForSong } from "@/stores/perfStates";
+import { commit, type CommitOptions, type Outcome } from "@/stores/saving";
 import { forgetTranspose, renameEntryKeys } from "@/stores/setlists/pickedKeys";
-import { changeSongs, listWithout, songOrder } from "./listing";
-import { openedWith, openedWithout, openSong } from "./opened";
-import { useSongs } from "./state";
+import { openSong } from "./opened";
 
-export type Saving = { song: Song } | { refusal: "overLimit" | "saveFailed" };
+export type Saving = { song: Song } | { refusal: Exclude<Outcome, "saved"> };
 /** Adds a song, or replaces the one with its id, even if that one is damaged. */
 export type PutSong = (song: Song) => Promise<Saving>;
 
 export function newSong(fields: SongFields): Song {
   const now = new Date().toISOString();
-  return { ...fields, id: randomUUID(), createdAt: now, updatedAt: now, received: undefined };
+  return {
+    ...fields,
+    id: randomUUID(),
+    createdAt: now,
+    updatedAt: now,
+    received: undefined,
+  };
 }
 
-/**
- * The one way that songs reach the disk, and so the one place of the free limit. Each song is saved
- * when `put` resolves. The list is redrawn once, when `work` ends.
- */
-export function putSongs<T>(work: (put: PutSong) => Promise<T>): Promise<T> {
-  return changeSongs(() => {
-    const summaries = [...useSongs.getState().summaries];
-    const listed = new Map(summaries.map((summary) => [summary.id, summary]));
-    let { unreadable } = useSongs.getState();
-    const order = songOrder();
+async function saveSong(song: Song): Promise<Saving> {
+  const outcome = await commit([putSong(song)]);
+  return outcome === "saved" ? { song } : { refusal: outcome };
+}
 
-    const put: PutSong = async (song) => {
-      const earlier = listed.get(song.id);
-      const repairs = unreadable.some(({ id }) => id === song.id);
-      if (!earlier && !repairs && songRoom(summaries.length) < 1) return { refusal: "overLimit" };
-      try {
-        await songDocuments.replace(song);
-      } catch {
-        return { refusal: "saveFailed" };
-      }
-      if (earlier) summaries.splice(summaries.indexOf(earlier), 1);
-      if (repairs) unreadable = unreadable.filter(({ id }) => id !== song.id);
-      if (useSongs.getState().opened.has(song.id)) useSongs.setState({ opened: openedWith(song) });
-      const summary = summarise(song);
-      listed.set(song.id, summary);
-      insertSorted(summaries, summary, order);
-      return { song };
-    };
-    return work(put).finally(() => useSongs.setState({ summaries, unreadable }));
-  });
+/** For the callers that do not write through `commit` yet. */
+export function putSongs<T>(work: (put: PutSong) => Promise<T>): Promise<T> {
+  return work(saveSong);
 }
 
 export function createSong(fields: SongFields): Promise<Saving> {
-  return putSongs((put) => put(newSong(fields)));
+  return saveSong(newSong(withReading(fields)));
 }
 
 /** Saves some fields over the song's latest version. What the stage remembers is left alone. */
-export async function changeSong(id: string, change: Partial<SongFields>): Promise<Saving> {
-  const changed = (song: Song): Song => ({
-    ...song,
-    ...change,
-    updatedAt: new Date().toISOString(),
-  });
-  const sample = id === SAMPLE_SONG_ID && useSongs.getState().opened.get(id);
-  if (sample) {
-    const song = changed(sample);
-    useSongs.setState({ opened: openedWith(song) });
-    return { song };
-  }
-  return putSongs(async (put) => {
-    const before = await openSong(id);
-    if (!before) return { refusal: "saveFailed" };
-    const saving = await put(changed(before));
-    if ("song" in saving) renameEntryKeys(id, findKeyChange(before, saving.song));
-    return saving;
-  });
+export async function changeSong(
+  id: string,
+  change: Partial<SongFields>,
+  options?: CommitOptions,
+): Promise<Saving> {
+  let song: Song | undefined;
+  let before: Song | null | undefined;
+  const outcome = await commit(async () => {
+    before = await openSong(id);
+    if (!before) throw new Error(`The song ${id} cannot be read.`);
+    song = { ...before, ...change, updatedAt: new Date().toISOString() };
+    return [putSong(song)];
+  }, options);
+  if (outcome !== "saved" || !song || !before) return { refusal: "saveFailed" };
+  renameEntryKeys(id, findKeyChange(before, song));
+  return { song };
 }
 
 /** A new key or default capo replaces what the stage remembered, which would otherwise hide it. */
@@ -84,15 +63,4 @@ export async function updateSong(before: Song, fields: SongFields): Promise<Savi
   if (saving.song.key !== before.key) forgetTranspose(before.id);
   if (saving.song.defaultCapo !== before.defaultCapo) rememberForSong(before.id, { capo: null });
   return saving;
-}
-
-/** Takes a song off the list, and resolves to whether its file is gone too. Setlists are left alone. */
-export function removeSong(id: string): Promise<boolean> {
-  return changeSongs(async () => {
-    useSongs.setState({ ...listWithout(id), opened: openedWithout(id) });
-    return songDocuments.remove(id).then(
-      () => true,
-      () => false,
-    );
-  });
 }

@@ -1,55 +1,32 @@
 import { i18n } from "@/i18n";
 import { READER_VERSION } from "@/lib/chordpro/readSong";
-import type { Language } from "@/lib/model/settings";
+import { KINDS } from "@/lib/model/change";
 import type { Song } from "@/lib/model/song";
-import {
-  insertSorted,
-  songOrderIn,
-  summarise,
-  type SongOrder,
-  type SongSummary,
-} from "@/lib/songbook/summary";
+import { insertSorted, songOrderIn, type SongSummary } from "@/lib/songbook/summary";
 import type { Unreadable } from "@/services/documents";
 import { createPacer } from "@/services/pacing";
-import { createQueue } from "@/services/queue";
-import { songDocuments } from "@/services/songDocuments";
-import { dropIndex, readIndex, writeIndex, type SongIndex } from "@/services/songIndex";
-import { saveUpgradeRecord } from "@/services/upgradeRecord";
+import { readIndex, writeIndex, type SongIndex } from "@/services/songIndex";
+import { inTurn } from "@/services/storage";
 import { reportPreviousVersion } from "@/stores/notices/previousVersion";
+import { hasStoppedSaving, unsavedWrites } from "@/stores/saving/backlog";
 import { languageInForce } from "@/stores/settings";
+import { songDocuments, summaryFor } from "./documents";
 import { songTitle, summaryOf, useSongs } from "./state";
 
 /** Index work waits this long, so that it delays neither the first screen nor a save. */
 const UPKEEP_DELAY_MS = 500;
 
-const inTurn = createQueue();
 let upkeepTimer: ReturnType<typeof setTimeout> | undefined;
 /** The index that the list was filled from, until it has been checked against the folder. */
 let unchecked: SongIndex | null = null;
-let indexIsCurrent = false;
-/** The language that the list is sorted in. */
-let language: Language = "en";
-
-export function songOrder(): SongOrder {
-  return songOrderIn(language);
-}
+/** The list that the index on the disk holds. */
+let indexed: SongSummary[] | undefined;
 
 function followLanguage(): void {
-  if (language === languageInForce()) return;
-  language = languageInForce();
-  indexIsCurrent = false;
-  useSongs.setState(({ summaries }) => ({ summaries: [...summaries].sort(songOrder()) }));
-  scheduleUpkeep();
-}
-
-i18n.on("languageChanged", () => void inTurn(async () => followLanguage()));
-
-export function listWithout(id: string): { summaries: SongSummary[]; unreadable: Unreadable[] } {
-  const { summaries, unreadable } = useSongs.getState();
-  return {
-    summaries: summaries.filter((song) => song.id !== id),
-    unreadable: unreadable.filter((song) => song.id !== id),
-  };
+  const language = languageInForce();
+  const list = useSongs.getState();
+  if (language === list.language) return;
+  useSongs.setState({ language, summaries: [...list.summaries].sort(songOrderIn(language)) });
 }
 
 /** A damaged file may have lost its title, which the list still knows. */
@@ -58,41 +35,36 @@ function named(song: Unreadable): Unreadable {
 }
 
 export function reportPreviousSong({ id, title }: Song): void {
-  reportPreviousVersion(id, title, () =>
-    changeSongs(async () => {
-      const latest = await songDocuments.read(id);
-      if ("isPrevious" in latest) await songDocuments.save(latest.document);
-    }),
-  );
+  reportPreviousVersion(songDocuments, id, title);
 }
 
 /** Moves a song that has failed to open to the unreadable ones, unless it has been replaced or deleted since. */
 export function listAsUnreadable(id: string): Promise<void> {
-  return changeSongs(async () => {
+  return inTurn(async () => {
     const result = await songDocuments.read(id);
     if ("document" in result || !summaryOf(id)) return;
     const song = named("id" in result ? result : { id, problem: "damaged", title: null });
-    const { summaries, unreadable } = listWithout(id);
-    useSongs.setState({ summaries, unreadable: [...unreadable, song] });
+    useSongs.setState(({ summaries, unreadable }) => ({
+      summaries: summaries.filter((other) => other.id !== id),
+      unreadable: [...unreadable, song],
+    }));
   });
 }
 
 async function readEverySong(): Promise<void> {
-  indexIsCurrent = false;
-  const ids = await songDocuments.ids().catch(() => null);
-  if (!ids) return useSongs.setState({ listFailed: true });
+  const contents = await songDocuments.readAll().catch(() => null);
+  if (!contents) return useSongs.setState({ listFailed: true });
   const summaries: SongSummary[] = [];
-  const unreadable: Unreadable[] = [];
-  const order = songOrder();
+  const language = languageInForce();
+  const order = songOrderIn(language);
   const pace = createPacer();
-  for (const id of ids) {
-    const result = await songDocuments.read(id);
-    if ("id" in result) unreadable.push(named(result));
-    if ("document" in result) insertSorted(summaries, summarise(result.document), order);
-    if ("isPrevious" in result) reportPreviousSong(result.document);
+  for (const song of contents.documents) {
+    insertSorted(summaries, summaryFor(song), order);
     await pace();
   }
-  useSongs.setState({ listFailed: false, summaries, unreadable });
+  contents.fallbacks.forEach(reportPreviousSong);
+  const unreadable = contents.unreadable.map(named);
+  useSongs.setState({ listFailed: false, language, summaries, unreadable });
 }
 
 /** Catches what the app did not do itself: damage, a restored phone backup, another version's work. */
@@ -107,11 +79,12 @@ async function checkIndex({ stamp, readerVersion, unreadable }: SongIndex): Prom
 async function keepIndex(): Promise<void> {
   if (unchecked) await checkIndex(unchecked);
   unchecked = null;
-  const { listFailed, summaries, unreadable } = useSongs.getState();
-  if (indexIsCurrent || listFailed) return;
+  const { listFailed, language, summaries, unreadable } = useSongs.getState();
+  const isAheadOfDisk = hasStoppedSaving() || unsavedWrites(KINDS.song).length > 0;
+  if (summaries === indexed || listFailed || isAheadOfDisk) return;
   const stamp = await songDocuments.stamp();
   await writeIndex({ stamp, readerVersion: READER_VERSION, language, summaries, unreadable });
-  indexIsCurrent = true;
+  indexed = summaries;
 }
 
 function scheduleUpkeep(): void {
@@ -120,30 +93,16 @@ function scheduleUpkeep(): void {
   upkeepTimer = setTimeout(() => inTurn(keepIndex).catch(() => undefined), UPKEEP_DELAY_MS);
 }
 
-/** Fills the list, from the index if there is one. Never rejects. */
+/** Fills the list, from the index if there is one, and keeps the index from then on. Never rejects. */
 export function loadSongs(): Promise<void> {
+  i18n.on("languageChanged", () => void inTurn(async () => followLanguage()));
+  useSongs.subscribe((list, before) => list.summaries !== before.summaries && scheduleUpkeep());
   return inTurn(async () => {
     unchecked = await readIndex();
-    indexIsCurrent = unchecked !== null;
-    language = unchecked?.language ?? languageInForce();
-    if (!unchecked) await readEverySong();
-    else useSongs.setState({ summaries: unchecked.summaries, unreadable: unchecked.unreadable });
+    if (!unchecked) return readEverySong();
+    const { language, summaries, unreadable } = unchecked;
+    indexed = summaries;
+    useSongs.setState({ language, summaries, unreadable });
     followLanguage();
-    scheduleUpkeep();
-  });
-}
-
-/**
- * Runs one change of the songbook at a time. The index is deleted first and written again later, so
- * an index on the disk never misses a save, wherever the app is stopped.
- */
-export function changeSongs<T>(change: () => Promise<T>): Promise<T> {
-  return inTurn(async () => {
-    indexIsCurrent = false;
-    // The record is worked out from the old songs and index, and the disk may have been full at the start.
-    await saveUpgradeRecord().catch(() => undefined);
-    // If the index cannot be deleted, the next start sees that the folder's stamp has changed.
-    await dropIndex().catch(() => undefined);
-    return change().finally(scheduleUpkeep);
   });
 }

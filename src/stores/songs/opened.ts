@@ -1,6 +1,6 @@
 import { SAMPLE_SONG_ID, type Song, type SongFields } from "@/lib/model/song";
-import { songDocuments } from "@/services/songDocuments";
-import { forgetSong } from "@/stores/perfStates";
+import { usePerfStates } from "@/stores/perfStates";
+import { songDocuments } from "./documents";
 import { listAsUnreadable, reportPreviousSong } from "./listing";
 import { summaryOf, useSongs } from "./state";
 
@@ -19,26 +19,34 @@ export function holdSong(id: string): () => void {
   };
 }
 
-export function openedWithout(id: string): Map<string, Song> {
-  const opened = new Map(useSongs.getState().opened);
-  opened.delete(id);
-  return opened;
-}
-
 export function openedWith(song: Song): Map<string, Song> {
-  const opened = openedWithout(song.id).set(song.id, song);
+  const opened = new Map(useSongs.getState().opened);
+  opened.delete(song.id);
+  opened.set(song.id, song);
   const spare = [...opened.keys()].filter((id) => !holders.has(id));
   for (const id of spare.slice(0, -KEPT_SONGS)) opened.delete(id);
   return opened;
 }
 
-/** Reads a song's document. Null when it cannot be read: it then leaves the list, and Songs names it. */
+/** Reads songs' documents. One that cannot be read is left out: it leaves the list, and Songs names it. */
+async function readStoredSongs(ids: string[]): Promise<Map<string, Song>> {
+  const { documents, fallbacks } = await songDocuments.readAll(ids);
+  const songs = new Map(documents.map((song) => [song.id, song]));
+  fallbacks.forEach(reportPreviousSong);
+  for (const id of ids) if (!songs.has(id) && summaryOf(id)) void listAsUnreadable(id);
+  return songs;
+}
+
 export async function readStoredSong(id: string): Promise<Song | null> {
-  const result = await songDocuments.read(id);
-  if ("isPrevious" in result) reportPreviousSong(result.document);
-  if ("document" in result) return result.document;
-  if (summaryOf(id)) void listAsUnreadable(id);
-  return null;
+  return (await readStoredSongs([id])).get(id) ?? null;
+}
+
+/** These songs by id, in the order asked, and from memory where they are in it. */
+export async function readSongs(ids: string[]): Promise<Map<string, Song>> {
+  const { opened } = useSongs.getState();
+  const stored = await readStoredSongs(ids.filter((id) => !opened.has(id)));
+  const songs = ids.flatMap((id) => opened.get(id) ?? stored.get(id) ?? []);
+  return new Map(songs.map((song) => [song.id, song]));
 }
 
 /** As `readStoredSong`, but a song that was opened lately comes from memory. */
@@ -52,6 +60,6 @@ export async function openSong(id: string): Promise<Song | null> {
 export function openSample(fields: SongFields): void {
   const now = new Date().toISOString();
   const sample = { ...fields, id: SAMPLE_SONG_ID, createdAt: now, updatedAt: now };
-  forgetSong(SAMPLE_SONG_ID);
+  usePerfStates.setState({ [SAMPLE_SONG_ID]: undefined });
   useSongs.setState({ opened: openedWith(sample) });
 }

@@ -1,5 +1,5 @@
 import { parsedOf } from "@/lib/chordpro/parsedOf";
-import { songDocuments } from "@/services/songDocuments";
+import { songDocuments } from "./documents";
 import { openedWith } from "./opened";
 import { summaryOf, useSongs } from "./state";
 

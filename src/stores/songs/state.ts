@@ -1,4 +1,5 @@
 import { create } from "zustand";
+import type { Language } from "@/lib/model/settings";
 import type { Song } from "@/lib/model/song";
 import type { SongSummary } from "@/lib/songbook/summary";
 import type { Unreadable } from "@/services/documents";
@@ -6,6 +7,8 @@ import type { Unreadable } from "@/services/documents";
 interface SongsState {
   /** The folder could not be listed, so songs may be missing from the list. */
   listFailed: boolean;
+  /** The language by whose rules the list is sorted. */
+  language: Language;
   /** Sorted by title. */
   summaries: SongSummary[];
   /** Documents that are on the disk, and stay there, but cannot be shown. */
@@ -18,6 +21,7 @@ interface SongsState {
 
 export const useSongs = create<SongsState>(() => ({
   listFailed: false,
+  language: "en",
   summaries: [],
   unreadable: [],
   waitingTitles: new Map(),
