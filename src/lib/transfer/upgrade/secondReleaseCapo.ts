@@ -53,6 +53,8 @@ const SHOWN_DIRECTIVE = /^(?:c|ci|cb|comment\w*|highlight|st|subtitle)$/;
 const TAB_EDGE = /^\{ *(sot|start_of_tab|eot|end_of_tab)\b/;
 /** "Notes: capo 2 on the record" was a note, and stated no capo. */
 const OTHER_HEADER = /^(?:title|song|artist|notes?|album|book) *:/;
+/** "Transporte en segundo traste" has none of these, and so was never looked at. */
+const LOOKED_AT = /[:=\d]|apo|cejill|tasto|カポ|^\W*(?:traste|barr[eèé]) /;
 const BRACKETED_CHORD = /\[[a-h][#b]?(?:m|\d|sus|add|dim|\/|\])/;
 
 function fretOf(word: string): number | null {
@@ -64,7 +66,7 @@ function fretOf(word: string): number | null {
 
 /** The fret in "capo on the second fret", "2nd fret capo" or "second guitar capo 2". */
 function fretIn(text: string): number | null {
-  const match = CAPO.exec(text);
+  const match = LOOKED_AT.test(text) && CAPO.exec(text);
   if (!match) return null;
   const wordEnd = match.index + match[0].length;
   const before = text.slice(0, wordEnd - (match[1] as string).length);
