@@ -42,6 +42,7 @@ export function chartWords(t: TFunction): SectionWords {
       (kind === "other" ? shortLabel(label) : null) ?? nameOf("short", kind, `${number ?? ""}`),
     keyChange: (key) => t("chart.keyChange", { key }),
     untransposed: (chords) => t("chart.untransposed", { chords }),
+    foldedTab: t("chart.tabs.folded"),
     tabUntransposed: t("chart.tabUntransposed"),
   };
 }

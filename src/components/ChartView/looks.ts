@@ -14,6 +14,8 @@ const KIND_INK: Record<RowKind, StageInk> = {
   sung: "lyric",
   bars: "lyric",
   tab: "lyric",
+  tabChords: "lyric",
+  folded: "aside",
   gap: "lyric",
   rule: "aside",
   comment: "aside",

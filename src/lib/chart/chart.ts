@@ -14,6 +14,8 @@ export type PieceRole = "chord" | "raised" | "sounding" | "mark" | "untransposed
 export interface SymbolPiece {
   role: PieceRole;
   text: string;
+  /** The author wrote it over another verse. */
+  borrowed?: boolean;
 }
 
 /** A chord as the part plays it, whatever names the screen uses. */

@@ -1,8 +1,9 @@
 import { COLUMN_GAP_PX } from "./proportions";
-import { bottomOf, type ChartLayout, type Row, type RowSpan } from "./rows";
+import { bottomOf, type ChartLayout, type Row, type RowKind, type RowSpan } from "./rows";
 
 /** A column may end this much short of its height, to keep a stanza whole. */
 const STANZA_WASTE = 0.22;
+const HEADINGS: RowKind[] = ["label", "key", "warning", "tabChords"];
 
 export function columnWidth(pageWidth: number, columns: number): number {
   return Math.floor((pageWidth - COLUMN_GAP_PX * (columns - 1)) / columns);
@@ -13,7 +14,7 @@ export function columnLeft({ width }: ChartLayout, column: number): number {
 }
 
 function isHeading(row: Row | undefined): boolean {
-  return row?.kind === "label" || row?.kind === "key" || row?.kind === "warning";
+  return row !== undefined && HEADINGS.includes(row.kind);
 }
 
 /** Whether a row says something about the next, as a label does, or a comment that opens a stanza. */
@@ -28,7 +29,10 @@ export function leadsIn(rows: Row[], index: number): boolean {
 /** A column starts with a whole line or a piece of a tab, and takes its label along. */
 export function mayStartColumn(rows: Row[], index: number): boolean {
   const { kind, line } = rows[index] as Row;
-  return (kind === "tab" || line !== rows[index - 1]?.line) && !leadsIn(rows, index - 1);
+  return (
+    (kind === "tab" || kind === "tabChords" || line !== rows[index - 1]?.line) &&
+    !leadsIn(rows, index - 1)
+  );
 }
 
 export function startsStanza(rows: Row[], index: number): boolean {

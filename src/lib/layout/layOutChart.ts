@@ -1,4 +1,5 @@
 import type { Chart, ChartSymbol, SymbolPiece } from "@/lib/chart/chart";
+import { chordsOverTab, inTabColumns, isFoldedTab, wordsUnderTab } from "@/lib/chart/tabs";
 import { NO_SYMBOL, textOf, textSegment, type ChartLine, type Segment } from "@/lib/chordpro/lines";
 import { measureLine } from "./measureLine";
 import { spacingAt, TOP_MARGIN_PX } from "./proportions";
@@ -16,9 +17,10 @@ import type {
 } from "./rows";
 import { isBoxed, rowStyleOf, type RowStyle } from "./rowStyle";
 import { symbolWidth } from "./symbols";
+import { chordsOverPiece, tabChordsOf, type TabChord } from "./tabChords";
 import { wrapLine } from "./wrapLine";
 import { looksTheSame } from "./wrappedLine";
-import { wrapTab } from "./wrapTab";
+import { wrapTab, type TabPart } from "./wrapTab";
 
 const NO_CELLS: LinePart = { cells: [], indent: 0, offset: 0 };
 
@@ -131,14 +133,40 @@ function layOutLines(
     }
   }
 
+  function addTabChords(chords: TabChord[], piece: TabPart): void {
+    const style = styleFor("tabChords");
+    const { symbolHeight } = style;
+    addRow(
+      "tabChords",
+      style,
+      chordsOverPiece(chords, piece, style),
+      symbolHeight,
+      0,
+      symbolHeight,
+    );
+  }
+
+  /** Takes the chords above the tab and the words under it along. */
   function addTab(segments: Segment[]): void {
     if (chart.shifted) addText("warning", plain(words.tabUntransposed));
     const style = styleFor("tab");
     const { textHeight } = style;
-    for (const part of wrapTab(segments, style, options.tallestRow)) {
-      const under = part.spaced ? 2 * spacing : 0;
-      addRow("tab", style, part, 0, textHeight, part.cells.length * textHeight + under);
+    const chords = tabChordsOf(chordsOverTab(lines, line)?.segments ?? [], symbols);
+    const sung = wordsUnderTab(lines, line).map(inTabColumns);
+    let placed = 0;
+    for (const piece of wrapTab(
+      segments.map(({ text }) => text),
+      sung,
+      style,
+      options.tallestRow,
+    )) {
+      const first = placed;
+      while ((chords[placed]?.column ?? Infinity) < piece.end) placed++;
+      if (placed > first) addTabChords(chords.slice(first, placed), piece);
+      const under = piece.spaced ? 2 * spacing : 0;
+      addRow("tab", style, piece, 0, textHeight, piece.cells.length * textHeight + under);
     }
+    line += sung.length;
   }
 
   function addGap(): void {
@@ -168,8 +196,9 @@ function layOutLines(
     inChorus = source.inChorus;
     if (kind === "gap") addGap();
     else if (kind === "rule") addRule();
+    else if (isFoldedTab(source)) addText("folded", plain(words.foldedTab ?? "…"));
     else if (kind === "tab") addTab(segments);
-    else {
+    else if (!chordsOverTab(lines, line + 1)) {
       const untransposed = anyUntransposed ? untransposedIn(segments, symbols) : "";
       if (isBoxed(kind)) {
         makeRoomForBox();

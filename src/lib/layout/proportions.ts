@@ -25,6 +25,8 @@ export const KIND_SIZE: Record<RowKind, number> = {
   label: 0.82,
   key: 0.82,
   tab: 0.68,
+  tabChords: 0.82,
+  folded: 0.72,
   warning: 0.72,
   gap: 0.7,
   rule: 0.3,

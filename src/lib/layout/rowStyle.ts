@@ -21,6 +21,7 @@ const KIND_EMPHASIS: Partial<Record<RowKind, number>> = {
   key: BOLD,
   warning: BOLD,
   comment: ITALIC,
+  folded: ITALIC,
 };
 
 export function isBoxed(kind: RowKind): boolean {
@@ -63,6 +64,7 @@ export function rowStyleOf(kind: RowKind, inChorus: boolean, options: LayoutOpti
   const size = fontSizeOf(kind, options);
   const indent = inChorus ? CHORUS_INDENT_PX : 0;
   const room = Math.floor(width - indent - (isBoxed(kind) ? 2 * LABEL_PADDING * size : 0));
+  const inline = kind !== "sung" && kind !== "tabChords";
   const hyphenWidth = toPixels(measurer("bold")[HYPHEN] as number, size) + 1;
   return {
     kind,
@@ -70,7 +72,7 @@ export function rowStyleOf(kind: RowKind, inChorus: boolean, options: LayoutOpti
     measurer,
     size,
     emphasis: KIND_EMPHASIS[kind] ?? 0,
-    inline: kind !== "sung",
+    inline,
     indent,
     room,
     continuationIndent: Math.round(size * CONTINUATION_INDENT),
@@ -78,7 +80,7 @@ export function rowStyleOf(kind: RowKind, inChorus: boolean, options: LayoutOpti
     widestSymbol: room - hyphenWidth,
     symbolGap: Math.round(size * SYMBOL_GAP),
     leastSymbolGap: Math.ceil(size * LEAST_SYMBOL_GAP),
-    symbolHeight: kind === "sung" ? Math.round(size * SYMBOL_LEADING) : 0,
+    symbolHeight: inline ? 0 : Math.round(size * SYMBOL_LEADING),
     textHeight: Math.round(size * TEXT_LEADING),
   };
 }

@@ -22,8 +22,12 @@ export interface Cell {
   hyphen: boolean;
 }
 
-/** A `warning` says that something in the line under it was not transposed. */
-export type RowKind = LineKind | "warning";
+/**
+ * - `warning`: says that something in the line under it was not transposed.
+ * - `tabChords`: the chords over a piece of a tab. Its `line` is the tab's, and they are in the line before.
+ * - `folded`: stands for folded tabs.
+ */
+export type RowKind = LineKind | "warning" | "tabChords" | "folded";
 
 /** A point in the song that means the same in every layout of it. */
 export interface ChartPoint {
@@ -84,6 +88,8 @@ export interface ChartWords {
   keyChange: (key: string) => string;
   untransposed: (chords: string) => string;
   tabUntransposed: string;
+  /** Only a chart with folded tabs needs it. */
+  foldedTab?: string;
 }
 
 /** For a face, the width of each UTF-16 code unit, in thousandths of an em. */

@@ -1,5 +1,5 @@
 import { type ChartSymbol, type PieceRole, type SymbolPiece } from "@/lib/chart/chart";
-import { BOLD, textOf } from "@/lib/chordpro/lines";
+import { BOLD, ITALIC, textOf } from "@/lib/chordpro/lines";
 import { faceFor, hasJapanese, type Face } from "./faces";
 import { widthOf } from "./measurer";
 import type { Measurer } from "./rows";
@@ -12,7 +12,8 @@ const ROLE_SCALE: Record<PieceRole, number> = {
   sounding: 0.72,
 };
 
-export function pieceFace({ role, text }: SymbolPiece): Face {
+export function pieceFace({ role, text, borrowed }: SymbolPiece): Face {
+  if (borrowed) return faceFor(ITALIC, hasJapanese(text));
   return faceFor(role === "mark" || role === "sounding" ? 0 : BOLD, hasJapanese(text));
 }
 
@@ -36,12 +37,12 @@ const PARTS = new RegExp(` +|[^ ]{1,${LONGEST_PART}}`, "gu");
 /** Cuts a symbol that is too wide for any row into its words, so that they can wrap. */
 export function wordsOf(symbol: ChartSymbol): ChartSymbol[] {
   const words: SymbolPiece[][] = [[]];
-  for (const { role, text } of symbol.pieces) {
+  for (const { role, text, borrowed } of symbol.pieces) {
     const parts =
       text.match(role === "mark" || role === "untransposed" ? PARTS : / +|[^ ]+/g) ?? [];
     parts.forEach((part, index) => {
       if (index > 0 || part.startsWith(" ")) words.push([]);
-      if (!part.startsWith(" ")) words.at(-1)?.push({ role, text: part });
+      if (!part.startsWith(" ")) words.at(-1)?.push({ role, text: part, borrowed });
     });
   }
   return words

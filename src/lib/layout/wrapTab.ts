@@ -1,4 +1,4 @@
-import type { Segment } from "@/lib/chordpro/lines";
+import { isString } from "@/lib/chart/tabs";
 import { textCell } from "./measureLine";
 import { toPixels, widthOf } from "./measurer";
 import type { LinePart } from "./rows";
@@ -6,7 +6,8 @@ import type { RowStyle } from "./rowStyle";
 
 const GUITAR_STRINGS = 6;
 const MOST_LINES = 12;
-const STRING_LINE = /--.*?[-|]/;
+/** The last piece of a stave has at least this many columns of its strings. */
+const SHORTEST_PIECE = 6;
 /** "e|" or "G ||", which is written again before each piece of a wrapped string. */
 const STRING_NAME = /^ {0,3}(?:[A-Ha-h][#b]?\d? {0,2})?[|:]+/;
 
@@ -15,12 +16,9 @@ interface Stave {
   first: number;
   lines: string[];
   strings: string[];
-  /** In columns. */
+  /** In columns: all of it, and up to its strings' last dash. */
   length: number;
-}
-
-function isString(line: string | undefined): boolean {
-  return line !== undefined && STRING_LINE.test(line);
+  stringsEnd: number;
 }
 
 /** Chord names over words or strings are mostly spaces: "G     C    D". */
@@ -42,44 +40,81 @@ function staveLength(lines: string[], first: number): number {
   return end - first + (footed ? 1 : 0);
 }
 
-function stavesOf(lines: string[], mostLines: number): Stave[] {
+/** The lines from `wordsFrom` on are words that belong to the last stave. */
+function stavesOf(lines: string[], wordsFrom: number, mostLines: number): Stave[] {
   const staves: Stave[] = [];
   for (let first = 0; first < lines.length;) {
-    const end = first + Math.min(mostLines, staveLength(lines, first));
+    const ownEnd = first + staveLength(lines, first);
+    const end = Math.min(first + mostLines, ownEnd < wordsFrom ? ownEnd : lines.length);
     const own = lines.slice(first, end);
+    const strings = own.filter(isString);
     const length = Math.max(...own.map((line) => line.trimEnd().length));
-    staves.push({ first, lines: own, strings: own.filter(isString), length });
+    const stringsEnd = Math.max(0, ...strings.map((line) => line.lastIndexOf("-") + 1));
+    staves.push({ first, lines: own, strings, length, stringsEnd });
     first = end;
   }
   return staves;
 }
 
+/** Where a line is cut if its stave is cut at `column`. A word goes whole with the bar that it starts in. */
+function cutOfLine(line: string, column: number, limit: number): number {
+  let end = column;
+  while (
+    end <= limit &&
+    end < line.length &&
+    line[end] !== " " &&
+    !" -|".includes(line.charAt(end - 1))
+  )
+    end++;
+  return end;
+}
+
 /**
- * The column after `start`, and up to `limit`, where a stave is best cut: after a bar
- * line, else near an even share of it, where no fret number or word is parted.
+ * The column after `start`, and up to `limit`, where a stave is best cut: after a bar line, else
+ * near an even share of it, where no fret number is parted. It leaves more than "|" or "(x4)" behind.
  */
-function chooseCut({ lines, strings, length }: Stave, start: number, limit: number): number {
+function chooseCut(stave: Stave, start: number, limit: number): number {
+  const { lines, strings, length, stringsEnd } = stave;
   const followsBar = (column: number): boolean =>
     strings.filter((line) => line[column - 1] === "|" && line[column] !== "|").length >
     strings.length / 2;
-  const partsNothing = (column: number): boolean =>
-    lines.every((line) => column >= line.length || " -|".includes(line.charAt(column - 1)));
+  const partsNoFret = (column: number): boolean =>
+    strings.every((line) => cutOfLine(line, column, limit) === column);
+  const wordsFit = (column: number): boolean =>
+    lines.every((line) => strings.includes(line) || cutOfLine(line, column, limit) <= limit);
   // A cut close to the start would leave a scrap of a row.
   const earliest = start + Math.ceil((limit - start) / 4);
-  for (let column = limit; column >= earliest; column--) if (followsBar(column)) return column;
-  const even = start + Math.ceil((length - start) / Math.ceil((length - start) / (limit - start)));
-  for (let column = even; column <= limit; column++) if (partsNothing(column)) return column;
-  for (let column = even; column >= earliest; column--) if (partsNothing(column)) return column;
-  return limit;
+  const beforeLastNotes = stringsEnd - SHORTEST_PIECE;
+  const restFits = beforeLastNotes >= earliest && length - beforeLastNotes < limit - start;
+  const latest = restFits ? Math.min(limit, beforeLastNotes) : limit;
+  const share = Math.ceil((length - start) / Math.ceil((length - start) / (limit - start)));
+  const even = Math.min(latest, start + share);
+
+  const isClean = (column: number): boolean => partsNoFret(column) && wordsFit(column);
+  for (let column = latest; column >= earliest; column--) {
+    if (followsBar(column) && wordsFit(column)) return column;
+  }
+  for (let column = even; column <= latest; column++) if (isClean(column)) return column;
+  for (let column = even; column >= earliest; column--) if (isClean(column)) return column;
+  return latest;
 }
 
-/** A stave in pieces that fit a row, each with the column that it starts at. */
-function cutStave(stave: Stave, style: RowStyle): { column: number; texts: string[] }[] {
+/** A row of a tab. One that holds strings has space under it, and prose runs on without. */
+export interface TabPart extends LinePart {
+  spaced: boolean;
+  /** The column after its last, or infinity at the end of a stave. */
+  end: number;
+  /** How far from the row's left edge a column of the stave is, in pixels. */
+  leftOf: (column: number) => number;
+}
+
+/** A stave in pieces that fit a row. `offset` is how far into the tab it starts. */
+function cutStave(stave: Stave, offset: number, style: RowStyle): TabPart[] {
   const widths = style.measurer("mono");
-  const { lines, strings, length } = stave;
+  const { first, lines, strings, length, stringsEnd } = stave;
   const nameLength = Math.max(0, ...strings.map((line) => STRING_NAME.exec(line)?.[0].length ?? 0));
   const names = lines.map((line) =>
-    (isString(line) ? line.slice(0, nameLength) : "").padEnd(nameLength),
+    (strings.includes(line) ? line.slice(0, nameLength) : "").padEnd(nameLength),
   );
   function columnWidth(column: number): number {
     let widest = 0;
@@ -88,49 +123,62 @@ function cutStave(stave: Stave, style: RowStyle): { column: number; texts: strin
   }
   const room = (style.room * 1000) / style.size;
   const nameWidth = Math.max(...names.map((name) => widthOf(name, widths, 1000)));
+  const cuts = lines.map(() => 0);
 
-  const pieces = [];
-  let start = 0;
-  do {
-    const named = start > 0 && nameWidth < room / 3;
+  function pieceFrom(start: number): TabPart {
+    const named = start > 0 && start < stringsEnd && nameWidth < room / 3;
     let used = (named ? nameWidth : 0) + columnWidth(start);
     let limit = start + 1;
     while (limit < length && (used += columnWidth(limit)) <= room) limit++;
     const end = limit < length ? chooseCut(stave, start, limit) : limit;
-    const texts = lines.map((line, index) => (named ? names[index] : "") + line.slice(start, end));
-    pieces.push({ column: start, texts });
-    start = end;
-  } while (start < length);
+    const cells = lines.map((line, index) => {
+      const from = cuts[index] as number;
+      const wordEnd = strings.includes(line) ? end : cutOfLine(line, end, limit);
+      cuts[index] = Math.max(from, wordEnd <= limit ? wordEnd : end);
+      const text =
+        (named ? names[index] : "") + " ".repeat(from - start) + line.slice(from, cuts[index]);
+      return textCell(
+        first + index,
+        text,
+        start,
+        "mono",
+        toPixels(widthOf(text, widths, 1000), style.size),
+      );
+    });
+    return {
+      // Past the strings, only the lines of a long remark go on.
+      cells: start > 0 && start >= stringsEnd ? cells.filter(({ text }) => text.trim()) : cells,
+      indent: 0,
+      offset: offset + start,
+      spaced: lines.length > 1,
+      end: end < length ? end : Infinity,
+      leftOf: (column) =>
+        (column - start + (named ? nameLength : 0)) * widthOf("-", widths, style.size),
+    };
+  }
+
+  const pieces: TabPart[] = [];
+  for (let start = 0; start < Infinity; start = (pieces.at(-1) as TabPart).end) {
+    pieces.push(pieceFrom(start));
+  }
   return pieces;
 }
 
-/** A row of a tab. One that holds strings has space under it, and prose runs on without. */
-export interface TabPart extends LinePart {
-  spaced: boolean;
-}
-
-/** Cuts a tab into rows. A stave that is too wide goes on below, with all its strings together. */
-export function wrapTab(segments: Segment[], style: RowStyle, tallestRow = Infinity): TabPart[] {
-  const widths = style.measurer("mono");
+/**
+ * Cuts a tab, and the words typed under it, into rows. A stave that is too wide goes on below, with
+ * all its strings and words together.
+ */
+export function wrapTab(
+  tab: string[],
+  words: string[],
+  style: RowStyle,
+  tallestRow = Infinity,
+): TabPart[] {
   const mostLines = Math.max(1, Math.min(MOST_LINES, Math.floor(tallestRow / style.textHeight)));
-  const lines = segments.map(({ text }) => text);
   let passed = 0;
-  return stavesOf(lines, mostLines).flatMap((stave) => {
+  return stavesOf([...tab, ...words], tab.length, mostLines).flatMap((stave) => {
     const offset = passed;
     for (const line of stave.lines) passed += line.length + 1;
-    return cutStave(stave, style).map(({ column, texts }) => ({
-      cells: texts.map((text, index) =>
-        textCell(
-          stave.first + index,
-          text,
-          column,
-          "mono",
-          toPixels(widthOf(text, widths, 1000), style.size),
-        ),
-      ),
-      indent: 0,
-      offset: offset + column,
-      spaced: stave.lines.length > 1,
-    }));
+    return cutStave(stave, offset, style);
   });
 }

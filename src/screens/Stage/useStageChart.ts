@@ -4,12 +4,13 @@ import { useChartScroll, type Scroller } from "@/hooks/useChartScroll";
 import type { ChartSymbol } from "@/lib/chart/chart";
 import { chordCellAt, rowIndexOf, startOfLine } from "@/lib/layout/findRows";
 import { rowsOnScreen, type Frame } from "@/lib/layout/onScreen";
-import type { ChartLayout, ChartPoint } from "@/lib/layout/rows";
+import type { ChartLayout, ChartPoint, Row } from "@/lib/layout/rows";
 import { bookmarkAt, bookmarkFor, positionOf, type Bookmark } from "@/lib/stage/bookmark";
 import { firstUnread, pageAfter, pageBefore, showsRow } from "@/lib/stage/paging";
 import { placeWholeRows } from "@/lib/stage/placeRows";
 import { lightHaptic } from "@/services/haptics";
 import { recordTiming } from "@/stores/insights";
+import { rememberForSong } from "@/stores/perfStates";
 import { GUTTER } from "@/themes/metrics";
 import type { Drawing } from "./StageChart";
 import { useStageLayout, type ChartOnStage, type StageLayout } from "./useStageLayout";
@@ -47,6 +48,8 @@ export interface StageChartView extends StageLayout {
   bookmark: () => Bookmark;
   /** Takes a point in the scrolling view's content. */
   chordAt: (x: number, y: number) => HeldChord | null;
+  /** Opens the folded tabs if their line is at that point, and says whether it was. */
+  openTabsAt: (x: number, y: number) => boolean;
   drawing: Drawing;
 }
 
@@ -114,16 +117,31 @@ export function useStageChart(options: StageChartOptions): StageChartView {
 
   const bookmark = useLatestCallback(() => bookmarkAt(layout, scroller.position()));
 
+  /** The rows within `reach` of a height in the view, in every column, and how far along each the point is. */
+  const rowsAt = (x: number, y: number, reach = 0): { row: Row; along: number }[] =>
+    placeWholeRows(layout, chart, frameNow())
+      .filter((placed) => y + reach >= placed.top && y - reach < placed.top + placed.row.height)
+      .map(({ row, left }) => {
+        const inColumn = x - GUTTER - left;
+        return { row, along: row.rightToLeft ? layout.width - inColumn : inColumn };
+      });
+
   const chordAt = useLatestCallback((x: number, y: number) => {
-    for (const { row, left, top: rowTop } of placeWholeRows(layout, chart, frameNow())) {
-      const under = y >= rowTop && y < rowTop + row.height;
-      const inColumn = x - GUTTER - left;
-      const along = row.rightToLeft ? layout.width - inColumn : inColumn;
-      const cell = under && chordCellAt(row, along, FINGER_REACH);
-      if (cell && cell.symbol)
-        return { symbol: cell.symbol, line: row.line, segment: cell.segment };
+    for (const { row, along } of rowsAt(x, y)) {
+      const cell = chordCellAt(row, along, FINGER_REACH);
+      const line = row.kind === "tabChords" ? row.line - 1 : row.line;
+      if (cell?.symbol) return { symbol: cell.symbol, line, segment: cell.segment };
     }
     return null;
+  });
+
+  const openTabsAt = useLatestCallback((x: number, y: number) => {
+    const hit = rowsAt(x, y, FINGER_REACH / 2).some(
+      ({ row: { kind, indent, cells }, along }) =>
+        kind === "folded" && along >= 0 && along <= indent + (cells[0]?.width ?? 0) + FINGER_REACH,
+    );
+    if (hit) rememberForSong(options.songId, { tabsFolded: false });
+    return hit;
   });
 
   const rows = useMemo(
@@ -141,6 +159,7 @@ export function useStageChart(options: StageChartOptions): StageChartView {
     moveTo,
     bookmark,
     chordAt,
+    openTabsAt,
     drawing: { rows, scroller, handlers },
   };
 }
