@@ -5,10 +5,12 @@ import { View } from "react-native";
 import { themedStyles } from "@/hooks/usePalette";
 import { useSpoken } from "@/hooks/useSpoken";
 import { dismissNotices, lastNoticeId, useNotices, type Notice } from "@/stores/notices";
+import { flushSaves, useUnsaved } from "@/stores/saving";
 import { useAnySheetOpen } from "@/stores/sheets";
 import { guardNextTap } from "@/stores/tapGuard";
 import { corners, GUTTER, READING_COLUMN, STAGE_TOUCH_TARGET } from "@/themes/metrics";
 import { AppText } from "./AppText";
+import { Button } from "./Button";
 import { Icon } from "./Icon";
 import { Touchable } from "./Touchable";
 
@@ -83,12 +85,31 @@ function dismissWhere(test: (notice: Notice) => boolean): void {
   dismissNotices(useNotices.getState().notices.filter(test));
 }
 
+/** Stays while changes wait for room on the disk, also once their error has been dismissed. */
+function UnsavedSign(): ReactElement | null {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  if (!useUnsaved()) return null;
+  return (
+    <View style={styles.place}>
+      <Button
+        kind="danger"
+        icon="warning"
+        label={t("storage.unsaved.retry")}
+        onPress={() => void flushSaves()}
+      />
+    </View>
+  );
+}
+
 /** A screen's notices. They wait while a sheet or another screen is in front. */
 export function ScreenNotices(props: NoticeBarProps): ReactElement | null {
   const focused = useIsFocused();
   const covered = useAnySheetOpen();
   const any = useNotices(({ notices }) => notices.length > 0);
-  return any && focused && !covered ? <NoticeBar {...props} /> : null;
+  if (!focused || covered) return null;
+  if (any) return <NoticeBar {...props} />;
+  return props.onErrorRead ? null : <UnsavedSign />;
 }
 
 /**

@@ -3,6 +3,7 @@ import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { SectionList, StyleSheet } from "react-native";
 import { deleteSetlist } from "@/actions/deleting";
+import { RowBoundary } from "@/components/Boundary";
 import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
 import { ConfirmSheet } from "@/components/ui/ConfirmSheet";
@@ -61,11 +62,13 @@ export function SetlistsTab(): ReactElement {
           </AppText>
         )}
         renderItem={({ item }) => (
-          <SetlistRow
-            setlist={item}
-            onOpen={() => open(item.id)}
-            onDelete={() => setDeleting(item)}
-          />
+          <RowBoundary record={item} title={setlistName(item, t)} onPress={() => setDeleting(item)}>
+            <SetlistRow
+              setlist={item}
+              onOpen={() => open(item.id)}
+              onDelete={() => setDeleting(item)}
+            />
+          </RowBoundary>
         )}
       />
       {deleting && (
