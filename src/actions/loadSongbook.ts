@@ -1,23 +1,30 @@
-import { saveUpgradeRecord } from "@/services/upgradeRecord";
+import { readIndex } from "@/services/songIndex";
 import { loadDeletedSetlists, loadDeletedSongs } from "@/stores/deleted";
 import { useLastBackup } from "@/stores/exporting";
 import { watchWaitingSongs } from "@/stores/importing";
 import { usePerfStates } from "@/stores/perfStates";
+import { useOlderData } from "@/stores/saving/olderData";
 import { loadSetlists } from "@/stores/setlists";
 import { loadSongs } from "@/stores/songs";
+import { upgradeStored } from "./upgradeStored";
 
 /** Deleted songs are read this long after the start, only to remove those whose time is up. */
 const TIDY_AFTER_MS = 1500;
 
-/** Loads the songs, setlists and remembered states. */
+/** Loads the songs, setlists and remembered states, and upgrades what an earlier release stored. */
 export async function loadSongbook(): Promise<void> {
-  await Promise.all([
+  const [index] = await Promise.all([
+    readIndex(),
     loadSetlists(),
     loadDeletedSetlists(),
     usePerfStates.load(),
     useLastBackup.load(),
   ]);
-  await Promise.allSettled([saveUpgradeRecord(), loadSongs()]);
+  const isOlder = useOlderData.getState();
+  if (isOlder) await upgradeStored();
+  // A document that could not be read during the upgrade may be met later.
+  useOlderData.subscribe((wasMet) => wasMet && upgradeStored());
+  await loadSongs(isOlder ? null : index);
   setTimeout(() => void loadDeletedSongs(), TIDY_AFTER_MS);
   void watchWaitingSongs();
 }

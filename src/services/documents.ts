@@ -1,5 +1,5 @@
 import * as v from "valibot";
-import { FORMAT, versionedSchema, type Upgrade } from "@/lib/model/migrations";
+import { FORMAT, versionedSchema, type Stored, type Upgrade } from "@/lib/model/migrations";
 import { disk } from "./disk";
 import type { FileChange } from "./disk.types";
 import { createPacer } from "./pacing";
@@ -19,9 +19,12 @@ export const unreadableSchema = v.object({
 
 export type Unreadable = v.InferOutput<typeof unreadableSchema>;
 
-/** `isPrevious` is set when the document is damaged, and this is the version saved before it. */
+/**
+ * `isPrevious` is set when the document is damaged, and this is the version saved before it. `isOlder`
+ * is set when its file is still of an earlier format.
+ */
 export type ReadResult<T> =
-  | { document: T; isPrevious?: true }
+  | { document: T; isPrevious?: true; isOlder?: true }
   | Unreadable
   | { problem: "missing" };
 
@@ -37,8 +40,8 @@ export interface DocumentFolder<T> {
   ids(this: void): Promise<string[]>;
   /** Never rejects. */
   read(this: void, id: string): Promise<ReadResult<T>>;
-  /** A document's format and data as they are stored, with no upgrade. Rejects if it has neither. */
-  readStored(id: string): Promise<v.InferOutput<typeof versionedSchema>>;
+  /** The document that this data gives in today's format, or null if it is damaged. */
+  documentFrom(id: string, stored: Stored): T | null;
   /**
    * What saving a document, or removing it, does to the files. Throws if it breaks the schema, or if
    * the stored one is of a newer format.
@@ -84,6 +87,15 @@ export function openDocumentFolder<T extends { id: string }>(
   const previousPath = (id: string): string => `${folder}-previous/${id}${ENDING}`;
   const newer = new Set<string>();
 
+  function documentFrom(id: string, { format, data }: Stored): T | null {
+    try {
+      const document = v.parse(schema, format < FORMAT ? upgrade(data, format) : data);
+      return document.id === id ? document : null;
+    } catch {
+      return null;
+    }
+  }
+
   async function readVersion(id: string, path: string): Promise<ReadResult<T>> {
     let text: string | null = null;
     try {
@@ -91,8 +103,9 @@ export function openDocumentFolder<T extends { id: string }>(
       if (text === null) return { problem: "missing" };
       const { format, data } = v.parse(versionedSchema, text);
       if (format > FORMAT) return { id, problem: "newer", title: titleIn(text) };
-      const document = v.parse(schema, format < FORMAT ? await upgrade(data, format) : data);
-      return document.id === id ? { document } : { id, problem: "damaged", title: null };
+      const document = documentFrom(id, { format, data });
+      if (!document) return { id, problem: "damaged", title: titleIn(text) };
+      return format < FORMAT ? { document, isOlder: true } : { document };
     } catch {
       return { id, problem: "damaged", title: titleIn(text) };
     }
@@ -108,9 +121,9 @@ export function openDocumentFolder<T extends { id: string }>(
       if (!("id" in latest)) return latest;
       if (latest.problem === "newer") newer.add(id);
       const previous = newer.has(id) ? latest : await readVersion(id, previousPath(id));
-      return "document" in previous ? { ...previous, isPrevious: true } : latest;
+      return "document" in previous ? { document: previous.document, isPrevious: true } : latest;
     },
-    readStored: async (id) => v.parse(versionedSchema, await disk.read(latestPath(id))),
+    documentFrom,
     changesFor(id, document) {
       if (newer.has(id)) throw new Error(`${latestPath(id)} is of a newer format, so it stays.`);
       if (!document)

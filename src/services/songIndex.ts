@@ -13,36 +13,27 @@ const indexSchema = v.object({
   id: v.literal(ID),
   /** The songs folder's stamp when this was written. */
   stamp: v.string(),
-  /** The version of the song reader that guessed the keys. */
-  readerVersion: v.number(),
+  /** The `readerHash` of the app that summed the songs up. */
+  reader: v.string(),
   /** The language by whose rules the summaries are sorted. */
   language: v.picklist(LANGUAGES),
   summaries: v.array(summarySchema),
   unreadable: v.array(unreadableSchema),
 });
 
-const formatOneIndexSchema = v.object({
-  format: v.literal(1),
-  data: v.object({
-    summaries: v.array(v.pick(summarySchema, ["id", "guessedKey"])),
-  }),
-});
-
 export type SongIndex = Omit<v.InferOutput<typeof indexSchema>, "id">;
-type FormatOneSummaries = v.InferOutput<typeof formatOneIndexSchema>["data"]["summaries"];
 
 const indexes = openDocumentFolder("index", indexSchema);
+
+/** The build makes it from the reader's source, in `scripts/reader-hash.js`. */
+export function readerHash(): string {
+  return (globalThis as { songReaderHash?: string }).songReaderHash ?? "";
+}
 
 /** The index is only a cache of the song documents, so one that cannot be read is simply absent. */
 export async function readIndex(): Promise<SongIndex | null> {
   const result = await indexes.read(ID);
-  return "document" in result ? result.document : null;
-}
-
-/** What the first release listed, until the first index of today's format replaces it. */
-export async function readFormatOneSummaries(): Promise<FormatOneSummaries> {
-  const stored = await indexes.readStored(ID).catch(() => null);
-  return v.is(formatOneIndexSchema, stored) ? stored.data.summaries : [];
+  return "document" in result && !result.isOlder ? result.document : null;
 }
 
 /** Every change of a song includes this, so an index on the disk never misses a save. */

@@ -1,3 +1,4 @@
+import * as v from "valibot";
 import { create } from "zustand";
 import { KINDS, removeDeleted } from "@/lib/model/change";
 import {
@@ -8,6 +9,8 @@ import {
   type DeletedSetlist,
   type DeletedSong,
 } from "@/lib/model/deleted";
+import { upgradeSetlist } from "@/lib/model/migrations";
+import { withUpgradedSong } from "@/lib/transfer/upgrade/upgradeSongbook";
 import { commit } from "./saving";
 import { documentKind, type DocumentKind } from "./saving/documentKind";
 import { listWithRecords } from "./saving/kinds";
@@ -23,6 +26,7 @@ export const useDeleted = create<DeletedState>(() => ({ songs: [], setlists: [] 
 export const deletedSongDocuments = documentKind({
   folder: KINDS.deletedSong,
   schema: deletedSongSchema,
+  upgrade: withUpgradedSong,
   show: (records) =>
     useDeleted.setState(({ songs }) => ({ songs: listWithRecords(songs, records) })),
 });
@@ -30,6 +34,10 @@ export const deletedSongDocuments = documentKind({
 export const deletedSetlistDocuments = documentKind({
   folder: KINDS.deletedSetlist,
   schema: deletedSetlistSchema,
+  upgrade(data, format) {
+    const item = v.parse(v.looseObject({}), data);
+    return { ...item, setlist: upgradeSetlist(item.setlist, format) };
+  },
   show: (records) =>
     useDeleted.setState(({ setlists }) => ({ setlists: listWithRecords(setlists, records) })),
 });

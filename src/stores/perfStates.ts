@@ -1,7 +1,6 @@
 import * as v from "valibot";
 import { KINDS } from "@/lib/model/change";
 import { perfStateSchema, UNTOUCHED, type PerfState } from "@/lib/model/perfState";
-import { upgradePerfStates } from "@/services/upgradeRecord";
 import { persistedStore } from "./persisted";
 import { flushSaves } from "./saving";
 
@@ -11,7 +10,6 @@ export const usePerfStates = Object.assign(
     KINDS.remembered,
     v.record(v.string(), perfStateSchema),
     {},
-    upgradePerfStates,
   ),
   { save: flushSaves },
 );

@@ -7,6 +7,7 @@ import { readKey, type StoredText } from "@/services/storage";
 import { announce } from "./notices";
 import { commitAtOnce } from "./saving";
 import { declareKind, withRecords } from "./saving/kinds";
+import { olderKeys, useOlderData } from "./saving/olderData";
 
 type Fields = Record<string, unknown>;
 
@@ -69,10 +70,14 @@ export function persistedStore<T extends object>(
   async function adopt(text: string): Promise<boolean> {
     const { format, data } = v.parse(versionedSchema, text);
     if (format > FORMAT) return false;
-    const fields = v.parse(fieldsSchema, format < FORMAT ? await upgrade(data, format) : data);
+    const fields = v.parse(fieldsSchema, format < FORMAT ? upgrade(data, format) : data);
     const { issues = [] } = v.safeParse(schema, { ...initial, ...fields });
     for (const { path } of issues) delete fields[String(path?.[0].key)];
     show(v.parse(schema, { ...initial, ...fields }), true);
+    if (format < FORMAT) {
+      olderKeys.set(key, format);
+      useOlderData.setState(true);
+    }
     return issues.length === 0;
   }
 

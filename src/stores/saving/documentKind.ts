@@ -11,6 +11,7 @@ import {
 } from "@/services/documents";
 import { unsavedWrite, unsavedWrites } from "./backlog";
 import { declareKind, type RecordKind } from "./kinds";
+import { useOlderData } from "./olderData";
 
 interface DocumentKindOptions<T> extends Partial<
   Pick<RecordKind<T>, "current" | "show" | "prepare" | "isOverLimit">
@@ -24,6 +25,7 @@ interface DocumentKindOptions<T> extends Partial<
 
 /** Its reads include what is shown and not saved yet. */
 export interface DocumentKind<T> extends Omit<DocumentFolder<T>, "changesFor"> {
+  name: string;
   /** Reads the documents with these ids, or all. Rejects only if the folder cannot be listed. */
   readAll(ids?: string[]): Promise<Contents<T>>;
   put(document: T): Write;
@@ -42,8 +44,10 @@ export function documentKind<T extends { id: string }>({
 
   async function read(id: string): Promise<ReadResult<T>> {
     const unsaved = unsavedWrite(kind, id);
-    if (!unsaved) return folder.read(id);
-    return unsaved.value ? { document: unsaved.value as T } : { problem: "missing" };
+    if (unsaved) return unsaved.value ? { document: unsaved.value as T } : { problem: "missing" };
+    const result = await folder.read(id);
+    if ("isOlder" in result) useOlderData.setState(true);
+    return result;
   }
 
   async function ids(): Promise<string[]> {
@@ -68,6 +72,7 @@ export function documentKind<T extends { id: string }>({
 
   return {
     ...folder,
+    name: kind,
     ids,
     read,
     readAll: async (some) => readEach(some ?? (await ids()), read),

@@ -1,9 +1,9 @@
 import { randomUUID } from "expo-crypto";
 import { create } from "zustand";
 import { KINDS } from "@/lib/model/change";
+import { upgradeSetlist } from "@/lib/model/migrations";
 import { setlistSchema, songEntries, type Setlist } from "@/lib/model/setlist";
 import type { Unreadable } from "@/services/documents";
-import { upgradeSetlist } from "@/services/upgradeRecord";
 import { announce } from "@/stores/notices";
 import { reportPreviousVersion } from "@/stores/notices/previousVersion";
 import { commit, commitAtOnce, flushSaves, type CommitOptions } from "@/stores/saving";

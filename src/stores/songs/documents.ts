@@ -1,8 +1,7 @@
 import { KINDS } from "@/lib/model/change";
-import { readFormatOneSong } from "@/lib/model/migrations";
 import { SAMPLE_SONG_ID, songSchema, type Song } from "@/lib/model/song";
 import { insertSorted, songOrderIn, summarise, type SongSummary } from "@/lib/songbook/summary";
-import { upgradeSongFields } from "@/lib/transfer/upgradeFormatOne";
+import { upgradeSong } from "@/lib/transfer/upgrade/upgradeSong";
 import { createPacer } from "@/services/pacing";
 import { indexRemoval } from "@/services/songIndex";
 import { songRoom } from "@/stores/entitlement";
@@ -10,21 +9,28 @@ import { documentKind, type DocumentKind } from "@/stores/saving/documentKind";
 import type { Records } from "@/stores/saving/kinds";
 import { summaryOf, useSongs } from "./state";
 
-const summariesAhead = new WeakMap<Song, SongSummary>();
+const summariesMade = new WeakMap<Song, SongSummary>();
 
 /** A text that the reader fails on still has its row, so that the song can be opened and mended. */
-export function summaryFor(song: Song): SongSummary {
+function summariseAnyway(song: Song): SongSummary {
   try {
-    return summariesAhead.get(song) ?? summarise(song);
+    return summarise(song);
   } catch {
     return summarise({ ...song, body: "" });
   }
 }
 
+/** It is worked out once for each version of a song. */
+export function summaryFor(song: Song): SongSummary {
+  const summary = summariesMade.get(song) ?? summariseAnyway(song);
+  summariesMade.set(song, summary);
+  return summary;
+}
+
 async function prepare(records: Records<Song>): Promise<void> {
   const pace = createPacer();
   for (const song of records.values()) {
-    if (song) summariesAhead.set(song, summaryFor(song));
+    if (song) summaryFor(song);
     await pace();
   }
 }
@@ -54,7 +60,7 @@ function isOverLimit(records: Records<Song>): boolean {
 export const songDocuments: DocumentKind<Song> = documentKind({
   folder: KINDS.song,
   schema: songSchema,
-  upgrade: (data) => upgradeSongFields(readFormatOneSong(data)).song,
+  upgrade: (data, format) => upgradeSong({ format, data }).song,
   alongside: indexRemoval,
   current: async (id) =>
     useSongs.getState().opened.get(id) ?? (await songDocuments.readAll([id])).documents[0],

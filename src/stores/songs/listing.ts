@@ -1,11 +1,10 @@
 import { i18n } from "@/i18n";
-import { READER_VERSION } from "@/lib/chordpro/readSong";
 import { KINDS } from "@/lib/model/change";
 import type { Song } from "@/lib/model/song";
 import { insertSorted, songOrderIn, type SongSummary } from "@/lib/songbook/summary";
 import type { Unreadable } from "@/services/documents";
 import { createPacer } from "@/services/pacing";
-import { readIndex, writeIndex, type SongIndex } from "@/services/songIndex";
+import { readerHash, writeIndex, type SongIndex } from "@/services/songIndex";
 import { inTurn } from "@/services/storage";
 import { reportPreviousVersion } from "@/stores/notices/previousVersion";
 import { hasStoppedSaving, unsavedWrites } from "@/stores/saving/backlog";
@@ -68,9 +67,9 @@ async function readEverySong(): Promise<void> {
 }
 
 /** Catches what the app did not do itself: damage, a restored phone backup, another version's work. */
-async function checkIndex({ stamp, readerVersion, unreadable }: SongIndex): Promise<void> {
+async function checkIndex({ stamp, reader, unreadable }: SongIndex): Promise<void> {
   const stale =
-    readerVersion !== READER_VERSION ||
+    reader !== readerHash() ||
     stamp !== (await songDocuments.stamp().catch(() => null)) ||
     (await songDocuments.readAll(unreadable.map(({ id }) => id))).documents.length > 0;
   if (stale) await readEverySong();
@@ -83,7 +82,7 @@ async function keepIndex(): Promise<void> {
   const isAheadOfDisk = hasStoppedSaving() || unsavedWrites(KINDS.song).length > 0;
   if (summaries === indexed || listFailed || isAheadOfDisk) return;
   const stamp = await songDocuments.stamp();
-  await writeIndex({ stamp, readerVersion: READER_VERSION, language, summaries, unreadable });
+  await writeIndex({ stamp, reader: readerHash(), language, summaries, unreadable });
   indexed = summaries;
 }
 
@@ -94,11 +93,11 @@ function scheduleUpkeep(): void {
 }
 
 /** Fills the list, from the index if there is one, and keeps the index from then on. Never rejects. */
-export function loadSongs(): Promise<void> {
+export function loadSongs(index: SongIndex | null): Promise<void> {
   i18n.on("languageChanged", () => void inTurn(async () => followLanguage()));
   useSongs.subscribe((list, before) => list.summaries !== before.summaries && scheduleUpkeep());
   return inTurn(async () => {
-    unchecked = await readIndex();
+    unchecked = index;
     if (!unchecked) return readEverySong();
     const { language, summaries, unreadable } = unchecked;
     indexed = summaries;
