@@ -71,28 +71,40 @@ function scaleText(factor) {
   }
 }
 
+/** Changes the phone's language, and waits until the app has followed it. */
+async function speak(page, language) {
+  await page.evaluate((value) => {
+    Object.defineProperty(navigator, "language", { value, configurable: true });
+    Object.defineProperty(navigator, "languages", { value: [value], configurable: true });
+    dispatchEvent(new Event("languagechange"));
+  }, language);
+  await page.waitForFunction((value) => document.documentElement.lang === value, language);
+  await page.evaluate(() => new Promise(requestAnimationFrame).then(() => document.fonts.ready));
+}
+
 /**
- * Declares one test a language, at 320 px. `steps` gets `{ page, t, look }`, and calls
- * `look("name")` on each screen or sheet: that fails on text that does not fit, at the usual size
- * or at 130%. Text that the user wrote may be shortened, under the testID `user-text`. With
- * WALK_SHOTS set to a folder, each look also saves a picture there.
+ * Declares a test at 320 px. `steps` gets `{ page, t, look }` in English, and calls `look("name")`
+ * on each screen or sheet. That shows it in every language, and fails on text that does not fit at
+ * the usual size or at 130%. Text that the user wrote may be shortened, under the testID
+ * `user-text`. With WALK_SHOTS set to a folder, each look also saves its pictures there.
  */
 export function walk(title, steps) {
-  for (const language of LANGUAGES) {
-    test.describe(language, () => {
-      test.use({ locale: language, viewport: { width: 320, height: 640 } });
-      test(`${title} fits`, async ({ page }) => {
-        async function look(name) {
-          await expect.poll(() => page.evaluate(findMisfits), { message: name }).toEqual([]);
-          const folder = process.env.WALK_SHOTS;
-          if (folder) await page.screenshot({ path: `${folder}/${name}.${language}.png` });
-          await page.evaluate(scaleText, 1.3);
-          const message = `${name} at 130%`;
-          await expect.poll(() => page.evaluate(findMisfits), { message }).toEqual([]);
-          await page.evaluate(scaleText, 1);
-        }
-        await steps({ page, t: wordsIn(language), look });
-      });
-    });
-  }
+  test.use({ viewport: { width: 320, height: 640 } });
+  test(`${title} fits in every language`, async ({ page }) => {
+    test.slow();
+    const expectFit = (message) =>
+      expect.soft.poll(() => page.evaluate(findMisfits), { message }).toEqual([]);
+    async function look(name) {
+      for (const language of LANGUAGES.toReversed()) {
+        await speak(page, language);
+        await expectFit(`${name} in ${language}`);
+        const folder = process.env.WALK_SHOTS;
+        if (folder) await page.screenshot({ path: `${folder}/${name}.${language}.png` });
+        await page.evaluate(scaleText, 1.3);
+        await expectFit(`${name} in ${language} at 130%`);
+        await page.evaluate(scaleText, 1);
+      }
+    }
+    await steps({ page, t: wordsIn("en"), look });
+  });
 }
