@@ -12,8 +12,8 @@ export function useSongInKey(song: Song | undefined, entry: SetlistEntry | null)
   const notation = useNotation();
   const remembered = usePerfStates(
     useShallow((states) => {
-      const { transpose, capo } = states[song?.id ?? ""] ?? UNTOUCHED;
-      return { transpose, capo };
+      const { transpose, capo, tabsFolded, borrowsChords } = states[song?.id ?? ""] ?? UNTOUCHED;
+      return { transpose, capo, tabsFolded, borrowsChords };
     }),
   );
   return useMemo(

@@ -3,13 +3,8 @@ import { shallow } from "zustand/shallow";
 import type { SongInKey } from "@/lib/chart/songInKey";
 import type { ChordEdit } from "@/lib/editing/changeChord";
 import type { Song } from "@/lib/model/song";
-import { saveSongChange } from "@/stores/songs/saveFromSheet";
-import { announce, withdrawNotice } from "./notices";
-import { openSong } from "./songs";
 
-const TOPIC = "chordChange";
-
-interface ChordChange {
+export interface ChordChange {
   /** The song before the change, in the key, capo and notation on screen. */
   before: SongInKey;
   edit: ChordEdit;
@@ -34,26 +29,4 @@ export function namesStillHold(
   return (
     shift === keyAndCapo.shift && capo === keyAndCapo.capo && shallow(before.notation, notation)
   );
-}
-
-export async function undoChordChange(): Promise<void> {
-  const { change } = useLastChordChange.getState();
-  const song = change && (await openSong(change.before.song.id));
-  if (!change || !song || !canUndo(change, song)) return;
-  const { body, germanNames, keptGuess } = change.before.song;
-  if (!(await saveSongChange(song.id, { body, germanNames, keptGuess }))) return;
-  useLastChordChange.setState({ change: null });
-  withdrawNotice(TOPIC);
-}
-
-/** Resolves to whether the change was saved. */
-export async function saveChordChange(change: ChordChange): Promise<boolean> {
-  const { before, edit, from, to } = change;
-  if (!(await saveSongChange(before.song.id, edit))) return false;
-  useLastChordChange.setState({ change });
-  announce((t) => t("keys.change.done", { from, to }), "info", {
-    topic: TOPIC,
-    action: { label: (t) => t("common.undo"), onPress: () => void undoChordChange() },
-  });
-  return true;
 }

@@ -6,9 +6,14 @@ import { HowToPlay } from "@/components/ChordSheet/HowToPlay";
 import { Sheet } from "@/components/ui/Sheet";
 import { SwitchRow } from "@/components/ui/SwitchRow";
 import type { ChordShape } from "@/lib/chart/chart";
-import { capoChoices, soundingChords, type CapoChoice } from "@/lib/fingering/capoChoices";
+import { capoChoice, chordsWithoutCapo, type CapoChoice } from "@/lib/fingering/capoChoices";
+import { CAPO_FRET } from "@/lib/model/song";
 import { CapoRow } from "./CapoRow";
 import { useCapoAdvice } from "./useCapoAdvice";
+
+const FRETS = Array.from({ length: CAPO_FRET.max + 1 }, (_, fret) => fret);
+/** A usual song is rated within this time, and its sheet then opens complete. */
+const OPENING_MS = 100;
 
 interface CapoSheetProps extends KeyTarget {
   onClose: () => void;
@@ -19,14 +24,15 @@ export function CapoSheet({ songInKey, setlistId, onClose }: CapoSheetProps): Re
   const { t } = useTranslation();
   const [keepShapes, setKeepShapes] = useState(false);
   const [diagram, setDiagram] = useState<{ chordShape: ChordShape; capo: number } | null>(null);
-  const sounding = useMemo(() => soundingChords(songInKey), [songInKey]);
-  const advice = useCapoAdvice(sounding);
+  const chords = useMemo(() => chordsWithoutCapo(songInKey), [songInKey]);
+  const advice = useCapoAdvice(chords, OPENING_MS);
+  const choices = FRETS.map((fret) => capoChoice(songInKey, chords, fret, keepShapes));
   const { capo } = songInKey.keyAndCapo;
 
   function pick({ fret, keyAndCapo }: CapoChoice): void {
     const target = { songInKey, setlistId };
-    if (keepShapes && keyAndCapo.sounding && fret !== capo) pickKey(target, keyAndCapo.sounding);
-    pickCapo(target, fret);
+    const key = keepShapes && fret !== capo && keyAndCapo.sounding;
+    pickCapo(key ? pickKey(target, key) : target, fret);
     onClose();
   }
 
@@ -40,7 +46,7 @@ export function CapoSheet({ songInKey, setlistId, onClose }: CapoSheetProps): Re
           onChange={setKeepShapes}
         />
         <View style={styles.frets}>
-          {capoChoices(songInKey, sounding, keepShapes).map((choice) => (
+          {choices.map((choice) => (
             <CapoRow
               key={choice.fret}
               choice={choice}

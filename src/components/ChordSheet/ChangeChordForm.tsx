@@ -1,6 +1,7 @@
 import { useMemo, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { saveChordChange } from "@/actions/saveChordChange";
 import { Button } from "@/components/ui/Button";
 import { Choices } from "@/components/ui/Choices";
 import { Field } from "@/components/ui/Field";
@@ -12,7 +13,6 @@ import {
   type ChordToChange,
 } from "@/lib/editing/changeChord";
 import { fitsBody } from "@/lib/editing/songForm";
-import { saveChordChange } from "@/stores/chordChanges";
 import { STAGE_TOUCH_TARGET } from "@/themes/metrics";
 
 const CHORDS_OFFERED = 8;

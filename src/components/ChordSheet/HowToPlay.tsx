@@ -5,6 +5,7 @@ import { AppText } from "@/components/ui/AppText";
 import { Choices } from "@/components/ui/Choices";
 import { Segments } from "@/components/ui/Segments";
 import { SwitchRow } from "@/components/ui/SwitchRow";
+import { tuningWords } from "@/hooks/keyWords";
 import type { ChordShape } from "@/lib/chart/chart";
 import { isTransposingPart, usesCapo } from "@/lib/chart/parts";
 import type { SongInKey } from "@/lib/chart/songInKey";
@@ -45,14 +46,16 @@ interface HowToPlayProps {
 /** A chord's fingerings for a guitarist, or its notes for anyone else, and what it sounds as. */
 export function HowToPlay({ songInKey, chordShape, capo }: HowToPlayProps): ReactElement {
   const { t } = useTranslation();
-  const { song, notation, nameOf } = songInKey;
+  const { song, notation, keyAndCapo, nameOf } = songInKey;
   const readings = readingsOf(chordShape.suffix);
   const [reading, setReading] = useState(readings[0]);
   const fretted = usesCapo(notation.part);
   const name = chordShape.soundsAs;
+  const tuning = fretted && capo === 0 && tuningWords(keyAndCapo.tunedDown, t);
   return (
     <>
       {fretted && capo > 0 && <AppText>{t("diagram.soundsAs", { capo, name })}</AppText>}
+      {tuning && <AppText>{t("keys.tuning.chord", { tuning, name })}</AppText>}
       {isTransposingPart(notation.part) && <AppText>{t("diagram.concert", { name })}</AppText>}
       {readings.length > 1 && (
         <View style={styles.readings}>

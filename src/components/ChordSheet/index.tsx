@@ -1,6 +1,7 @@
 import { useMemo, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { undoChordChange } from "@/actions/saveChordChange";
 import { Button } from "@/components/ui/Button";
 import { Choices } from "@/components/ui/Choices";
 import { Sheet } from "@/components/ui/Sheet";
@@ -8,12 +9,7 @@ import type { Chart } from "@/lib/chart/chart";
 import { chartOf, type SongInKey } from "@/lib/chart/songInKey";
 import { NO_SYMBOL } from "@/lib/chordpro/lines";
 import { chordToChange, type ChordEdit } from "@/lib/editing/changeChord";
-import {
-  canUndo,
-  namesStillHold,
-  undoChordChange,
-  useLastChordChange,
-} from "@/stores/chordChanges";
+import { canUndo, namesStillHold, useLastChordChange } from "@/stores/chordChanges";
 import { guardNextTap } from "@/stores/tapGuard";
 import { STAGE_TOUCH_TARGET } from "@/themes/metrics";
 import { ChangeChordForm } from "./ChangeChordForm";

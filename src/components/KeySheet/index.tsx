@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import type { KeyTarget } from "@/actions/changeKey";
+import { offerCapo, type KeyTarget } from "@/actions/changeKey";
 import { KeyPicker } from "@/components/KeyPicker";
 import { Segments } from "@/components/ui/Segments";
 import { Sheet } from "@/components/ui/Sheet";
@@ -16,7 +16,13 @@ export function KeySheet({ onClose, ...target }: KeySheetProps): ReactElement {
   const { keyAndCapo, notation } = target.songInKey;
   return (
     <Sheet title={t(target.setlistId ? "setlists.entry.key" : "stage.key.title")} onClose={onClose}>
-      <KeyPicker {...target} onPicked={onClose} />
+      <KeyPicker
+        {...target}
+        onPicked={(picked) => {
+          onClose();
+          offerCapo(picked);
+        }}
+      />
       {keyAndCapo.sounding && (
         <Segments<Spelling>
           label={t("stage.key.spelling")}

@@ -12,19 +12,17 @@ function raised(triad: Triad, semitones: number): Triad {
   return wrapOctave(triad + semitones) + (triad < 12 ? 0 : 12);
 }
 
-/** Each written chord by its place: its syllables, and how often those have had a chord before. */
-function chordsByPlace(song: ChartSource): Map<string, Triad> {
+/** The written chords, in order, under the syllables that they stand on. */
+function chordsBySyllable(song: ChartSource): Map<string, Triad[]> {
   const { sections, symbols } = parsedOf(song);
-  const chords = new Map<string, Triad>();
-  const counts = new Map<string, number>();
+  const chords = new Map<string, Triad[]>();
   const segments = sections.flatMap(({ lines }) => lines).flatMap((line) => line.segments);
   for (const { symbol, text } of segments) {
     for (const piece of symbols[symbol]?.pieces ?? []) {
       if (piece.kind !== "chord" || piece.root === null) continue;
-      const words = text.trim();
-      const count = counts.get(words) ?? 0;
-      counts.set(words, count + 1);
-      chords.set(`${count} ${words}`, pitchOf(piece.root) + (piece.quality === "minor" ? 12 : 0));
+      const triads = chords.get(text.trim()) ?? [];
+      triads.push(pitchOf(piece.root) + (piece.quality === "minor" ? 12 : 0));
+      chords.set(text.trim(), triads);
     }
   }
   return chords;
@@ -36,13 +34,15 @@ function chordsByPlace(song: ChartSource): Map<string, Triad> {
  * G C D to G A D is 0, although G C D raised by 7 has those chords too.
  */
 function writtenMove(before: ChartSource, after: ChartSource): number | null {
-  const [old, now] = [chordsByPlace(before), chordsByPlace(after)];
+  const [old, now] = [chordsBySyllable(before), chordsBySyllable(after)];
   if (old.size === 0 || now.size === 0) return null;
-  const [oldTriads, newTriads] = [[...new Set(old.values())], new Set(now.values())];
+  const oldTriads = [...new Set([...old.values()].flat())];
+  const newTriads = new Set([...now.values()].flat());
   const changes = new Map<string, [Triad, Triad]>();
-  old.forEach((from, place) => {
-    const to = now.get(place);
-    if (to !== undefined) changes.set(`${from} ${to}`, [from, to]);
+  old.forEach((triads, syllable) => {
+    const others = now.get(syllable);
+    if (others?.length !== triads.length) return;
+    triads.forEach((from, at) => changes.set(`${from} ${others[at]}`, [from, others[at] as Triad]));
   });
   const shared = (move: number): number =>
     oldTriads.filter((triad) => newTriads.has(raised(triad, move))).length /

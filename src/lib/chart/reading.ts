@@ -23,7 +23,7 @@ export function findReading(parsed: ParsedSong): Reading {
   return {
     capo: fields.capo ?? 0,
     transpose: parsed.openingMove,
-    tunedDown: 0,
+    tunedDown: parsed.tunedDown,
     key: key && storedKey(key),
     keyGuessed: fields.key === null || doubted,
   };

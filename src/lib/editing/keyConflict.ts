@@ -1,8 +1,12 @@
-import { distance, keyOfText, writtenKey } from "@/lib/chart/keyAndCapo";
+import { distance, keyAsWritten } from "@/lib/chart/keyAndCapo";
+import { applyKeyIntent, type KeyIntent } from "@/lib/chart/keyIntent";
+import { liftOfText, misfits, readingOf, textKey } from "@/lib/chart/reading";
 import { parsedOf } from "@/lib/chordpro/parsedOf";
+import type { PerfState } from "@/lib/model/perfState";
 import type { SongFields } from "@/lib/model/song";
 import { clashesWithKey, fitsKey, guessKey, type Harmony } from "@/lib/music/guessKey";
-import { isSameKey, readKey, shiftKey, storedKey, usualKey, type Key } from "@/lib/music/key";
+import { isSameKey, readKey, shiftKey, storedKey, type Key } from "@/lib/music/key";
+import { editorFields } from "./songForm";
 
 /** A key field that disagrees with the song's text. Both keys are keys that the audience hears. */
 export interface KeyConflict {
@@ -15,14 +19,15 @@ export interface KeyConflict {
 /**
  * - `transpose`: play the song in the field's key.
  * - `rename`: call the key so, and move no chord.
- * - `keep`: give the field the key of the chords.
+ * - `keep`: give the field the key of the chords, and play the song in that key.
  */
 export type KeyAnswer = "transpose" | "rename" | "keep";
 
-export interface SettledKey {
-  fields: Pick<SongFields, "key" | "keyConfirmed">;
-  /** The transpose for the song to remember, or null if the answer sets none. */
-  transpose: number | null;
+/** A checked form. */
+export interface SongToSave {
+  fields: SongFields;
+  /** Set where an answer about the key says what the song plays in. */
+  transpose?: number;
 }
 
 type Misfit = (harmony: Harmony, written: Key) => boolean;
@@ -34,44 +39,32 @@ function isOutdone(harmony: Harmony, written: Key): boolean {
   return (guessFits && !fitsKey(harmony, written)) || clashesWithKey(harmony, written);
 }
 
-function conflictIn(song: SongFields, misfits: Misfit): KeyConflict | null {
-  const parsed = parsedOf(song);
+function conflictIn(song: SongFields, isWrong: Misfit): KeyConflict | null {
+  const { harmony } = parsedOf(song);
   const fieldKey = song.key === null || song.keyConfirmed ? null : readKey(song.key);
-  const textKey = keyOfText(parsed, song.writtenChords);
-  const guess = guessKey(parsed.harmony);
-  if (!fieldKey || !textKey || !guess) return null;
-  if (parsed.fields.key !== null && !isSameKey(fieldKey, textKey)) {
-    return { fieldKey, chordsKey: textKey, named: true };
-  }
-  const written = writtenKey(parsed, song.writtenChords, fieldKey);
-  if (!misfits(parsed.harmony, written)) return null;
-  return { fieldKey, chordsKey: shiftKey(guess, fieldKey.pitch - written.pitch), named: false };
-}
-
-/** A stored song's key is A over `{key: G}`, or over G, C and D with no `{key}`. Em over those is fine. */
-export function findKeyConflict(song: SongFields): KeyConflict | null {
-  return conflictIn(song, clashesWithKey);
+  const [ofText, guess] = [textKey(song), guessKey(harmony)];
+  if (!fieldKey || !ofText || !guess) return null;
+  const agrees = isSameKey(fieldKey, ofText);
+  if (!agrees && !readingOf(song).keyGuessed) return { fieldKey, chordsKey: ofText, named: true };
+  // The text's own key is doubted only as an import would doubt it.
+  if (!(agrees ? misfits : isWrong)(harmony, keyAsWritten(song, fieldKey))) return null;
+  return { fieldKey, chordsKey: agrees ? shiftKey(guess, liftOfText(song)) : ofText, named: false };
 }
 
 /** The key in the field, the text's key and the chords' key, as one value to compare. */
 function keysOf(song: SongFields): string {
-  const parsed = parsedOf(song);
-  return [
-    song.key,
-    keyOfText(parsed, song.writtenChords)?.pitch,
-    guessKey(parsed.harmony)?.pitch,
-  ].join();
+  return [song.key, textKey(song)?.pitch, guessKey(parsedOf(song).harmony)?.pitch].join();
 }
 
 /**
- * As `findKeyConflict`, but stricter where the edit has changed the key or the chords' key. If the
- * saved key still fits, it is taken for the chords' key in place of a guess.
+ * The key is A over `{key: G}`, or over G, C and D with no `{key}`. The check is stricter where the
+ * edit has changed a key. If the saved key still fits, it stands for the chords in place of a guess.
  */
-export function findEditedKeyConflict(
+export function findKeyConflict(
   edited: SongFields,
   saved: SongFields | undefined,
 ): KeyConflict | null {
-  if (saved && keysOf(saved) === keysOf(edited)) return findKeyConflict(edited);
+  if (saved && keysOf(saved) === keysOf(edited)) return conflictIn(edited, misfits);
   const conflict = conflictIn(edited, isOutdone);
   const savedKey = saved?.key ? readKey(saved.key) : null;
   if (!conflict || conflict.named || !saved || !savedKey) return conflict;
@@ -79,23 +72,35 @@ export function findEditedKeyConflict(
   return stillFits ? { ...conflict, chordsKey: savedKey } : conflict;
 }
 
-/** A transpose keeps the mode, so to play a song in G in A minor, its key is first taken as E minor. */
-function inModeOf(key: Key, { minor }: Key): Key {
-  return key.minor === minor ? key : usualKey(key.pitch + (minor ? -3 : 3), minor);
-}
-
-/** There is nothing to transpose between a key and its relative, such as G and Em. */
+/** A transpose keeps the mode, so it cannot take a song in G to Gm. */
 export function answersTo({ fieldKey, chordsKey }: KeyConflict): KeyAnswer[] {
-  const moves = inModeOf(chordsKey, fieldKey).pitch !== fieldKey.pitch;
-  return moves ? ["transpose", "rename", "keep"] : ["rename", "keep"];
+  return fieldKey.minor === chordsKey.minor ? ["transpose", "rename", "keep"] : ["rename", "keep"];
 }
 
-export function settleKey({ fieldKey, chordsKey }: KeyConflict, answer: KeyAnswer): SettledKey {
-  const key = { transpose: inModeOf(chordsKey, fieldKey), rename: fieldKey, keep: chordsKey }[
-    answer
-  ];
+export function answerConflict(
+  edited: SongFields,
+  { fieldKey, chordsKey }: KeyConflict,
+  answer: KeyAnswer,
+): SongToSave {
+  if (answer === "rename") return { fields: { ...edited, keyConfirmed: true } };
   return {
-    fields: { key: storedKey(key), keyConfirmed: true },
-    transpose: answer === "transpose" ? distance(key, fieldKey) : null,
+    fields: { ...edited, key: storedKey(chordsKey), keyConfirmed: true },
+    transpose: answer === "transpose" ? distance(chordsKey, fieldKey) : 0,
   };
+}
+
+/** What saving a form means for the song's keys. */
+export function revisionOf({ fields, transpose }: SongToSave): KeyIntent<SongFields> {
+  const remembered = transpose === undefined ? {} : { transpose };
+  return { kind: "revise", fields: editorFields(fields), remembered };
+}
+
+/** What the song will remember once the form is saved. `saved` is absent for a new song. */
+export function rememberedAfter(
+  form: SongToSave,
+  saved: SongFields | undefined,
+  remembered: PerfState,
+): PerfState {
+  const records = { song: saved ?? form.fields, remembered, entries: [] };
+  return applyKeyIntent(records, revisionOf(form)).remembered;
 }

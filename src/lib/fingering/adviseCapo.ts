@@ -19,10 +19,15 @@ export interface UsedChord extends Shape {
   uses: number;
 }
 
+/** A rating under way. */
+export type FretRating = Generator<void, CapoAdvice[]>;
+
 /** The cost of a chord that no hand can play at this fret. */
 const UNPLAYABLE = 8;
 /** A fret that costs no more than this above the best is as good as the best. */
 const AS_EASY = 0.25;
+/** Moving the capo is worth offering when it saves this much: from B shapes, but not from A or E. */
+const CLEARLY_EASIER = 1.5;
 
 /** Each fret up thins the sound a little. Past the seventh, the hand also runs out of room. */
 function fretCost(fret: number): number {
@@ -62,10 +67,7 @@ function easiestHold(
  * Rates every fret for a song's sounding chords, and returns them in fret order. It yields after
  * each chord at each fret, so that a song with hundreds of chords can be rated between frames.
  */
-export function* adviseCapo(
-  sounding: UsedChord[],
-  instrument: Instrument,
-): Generator<void, CapoAdvice[]> {
+export function* adviseCapo(sounding: UsedChord[], instrument: Instrument): FretRating {
   const chords = distinctChords(sounding);
   const allUses = chords.reduce((sum, { uses }) => sum + uses, 0);
   const rated: Omit<CapoAdvice, "easiest">[] = [];
@@ -83,4 +85,12 @@ export function* adviseCapo(
   const [best = 0, second = 0] = rated.map(({ cost }) => cost).sort((a, b) => a - b);
   const limit = chords.length > 0 && second - best <= AS_EASY ? second : best;
   return rated.map((advice) => ({ ...advice, easiest: advice.cost <= limit }));
+}
+
+/** The easiest fret, if it is clearly easier than `fret`. Null too while the frets are unrated. */
+export function clearlyEasierFret(advice: CapoAdvice[], fret: number): number | null {
+  const now = advice[fret];
+  if (!now) return null;
+  const best = advice.reduce((one, other) => (other.cost < one.cost ? other : one));
+  return now.cost - best.cost >= CLEARLY_EASIER && best.barres < now.barres ? best.fret : null;
 }

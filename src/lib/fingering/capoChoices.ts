@@ -5,7 +5,7 @@ import { orderInForce, type SongInKey } from "@/lib/chart/songInKey";
 import { arrangeSong } from "@/lib/chordpro/arrangeSong";
 import { parsedOf } from "@/lib/chordpro/parsedOf";
 import type { SongSymbol } from "@/lib/chordpro/parsedSong";
-import { CAPO_FRET, type SongFields } from "@/lib/model/song";
+import type { SongFields } from "@/lib/model/song";
 import type { Chord } from "@/lib/music/dialect";
 import type { Note } from "@/lib/music/note";
 import type { UsedChord } from "./adviseCapo";
@@ -20,19 +20,24 @@ export interface CapoChoice {
   chords: ChordShape[];
 }
 
-/** A chord that the song plays, as it sounds with no capo, and where the text first has it. */
-export interface SoundingChord extends UsedChord {
+/** A chord that the song plays, as it is fingered with no capo in the tuning in force, and where the text first has it. */
+export interface ChordWithoutCapo extends UsedChord {
   symbol: SongSymbol;
   chord: Chord;
   writtenRoot: Note;
 }
 
 /** The song's different chords, the commonest first. */
-export function soundingChords(songInKey: SongInKey<SongFields>): SoundingChord[] {
+export function chordsWithoutCapo(songInKey: SongInKey<SongFields>): ChordWithoutCapo[] {
   const { song, keyAndCapo, notation } = songInKey;
   const parsed = parsedOf(song);
-  const namingOf = symbolNamer(parsed, song, keyAndCapo, { ...notation, part: "sounding" });
-  const byName = new Map<string, SoundingChord>();
+  const namingOf = symbolNamer(
+    parsed,
+    song,
+    { ...keyAndCapo, capo: 0 },
+    { ...notation, part: "guitar" },
+  );
+  const byName = new Map<string, ChordWithoutCapo>();
   for (const symbol of arrangeSong(parsed, orderInForce(songInKey)).symbols) {
     for (const chord of symbol.uses > 0 ? symbol.pieces : []) {
       if (chord.kind !== "chord" || chord.root === null) continue;
@@ -53,20 +58,18 @@ export function soundingChords(songInKey: SongInKey<SongFields>): SoundingChord[
   return [...byName.values()].sort((one, other) => other.uses - one.uses);
 }
 
-/** All twelve frets. With `keepShapes` the capo moves the pitch, and the fingers stay as they are. */
-export function capoChoices(
+/** With `keepShapes` the capo moves the pitch, and the fingers stay as they are. */
+export function capoChoice(
   { song, keyAndCapo: now, notation }: SongInKey<SongFields>,
-  sounding: SoundingChord[],
-  keepShapes: boolean,
-): CapoChoice[] {
-  const parsed = parsedOf(song);
-  return Array.from({ length: CAPO_FRET.max + 1 }, (_, fret) => {
-    const transpose = now.shift + (keepShapes ? fret - now.capo : 0);
-    const keyAndCapo = keyAndCapoOf(song, { transpose, capo: fret }, null, now.tunedDown);
-    const namingOf = symbolNamer(parsed, song, keyAndCapo, notation);
-    const chords = sounding
-      .slice(0, CHORDS_SHOWN)
-      .map(({ chord, writtenRoot, symbol }) => shapeOf(chord, writtenRoot, namingOf(symbol)));
-    return { fret, keyAndCapo, chords };
-  });
+  played: ChordWithoutCapo[],
+  fret: number,
+  keepShapes = false,
+): CapoChoice {
+  const transpose = now.shift + (keepShapes ? fret - now.capo : 0);
+  const keyAndCapo = keyAndCapoOf(song, { transpose, capo: fret }, null, now.tunedDown);
+  const namingOf = symbolNamer(parsedOf(song), song, keyAndCapo, notation);
+  const chords = played
+    .slice(0, CHORDS_SHOWN)
+    .map(({ chord, writtenRoot, symbol }) => shapeOf(chord, writtenRoot, namingOf(symbol)));
+  return { fret, keyAndCapo, chords };
 }

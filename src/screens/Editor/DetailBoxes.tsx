@@ -1,7 +1,8 @@
 import type { TFunction } from "i18next";
-import type { ReactElement, Ref } from "react";
+import type { ReactElement, ReactNode, Ref } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View, type TextInput, type TextInputProps } from "react-native";
+import { TagsField } from "@/components/TagsField";
 import { Field } from "@/components/ui/Field";
 import { BOXES, type Box } from "@/lib/editing/songForm";
 import {
@@ -40,6 +41,7 @@ interface DetailBoxesProps {
   showErrors: boolean;
   refFor: (box: Box) => Ref<TextInput>;
   onFocus: () => void;
+  underKey: ReactNode;
 }
 
 export function DetailBoxes({
@@ -47,6 +49,7 @@ export function DetailBoxes({
   showErrors,
   refFor,
   onFocus,
+  underKey,
 }: DetailBoxesProps): ReactElement {
   const { t } = useTranslation();
   const hints: Partial<Record<Box, string>> = { key: draft.guessedKey && `${draft.guessedKey}?` };
@@ -55,21 +58,25 @@ export function DetailBoxes({
       {BOXES.map((box) => {
         const { text, fallback, valid } = draft.boxes[box];
         return (
-          <Field
-            key={box}
-            ref={refFor(box)}
-            {...KEYPADS[box]}
-            label={t(`editor.field.${box}`)}
-            value={text}
-            placeholder={fallback || hints[box]}
-            error={showErrors && !valid ? ERRORS[box](t) : null}
-            autoCorrect={false}
-            boxStyle={box === "title" || box === "artist" ? styles.whole : styles.half}
-            onFocus={onFocus}
-            onChangeText={(typed) => draft.edit({ [box]: typed })}
-          />
+          <View key={box} style={box === "title" || box === "artist" ? styles.whole : styles.half}>
+            <Field
+              ref={refFor(box)}
+              {...KEYPADS[box]}
+              label={t(`editor.field.${box}`)}
+              value={text}
+              placeholder={fallback || hints[box]}
+              error={showErrors && !valid ? ERRORS[box](t) : null}
+              autoCorrect={false}
+              onFocus={onFocus}
+              onChangeText={(typed) => draft.edit({ [box]: typed })}
+            />
+            {box === "key" && underKey}
+          </View>
         );
       })}
+      <View style={styles.whole}>
+        <TagsField tags={draft.fields.tags} onChange={(tags) => draft.edit({ tags })} />
+      </View>
     </View>
   );
 }
@@ -77,5 +84,5 @@ export function DetailBoxes({
 const styles = StyleSheet.create({
   boxes: { flexDirection: "row", flexWrap: "wrap", columnGap: 12, rowGap: 10 },
   whole: { width: "100%" },
-  half: { flexBasis: "40%", flexGrow: 1 },
+  half: { flexBasis: "40%", flexGrow: 1, gap: 4 },
 });

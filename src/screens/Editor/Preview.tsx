@@ -1,45 +1,41 @@
 import { memo, useMemo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { shallow } from "zustand/shallow";
 import { ChartView } from "@/components/ChartView";
 import { AppText } from "@/components/ui/AppText";
 import { keyWords } from "@/hooks/keyWords";
-import { useNotation } from "@/hooks/useNotation";
 import { themedStyles } from "@/hooks/usePalette";
 import { chartOf, putSongInKey } from "@/lib/chart/songInKey";
 import { chartLineFor } from "@/lib/editing/typingKeys";
 import { FONT_SCALE, UNTOUCHED } from "@/lib/model/perfState";
-import { BLANK_DETAILS, type SongFields } from "@/lib/model/song";
+import type { SongFields } from "@/lib/model/song";
 import { corners } from "@/themes/metrics";
+import { useEditorNotation } from "./useEditorNotation";
 
-interface PreviewProps extends Pick<
-  SongFields,
-  "body" | "germanNames" | "defaultCapo" | "writtenChords"
-> {
-  songKey: SongFields["key"];
+interface PreviewProps {
+  song: SongFields;
   cursorLine: number | null;
 }
 
-/**
- * The text as a chart, in the song's own key and capo. It shows the guitar part whatever the player
- * reads on stage, since that part's chords are the ones being typed.
- */
-export const Preview = memo(function Preview({
-  body,
-  germanNames,
-  songKey: key,
-  defaultCapo,
-  writtenChords,
-  cursorLine,
-}: PreviewProps): ReactElement {
+/** Typing in a box that no chord depends on, such as the title, does not redraw the chart. */
+function showsTheSame(one: PreviewProps, other: PreviewProps): boolean {
+  const [first, second] = [one, other].map(({ song, cursorLine }) => {
+    const { body, germanNames, writtenChords, key: heard, defaultCapo, reading } = song;
+    return { body, germanNames, writtenChords, heard, defaultCapo, ...reading, cursorLine };
+  });
+  return shallow(first, second);
+}
+
+/** The text as a chart, in its own order and in the song's own key and capo. */
+export const Preview = memo(function Preview({ song, cursorLine }: PreviewProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const notation = useNotation();
+  const notation = useEditorNotation();
   const { songInKey, chart } = useMemo(() => {
-    const song = { ...BLANK_DETAILS, body, germanNames, key, defaultCapo, writtenChords };
-    const inKey = putSongInKey(song, UNTOUCHED, null, { ...notation, part: "guitar" });
+    const inKey = putSongInKey({ ...song, order: null }, UNTOUCHED, null, notation);
     return { songInKey: inKey, chart: chartOf(inKey) };
-  }, [body, germanNames, key, defaultCapo, writtenChords, notation]);
+  }, [song, notation]);
   return (
     <View style={styles.pane}>
       <View style={styles.caption}>
@@ -58,7 +54,7 @@ export const Preview = memo(function Preview({
       />
     </View>
   );
-});
+}, showsTheSame);
 
 const useStyles = themedStyles((palette) => ({
   pane: { flex: 1, gap: 4 },

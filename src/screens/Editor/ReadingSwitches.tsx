@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { SwitchRow } from "@/components/ui/SwitchRow";
+import { readingOf } from "@/lib/chart/reading";
 import { parsedOf } from "@/lib/chordpro/parsedOf";
 import type { SongDraft } from "./useSongDraft";
 
@@ -8,7 +9,7 @@ import type { SongDraft } from "./useSongDraft";
 export function ReadingSwitches({ draft }: { draft: SongDraft }): ReactElement {
   const { t } = useTranslation();
   const parsed = parsedOf(draft.fields);
-  const namesCapo = Boolean(parsed.fields.capo);
+  const namesCapo = readingOf(draft.fields).capo > 0;
   return (
     <>
       {namesCapo && (

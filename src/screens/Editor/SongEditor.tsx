@@ -1,30 +1,34 @@
 import { useNavigation } from "@react-navigation/native";
-import { useCallback, useRef, useState, type ReactElement } from "react";
+import { useCallback, useMemo, useRef, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Keyboard, StyleSheet, type TextInput } from "react-native";
-import { KeyConflictSheet } from "@/components/KeyConflictSheet";
+import { Keyboard, type TextInput } from "react-native";
 import { SongDetailsSheet } from "@/components/SongDetailsSheet";
-import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
 import { ConfirmSheet } from "@/components/ui/ConfirmSheet";
 import { Page } from "@/components/ui/Page";
 import { parsedOf } from "@/lib/chordpro/parsedOf";
-import { findEditedKeyConflict, type KeyConflict } from "@/lib/editing/keyConflict";
+import {
+  answerConflict,
+  findKeyConflict,
+  type KeyConflict,
+  type SongToSave,
+} from "@/lib/editing/keyConflict";
 import type { Box } from "@/lib/editing/songForm";
 import type { Song, SongFields } from "@/lib/model/song";
-import { GUTTER } from "@/themes/metrics";
 import { BodyBox } from "./BodyBox";
 import { DetailBoxes } from "./DetailBoxes";
 import { DuplicateSheet, type EditsGoTo } from "./DuplicateSheet";
+import { KeyConflictSheet } from "./KeyConflictSheet";
 import { KeyRow } from "./KeyRow";
 import { Panes } from "./Panes";
+import { PlaysIn } from "./PlaysIn";
 import { Preview } from "./Preview";
 import { ReadingSwitches } from "./ReadingSwitches";
 import { TrimOffer } from "./TrimOffer";
 import { useBodyText, type BodyText } from "./useBodyText";
 import { useLeaveGuard } from "./useLeaveGuard";
 import { usePaste } from "./usePaste";
-import { useSaving, type SongToSave } from "./useSaving";
+import { useSaving } from "./useSaving";
 import { useSongDraft } from "./useSongDraft";
 import { useTyping } from "./useTyping";
 
@@ -51,8 +55,8 @@ export function SongEditor({ song, draftId, line, ...props }: SongEditorProps): 
   const draft = useSongDraft(song, draftId);
   const { ref: bodyRef, ...text } = useBodyText(draft.startingBody, line, draft.setBody);
   const pasting = usePaste(draft, text.change, { isNew: !song, atOnce: props.paste });
-  const guard = useLeaveGuard(draft.changed);
-  const saving = useSaving(song);
+  const guard = useLeaveGuard(draft.changed, draft.drop);
+  const saving = useSaving(song, draft.id);
   const [tried, setTried] = useState(false);
   const { typing, startTyping, stopTyping } = useTyping(bodyRef, line !== undefined);
   const [sheet, setSheet] = useState<OpenSheet | null>(null);
@@ -78,31 +82,39 @@ export function SongEditor({ song, draftId, line, ...props }: SongEditorProps): 
       return;
     }
     Keyboard.dismiss();
-    const conflict = findEditedKeyConflict(form.fields, song);
+    const conflict = findKeyConflict(form.fields, song);
     if (conflict) setSheet({ kind: "key", fields: form.fields, conflict, finish });
-    else void finish({ fields: form.fields, transpose: null });
+    else void finish({ fields: form.fields });
   }
 
   async function saveAndLeave(form: SongToSave): Promise<void> {
-    if ((await saving.save(form)) && navigation.isFocused()) guard.leaveUnasked();
+    if (!(await saving.save(form))) return;
+    draft.drop();
+    if (navigation.isFocused()) guard.leaveUnasked();
   }
 
-  /** The copy is made first, so that the original is untouched if the free limit refuses it. */
   async function duplicate(copied: SongToSave, original: SongToSave | null): Promise<void> {
-    const copy = await saving.saveCopy(copied);
-    if (copy && (!original || (await saving.save(original)))) props.onDuplicated(copy);
+    const copy = await saving.saveCopy(copied, original);
+    if (!copy) return;
+    draft.drop();
+    props.onDuplicated(copy);
   }
 
   function duplicateEdited(saved: Song, editsGoTo: EditsGoTo): void {
     submit((edited) =>
       duplicate(
-        editsGoTo === "original" ? { fields: saved, transpose: null } : edited,
+        editsGoTo === "original" ? { fields: saved } : edited,
         editsGoTo === "copy" ? null : edited,
       ),
     );
   }
 
-  const { body, germanNames, key, defaultCapo, writtenChords } = draft.fields;
+  // Until Save has asked about a key that disagrees with the chords, they are shown in their own.
+  const inOwnKey = useMemo(() => {
+    const conflict = findKeyConflict(draft.fields, song);
+    return conflict ? answerConflict(draft.fields, conflict, "keep").fields : draft.fields;
+  }, [draft.fields, song]);
+  const { body } = draft.fields;
   const offerPaste = !song && body === "";
   return (
     <Page
@@ -118,11 +130,6 @@ export function SongEditor({ song, draftId, line, ...props }: SongEditorProps): 
         />
       }
     >
-      {saving.failed && (
-        <AppText role="alert" aria-live="assertive" ink="danger" style={styles.failure}>
-          {t("editor.saveFailed")}
-        </AppText>
-      )}
       <Panes
         typing={typing}
         above={
@@ -136,17 +143,12 @@ export function SongEditor({ song, draftId, line, ...props }: SongEditorProps): 
               showErrors={tried}
               refFor={(box) => (input) => void (boxes.current[box] = input)}
               onFocus={stopTyping}
+              underKey={song && <PlaysIn saved={song} edited={inOwnKey} />}
             />
           </>
         }
         previewIsEmpty={body === ""}
-        preview={
-          <Preview
-            {...{ body, germanNames, defaultCapo, writtenChords }}
-            songKey={key}
-            cursorLine={typing ? text.cursorLine : null}
-          />
-        }
+        preview={<Preview song={inOwnKey} cursorLine={typing ? text.cursorLine : null} />}
         body={
           <BodyBox {...text.boxProps} ref={bodyRef} fits={draft.bodyFits} onFocus={startTyping} />
         }
@@ -166,7 +168,7 @@ export function SongEditor({ song, draftId, line, ...props }: SongEditorProps): 
                 onPress={() =>
                   draft.changed
                     ? setSheet({ kind: "duplicate" })
-                    : duplicate({ fields: song, transpose: null }, null)
+                    : duplicate({ fields: song }, null)
                 }
               />
             )}
@@ -180,11 +182,12 @@ export function SongEditor({ song, draftId, line, ...props }: SongEditorProps): 
       )}
       {sheet?.kind === "key" && (
         <KeyConflictSheet
-          song={sheet.fields}
+          edited={sheet.fields}
+          saved={song}
           conflict={sheet.conflict}
-          onAnswer={({ fields, transpose }) => {
+          onAnswer={(form) => {
             closeSheet();
-            void sheet.finish({ fields: { ...sheet.fields, ...fields }, transpose });
+            void sheet.finish(form);
           }}
           onClose={closeSheet}
         />
@@ -199,7 +202,3 @@ export function SongEditor({ song, draftId, line, ...props }: SongEditorProps): 
     </Page>
   );
 }
-
-const styles = StyleSheet.create({
-  failure: { paddingHorizontal: GUTTER, paddingBottom: 8 },
-});

@@ -1,5 +1,14 @@
-import { useCallback, useEffect, useMemo, useRef, useState, type RefObject } from "react";
-import type { TextInput, TextInputProps } from "react-native";
+import {
+  useCallback,
+  useEffect,
+  useLayoutEffect,
+  useMemo,
+  useRef,
+  useState,
+  type RefObject,
+} from "react";
+import { useWindowDimensions, type TextInput, type TextInputProps } from "react-native";
+import { usePalette } from "@/hooks/usePalette";
 import { cursorOnLine, lineAt, type TextAndSelection } from "@/lib/editing/typingKeys";
 
 export interface BodyText {
@@ -30,6 +39,17 @@ export function useBodyText(
   useEffect(() => {
     if (startingLine !== undefined) ref.current?.focus();
   }, [startingLine]);
+
+  // A phone's box goes back to the text that it was last given whenever its colour or size changes.
+  const { scheme } = usePalette();
+  const { fontScale } = useWindowDimensions();
+  const look = useRef({ scheme, fontScale });
+  useLayoutEffect(() => {
+    if (look.current.scheme === scheme && look.current.fontScale === fontScale) return;
+    look.current = { scheme, fontScale };
+    setPlaced(now.current);
+    setControlled(true);
+  }, [scheme, fontScale]);
 
   const track = useCallback((change: Partial<TextAndSelection>) => {
     now.current = { ...now.current, ...change };

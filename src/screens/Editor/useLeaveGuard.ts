@@ -8,7 +8,7 @@ interface LeaveGuard {
 }
 
 /** Holds back the back button, the back gesture and Android's back key while there are changes. */
-export function useLeaveGuard(changed: boolean): LeaveGuard {
+export function useLeaveGuard(changed: boolean, onDiscard: () => void): LeaveGuard {
   const navigation = useNavigation();
   const [held, setHeld] = useState<NavigationAction | null>(null);
   const free = useRef(false);
@@ -20,6 +20,7 @@ export function useLeaveGuard(changed: boolean): LeaveGuard {
     question: held && {
       onConfirm() {
         setHeld(null);
+        onDiscard();
         navigation.dispatch(held);
       },
       onCancel: () => setHeld(null),

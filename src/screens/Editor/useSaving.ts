@@ -1,57 +1,42 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import * as v from "valibot";
+import { saveCopy, saveEdit } from "@/actions/saveSong";
 import { usePaywall } from "@/hooks/usePaywall";
+import type { SongToSave } from "@/lib/editing/keyConflict";
 import { copyTitle } from "@/lib/editing/songForm";
-import { songFieldsSchema, type Song, type SongFields } from "@/lib/model/song";
-import { transposeAroundPickedKeys } from "@/stores/setlists/pickedKeys";
-import { createSong, updateSong, type Saving } from "@/stores/songs";
+import type { Song } from "@/lib/model/song";
+import type { Saving } from "@/stores/songs";
 
-/** A checked form, with the transpose that an answer about its key asks for. */
-export interface SongToSave {
-  fields: SongFields;
-  transpose: number | null;
-}
-
-export interface EditorSaving {
+interface EditorSaving {
   busy: boolean;
-  failed: boolean;
   /** Both give null if nothing was saved. At the free limit they try again after a purchase. */
   save: (form: SongToSave) => Promise<Song | null>;
-  saveCopy: (form: SongToSave) => Promise<Song | null>;
+  saveCopy: (copy: SongToSave, original: SongToSave | null) => Promise<Song | null>;
 }
 
-export function useSaving(song: Song | undefined): EditorSaving {
+export function useSaving(saved: Song | undefined, draftId: string): EditorSaving {
   const { t } = useTranslation();
   const offerPro = usePaywall();
-  const [state, setState] = useState<"idle" | "busy" | "failed">("idle");
+  const [busy, setBusy] = useState(false);
 
-  async function attempt(
-    write: () => Promise<Saving>,
-    transpose: number | null,
-  ): Promise<Song | null> {
-    setState("busy");
+  async function attempt(write: () => Promise<Saving>): Promise<Song | null> {
+    setBusy(true);
     let saving = await write();
     const blocked = "refusal" in saving && saving.refusal === "overLimit";
     if (blocked && (await offerPro("songs"))) saving = await write();
-    if ("refusal" in saving) {
-      setState(saving.refusal === "saveFailed" ? "failed" : "idle");
-      return null;
-    }
     // The editor stays busy while it leaves, so that a second tap cannot save a second song.
-    if (transpose !== null) transposeAroundPickedKeys(saving.song.id, transpose);
-    return saving.song;
+    if ("song" in saving) return saving.song;
+    setBusy(false);
+    return null;
   }
 
   return {
-    busy: state === "busy",
-    failed: state === "failed",
-    save: ({ fields, transpose }) =>
-      attempt(() => (song ? updateSong(song, fields) : createSong(fields)), transpose),
-    saveCopy({ fields, transpose }) {
+    busy,
+    save: (form) => attempt(() => saveEdit({ saved, draftId }, form)),
+    saveCopy({ fields, transpose }, original) {
       const title = copyTitle(fields.title, (name) => t("editor.copyTitle", { title: name }));
-      // The schema leaves out the id and dates of a stored song.
-      return attempt(() => createSong(v.parse(songFieldsSchema, { ...fields, title })), transpose);
+      const copy = { fields: { ...fields, title }, transpose };
+      return attempt(() => saveCopy({ saved, draftId }, copy, original));
     },
   };
 }

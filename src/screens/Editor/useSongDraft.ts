@@ -1,5 +1,5 @@
 import { randomUUID } from "expo-crypto";
-import { useEffect, useMemo, useState } from "react";
+import { useEffect, useMemo, useRef, useState } from "react";
 import {
   BOXES,
   fillForm,
@@ -19,6 +19,7 @@ const MAX_DRAFT_LENGTH = 3 * MAX_BODY_BYTES;
 export type FieldName = Box | "body";
 
 export interface SongDraft extends SongForm {
+  id: string;
   startingBody: string;
   /** The text as typed up to this moment. `fields.body` follows it when typing pauses. */
   typedBody: () => string;
@@ -29,6 +30,8 @@ export interface SongDraft extends SongForm {
   setBody: (body: string) => void;
   /** The song as typed up to this moment, or the first field that is wrong. */
   finish: () => { fields: SongFields } | { invalid: FieldName };
+  /** Drops the stored draft for good. Unmounting does not, since Android can restart the activity. */
+  drop: () => void;
 }
 
 function detailsOf({ fields }: SongForm): string {
@@ -67,12 +70,17 @@ export function useSongDraft(song: Song | undefined, draftId: string | undefined
     BOXES.some((box) => edits[box] && !form.boxes[box].valid);
 
   const { title } = form.fields;
+  const dropped = useRef(false);
   useEffect(() => {
-    if (!changed) return dropDraft(id);
+    if (!changed || dropped.current) return dropDraft(id);
     const origin = { songId, basedOn: saved ?? null };
     keepDraft(id, { ...origin, title, edits, body: settled.slice(0, MAX_DRAFT_LENGTH) });
   }, [id, songId, saved, changed, title, edits, settled]);
-  useEffect(() => () => dropDraft(id), [id]);
+
+  function drop(): void {
+    dropped.current = true;
+    dropDraft(id);
+  }
 
   function finish(): ReturnType<SongDraft["finish"]> {
     const body = typedBody();
@@ -85,5 +93,17 @@ export function useSongDraft(song: Song | undefined, draftId: string | undefined
   }
 
   const edit = (more: Edits): void => setEdits((before) => ({ ...before, ...more }));
-  return { ...form, startingBody, typedBody, edits, bodyFits, changed, edit, setBody, finish };
+  return {
+    ...form,
+    id,
+    drop,
+    startingBody,
+    typedBody,
+    edits,
+    bodyFits,
+    changed,
+    edit,
+    setBody,
+    finish,
+  };
 }

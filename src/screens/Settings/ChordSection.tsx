@@ -1,7 +1,9 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { PartChoices } from "@/components/PartSheet/PartChoices";
+import { TuningChoices } from "@/components/PartSheet/TuningChoices";
 import { Group } from "@/components/ui/Group";
+import { usesCapo } from "@/lib/chart/parts";
 import { NAMING_SYSTEMS, SPELLINGS } from "@/lib/music/notation";
 import { changeSettings, useSettings } from "@/stores/settings";
 import { ChoiceSetting } from "./ChoiceSetting";
@@ -23,6 +25,11 @@ export function ChordSection(): ReactElement {
       <Setting label={t("keys.part.label")} hint={t(`keys.partHint.${part}`)}>
         <PartChoices value={part} onChange={(chosen) => changeSettings({ part: chosen })} />
       </Setting>
+      {usesCapo(part) && (
+        <Setting label={t("keys.tuning.label")} hint={t("keys.tuning.hint")}>
+          <TuningChoices />
+        </Setting>
+      )}
       <ChoiceSetting
         name="notation"
         label={t("settings.notation.label")}

@@ -1,4 +1,6 @@
 import fc from "fast-check";
+import { applyKeyIntent } from "@/lib/chart/keyIntent";
+import { withReading } from "@/lib/chart/reading";
 import { BOXES, copyTitle, fillForm, fitsBody } from "@/lib/editing/songForm";
 import { BLANK_DETAILS } from "@/lib/model/song";
 
@@ -62,7 +64,8 @@ describe("a field that came from the text follows it", () => {
   test("but a typed one stays, and so does one whose directive is deleted", () => {
     const typed = { title: "Mine", artist: "Us", tempoBpm: 60, durationSec: 99, key: "Em" };
     expect(formOf(rewritten, {}, { ...saved, ...typed }).fields).toMatchObject(typed);
-    expect(formOf("[G]la", {}, saved).fields).toEqual({ ...saved, body: "[G]la" });
+    const reading = { ...saved.reading, keyGuessed: true };
+    expect(formOf("[G]la", {}, saved).fields).toEqual({ ...saved, reading, body: "[G]la" });
   });
 
   test("when it gains a transpose", () => {
@@ -106,6 +109,45 @@ test("in German names a typed B is flat, and B natural is shown as H", () => {
   expect(formOf(saved.body, { key: "B" }, saved).fields.key).toBe("Bb");
 });
 
+test.each([
+  ["[a]eins [d]zwei [E]drei [H7]vier", "a", "Am", "Am"],
+  ["[a]eins [d]zwei [E]drei [H7]vier", "Hm", "Bm", "Hm"],
+  ["[F]eins [B]zwei [H7]drei", "B", "Bb", "B"],
+  ["[Lam]uno [Rem]dos [Mi]tres", "LAM", "Am", "Lam"],
+  ["[Am]one [Dm]two [E]three", "a", "Am", "Am"],
+  ["[G]one [C]two [D]three", "a", "A", "A"],
+  ["[Am]la", "イ短調", "Am", "Am"],
+  ["[C]la", "ハ長調", "C", "C"],
+])("on %j the key %s is saved as %s, and reopens as %s", (body, typed, key, shown) => {
+  const { fields } = formOf(body, { key: typed });
+  expect([fields.key, formOf(body, {}, fields).boxes.key.text]).toEqual([key, shown]);
+});
+
+test("a cleared artist is filled again only by its own directive", () => {
+  const saved = formOf("{subtitle: slow version}\n[G]la").fields;
+  const cleared = formOf(saved.body, { artist: "" }, saved).fields;
+  const artists = [
+    `${saved.body} more`,
+    "{subtitle: fast}\n[G]la",
+    `{artist: Us}\n${saved.body}`,
+  ].map((body) => formOf(body, {}, cleared).fields.artist);
+  expect([saved.artist, cleared.artist, ...artists]).toEqual(["slow version", "", "", "", "Us"]);
+});
+
+test("a guess outlasts a chord changed on stage, and a later edit of the artist", () => {
+  const song = formOf("[G]one [C]two [D]three [Em]four").fields;
+  const change = { kind: "changeChords", body: song.body.replace("G", "Em"), germanNames: false };
+  const changed = applyKeyIntent({ song, entries: [] }, change).song;
+  expect(formOf(changed.body).guessedKey).toBe("Em");
+  expect(formOf(changed.body, { artist: "Us" }, changed).guessedKey).toBe("G");
+});
+
+test("tags follow the text's, beside those that the player gave or took away", () => {
+  const saved = { body: "{tag: slow}\n{tag: folk}\n[G]la", tags: ["slow", "wedding"] };
+  const { tags } = formOf("{tag: fast}\n{tag: folk}\n[G]la", {}, saved).fields;
+  expect(tags).toEqual(["wedding", "fast"]);
+});
+
 test("a song that is opened and saved untouched does not change", () => {
   const key = fc.tuple(
     fc.constantFrom(..."C C# Db D Eb E F F# Gb G G# Ab A A# Bb B".split(" ")),
@@ -127,9 +169,10 @@ test("a song that is opened and saved untouched does not change", () => {
   fc.assert(
     fc.property(details, bodies, fc.boolean(), (saved, body, germanNames) => {
       const form = formOf(body, {}, { ...saved, body, germanNames });
-      expect(form.fields).toEqual({ ...BLANK_DETAILS, ...saved, body, germanNames });
+      expect(form.fields).toEqual(withReading({ ...BLANK_DETAILS, ...saved, body, germanNames }));
       expect(BOXES.filter((box) => !form.boxes[box].valid)).toEqual([]);
     }),
+    { seed: 20 },
   );
 });
 

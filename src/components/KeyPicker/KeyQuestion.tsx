@@ -1,44 +1,48 @@
 import { useMemo, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { nameKey } from "@/actions/changeKey";
 import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
 import { Group } from "@/components/ui/Group";
-import { Sheet } from "@/components/ui/Sheet";
+import { useNotation } from "@/hooks/useNotation";
 import { keyGuesses } from "@/lib/chart/keyGuesses";
-import type { SongInKey } from "@/lib/chart/songInKey";
+import type { Song } from "@/lib/model/song";
 import type { Key } from "@/lib/music/key";
 import { guardNextTap } from "@/stores/tapGuard";
 import { STAGE_TOUCH_TARGET } from "@/themes/metrics";
 import { KeyGrid } from "./KeyGrid";
 
-interface GuessSheetProps {
-  songInKey: SongInKey;
-  guess: Key;
-  onAnswer: (original: Key) => void;
-  onClose: () => void;
+interface KeyQuestionProps {
+  song: Song;
+  onSettled?: (saved: Song) => void;
 }
 
-/** Asks which key a song with none is in, beside the chords that open and close it. */
-export function GuessSheet({ songInKey, guess, onAnswer, onClose }: GuessSheetProps): ReactElement {
+/** Asks which key a song is in, beside the chords that open and close it, and saves the answer. */
+export function KeyQuestion({ song, onSettled }: KeyQuestionProps): ReactElement | null {
   const { t } = useTranslation();
+  const notation = useNotation();
   const [allKeys, setAllKeys] = useState(false);
-  const { keys, opening, closing } = useMemo(
-    () => keyGuesses(songInKey, guess),
-    [songInKey, guess],
-  );
-  const { nameOf } = songInKey;
+  const guesses = useMemo(() => keyGuesses(song, notation), [song, notation]);
+  if (!guesses) return null;
+  const { keys, doubted, nameOf } = guesses;
+
+  async function answer(key: Key): Promise<void> {
+    guardNextTap();
+    const saved = await nameKey(song.id, key);
+    if (saved) onSettled?.(saved);
+  }
+
   return (
-    <Sheet title={t("keys.guess.title")} onClose={onClose}>
-      <AppText variant="secondary">{t("keys.guess.why")}</AppText>
+    <>
+      <AppText variant="secondary">
+        {doubted ? t("keys.guess.misfit", { key: nameOf(doubted) }) : t("keys.guess.why")}
+      </AppText>
       <View style={styles.quotes}>
-        {Object.entries({ opening, closing }).map(([end, chords]) => (
-          <Group
-            key={end}
-            label={t(end === "opening" ? "keys.guess.opening" : "keys.guess.closing")}
-          >
+        {(["opening", "closing"] as const).map((end) => (
+          <Group key={end} label={t(`keys.guess.${end}`)}>
             <AppText variant="strong" ink="chord">
-              {chords.join("  ")}
+              {guesses[end].join("  ")}
             </AppText>
           </Group>
         ))}
@@ -51,19 +55,19 @@ export function GuessSheet({ songInKey, guess, onAnswer, onClose }: GuessSheetPr
               minor={mode === "minor"}
               selected={null}
               nameOf={nameOf}
-              onPick={onAnswer}
+              onPick={answer}
             />
           </Group>
         ))
       ) : (
         <>
-          {keys.map((key) => (
+          {keys.map((key, index) => (
             <Button
               key={nameOf(key)}
-              kind={key === guess ? "primary" : "plain"}
+              kind={index === 0 ? "primary" : "plain"}
               label={t("keys.guess.answer", { key: nameOf(key) })}
               style={styles.answer}
-              onPress={() => onAnswer(key)}
+              onPress={() => answer(key)}
             />
           ))}
           <Button
@@ -76,7 +80,7 @@ export function GuessSheet({ songInKey, guess, onAnswer, onClose }: GuessSheetPr
           />
         </>
       )}
-    </Sheet>
+    </>
   );
 }
 
