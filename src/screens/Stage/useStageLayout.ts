@@ -13,22 +13,18 @@ import { announce } from "@/stores/notices";
 import { rememberForSong, usePerfStates } from "@/stores/perfStates";
 import { useSettings } from "@/stores/settings";
 import { GUTTER } from "@/themes/metrics";
+import type { ChartHeights } from "./useChartRoom";
 
 /** Laying out more lines than this would hold up a second tap, so it waits until the taps have ended. */
 const LONG_CHART_LINES = 500;
 const TAPS_END_MS = 500;
 
-export interface ChartOnStage {
+export interface ChartOnStage extends ChartHeights {
   songId: string;
   /** When it changes, the chart opens afresh. */
   visit: string;
   chart: Chart;
   width: number;
-  /** Of the chart's area as it is now, and as it is with the toolbar shown. */
-  height: number;
-  leastHeight: number;
-  playingHeight?: number;
-  openingHeight?: number;
   /** Auto-scroll needs one column, unless Fit shows the whole song. */
   oneColumn: boolean;
 }
@@ -71,14 +67,7 @@ function lengthOf(lines: Chart["lines"]): number {
 
 /** Lays a chart out at its song's own size, or fitted to the screen. */
 export function useStageLayout(stage: ChartOnStage): StageLayout {
-  const {
-    songId,
-    visit,
-    width,
-    leastHeight,
-    playingHeight = stage.height,
-    openingHeight = stage.height,
-  } = stage;
+  const { songId, visit, width, leastHeight, playingHeight, openingHeight } = stage;
   const chart = useChartToLayOut(stage.chart);
   const words = useChartWords();
   const usualScale = useSettings((settings) => settings.fontScale);

@@ -1,9 +1,10 @@
 import type { Syllable } from "./syllables";
 
-export const COST = {
-  unevenRun: 1,
-  unevenOpening: 1,
-  unevenEnding: 1,
+/**
+ * What speaks against a syllable for a chord. The unit is a run between two chords that is one note
+ * longer or shorter than the author's. So "[G]Rain on the [C]roof" gives "[G]Snow is on the [C]hill".
+ */
+const COST = {
   shareOfLine: 0.3,
   sameWord: -1.5,
   sameWordBefore: -0.5,
@@ -15,16 +16,24 @@ export const COST = {
   bothLastWord: -1,
 };
 
+function noteOf(line: Syllable[], index: number | undefined): number {
+  return line[index ?? 0]?.note ?? 0;
+}
+
+function notesIn(line: Syllable[]): number {
+  return noteOf(line, line.length - 1) + 1;
+}
+
 function costOfSyllable(from: Syllable[], source: number, to: Syllable[], target: number): number {
   const [was, now] = [from[source] as Syllable, to[target] as Syllable];
   const before = to[target - 1];
-  let cost = COST.shareOfLine * Math.abs(target - (source * to.length) / from.length);
+  let cost = COST.shareOfLine * Math.abs(now.note - (was.note * notesIn(to)) / notesIn(from));
   if (was.word === now.word && was.place === now.place) cost += COST.sameWord;
   if (before && before.word === from[source - 1]?.word) cost += COST.sameWordBefore;
   if (was.afterPause && now.afterPause) cost += COST.bothAfterPause;
   if (now.weak && !was.weak) cost += COST.onWeakWord;
   if (before?.weak && !was.weak) cost += COST.afterWeakWord;
-  if (now.place > 0 && was.place === 0) cost += COST.insideWord;
+  if (now.place > 0 && was.place === 0 && !before?.weak) cost += COST.insideWord;
   if (source === 0 && target === 0) cost += COST.bothFirst;
   if (was.word === from.at(-1)?.word && now.word === to.at(-1)?.word) cost += COST.bothLastWord;
   return cost;
@@ -56,7 +65,7 @@ const SHARED_SYLLABLE = 5;
 export function placeBySyllable(from: Syllable[], sources: number[], to: Syllable[]): number[] {
   let placings: Placing[] = [{ cost: 0, targets: [] }];
   sources.forEach((source, index) => {
-    const run = source - (sources[index - 1] ?? 0);
+    const run = noteOf(from, source) - noteOf(from, sources[index - 1]);
     const share = Math.round((source * to.length) / from.length);
     const next: Placing[] = [];
     for (
@@ -65,9 +74,9 @@ export function placeBySyllable(from: Syllable[], sources: number[], to: Syllabl
       target++
     ) {
       const { cost, targets } = cheapest(placings, (last) => {
-        if (index === 0) return COST.unevenOpening * Math.abs(target - run);
+        if (index === 0) return Math.abs(noteOf(to, target) - run);
         if (target <= last) return target === last ? SHARED_SYLLABLE + run : Infinity;
-        return COST.unevenRun * Math.abs(target - last - run);
+        return Math.abs(noteOf(to, target) - noteOf(to, last) - run);
       });
       next.push({
         cost: cost + costOfSyllable(from, source, to, target),
@@ -76,7 +85,6 @@ export function placeBySyllable(from: Syllable[], sources: number[], to: Syllabl
     }
     placings = next;
   });
-  const ending = from.length - (sources.at(-1) ?? 0);
-  return cheapest(placings, (last) => COST.unevenEnding * Math.abs(to.length - last - ending))
-    .targets;
+  const ending = notesIn(from) - noteOf(from, sources.at(-1));
+  return cheapest(placings, (last) => Math.abs(notesIn(to) - noteOf(to, last) - ending)).targets;
 }

@@ -15,7 +15,7 @@ export interface Stanza {
 /** In characters. A longer line is prose. */
 const LONGEST_LINE = 200;
 /** How far the counts of syllables may differ, as a share: in any one line, and on average. */
-export const MOST_UNEVEN = { line: 0.45, stanza: 0.2 };
+const MOST_UNEVEN = { line: 0.45, stanza: 0.2 };
 
 export function hasChords({ segments }: SungLine): boolean {
   return segments.some(({ symbol }) => symbol !== NO_SYMBOL);
