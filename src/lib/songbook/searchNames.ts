@@ -16,15 +16,23 @@ interface Names {
 
 /** A save replaces the song's summary. Names are folded at the first search, and never at start-up. */
 const namesBySong = new WeakMap<SongSummary, Names>();
+const titlesBySong = new WeakMap<SongSummary, string>();
 
 function spacedWords(text: string): string {
   return text === "" ? "" : ` ${queryWords(text).join(" ")}`;
 }
 
+/** Two songs that have the same are namesakes. */
+export function foldedTitle(song: SongSummary): string {
+  const title = titlesBySong.get(song) ?? spacedWords(song.title);
+  titlesBySong.set(song, title);
+  return title;
+}
+
 export function namesOf(song: SongSummary): Names {
   const known = namesBySong.get(song);
   if (known) return known;
-  const title = spacedWords(song.title);
+  const title = foldedTitle(song);
   const artist = title + spacedWords(song.artist);
   const tags = artist + spacedWords(song.tags.join(" "));
   const names = {
@@ -71,7 +79,8 @@ export function matchNames(songs: SongSummary[], query: string): NameMatches {
 
 /**
  * The songs whose names have every word, give or take one wrong, missing, added or swapped letter.
- * Titles come first. A short word may only have two letters swapped, and a number must be exact.
+ * Titles come first, and of those the shortest, which is the closest. A short word may only have two
+ * letters swapped, and a number must be exact.
  */
 export function matchNamesWithTypo(songs: SongSummary[], words: string[]): SongSummary[] {
   const fuzzy = new UFuzzy({
@@ -83,12 +92,12 @@ export function matchNamesWithTypo(songs: SongSummary[], words: string[]): SongS
     // Nothing is sorted here, and the default would make a collator at each keystroke.
     compare: () => 0,
   });
-  const matchesIn = (field: keyof Names): number[] => {
+  function matchesIn(field: keyof Names): SongSummary[] {
     const texts = songs.map((song) => namesOf(song)[field]);
-    const everyIndex = texts.map((_, index) => index);
-    return words.reduce((indexes, word) => fuzzy.filter(texts, word, indexes) ?? [], everyIndex);
-  };
-  return [...new Set([...matchesIn("title"), ...matchesIn("all")])].flatMap(
-    (index) => songs[index] ?? [],
-  );
+    return words
+      .reduce((indexes, word) => fuzzy.filter(texts, word, indexes) ?? [], [...texts.keys()])
+      .map((index) => songs[index] as SongSummary);
+  }
+  const byTitle = matchesIn("title").sort((a, b) => a.title.length - b.title.length);
+  return [...new Set([...byTitle, ...matchesIn("all")])];
 }

@@ -1,5 +1,7 @@
 import * as v from "valibot";
 import { songKey } from "@/lib/chart/keyAndCapo";
+import { keyDoubt } from "@/lib/chart/keyDoubt";
+import { flaggedLines } from "@/lib/chordpro/flaggedLines";
 import { parsedOf } from "@/lib/chordpro/parsedOf";
 import { filedAs } from "@/lib/language/initials";
 import { alphabeticalIn } from "@/lib/language/search";
@@ -9,6 +11,8 @@ import type { Language } from "@/lib/model/settings";
 import type { Song } from "@/lib/model/song";
 import { storedKey } from "@/lib/music/key";
 import { LETTERS } from "@/lib/music/writeNote";
+
+const FLAGGED_CHARACTERS = 60;
 
 export const summarySchema = v.object({
   id: v.string(),
@@ -35,6 +39,10 @@ export const summarySchema = v.object({
   aliases: v.array(v.string()),
   /** Drawing the song needs the Japanese fonts. */
   japanese: v.boolean(),
+  keyDoubt: v.nullable(v.picklist(["misfit", "unsure"])),
+  /** How many lines would not be transposed, and the start of the first. Null if there are none. */
+  flagged: v.nullable(v.string()),
+  dismissedDoubts: v.array(v.string()),
 });
 
 /** What a list needs of a song, without its text. */
@@ -46,6 +54,7 @@ export function summarise(song: Song): SongSummary {
   const { id, title, artist, key, defaultCapo, durationSec, note, tags } = song;
   const parsed = parsedOf(song);
   const guess = key === null ? songKey(song) : null;
+  const flagged = flaggedLines(parsed);
   const own = parsed.dialect.main;
   return {
     id,
@@ -61,6 +70,11 @@ export function summarise(song: Song): SongSummary {
     receivedId: song.received?.id,
     aliases: aliasesOf(song),
     japanese: [title, artist, note, ...tags, song.body].some(hasJapanese),
+    keyDoubt: keyDoubt(song),
+    flagged: flagged[0]
+      ? `${flagged.length} ${flagged[0].text.slice(0, FLAGGED_CHARACTERS)}`
+      : null,
+    dismissedDoubts: song.dismissedDoubts,
   };
 }
 

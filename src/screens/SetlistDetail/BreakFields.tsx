@@ -37,7 +37,7 @@ export function BreakFields({ setlistId, setBreak }: BreakFieldsProps): ReactEle
         error={fitsAsName(name) ? null : t("setlists.tooLong", { max: BREAK_NAME_LENGTH.max })}
         onChangeText={(text) => {
           setName(text);
-          if (fitsAsName(text)) void changeBreak(setlistId, setBreak.id, { name: text.trim() });
+          if (fitsAsName(text)) changeBreak(setlistId, setBreak.id, { name: text.trim() });
         }}
       />
       <Field
@@ -53,7 +53,7 @@ export function BreakFields({ setlistId, setBreak }: BreakFieldsProps): ReactEle
         onChangeText={(text) => {
           const read = readMinutes(text);
           setLength(text);
-          void changeBreak(setlistId, setBreak.id, {
+          changeBreak(setlistId, setBreak.id, {
             minutes: read === undefined ? minutesAtOpening : read,
           });
         }}

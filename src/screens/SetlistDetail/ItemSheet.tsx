@@ -1,7 +1,7 @@
 import { useState, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { clearEntryKeyAndCapo, pickCapo } from "@/actions/changeKey";
+import { followSong, pickCapo } from "@/actions/changeKey";
 import { ArrangeSheet } from "@/components/ArrangeSheet";
 import { KeyPicker } from "@/components/KeyPicker";
 import { NoteSheet } from "@/components/NoteSheet";
@@ -52,7 +52,7 @@ function KeyAndCapoControls({ entry, ...target }: KeyAndCapoControlsProps): Reac
         icon="undo"
         label={t(hasCapo ? "setlists.entry.useSongs" : "setlists.entry.useSongsKey")}
         disabled={overrides.every((override) => override === null)}
-        onPress={() => clearEntryKeyAndCapo(target.setlistId, entry.id)}
+        onPress={() => followSong(target)}
       />
     </>
   );

@@ -73,7 +73,7 @@ export function PlaceControls({
             label={t("setlists.break.addAfter")}
             style={styles.grow}
             onPress={() => {
-              void addBreak(setlistId, index + 1);
+              addBreak(setlistId, index + 1);
               onClose();
             }}
           />
@@ -84,7 +84,7 @@ export function PlaceControls({
         icon="trash"
         label={t("setlists.entry.remove")}
         onPress={() => {
-          void removeEntry(setlistId, item.id);
+          removeEntry(setlistId, item.id);
           onClose();
         }}
       />

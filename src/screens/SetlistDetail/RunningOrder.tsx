@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 // Not react-native-draggable-flatlist: in a browser it misplaces rows once its list has scrolled.
 import ReorderableList from "react-native-reorderable-list";
+import { RowBoundary } from "@/components/Boundary";
 import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
 import { describeSet, describeTotals } from "@/hooks/setlistWords";
@@ -10,6 +11,7 @@ import { useListedSongs } from "@/hooks/useListedSongs";
 import { songEntries, type SetlistItem } from "@/lib/model/setlist";
 import { divideIntoSets, songNumbers } from "@/lib/model/sets";
 import { addBreak } from "@/stores/setlists/runningOrder";
+import { songTitle } from "@/stores/songs";
 import { guardNextTap } from "@/stores/tapGuard";
 import { GUTTER } from "@/themes/metrics";
 import { BreakRow, EntryRow } from "./ItemRows";
@@ -60,7 +62,13 @@ export function RunningOrder(props: RunningOrderProps): ReactElement {
     if (item.kind === "song") {
       const number = numbers.get(item.id) ?? 0;
       return (
-        <EntryRow {...shared} entry={item} number={number} alphabet={alphabet} onPlay={onPlay} />
+        <RowBoundary
+          record={item}
+          title={songTitle(item.songId) ?? t("setlists.entry.missing")}
+          onPress={() => onOpenItem(item.id)}
+        >
+          <EntryRow {...shared} entry={item} number={number} alphabet={alphabet} onPlay={onPlay} />
+        </RowBoundary>
       );
     }
     // The next set's heading is part of the break's row, so it stays put when a song is dragged.
@@ -112,7 +120,7 @@ export function RunningOrder(props: RunningOrderProps): ReactElement {
               label={t("setlists.break.add")}
               onPress={() => {
                 guardNextTap();
-                void addBreak(setlistId, items.length);
+                addBreak(setlistId, items.length);
               }}
             />
           )}

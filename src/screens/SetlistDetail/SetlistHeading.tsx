@@ -94,7 +94,7 @@ export function SetlistHeading({
       onChangeText={(text) => {
         setTyped({ ...typed, [field]: text });
         onFold(false);
-        if (!tooLong(field, text)) void changeSetlist(setlistId, { [field]: text.trim() });
+        if (!tooLong(field, text)) changeSetlist(setlistId, { [field]: text.trim() });
       }}
     />
   );
@@ -117,7 +117,7 @@ export function SetlistHeading({
         onChange={(text, day) => {
           setTyped({ ...typed, date: text });
           onFold(false);
-          if (day !== date) void changeSetlist(setlistId, { date: day });
+          if (day !== date) changeSetlist(setlistId, { date: day });
         }}
       />
     </View>

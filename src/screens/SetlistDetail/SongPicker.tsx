@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import useLatestCallback from "use-latest-callback";
 import { insertSong, swapEntry } from "@/actions/buildSetlist";
+import { RowBoundary } from "@/components/Boundary";
 import { SongList, type SongListHandle } from "@/components/SongList";
 import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
@@ -80,7 +81,7 @@ export function SongPicker({ setlistId, items, picking, onClose }: SongPickerPro
     const entry = songEntries(items).findLast(({ songId }) => songId === id);
     guardNextTap();
     lightHaptic();
-    if (entry) void removeEntry(setlistId, entry.id);
+    if (entry) removeEntry(setlistId, entry.id);
   });
 
   return (
@@ -91,14 +92,16 @@ export function SongPicker({ setlistId, items, picking, onClose }: SongPickerPro
             ref={list}
             onEnter={pick}
             renderItem={({ item }) => (
-              <PickerRow
-                song={item}
-                alphabet={alphabet}
-                purpose={picking.purpose}
-                places={placesBySong.get(item.id) ?? ""}
-                onPick={pick}
-                onTakeBack={takeBack}
-              />
+              <RowBoundary record={item} title={item.title} onPress={() => pick(item)}>
+                <PickerRow
+                  song={item}
+                  alphabet={alphabet}
+                  purpose={picking.purpose}
+                  places={placesBySong.get(item.id) ?? ""}
+                  onPick={pick}
+                  onTakeBack={takeBack}
+                />
+              </RowBoundary>
             )}
           />
         ) : (

@@ -2,9 +2,11 @@ import { useEffect, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard, ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
 import useLatestCallback from "use-latest-callback";
+import { NeedsALookButton } from "@/components/NeedsALookButton";
 import { Button } from "@/components/ui/Button";
 import { Page } from "@/components/ui/Page";
 import { useSetlistsWhileFocused } from "@/hooks/useSetlistsWhileFocused";
+import { songEntries } from "@/lib/model/setlist";
 import type { RouteProps } from "@/screens/Root/routes";
 import { discardIfUntouched, findSetlist } from "@/stores/setlists";
 import { GUTTER } from "@/themes/metrics";
@@ -50,6 +52,7 @@ export function SetlistDetailScreen({
   if (!items) return null;
 
   const firstSong = items.find(({ kind }) => kind === "song");
+  const songIds = songEntries(items).map(({ songId }) => songId);
   const openItem = items.find(({ id }) => id === openItemId);
   const overview = (
     <View style={styles.overview}>
@@ -68,6 +71,7 @@ export function SetlistDetailScreen({
           setFolded(false);
         }}
       />
+      <NeedsALookButton songIds={songIds} />
     </View>
   );
 

@@ -67,7 +67,7 @@ export function useDragging(setlistId: string, items: SetlistItem[]): Dragging {
     const counts = displaced.map(({ id }) => [id, (moves[id] ?? 0) + 1]);
     setMoves({ ...moves, ...Object.fromEntries(counts) });
     const dragged = items[from];
-    if (dragged) void moveEntry(setlistId, dragged.id, to);
+    if (dragged) moveEntry(setlistId, dragged.id, to);
   });
 
   const noteDrop = useLatestCallback((event: ReorderableListDragEndEvent) => {

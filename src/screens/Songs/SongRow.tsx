@@ -1,20 +1,18 @@
 import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { View } from "react-native";
+import { ListedKey } from "@/components/SongList/ListedKey";
 import { MatchedLine } from "@/components/SongList/MatchedLine";
-import { AppText } from "@/components/ui/AppText";
 import { Icon } from "@/components/ui/Icon";
 import { ListRow } from "@/components/ui/ListRow";
 import { SwipeToDelete } from "@/components/ui/SwipeToDelete";
 import { Touchable } from "@/components/ui/Touchable";
-import { useNotation } from "@/hooks/useNotation";
-import { keyName, readKey } from "@/lib/music/key";
+import { themedStyles } from "@/hooks/usePalette";
 import type { Alphabet } from "@/lib/music/writeNote";
 import type { SongMatch } from "@/lib/songbook/searchSongs";
 import type { SongSummary } from "@/stores/songs";
-import { TOUCH_TARGET } from "@/themes/metrics";
-
-const GUESS_MARK = "?";
+import { corners, TOUCH_TARGET } from "@/themes/metrics";
+import { toggleSongs, useSelection } from "./selection";
 
 export type SongAction = "play" | "edit" | "menu" | "delete";
 
@@ -25,51 +23,66 @@ interface SongRowProps {
   onAction: (action: SongAction, song: SongSummary) => void;
 }
 
-function RowKey({ song, alphabet }: Omit<SongRowProps, "onAction">): ReactElement | null {
-  const notation = useNotation();
-  const key = readKey(song.key ?? song.guessedKey ?? "");
-  if (!key) return null;
-  const name = keyName(key, notation, alphabet);
-  if (song.key) return <AppText variant="strong">{name}</AppText>;
-  return <AppText ink="faintInk">{name + GUESS_MARK}</AppText>;
-}
-
 export const SongRow = memo(function SongRow({
   song,
   alphabet,
   onAction,
 }: SongRowProps): ReactElement {
   const { t } = useTranslation();
+  const styles = useStyles();
+  const selected = useSelection(({ ids }) => ids?.has(song.id));
+  const selecting = selected !== undefined;
   return (
     <SwipeToDelete onDelete={() => onAction("delete", song)}>
       <ListRow
         testID="song-row"
+        role={selecting ? "checkbox" : "button"}
+        aria-checked={selected}
         title={song.title}
         detail={song.artist}
+        leading={
+          selecting && (
+            <View style={[styles.mark, selected && styles.checked]}>
+              {selected && <Icon name="check" size={16} ink="reversedInk" />}
+            </View>
+          )
+        }
         below={<MatchedLine song={song} />}
-        trailing={<RowKey song={song} alphabet={alphabet} />}
-        onPress={() => onAction("play", song)}
+        trailing={<ListedKey song={song} alphabet={alphabet} />}
+        onPress={() => (selecting ? toggleSongs([song]) : onAction("play", song))}
         onLongPress={() => onAction("edit", song)}
         actions={
-          <Touchable
-            aria-label={t("songs.more")}
-            accessibilityHint={song.title}
-            style={styles.more}
-            onPress={() => onAction("menu", song)}
-          >
-            <Icon name="more" ink="faintInk" />
-          </Touchable>
+          !selecting && (
+            <Touchable
+              aria-label={t("songs.more")}
+              accessibilityHint={song.title}
+              style={styles.more}
+              onPress={() => onAction("menu", song)}
+            >
+              <Icon name="more" ink="faintInk" />
+            </Touchable>
+          )
         }
       />
     </SwipeToDelete>
   );
 });
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((palette) => ({
   more: {
     width: TOUCH_TARGET,
     alignSelf: "stretch",
     alignItems: "center",
     justifyContent: "center",
   },
-});
+  mark: {
+    ...corners("round"),
+    width: 24,
+    height: 24,
+    borderWidth: 1.5,
+    borderColor: palette.faintInk,
+    alignItems: "center",
+    justifyContent: "center",
+  },
+  checked: { borderColor: palette.ink, backgroundColor: palette.ink },
+}));

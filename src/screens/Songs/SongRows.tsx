@@ -1,27 +1,35 @@
 import { useNavigation } from "@react-navigation/native";
-import { useCallback, useEffect, useMemo, useRef, useState, type ReactElement } from "react";
+import { useCallback, useEffect, useRef, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { RowBoundary } from "@/components/Boundary";
+import { DeleteSongSheet } from "@/components/DeleteSongSheet";
 import { SongList, type SongListHandle } from "@/components/SongList";
-import { MenuSheet } from "@/components/ui/MenuSheet";
-import { sharedAlphabet } from "@/lib/chart/sharedAlphabet";
+import { Button } from "@/components/ui/Button";
+import { useSongbookAlphabet } from "@/hooks/useListedSongs";
 import type { SongMatch } from "@/lib/songbook/searchSongs";
 import { sendSong } from "@/stores/exporting";
 import { openSong, useSongs, type SongSummary } from "@/stores/songs";
-import { DeleteSongSheet } from "./DeleteSongSheet";
+import { AddToSetlistSheet } from "./AddToSetlistSheet";
 import { FreeCounter } from "./FreeCounter";
+import { SongbookMenuButton, SongMenu } from "./menus";
+import { stopSelecting, toggleSongs, useIsSelecting } from "./selection";
+import { SelectionBar, type BulkAction } from "./SelectionBar";
 import { SongRow, type SongAction } from "./SongRow";
+import { TagSheet } from "./TagSheet";
 
-/** The list, with all that a row can do. */
+type OpenSheet =
+  | { kind: "menu"; song: SongSummary }
+  | { kind: Exclude<BulkAction, "send">; songs: SongSummary[] };
+
+/** The list, with all that can be done to one song or to several. */
 export function SongRows(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const [sheet, setSheet] = useState<{ kind: "menu" | "delete"; song: SongSummary } | null>(null);
+  const [sheet, setSheet] = useState<OpenSheet | null>(null);
   const list = useRef<SongListHandle>(null);
-  const summaries = useSongs((state) => state.summaries);
-  const alphabet = useMemo(
-    () => sharedAlphabet(summaries.map((song) => song.alphabet)),
-    [summaries],
-  );
+  const alphabet = useSongbookAlphabet();
+  const selecting = useIsSelecting();
+  const close = (): void => setSheet(null);
 
   // An earlier search or filter would hide a song that has just been saved or imported.
   useEffect(
@@ -31,10 +39,12 @@ export function SongRows(): ReactElement {
       }),
     [],
   );
+  useEffect(() => stopSelecting, []);
 
   const act = useCallback(
     async (action: SongAction, song: SongSummary) => {
-      if (action === "menu" || action === "delete") return setSheet({ kind: action, song });
+      if (action === "menu") return setSheet({ kind: action, song });
+      if (action === "delete") return setSheet({ kind: action, songs: [song] });
       const askedAt = performance.now();
       setSheet(null);
       // The song is read first, so that the next screen's first frame already shows it.
@@ -45,9 +55,18 @@ export function SongRows(): ReactElement {
     [navigation],
   );
   const renderRow = useCallback(
-    ({ item }: { item: SongMatch }) => <SongRow song={item} alphabet={alphabet} onAction={act} />,
+    ({ item }: { item: SongMatch }) => (
+      <RowBoundary record={item} title={item.title} onPress={() => act("menu", item)}>
+        <SongRow song={item} alphabet={alphabet} onAction={act} />
+      </RowBoundary>
+    ),
     [act, alphabet],
   );
+
+  function actOnAll(action: BulkAction, songs: SongSummary[]): void {
+    if (action === "send") songs.forEach(({ id }) => void sendSong(id));
+    else setSheet({ kind: action, songs });
+  }
 
   return (
     <>
@@ -55,26 +74,41 @@ export function SongRows(): ReactElement {
         ref={list}
         readsAhead={() => navigation.isFocused()}
         renderItem={renderRow}
-        besideSearch={<FreeCounter />}
+        besideSearch={
+          selecting ? (
+            <Button
+              label={t("songs.select.all")}
+              onPress={() => toggleSongs(list.current?.shownSongs() ?? [])}
+            />
+          ) : (
+            <>
+              <FreeCounter />
+              <SongbookMenuButton />
+            </>
+          )
+        }
       />
+      {selecting && <SelectionBar onAction={actOnAll} />}
       {sheet?.kind === "menu" && (
-        <MenuSheet
-          title={sheet.song.title}
-          items={[
-            { icon: "edit", label: t("songs.edit"), onPress: () => act("edit", sheet.song) },
-            { icon: "send", label: t("songs.send"), onPress: () => sendSong(sheet.song.id) },
-            {
-              icon: "trash",
-              label: t("common.delete"),
-              danger: true,
-              onPress: () => act("delete", sheet.song),
-            },
-          ]}
-          onClose={() => setSheet(null)}
+        <SongMenu
+          song={sheet.song}
+          onEdit={() => act("edit", sheet.song)}
+          onAction={actOnAll}
+          onClose={close}
         />
       )}
+      {sheet?.kind === "setlist" && (
+        <AddToSetlistSheet
+          songIds={sheet.songs.map(({ id }) => id)}
+          onClose={close}
+          onAdded={stopSelecting}
+        />
+      )}
+      {sheet?.kind === "tag" && (
+        <TagSheet songs={sheet.songs} onClose={close} onTagged={stopSelecting} />
+      )}
       {sheet?.kind === "delete" && (
-        <DeleteSongSheet song={sheet.song} onClose={() => setSheet(null)} />
+        <DeleteSongSheet songs={sheet.songs} onClose={close} onDeleted={stopSelecting} />
       )}
     </>
   );

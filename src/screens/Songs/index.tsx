@@ -18,6 +18,7 @@ import { ImportStatus } from "./ImportStatus";
 import { IncomingFiles } from "./IncomingFiles";
 import { ReadProblems } from "./ReadProblems";
 import { SAMPLE_SONGS } from "./sampleSongs";
+import { stopSelecting, useIsSelecting } from "./selection";
 import { SongRows } from "./SongRows";
 
 export function SongsTab(): ReactElement {
@@ -26,6 +27,7 @@ export function SongsTab(): ReactElement {
   const language = useLanguage();
   const offerPro = usePaywall();
   const empty = useSongs((state) => state.summaries.length === 0);
+  const selecting = useIsSelecting();
 
   async function openEditor(params: { paste?: boolean }): Promise<void> {
     const hasRoom = songRoom(useSongs.getState().summaries.length) > 0;
@@ -40,7 +42,9 @@ export function SongsTab(): ReactElement {
 
   const importing = { icon: "import", label: t("songs.import"), onPress: pickAndImport } as const;
   const creating = { icon: "plus", label: t("songs.new"), onPress: () => openEditor({}) } as const;
-  const buttons = (
+  const buttons = selecting ? (
+    <Button label={t("common.done")} onPress={stopSelecting} />
+  ) : (
     <>
       <RoundButton {...importing} />
       <RoundButton {...creating} />

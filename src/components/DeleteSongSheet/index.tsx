@@ -1,31 +1,47 @@
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { deleteSongs } from "@/actions/deleting";
 import { ConfirmSheet } from "@/components/ui/ConfirmSheet";
 import { joinFacts, setlistName } from "@/hooks/setlistWords";
 import { useDateLocale } from "@/hooks/useDateLocale";
 import { dayOf, formatDay } from "@/lib/language/days";
+import { KEPT_DAYS } from "@/lib/model/deleted";
+import { songEntries } from "@/lib/model/setlist";
 import { groupByPeriod } from "@/lib/model/setlistPeriods";
-import { KEPT_DAYS } from "@/lib/songbook/deleted";
-import { deleteSong } from "@/stores/recentlyDeleted";
-import { setlistsUsing } from "@/stores/setlists";
+import { keptSetlists } from "@/stores/setlists";
 import type { SongSummary } from "@/stores/songs";
 
 /** The rest are counted, so that the buttons stay in view. */
 const MOST_SETLISTS_NAMED = 5;
 
 interface DeleteSongSheetProps {
-  song: SongSummary;
+  songs: SongSummary[];
   onClose: () => void;
+  onDeleted?: () => void;
 }
 
-/** The warning names the song's setlists, the next shows first. */
-export function DeleteSongSheet({ song, onClose }: DeleteSongSheetProps): ReactElement {
+/** The warning names the songs' setlists, the next shows first. */
+export function DeleteSongSheet({ songs, onClose, onDeleted }: DeleteSongSheetProps): ReactElement {
   const { t } = useTranslation();
   const dateLocale = useDateLocale();
   const [today] = useState(() => dayOf(new Date()));
-  const setlists = groupByPeriod(setlistsUsing(song.id), today).flatMap((group) => group.setlists);
-  const lines = [t("storage.deleted.songMessage", { title: song.title, days: KEPT_DAYS })];
-  if (setlists.length > 0) lines.push("", t("songs.delete.used", { count: setlists.length }));
+  const ids = new Set(songs.map(({ id }) => id));
+  const only = songs.length === 1 ? songs[0] : undefined;
+  const using = keptSetlists().filter(({ entries }) =>
+    songEntries(entries).some(({ songId }) => ids.has(songId)),
+  );
+  const setlists = groupByPeriod(using, today).flatMap((group) => group.setlists);
+  const lines = [
+    t(only ? "storage.deleted.songMessage" : "songs.delete.keptSeveral", {
+      title: only?.title,
+      days: KEPT_DAYS,
+    }),
+  ];
+  if (setlists.length > 0)
+    lines.push(
+      "",
+      t(only ? "songs.delete.used" : "songs.delete.usedSeveral", { count: setlists.length }),
+    );
   for (const setlist of setlists.slice(0, MOST_SETLISTS_NAMED)) {
     const date = setlist.date && formatDay(setlist.date, dateLocale, "short");
     lines.push(`• ${joinFacts(setlistName(setlist, t), date)}`);
@@ -34,13 +50,13 @@ export function DeleteSongSheet({ song, onClose }: DeleteSongSheetProps): ReactE
     lines.push(t("storage.deleted.moreSetlists", { total: setlists.length - MOST_SETLISTS_NAMED }));
   return (
     <ConfirmSheet
-      title={t("songs.delete.title")}
+      title={t(only ? "songs.delete.title" : "songs.delete.titleSeveral", { total: ids.size })}
       message={lines.join("\n")}
       action={t("common.delete")}
       onCancel={onClose}
-      onConfirm={() => {
+      onConfirm={async () => {
         onClose();
-        void deleteSong(song.id);
+        if (await deleteSongs([...ids])) onDeleted?.();
       }}
     />
   );
