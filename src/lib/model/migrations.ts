@@ -1,9 +1,8 @@
 import * as v from "valibot";
 import { daySchema, plainEntry, setlistSchema, type Setlist } from "./setlist";
-import { BLANK_DETAILS, songSchema, type Song } from "./song";
 
 /** The version of everything that the app stores and exports. */
-export const FORMAT = 2;
+export const FORMAT = 3;
 
 /** The JSON text of a document or a preference: its data, and the format that the data is in. */
 export const versionedSchema = v.pipe(
@@ -18,7 +17,7 @@ export interface Stored<Data = unknown> {
   data: Data;
 }
 
-/** Turns data of an older format into today's, at once or as a promise. It throws on damaged data. */
+/** Turns data of an older format into today's. It throws on damaged data. */
 export type Upgrade = (data: unknown, format: number) => unknown;
 
 /** The names that format 1 stored for a setlist that the user had not named. */
@@ -32,15 +31,6 @@ const FORMAT_ONE_UNTITLED = [
   "名称未設定",
   "Setlist tanpa nama",
 ];
-
-/** Adds the fields that format 1 lacked. `upgradeSongFields` then fits them to today's reader. */
-export function readFormatOneSong(data: unknown): Song {
-  return v.parse(songSchema, { ...BLANK_DETAILS, ...v.parse(v.looseObject({}), data) });
-}
-
-export function readFormatOneSetlist(data: unknown): Setlist {
-  return upgradeSetlist(data, 1);
-}
 
 const oldSetlistSchema = v.looseObject({
   name: v.string(),

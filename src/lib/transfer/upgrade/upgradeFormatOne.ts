@@ -1,8 +1,9 @@
+import * as v from "valibot";
 import { fieldsFromText } from "@/lib/chart/fieldsFromText";
 import { keyAndCapoOf, songKey } from "@/lib/chart/keyAndCapo";
 import { applyKeyIntent, type SongRecords } from "@/lib/chart/keyIntent";
-import { capoOfText } from "@/lib/chart/reading";
 import { parsedOf } from "@/lib/chordpro/parsedOf";
+import { perfStateSchema } from "@/lib/model/perfState";
 import type { SongFields } from "@/lib/model/song";
 import { isSameKey, readKey, shiftKey, storedKey } from "@/lib/music/key";
 import { wrapOctave } from "@/lib/music/note";
@@ -15,11 +16,31 @@ import { withEarlierReading, type Findings } from "./earlierReading";
  * the key that was named on stage stays too.
  */
 
-/** `keyShift` is how far the song's key rises: with the capo, unless the text had named the sound. */
-function rereadSong<Fields extends SongFields>(
+interface Reread<Fields> {
+  song: Fields;
+  /** How many semitones higher the same text now sounds. */
+  capoShift: number;
+  /** How far that moved the song's key: the same, or 0 if the text had named the sounding key. */
+  keyShift: number;
+}
+
+/** What the second release noted at its first start about a song that it read differently. */
+export const noteSchema = v.object({
+  shift: v.object({
+    ...v.entriesFromList(["capoShift", "keyShift", "guessShift", "oldDefaultCapo"], v.number()),
+    key: v.nullable(v.string()),
+  }),
+  remembered: v.pick(perfStateSchema, ["transpose", "capo"]),
+});
+
+/**
+ * `old` is read as the first release read it, and `found` is what a later reader finds. A song in G
+ * whose "Capo on the second fret" was missed becomes a song in A with capo 2.
+ */
+export function rereadSong<Fields extends SongFields>(
   old: Fields,
   found: Findings,
-): { song: Fields; keyShift: number } {
+): Reread<Fields> {
   // Format 1 stored false where the user had not chosen.
   const germanNames = old.germanNames || null;
   const parsed = parsedOf({ body: old.body, germanNames });
@@ -44,19 +65,14 @@ function rereadSong<Fields extends SongFields>(
     writtenChords,
     germanNames,
   };
-  return { song: withEarlierReading(song, { ...found, capo }), keyShift };
+  return { song: withEarlierReading(song, { ...found, capo }), capoShift, keyShift };
 }
 
-/**
- * `old.song` is read as the first release read it, and `found` is what a later reader finds. A song
- * in G whose "Capo on the second fret" was missed becomes a song in A with capo 2.
- */
-export function upgradeFormatOne<Fields extends SongFields>(
+/** The records with the reread song, where each key and capo that the user chose shows as before. */
+export function keepChoices<Fields extends SongFields>(
   old: SongRecords<Fields>,
-  found: Findings,
+  { song, capoShift, keyShift }: Reread<Fields>,
 ): SongRecords<Fields> {
-  const { song, keyShift } = rereadSong(old.song, found);
-  const capoShift = capoOfText(song) - capoOfText(old.song);
   const original = songKey(song);
   let records = { ...old, song };
 
@@ -76,4 +92,24 @@ export function upgradeFormatOne<Fields extends SongFields>(
     if (keyOverride !== null || capoOverride !== null) keepNameAndShapes(index);
   });
   return records;
+}
+
+/** The same from the second release's note, since the song itself may have been edited after it. */
+export function keepNotedChoices<Fields extends SongFields>(
+  stored: SongRecords<Fields>,
+  { shift, remembered }: v.InferOutput<typeof noteSchema>,
+): SongRecords<Fields> {
+  const key = readKey(shift.key ?? "");
+  const oldKey = key && storedKey(shiftKey(key, -shift.keyShift - shift.guessShift));
+  const old = {
+    song: { ...stored.song, key: oldKey, defaultCapo: shift.oldDefaultCapo },
+    remembered: { ...stored.remembered, ...remembered },
+    entries: stored.entries,
+  };
+  const song = {
+    ...stored.song,
+    key: shift.key,
+    defaultCapo: shift.oldDefaultCapo + shift.capoShift,
+  };
+  return keepChoices(old, { ...shift, song });
 }

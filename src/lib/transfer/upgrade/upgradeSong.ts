@@ -5,11 +5,10 @@ import type { Stored } from "@/lib/model/migrations";
 import { perfStateSchema, UNTOUCHED, type PerfState } from "@/lib/model/perfState";
 import type { SetlistEntry } from "@/lib/model/setlist";
 import { BLANK_DETAILS, songFieldsSchema, songSchema, type SongFields } from "@/lib/model/song";
-import { readKey, shiftKey, storedKey } from "@/lib/music/key";
 import { indexRowSchema, withEarlierReading, type Findings } from "./earlierReading";
 import { firstReleaseCapo } from "./firstReleaseCapo";
 import { secondReleaseCapo } from "./secondReleaseCapo";
-import { upgradeFormatOne } from "./upgradeFormatOne";
+import { keepChoices, keepNotedChoices, noteSchema, rereadSong } from "./upgradeFormatOne";
 
 /**
  * What an earlier release stored beside a song. The second release saved a record in its own format
@@ -27,10 +26,6 @@ interface StoredBeside {
 }
 
 const oldFieldsSchema = v.looseObject({ keptGuess: v.nullish(v.string()) });
-const noteSchema = v.object({
-  shift: v.object({ key: v.nullable(v.string()), capoShift: v.number(), guessShift: v.number() }),
-  remembered: v.pick(perfStateSchema, ["transpose", "capo"]),
-});
 
 function rowOf(indexed: Stored | undefined, format: number): Omit<Findings, "capo"> {
   const row = v.safeParse(indexRowSchema, indexed?.data);
@@ -44,36 +39,34 @@ function readRemembered(stored: Stored | undefined): PerfState {
 
 function fromFormatOne<Fields extends SongFields>(
   stored: SongRecords<Fields>,
-  { entries = [], remembered, indexed, noted }: StoredBeside,
+  { indexed, noted }: StoredBeside,
 ): SongRecords<Fields> {
   const { body } = stored.song;
   const parsed = parsedOf(stored.song);
-  const note = v.is(noteSchema, noted) ? noted : null;
-  const notedKey = readKey(note?.shift.key ?? "");
-  const first: Findings = { capo: firstReleaseCapo(body, parsed), ...rowOf(indexed, 1) };
-  if (note && notedKey)
-    first.guessedKey = storedKey(shiftKey(notedKey, -note.shift.capoShift - note.shift.guessShift));
+  const song = withEarlierReading(stored.song, {
+    capo: firstReleaseCapo(body, parsed),
+    ...rowOf(indexed, 1),
+  });
   // A song that the second release has shown stays as that release showed it.
   const later: Findings =
     noted === undefined && indexed?.format !== 2
       ? { capo: parsed.fields.capo ?? 0 }
       : { capo: secondReleaseCapo(body, parsed), ...rowOf(indexed, 2) };
-  const isChangedSince = (record: Stored | undefined): boolean => (record?.format ?? 1) > 1;
-  const upgraded = upgradeFormatOne(
-    {
-      song: withEarlierReading(stored.song, first),
-      remembered: { ...stored.remembered, ...note?.remembered },
-      entries: stored.entries,
-    },
-    later,
-  );
-  return {
-    song: upgraded.song,
-    remembered: (isChangedSince(remembered) ? stored : upgraded).remembered,
-    entries: entries.map((entry, index) =>
-      isChangedSince(entry) ? entry.data : (upgraded.entries[index] ?? entry.data),
-    ),
-  };
+  return keepChoices({ ...stored, song }, rereadSong(song, later));
+}
+
+function fromFormatTwo<Fields extends SongFields>(
+  song: Fields,
+  keptGuess: string | null | undefined,
+  { indexed, exportedCapo }: StoredBeside,
+): Fields {
+  // An export's header names no capo beside sounding chords.
+  const knownCapo = song.writtenChords === "shapes" ? exportedCapo : undefined;
+  return withEarlierReading(song, {
+    capo: knownCapo ?? secondReleaseCapo(song.body, parsedOf(song)),
+    ...rowOf(indexed, 2),
+    ...(keptGuess && { guessedKey: keptGuess }),
+  });
 }
 
 function upgrade<Fields extends SongFields>(
@@ -81,20 +74,23 @@ function upgrade<Fields extends SongFields>(
   { format, data }: Stored,
   beside: StoredBeside,
 ): SongRecords<Fields> {
+  const { entries = [], remembered, noted } = beside;
   const { keptGuess, ...fields } = v.parse(oldFieldsSchema, data);
   const song = v.parse(schema, { ...BLANK_DETAILS, ...fields });
-  const entries = beside.entries?.map((entry) => entry.data) ?? [];
-  const stored = { song, remembered: readRemembered(beside.remembered), entries };
-  if (format === 1) return fromFormatOne(stored, beside);
-  if (format > 2) return stored;
-  // An export's header names no capo beside sounding chords.
-  const exportedCapo = song.writtenChords === "shapes" ? beside.exportedCapo : undefined;
-  const found = {
-    capo: exportedCapo ?? secondReleaseCapo(song.body, parsedOf(song)),
-    ...rowOf(beside.indexed, 2),
-    ...(keptGuess && { guessedKey: keptGuess }),
+  const stored = {
+    song: format === 2 ? fromFormatTwo(song, keptGuess, beside) : song,
+    remembered: readRemembered(remembered),
+    entries: entries.map((entry) => entry.data),
   };
-  return { ...stored, song: withEarlierReading(song, found) };
+  const upgraded = format === 1 ? fromFormatOne(stored, beside) : stored;
+  const chosen = v.is(noteSchema, noted) ? keepNotedChoices(stored, noted) : upgraded;
+  return {
+    song: upgraded.song,
+    remembered: (remembered?.format === 1 ? chosen : stored).remembered,
+    entries: entries.map(
+      (entry, index) => (entry.format === 1 && chosen.entries[index]) || entry.data,
+    ),
+  };
 }
 
 /** A stored song, its remembered state and its entries in today's format. It throws on a damaged song. */

@@ -116,14 +116,17 @@ describe("a song of format 1", () => {
   });
 
   test("stays as the second release showed it, beside records that were saved in format 2", () => {
-    const noted = { shift: { key: "A", capoShift: 2, guessShift: 0 }, remembered: AT_TWO };
-    const remembered = { format: 2, data: { transpose: 0, capo: 2 } };
-    const entries = [entry(1, "A"), entry(2, "E")];
-    expect(looks(upgradeSong(stored(1, MISSED), { noted, remembered, entries }))).toEqual([
-      "A, capo 2: G C D",
-      "B, capo 2: A D E",
-      "E, capo 2: D G A",
-    ]);
+    const shift = { key: "A", capoShift: 2, keyShift: 2, guessShift: 0, oldDefaultCapo: 0 };
+    const beside = {
+      noted: { shift, remembered: AT_TWO },
+      remembered: { format: 2, data: { transpose: 0, capo: 2 } },
+      entries: [entry(1, "A"), entry(2, "E")],
+    };
+    const expected = ["A, capo 2: G C D", "B, capo 2: A D E", "E, capo 2: D G A"];
+    expect(looks(upgradeSong(stored(1, MISSED), beside))).toEqual(expected);
+    const savedAgain = stored(2, MISSED, { key: "A", defaultCapo: 2 });
+    const remembered = { format: 1, data: AT_TWO };
+    expect(looks(upgradeSong(savedAgain, { ...beside, remembered }))).toEqual(expected);
   });
 
   test("moves as far in a setlist as before, although its key is now guessed otherwise", () => {
