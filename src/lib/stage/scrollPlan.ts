@@ -1,7 +1,7 @@
-/** A steady movement of the chart. Its times are milliseconds since the plan was made. */
+/** A movement of the chart. Its times are milliseconds since the plan was made. */
 export interface ScrollPlan {
-  from: number;
-  to: number;
+  /** Two or more, evenly spaced in time from the plan's start to its end. */
+  positions: number[];
   startsAfter: number;
   endsAfter: number;
 }
@@ -25,13 +25,16 @@ export function planScroll(from: number, to: number, startsAfter: number, pace: 
   const speed =
     durationSec === null ? FALLBACK_PX_PER_MS : to / (durationSec * 1000 - leadInMs(durationSec));
   const travelMs = to > from ? (to - from) / (speed * speedFactor) : 0;
-  return { from, to, startsAfter, endsAfter: startsAfter + travelMs };
+  return { positions: [from, to], startsAfter, endsAfter: startsAfter + travelMs };
 }
 
 export function plannedPosition(plan: ScrollPlan, elapsed: number): number {
   "worklet";
-  const { from, to, startsAfter, endsAfter } = plan;
-  if (elapsed >= endsAfter) return to;
-  if (elapsed <= startsAfter) return from;
-  return from + ((to - from) * (elapsed - startsAfter)) / (endsAfter - startsAfter);
+  const { positions, startsAfter, endsAfter } = plan;
+  const steps = positions.length - 1;
+  if (elapsed >= endsAfter) return positions[steps] ?? 0;
+  if (elapsed <= startsAfter) return positions[0] ?? 0;
+  const step = (steps * (elapsed - startsAfter)) / (endsAfter - startsAfter);
+  const from = positions[Math.floor(step)] ?? 0;
+  return from + ((positions[Math.ceil(step)] ?? from) - from) * (step % 1);
 }

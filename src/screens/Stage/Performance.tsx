@@ -5,6 +5,7 @@ import { KeyDrift } from "@/components/KeyDrift";
 import { PassingNotices } from "@/components/ui/NoticeBar";
 import { joinFacts } from "@/hooks/setlistWords";
 import { useAfterPaint, useFirstFrameDone } from "@/hooks/useAfterPaint";
+import { useFreshChordNames } from "@/hooks/useFreshChordNames";
 import type { SongInKey } from "@/lib/chart/songInKey";
 import { lightHaptic } from "@/services/haptics";
 import { GUTTER } from "@/themes/metrics";
@@ -45,6 +46,7 @@ export function Performance(props: PerformanceProps): ReactElement {
   const { visit, opensAt, step, markBookmark } = queue;
   const target = { songInKey, setlistId: queue.position?.setlist.id ?? null };
   const chart = usePlayedChart(songInKey, visit);
+  useFreshChordNames(songInKey);
   const notes = joinFacts(song.note, entry?.note);
 
   // The chart is painted first. The toolbar's numbers follow it, and so do the toolbar's buttons and
