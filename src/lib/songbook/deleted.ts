@@ -3,8 +3,6 @@ import { newestFirst, type DeletedSong, type Deletion } from "@/lib/model/delete
 import { songEntries, type Setlist, type SetlistItem } from "@/lib/model/setlist";
 import { changeItems, type Songbook } from "@/lib/model/songbook";
 
-export { KEPT_DAYS } from "@/lib/model/deleted";
-
 type Place = DeletedSong["places"][number];
 
 /**

@@ -100,7 +100,7 @@ export function puttingBackSong(book: Songbook, item: DeletedSong, deletion: Del
     removeDeleted(item),
     putSong(after.song),
     ...(remembers ? [putRemembered(live.id, after.remembered)] : []),
-    ...(holdsTheSame(live, after.song) ? [] : [putDeleted(replaced)]),
+    ...(holdsTheSame(live, item.song) ? [] : [putDeleted(replaced)]),
     ...changeToEntries(book, item, after),
   ];
 }

@@ -12,6 +12,8 @@ function blankDevice() {
     /** Changes to the disk that still succeed. Every one after them throws, as if the app had died. */
     stepsLeft: Infinity,
     full: false,
+    /** Writes that still fit. The disk is full from the next one on. */
+    writesLeft: Infinity,
     /** Paths whose reading throws. */
     locked: new Set<string>(),
     reads: [] as string[],
@@ -35,6 +37,10 @@ function step(change: () => void) {
   change();
 }
 
+function takeRoom() {
+  if (device.writesLeft-- <= 0 || device.full) throw new Error("No space left on device");
+}
+
 const parentOf = (path: string) => path.slice(0, path.lastIndexOf("/"));
 
 function requireParent(path: string) {
@@ -45,7 +51,7 @@ function requireParent(path: string) {
 export const preferences = {
   getItem: async (key: string) => device.preferences.get(key) ?? null,
   async setItem(key: string, text: string) {
-    if (device.full) throw new Error("No space left on device");
+    takeRoom();
     step(() => device.preferences.set(key, text));
   },
 };
@@ -81,7 +87,7 @@ export class File {
     requireParent(this.uri);
     step(() => device.files.set(this.uri, ""));
     step(() => device.files.set(this.uri, text.slice(0, text.length / 2)));
-    if (device.full) throw new Error("No space left on device");
+    takeRoom();
     step(() => device.files.set(this.uri, text));
   }
   delete() {

@@ -1,4 +1,5 @@
 import { device, putFile } from "@/services/__tests__/fakeFileSystem";
+import { RETRY_MS } from "../saving/backlog";
 import { idle, INDEX, pathOf, restart } from "./songbookRig";
 
 const unreadable = (app) => app.useSongs.getState().unreadable;
@@ -21,7 +22,8 @@ test("a damaged song or setlist falls back to the version before, and says so un
   const { id } = await before.create("Anchor");
   await before.changeSong(id, { body: "[C]second" });
   const setlistId = await before.createSetlist("Friday", [{ id }]);
-  await before.changeSetlist(setlistId, { venue: "Pier" });
+  before.changeSetlist(setlistId, { venue: "Pier" });
+  await before.flushSaves();
   putFile(pathOf(id), "");
   putFile(`documents/setlists/${setlistId}.json`, "{");
 
@@ -38,6 +40,23 @@ test("a damaged song or setlist falls back to the version before, and says so un
   const later = await restart();
   await later.openSong(id);
   expect(later.notices()).toEqual([]);
+});
+
+test("“Keep it” on a full disk says so, and is saved once there is room", async () => {
+  const before = await restart();
+  const { id } = await before.create("Anchor");
+  await before.changeSong(id, { note: "second" });
+  putFile(pathOf(id), "");
+  const app = await restart();
+  device.full = true;
+  await app.pressNotice();
+  expect(app.notices()).toEqual([expect.stringContaining("could not be saved")]);
+  device.full = false;
+  await jest.advanceTimersByTimeAsync(RETRY_MS);
+  expect([device.files.get(pathOf(id)), app.notices()]).toEqual([
+    expect.stringContaining("Anchor"),
+    [],
+  ]);
 });
 
 test("an unreadable song leaves the list, is named at each start, and stays on the disk", async () => {
@@ -87,7 +106,7 @@ test.each(["backup", "own file"])(
 
 test("removing a damaged song ends the warning, and takes it out of its setlists", async () => {
   const { app, buoy } = await withDamagedSong();
-  await app.removeUnreadableSong(buoy.id);
+  await app.deleteSongsForGood([buoy.id]);
   const later = await restart();
   expect([unreadable(later), later.setlists()[0].entries.length]).toEqual([[], 1]);
 });
@@ -106,6 +125,6 @@ test("a damaged setlist costs only itself, is named, and can be removed", async 
     setlists: [{ name: "Friday" }],
     unreadable: [{ title: "Sunday" }],
   });
-  await app.removeUnreadableSetlist("torn");
+  await app.deleteSetlistForGood("torn");
   expect((await restart()).useSetlists.getState().unreadable).toEqual([]);
 });

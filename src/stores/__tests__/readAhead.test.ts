@@ -28,7 +28,7 @@ test("a change that is saved during the read is the version that opens", async (
 
 test("a song that is removed during the read does not stay in memory", async () => {
   const { app, id } = await withSong();
-  await Promise.all([app.readSongAhead(id), app.removeSong(id)]);
+  await Promise.all([app.readSongAhead(id), app.deleteSongs([id])]);
   expect(app.useSongs.getState().opened.has(id)).toBe(false);
 });
 

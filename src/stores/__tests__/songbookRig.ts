@@ -1,3 +1,4 @@
+import { readdirSync } from "node:fs";
 import { BLANK_DETAILS } from "@/lib/model/song";
 import { device, putFile, wipeDevice } from "@/services/__tests__/fakeFileSystem";
 import { PAINT_DELAY_MS } from "@/services/pacing";
@@ -12,8 +13,26 @@ jest.mock("@react-native-async-storage/async-storage", () => {
   return require("@/services/__tests__/fakeFileSystem").preferences;
 });
 
-// Each restart loads the modules anew, and some tests restart dozens of times.
 jest.setTimeout(120_000);
+
+// A restart loads the modules anew. These hold none of the app's state, so they are loaded once.
+for (const name of [
+  "expo-localization",
+  "i18next",
+  "intl-pluralrules",
+  "react",
+  "react-i18next",
+  "valibot",
+  "zustand",
+]) {
+  const loaded = require(name);
+  jest.doMock(name, () => loaded);
+}
+for (const file of readdirSync(`${__dirname}/../../lib`, { recursive: true })) {
+  let loaded;
+  if (file.endsWith(".ts") && !file.includes("__tests__"))
+    jest.doMock(`../../lib/${file}`, () => (loaded ??= jest.requireActual(`../../lib/${file}`)));
+}
 
 export const INDEX = "documents/index/songs.json";
 export const LIFETIME = { status: "lifetime", isPro: true };
@@ -53,7 +72,7 @@ export async function restart({ pro = false, stepsLeft = Infinity } = {}) {
   jest.clearAllTimers();
   jest.setSystemTime(now);
   jest.resetModules();
-  Object.assign(device, { stepsLeft, reads: [] });
+  Object.assign(device, { stepsLeft, writesLeft: Infinity, reads: [] });
   const app = {
     ...require("../songs"),
     ...require("../setlists"),
@@ -73,14 +92,25 @@ export async function restart({ pro = false, stepsLeft = Infinity } = {}) {
     setlists: () => app.useSetlists.getState().setlists,
     notices: () =>
       app.useNotices.getState().notices.map(({ words }) => words(require("@/i18n").i18n.t)),
+    /** Presses the button of the newest notice. */
+    async pressNotice() {
+      const notice = app.useNotices.getState().notices.at(-1);
+      app.dismissNotices([notice]);
+      notice.action.onPress();
+      await idle();
+    },
+    /** What Recently deleted lists. */
+    async deleted() {
+      const { deletedSongs, deletedSetlists } = await app.readSongbook([]);
+      return [...deletedSongs, ...deletedSetlists];
+    },
     create: async (title: string, more = {}) => (await app.createSong(fields(title, more))).song,
     /** Saves a setlist that plays these songs, and returns its id. */
     async createSetlist(name: string, songs: { id: string }[]) {
       const id = app.draftSetlist();
-      await Promise.all([
-        app.changeSetlist(id, { name }),
-        ...songs.map((song) => app.addEntry(id, song.id)),
-      ]);
+      app.changeSetlist(id, { name });
+      for (const song of songs) app.addEntry(id, song.id);
+      await app.flushSaves();
       return id;
     },
     /** The text of the file that `share` hands to the share sheet, or null if it hands over none. */

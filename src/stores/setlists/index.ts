@@ -6,7 +6,7 @@ import { setlistSchema, songEntries, type Setlist } from "@/lib/model/setlist";
 import type { Unreadable } from "@/services/documents";
 import { announce } from "@/stores/notices";
 import { reportPreviousVersion } from "@/stores/notices/previousVersion";
-import { commit, commitAtOnce, flushSaves, type CommitOptions } from "@/stores/saving";
+import { commit, commitAtOnce, type CommitOptions } from "@/stores/saving";
 import { documentKind } from "@/stores/saving/documentKind";
 import { listWithRecords, type Records } from "@/stores/saving/kinds";
 
@@ -17,15 +17,12 @@ const drafts = new Set<string>();
 
 interface SetlistsState {
   setlists: Setlist[];
-  /** The ids of those whose last save failed. Their changes wait in memory for the next one. */
-  unsaved: string[];
   /** Documents that are on the disk, and stay there, but cannot be shown. */
   unreadable: Unreadable[];
 }
 
 export const useSetlists = create<SetlistsState>(() => ({
   setlists: [],
-  unsaved: [],
   unreadable: [],
 }));
 
@@ -63,11 +60,6 @@ export async function loadSetlists(): Promise<void> {
   } catch {
     announce((t) => t("setlists.readFailed"), "error");
   }
-}
-
-/** For the callers that do not write through `commit` yet. */
-export function saveSetlist(_id: string): Promise<boolean> {
-  return flushSaves();
 }
 
 /** The change shows at once. */

@@ -7,7 +7,7 @@ import {
   type SetlistEntry,
   type SetlistItem,
 } from "@/lib/model/setlist";
-import { commitAtOnce, flushSaves, type CommitOptions } from "@/stores/saving";
+import { commitAtOnce, type CommitOptions } from "@/stores/saving";
 import { useSetInPlay } from "@/stores/setInPlay";
 import { songTitle } from "@/stores/songs/state";
 import { addSetlist, changeSetlist, findSetlist } from "./index";
@@ -22,10 +22,9 @@ function changeEntries(
   changeSetlist(id, { entries: change(findSetlist(id)?.entries ?? []) }, options);
 }
 
-export function addEntry(setlistId: string, songId: string): Promise<boolean> {
+export function addEntry(setlistId: string, songId: string): void {
   const entry = plainEntry(randomUUID(), songId);
   changeEntries(setlistId, (entries) => [...entries, entry]);
-  return flushSaves();
 }
 
 /** Puts a break with no name or length at `position`, counted from 0. */
@@ -65,14 +64,13 @@ export function moveEntry(setlistId: string, entryId: string, position: number):
 }
 
 /** Removes an entry or a break, and offers Undo, since its key, order and note go with it. */
-export function removeEntry(setlistId: string, entryId: string): Promise<boolean> {
+export function removeEntry(setlistId: string, entryId: string): void {
   const item = findSetlist(setlistId)?.entries.find(({ id }) => id === entryId);
-  if (!item) return flushSaves();
+  if (!item) return;
   const title = item.kind === "song" ? songTitle(item.songId) : item.name;
   changeEntries(setlistId, (entries) => entries.filter((entry) => entry !== item), {
     undo: (t) => (title ? t("storage.removed.named", { title }) : t("storage.removed.unnamed")),
   });
-  return flushSaves();
 }
 
 /** Saves a copy with every key, capo, order, note and break, and no date. Returns the copy's id. */

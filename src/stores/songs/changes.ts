@@ -1,11 +1,8 @@
 import { randomUUID } from "expo-crypto";
-import { findKeyChange } from "@/lib/chart/keyChange";
 import { withReading } from "@/lib/chart/reading";
 import { putSong } from "@/lib/model/change";
 import type { Song, SongFields } from "@/lib/model/song";
-import { rememberForSong } from "@/stores/perfStates";
 import { commit, type CommitOptions, type Outcome } from "@/stores/saving";
-import { forgetTranspose, renameEntryKeys } from "@/stores/setlists/pickedKeys";
 import { openSong } from "./opened";
 
 export type Saving = { song: Song } | { refusal: Exclude<Outcome, "saved"> };
@@ -37,30 +34,18 @@ export function createSong(fields: SongFields): Promise<Saving> {
   return saveSong(newSong(withReading(fields)));
 }
 
-/** Saves some fields over the song's latest version. What the stage remembers is left alone. */
+/** Saves some fields over the song's latest version. It is for fields that decide no key. */
 export async function changeSong(
   id: string,
   change: Partial<SongFields>,
   options?: CommitOptions,
 ): Promise<Saving> {
   let song: Song | undefined;
-  let before: Song | null | undefined;
   const outcome = await commit(async () => {
-    before = await openSong(id);
+    const before = await openSong(id);
     if (!before) throw new Error(`The song ${id} cannot be read.`);
     song = { ...before, ...change, updatedAt: new Date().toISOString() };
     return [putSong(song)];
   }, options);
-  if (outcome !== "saved" || !song || !before) return { refusal: "saveFailed" };
-  renameEntryKeys(id, findKeyChange(before, song));
-  return { song };
-}
-
-/** A new key or default capo replaces what the stage remembered, which would otherwise hide it. */
-export async function updateSong(before: Song, fields: SongFields): Promise<Saving> {
-  const saving = await changeSong(before.id, fields);
-  if ("refusal" in saving) return saving;
-  if (saving.song.key !== before.key) forgetTranspose(before.id);
-  if (saving.song.defaultCapo !== before.defaultCapo) rememberForSong(before.id, { capo: null });
-  return saving;
+  return outcome === "saved" && song ? { song } : { refusal: "saveFailed" };
 }
