@@ -1,4 +1,5 @@
 import { useShallow } from "zustand/react/shallow";
+import { usesCapo } from "@/lib/chart/parts";
 import type { Notation } from "@/lib/music/notation";
 import { useSettings } from "@/stores/settings";
 
@@ -9,7 +10,8 @@ export function useNotation(): Notation {
       spelling: notation,
       names: noteNames,
       part,
-      tunedDown,
+      // Settings shows the tuning only to a guitarist, so it must not reach anyone else's PDF.
+      tunedDown: usesCapo(part) ? tunedDown : 0,
     })),
   );
 }

@@ -58,7 +58,11 @@ function writtenMove(before: ChartSource, after: ChartSource): number | null {
 
 /** The semitones, up to whole octaves, by which one version of a song sounds above another. */
 export function pitchMove(before: ChartSource, after: ChartSource): number {
-  const written = writtenMove(before, after);
+  // A restore compares each song with itself, once for each of its entries.
+  const isSame = (["body", "germanNames", "key"] as const).every(
+    (name) => before[name] === after[name],
+  );
+  const written = isSame ? 0 : writtenMove(before, after);
   if (written !== null) return written + liftOfText(after) - liftOfText(before);
   // With no chords to compare, the keys tell. G and Em are the same pitches.
   const [from, to] = [before, after]

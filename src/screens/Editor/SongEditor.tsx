@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useCallback, useMemo, useRef, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard, type TextInput } from "react-native";
+import { ChartBoundary } from "@/components/Boundary";
 import { SongDetailsSheet } from "@/components/SongDetailsSheet";
 import { Button } from "@/components/ui/Button";
 import { ConfirmSheet } from "@/components/ui/ConfirmSheet";
@@ -148,7 +149,11 @@ export function SongEditor({ song, draftId, line, ...props }: SongEditorProps): 
           </>
         }
         previewIsEmpty={body === ""}
-        preview={<Preview song={inOwnKey} cursorLine={typing ? text.cursorLine : null} />}
+        preview={
+          <ChartBoundary body={body}>
+            <Preview song={inOwnKey} cursorLine={typing ? text.cursorLine : null} />
+          </ChartBoundary>
+        }
         body={
           <BodyBox {...text.boxProps} ref={bodyRef} fits={draft.bodyFits} onFocus={startTyping} />
         }

@@ -1,6 +1,6 @@
 import { Note } from "tonal";
-import { entryKeys, songKeyName } from "@/lib/chart/keyAndCapo";
-import { readKey, storedKey } from "@/lib/music/key";
+import { songKeyName } from "@/lib/chart/keyAndCapo";
+import { readKey, shiftKey, storedKey } from "@/lib/music/key";
 import { ascii, bracket, chords, open } from "./show";
 
 const TONICS = "C Db D Eb E F F# G Ab A Bb B".split(" ");
@@ -88,7 +88,8 @@ it("adds the override and the remembered transpose, and prefers the entry's capo
 it("makes any picked key sound, whatever is remembered, and shows no drift", () => {
   for (const transpose of [-11, 0, 5]) {
     for (const tonic of TONICS) {
-      const entry = { ...entryKeys(readKey(tonic), transpose), capoOverride: null };
+      const keyOverride = storedKey(shiftKey(readKey(tonic), -transpose));
+      const entry = { keyOverride, pickedKey: tonic, capoOverride: null };
       const { key, keyAndCapo } = open(IN_G, { transpose, entry });
       expect([key, keyAndCapo.driftedFrom]).toEqual([tonic, null]);
     }
@@ -96,7 +97,7 @@ it("makes any picked key sound, whatever is remembered, and shows no drift", () 
 });
 
 it("knows the picked key once a later transpose has moved the entry", () => {
-  const entry = { ...entryKeys(readKey("G"), 0), capoOverride: null };
+  const entry = { keyOverride: "G", pickedKey: "G", capoOverride: null };
   const { key, keyAndCapo } = open(IN_G, { transpose: 2, entry });
   expect([key, storedKey(keyAndCapo.driftedFrom)]).toEqual(["A", "G"]);
 });
