@@ -1,4 +1,5 @@
 import { chartOf, putSongInKey } from "@/lib/chart/songInKey";
+import { UNTOUCHED } from "@/lib/model/perfState";
 import { BLANK_DETAILS } from "@/lib/model/song";
 import { layOutChart } from "../layOutChart";
 import { bundledFonts } from "../measurer";
@@ -7,6 +8,7 @@ export const WORDS = {
   section: (kind, number) => `${kind} ${number}`.trim(),
   keyChange: (key) => `Key change: ${key}`,
   untransposed: (chords) => `Not transposed: ${chords}`,
+  foldedTab: "Tab …",
   tabUntransposed: "Tab not transposed",
 };
 
@@ -16,6 +18,17 @@ export function chartFrom(body, transpose = 0, part = "guitar", names = "written
     putSongInKey({ ...BLANK_DETAILS, body }, { transpose, capo: null }, null, notation),
   );
 }
+
+/** A chart under what the song remembers, such as `{ borrowsChords: true }`. */
+export const chartWith = (body, remembered, part = "guitar") =>
+  chartOf(
+    putSongInKey({ ...BLANK_DETAILS, body }, { ...UNTOUCHED, ...remembered }, null, {
+      spelling: "key",
+      names: "written",
+      part,
+      tunedDown: 0,
+    }),
+  );
 
 export const optionsFor = (width, size = 22) => ({
   width,

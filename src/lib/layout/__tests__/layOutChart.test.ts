@@ -121,31 +121,6 @@ it.each([
   expect(rows.map(({ cells }) => cells.filter((cell) => cell.symbol).length)).toEqual(expected);
 });
 
-describe("a tab wider than the screen", () => {
-  const tabRows = (strings) =>
-    layoutFrom(`{sot}\n${strings.join("\n")}\n{eot}`).rows.map(({ cells }) =>
-      cells.map(({ text }) => text),
-    );
-
-  it("wraps at its bars, with all strings together and named again", () => {
-    const bars = (name, fret) => `${name}|${`--${fret}---${fret}---${fret}--|`.repeat(3)}`;
-    expect(tabRows([bars("e", 0), bars("B", 1)])).toEqual([
-      ["e|--0---0---0--|--0---0---0--|", "B|--1---1---1--|--1---1---1--|"],
-      ["e|--0---0---0--|", "B|--1---1---1--|"],
-    ]);
-  });
-
-  it("with no bars, loses nothing and parts no fret number", () => {
-    const rows = tabRows([`e|${"--12-10".repeat(20)}`, `B|${"-------".repeat(20)}`]);
-    const pieces = rows.map(([high]) => high.slice(2));
-    expect(pieces.join("")).toBe("--12-10".repeat(20));
-    expect(pieces.filter((piece) => piece.endsWith("1"))).toEqual([]);
-    for (const [high] of rows) {
-      expect(widthOf(high, bundledFonts("mono"), 15)).toBeLessThanOrEqual(358);
-    }
-  });
-});
-
 it("sets a span of rows in another key as the whole layout would", () => {
   const text = `{key: G}\n${verses(9)}`;
   const [layout, moved] = [layoutFrom(text), chartFrom(text, 1)];
