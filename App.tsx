@@ -5,19 +5,20 @@ import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-c
 import { PaletteContext } from "@/hooks/usePalette";
 import { useStartUp } from "@/hooks/useStartUp";
 import { Root } from "@/screens/Root";
+import { OpenElsewhere } from "@/screens/Root/OpenElsewhere";
 import { useSettings } from "@/stores/settings";
 import { DARK, LIGHT } from "@/themes/palette";
 
 export function App(): ReactElement | null {
-  const ready = useStartUp();
+  const phase = useStartUp();
   const phoneTheme = useColorScheme();
   const theme = useSettings((settings) => settings.theme);
-  if (!ready) return null;
+  if (phase === "loading") return null;
   return (
     <GestureHandlerRootView style={styles.app}>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <PaletteContext value={(theme === "system" ? phoneTheme : theme) === "dark" ? DARK : LIGHT}>
-          <Root />
+          {phase === "open" ? <Root /> : <OpenElsewhere />}
         </PaletteContext>
       </SafeAreaProvider>
     </GestureHandlerRootView>

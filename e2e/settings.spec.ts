@@ -81,7 +81,7 @@ test("a whole use of the app asks for nothing but its own files", async ({
   await choose(page, "日本語");
   await expect(page.getByRole("tab").last()).toHaveText("設定");
 
-  const ownFile = new RegExp(`^GET ${baseURL}/(_expo/static/[^?]+|assets/[^?]+|favicon.ico)?$`);
+  const ownFile = new RegExp(`^GET ${baseURL}/((code|assets|icons)/[^?]+|manifest.json)?$`);
   expect(requests).toContain(`GET ${baseURL}/`);
   expect(requests.filter((request) => !ownFile.test(request))).toEqual([]);
 });

@@ -1,10 +1,11 @@
 /**
- * Writes assets/fonts and the widths that the chart's layout reads. Each font is Atkinson
+ * Writes assets/fonts and the widths that the chart's layout reads. Each Latin font is Atkinson
  * Hyperlegible with the music signs added, a plain zero, and no kerning or ligatures, so that a text is
  * exactly as wide as the sum of its characters on every platform.
  */
 import { readFileSync, writeFileSync } from "node:fs";
 import { Font, Glyph, parse, Path } from "opentype.js";
+import { OWN_NAMES } from "@/lib/language/choose";
 import { musicSigns, plainZero } from "./music-signs";
 
 const NEXT = "atkinson-hyperlegible-next/$/AtkinsonHyperlegibleNext_$.ttf";
@@ -44,14 +45,7 @@ function widthsOf(glyphs: Glyph[]): Record<number, string> {
   return widths;
 }
 
-const widths: Record<string, Record<number, string>> = {};
-
-for (const { face, name, source, weight, stem } of BUILT) {
-  const original = load(source, weight);
-  const fixedWidth = source === MONO ? (original.charToGlyph("0").advanceWidth ?? null) : null;
-  const zero = original.charToGlyph("0");
-  zero.path = plainZero(zero.path, original.tables.post?.italicAngle ?? 0);
-  const glyphs = [...charactersOf(original), ...musicSigns(stem, fixedWidth)];
+function writeFont(name: string, original: Font, glyphs: Glyph[]): void {
   const font = new Font({
     familyName: `Songbook ${name}`,
     styleName: "Regular",
@@ -64,6 +58,17 @@ for (const { face, name, source, weight, stem } of BUILT) {
     glyphs: [new Glyph({ name: ".notdef", advanceWidth: 500, path: new Path() }), ...glyphs],
   });
   writeFileSync(`assets/fonts/Songbook-${name}.otf`, new Uint8Array(font.toArrayBuffer()));
+}
+
+const widths: Record<string, Record<number, string>> = {};
+
+for (const { face, name, source, weight, stem } of BUILT) {
+  const original = load(source, weight);
+  const fixedWidth = source === MONO ? (original.charToGlyph("0").advanceWidth ?? null) : null;
+  const zero = original.charToGlyph("0");
+  zero.path = plainZero(zero.path, original.tables.post?.italicAngle ?? 0);
+  const glyphs = [...charactersOf(original), ...musicSigns(stem, fixedWidth)];
+  writeFont(name, original, glyphs);
   widths[face] = widthsOf(glyphs);
 }
 
@@ -73,5 +78,11 @@ for (const [face, weight] of Object.entries({ japanese: "500Medium", japaneseBol
   );
   widths[face] = widthsOf(narrow);
 }
+
+const japaneseBold = load(JAPANESE, "700Bold");
+const languageName = charactersOf(japaneseBold).filter(({ unicode = 0 }) =>
+  OWN_NAMES.ja.includes(String.fromCharCode(unicode)),
+);
+writeFont("LanguageName", japaneseBold, languageName);
 
 writeFileSync("src/lib/layout/widths.generated.json", `${JSON.stringify(widths)}\n`);

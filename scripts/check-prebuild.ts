@@ -13,6 +13,9 @@ const SURVIVED_CHANGES = [
   "locale",
   "layoutDirection",
   "orientation",
+  "uiMode",
+  "fontScale",
+  "density",
 ];
 
 function linking(project: string, command: string, platform: string): string {
@@ -120,6 +123,34 @@ function checkText(project: string): void {
   console.log("Text runs left to right, and the Japanese fonts are part of both apps.");
 }
 
+/** From Android 15 on, a text view would wrap a word that React Native measured as fitting. */
+function checkWrapping(project: string): void {
+  const styles = read(project, "android/app/src/main/res/values/styles.xml");
+  const itemsOf = (name: string): string =>
+    captures(styles, new RegExp(`<style name="${name}"(.*?)</style>`, "gs")).join();
+  const [textStyle = ""] = captures(itemsOf("AppTheme"), /android:textViewStyle">@style\/(\w+)/g);
+  assert.match(itemsOf(textStyle), /"android:useBoundsForWidth"[^>]*>false</);
+  assert.match(styles, /<resources xmlns:tools=/);
+  console.log("Android: text wraps as it was measured.");
+}
+
+/** The songs' remembered keys are in AsyncStorage, which iOS leaves out of a backup by default. */
+function checkSystemBackups(project: string): void {
+  const android = join(project, "android/app/src/main");
+  const manifest = read(android, "AndroidManifest.xml");
+  const files = captures(manifest, /(?:fullBackupContent|dataExtractionRules)="@([^"]+)"/g);
+  assert.equal(files.length, 2);
+  for (const file of files) {
+    const excluded = captures(read(android, `res/${file}.xml`), /<exclude [^>]*path="([^"]+)"/g);
+    assert.ok(excluded.includes("songs-previous") && !excluded.includes("songs"));
+  }
+  const plist = read(project, "ios/ChordChartSongbook/Info.plist");
+  assert.match(plist, /RCTAsyncStorageExcludeFromBackup<\/key>\s*<false/);
+  console.log(
+    "The systems' backups take the songbook, and Android's leaves out previous versions.",
+  );
+}
+
 /** A .cho file has no type of its own on Android, where it arrives as "application/octet-stream". */
 function checkIncomingOnAndroid(project: string): void {
   const sources = join(project, "android/app/src/main");
@@ -186,6 +217,8 @@ inTemporaryFolder((project) => {
   checkIos(project);
   checkSceneLifeCycle(project);
   checkText(project);
+  checkWrapping(project);
+  checkSystemBackups(project);
   checkIncomingOnAndroid(project);
   checkIncomingOnIos(project);
 });

@@ -1,10 +1,10 @@
-/** npm run icons: draws the app's icons and splash into assets/icons. */
+/** npm run icons: draws the app's icons and splash into assets/icons and public/icons. */
 import { chromium } from "@playwright/test";
 import { DARK, LIGHT, type Palette } from "../src/themes/palette";
 import { findBrowser } from "./find-browser";
 
 interface Picture {
-  name: string;
+  path: string;
   pixels: number;
   /** The share of the picture's side that the mark takes. */
   scale: number;
@@ -16,12 +16,19 @@ interface Picture {
 const ADAPTIVE_SCALE = 0.44;
 
 const PICTURES: Picture[] = [
-  { name: "app", pixels: 1024, scale: 0.64, inks: DARK, ground: DARK.page },
-  { name: "adaptive", pixels: 1024, scale: ADAPTIVE_SCALE, inks: DARK },
-  { name: "monochrome", pixels: 1024, scale: ADAPTIVE_SCALE, inks: { ...DARK, chord: DARK.lyric } },
-  { name: "favicon", pixels: 96, scale: 0.78, inks: DARK, ground: DARK.page },
-  { name: "splash-light", pixels: 768, scale: 0.64, inks: LIGHT },
-  { name: "splash-dark", pixels: 768, scale: 0.64, inks: DARK },
+  { path: "assets/icons/app", pixels: 1024, scale: 0.64, inks: DARK, ground: DARK.page },
+  { path: "assets/icons/adaptive", pixels: 1024, scale: ADAPTIVE_SCALE, inks: DARK },
+  {
+    path: "assets/icons/monochrome",
+    pixels: 1024,
+    scale: ADAPTIVE_SCALE,
+    inks: { ...DARK, chord: DARK.lyric },
+  },
+  { path: "assets/icons/splash-light", pixels: 768, scale: 0.64, inks: LIGHT },
+  { path: "assets/icons/splash-dark", pixels: 768, scale: 0.64, inks: DARK },
+  { path: "public/icons/192", pixels: 192, scale: 0.64, inks: DARK, ground: DARK.page },
+  { path: "public/icons/512", pixels: 512, scale: 0.64, inks: DARK, ground: DARK.page },
+  { path: "public/icons/maskable", pixels: 512, scale: 0.54, inks: DARK, ground: DARK.page },
 ];
 
 /** The chord G7 over two lines of words, on a square of 100. */
@@ -44,7 +51,7 @@ async function main(): Promise<void> {
   for (const picture of PICTURES) {
     await page.setContent(svgOf(picture));
     await page.locator("svg").screenshot({
-      path: `assets/icons/${picture.name}.png`,
+      path: `${picture.path}.png`,
       omitBackground: picture.ground === undefined,
     });
   }

@@ -1,7 +1,8 @@
 // Hermes has no Intl.PluralRules.
 import "intl-pluralrules";
-import { createInstance } from "i18next";
+import { createInstance, type ResourceLanguage } from "i18next";
 import { initReactI18next } from "react-i18next";
+import { LANGUAGES, type Language } from "@/lib/model/settings";
 import { TRANSLATIONS } from "@/locales";
 
 declare module "i18next" {
@@ -10,12 +11,18 @@ declare module "i18next" {
   }
 }
 
+function loadedOnUse(language: Language): ResourceLanguage {
+  return {
+    get translation() {
+      return TRANSLATIONS[language];
+    },
+  };
+}
+
 export const i18n = createInstance();
 
 void i18n.use(initReactI18next).init({
-  resources: Object.fromEntries(
-    Object.entries(TRANSLATIONS).map(([language, translation]) => [language, { translation }]),
-  ),
+  resources: Object.fromEntries(LANGUAGES.map((language) => [language, loadedOnUse(language)])),
   lng: "en",
   fallbackLng: "en",
   initAsync: false,

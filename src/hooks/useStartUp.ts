@@ -1,47 +1,44 @@
 import { useLocales } from "expo-localization";
 import { hide as hideSplash } from "expo-splash-screen";
 import { useEffect, useState } from "react";
-import { loadSongbook } from "@/actions/loadSongbook";
+import { protectSongbook } from "@/actions/protectSongbook";
+import { startUp } from "@/actions/startUp";
 import { prepareLibrary } from "@/lib/fingering/library";
-import { loadBundledFonts } from "@/services/fonts";
 import { applySystemTheme } from "@/services/systemTheme";
-import { useEditorDrafts } from "@/stores/editorDrafts";
-import { loadEntitlement } from "@/stores/entitlement";
-import { loadInsights } from "@/stores/insights";
-import { useSetInPlay } from "@/stores/setInPlay";
 import { applyLanguage, useSettings } from "@/stores/settings";
 
 /** The first screen has been drawn by then, and its first tap is seldom this early. */
 const PREPARE_AFTER_MS = 300;
 
-/** Everything that the first frame needs. A part that fails reports itself and stops no other. */
-async function startUp(): Promise<void> {
-  await Promise.allSettled([
-    loadBundledFonts(),
-    useSettings.load().then(applyLanguage).then(loadSongbook),
-    useSetInPlay.load(),
-    useEditorDrafts.load(),
-    loadEntitlement(),
-    loadInsights(),
-  ]);
+/** In a browser, the songbook may be open in another tab. */
+type Phase = "loading" | "open" | "openElsewhere";
+
+function afterFirstScreen(work: () => void): () => void {
+  const timer = setTimeout(work, PREPARE_AFTER_MS);
+  return () => clearTimeout(timer);
 }
 
-/** Loads the app, and keeps its language and theme in step from then on. True once a frame can be drawn. */
-export function useStartUp(): boolean {
-  const [ready, setReady] = useState(false);
+/** Loads the app, and keeps its language and theme in step from then on. */
+export function useStartUp(): Phase {
+  const [phase, setPhase] = useState<Phase>("loading");
+  const open = phase === "open";
   const phoneLocales = useLocales();
   const choice = useSettings((settings) => settings.language);
   const theme = useSettings((settings) => settings.theme);
   const instrument = useSettings((settings) => settings.instrument);
 
-  useEffect(() => void startUp().then(() => setReady(true)), []);
+  useEffect(() => {
+    const onLost = (): void => setPhase("openElsewhere");
+    const onLoaded = (): void => setPhase((now) => (now === "loading" ? "open" : now));
+    void startUp(onLost).then((ours) => (ours ? onLoaded() : onLost()));
+  }, []);
   useEffect(() => applyLanguage(), [phoneLocales, choice]);
   useEffect(() => applySystemTheme(theme), [theme]);
-  useEffect(() => (ready ? hideSplash() : undefined), [ready]);
-  useEffect(() => {
-    if (!ready) return undefined;
-    const timer = setTimeout(() => prepareLibrary(instrument), PREPARE_AFTER_MS);
-    return () => clearTimeout(timer);
-  }, [ready, instrument]);
-  return ready;
+  useEffect(() => (phase === "loading" ? undefined : hideSplash()), [phase]);
+  useEffect(() => (open ? afterFirstScreen(protectSongbook) : undefined), [open]);
+  useEffect(
+    () => (open ? afterFirstScreen(() => prepareLibrary(instrument)) : undefined),
+    [open, instrument],
+  );
+  return phase;
 }

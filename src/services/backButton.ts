@@ -8,3 +8,8 @@ export function takeBackButton(onBack: () => void): () => void {
   });
   return () => subscription.remove();
 }
+
+/** On a phone, the navigator follows the back gesture by itself. */
+export function followBackGesture(_goBack: () => boolean): () => void {
+  return () => {};
+}

@@ -9,6 +9,7 @@ import {
   type Language,
   type Settings,
 } from "@/lib/model/settings";
+import { applySystemLanguage } from "@/services/systemTheme";
 import { persistedStore } from "./persisted";
 
 const { width, height } = Dimensions.get("window");
@@ -37,4 +38,5 @@ export function languageInForce(): Language {
 export function applyLanguage(): void {
   const language = languageInForce();
   if (language !== i18n.language) void i18n.changeLanguage(language);
+  applySystemLanguage(language);
 }

@@ -27,3 +27,16 @@ export const FONT_ASSET: Record<Face, number> = {
   japanese: NotoSansJP_500Medium,
   japaneseBold: NotoSansJP_500Medium,
 };
+
+/** Holds only 日本語, so that the list of languages needs none of the large Japanese fonts. */
+export const LANGUAGE_NAME_FAMILY = "Songbook-LanguageName";
+
+/** The files that are loaded at every start, by family. */
+export const SMALL_FONTS: Record<string, number> = {
+  [FONT_FAMILY.regular]: FONT_ASSET.regular,
+  [FONT_FAMILY.bold]: FONT_ASSET.bold,
+  [FONT_FAMILY.italic]: FONT_ASSET.italic,
+  [FONT_FAMILY.boldItalic]: FONT_ASSET.boldItalic,
+  [FONT_FAMILY.mono]: FONT_ASSET.mono,
+  [LANGUAGE_NAME_FAMILY]: require("@assets/fonts/Songbook-LanguageName.otf"),
+};

@@ -3,8 +3,9 @@ import { StyleSheet, Text, type TextProps, type TextStyle } from "react-native";
 import { usePalette } from "@/hooks/usePalette";
 import { useSpoken } from "@/hooks/useSpoken";
 import { BOLD } from "@/lib/chordpro/lines";
+import { OWN_NAMES } from "@/lib/language/choose";
 import { faceFor, hasJapanese } from "@/lib/layout/faces";
-import { FONT_FAMILY } from "@/themes/fonts";
+import { FONT_FAMILY, LANGUAGE_NAME_FAMILY } from "@/themes/fonts";
 import type { Palette } from "@/themes/palette";
 
 const styles = StyleSheet.create({
@@ -29,6 +30,7 @@ interface AppTextProps extends TextProps {
 }
 
 export function familyFor(text: string, bold: boolean): string {
+  if (text === OWN_NAMES.ja) return LANGUAGE_NAME_FAMILY;
   return FONT_FAMILY[faceFor(bold ? BOLD : 0, hasJapanese(text))];
 }
 

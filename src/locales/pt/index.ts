@@ -1,4 +1,5 @@
 import backup from "./backup.json";
+import browser from "./browser.json";
 import chart from "./chart.json";
 import common from "./common.json";
 import diagram from "./diagram.json";
@@ -16,8 +17,9 @@ import stage from "./stage.json";
 import storage from "./storage.json";
 import timing from "./timing.json";
 
-export default {
+export const pt = {
   backup,
+  browser,
   chart,
   common,
   diagram,

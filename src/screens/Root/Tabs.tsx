@@ -10,15 +10,25 @@ import { DraftOffer } from "@/screens/Editor/DraftOffer";
 import { SetlistsTab } from "@/screens/Setlists";
 import { SettingsTab } from "@/screens/Settings";
 import { SongsTab } from "@/screens/Songs";
-import { MOST_GROWTH, READING_COLUMN } from "@/themes/metrics";
+import { useInstallation } from "@/services/installation";
+import { useLastBackup } from "@/stores/exporting";
+import { corners, MOST_GROWTH, READING_COLUMN } from "@/themes/metrics";
 
 const TABS = [
-  { name: "Songs", screen: SongsTab, icon: "song", label: "common.tabs.songs" },
-  { name: "Setlists", screen: SetlistsTab, icon: "list", label: "common.tabs.setlists" },
-  { name: "Settings", screen: SettingsTab, icon: "settings", label: "common.tabs.settings" },
+  { name: "Songs", screen: () => SongsTab, icon: "song", label: "common.tabs.songs" },
+  { name: "Setlists", screen: () => SetlistsTab, icon: "list", label: "common.tabs.setlists" },
+  { name: "Settings", screen: () => SettingsTab, icon: "settings", label: "common.tabs.settings" },
 ] as const;
 
 const Tab = createBottomTabNavigator();
+
+/** Leads to the warning in Settings, while a browser holds the only copy of the songs and may clear it. */
+function RiskDot(): ReactElement | null {
+  const styles = useStyles();
+  const mayBeCleared = useInstallation()?.mayBeCleared;
+  const backedUp = useLastBackup(({ madeAt }) => madeAt !== null);
+  return mayBeCleared && !backedUp ? <View testID="risk-dot" style={styles.dot} /> : null;
+}
 
 function TabStrip({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const { t } = useTranslation();
@@ -38,6 +48,7 @@ function TabStrip({ state, navigation, insets }: BottomTabBarProps): ReactElemen
               onPress={() => navigation.navigate(name)}
             >
               <Icon name={icon} size={24} ink={ink} />
+              {name === "Settings" && <RiskDot />}
               <AppText
                 variant="control"
                 ink={ink}
@@ -59,7 +70,7 @@ export function Tabs(): ReactElement {
     <>
       <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(bar) => <TabStrip {...bar} />}>
         {TABS.map(({ name, screen }) => (
-          <Tab.Screen key={name} name={name} component={screen} />
+          <Tab.Screen key={name} name={name} getComponent={screen} />
         ))}
       </Tab.Navigator>
       <DraftOffer />
@@ -71,5 +82,15 @@ const useStyles = themedStyles((palette) => ({
   strip: { borderTopWidth: 1, borderTopColor: palette.outline, backgroundColor: palette.page },
   tabs: { ...READING_COLUMN, flexDirection: "row" },
   tab: { flex: 1, minHeight: 56, alignItems: "center", justifyContent: "center", gap: 2 },
+  dot: {
+    ...corners("round"),
+    position: "absolute",
+    top: 6,
+    left: "50%",
+    marginLeft: 12,
+    width: 8,
+    height: 8,
+    backgroundColor: palette.danger,
+  },
   label: { fontSize: 12, lineHeight: 16 },
 }));

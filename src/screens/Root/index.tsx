@@ -1,14 +1,20 @@
 import { PortalProvider } from "@gorhom/portal";
-import { DarkTheme, DefaultTheme, NavigationContainer } from "@react-navigation/native";
+import {
+  DarkTheme,
+  DefaultTheme,
+  NavigationContainer,
+  createNavigationContainerRef,
+} from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { StatusBar } from "expo-status-bar";
-import type { ReactElement } from "react";
+import { useEffect, type ReactElement } from "react";
 import { usePalette } from "@/hooks/usePalette";
 import { EditorScreen } from "@/screens/Editor";
 import { PaywallScreen } from "@/screens/Paywall";
 import { PedalScreen } from "@/screens/Pedal";
 import { SetlistDetailScreen } from "@/screens/SetlistDetail";
 import { StageScreen } from "@/screens/Stage";
+import { followBackGesture } from "@/services/backButton";
 import { recordStartUp } from "@/stores/insights";
 import { ResumeOffer } from "./ResumeOffer";
 import type { Routes } from "./routes";
@@ -17,6 +23,7 @@ import { Tabs } from "./Tabs";
 import { TapGuard } from "./TapGuard";
 
 const Stack = createNativeStackNavigator<Routes>();
+const navigation = createNavigationContainerRef<Routes>();
 
 /** With the back gesture off, a swipe for a page cannot leave the stage. */
 const STAGE_OPTIONS = {
@@ -26,12 +33,23 @@ const STAGE_OPTIONS = {
   navigationBarHidden: true,
 } as const;
 
-/** No route is a native modal: sheets would be drawn beneath it. */
+function goBack(): boolean {
+  const possible = navigation.canGoBack();
+  if (possible) navigation.goBack();
+  return possible;
+}
+
+/**
+ * No route is a native modal: sheets would be drawn beneath it. With `getComponent`, a screen's
+ * code first runs when the screen is opened.
+ */
 export function Root(): ReactElement {
   const palette = usePalette();
   const base = palette.scheme === "dark" ? DarkTheme : DefaultTheme;
+  useEffect(() => followBackGesture(goBack), []);
   return (
     <NavigationContainer
+      ref={navigation}
       theme={{ ...base, colors: { ...base.colors, background: palette.page } }}
       documentTitle={{ enabled: false }}
       onReady={recordStartUp}
@@ -46,11 +64,11 @@ export function Root(): ReactElement {
             )}
           >
             <Stack.Screen name="Tabs" component={Tabs} />
-            <Stack.Screen name="Editor" component={EditorScreen} />
-            <Stack.Screen name="SetlistDetail" component={SetlistDetailScreen} />
-            <Stack.Screen name="Paywall" component={PaywallScreen} />
-            <Stack.Screen name="Pedal" component={PedalScreen} />
-            <Stack.Screen name="Stage" component={StageScreen} options={STAGE_OPTIONS} />
+            <Stack.Screen name="Editor" getComponent={() => EditorScreen} />
+            <Stack.Screen name="SetlistDetail" getComponent={() => SetlistDetailScreen} />
+            <Stack.Screen name="Paywall" getComponent={() => PaywallScreen} />
+            <Stack.Screen name="Pedal" getComponent={() => PedalScreen} />
+            <Stack.Screen name="Stage" getComponent={() => StageScreen} options={STAGE_OPTIONS} />
           </Stack.Navigator>
           <ResumeOffer />
         </PortalProvider>

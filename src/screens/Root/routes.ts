@@ -22,6 +22,10 @@ export type Routes = {
   Paywall: { reason: PaywallReason };
   Stage: StageParams;
   Pedal: undefined;
+  NeedsALook: {
+    /** Only these songs are listed, such as a setlist's. */
+    songIds?: string[];
+  };
 };
 
 export type RouteProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;

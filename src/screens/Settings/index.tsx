@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Page, PageScroll } from "@/components/ui/Page";
+import { BrowserSection } from "./BrowserSection";
 import { ChordSection } from "./ChordSection";
 import { DeviceSection } from "./DeviceSection";
 import { DisplaySection } from "./DisplaySection";
@@ -11,6 +12,7 @@ export function SettingsTab(): ReactElement {
   return (
     <Page title={t("common.tabs.settings")}>
       <PageScroll>
+        <BrowserSection />
         <DisplaySection />
         <ChordSection />
         <DeviceSection />
