@@ -1,4 +1,5 @@
 const { getDefaultConfig } = require("expo/metro-config");
+const { addReaderHash } = require("./scripts/reader-hash");
 
 const config = getDefaultConfig(__dirname);
 
@@ -6,5 +7,7 @@ const config = getDefaultConfig(__dirname);
 config.transformer.getTransformOptions = async () => ({
   transform: { experimentalImportSupport: true, inlineRequires: true },
 });
+
+addReaderHash(config);
 
 module.exports = config;

@@ -9,9 +9,12 @@
     />
     <title>%WEB_TITLE%</title>
     <script>
-      // Every address is relative, and some hosts serve "/songbook/" as "/songbook".
-      if (!/(\/|\.html)$/.test(location.pathname))
-        history.replaceState(null, "", `${location.pathname}/`);
+      // Every address is relative, so "/songbook" needs its slash, unless the host has just removed it.
+      if (
+        !/(\/|\.html)$/.test(location.pathname) &&
+        !performance.getEntriesByType("navigation")[0].redirectCount
+      )
+        location.replace(`${location.pathname}/`);
     </script>
     <meta name="theme-color" media="(prefers-color-scheme: light)" content="#ffffff" />
     <meta name="theme-color" media="(prefers-color-scheme: dark)" content="#000000" />

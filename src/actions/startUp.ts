@@ -20,11 +20,12 @@ function wasInterrupted(): boolean {
  * Resolves to false if another tab has the songbook. `onLost` is called if one takes it later.
  */
 export async function startUp(onLost: () => void): Promise<boolean> {
-  const claim = claimSongbook({ stopSaving, onLost });
+  const fonts = loadBundledFonts().catch(() => {});
   const update = findWaitingUpdate().catch(() => null);
+  const ours = await claimSongbook({ stopSaving, onLost });
   const language = useSettings.load().then(applyLanguage);
-  const look = Promise.allSettled([loadBundledFonts(), language]);
-  if (!(await claim)) return look.then(() => false);
+  const look = Promise.allSettled([fonts, language]);
+  if (!ours) return look.then(() => false);
   await Promise.allSettled([
     look,
     language.then(loadSongbook),

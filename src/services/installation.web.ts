@@ -17,9 +17,8 @@ export const useInstallation = create<Installation>(() => ({
 }));
 
 export function install(): void {
-  void offer?.prompt();
-  offer = undefined;
   useInstallation.setState({ way: wayWithNoOffer() });
+  void offer?.prompt();
 }
 
 /** Firefox puts this question to the user, so it is for when there is something to lose. */

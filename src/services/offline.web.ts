@@ -6,10 +6,14 @@ const SWITCH_MS = 3000;
 /** Has the browser keep the app's files, and fetch a newer version to wait beside them. */
 export function keepAppOffline(): void {
   // With no network this fails, and the version that is kept already stays in use.
-  const register = (): void =>
-    void navigator.serviceWorker?.register(SERVICE_WORKER_FILE).catch(() => {});
-  register();
-  addEventListener("online", register);
+  function refresh(): void {
+    navigator.serviceWorker
+      ?.register(SERVICE_WORKER_FILE)
+      .then((registration) => registration.update())
+      .catch(() => {});
+  }
+  refresh();
+  addEventListener("online", refresh);
 }
 
 /** If a newer version has been fetched, returns a function that restarts the page in it. */

@@ -1,7 +1,9 @@
 import { createBottomTabNavigator, type BottomTabBarProps } from "@react-navigation/bottom-tabs";
 import type { ReactElement } from "react";
+import { ErrorBoundary } from "react-error-boundary";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { screenBoundary } from "@/components/Boundary";
 import { AppText } from "@/components/ui/AppText";
 import { Icon } from "@/components/ui/Icon";
 import { Touchable } from "@/components/ui/Touchable";
@@ -68,12 +70,18 @@ function TabStrip({ state, navigation, insets }: BottomTabBarProps): ReactElemen
 export function Tabs(): ReactElement {
   return (
     <>
-      <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(bar) => <TabStrip {...bar} />}>
+      <Tab.Navigator
+        screenOptions={{ headerShown: false }}
+        screenLayout={screenBoundary}
+        tabBar={(bar) => <TabStrip {...bar} />}
+      >
         {TABS.map(({ name, screen }) => (
           <Tab.Screen key={name} name={name} getComponent={screen} />
         ))}
       </Tab.Navigator>
-      <DraftOffer />
+      <ErrorBoundary fallback={null}>
+        <DraftOffer />
+      </ErrorBoundary>
     </>
   );
 }

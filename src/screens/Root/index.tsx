@@ -8,8 +8,11 @@ import {
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { StatusBar } from "expo-status-bar";
 import { useEffect, type ReactElement } from "react";
+import { ErrorBoundary } from "react-error-boundary";
+import { screenBoundary } from "@/components/Boundary";
 import { usePalette } from "@/hooks/usePalette";
 import { EditorScreen } from "@/screens/Editor";
+import { NeedsALookScreen } from "@/screens/NeedsALook";
 import { PaywallScreen } from "@/screens/Paywall";
 import { PedalScreen } from "@/screens/Pedal";
 import { SetlistDetailScreen } from "@/screens/SetlistDetail";
@@ -59,6 +62,7 @@ export function Root(): ReactElement {
         <PortalProvider>
           <Stack.Navigator
             screenOptions={{ headerShown: false }}
+            screenLayout={screenBoundary}
             layout={({ state, children }) => (
               <ScreenFrame frontKey={state.routes[state.index]?.key}>{children}</ScreenFrame>
             )}
@@ -66,11 +70,14 @@ export function Root(): ReactElement {
             <Stack.Screen name="Tabs" component={Tabs} />
             <Stack.Screen name="Editor" getComponent={() => EditorScreen} />
             <Stack.Screen name="SetlistDetail" getComponent={() => SetlistDetailScreen} />
+            <Stack.Screen name="NeedsALook" getComponent={() => NeedsALookScreen} />
             <Stack.Screen name="Paywall" getComponent={() => PaywallScreen} />
             <Stack.Screen name="Pedal" getComponent={() => PedalScreen} />
             <Stack.Screen name="Stage" getComponent={() => StageScreen} options={STAGE_OPTIONS} />
           </Stack.Navigator>
-          <ResumeOffer />
+          <ErrorBoundary fallback={null}>
+            <ResumeOffer />
+          </ErrorBoundary>
         </PortalProvider>
       </TapGuard>
     </NavigationContainer>
