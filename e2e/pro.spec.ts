@@ -93,10 +93,12 @@ test("a cancel, an empty account and a store that is down all leave the user on 
 });
 
 test("a slow store gives up with the message, and blocks nothing meanwhile", async ({ page }) => {
+  await page.clock.install();
   await importSongs(page, numberedSongs(1));
   await openPaywall(page);
   await setStore(page, "Slow");
   await button(page, "Buy").click();
+  await page.clock.fastForward(5000);
   await expect(page.getByRole("alert")).toHaveText(UNAVAILABLE);
   await button(page, "Buy").click();
   await button(page, "Back").click();
@@ -140,7 +142,9 @@ test("a trial that ends mid-song leaves the stage alone, and then blocks only ne
   await expect(page.getByRole("radio", { name: "Yearly" })).toHaveText("Yearly$14.99 a year");
 });
 
-test("a tester can end a plan, and act out a reinstall", async ({ page }) => {
+test("Restore brings back a forgotten or damaged record, and says when a plan has ended", async ({
+  page,
+}) => {
   await buy(page, "Yearly");
   await openPaywall(page);
   await button(await openTestStore(page), "Forget Pro, as after a reinstall").click();
@@ -152,9 +156,8 @@ test("a tester can end a plan, and act out a reinstall", async ({ page }) => {
   await expect(page.getByRole("alert")).toHaveText(
     "The yearly plan on this store account has ended.",
   );
-});
 
-test("a damaged entitlement is reported, and Restore mends it", async ({ page }) => {
+  await button(page, "Back").click();
   await buy(page, "Lifetime");
   await page.evaluate(() => localStorage.setItem("entitlement", '{"isPro":tr'));
   await page.reload();
