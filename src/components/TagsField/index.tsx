@@ -16,10 +16,17 @@ interface TagsFieldProps {
   label?: string;
   /** Tags not to offer. */
   unwantedIds?: string[];
+  onEnter?: () => void;
 }
 
 /** Tags typed with commas between them, over the songbook's own tags to add with a tap. */
-export function TagsField({ tags, onChange, label, unwantedIds }: TagsFieldProps): ReactElement {
+export function TagsField({
+  tags,
+  onChange,
+  label,
+  unwantedIds,
+  onEnter,
+}: TagsFieldProps): ReactElement {
   const { t } = useTranslation();
   const summaries = useSongs((state) => state.summaries);
   const known = useMemo(() => tagsInUse(summaries), [summaries]);
@@ -45,6 +52,7 @@ export function TagsField({ tags, onChange, label, unwantedIds }: TagsFieldProps
         autoCapitalize="none"
         error={hasOverlongTag(text) ? t("songs.tags.tooLong", { max: TAG_LENGTH.max }) : null}
         onChangeText={change}
+        onSubmitEditing={onEnter}
       />
       {suggestions.length > 0 && (
         <ScrollView

@@ -26,6 +26,7 @@ export function RowText(text: { ink?: Ink; children: string }): ReactElement {
 
 interface ListRowProps extends Omit<TouchableProps, "children" | "style"> {
   title: string;
+  /** In an even row, the title may take the line of a detail that is empty. */
   detail?: string;
   /** Shown before, under and after the text, inside the tappable part. */
   leading?: ReactNode;
@@ -61,13 +62,17 @@ export function ListRow({
     <Card style={[styles.card, even && styles.fill]}>
       <Touchable
         {...touchable}
-        style={[styles.main, even && Boolean(actions) && styles.closeToActions]}
+        style={[
+          styles.main,
+          even && styles.unpadded,
+          even && Boolean(actions) && styles.closeToActions,
+        ]}
         onPressIn={({ nativeEvent }) => (pressedAtX.current = nativeEvent.pageX)}
         onPress={press}
       >
         {leading}
         <View style={styles.fill}>
-          <AppText variant="strong" numberOfLines={lines}>
+          <AppText variant="strong" numberOfLines={even && detail === "" ? 2 : lines}>
             {title}
           </AppText>
           {detail ? (
@@ -95,6 +100,7 @@ const styles = StyleSheet.create({
     alignItems: "center",
     gap: 12,
   },
+  unpadded: { paddingVertical: 0 },
   closeToActions: { paddingRight: 0 },
   fill: { flex: 1 },
 });

@@ -32,6 +32,12 @@ export function songNumbers(items: SetlistItem[]): Map<string, number> {
   return new Map(songEntries(items).map(({ id }, index) => [id, index + 1]));
 }
 
+/** Whether the item at `index` runs straight on. Nothing does into a break, or past the last song. */
+export function seguesOn(items: SetlistItem[], index: number): boolean {
+  const item = items[index];
+  return item?.kind === "song" && item.segue && items[index + 1]?.kind === "song";
+}
+
 export interface PlayingTime {
   /** Rounded, and at least 1 when any song has a duration. */
   minutes: number;

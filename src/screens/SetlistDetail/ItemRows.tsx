@@ -95,12 +95,14 @@ function DraggableRow(props: DraggableRowProps): ReactElement {
 interface EntryRowProps extends RowProps {
   entry: SetlistEntry;
   number: number;
+  /** It runs straight into the next song. */
+  segues: boolean;
   alphabet: Alphabet;
   onPlay: (entryId: string) => void;
 }
 
 export const EntryRow = memo(function EntryRow(props: EntryRowProps): ReactElement {
-  const { entry, number, alphabet, onPlay, onOpen, ...row } = props;
+  const { entry, number, segues, alphabet, onPlay, onOpen, ...row } = props;
   const { t } = useTranslation();
   const styles = useStyles();
   const { name: title, missing, summary, songInKey } = useListedItem(entry);
@@ -154,6 +156,14 @@ export const EntryRow = memo(function EntryRow(props: EntryRowProps): ReactEleme
           </AppText>
         )}
         {summary && <SongFacts song={summary} entry={entry} keys={keys} />}
+        {segues && (
+          <View style={styles.segue}>
+            <Icon name="segue" size={16} ink="faintInk" />
+            <AppText variant="secondary" style={styles.fill}>
+              {t("set.segue.mark")}
+            </AppText>
+          </View>
+        )}
       </View>
     </DraggableRow>
   );
@@ -206,5 +216,6 @@ const useStyles = themedStyles((palette) => ({
     alignItems: "center",
     justifyContent: "center",
   },
+  segue: { flexDirection: "row", alignItems: "center", gap: 4 },
   drift: { paddingHorizontal: 14, paddingBottom: 10 },
 }));

@@ -5,9 +5,10 @@ import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
 import { Group } from "@/components/ui/Group";
 import { RoundButton } from "@/components/ui/RoundButton";
+import { SwitchRow } from "@/components/ui/SwitchRow";
 import type { SetlistItem } from "@/lib/model/setlist";
 import { songNumbers } from "@/lib/model/sets";
-import { addBreak, moveEntry, removeEntry } from "@/stores/setlists/runningOrder";
+import { addBreak, changeEntry, moveEntry, removeEntry } from "@/stores/setlists/runningOrder";
 import type { Picking } from "./SongPicker";
 
 export interface PlaceControlsProps {
@@ -52,6 +53,14 @@ export function PlaceControls({
           />
         </View>
       </Group>
+      {item.kind === "song" && items[index + 1]?.kind === "song" && (
+        <SwitchRow
+          label={t("set.segue.switch")}
+          hint={t("set.segue.hint")}
+          value={item.segue}
+          onChange={(segue) => changeEntry(setlistId, item.id, { segue })}
+        />
+      )}
       <View style={styles.buttons}>
         <Button
           icon="plus"

@@ -9,7 +9,7 @@ import { Button } from "@/components/ui/Button";
 import { describeSet, describeTotals } from "@/hooks/setlistWords";
 import { useListedSongs } from "@/hooks/useListedSongs";
 import { songEntries, type SetlistItem } from "@/lib/model/setlist";
-import { divideIntoSets, songNumbers } from "@/lib/model/sets";
+import { divideIntoSets, seguesOn, songNumbers } from "@/lib/model/sets";
 import { addBreak } from "@/stores/setlists/runningOrder";
 import { songTitle } from "@/stores/songs";
 import { guardNextTap } from "@/stores/tapGuard";
@@ -67,7 +67,14 @@ export function RunningOrder(props: RunningOrderProps): ReactElement {
           title={songTitle(item.songId) ?? t("setlists.entry.missing")}
           onPress={() => onOpenItem(item.id)}
         >
-          <EntryRow {...shared} entry={item} number={number} alphabet={alphabet} onPlay={onPlay} />
+          <EntryRow
+            {...shared}
+            entry={item}
+            number={number}
+            segues={seguesOn(items, index)}
+            alphabet={alphabet}
+            onPlay={onPlay}
+          />
         </RowBoundary>
       );
     }

@@ -60,6 +60,7 @@ function TagForm({ songs, onClose, onTagged }: TagSheetProps): ReactElement {
         tags={added}
         unwantedIds={present.filter(({ count }) => count === songs.length).map(({ id }) => id)}
         onChange={setAdded}
+        onEnter={save}
       />
       <Button kind="primary" label={t("common.done")} disabled={saving} onPress={save} />
     </>
