@@ -12,16 +12,13 @@ export function screenBoundary({ children }: { children: ReactNode }): ReactElem
 interface ChartBoundaryProps {
   /** The song's text. Another text is tried afresh. */
   body: string;
-  /** Puts the plain text in a frame, where the children are more than the chart. */
-  frame?: (plainChart: ReactElement) => ReactElement;
   children: ReactNode;
 }
 
 /** A chart that cannot be drawn shows its plain text. */
-export function ChartBoundary({ body, frame, children }: ChartBoundaryProps): ReactElement {
-  const plain = <PlainChart body={body} />;
+export function ChartBoundary({ body, children }: ChartBoundaryProps): ReactElement {
   return (
-    <ErrorBoundary resetKeys={[body]} fallbackRender={() => frame?.(plain) ?? plain}>
+    <ErrorBoundary resetKeys={[body]} fallback={<PlainChart body={body} />}>
       {children}
     </ErrorBoundary>
   );

@@ -11,6 +11,7 @@ function blankDevice() {
     folders: new Set(["documents", "cache"]),
     /** Changes to the disk that still succeed. Every one after them throws, as if the app had died. */
     stepsLeft: Infinity,
+    afterStep: undefined as (() => void) | undefined,
     full: false,
     /** Writes that still fit. The disk is full from the next one on. */
     writesLeft: Infinity,
@@ -35,6 +36,7 @@ export function putFile(path: string, text: string) {
 function step(change: () => void) {
   if (device.stepsLeft-- <= 0) throw new Error("Stopped");
   change();
+  device.afterStep?.();
 }
 
 function takeRoom() {

@@ -92,9 +92,10 @@ export async function restart({ pro = false, stepsLeft = Infinity } = {}) {
     setlists: () => app.useSetlists.getState().setlists,
     notices: () =>
       app.useNotices.getState().notices.map(({ words }) => words(require("@/i18n").i18n.t)),
-    /** Presses the button of the newest notice. */
-    async pressNotice() {
-      const notice = app.useNotices.getState().notices.at(-1);
+    /** Presses the button of the newest notice that has these words. */
+    async pressNotice(words = /./) {
+      const at = app.notices().findLastIndex((text) => words.test(text));
+      const notice = app.useNotices.getState().notices[at];
       app.dismissNotices([notice]);
       notice.action.onPress();
       await idle();
