@@ -2,9 +2,9 @@ import { createReadStream, statSync } from "node:fs";
 import { basename } from "node:path";
 import { buffer } from "node:stream/consumers";
 import * as v from "valibot";
-import { entryKeys } from "@/lib/chart/keyAndCapo";
 import { chartOf, putSongInKey, type SongInKey } from "@/lib/chart/songInKey";
 import { TRANSPOSE_STEPS } from "@/lib/model/perfState";
+import { songEntries, type SetlistEntry } from "@/lib/model/setlist";
 import {
   CAPO_FRET,
   integerWithin,
@@ -12,19 +12,17 @@ import {
   type Range,
   type SongFields,
 } from "@/lib/model/song";
-import { keyName, readKey } from "@/lib/music/key";
+import { LONGEST_TIMING_SEC } from "@/lib/model/timing";
+import { keyName } from "@/lib/music/key";
 import { NAMING_SYSTEMS, PARTS, SPELLINGS } from "@/lib/music/notation";
-import type {
-  FailedImport,
-  Imported,
-  ImportedEntry,
-  ImportedSetlist,
-  ImportedSong,
-} from "@/lib/transfer/imported";
+import type { FailedImport, Imported, ImportedSong } from "@/lib/transfer/imported";
 import { FAILURE_LIMITS } from "@/lib/transfer/importFailure";
 import { readAndImport } from "@/lib/transfer/importFile";
+import type { PlayedSetlist } from "@/lib/transfer/plan/differences";
+import type { FoundSetlist, FoundSong } from "@/lib/transfer/plan/plan";
 import english from "@/locales/en/importing.json";
-import { chartScreen } from "./chartScreen";
+import { chartScreen, chartScroll } from "./chartScreen";
+import { importedSetlists } from "./chartSetlists";
 import { chartText } from "./chartText";
 
 const LYRIC_SIZE = 22;
@@ -38,14 +36,15 @@ Prints each song as the stage shows it, as one line of JSON.
   --spelling S    ${SPELLINGS.join(" | ")}
   --names S       ${NAMING_SYSTEMS.join(" | ")}
   --part S        ${PARTS.join(" | ")}
-  --screen WxH    the chart's area in pixels; adds "rows" and "presses"
+  --screen WxH    the chart's area in pixels; adds "rows", "presses" and "pages"
+  --turns A,B,C   with --screen: the second of each page turn, then of the end; adds "scroll"
   --size N        the lyrics' size in pixels, with --screen (default: ${LYRIC_SIZE})`;
 
 function wholeNumber(range: Range): v.GenericSchema<string, number> {
   return v.pipe(v.string(), v.nonEmpty(), v.transform(Number), integerWithin(range));
 }
 
-const optionsSchema = v.strictObject({
+const eachOptionSchema = v.strictObject({
   transpose: v.optional(wholeNumber(TRANSPOSE_STEPS), "0"),
   capo: v.optional(wholeNumber(CAPO_FRET)),
   spelling: v.optional(v.picklist(SPELLINGS), "key"),
@@ -62,7 +61,24 @@ const optionsSchema = v.strictObject({
     v.pipe(v.string(), v.transform(Number), numberWithin(LYRIC_SIZES)),
     String(LYRIC_SIZE),
   ),
+  turns: v.optional(
+    v.pipe(
+      v.string(),
+      v.regex(/^[\d.]+(,[\d.]+)*$/),
+      v.transform((list) => list.split(",").map(Number)),
+      v.everyItem(
+        (second, at, all) => second >= (all[at - 1] ?? 0) && second <= LONGEST_TIMING_SEC,
+      ),
+    ),
+  ),
 });
+const optionsSchema = v.pipe(
+  eachOptionSchema,
+  v.forward(
+    v.check(({ turns, screen }) => !turns || screen !== undefined),
+    ["turns"],
+  ),
+);
 type Options = v.InferOutput<typeof optionsSchema>;
 
 /** Node's `parseArgs` refuses a value that starts with a dash, as in "--transpose -2". */
@@ -79,8 +95,8 @@ function splitArguments(args: string[]): { flags: Record<string, string>; files:
 
 /** `--transpose` adds to a transpose that the file remembers, and `--capo` takes the place of its capo. */
 function inKey(
-  { song, remembered }: ImportedSong,
-  entry: ImportedEntry | null,
+  { song, remembered }: Pick<ImportedSong, "song" | "remembered">,
+  entry: SetlistEntry | null,
   options: Options,
 ): SongInKey<SongFields> {
   const { spelling, names, part } = options;
@@ -107,25 +123,21 @@ function describeSong(imported: ImportedSong, options: Options): object {
     duration: durationSec,
     ...chartText(chart),
     ...(options.screen && chartScreen(chart, options.screen, options.size)),
+    ...(options.screen &&
+      options.turns &&
+      chartScroll(songInKey, options.screen, options.size, options.turns)),
   };
 }
 
 /** A setlist is printed as the file has it, whatever `--transpose` and `--capo` say. */
-function describeSetlist(
-  { setlist }: ImportedSetlist,
-  songs: Map<string | undefined, ImportedSong>,
-  options: Options,
-): object {
+function describeSetlist({ setlist, copies }: PlayedSetlist, options: Options): object {
   const unshifted = { ...options, transpose: 0, capo: undefined };
-  const entries = setlist.entries.flatMap((entry) => {
-    const song = entry.kind === "song" && songs.get(entry.songId);
-    if (!song) return [];
-    const wanted = readKey(entry.soundsIn ?? "");
-    const keys = wanted && entryKeys(wanted, song.remembered?.transpose ?? 0);
-    return {
-      title: song.song.title,
-      ...describeKey(inKey(song, { ...entry, ...keys }, unshifted)),
-    };
+  const entries = songEntries(setlist.entries).map((entry) => {
+    const copy = copies(entry.songId);
+    if (copy)
+      return Object.assign({ title: copy.song.title }, describeKey(inKey(copy, entry, unshifted)));
+    const { missingTitle = null, pickedKey, capoOverride } = entry;
+    return { title: missingTitle, key: pickedKey, capo: capoOverride ?? 0, missing: true };
   });
   return { setlist: setlist.name, date: setlist.date, entries };
 }
@@ -145,18 +157,15 @@ async function importPath(path: string): Promise<Iterable<Imported>> {
 }
 
 function* describeItems(items: Iterable<Imported>, options: Options): Generator<object> {
-  const songs = new Map<string | undefined, ImportedSong>();
-  const setlists: object[] = [];
+  const found: (FoundSong | FoundSetlist)[] = [];
   for (const item of items) {
     const { path } = item;
     if ("failure" in item) yield { path, ...describeFailure(item) };
-    else if ("setlist" in item) setlists.push({ path, ...describeSetlist(item, songs, options) });
-    else {
-      songs.set(item.ref, item);
-      yield { path, ...describeSong(item, options) };
-    }
+    if ("song" in item) yield { path, ...describeSong(item, options) };
+    if ("song" in item || "setlist" in item) found.push({ ...item, file: path ?? "" });
   }
-  yield* setlists;
+  for (const { file, ...played } of importedSetlists(found))
+    yield { path: file || undefined, ...describeSetlist(played, options) };
 }
 
 async function printFiles(files: string[], options: Options): Promise<void> {

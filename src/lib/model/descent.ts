@@ -1,6 +1,6 @@
 import * as v from "valibot";
 
-/** What some contents grew from. `lib/transfer/lineage.ts` extends and compares these. */
+/** What some contents grew from. `lib/transfer/descent` extends and compares these. */
 const lineageSchema = v.object({
   /** The versions that have been exported or imported on the way here, oldest first. */
   versions: v.array(v.string()),

@@ -16,6 +16,8 @@ import {
 /** An empty name is shown as "untitled", in the language in force. */
 export const SETLIST_NAME_LENGTH: Range = { min: 0, max: 80 };
 export const VENUE_LENGTH: Range = { min: 0, max: 120 };
+/** A sent entry holds the sender's note on the song beside its own. */
+export const ENTRY_NOTE_LENGTH: Range = { min: 0, max: 3 * NOTE_LENGTH.max };
 export const BREAK_NAME_LENGTH: Range = { min: 0, max: 80 };
 export const BREAK_MINUTES: Range = { min: 1, max: 240 };
 
@@ -37,7 +39,7 @@ export const entrySchema = v.object({
   capoOverride: v.nullable(integerWithin(CAPO_FRET)),
   /** Null for the song's own order. Empty for the text's, even if the song is arranged. */
   order: v.nullable(sectionOrderSchema),
-  note: textWithin(NOTE_LENGTH),
+  note: textWithin(ENTRY_NOTE_LENGTH),
   /** The song runs straight on into the next one. */
   segue: v.optional(v.boolean(), false),
   /** The title of a song that an imported set named and its file lacked. */
@@ -60,8 +62,6 @@ export const setlistSchema = v.object({
   entries: v.array(v.variant("kind", [entrySchema, breakSchema])),
   createdAt: timestampSchema,
   updatedAt: timestampSchema,
-  /** Set for a setlist that someone sent: when they sent this version. It equals `updatedAt` until an edit. */
-  sentAt: v.optional(timestampSchema),
   descent: v.optional(descentSchema),
 });
 

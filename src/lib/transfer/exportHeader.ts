@@ -1,10 +1,28 @@
-import { capoLift, keyOfText, writtenKey } from "@/lib/chart/keyAndCapo";
+import { keyAsWritten, songKey } from "@/lib/chart/keyAndCapo";
+import { capoOfText, readingOf } from "@/lib/chart/reading";
+import { readDuration, readTempo } from "@/lib/chordpro/classify/fieldValues";
 import { LINE_END } from "@/lib/chordpro/lines";
-import type { ParsedSong } from "@/lib/chordpro/parsedSong";
-import { asClock, BLANK_DETAILS, type SongDetails, type SongFields } from "@/lib/model/song";
+import {
+  ARTIST_LENGTH,
+  asClock,
+  BLANK_DETAILS,
+  TITLE_LENGTH,
+  type SongDetails,
+  type SongFields,
+} from "@/lib/model/song";
 import { readKey, shiftKey, storedKey } from "@/lib/music/key";
+import { shorten } from "./songFromText";
 
-const DIRECTIVE = /^\s*\{\s*(\w+)\s*:(.*)\}\s*$/;
+const FIELD = /^\s*\{\s*(title|artist|key|capo|tempo|duration)\s*:(.*)\}\s*$/i;
+const FRET = /^(?:\d|1[01])$/;
+
+export interface Header {
+  details: SongDetails;
+  /** Its `{key}` and `{capo}` lines, as an export writes them. */
+  pitchLines: string;
+  /** The lines that no export writes, which someone has added. */
+  added: string[];
+}
 
 function asDirectiveText(text: string): string {
   return text
@@ -13,47 +31,46 @@ function asDirectiveText(text: string): string {
     .trim();
 }
 
-/** The song's fields as standard ChordPro, where the key is that of the written chords and a capo raises both. */
-export function writeHeader(song: SongFields, parsed: ParsedSong): string {
-  const named = parsed.fields.key === null ? null : keyOfText(parsed, song.writtenChords);
-  const heard = song.key === null ? named : readKey(song.key);
-  const values = {
-    title: asDirectiveText(song.title),
-    artist: asDirectiveText(song.artist),
-    key: heard && storedKey(writtenKey(parsed, song.writtenChords, heard)),
-    capo: capoLift(parsed, song.writtenChords),
-    tempo: song.tempoBpm,
-    duration: song.durationSec && asClock(song.durationSec),
-  };
+function writeLines(values: Record<string, string | number | null | undefined>): string {
   return Object.entries(values)
     .map(([name, value]) => (value ? `{${name}: ${value}}\n` : ""))
     .join("");
 }
 
-function secondsIn(clock: string): number {
-  return clock.split(":").reduce((total, part) => total * 60 + Number(part), 0);
+/** The song's fields as standard ChordPro, where the key is that of the written chords and a capo raises both. */
+export function writeHeader(song: SongFields): string {
+  const heard = song.key === null && readingOf(song).keyGuessed ? null : songKey(song);
+  return writeLines({
+    title: asDirectiveText(song.title),
+    artist: asDirectiveText(song.artist),
+    key: heard && storedKey(keyAsWritten(song, heard)),
+    capo: capoOfText(song),
+    tempo: song.tempoBpm,
+    duration: song.durationSec && asClock(song.durationSec),
+  });
 }
 
-/**
- * The details that a header states, or null if it holds more than directives and comments. It does
- * not use the song reader, because an old export must mean the same whatever that reader learns.
- */
-export function readHeader(header: string): SongDetails | null {
+/** The key and capo are not left to the song reader, since an old export must mean the same whatever that learns. */
+export function readHeader(header: string): Header {
   const values = new Map<string, string>();
+  const added: string[] = [];
   for (const line of header.split(LINE_END)) {
-    const [, name, value = ""] = DIRECTIVE.exec(line) ?? [];
-    if (name !== undefined) values.set(name, value.trim().replace(/\\([{}\\])/g, "$1"));
-    else if (!/^\s*(?:#|$)/.test(line)) return null;
+    const [, name = "", value = ""] = FIELD.exec(line) ?? [];
+    if (name !== "" && !values.has(name.toLowerCase()))
+      values.set(name.toLowerCase(), value.trim().replace(/\\([{}\\])/g, "$1"));
+    else if (line.trim() !== "") added.push(line);
   }
-  const capo = Number(values.get("capo") ?? 0);
-  const written = readKey(values.get("key") ?? "");
-  return {
+  const valueOf = (name: string): string => values.get(name) ?? "";
+  const capo = FRET.test(valueOf("capo")) ? Number(valueOf("capo")) : 0;
+  const written = readKey(valueOf("key"));
+  const details = {
     ...BLANK_DETAILS,
-    title: values.get("title") ?? "",
-    artist: values.get("artist") ?? "",
+    title: shorten(valueOf("title"), TITLE_LENGTH),
+    artist: shorten(valueOf("artist"), ARTIST_LENGTH),
     key: written && storedKey(shiftKey(written, capo)),
-    tempoBpm: Number(values.get("tempo")) || null,
-    durationSec: secondsIn(values.get("duration") ?? "") || null,
+    tempoBpm: readTempo(valueOf("tempo")),
+    durationSec: readDuration(valueOf("duration")),
     defaultCapo: capo,
   };
+  return { details, pitchLines: writeLines({ key: valueOf("key"), capo: valueOf("capo") }), added };
 }

@@ -3,18 +3,22 @@ import { LINE_END } from "@/lib/chordpro/lines";
 import { NEW_SONG } from "@/lib/chordpro/splitSongs";
 
 /*
- * The app's own lines in an export, which other ChordPro readers ignore. docs/storage.md describes
- * the whole file.
+ * The app's own lines in an export, which other ChordPro readers ignore. docs/export-file.md
+ * describes the whole file.
  */
 
 /** Ends a song's standard header, and holds what that header cannot say. */
 export const SONG_DIRECTIVE = "x_songbook";
 export const SETLIST_DIRECTIVE = "x_songbook_setlist";
+export const SETTINGS_DIRECTIVE = "x_songbook_settings";
 /** The last line of an export. A file without it has been cut short. */
 export const END_DIRECTIVE = "x_songbook_end";
+/** A line that starts with a title. In an export, each one heads a song. */
+export const TITLE_LINE = /^[ \t\ufeff]*\{[ \t]*(?:title|t)[ \t:]/im;
 
 /** Turns a line of a song's text into a comment for other readers. */
 const COMMENT_PREFIX = "#songbook ";
+const OWN_LINE_START = new RegExp(String.raw`^[ \t\ufeff]*\{[ \t]*${SONG_DIRECTIVE}`, "i");
 const LINES_AND_ENDS = new RegExp(`(${LINE_END.source})`);
 
 /** JSON in percent-encoding has no brace, space or line end that another reader could act on. */
@@ -41,7 +45,8 @@ function mapLines(text: string, change: (line: string, index: number) => string)
 
 function looksLikeExportLine(line: string): boolean {
   return (
-    line.startsWith(COMMENT_PREFIX) || line.startsWith(`{${SONG_DIRECTIVE}`) || NEW_SONG.test(line)
+    line.startsWith(COMMENT_PREFIX) ||
+    [OWN_LINE_START, NEW_SONG, TITLE_LINE].some((pattern) => pattern.test(line))
   );
 }
 
@@ -53,8 +58,9 @@ export function commentOut(body: string, fieldLines: number[]): string {
   );
 }
 
-export function uncomment(text: string): string {
+/** The text with each line that was commented out as `restore` gives it, which by default is as it was. */
+export function uncomment(text: string, restore = (line: string): string => line): string {
   return mapLines(text, (line) =>
-    line.startsWith(COMMENT_PREFIX) ? line.slice(COMMENT_PREFIX.length) : line,
+    line.startsWith(COMMENT_PREFIX) ? restore(line.slice(COMMENT_PREFIX.length)) : line,
   );
 }

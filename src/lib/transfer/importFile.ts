@@ -1,13 +1,14 @@
 import { getBOMEncoding, isomorphicDecode, TextDecoder } from "@exodus/bytes/encoding-lite.js";
 import { splitSongs } from "@/lib/chordpro/splitSongs";
-import { isMarkup, songFromMarkup } from "./formats/markup";
+import { isMarkup, readMarkup } from "./formats/markup";
 import { isSongbookProData, readSongbookPro, SONGBOOK_PRO_DATA } from "./formats/songbookPro";
 import { failureByName, failureBySignature } from "./formats/unreadable";
 import { fullAllowance, isZip, unpackZip, type Allowance } from "./formats/zip";
 import type { Imported } from "./imported";
 import { MAX_ARCHIVE_BYTES, MAX_FILE_BYTES, type ImportFailure } from "./importFailure";
-import { isOwnExport, readExport } from "./readExport";
+import { readExport } from "./readExport";
 import { songFromText } from "./songFromText";
+import { isOwnExport } from "./splitExport";
 
 /** This much of a file's start tells its kind. */
 const START_BYTES = 4096;
@@ -57,7 +58,7 @@ function readText(name: string, text: string): Iterable<Imported> {
   if (isOwnExport(text)) return readExport(text, (songText) => readChordPro(name, songText));
   if (NOT_TEXT.test(text.slice(0, 200))) return [{ failure: failureByName(name) ?? "encoding" }];
   if (isSongbookProData(text)) return readSongbookPro(text);
-  return isMarkup(text) ? [songFromMarkup(name, text)] : readChordPro(name, text);
+  return isMarkup(text) ? [readMarkup(name, text)] : readChordPro(name, text);
 }
 
 function* readArchive(zip: Uint8Array, allowance: Allowance, depth: number): Generator<Imported> {

@@ -4,36 +4,45 @@ import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
 import { Sheet } from "@/components/ui/Sheet";
 import { SwitchRow } from "@/components/ui/SwitchRow";
-import type { Answer, Conflict } from "@/stores/importing";
+import { KEPT_DAYS } from "@/lib/model/deleted";
+import type { Question } from "@/stores/importStatus";
 import { guardNextTap } from "@/stores/tapGuard";
+import { ImportDifferences } from "./ImportDifferences";
 
-interface ImportQuestionProps {
-  conflict: Conflict;
-  answer: (answer: Answer, forAll: boolean) => void;
-}
+const ANSWERS = ["replace", "keepBoth", "skip"] as const;
 
-/** Closing the sheet skips this and every later conflict, which changes nothing in the songbook. */
-export function ImportQuestion({ conflict, answer }: ImportQuestionProps): ReactElement {
+/** Closing the sheet skips this and every later conflict of its kind, which changes nothing in the songbook. */
+export function ImportQuestion({ conflict, answer }: Question): ReactElement {
   const { t } = useTranslation();
-  const [forAll, setForAll] = useState(false);
+  const { kind, about, differences } = conflict;
+  // The switch is about songs or about setlists, and so is off again when the other kind comes up.
+  const [forAllOf, setForAllOf] = useState<typeof kind | null>(null);
+  const forAll = forAllOf === kind;
   const title = conflict.title || t("setlists.untitled");
-
-  function choose(choice: Answer): void {
-    guardNextTap();
-    answer(choice, forAll);
-  }
-
   return (
-    <Sheet title={t(`backup.conflict.title.${conflict.kind}`)} onClose={() => answer("skip", true)}>
-      <AppText>{t("backup.conflict.message", { title, file: conflict.file })}</AppText>
-      <SwitchRow label={t("backup.conflict.forAll")} value={forAll} onChange={setForAll} />
-      <Button
-        kind="danger"
-        label={t("backup.conflict.replace")}
-        onPress={() => choose("replace")}
+    <Sheet
+      key={kind}
+      title={t(`backup.conflict.title.${kind}`)}
+      onClose={() => answer("skip", true)}
+    >
+      <AppText>{t("backup.conflict.message", { title, file: about.file })}</AppText>
+      <ImportDifferences differences={differences} />
+      <SwitchRow
+        label={t(`backup.conflict.forAll.${kind}`)}
+        value={forAll}
+        onChange={(on) => setForAllOf(on ? kind : null)}
       />
-      <Button label={t("backup.conflict.keepBoth")} onPress={() => choose("keepBoth")} />
-      <Button label={t("backup.conflict.skip")} onPress={() => choose("skip")} />
+      {ANSWERS.map((choice) => (
+        <Button
+          key={choice}
+          label={t(`backup.conflict.${choice}`)}
+          onPress={() => {
+            guardNextTap();
+            answer(choice, forAll);
+          }}
+        />
+      ))}
+      <AppText variant="secondary">{t("backup.conflict.kept", { days: KEPT_DAYS })}</AppText>
     </Sheet>
   );
 }

@@ -1,18 +1,30 @@
 import type { TFunction } from "i18next";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { SectionList, StyleSheet, View } from "react-native";
+import { SectionList, StyleSheet } from "react-native";
+import { NeedsALookButton } from "@/components/NeedsALookButton";
 import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
 import { Sheet } from "@/components/ui/Sheet";
 import { FREE_SONG_LIMIT } from "@/lib/model/entitlement";
-import { FAILURE_LIMITS } from "@/lib/transfer/importFailure";
-import type { Outcome } from "@/stores/importing";
+import type { Outcome } from "@/lib/transfer/plan/plan";
 import { GUTTER } from "@/themes/metrics";
+import { ImportOutcome } from "./ImportOutcome";
+import { ImportSettingsOffer } from "./ImportSettingsOffer";
 
 /** What needs the user's attention comes first, since hundreds of added songs would bury it. */
-const GROUPS = ["failed", "skipped", "setlists", "replaced", "kept", "added", "present"] as const;
+const GROUPS = [
+  "failed",
+  "skipped",
+  "setlists",
+  "updated",
+  "replaced",
+  "kept",
+  "older",
+  "added",
+  "present",
+] as const;
 
 /** After more rows than this, the last group starts out of sight, so all the totals come first. */
 const ROWS_IN_SIGHT = 8;
@@ -22,44 +34,7 @@ function groupOf({ result, isSetlist }: Outcome): (typeof GROUPS)[number] {
 }
 
 function headingOf(group: (typeof GROUPS)[number], total: number, t: TFunction): string {
-  return group === "setlists" || group === "replaced" || group === "kept"
-    ? t(`backup.group.${group}`, { total })
-    : t(`importing.group.${group}`, { total, limit: FREE_SONG_LIMIT });
-}
-
-function noteOn({ result, isSetlist, reason, capoReading }: Outcome, t: TFunction): string | null {
-  if (isSetlist && reason === "saveFailed") return t("setlists.saveFailed");
-  if (reason) return t(`importing.failure.${reason}`, FAILURE_LIMITS);
-  if (capoReading)
-    return t(`importing.reading.${capoReading.writtenChords}`, { capo: capoReading.defaultCapo });
-  return isSetlist && result !== "failed" && result !== "skipped"
-    ? t(`backup.setlist.${result}`)
-    : null;
-}
-
-function OutcomeRow({
-  outcome,
-  namesFile,
-}: {
-  outcome: Outcome;
-  namesFile: boolean;
-}): ReactElement {
-  const { t } = useTranslation();
-  const note = noteOn(outcome, t);
-  const title = outcome.title || (outcome.isSetlist && t("setlists.untitled"));
-  return (
-    <View style={styles.row}>
-      <View testID="user-text">
-        <AppText variant="strong">{title || outcome.file}</AppText>
-        {title && namesFile ? <AppText variant="secondary">{outcome.file}</AppText> : null}
-      </View>
-      {note && (
-        <AppText variant="secondary" ink={outcome.result === "failed" ? "danger" : "ink"}>
-          {note}
-        </AppText>
-      )}
-    </View>
-  );
+  return t(`importing.group.${group}`, { total, limit: FREE_SONG_LIMIT });
 }
 
 interface ImportSummaryProps {
@@ -76,6 +51,9 @@ export function ImportSummary({ outcomes, stopped, onClose }: ImportSummaryProps
   })).filter(({ data }) => data.length > 0);
   // The name of a backup or a sent set would be the same under every row.
   const namesFiles = outcomes.length === 1 || new Set(outcomes.map(({ file }) => file)).size > 1;
+  const newIds = sections
+    .filter(({ key }) => key === "added" || key === "updated" || key === "replaced")
+    .flatMap(({ data }) => data.flatMap(({ id }) => id ?? []));
   const header = (
     <>
       {stopped && <AppText>{t("importing.stopped")}</AppText>}
@@ -88,6 +66,8 @@ export function ImportSummary({ outcomes, stopped, onClose }: ImportSummaryProps
           ))}
         </Card>
       )}
+      <ImportSettingsOffer />
+      <NeedsALookButton songIds={newIds} style={styles.look} />
     </>
   );
   return (
@@ -104,7 +84,7 @@ export function ImportSummary({ outcomes, stopped, onClose }: ImportSummaryProps
             {headingOf(key, data.length, t)}
           </AppText>
         )}
-        renderItem={({ item }) => <OutcomeRow outcome={item} namesFile={namesFiles} />}
+        renderItem={({ item }) => <ImportOutcome outcome={item} namesFile={namesFiles} />}
       />
       <Button kind="primary" label={t("common.done")} style={styles.done} onPress={onClose} />
     </Sheet>
@@ -116,6 +96,6 @@ const styles = StyleSheet.create({
   rows: { paddingHorizontal: GUTTER },
   totals: { marginTop: 8, padding: 14, gap: 4 },
   heading: { paddingTop: 16 },
-  row: { paddingVertical: 6 },
+  look: { marginTop: 8 },
   done: { margin: GUTTER },
 });

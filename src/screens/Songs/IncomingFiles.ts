@@ -1,8 +1,9 @@
 import { StackActions, useNavigation } from "@react-navigation/native";
 import { useCallback, useEffect, useEffectEvent, useRef, useSyncExternalStore } from "react";
+import { importFiles } from "@/actions/importing";
 import { onIncomingFiles } from "@/services/incomingFiles";
 import type { PickedFile } from "@/services/picker.types";
-import { importFiles, useImport } from "@/stores/importing";
+import { useImport } from "@/stores/importStatus";
 import { announce, withdrawNotice } from "@/stores/notices";
 import { useAnySheetOpen } from "@/stores/sheets";
 

@@ -78,7 +78,7 @@ jest.mock("expo-file-system", () => {
   return {
     File,
     Directory,
-    Paths: { cache: { uri: "file:///cache" }, document: { uri: "file:///documents" } },
+    Paths: { cache: { uri: "file:///cache" }, document: { uri: "file:///Documents" } },
   };
 });
 
@@ -160,10 +160,10 @@ it("takes the file that started the app on Android once, by its own name, and th
 });
 
 it("empties the Inbox on iOS, and touches no other document", async () => {
-  const song = "file:///documents/songs/1.json";
+  const song = "file:///Documents/songs/1.json";
   phoneWith("ios", {
-    "file:///documents/Inbox/a.cho": { text: "[G]la" },
-    "file:///documents/Inbox/b.cho": { text: "[C]li" },
+    "file:///Documents/Inbox/a.cho": { text: "[G]la" },
+    "file:///Documents/Inbox/b.cho": { text: "[C]li" },
     [song]: { text: "{}" },
   });
   expect(await startApp()()).toEqual(["a.cho: [G]la", "b.cho: [C]li"]);
@@ -184,7 +184,7 @@ it("takes a file that iOS has put outside the Inbox, by its address", async () =
 });
 
 it("takes a file in the Inbox once, although its address names it too", async () => {
-  const openedUrl = "file:///documents/Inbox/a.cho";
+  const openedUrl = "file:///Documents/Inbox/a.cho";
   phoneWith("ios", { [openedUrl]: { text: "[G]la" } }, { openedUrl });
   expect(await startApp()()).toEqual(["a.cho: [G]la"]);
 });
@@ -203,7 +203,7 @@ it("keeps a waiting file across a kill and an emptied cache, until it has been i
   phoneWith("android", files, { openedUrl: "content://chat/41", shared: [{ value: "Bus" }] });
   expect(await new Promise(onIncomingFiles)).toHaveLength(2);
   for (const uri of mockPhone.files.keys())
-    if (!uri.startsWith("file:///documents")) mockPhone.files.delete(uri);
+    if (!uri.startsWith("file:///Documents")) mockPhone.files.delete(uri);
 
   expect((await startApp()()).sort()).toEqual(["Bus.txt: Bus", "Friday.cho: [G]la"]);
   expect(await startApp()()).toEqual([]);

@@ -1,17 +1,17 @@
 import { MAX_BODY_BYTES } from "@/lib/model/song";
-import type { FailedImport, ImportedSong } from "../imported";
-import { songFromText } from "../songFromText";
-import { convertOpenLyrics } from "./openLyrics";
-import { convertOpenSong } from "./openSong";
+import type { Imported } from "../imported";
+import { readOpenLyrics } from "./openLyrics";
+import { readOpenSong } from "./openSong";
+import { readOpenSongSet } from "./openSongSet";
 import { elementsAt, readXml, textAt } from "./xml";
 
 const WEB_PAGE =
   /<!doctype html|<(?:html|head|body)[\s>]|^\s*<(?:div|pre|meta|p|h1|table)[\s>]|^\s*https?:\/\/\S+\s*$/i;
 /** A chart may begin with "<b>" or "<Intro>", so an angle bracket alone decides nothing. */
-const XML_START = /^\s*<(?:[?!]|song[\s>]|\w*$)/;
-const CLOSING_TAG = /<\/(?:lyrics|song)>/;
+const XML_START = /^\s*<(?:[?!]|song[\s>]|set\s+name=|\w*$)/;
+const CLOSING_TAG = /<\/(?:lyrics|song|set)>/;
 const EDGE_LENGTH = 1000;
-const SONG_TAG = /<song[\s>]/;
+const ROOT_TAG = /<(?:song|set)[\s>]/;
 /** OpenLyrics spends some 40 characters on a chord. Even so, more than this is no song within the limit. */
 const MAX_LYRICS_MARKUP = 10 * MAX_BODY_BYTES;
 
@@ -36,13 +36,15 @@ function withoutLongLyrics(text: string): string | null {
 }
 
 /** OpenSong and OpenLyrics both call their root <song>. Only OpenLyrics has <properties>. */
-export function songFromMarkup(fileName: string, text: string): ImportedSong | FailedImport {
+export function readMarkup(fileName: string, text: string): Imported {
   const start = text.slice(0, EDGE_LENGTH);
-  if (WEB_PAGE.test(start) && !SONG_TAG.test(start)) return { failure: "webPage" };
-  if (text.length > MAX_LYRICS_MARKUP && !SONG_TAG.test(text)) return { failure: "unknownFormat" };
+  if (WEB_PAGE.test(start) && !ROOT_TAG.test(start)) return { failure: "webPage" };
+  if (text.length > MAX_LYRICS_MARKUP && !ROOT_TAG.test(text)) return { failure: "unknownFormat" };
   const emptied = withoutLongLyrics(text);
   const root = readXml(emptied ?? text);
   if (!root) return { failure: "damaged" };
+  if (root.name === "set" && elementsAt(root, "slide_groups").length > 0)
+    return readOpenSongSet(fileName, root);
   if (root.name !== "song") return { failure: "unknownFormat" };
   if (elementsAt(root, "lyrics").length === 0) return { failure: "empty" };
   // The limit is generous, since most of the text may be spaces that align the chords.
@@ -54,7 +56,5 @@ export function songFromMarkup(fileName: string, text: string): ImportedSong | F
   }
   const isOpenLyrics =
     elementsAt(root, "properties").length + elementsAt(root, "lyrics/verse").length > 0;
-  const body = isOpenLyrics ? convertOpenLyrics(root) : convertOpenSong(root);
-  // Both formats write the chords that sound, whatever the capo.
-  return songFromText(fileName, body, /^\{capo: [1-9]/m.test(body) ? "sounding" : undefined);
+  return (isOpenLyrics ? readOpenLyrics : readOpenSong)(fileName, root);
 }

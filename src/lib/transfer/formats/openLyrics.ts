@@ -1,4 +1,7 @@
+import type { FailedImport, ImportedSong } from "../imported";
 import { chordName } from "./openLyricsChords";
+import { withNoteAndTags } from "./ownMarks";
+import { soundingSong } from "./soundingSong";
 import { plainWords, writeChordPro, writeDirectives, type CodedSection } from "./writeChordPro";
 import { elementsAt, isElement, textAt, textOf, type XmlElement, type XmlNode } from "./xml";
 
@@ -61,7 +64,7 @@ function readSection(verse: XmlElement): CodedSection {
   return { code: verse.attributes.name?.trim() ?? "", lines };
 }
 
-export function convertOpenLyrics(song: XmlElement): string {
+function convertOpenLyrics(song: XmlElement): string {
   const property = (path: string): string => textAt(song, `properties/${path}`);
   const authors = new Set(elementsAt(song, "properties/authors/author").map(textOf));
   // The format's own converter from OpenSong writes that song's capo as a transposition.
@@ -80,4 +83,11 @@ export function convertOpenLyrics(song: XmlElement): string {
     .flatMap(({ children }) => children.filter(isElement))
     .map(readSection);
   return writeChordPro(fields, sections, property("verseOrder"), SECTION_NAMES);
+}
+
+export function readOpenLyrics(fileName: string, root: XmlElement): ImportedSong | FailedImport {
+  const read = soundingSong(fileName, convertOpenLyrics(root));
+  if ("failure" in read) return read;
+  const themes = elementsAt(root, "properties/themes/theme").map(textOf);
+  return { ...read, song: withNoteAndTags(read.song, "", themes) };
 }

@@ -1,3 +1,7 @@
+import { readDuration } from "@/lib/chordpro/classify/fieldValues";
+import type { FailedImport, ImportedSong } from "../imported";
+import { longNoteLines, withNoteAndTags } from "./ownMarks";
+import { soundingSong } from "./soundingSong";
 import { plainWords, writeChordPro, writeDirectives, type CodedSection } from "./writeChordPro";
 import { textAt, type XmlElement } from "./xml";
 
@@ -41,7 +45,8 @@ function placeChords(chordLine: string, lyric: string): string {
 
 /** OpenSong's phone app keeps tablature in comments, as in ";e |--3--|". */
 function writeComment(text: string): string[] {
-  return /\|.*--/.test(text) ? [plainWords(text.trim())] : writeDirectives({ comment: text });
+  const isTab = text.includes("|") && text.includes("--", text.indexOf("|"));
+  return isTab ? [plainWords(text.trim())] : writeDirectives({ comment: text });
 }
 
 function isLyric(line: string): boolean {
@@ -88,7 +93,7 @@ function readSections(lyrics: string): CodedSection[] {
   return sections.flatMap(splitVerses);
 }
 
-export function convertOpenSong(song: XmlElement): string {
+function convertOpenSong(song: XmlElement): string {
   const fields = {
     title: textAt(song, "title"),
     artist: textAt(song, "author"),
@@ -101,4 +106,17 @@ export function convertOpenSong(song: XmlElement): string {
   };
   const sections = readSections(textAt(song, "lyrics"));
   return writeChordPro(fields, sections, textAt(song, "presentation"), SECTION_NAMES);
+}
+
+export function readOpenSong(fileName: string, root: XmlElement): ImportedSong | FailedImport {
+  const note = textAt(root, "notes");
+  const read = soundingSong(fileName, [convertOpenSong(root), ...longNoteLines(note)].join("\n"));
+  if ("failure" in read) return read;
+  const themes = ["theme", "alttheme"].flatMap((name) => textAt(root, name).split(";"));
+  const durationSec = readDuration(textAt(root, "duration").trim()) ?? read.song.durationSec;
+  return {
+    ...read,
+    song: { ...withNoteAndTags(read.song, note, themes), durationSec },
+    namedByFile: true,
+  };
 }

@@ -1,18 +1,12 @@
 import * as v from "valibot";
-import { keyOfText } from "@/lib/chart/keyAndCapo";
-import { parsedOf } from "@/lib/chordpro/parsedOf";
-import { plainEntry, SETLIST_NAME_LENGTH } from "@/lib/model/setlist";
+import { shorterWay, songKey } from "@/lib/chart/keyAndCapo";
+import { daySchema, plainEntry, SETLIST_NAME_LENGTH, type SetlistEntry } from "@/lib/model/setlist";
 import { asClock, CAPO_FRET, integerWithin, NOTE_LENGTH } from "@/lib/model/song";
-import { readKey, shiftKey, storedKey, usualKey } from "@/lib/music/key";
+import { shiftKey, storedKey, usualKey, type Key } from "@/lib/music/key";
 import { wrapOctave } from "@/lib/music/note";
-import type {
-  FailedImport,
-  Imported,
-  ImportedEntry,
-  ImportedSetlist,
-  ImportedSong,
-} from "../imported";
+import type { FailedImport, Imported, ImportedSetlist, ImportedSong } from "../imported";
 import { shorten, songFromText } from "../songFromText";
+import { longNoteLines, withNoteAndTags } from "./ownMarks";
 import { writeDirectives } from "./writeChordPro";
 
 /** A SongbookPro file is a ZIP that keeps its songs and sets in this one file. */
@@ -46,6 +40,8 @@ const songSchema = v.object({
   timeSig: text,
   SectionOrder: text,
   NotesText: text,
+  /** A list, as JSON inside the JSON. */
+  _tags: v.fallback(v.pipe(v.string(), v.parseJson(), v.array(v.string())), []),
   Deleted: deleted,
 });
 const setSchema = v.object({
@@ -93,10 +89,7 @@ function writeSong(row: SongRow): string {
     duration: row.Duration && asClock(row.Duration),
     flow: row.SectionOrder,
   });
-  // A note that is too long for its field is kept whole, at the end of the chart.
-  const longNote =
-    row.NotesText.length > NOTE_LENGTH.max ? writeDirectives({ comment: row.NotesText }) : [];
-  return [...header, "", row.content, ...longNote].join("\n");
+  return [...header, "", row.content, ...longNoteLines(row.NotesText)].join("\n");
 }
 
 /** The app lowers the chords that it shows by its own capo setting, so the text holds sounding chords. */
@@ -104,56 +97,58 @@ function readSongRow(row: SongRow): ImportedSong | FailedImport {
   if (row.type !== TEXT_SONG) return { failure: "pdf", title: row.name };
   const read = songFromText(row.name, writeSong(row), row.Capo > 0 ? "sounding" : undefined);
   if ("failure" in read) return read;
-  const transpose = wrapOctave(row.KeyShift + 5) - 5;
+  const transpose = shorterWay(row.KeyShift);
   return {
     ...read,
-    song: { ...read.song, note: shorten(row.NotesText, NOTE_LENGTH) },
+    song: withNoteAndTags(read.song, row.NotesText, row["_tags"]),
     ref: String(row.Id),
     ...(transpose !== 0 && { remembered: { transpose } }),
   };
 }
 
+/** A song's row and its own key, which is null if the song could not be read. */
+interface ReadRow {
+  row: SongRow;
+  key: Key | null;
+}
+
 /** In a set, `keyOfset` and `Capo` take the place of the song's own `KeyShift` and `Capo`. */
-function readEntry(
-  item: SetRow["contents"][number],
-  row: SongRow,
-  { song }: ImportedSong,
-): ImportedEntry {
-  const original = readKey(song.key ?? "") ?? keyOfText(parsedOf(song), song.writtenChords);
+function readEntry(item: SetRow["contents"][number], { row, key }: ReadRow): SetlistEntry {
+  const picked = key && storedKey(shiftKey(key, item.keyOfset));
   return {
     ...plainEntry(String(item.Order), String(row.Id)),
-    soundsIn: original && storedKey(shiftKey(original, item.keyOfset)),
+    keyOverride: picked,
+    pickedKey: picked,
     capoOverride: item.Capo === row.Capo ? null : item.Capo,
     note: shorten(item.NotesText, NOTE_LENGTH),
   };
 }
 
-function readSet(
-  { details, contents }: SetRow,
-  songs: Map<number, [SongRow, ImportedSong]>,
-): ImportedSetlist {
-  const day = details.date.slice(0, 10);
+function readSet({ details, contents }: SetRow, songs: Map<number, ReadRow>): ImportedSetlist {
+  const titles: ImportedSetlist["titles"] = {};
   const entries = contents
     .filter(({ Deleted }) => !Deleted)
     .sort((a, b) => a.Order - b.Order)
     .flatMap((item) => {
       const song = songs.get(item.SongId);
-      return song ? [readEntry(item, ...song)] : [];
+      if (!song) return [];
+      titles[item.SongId] = song.row.name;
+      return readEntry(item, song);
     });
-  const date = v.is(v.pipe(v.string(), v.isoDate()), day) ? day : null;
-  return {
-    setlist: { name: shorten(details.name, SETLIST_NAME_LENGTH), venue: "", date, entries },
-  };
+  const day = details.date.slice(0, 10);
+  const date = v.is(daySchema, day) ? day : null;
+  const name = shorten(details.name, SETLIST_NAME_LENGTH);
+  return { setlist: { name, venue: "", date, entries }, titles };
 }
 
 /** The songs of a `dataFile.txt`, and then its sets. */
 export function* readSongbookPro(dataFile: string): Generator<Imported> {
   const data = v.safeParse(dataSchema, dataFile.replace(VERSION_LINE, ""));
   if (!data.success) return yield { failure: "damaged" };
-  const songs = new Map<number, [SongRow, ImportedSong]>();
+  const songs = new Map<number, ReadRow>();
   for (const row of data.output.songs.filter(({ Deleted }) => !Deleted)) {
     const read = readSongRow(row);
-    if ("song" in read) songs.set(row.Id, [row, read]);
+    songs.set(row.Id, { row, key: "song" in read ? songKey(read.song) : null });
     yield read;
   }
   for (const set of data.output.sets) {

@@ -1,4 +1,5 @@
 import { readChord } from "@/lib/music/chordGrammar";
+import { groupBy } from "../groupBy";
 
 /** A section of a song in another app's file. */
 export interface CodedSection {
@@ -70,12 +71,9 @@ function joinNamesakes(sections: CodedSection[]): CodedSection[] {
 
 /** The codes that each step of an order plays: "v1" is "V1", or else both "v1a" and "v1b". */
 function codesByStep(sections: CodedSection[]): Map<string, string[]> {
-  const steps = new Map<string, string[]>();
-  for (const { code } of sections) {
-    const whole = code.toLowerCase().slice(0, -1);
-    steps.set(whole, [...(steps.get(whole) ?? []), code]);
-  }
-  for (const { code } of sections) steps.set(code.toLowerCase(), [code]);
+  const codes = sections.map(({ code }) => code);
+  const steps = groupBy(codes, (code) => [code.toLowerCase().slice(0, -1)]);
+  for (const code of codes) steps.set(code.toLowerCase(), [code]);
   return steps;
 }
 

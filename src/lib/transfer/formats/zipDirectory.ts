@@ -46,6 +46,11 @@ function uint64At(view: DataView, at: number): number {
   return view.getUint32(at, true) + view.getUint32(at + 4, true) * 2 ** 32;
 }
 
+/** Old tools write names in a code page that the ZIP does not name. Newer ones write UTF-8. */
+function pathIn(zip: Uint8Array, start: number, end: number): string {
+  return legacyHookDecode(zip.subarray(start, end), "utf-8").replaceAll("\\", "/");
+}
+
 function findDirectory(view: DataView): { start: number; count: number } {
   let end = view.byteLength - END.length;
   const earliest = end - LONGEST_COMMENT;
@@ -79,10 +84,8 @@ export function* readZipDirectory(zip: Uint8Array): Generator<ZipEntry> {
       const value = view.getUint32(at + field, true);
       return value === SEE_ZIP_64 ? uint64At(view, block + 4 + 8 * wideNumbers++) : value;
     };
-    // Old tools write names in a code page that the ZIP does not name. Newer ones write UTF-8.
-    const name = legacyHookDecode(zip.subarray(at + RECORD.length, nameEnd), "utf-8");
     yield {
-      path: name.replaceAll("\\", "/"),
+      path: pathIn(zip, at + RECORD.length, nameEnd),
       compression: uint16At(at + RECORD.compression),
       encrypted: (uint16At(at + RECORD.flags) & 1) === 1,
       checksum: view.getInt32(at + RECORD.checksum, true),
@@ -96,10 +99,12 @@ export function* readZipDirectory(zip: Uint8Array): Generator<ZipEntry> {
   if (found < count) throw new RangeError("The ZIP's directory ends early.");
 }
 
-/** An entry's bytes as the ZIP holds them. It throws if the entry lies outside the ZIP. */
-export function packedBytes(zip: Uint8Array, { headerAt, size }: ZipEntry): Uint8Array {
+/** An entry's bytes as the ZIP holds them. It throws if its own header gives it another name. */
+export function packedBytes(zip: Uint8Array, { path, headerAt, size }: ZipEntry): Uint8Array {
   const lengthAt = (field: number): number => viewOf(zip).getUint16(headerAt + field, true);
-  const start =
-    headerAt + HEADER.length + lengthAt(HEADER.nameLength) + lengthAt(HEADER.extraLength);
+  const nameEnd = headerAt + HEADER.length + lengthAt(HEADER.nameLength);
+  if (pathIn(zip, headerAt + HEADER.length, nameEnd) !== path)
+    throw new RangeError("The entry's name is damaged.");
+  const start = nameEnd + lengthAt(HEADER.extraLength);
   return zip.subarray(start, start + size);
 }

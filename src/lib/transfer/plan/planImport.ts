@@ -1,0 +1,70 @@
+import { fileAlias } from "@/lib/model/descent";
+import { songEntries, type Setlist, type SetlistEntry } from "@/lib/model/setlist";
+import { changeEntries } from "@/lib/model/songbook";
+import { copiesIn } from "../playedEntry";
+import { createCarrier } from "./carrySetlist";
+import { createSetlistFinder } from "./matchSetlists";
+import { aliasesOfArrival, arrivalOf, titleAlias } from "./matchSongs";
+import type { Given, ImportBook, ImportPlan, Parcel } from "./plan";
+import { planSetlists } from "./planSetlists";
+import { planSongs } from "./planSongs";
+
+/** The listed songs that a parcel's plan depends on. The others need not be read from the disk. */
+export function songsToRead(
+  listed: { id: string; title: string; aliases: string[] }[],
+  setlists: Setlist[],
+  parcel: Parcel,
+): string[] {
+  const find = createSetlistFinder(setlists, parcel.setlists);
+  const entriesIn = (some: Iterable<Setlist>): SetlistEntry[] =>
+    [...some].flatMap(({ entries }) => songEntries(entries));
+  const compared = new Set(parcel.setlists.flatMap((found) => find(found).candidates));
+  const gaps = entriesIn(setlists).filter(({ missingTitle }) => missingTitle);
+  const wanted = new Set([
+    ...parcel.songs.flatMap((found) => aliasesOfArrival(arrivalOf(found))),
+    ...[...entriesIn(compared), ...gaps].map(({ songId }) => songId),
+    ...parcel.setlists.flatMap(({ setlist, namesFiles, titles }) =>
+      songEntries(setlist.entries).flatMap(({ songId }) =>
+        namesFiles ? [fileAlias(songId), titleAlias(titles[songId] ?? "")] : songId,
+      ),
+    ),
+  ]);
+  return listed
+    .filter(({ id, title, aliases }) =>
+      [id, titleAlias(title), ...aliases].some((alias) => wanted.has(alias)),
+    )
+    .map(({ id }) => id);
+}
+
+/**
+ * What a file does to a songbook. Each song and setlist is added, updated, left, or asked about. The
+ * setlists depend on the songs, so they are planned only once every song has its answer.
+ */
+export function planImport(book: ImportBook, parcel: Parcel, given: Given): ImportPlan {
+  const songs = planSongs(book, parcel.songs, given);
+  if (songs.conflicts.length > 0)
+    return { conflicts: songs.conflicts, change: [], waiting: book.waiting, outcomes: [] };
+
+  function move(entry: SetlistEntry): SetlistEntry {
+    const isFilled = entry.missingTitle !== undefined && songs.songs.has(entry.songId);
+    const next = songs.movedEntries.get(entry) ?? entry;
+    return isFilled && !book.songs.has(entry.songId) ? { ...next, missingTitle: undefined } : next;
+  }
+  const moved = (setlist: Setlist): Setlist => ({
+    ...setlist,
+    entries: setlist.entries.map((item) => (item.kind === "song" ? move(item) : item)),
+  });
+  const scene = { before: copiesIn(book), after: copiesIn(songs), moved };
+  const carried = parcel.setlists.map(createCarrier(songs, given));
+  const setlists = planSetlists(book.setlists, carried, scene, given);
+
+  const waiting = [...songs.waiting.values()];
+  const waitsAsBefore =
+    waiting.length === book.waiting.length && waiting.every((one, at) => one === book.waiting[at]);
+  return {
+    conflicts: setlists.conflicts,
+    change: [...songs.change, ...changeEntries(book, move), ...setlists.change],
+    waiting: waitsAsBefore ? book.waiting : waiting,
+    outcomes: [...songs.outcomes.values(), ...setlists.outcomes],
+  };
+}
