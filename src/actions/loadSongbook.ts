@@ -1,11 +1,11 @@
 import { readIndex } from "@/services/songIndex";
 import { loadDeletedSetlists, loadDeletedSongs } from "@/stores/deleted";
-import { useLastBackup } from "@/stores/exporting";
-import { watchWaitingSongs } from "@/stores/importing";
+import { useLastBackup } from "@/stores/exportStatus";
 import { usePerfStates } from "@/stores/perfStates";
 import { useOlderData } from "@/stores/saving/olderData";
 import { loadSetlists } from "@/stores/setlists";
 import { loadSongs } from "@/stores/songs";
+import { watchWaitingSongs } from "./importing";
 import { upgradeStored } from "./upgradeStored";
 
 /** Deleted songs are read this long after the start, only to remove those whose time is up. */

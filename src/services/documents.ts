@@ -3,7 +3,6 @@ import { FORMAT, versionedSchema, type Stored, type Upgrade } from "@/lib/model/
 import { disk } from "./disk";
 import type { FileChange } from "./disk.types";
 import { createPacer } from "./pacing";
-import { inTurn } from "./storage";
 
 const ENDING = ".json";
 /** A browser answers many reads at once far sooner than one after another. */
@@ -133,15 +132,4 @@ export function openDocumentFolder<T extends { id: string }>(
     },
     stamp: () => disk.stamp(folder),
   };
-}
-
-/** For the callers that do not write through `commit` yet. */
-export function openCollection<T extends { id: string }>(
-  name: string,
-  schema: v.GenericSchema<unknown, T>,
-): DocumentFolder<T> & { replace(document: T): Promise<void>; remove(id: string): Promise<void> } {
-  const folder = openDocumentFolder(name, schema);
-  const save = (id: string, document?: T): Promise<void> =>
-    inTurn(async () => disk.change(folder.changesFor(id, document)));
-  return { ...folder, replace: (document) => save(document.id, document), remove: save };
 }

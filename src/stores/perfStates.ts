@@ -2,16 +2,12 @@ import * as v from "valibot";
 import { KINDS } from "@/lib/model/change";
 import { perfStateSchema, UNTOUCHED, type PerfState } from "@/lib/model/perfState";
 import { persistedStore } from "./persisted";
-import { flushSaves } from "./saving";
 
 /** By song id. A song that was never adjusted has no record. */
-export const usePerfStates = Object.assign(
-  persistedStore<Record<string, PerfState>>(
-    KINDS.remembered,
-    v.record(v.string(), perfStateSchema),
-    {},
-  ),
-  { save: flushSaves },
+export const usePerfStates = persistedStore<Record<string, PerfState>>(
+  KINDS.remembered,
+  v.record(v.string(), perfStateSchema),
+  {},
 );
 
 export function perfStateOf(songId: string): PerfState {

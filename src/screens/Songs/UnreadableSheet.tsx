@@ -2,13 +2,13 @@ import type { TFunction } from "i18next";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { deleteSetlistForGood, deleteSongsForGood } from "@/actions/deleting";
+import { pickAndImport } from "@/actions/importing";
 import { ActionRow } from "@/components/ActionRow";
 import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
 import { ConfirmSheet } from "@/components/ui/ConfirmSheet";
 import { Sheet } from "@/components/ui/Sheet";
 import type { Unreadable } from "@/services/documents";
-import { pickAndImport } from "@/stores/importing";
 
 export type UnreadableItem = Unreadable & { kind: "song" | "setlist" };
 

@@ -6,7 +6,7 @@ import { setlistSchema, songEntries, type Setlist } from "@/lib/model/setlist";
 import type { Unreadable } from "@/services/documents";
 import { announce } from "@/stores/notices";
 import { reportPreviousVersion } from "@/stores/notices/previousVersion";
-import { commit, commitAtOnce, type CommitOptions } from "@/stores/saving";
+import { commitAtOnce, type CommitOptions } from "@/stores/saving";
 import { documentKind } from "@/stores/saving/documentKind";
 import { listWithRecords, type Records } from "@/stores/saving/kinds";
 
@@ -85,11 +85,6 @@ export function draftSetlist(): string {
   drafts.add(draft.id);
   useSetlists.setState(({ setlists }) => ({ setlists: [...setlists, draft] }));
   return draft.id;
-}
-
-/** For the callers that do not write through `commit` yet. */
-export async function putSetlist(setlist: Setlist): Promise<boolean> {
-  return (await commit([setlistDocuments.put(setlist)])) === "saved";
 }
 
 /** Adds a setlist with these contents, such as a duplicate, and returns its id. */

@@ -6,8 +6,6 @@ import { commit, type CommitOptions, type Outcome } from "@/stores/saving";
 import { openSong } from "./opened";
 
 export type Saving = { song: Song } | { refusal: Exclude<Outcome, "saved"> };
-/** Adds a song, or replaces the one with its id, even if that one is damaged. */
-export type PutSong = (song: Song) => Promise<Saving>;
 
 export function newSong(fields: SongFields): Song {
   const now = new Date().toISOString();
@@ -20,18 +18,10 @@ export function newSong(fields: SongFields): Song {
   };
 }
 
-async function saveSong(song: Song): Promise<Saving> {
+export async function createSong(fields: SongFields): Promise<Saving> {
+  const song = newSong(withReading(fields));
   const outcome = await commit([putSong(song)]);
   return outcome === "saved" ? { song } : { refusal: outcome };
-}
-
-/** For the callers that do not write through `commit` yet. */
-export function putSongs<T>(work: (put: PutSong) => Promise<T>): Promise<T> {
-  return work(saveSong);
-}
-
-export function createSong(fields: SongFields): Promise<Saving> {
-  return saveSong(newSong(withReading(fields)));
 }
 
 /** Saves some fields over the song's latest version. It is for fields that decide no key. */

@@ -1,6 +1,6 @@
 export type { SongSummary } from "@/lib/songbook/summary";
 export { songDocuments } from "./documents";
-export { changeSong, createSong, newSong, putSongs, type PutSong, type Saving } from "./changes";
+export { changeSong, createSong, newSong, type Saving } from "./changes";
 export { loadSongs } from "./listing";
 export { holdSong, openSample, openSong, readSongs, readStoredSong } from "./opened";
 export { songTitle, summaryOf, useSongs, useSongTitle, useSummary } from "./state";

@@ -1,1 +1,0 @@
-export { flushSaves as finishInterruptedChanges } from "@/stores/saving";
