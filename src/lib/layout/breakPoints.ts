@@ -1,7 +1,7 @@
-import { endOfInk, isLetter, mayBreakAt, SPACE, splitsWord } from "./breakRules";
+import { endOfInk, mayBreakAt, SPACE, splitsWord } from "./breakRules";
 import type { MeasuredLine } from "./measureLine";
 import { toPixels, toPixelsUp } from "./measurer";
-import { endJudge, partsJapaneseWord, phrasingOf, type EndJudge } from "./phrasing";
+import { partsJapaneseWord } from "./phrasing";
 import type { Cell } from "./rows";
 import type { RowStyle } from "./rowStyle";
 
@@ -19,8 +19,6 @@ export interface BreakPoint {
   /** From the line's left edge: the end of the row, and the start of the next. */
   rowEnd: number;
   rowStart: number;
-  /** One space between two letters, as most points are. The rules allow it, and it is no pause. */
-  plainSpace: boolean;
   /** The rules forbid a break here. It is taken only inside a word that is wider than a row. */
   forced: boolean;
   /** The part of `wordsEnd` that a hyphen takes, or 0. */
@@ -35,7 +33,6 @@ export const LINE_START: BreakPoint = {
   wordsResume: 0,
   rowEnd: 0,
   rowStart: 0,
-  plainSpace: false,
   forced: false,
   hyphenWidth: 0,
 };
@@ -75,87 +72,53 @@ function endOfLine(line: MeasuredLine, { size }: RowStyle): BreakPoint {
     wordsResume: 0,
     rowEnd: width - last.width + (symbolWidth > wordsEnd ? symbolWidth : wordsEnd),
     rowStart: 0,
-    plainSpace: false,
     forced: false,
     hyphenWidth: 0,
   };
 }
 
-/**
- * The points inside a line that the rules allow, between `from` and `to` pixels from its left edge.
- * With `withForced`, also the points that they forbid. With a judge, only those that it
- * prefers to all before them.
- */
-function findPoints(
-  line: MeasuredLine,
-  style: RowStyle,
-  from: number,
-  to: number,
-  withForced: boolean,
-  isBestSoFar?: EndJudge,
-): BreakPoint[] {
+/** A line's start, the points that the rules allow, and its end. With `withForced`, also those that they forbid. */
+function findPoints(line: MeasuredLine, style: RowStyle, withForced: boolean): BreakPoint[] {
   const { text, edges, cells } = line;
   const { size } = style;
   const betweenLetters = withForced || line.japanese;
-  const lastCell = cells.length - 1;
-  const points: BreakPoint[] = [];
-  let right = 0;
-  for (let index = 0; index <= lastCell; index++) {
-    const cell = cells[index] as Cell;
-    const left = right;
-    right += cell.width;
-    if (right < from) continue;
-    const { start, text: own, symbolWidth, textWidth } = cell;
-    const { length } = own;
+  const points = [LINE_START];
+  let left = 0;
+  cells.forEach(({ start, text: own, symbolWidth, textWidth, width }, cell) => {
     const origin = edges[start] as number;
     let at = 0;
     do {
-      // Goes on to the next point that is worth asking about: past a space, or past any character.
-      const pastSpace = betweenLetters ? 0 : own.indexOf(" ", at) + 1;
-      at = pastSpace || (betweenLetters && at < length ? at + 1 : length);
+      // Goes on to the next point that is worth asking about: past any character, or past a space.
+      at = betweenLetters ? Math.min(at + 1, own.length) : own.indexOf(" ", at) + 1 || own.length;
       const offset = start + at;
-      const inside = at < length;
-      if (!inside && index === lastCell) break;
-      const wordsResume = inside ? toPixelsUp((edges[offset] as number) - origin, size) : textWidth;
-      const rowStart = right - textWidth + wordsResume;
-      if (rowStart < from) continue;
-      const plainSpace =
-        pastSpace > 0 && isLetter(text.charCodeAt(offset - 2)) && isLetter(text.charCodeAt(offset));
-      let inkEnd = offset - 1;
-      let forced = false;
-      let hyphenWidth = 0;
-      if (!plainSpace) {
-        forced = !(inside ? mayBreakAt(text, offset) : mayBreakAfterCell(line, index));
-        if (forced && (!withForced || (inside && belongsToLetterBefore(line, offset)))) continue;
-        if (forced && splitsWord(text, offset)) hyphenWidth = style.hyphenWidth;
-        inkEnd = endOfInk(text, start, offset);
-      }
-      const wordsEnd = toPixels((edges[inkEnd] as number) - origin, size) + hyphenWidth;
-      const rowEnd = left + (symbolWidth > wordsEnd ? symbolWidth : wordsEnd);
-      if (rowEnd > to) return points;
-      if (isBestSoFar && !isBestSoFar(index, offset, rowEnd, plainSpace)) continue;
+      const partsCell = at < own.length;
+      if (!partsCell && cell === cells.length - 1) break;
+      const forced = !(partsCell ? mayBreakAt(text, offset) : mayBreakAfterCell(line, cell));
+      if (forced && (!withForced || (partsCell && belongsToLetterBefore(line, offset)))) continue;
+      const hyphenWidth = forced && splitsWord(text, offset) ? style.hyphenWidth : 0;
+      const wordsEnd =
+        toPixels((edges[endOfInk(text, start, offset)] as number) - origin, size) + hyphenWidth;
+      const wordsResume = partsCell
+        ? toPixelsUp((edges[offset] as number) - origin, size)
+        : textWidth;
+      const rowEnd = left + Math.max(symbolWidth, wordsEnd);
+      const rowStart = left + width - textWidth + wordsResume;
       points.push({
-        cell: index,
+        cell,
         offset,
-        partsCell: inside,
+        partsCell,
         wordsEnd,
         wordsResume,
         rowEnd,
         rowStart,
-        plainSpace,
         forced,
         hyphenWidth,
       });
-    } while (at < length);
-  }
+    } while (at < own.length);
+    left += width;
+  });
+  points.push(endOfLine(line, style));
   return points;
-}
-
-function pointsOfWholeLine(line: MeasuredLine, style: RowStyle, withForced: boolean): BreakPoint[] {
-  return [LINE_START].concat(
-    findPoints(line, style, 0, Infinity, withForced),
-    endOfLine(line, style),
-  );
 }
 
 /** The furthest of the forced points before `to` that a row can reach. One after a space wins. */
@@ -178,7 +141,7 @@ function furthestForced(
 }
 
 function withForcedPoints(line: MeasuredLine, style: RowStyle): BreakPoint[] {
-  const all = pointsOfWholeLine(line, style, true);
+  const all = findPoints(line, style, true);
   const kept = [LINE_START];
   let from = 0;
   for (let to = 1; to < all.length; to++) {
@@ -205,18 +168,10 @@ function neighboursFit(points: BreakPoint[], room: number): boolean {
 
 /** Where a line may break, from its start to its end. What lies between two neighbours fits a row. */
 export function breakPointsOf(line: MeasuredLine, style: RowStyle): BreakPoint[] {
-  const points = pointsOfWholeLine(line, style, false);
+  const points = findPoints(line, style, false);
   if (line.japanese) {
     const betweenPhrases = points.filter(({ offset }) => !partsJapaneseWord(line.text, offset));
     if (neighboursFit(betweenPhrases, style.room)) return betweenPhrases;
   }
   return neighboursFit(points, style.room) ? points : withForcedPoints(line, style);
-}
-
-/** The best of the points that part a line into two rows that fit, if any does. */
-export function pointForTwoRows(line: MeasuredLine, style: RowStyle): BreakPoint | undefined {
-  const { room } = style;
-  const { width } = line;
-  const from = width - room + style.continuationIndent;
-  return findPoints(line, style, from, room, false, endJudge(phrasingOf(line), width / 2)).pop();
 }

@@ -15,7 +15,6 @@ export interface MeasuredLine {
   /** For each offset in `text`, the width of all before it, in thousandths of an em. */
   edges: number[];
   japanese: boolean;
-  hasSymbol: boolean;
   cells: Cell[];
   width: number;
 }
@@ -112,61 +111,24 @@ export function measureLine(
   symbolWidths: number[],
   style: RowStyle,
 ): MeasuredLine {
-  const { size, emphasis, inline, symbolGap, widestSymbol, measurer } = style;
-  const count = segments.length;
+  const { size, emphasis, measurer } = style;
   const japanese = hasJapanese(text);
-  const edges = Array<number>(text.length + 1);
-  let cells = Array<Cell>(count);
-  let face = faceFor(emphasis, japanese);
-  let widths = measurer(face);
-  let faceBits = 0;
-  let offset = 0;
+  const edges = [0];
   let edge = 0;
-  let width = 0;
-  let hasSymbol = false;
-  let crowded = false;
-  let symbolsApart = false;
-
-  for (let index = 0; index < count; index++) {
-    const { symbol: symbolIndex, text: own, style: bits } = segments[index] as Segment;
-    if (bits !== faceBits) {
-      faceBits = bits;
-      face = faceFor(emphasis | bits, japanese);
-      widths = measurer(face);
-    }
-    const start = offset;
-    const end = start + own.length;
+  const joined = segments.map(({ symbol, text: own, style: bits }, index) => {
+    const face = faceFor(emphasis | bits, japanese);
+    const widths = measurer(face);
+    const start = edges.length - 1;
     const left = edge;
-    for (; offset < end; offset++) {
-      edges[offset] = edge;
-      edge += widths[text.charCodeAt(offset)] as number;
-    }
-    const textWidth = toPixels(edge - left, size);
-    const symbol = symbolIndex === NO_SYMBOL ? null : (symbols[symbolIndex] ?? null);
-    const chordWidth = symbol ? toPixels(symbolWidths[symbolIndex] as number, size) : 0;
-    const cellWidth = chordWidth > textWidth ? chordWidth : textWidth;
-    cells[index] = {
-      segment: index,
-      symbol,
-      symbolSize: symbol ? size : 0,
-      symbolWidth: chordWidth,
-      text: own,
-      start,
-      face,
-      highlighted: (bits & HIGHLIGHT) !== 0,
-      textWidth,
-      width: cellWidth,
-      hyphen: false,
-    };
-    width += cellWidth;
-    if (!symbol) continue;
-    hasSymbol = true;
-    if (inline || chordWidth > widestSymbol) symbolsApart = true;
-    else if (chordWidth + symbolGap > textWidth && index + 1 < count) crowded = true;
-  }
-  edges[offset] = edge;
-
-  if (symbolsApart) cells = setSymbolsApart(cells, style);
-  if (symbolsApart || crowded) width = spaceCells(cells, text, style);
-  return { text, wordsEnd: text.trimEnd().length, edges, japanese, hasSymbol, cells, width };
+    for (let at = 0; at < own.length; at++)
+      edges[start + at + 1] = edge += widths[own.charCodeAt(at)] as number;
+    const cell = textCell(index, own, start, face, toPixels(edge - left, size));
+    cell.highlighted = (bits & HIGHLIGHT) !== 0;
+    const drawn = symbol !== NO_SYMBOL && symbols[symbol];
+    if (drawn) attachSymbol(cell, drawn, size, toPixels(symbolWidths[symbol] as number, size));
+    return cell;
+  });
+  const cells = setSymbolsApart(joined, style);
+  const width = spaceCells(cells, text, style);
+  return { text, wordsEnd: text.trimEnd().length, edges, japanese, cells, width };
 }

@@ -121,39 +121,13 @@ function wordSpaceCost(text: string, end: number): number {
 }
 
 /** The cost of a row that ends with or in the line's cell `cell`, where the next starts at `offset`. */
-function breakCost(phrasing: Phrasing, cell: number, offset: number, plainSpace: boolean): number {
+export function breakCost(phrasing: Phrasing, cell: number, offset: number): number {
   const { line } = phrasing;
   const { text } = line;
-  const end = plainSpace ? offset - 1 : endOfInk(text, 0, offset);
+  const end = endOfInk(text, 0, offset);
   if (end === 0 || offset >= line.wordsEnd) return COST.chordsAlone;
   if (offset >= phrasing.lastWord) return COST.loneLastWord;
   if (phrasing.hasBrackets && isInBrackets(text, end)) return COST.inBrackets;
-  const pause = plainSpace ? null : pauseCost(line, cell, end, offset);
-  const cost = pause ?? wordSpaceCost(text, end);
+  const cost = pauseCost(line, cell, end, offset) ?? wordSpaceCost(text, end);
   return end < phrasing.secondWord ? COST.loneFirstWord + cost : cost;
-}
-
-/**
- * A judge is called with each point that a row may end at, and the row's width there. It says
- * whether that point is better than all before it.
- */
-export type EndJudge = (
-  cell: number,
-  offset: number,
-  width: number,
-  plainSpace: boolean,
-) => boolean;
-
-/** A row best ends where a singer breathes, or else where it is `share` pixels wide. */
-export function endJudge(phrasing: Phrasing, share: number): EndJudge {
-  let least = Infinity;
-  return (cell, offset, width, plainSpace) => {
-    const unevenness = (width > share ? width - share : share - width) / (2 * share);
-    // A plain space makes up for no unevenness, and nothing makes up for more than a sentence's end.
-    if ((plainSpace ? unevenness : unevenness + COST.sentenceEnd) > least) return false;
-    const cost = unevenness + breakCost(phrasing, cell, offset, plainSpace);
-    const isBest = cost < least;
-    if (isBest) least = cost;
-    return isBest;
-  };
 }

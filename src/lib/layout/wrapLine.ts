@@ -1,13 +1,7 @@
-import {
-  breakPointsOf,
-  LINE_START,
-  pointForTwoRows,
-  widthBetween,
-  type BreakPoint,
-} from "./breakPoints";
+import { breakPointsOf, LINE_START, widthBetween, type BreakPoint } from "./breakPoints";
 import { endOfInk } from "./breakRules";
 import { textCell, type MeasuredLine } from "./measureLine";
-import { endJudge, phrasingOf } from "./phrasing";
+import { breakCost, phrasingOf } from "./phrasing";
 import type { Cell, TextPart } from "./rows";
 import type { RowStyle } from "./rowStyle";
 
@@ -38,8 +32,8 @@ function earliestStarts(points: BreakPoint[], style: RowStyle): number[] {
 }
 
 /**
- * The indexes of the points where the rows end. The rows are as few as can be, and each aims at an
- * even share of what is left.
+ * The indexes of the points where the rows end. The rows are as few as can be, and each ends where
+ * a singer breathes, or else at an even share of what is left.
  */
 function breakByPhrases(line: MeasuredLine, points: BreakPoint[], style: RowStyle): number[] {
   const last = points.length - 1;
@@ -51,13 +45,15 @@ function breakByPhrases(line: MeasuredLine, points: BreakPoint[], style: RowStyl
     const start = points[from] as BreakPoint;
     const share = widthBetween(start, points[last] as BreakPoint) / (rowsAfter + 1);
     const room = style.room - indentAt(points, from, style);
-    const isBestSoFar = endJudge(phrasing, share);
+    let least = Infinity;
     let best = Math.max(from + 1, earliest[rowsAfter - 1] as number);
     for (let to = best; to < last; to++) {
       const point = points[to] as BreakPoint;
       const width = widthBetween(start, point);
       if (width > room) break;
-      if (isBestSoFar(point.cell, point.offset, width, point.plainSpace)) best = to;
+      const unevenness = Math.abs(width - share) / (2 * share);
+      const cost = unevenness + breakCost(phrasing, point.cell, point.offset);
+      if (cost < least) [best, least] = [to, cost];
     }
     ends.push(best);
     from = best;
@@ -138,29 +134,10 @@ function takeRow(cells: Cell[], from: BreakPoint, to: BreakPoint, indent: number
   return row;
 }
 
-/** Most lines need two rows, and so only the points near their middle. Null for any other line. */
-function wrapInTwo(line: MeasuredLine, style: RowStyle): TextPart[] | null {
-  const { cells } = line;
-  const count = cells.length;
-  // The second row takes the last cell as it is, so that cell must have no spaces to lose.
-  if ((cells[count - 1] as Cell).text.endsWith(" ")) return null;
-  const middle = pointForTwoRows(line, style);
-  if (!middle) return null;
-  return [
-    takeRow(cells, LINE_START, middle, 0),
-    rowFrom(cells, middle, count, style.continuationIndent),
-  ];
-}
-
 /** Breaks a line into the rows that it needs, and uses its cells up. */
 export function wrapLine(line: MeasuredLine, style: RowStyle): TextPart[] {
-  if (line.width <= style.room) {
-    const { cells, hasSymbol } = line;
-    return [{ cells, indent: 0, offset: 0, hasSymbol, hasText: line.wordsEnd > 0 }];
-  }
+  if (line.width <= style.room) return [rowFrom(line.cells, LINE_START, line.cells.length, 0)];
   const hasBars = style.kind === "bars" || line.text.includes("|") || line.wordsEnd === 0;
-  const twoRows = hasBars || line.japanese ? null : wrapInTwo(line, style);
-  if (twoRows) return twoRows;
   const points = breakPointsOf(line, style);
   const ends =
     (hasBars ? breakByBars(line, points, style) : null) ?? breakByPhrases(line, points, style);
