@@ -2,7 +2,7 @@ import { mayStartColumn, reachesTheEnd, startsStanza } from "@/lib/layout/column
 import { furthestTop, rowsOnScreen, withLabels, type Frame } from "@/lib/layout/onScreen";
 import { bottomOf, type ChartLayout, type Row, type RowSpan } from "@/lib/layout/rows";
 
-const PAGE_SHARE = 0.85;
+export const PAGE_SHARE = 0.85;
 /** A page in columns strays this far from its share to start with a stanza. */
 const STANZA_PULL = 0.08;
 

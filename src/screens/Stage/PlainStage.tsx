@@ -1,0 +1,88 @@
+import { useRef, type ReactElement, type ReactNode } from "react";
+import { ErrorBoundary } from "react-error-boundary";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View, type ScrollView } from "react-native";
+import { PlainChart } from "@/components/Boundary/PlainChart";
+import { AppText } from "@/components/ui/AppText";
+import { RoundButton } from "@/components/ui/RoundButton";
+import { ROUNDING_PX } from "@/lib/layout/onScreen";
+import { clamp, type Song } from "@/lib/model/song";
+import { PAGE_SHARE } from "@/lib/stage/paging";
+import { GUTTER, STAGE_TOUCH_TARGET } from "@/themes/metrics";
+import type { StageQueue } from "./set/useStageQueue";
+import { useStagePedal } from "./useStagePedal";
+
+interface PlainStageProps {
+  song: Song;
+  queue: Pick<StageQueue, "visit" | "step">;
+  onClose: () => void;
+}
+
+/** A song's stored text in place of its chart. The pedal still pages it, and goes on with the set. */
+function PlainStage({ song, queue, onClose }: PlainStageProps): ReactElement {
+  const { t } = useTranslation();
+  const view = useRef<ScrollView>(null);
+  const scroll = useRef({ y: 0, height: 0, length: 0 });
+
+  function turnPage(direction: 1 | -1): boolean {
+    const { y: from, height, length } = scroll.current;
+    const y = clamp(from + direction * height * PAGE_SHARE, {
+      min: 0,
+      max: Math.max(0, length - height),
+    });
+    scroll.current.y = y;
+    view.current?.scrollTo({ y, animated: false });
+    return Math.abs(y - from) > ROUNDING_PX;
+  }
+  useStagePedal({ turnPage, changeSong: queue.step });
+
+  return (
+    <View style={styles.fill}>
+      <View testID="stage-header" style={styles.header}>
+        <AppText variant="strong" role="heading" numberOfLines={1} style={styles.fill}>
+          {song.title}
+        </AppText>
+        <RoundButton
+          icon="close"
+          label={t("stage.close")}
+          size={STAGE_TOUCH_TARGET}
+          onPress={onClose}
+        />
+      </View>
+      <PlainChart
+        ref={view}
+        body={song.body}
+        onLayout={({ nativeEvent }) => void (scroll.current.height = nativeEvent.layout.height)}
+        onContentSizeChange={(_width, length) => void (scroll.current.length = length)}
+        onScroll={({ nativeEvent }) => void (scroll.current.y = nativeEvent.contentOffset.y)}
+      />
+    </View>
+  );
+}
+
+/** Shows the plain text of a song whose chart cannot be drawn. The next song is tried afresh. */
+export function OrPlainStage({
+  children,
+  ...stage
+}: PlainStageProps & { children: ReactNode }): ReactElement {
+  const { visit } = stage.queue;
+  return (
+    <ErrorBoundary
+      resetKeys={[visit, stage.song.body]}
+      fallback={<PlainStage key={visit} {...stage} />}
+    >
+      {children}
+    </ErrorBoundary>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  header: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 8,
+    paddingHorizontal: GUTTER,
+    paddingVertical: 4,
+  },
+});
