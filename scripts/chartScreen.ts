@@ -22,6 +22,7 @@ const WORDS: ChartWords = {
   section: (kind, number) => `${english.section[kind]} ${number}`.trim(),
   keyChange: (key) => english.keyChange.replace("{{key}}", key),
   untransposed: (chords) => english.untransposed.replace("{{chords}}", chords),
+  foldedTab: english.tabs.folded,
   tabUntransposed: english.tabUntransposed,
 };
 
@@ -33,7 +34,7 @@ function wordsOfRows({ chart, rows }: ChartLayout): string[][] {
   for (const { kind, line, cells } of rows) {
     const printed = byLine[line] ?? [];
     if (kind === "tab") for (const { segment, text } of cells) printed[segment]?.push(text);
-    else if (kind !== "warning") printed[0]?.push(textOf(cells));
+    else if (kind === chart.lines[line]?.kind) printed[0]?.push(textOf(cells));
   }
   return byLine.flat();
 }

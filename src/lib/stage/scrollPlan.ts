@@ -28,6 +28,17 @@ export function planScroll(from: number, to: number, startsAfter: number, pace: 
   return { positions: [from, to], startsAfter, endsAfter: startsAfter + travelMs };
 }
 
+/**
+ * How long the last screenful of a chart takes to play, once it is all in view. With no duration
+ * that is a generous guess, and for a song of one screen there is nothing to guess from.
+ */
+export function lastScreenMs(furthest: number, height: number, pace: Pace): number {
+  const { durationSec, speedFactor } = pace;
+  if (durationSec !== null)
+    return (durationSec * 1000 * height) / (furthest + height) / speedFactor;
+  return furthest > 0 ? (2 * height) / (FALLBACK_PX_PER_MS * speedFactor) : Infinity;
+}
+
 export function plannedPosition(plan: ScrollPlan, elapsed: number): number {
   "worklet";
   const { positions, startsAfter, endsAfter } = plan;

@@ -8,6 +8,7 @@ import { Icon } from "@/components/ui/Icon";
 import { ListRow } from "@/components/ui/ListRow";
 import { Page, PageScroll } from "@/components/ui/Page";
 import { Sheet } from "@/components/ui/Sheet";
+import { SwitchRow } from "@/components/ui/SwitchRow";
 import { useKeys } from "@/hooks/useKeys";
 import { usePedalMapping } from "@/hooks/usePedal";
 import { ANY_KEY, PEDAL_KEYS } from "@/lib/stage/pedalKeys";
@@ -22,7 +23,7 @@ import {
 } from "@/lib/stage/pedalMapping";
 import type { RouteProps } from "@/screens/Root/routes";
 import { lightHaptic } from "@/services/haptics";
-import { changeSettings } from "@/stores/settings";
+import { changeSettings, useSettings } from "@/stores/settings";
 import { keyLabel } from "./keyLabel";
 import { TestArea, type Press } from "./TestArea";
 
@@ -31,6 +32,8 @@ const EVERY_KEY = [...PEDAL_KEYS, ANY_KEY];
 export function PedalScreen({ navigation }: RouteProps<"Pedal">): ReactElement {
   const { t } = useTranslation();
   const mapping = usePedalMapping();
+  const nextStartsTiming = useSettings((settings) => settings.nextStartsTiming);
+  const pageButton = useSettings((settings) => settings.pageButton);
   const [press, setPress] = useState<Press | null>(null);
   const [assigning, setAssigning] = useState<PedalAction | null>(null);
   const [refused, setRefused] = useState<string | null>(null);
@@ -79,6 +82,20 @@ export function PedalScreen({ navigation }: RouteProps<"Pedal">): ReactElement {
           label={t("pedal.reset")}
           onPress={() => changeSettings(DEFAULT_MAPPING)}
         />
+        <Group label={t("pedal.onStage")}>
+          <SwitchRow
+            label={t("pedal.nextStarts")}
+            hint={t("pedal.nextStartsHint")}
+            value={nextStartsTiming}
+            onChange={(on) => changeSettings({ nextStartsTiming: on })}
+          />
+          <SwitchRow
+            label={t("pedal.pageButton")}
+            hint={t("pedal.pageButtonHint")}
+            value={pageButton}
+            onChange={(on) => changeSettings({ pageButton: on })}
+          />
+        </Group>
       </PageScroll>
       {assigning && (
         <Sheet title={t(`pedal.action.${assigning}`)} onClose={() => setAssigning(null)}>

@@ -8,8 +8,9 @@ import { setlistName } from "@/hooks/setlistWords";
 import { useListedItem } from "@/hooks/useListedSongs";
 import { usePedal } from "@/hooks/usePedal";
 import { songEntries, type Setlist, type SetlistItem } from "@/lib/model/setlist";
-import { songNumbers, withRequests } from "@/lib/model/sets";
-import { leaveSet, useSetInPlay } from "@/stores/setInPlay";
+import { songNumbers } from "@/lib/model/sets";
+import { queueOf } from "@/lib/stage/setQueue";
+import { leaveSet, postponeSet, useSetInPlay } from "@/stores/setInPlay";
 import { findSetlist } from "@/stores/setlists";
 
 interface InterruptedSet {
@@ -18,10 +19,10 @@ interface InterruptedSet {
 }
 
 function findInterruptedSet(): InterruptedSet | null {
-  const { place, requests } = useSetInPlay.getState();
+  const { place, ...calls } = useSetInPlay.getState();
   const setlist = place && findSetlist(place.setlistId);
   if (!setlist) return null;
-  const item = withRequests(setlist.entries, requests).find(({ id }) => id === place.entryId);
+  const item = queueOf(setlist.entries, calls).find(({ id }) => id === place.entryId);
   return item ? { setlist, item } : null;
 }
 
@@ -53,7 +54,7 @@ function OfferSheet({
   }
 
   function decline(): void {
-    leaveSet();
+    postponeSet();
     onDone();
   }
 

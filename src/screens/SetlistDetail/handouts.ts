@@ -7,10 +7,12 @@ import { chartOf, type SongInKey } from "@/lib/chart/songInKey";
 import { parsedOf } from "@/lib/chordpro/parsedOf";
 import { formatDay, type DateLocale } from "@/lib/language/days";
 import type { SetBreak, Setlist } from "@/lib/model/setlist";
-import { divideIntoSets, songNumbers } from "@/lib/model/sets";
+import { divideIntoSets, seguesOn, songNumbers } from "@/lib/model/sets";
 import type { FloorLine, FloorSet } from "@/lib/print/floorOrder";
 import type { Paper } from "@/lib/print/paper";
 import type { PrintedSetlist, PrintedSong } from "@/lib/print/sections";
+
+const SEGUE_SIGN = "→";
 
 /** What the shared text and the PDFs are made from. */
 export interface Handout {
@@ -29,6 +31,8 @@ interface WordedSong {
   songInKey: SongInKey | null;
   /** In the naming system of the whole list. */
   listedKey: KeyWords | null;
+  /** "→ Segue", for a song that runs straight on. */
+  segue: string | null;
 }
 
 interface WordedSet {
@@ -47,13 +51,15 @@ function wordedSets({ setlist: { entries }, songsInKey, titleOf, t }: Handout): 
   const alphabet = sharedAlphabet(systems);
   const worded = (breaks: SetBreak[]): string[] => breaks.map((each) => describeBreak(each, t));
   return sets.map(({ number, entries: own, breaksBefore, breaksAfter }) => {
-    const songs = own.map(({ id, songId }) => {
+    const songs = own.map(({ id, songId, missingTitle }, index) => {
       const songInKey = songsInKey.get(id) ?? null;
       return {
         number: numbers.get(id) ?? 0,
-        title: songInKey?.song.title ?? titleOf(songId) ?? t("setlists.entry.missing"),
+        title:
+          songInKey?.song.title ?? titleOf(songId) ?? missingTitle ?? t("setlists.entry.missing"),
         songInKey,
         listedKey: songInKey && keyWords(songInKey, t, alphabet),
+        segue: seguesOn(own, index) ? `${SEGUE_SIGN} ${t("set.segue.mark")}` : null,
       };
     });
     const durations = songs.map(({ songInKey }) => songInKey?.song.durationSec ?? null);
@@ -81,8 +87,8 @@ function betweenDashes(breakWords: string): string {
 }
 
 export function runningOrderText(handout: Handout): string {
-  const songLine = ({ number, title, listedKey }: WordedSong): string =>
-    `${number}. ${title}${listedKey?.key ? ` (${listedKey.key})` : ""}`;
+  const songLine = ({ number, title, listedKey, segue }: WordedSong): string =>
+    [`${number}.`, title, listedKey?.key && `(${listedKey.key})`, segue].filter(Boolean).join(" ");
   const paragraphs = wordedSets(handout).flatMap((set) => [
     ...set.breaksBefore.map(betweenDashes),
     [...(set.heading ? [set.heading] : []), ...set.songs.map(songLine)].join("\n"),
@@ -91,16 +97,19 @@ export function runningOrderText(handout: Handout): string {
   return [headerLines(handout).join("\n"), ...paragraphs].join("\n\n");
 }
 
-/** A page names its key as its own chart does, since no other song's key stands beside it. */
-function printedSong({ number, title, songInKey }: WordedSong, t: TFunction): PrintedSong {
+function printedSong(
+  { number, title, songInKey, listedKey }: WordedSong,
+  t: TFunction,
+): PrintedSong {
   const numbered = `${number}. ${title}`;
   if (!songInKey) return { title: numbered, facts: t("setlists.entry.missingHint"), chart: null };
   return {
     title: numbered,
-    facts: joinFacts(keyWords(songInKey, t).full, songInKey.song.artist),
+    facts: joinFacts(listedKey?.full, songInKey.song.artist),
     notes: notesOf(songInKey.song, songInKey.entry),
     copyright: parsedOf(songInKey.song).details.copyright,
-    chart: chartOf(songInKey),
+    // Paper cannot be unfolded.
+    chart: chartOf({ ...songInKey, choices: { ...songInKey.choices, tabsFolded: false } }),
   };
 }
 
@@ -109,7 +118,7 @@ export function printedSetlist(handout: Handout, paper: Paper): PrintedSetlist {
     set.songs.map((song, index) => ({
       ...printedSong(song, handout.t),
       set: joinFacts(...(index === 0 ? set.breaksBefore : []), set.name) || null,
-      breakAfter: (index === set.songs.length - 1 && joinFacts(...set.breaksAfter)) || null,
+      breakAfter: (index === set.songs.length - 1 && joinFacts(...set.breaksAfter)) || song.segue,
     })),
   );
   return { header: joinFacts(...headerLines(handout)), songs, words: chartWords(handout.t), paper };
@@ -124,9 +133,9 @@ export function floorSets(handout: Handout): FloorSet[] {
     key: "",
     detail: "",
   });
-  const songLine = ({ number, title, listedKey }: WordedSong): FloorLine => ({
+  const songLine = ({ number, title, listedKey, segue }: WordedSong): FloorLine => ({
     number: String(number),
-    title,
+    title: segue ? `${title} ${SEGUE_SIGN}` : title,
     key: listedKey?.key ?? "",
     detail: listedKey?.detail ?? "",
   });

@@ -6,22 +6,29 @@ import { PassingNotices } from "@/components/ui/NoticeBar";
 import { joinFacts } from "@/hooks/setlistWords";
 import { useAfterPaint, useFirstFrameDone } from "@/hooks/useAfterPaint";
 import { useFreshChordNames } from "@/hooks/useFreshChordNames";
-import type { SongInKey } from "@/lib/chart/songInKey";
+import { orderInForce, type SongInKey } from "@/lib/chart/songInKey";
+import { parsedOf } from "@/lib/chordpro/parsedOf";
+import { showsWholeChart } from "@/lib/layout/onScreen";
+import { START } from "@/lib/stage/bookmark";
+import { timelineOf } from "@/lib/stage/timing/timeline";
 import { lightHaptic } from "@/services/haptics";
+import { useSettings } from "@/stores/settings";
 import { GUTTER } from "@/themes/metrics";
-import { Countdown } from "./Countdown";
+import { Countdown } from "./autoScroll/Countdown";
+import { useAutoScroll } from "./autoScroll/useAutoScroll";
+import { PAGE_BUTTON_HEIGHT, PageButton } from "./PageButton";
 import type { StageQueue } from "./set/useStageQueue";
-import { resize, useSpeedFactor, type Size } from "./sizeAndSpeed";
+import { resize, type Size } from "./sizeAndSpeed";
 import { mapHeight, SongMap } from "./SongMap";
 import { SongSheets } from "./SongSheets";
 import { StageChart } from "./StageChart";
 import { headerHeight, PlayerNotes, StageHeader } from "./StageHeader";
 import { openSheet, toggleAutoScroll, useStage, useVisit } from "./stageStore";
 import { Toolbar, toolbarHeight } from "./Toolbar";
-import { useAutoScroll } from "./useAutoScroll";
 import { useChartGestures } from "./useChartGestures";
 import { useChartRoom } from "./useChartRoom";
 import { sectionAt, usePlayedChart } from "./usePlayedChart";
+import { usePlayerMoves } from "./usePlayerMoves";
 import { useStageChart } from "./useStageChart";
 import { useStagePedal } from "./useStagePedal";
 
@@ -56,18 +63,20 @@ export function Performance(props: PerformanceProps): ReactElement {
   const latestTarget = useLatestCallback(() => target);
 
   const toolbarShown = useStage((state) => state.toolbarShown);
+  const hasPageButton = useSettings((settings) => settings.pageButton);
   const low = height < LOW_SCREEN;
   // A song of one section has nowhere to jump to, and so no map.
   const mapRoom = chart.sections.length > 1 ? mapHeight(growth) : 0;
   const mapShown = mapRoom > 0 && !(low && toolbarShown);
   const { heights, outer, inner } = useChartRoom({
     visit,
-    height: height - headerHeight(growth),
+    height: height - headerHeight(growth) - (hasPageButton ? PAGE_BUTTON_HEIGHT : 0),
     takenInPlay: mapRoom,
     takenWithToolbar: toolbarHeight(width) + (low ? 0 : mapRoom),
     toolbarShown,
   });
 
+  const hasScrolled = useVisit(visit, (state) => state.autoScroll !== "off");
   const view = useStageChart({
     songId: song.id,
     chart,
@@ -75,36 +84,45 @@ export function Performance(props: PerformanceProps): ReactElement {
     ...heights,
     visit,
     opensAt,
-    oneColumn: useVisit(visit, ({ autoScroll }) => autoScroll !== "off"),
-    onJump: (y) => scrollOnFrom(y),
+    oneColumn: hasScrolled,
+    onJump: (y) => autoScroll.beforeJump(y),
   });
-  const { layout, furthest, linesOnScreen, fontScale, bookmark } = view;
-  const speedFactor = useSpeedFactor(song.id);
-  const { durationSec } = song;
-  const scrollOnFrom = useAutoScroll(view.scroller, {
-    layout,
-    furthest,
-    visit,
-    durationSec,
-    speedFactor,
-  });
+  const { linesOnScreen, fontScale, bookmark } = view;
   useEffect(() => markBookmark(bookmark()), [linesOnScreen, markBookmark, bookmark]);
 
-  // The first section's place is the very top, with whatever is written before it.
-  const jumpToSection = useLatestCallback((index: number) =>
-    view.jumpToLine(index === 0 ? 0 : (chart.sections[index]?.firstLine ?? 0)),
-  );
   const detour = useVisit(visit, (state) => state.detour);
+  const order = detour?.order ?? orderInForce(songInKey);
+  const played = { song, order, timeline: () => timelineOf(parsedOf(song), order) };
+  const { playingHeight } = heights;
+  const autoScroll = useAutoScroll(view, played, queue);
+  const { turn, jumpToSection } = usePlayerMoves({
+    view,
+    played,
+    autoScroll,
+    visit,
+    playingHeight,
+  });
   const takeDetour = useEffectEvent(jumpToSection);
   useEffect(() => void (detour && takeDetour(detour.section)), [detour]);
 
-  useStagePedal({ turnPage: view.turn, changeSong: step, toggleScroll: toggleAutoScroll });
+  const pressPedal = useStagePedal({
+    turnPage: turn,
+    changeSong: step,
+    toggleScroll: toggleAutoScroll,
+    nextStartsScroll: () =>
+      useSettings.getState().nextStartsTiming &&
+      song.timing !== null &&
+      !hasScrolled &&
+      bookmark() === START &&
+      !showsWholeChart(view.layout, playingHeight),
+  });
   const gestures = useChartGestures({
     attached: opened,
     fontScale,
     inColumns: view.inColumns,
     onPinch: (from, wanted) => resize(song.id, from, wanted),
-    onSwipe: (direction) => view.turn(direction) || step(direction),
+    onSwipe: (direction) => turn(direction) || step(direction),
+    onTap: view.openTabsAt,
     onHold: (x, y) => {
       const held = view.chordAt(x, y);
       if (!held) return;
@@ -115,7 +133,7 @@ export function Performance(props: PerformanceProps): ReactElement {
 
   return (
     <>
-      <StageHeader songInKey={songInKey} growth={growth} />
+      <StageHeader songInKey={songInKey} alphabet={queue.position?.alphabet} growth={growth} />
       {notes !== "" && <PlayerNotes text={notes} growth={growth} mostLines={low ? 1 : 4} />}
       {songInKey.keyAndCapo.driftedFrom && <KeyDrift {...target} style={styles.drift} />}
       <View style={styles.fill} {...outer}>
@@ -150,7 +168,9 @@ export function Performance(props: PerformanceProps): ReactElement {
           />
         )}
       </View>
+      {hasPageButton && <PageButton onPress={pressPedal} />}
       <SongSheets
+        played={played}
         visit={visit}
         chart={chart}
         target={target}

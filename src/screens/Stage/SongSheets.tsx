@@ -14,8 +14,11 @@ import type { Chart } from "@/lib/chart/chart";
 import type { SongInKey } from "@/lib/chart/songInKey";
 import { SAMPLE_SONG_ID } from "@/lib/model/song";
 import type { Bookmark } from "@/lib/stage/bookmark";
+import { chartMenuItems } from "./chartMenuItems";
 import { SectionSheet } from "./SectionSheet";
 import { closeSheet, openSheet, setDetour, useVisit } from "./stageStore";
+import type { PlayedSong } from "./timing/rehearsal";
+import { TimingSheet } from "./timing/TimingSheet";
 import { sectionAt } from "./usePlayedChart";
 
 interface SongMenuProps {
@@ -25,7 +28,8 @@ interface SongMenuProps {
 }
 
 /** Everything that the toolbar does not hold. */
-function SongMenu({ songInKey: { song, notation }, sourceLine }: SongMenuProps): ReactElement {
+function SongMenu({ songInKey, sourceLine }: SongMenuProps): ReactElement {
+  const { song, notation } = songInKey;
   const { t } = useTranslation();
   const navigation = useNavigation();
 
@@ -46,6 +50,8 @@ function SongMenu({ songInKey: { song, notation }, sourceLine }: SongMenuProps):
           onPress: () => openSheet({ name: "sections" }),
         },
         { icon: "arrange", label: t("rehearsal.arrange.title"), onPress: arrange },
+        ...chartMenuItems(songInKey, t),
+        { icon: "timer", label: t("timing.title"), onPress: () => openSheet({ name: "timing" }) },
         {
           icon: "note",
           label: t("rehearsal.note.title"),
@@ -74,6 +80,7 @@ function SongMenu({ songInKey: { song, notation }, sourceLine }: SongMenuProps):
 interface SongSheetsProps {
   visit: string;
   chart: Chart;
+  played: PlayedSong;
   target: KeyTarget;
   bookmark: () => Bookmark;
   /** Takes an index into the chart's sections. */
@@ -82,7 +89,7 @@ interface SongSheetsProps {
 
 /** Whichever sheet is open for the song on stage. */
 export function SongSheets(props: SongSheetsProps): ReactElement | null {
-  const { visit, chart, target, bookmark, onJump } = props;
+  const { visit, chart, played, target, bookmark, onJump } = props;
   const sheet = useVisit(visit, (state) => state.sheet);
   const { songInKey, setlistId } = target;
   const { song, entry } = songInKey;
@@ -116,6 +123,8 @@ export function SongSheets(props: SongSheetsProps): ReactElement | null {
       return <SectionSheet chart={chart} onJump={onJump} onPlayLeftOut={playLeftOut} />;
     case "arrange":
       return <ArrangeSheet song={song} inSet={inSet} onClose={closeSheet} />;
+    case "timing":
+      return <TimingSheet played={played} />;
     case "note":
       return <NoteSheet song={song} inSet={inSet} onClose={closeSheet} />;
     case "details":

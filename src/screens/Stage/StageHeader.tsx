@@ -7,13 +7,16 @@ import { translatedWords } from "@/hooks/translatedWords";
 import { themedStyles } from "@/hooks/usePalette";
 import type { SongInKey } from "@/lib/chart/songInKey";
 import type { Song } from "@/lib/model/song";
+import { keyName, type Key } from "@/lib/music/key";
 import { signed } from "@/lib/music/note";
+import type { Alphabet } from "@/lib/music/writeNote";
 import { corners, GUTTER, MOST_GROWTH, STAGE_TOUCH_TARGET } from "@/themes/metrics";
 import { openKeySheet } from "./stageStore";
+import { Tempo } from "./Tempo";
 
 const PADDING = 4;
 const LEADING = 1.24;
-const FONT_SIZE = { title: 19, tempo: 14, capo: 16, key: 24, caption: 11, note: 16 };
+const FONT_SIZE = { title: 19, capo: 16, key: 24, caption: 11, note: 16 };
 
 /** The header's height while no line of it wraps. The player's notes are below it. */
 export function headerHeight(growth: number): number {
@@ -37,12 +40,13 @@ const useWords = translatedWords((t) => ({
 
 interface HeaderProps {
   songInKey: SongInKey;
+  /** In a set, the one naming system for its keys, which the set's bar uses too. */
+  alphabet: Alphabet | undefined;
   growth: number;
 }
 
 const TitleLine = memo(function TitleLine(props: { song: Song; growth: number }): ReactElement {
   const { song, growth } = props;
-  const { t } = useWords();
   const styles = useStyles();
   return (
     <View style={styles.titleLine}>
@@ -58,27 +62,24 @@ const TitleLine = memo(function TitleLine(props: { song: Song; growth: number })
           {song.title}
         </AppText>
       </View>
-      {song.tempoBpm !== null && (
-        // A view does not shrink, so a long title is cut short before the tempo wraps.
-        <View>
-          <AppText ink="aside" {...grown("tempo", 1)}>
-            {t("stage.tempo", { bpm: song.tempoBpm })}
-          </AppText>
-        </View>
-      )}
+      {song.tempoBpm !== null && <Tempo key={song.id} song={song} bpm={song.tempoBpm} />}
     </View>
   );
 });
 
 export const StageHeader = memo(function StageHeader({
   songInKey,
+  alphabet,
   growth,
 }: HeaderProps): ReactElement {
   const { t, ...captions } = useWords();
   const styles = useStyles();
-  const { song, keyAndCapo, nameOf } = songInKey;
+  const { song, keyAndCapo, notation } = songInKey;
+  const nameOf = alphabet
+    ? (key: Key): string => keyName(key, notation, alphabet)
+    : songInKey.nameOf;
   const { original, shift, guessed } = keyAndCapo;
-  const words = keyWords(songInKey, t);
+  const words = keyWords(songInKey, t, alphabet);
   // The caption says that the key is a guess, in place of the question mark.
   const key = words.key?.replace("?", "");
   const from =
@@ -139,7 +140,7 @@ const useStyles = themedStyles((palette) => ({
     gap: 8,
   },
   lines: { flex: 1 },
-  titleLine: { flexDirection: "row", alignItems: "center", gap: 10 },
+  titleLine: { zIndex: 1, flexDirection: "row", alignItems: "center", gap: 10 },
   title: { flexShrink: 1 },
   key: {
     ...corners("medium"),

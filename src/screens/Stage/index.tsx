@@ -1,20 +1,23 @@
 import { useIsFocused } from "@react-navigation/native";
 import { StatusBar } from "expo-status-bar";
 import { useEffect, useLayoutEffect, useState, type ReactElement } from "react";
-import { Dimensions, View } from "react-native";
+import { AppState, Dimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import useLatestCallback from "use-latest-callback";
 import { usePalette } from "@/hooks/usePalette";
 import type { RouteProps } from "@/screens/Root/routes";
 import { takeBackButton } from "@/services/backButton";
 import { useScreenAwake } from "@/services/screenAwake";
 import { holdInsightWrites, recordTiming } from "@/stores/insights";
 import { announce } from "@/stores/notices";
+import { OnePage } from "./OnePage";
 import { Performance } from "./Performance";
+import { BreakPage } from "./set/BreakPage";
 import { RunningOrderSheet } from "./set/RunningOrderSheet";
 import { SetBar, setBarHeight } from "./set/SetBar";
 import { useStageQueue, type StageQueue } from "./set/useStageQueue";
 import { useTextGrowth, type Size } from "./sizeAndSpeed";
-import { StageBreak } from "./StageBreak";
+import { headerHeight } from "./StageHeader";
 import {
   beginVisit,
   closeSheet,
@@ -24,6 +27,8 @@ import {
   showToolbar,
   useVisit,
 } from "./stageStore";
+import { abandonRun, finishRun } from "./timing/rehearsal";
+import { offerTimingsOffStage, TimingOfferBar } from "./timing/TimingOfferBar";
 import { dropWaitingPress } from "./useStagePedal";
 
 const openRunningOrder = (): void => openSheet({ name: "runningOrder" });
@@ -31,6 +36,11 @@ const openRunningOrder = (): void => openSheet({ name: "runningOrder" });
 function RunningOrder({ queue }: { queue: StageQueue }): ReactElement | null {
   const open = useVisit(queue.visit, ({ sheet }) => sheet?.name === "runningOrder");
   return open ? <RunningOrderSheet queue={queue} onClose={closeSheet} /> : null;
+}
+
+function leavePlaying(): void {
+  pauseAutoScroll();
+  abandonRun();
 }
 
 /** What lasts only while no other screen covers the stage. */
@@ -44,7 +54,15 @@ function InFront(): ReactElement {
       }),
     [],
   );
-  useEffect(() => pauseAutoScroll, []);
+  useEffect(() => {
+    const subscription = AppState.addEventListener("change", (state) => {
+      if (state === "background") leavePlaying();
+    });
+    return () => {
+      subscription.remove();
+      leavePlaying();
+    };
+  }, []);
   useEffect(() => dropWaitingPress, []);
   return <StatusBar hidden />;
 }
@@ -58,12 +76,18 @@ function StageContent({
 }: RouteProps<"Stage"> & Size): ReactElement {
   const { askedAt } = route.params;
   const queue = useStageQueue(route.params, navigation.goBack);
-  const { songInKey, position, visit } = queue;
+  const { songInKey, position, visit, opensScrolling } = queue;
+  const atBreak = position?.item.kind === "break";
   const growth = useTextGrowth(songInKey?.song.id, { width, height });
   const [firstVisit] = useState(visit);
   const firstSongShown = songInKey !== null && visit === firstVisit;
 
-  useLayoutEffect(() => beginVisit(visit), [visit]);
+  const close = useLatestCallback(() => {
+    finishRun();
+    navigation.goBack();
+  });
+
+  useLayoutEffect(() => beginVisit(visit, opensScrolling), [visit, opensScrolling]);
   useEffect(() => {
     if (!firstSongShown || askedAt === undefined) return;
     requestAnimationFrame(() => recordTiming("openChart", performance.now() - askedAt));
@@ -76,13 +100,20 @@ function StageContent({
           songInKey={songInKey}
           queue={queue}
           width={width}
-          height={height - (position ? setBarHeight(growth) : 0)}
+          height={height - (position ? setBarHeight(position, growth) : 0)}
           growth={growth}
-          onClose={navigation.goBack}
+          onClose={close}
         />
       )}
-      {position?.item.kind === "break" && <StageBreak queue={queue} onClose={navigation.goBack} />}
-      {position && <SetBar position={position} growth={growth} onPress={openRunningOrder} />}
+      {atBreak && (
+        <OnePage onStep={queue.step} onClose={close}>
+          <BreakPage queue={queue} />
+        </OnePage>
+      )}
+      {(!position || position.over || atBreak) && <TimingOfferBar height={headerHeight(growth)} />}
+      {position && (
+        <SetBar position={position} growth={growth} width={width} onPress={openRunningOrder} />
+      )}
       {position && <RunningOrder queue={queue} />}
     </>
   );
@@ -96,6 +127,7 @@ export function StageScreen(props: RouteProps<"Stage">): ReactElement {
   const size = { width: frame.width - left - right, height: frame.height - top - bottom };
 
   useLayoutEffect(() => resetStage, []);
+  useEffect(() => offerTimingsOffStage, []);
   useScreenAwake();
   useEffect(() => {
     holdInsightWrites(true);

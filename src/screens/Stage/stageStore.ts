@@ -3,7 +3,7 @@ import type { HeldChord } from "./useStageChart";
 
 export type StageSheet =
   | { name: "key" | "capo" | "runningOrder" | "menu" }
-  | { name: "sections" | "arrange" | "note" | "details" | "part" }
+  | { name: "sections" | "arrange" | "note" | "details" | "part" | "timing" }
   | { name: "chord"; held: HeldChord };
 
 /** A playing order with a left-out section put into it, at the index `section`. It is never saved. */
@@ -20,6 +20,8 @@ interface VisitState {
   autoScroll: "off" | "playing" | "paused";
   /** When the lead-in ends, by `performance.now()`. */
   countdownEndsAt: number | null;
+  /** The chart's last line is on screen. */
+  endShown: boolean;
 }
 
 interface StageState extends VisitState {
@@ -32,6 +34,7 @@ const NEW_VISIT: VisitState = {
   detour: null,
   autoScroll: "off",
   countdownEndsAt: null,
+  endShown: false,
 };
 const NEW_STAGE: StageState = { ...NEW_VISIT, visit: null, toolbarShown: true };
 
@@ -42,8 +45,8 @@ export function useVisit<T>(visit: string, select: (state: VisitState) => T): T 
   return useStage((state) => select(state.visit === visit ? state : NEW_VISIT));
 }
 
-export function beginVisit(visit: string): void {
-  useStage.setState({ ...NEW_VISIT, visit });
+export function beginVisit(visit: string, scrolling: boolean): void {
+  useStage.setState({ ...NEW_VISIT, visit, autoScroll: scrolling ? "playing" : "off" });
 }
 
 export function resetStage(): void {
@@ -88,6 +91,10 @@ export function stopAutoScroll(): void {
 
 export function toggleAutoScroll(): void {
   useStage.setState({ autoScroll: isAutoScrolling() ? "paused" : "playing" });
+}
+
+export function showChartEnd(endShown: boolean): void {
+  useStage.setState({ endShown });
 }
 
 export function setCountdown(countdownEndsAt: number | null): void {

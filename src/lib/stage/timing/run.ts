@@ -6,8 +6,7 @@ import { sumBetween, type Timeline } from "./timeline";
 
 /** A move that is taken back this soon was a slip. Going back later is practice. */
 const SLIP = 10;
-/** Corrections this close together are one. */
-const ONE_CORRECTION = 2;
+const JUST_BEFORE = 2;
 /** A mark may be wrong by this many spans. */
 const PLACE_ERROR = 2;
 /** What is assumed before the first line where the song's start was not seen. */
@@ -35,13 +34,16 @@ export function newRun(openedAt: number): Run {
   return { openedAt, startedAt: null, followed: null, marks: [] };
 }
 
-/** The run after the player has moved to a place. Null if they went back to practise. */
-export function withMark(run: Run, mark: Mark, correctsAutoScroll: boolean): Run | null {
+/**
+ * The run after the player has moved to a place, or null if they went back to practise. A mark
+ * that `merges`, as a drag's or a correction's does, replaces one that was made just before.
+ */
+export function withMark(run: Run, mark: Mark, merges: boolean): Run | null {
   const within = (seconds: number, { second }: Mark): boolean => mark.second - second <= seconds;
   const marks = run.marks.filter(
     (earlier) =>
       !(earlier.place > mark.place && within(SLIP, earlier)) &&
-      !(correctsAutoScroll && within(ONE_CORRECTION, earlier)),
+      !(merges && within(JUST_BEFORE, earlier)),
   );
   const wentBack = (marks.at(-1)?.place ?? 0) - mark.place;
   if (wentBack > PLACE_ERROR) return null;

@@ -67,7 +67,7 @@ export const Toolbar = memo(function Toolbar(props: ToolbarProps): ReactElement 
       noCapo
     ),
     size: <SizePill key="size" songId={song.id} {...size} />,
-    scroll: <ScrollPill key="scroll" songId={song.id} />,
+    scroll: <ScrollPill key="scroll" songId={song.id} timed={song.timing !== null} />,
     menu: <MenuPill key="menu" />,
   };
   return (

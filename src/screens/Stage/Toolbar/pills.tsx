@@ -27,6 +27,7 @@ const useWords = translatedWords((t) => {
     faster: t("stage.scroll.faster"),
     pause: t("stage.scroll.pause"),
     play: t("stage.scroll.play"),
+    playTimed: t("timing.play"),
     speed: (speed: number) => (speeds[speed] ??= t("stage.scroll.speed", { speed })),
   };
 });
@@ -143,7 +144,11 @@ export const SizePill = memo(function SizePill(
   );
 });
 
-export const ScrollPill = memo(function ScrollPill({ songId }: { songId: string }): ReactElement {
+export const ScrollPill = memo(function ScrollPill(props: {
+  songId: string;
+  timed: boolean;
+}): ReactElement {
+  const { songId, timed } = props;
   const words = useWords();
   const playing = useStage(({ autoScroll }) => autoScroll === "playing");
   const speed = useSpeedFactor(songId);
@@ -154,10 +159,10 @@ export const ScrollPill = memo(function ScrollPill({ songId }: { songId: string 
       <ToolButton icon="slower" label={words.slower} onPress={slower} />
       <ToolButton
         testID="auto-scroll"
-        icon={playing ? "pause" : "play"}
+        icon={playing ? "pause" : timed ? "timer" : "play"}
         inverted={playing}
         caption={words.speed(speed)}
-        label={playing ? words.pause : words.play}
+        label={playing ? words.pause : timed ? words.playTimed : words.play}
         onPress={toggleAutoScroll}
       />
       <ToolButton icon="faster" label={words.faster} onPress={faster} />

@@ -8,12 +8,12 @@ import { RoundButton } from "@/components/ui/RoundButton";
 import { Touchable } from "@/components/ui/Touchable";
 import { keyWords } from "@/hooks/keyWords";
 import { joinFacts } from "@/hooks/setlistWords";
-import { useListedItem, useListedSongs } from "@/hooks/useListedSongs";
+import { useListedItem } from "@/hooks/useListedSongs";
 import { themedStyles } from "@/hooks/usePalette";
 import type { SetlistItem } from "@/lib/model/setlist";
 import { songNumbers } from "@/lib/model/sets";
 import type { Alphabet } from "@/lib/music/writeNote";
-import { removeRequest } from "@/stores/setInPlay";
+import { removeRequest, useSetInPlay } from "@/stores/setInPlay";
 import { GUTTER, MOST_GROWTH, STAGE_TOUCH_TARGET } from "@/themes/metrics";
 import type { SetPosition } from "./useStageQueue";
 
@@ -23,18 +23,19 @@ const ONE_LINE = { numberOfLines: 1, maxFontSizeMultiplier: MOST_GROWTH };
 
 interface QueueRowProps {
   item: SetlistItem;
-  /** Undefined for a break or a request. */
+  /** Undefined for a break, and for a request that the setlist lacks. */
   number: number | undefined;
   alphabet: Alphabet;
+  requested: boolean;
   onStage: boolean;
   onPress: () => void;
 }
 
-function QueueRow({ item, number, alphabet, onStage, onPress }: QueueRowProps): ReactElement {
+function QueueRow(props: QueueRowProps): ReactElement {
+  const { item, number, alphabet, requested, onStage, onPress } = props;
   const { t } = useTranslation();
   const styles = useStyles();
   const { name, missing, songInKey } = useListedItem(item);
-  const requested = item.kind === "song" && number === undefined;
   const facts = joinFacts(
     requested && t("set.request"),
     missing && t("setlists.entry.skipped"),
@@ -84,9 +85,9 @@ interface QueueListProps {
 /** The running order on stage. It opens with the item on stage near the top. */
 export function QueueList({ position, onPick }: QueueListProps): ReactElement {
   const styles = useStyles();
-  const { setlist, items, item: current } = position;
+  const { setlist, items, item: current, alphabet } = position;
   const numbers = useMemo(() => songNumbers(setlist.entries), [setlist.entries]);
-  const { alphabet } = useListedSongs(items);
+  const calls = useSetInPlay((state) => state.calls);
   const list = useRef<FlatList<SetlistItem>>(null);
 
   function showCurrent(): void {
@@ -111,6 +112,7 @@ export function QueueList({ position, onPick }: QueueListProps): ReactElement {
             item={item}
             number={numbers.get(item.id)}
             alphabet={alphabet}
+            requested={calls.some(({ id }) => id === item.id)}
             onStage={item === current}
             onPress={() => onPick(item.id)}
           />

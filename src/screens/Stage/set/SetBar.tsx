@@ -11,6 +11,8 @@ import { themedStyles } from "@/hooks/usePalette";
 import { useSpoken } from "@/hooks/useSpoken";
 import { songEntries } from "@/lib/model/setlist";
 import { GUTTER, STAGE_TOUCH_TARGET } from "@/themes/metrics";
+import { useStage } from "../stageStore";
+import { FirstLine, firstLineHeight } from "./FirstLine";
 import type { SetPosition } from "./useStageQueue";
 
 const FONT_SIZE = 16;
@@ -20,8 +22,9 @@ const PADDING = 3;
 const ONE_LINE_FROM = 700;
 
 /** The bar's height while the next song has no note. On a narrow screen, a note adds one line. */
-export function setBarHeight(growth: number): number {
-  return Math.max(STAGE_TOUCH_TARGET, 2 * (Math.round(LINE_HEIGHT * growth) + PADDING) + 1);
+export function setBarHeight({ segues }: SetPosition, growth: number): number {
+  const twoLines = 2 * (Math.round(LINE_HEIGHT * growth) + PADDING) + 1;
+  return Math.max(STAGE_TOUCH_TARGET, twoLines) + (segues ? firstLineHeight(growth) : 0);
 }
 
 /** "3 / 12" for a song of the setlist. A request and a break have no number. */
@@ -36,6 +39,7 @@ interface SetBarProps {
   position: SetPosition;
   /** How much larger than usual the text is, so that it keeps up with the chart. */
   growth: number;
+  width: number;
   onPress: () => void;
 }
 
@@ -43,14 +47,17 @@ interface SetBarProps {
 export const SetBar = memo(function SetBar({
   position,
   growth,
+  width,
   onPress,
 }: SetBarProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { item, next, over } = position;
+  const { item, next, over, segues, alphabet } = position;
+  // Its room is kept all through the song, but any earlier its chords could be played by mistake.
+  const showsFirstLine = useStage(({ endShown }) => segues && endShown);
   const ending = over || item.kind === "break" ? "set.over" : "set.last";
   const { name, notes, songInKey } = useListedItem(next);
-  const whatComes = next ? t("set.next", { title: name }) : t(ending);
+  const whatComes = next ? t(segues ? "set.segue.into" : "set.next", { title: name }) : t(ending);
   useSpoken(whatComes);
   const oneLine = useWindowDimensions().width >= ONE_LINE_FROM;
   const ink = over ? "page" : "lyric";
@@ -62,50 +69,53 @@ export const SetBar = memo(function SetBar({
     <Touchable
       testID="set-bar"
       accessibilityHint={t("setlists.runningOrder")}
-      style={[styles.bar, { minHeight: setBarHeight(growth) }, over && styles.over]}
+      style={[styles.bar, { minHeight: setBarHeight(position, growth) }, over && styles.over]}
       onPress={onPress}
     >
-      <AppText variant="strong" ink={ink} allowFontScaling={false}>
-        {describePlace(position, t)}
-      </AppText>
-      <View
-        testID={next ? "user-text" : undefined}
-        aria-live="polite"
-        style={[styles.next, oneLine && styles.oneLine]}
-      >
-        <View style={oneLine && styles.title}>
-          <AppText variant="control" ink={ink} numberOfLines={next ? 1 : 2} {...line}>
-            {whatComes}
-          </AppText>
-        </View>
-        {next?.kind === "song" && (
-          <AppText variant="control" ink="chord" numberOfLines={1} {...line}>
-            {(songInKey && keyWords(songInKey, t).brief) || " "}
-          </AppText>
-        )}
-        {notes !== "" && (
-          <View style={oneLine && styles.note}>
-            <AppText ink="aside" numberOfLines={1} {...line}>
-              {notes}
+      <View style={styles.facts}>
+        <AppText variant="strong" ink={ink} allowFontScaling={false}>
+          {describePlace(position, t)}
+        </AppText>
+        <View
+          testID={next ? "user-text" : undefined}
+          aria-live="polite"
+          style={[styles.next, oneLine && styles.oneLine]}
+        >
+          <View style={oneLine && styles.title}>
+            <AppText variant="control" ink={ink} numberOfLines={next ? 1 : 2} {...line}>
+              {whatComes}
             </AppText>
           </View>
-        )}
+          {next?.kind === "song" && (
+            <AppText variant="control" ink="chord" numberOfLines={1} {...line}>
+              {(songInKey && keyWords(songInKey, t, alphabet).brief) || " "}
+            </AppText>
+          )}
+          {notes !== "" && (
+            <View style={oneLine && styles.note}>
+              <AppText ink="aside" numberOfLines={1} {...line}>
+                {notes}
+              </AppText>
+            </View>
+          )}
+        </View>
+        <Icon name="up" ink={ink} />
       </View>
-      <Icon name="up" ink={ink} />
+      {showsFirstLine && songInKey && (
+        <FirstLine songInKey={songInKey} width={width} growth={growth} />
+      )}
     </Touchable>
   );
 });
 
 const useStyles = themedStyles((palette) => ({
   bar: {
-    paddingHorizontal: GUTTER,
     paddingVertical: PADDING,
     borderTopWidth: 1,
     borderTopColor: palette.outline,
-    flexDirection: "row",
-    alignItems: "center",
-    gap: 14,
+    justifyContent: "center",
   },
+  facts: { paddingHorizontal: GUTTER, flexDirection: "row", alignItems: "center", gap: 14 },
   over: { backgroundColor: palette.chord },
   next: { flex: 1 },
   oneLine: { flexDirection: "row", gap: 14 },

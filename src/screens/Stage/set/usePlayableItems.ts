@@ -1,7 +1,7 @@
 import { useEffect, useRef } from "react";
 import useLatestCallback from "use-latest-callback";
 import { useSong } from "@/hooks/useSong";
-import type { SetlistItem } from "@/lib/model/setlist";
+import type { SetlistEntry, SetlistItem } from "@/lib/model/setlist";
 import { announce } from "@/stores/notices";
 import { openSong, songTitle, summaryOf, useSongs } from "@/stores/songs";
 
@@ -12,9 +12,9 @@ interface PlayableItems {
   firstPlayable: (candidates: SetlistItem[]) => Promise<SetlistItem | null>;
 }
 
-function announceSkipped([first, ...others]: string[]): void {
+function announceSkipped([first, ...others]: SetlistEntry[]): void {
   if (first === undefined) return;
-  const title = others.length === 0 && songTitle(first);
+  const title = others.length === 0 && (songTitle(first.songId) ?? first.missingTitle);
   announce((t) =>
     title ? t("set.skipped", { title }) : t("set.skippedCount", { count: others.length + 1 }),
   );
@@ -28,14 +28,14 @@ export function usePlayableItems(items: SetlistItem[], index: number): PlayableI
   const reported = useRef(new Set<string>());
 
   const firstPlayable = useLatestCallback(async (candidates: SetlistItem[]) => {
-    const skipped: string[] = [];
+    const skipped: SetlistEntry[] = [];
     let found: SetlistItem | null = null;
     for (const item of candidates) {
       if (item.kind === "break" || (await openSong(item.songId))) {
         found = item;
         break;
       }
-      if (!reported.current.has(item.songId)) skipped.push(item.songId);
+      if (!reported.current.has(item.songId)) skipped.push(item);
       reported.current.add(item.songId);
     }
     announceSkipped(skipped);

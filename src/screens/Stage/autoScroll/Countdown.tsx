@@ -4,7 +4,7 @@ import { View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { themedStyles } from "@/hooks/usePalette";
 import { corners, GUTTER, MOST_GROWTH } from "@/themes/metrics";
-import { useStage } from "./stageStore";
+import { useStage } from "../stageStore";
 
 function Seconds({ until }: { until: number }): ReactElement | null {
   const { t } = useTranslation();

@@ -1,0 +1,48 @@
+import { useMemo, type ReactElement, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { GestureDetector } from "react-native-gesture-handler";
+import { PassingNotices } from "@/components/ui/NoticeBar";
+import { RoundButton } from "@/components/ui/RoundButton";
+import { useSettings } from "@/stores/settings";
+import { STAGE_TOUCH_TARGET } from "@/themes/metrics";
+import { PageButton } from "./PageButton";
+import { swipeGesture } from "./useChartGestures";
+import { useStagePedal } from "./useStagePedal";
+
+interface OnePageProps {
+  onStep: (direction: 1 | -1) => void;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/** A break, or a song that cannot be drawn. The pedal or a swipe turns it like any other page. */
+export function OnePage({ onStep, onClose, children }: OnePageProps): ReactElement {
+  const { t } = useTranslation();
+  const swipe = useMemo(() => swipeGesture(onStep), [onStep]);
+  const pressPedal = useStagePedal({ turnPage: () => false, changeSong: onStep });
+  const hasPageButton = useSettings((settings) => settings.pageButton);
+  return (
+    <>
+      <GestureDetector gesture={swipe} touchAction="pan-y">
+        <View collapsable={false} style={styles.fill}>
+          {children}
+        </View>
+      </GestureDetector>
+      <RoundButton
+        icon="close"
+        label={t("stage.close")}
+        size={STAGE_TOUCH_TARGET}
+        style={styles.close}
+        onPress={onClose}
+      />
+      <PassingNotices />
+      {hasPageButton && <PageButton onPress={pressPedal} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  close: { alignSelf: "flex-start", margin: 8 },
+});
