@@ -1,4 +1,4 @@
-import { button, expect, openSheet, test } from "./support/app";
+import { button, expect, openSheet, openTab, test } from "./support/app";
 import { killWithDraft, storedDrafts } from "./support/editor";
 import { closeSheet, makeSetlist, openSetlist, overrideEntry } from "./support/setlists";
 import { editSong, importSongs, songRow, songRows } from "./support/songs";

@@ -138,8 +138,3 @@ export async function nameKey(songId: string, key: Key): Promise<Song | null> {
 export function followSong(target: KeyTarget): void {
   changeTarget(target, () => ({ kind: "followSong", entry: 0 }));
 }
-
-/** @deprecated Use `followSong`. */
-export function clearEntryKeyAndCapo(setlistId: string, entryId: string): void {
-  changeEntry(setlistId, entryId, { keyOverride: null, pickedKey: null, capoOverride: null });
-}

@@ -1,8 +1,9 @@
 import type { TFunction } from "i18next";
+import { keyAndCapoOf } from "@/lib/chart/keyAndCapo";
 import { usesCapo } from "@/lib/chart/parts";
 import type { SongInKey } from "@/lib/chart/songInKey";
-import { adviseCapo, clearlyEasierFret } from "@/lib/fingering/adviseCapo";
-import { capoChoice, chordsWithoutCapo, type CapoChoice } from "@/lib/fingering/capoChoices";
+import { adviseCapo, clearlyEasierFret, type FretRating } from "@/lib/fingering/adviseCapo";
+import { chordsWithoutCapo } from "@/lib/fingering/capoChoices";
 import { announce, withdrawNotice } from "@/stores/notices";
 import { useSettings } from "@/stores/settings";
 import { rateBetweenFrames } from "./rateFrets";
@@ -18,17 +19,21 @@ export function withdrawChordNames(): void {
   withdrawNotice(CHORD_NAMES_TOPIC);
 }
 
-/** "Capo 3, G shapes", and "G C D Em". */
-export function shapesWords(
-  { fret, keyAndCapo: { shapes }, chords }: CapoChoice,
-  { nameOf }: Pick<SongInKey, "nameOf">,
-  t: TFunction,
-): { heading: string; chords: string } {
-  const key = shapes && nameOf(shapes);
-  return {
-    heading: t(fret === 0 ? "keys.shapes.noCapo" : "keys.shapes.capo", { fret, key }),
-    chords: chords.map(({ name }) => name).join(" "),
-  };
+function shapesAt({ song, keyAndCapo, nameOf }: SongInKey, capo: number): string | null {
+  const { shift: transpose, tunedDown } = keyAndCapo;
+  const { shapes } = keyAndCapoOf(song, { transpose, capo }, null, tunedDown);
+  return shapes && nameOf(shapes);
+}
+
+/** "Capo 3, G shapes". */
+export function describeFret(songInKey: SongInKey, fret: number, t: TFunction): string {
+  const key = shapesAt(songInKey, fret);
+  return t(fret === 0 ? "keys.shapes.noCapo" : "keys.shapes.capo", { fret, key });
+}
+
+/** It gathers the chords only once the rating starts, so that the tap before it costs nothing. */
+function* ratingOf(songInKey: SongInKey): FretRating {
+  return yield* adviseCapo(chordsWithoutCapo(songInKey), useSettings.getState().instrument);
 }
 
 /** Names the shapes of the song's new key, and offers a clearly easier fret, if there is one. */
@@ -39,18 +44,15 @@ export function offerEasierFret(
 ): void {
   if (!usesCapo(songInKey.notation.part)) return;
   const { capo } = songInKey.keyAndCapo;
-  const chords = chordsWithoutCapo(songInKey);
-  const wordsAt = (fret: number, t: TFunction): ReturnType<typeof shapesWords> =>
-    shapesWords(capoChoice(songInKey, chords, fret), songInKey, t);
   cancelOffer?.();
   cancelOffer = rateBetweenFrames(
-    adviseCapo(chords, useSettings.getState().instrument),
+    ratingOf(songInKey),
     (advice) => {
       const fret = clearlyEasierFret(advice, capo);
       if (fret === null) return;
-      announce((t) => t("keys.shapes.hard", { chords: wordsAt(capo, t).chords }), "info", {
+      announce((t) => t("keys.shapes.hard", { key: shapesAt(songInKey, capo) }), "info", {
         topic: CHORD_NAMES_TOPIC,
-        action: { label: (t) => wordsAt(fret, t).heading, onPress: () => onAccept(fret) },
+        action: { label: (t) => describeFret(songInKey, fret, t), onPress: () => onAccept(fret) },
       });
     },
     delayMs,

@@ -34,8 +34,8 @@ function partWords(
 ): Pick<KeyWords, "detail" | "note"> {
   const tuning = usesCapo(part) && tuningWords(tunedDown, t);
   if (usesCapo(part) && fret > 0) {
-    const detail = joinFacts(tuning, t("stage.capo.at", { fret }));
-    return { detail, note: key ? joinFacts(tuning, t("stage.capo.note", { fret, key })) : detail };
+    const detail = joinFacts(t("stage.capo.at", { fret }), tuning);
+    return { detail, note: key ? joinFacts(t("stage.capo.note", { fret, key }), tuning) : detail };
   }
   if (tuning)
     return { detail: tuning, note: key ? t("keys.tuning.note", { tuning, key }) : tuning };

@@ -43,10 +43,7 @@ test("a step to hard shapes behind a capo offers an easier fret, which moves onl
   const friday = await app.createSetlist("Friday", [target().songInKey.song]);
   app.stepTranspose(target(friday), 1);
   const { label, onPress } = await offer();
-  expect([...app.notices(), label(app.t)]).toEqual([
-    "Easier than A♭ D♭ E♭ Fm:",
-    "Capo 3, G shapes",
-  ]);
+  expect([...app.notices(), label(app.t)]).toEqual(["Easier than A♭ shapes:", "Capo 3, G shapes"]);
   expect(chordsOf(target(friday))).toBe("A♭ D♭ E♭ Fm");
   onPress();
   expect(chordsOf(target(friday))).toBe("G C D Em");
@@ -72,7 +69,7 @@ test("the advice and the header follow a guitar tuned down", async () => {
   app.offerCapo(app.pickKey(target(), readKey("A")));
   (await offer()).onPress();
   expect([note(), chordsOf(target())]).toEqual([
-    "Tuned ½ step down · Capo 3 – sounds in A",
+    "Capo 3 – sounds in A · Tuned ½ step down",
     "G C D Em",
   ]);
 });

@@ -2,7 +2,7 @@ import { useMemo, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { pickCapo, type KeyTarget } from "@/actions/changeKey";
-import { shapesWords } from "@/actions/keyNotices";
+import { describeFret } from "@/actions/keyNotices";
 import { CapoSheet } from "@/components/CapoSheet";
 import { useCapoAdvice } from "@/components/CapoSheet/useCapoAdvice";
 import { AppText } from "@/components/ui/AppText";
@@ -26,16 +26,14 @@ export function ShapesAndCapo(target: KeyTarget): ReactElement | null {
   const { capo } = songInKey.keyAndCapo;
   const easier = clearlyEasierFret(useCapoAdvice(chords), capo);
   if (chords.length === 0) return null;
-  const wordsAt = (fret: number): ReturnType<typeof shapesWords> =>
-    shapesWords(capoChoice(songInKey, chords, fret), songInKey, t);
-  const now = wordsAt(capo);
+  const shapes = capoChoice(songInKey, chords, capo).chords.map(({ name }) => name);
   const compare = { label: t("keys.shapes.compare"), onPress: () => setComparing(true) };
   return (
     <Card testID="key-shapes" style={styles.card}>
       <View aria-live="polite">
-        <AppText variant="secondary">{now.heading}</AppText>
+        <AppText variant="secondary">{describeFret(songInKey, capo, t)}</AppText>
         <AppText variant="strong" ink="chord">
-          {now.chords}
+          {shapes.join("  ")}
         </AppText>
       </View>
       {easier === null ? (
@@ -44,7 +42,8 @@ export function ShapesAndCapo(target: KeyTarget): ReactElement | null {
         <View style={styles.offer}>
           <Button
             kind="primary"
-            label={wordsAt(easier).heading}
+            icon="swap"
+            label={describeFret(songInKey, easier, t)}
             style={[styles.button, styles.fill]}
             onPress={() => {
               guardNextTap();

@@ -2,11 +2,10 @@ import type { ParsedSong } from "@/lib/chordpro/parsedSong";
 import type { PerfState } from "@/lib/model/perfState";
 import type { SetlistEntry } from "@/lib/model/setlist";
 import type { SongFields } from "@/lib/model/song";
-import { isSameKey, keyName, readKey, shiftKey, storedKey, type Key } from "@/lib/music/key";
+import { isSameKey, keyName, readKey, shiftKey, type Key } from "@/lib/music/key";
 import type { Notation } from "@/lib/music/notation";
 import { wrapOctave } from "@/lib/music/note";
 import {
-  capoOfText,
   findReading,
   liftOfText,
   readingOf,
@@ -107,11 +106,6 @@ function readToday(parsed: ParsedSong, writtenChords: WrittenChords): ReadText {
   return { body: "", germanNames: null, writtenChords, reading: findReading(parsed) };
 }
 
-/** @deprecated Use `capoOfText`. */
-export function capoLift(parsed: ParsedSong, chords: WrittenChords): number {
-  return capoOfText(readToday(parsed, chords));
-}
-
 /** @deprecated Use `textKey`. */
 export function keyOfText(parsed: ParsedSong, chords: WrittenChords): Key | null {
   return textKey(readToday(parsed, chords));
@@ -120,32 +114,4 @@ export function keyOfText(parsed: ParsedSong, chords: WrittenChords): Key | null
 /** @deprecated Use `songKey`. */
 export function originalKey(_parsed: ParsedSong, song: ChartSource): Key | null {
   return songKey(song);
-}
-
-/** @deprecated Use `keyAndCapoOf`. */
-export function isKeyGuessed(_parsed: ParsedSong, song: ChartSource): boolean {
-  return song.key === null && readingOf(song).keyGuessed;
-}
-
-/** @deprecated Use `keyAsWritten`. */
-export function writtenKey(parsed: ParsedSong, chords: WrittenChords, original: Key): Key {
-  return keyAsWritten(readToday(parsed, chords), original);
-}
-
-/** @deprecated Use `keyAndCapoOf`. */
-export function resolveKeyAndCapo(
-  _parsed: ParsedSong,
-  song: ChartSource,
-  remembered: TransposeAndCapo,
-  entry: EntryKeyAndCapo | null,
-): KeyAndCapo {
-  return keyAndCapoOf(song, remembered, entry);
-}
-
-/** @deprecated Use `applyKeyIntent`, `carryEntry` or `pinEntry`. */
-export function entryKeys(
-  picked: Key,
-  remembered: number,
-): Pick<SetlistEntry, "keyOverride" | "pickedKey"> {
-  return { keyOverride: storedKey(shiftKey(picked, -remembered)), pickedKey: storedKey(picked) };
 }

@@ -34,11 +34,11 @@ export const BodyBox = memo(function BodyBox({ fits, ...input }: BodyBoxProps): 
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  // Fixed width, so that tabs and chords typed over lyrics line up.
+  // Fixed width, so that tabs and chords typed over lyrics line up. Safari zooms into text under 16.
   body: {
     fontFamily: fontStack(FONT_FAMILY.mono),
-    fontSize: 15,
-    lineHeight: 21,
+    fontSize: 16,
+    lineHeight: 22,
     verticalAlign: "top",
   },
 });

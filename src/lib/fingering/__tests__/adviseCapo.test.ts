@@ -1,4 +1,4 @@
-import { adviseCapo } from "../adviseCapo";
+import { adviseCapo, clearlyEasierFret } from "../adviseCapo";
 import { shape } from "./chords";
 
 /** "G*8 C" is a chart that uses G eight times and C once. */
@@ -50,4 +50,14 @@ test("a chart with no readable chord gets no capo", () => {
       { fret: 0, cost: 0, barres: 0, easiest: true },
     ]);
   }
+});
+
+test.each([
+  ["Bb Eb F Gm", 2, 3],
+  ["G C D Em", 2, 0],
+  ["B E F# G#m", 0, 4],
+  ["A D E F#m", 0, null],
+  ["E A B C#m", 0, null],
+])("for %s at capo %i, the clearly easier fret is %s", (chords, fret, easier) => {
+  expect(clearlyEasierFret(advise(chart(chords), "guitar"), fret)).toBe(easier);
 });
