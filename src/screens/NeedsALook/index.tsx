@@ -1,4 +1,3 @@
-import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 import { useLayoutEffect, useMemo, useRef, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { FlatList, StyleSheet, View } from "react-native";
@@ -11,23 +10,13 @@ import { Page } from "@/components/ui/Page";
 import { useDoubts } from "@/hooks/useDoubts";
 import { useSongbookAlphabet } from "@/hooks/useListedSongs";
 import type { Doubt } from "@/lib/songbook/doubts";
+import type { RouteProps } from "@/screens/Root/routes";
 import { guardNextTap } from "@/stores/tapGuard";
 import { GUTTER } from "@/themes/metrics";
 import { DoubtCard } from "./DoubtCard";
 
-declare global {
-  namespace ReactNavigation {
-    interface RootParamList {
-      NeedsALook: { songIds?: string[] };
-    }
-  }
-}
-
 /** What could go wrong on stage. One doubt is open at the top, and the next comes up once it is settled or dismissed. */
-export function NeedsALookScreen({
-  navigation,
-  route,
-}: NativeStackScreenProps<{ NeedsALook: { songIds?: string[] } }, "NeedsALook">): ReactElement {
+export function NeedsALookScreen({ navigation, route }: RouteProps<"NeedsALook">): ReactElement {
   const { t } = useTranslation();
   const { songIds } = route.params;
   const alphabet = useSongbookAlphabet();
