@@ -1,4 +1,5 @@
 import { button, expect, openSheet, wordsIn } from "./app";
+import { makeSetlist } from "./setlists";
 import { importSongs, songRow } from "./songs";
 
 export const chart = (page) => page.getByTestId("chart");
@@ -29,6 +30,23 @@ export async function stageWith(page, text, t = wordsIn("en")) {
   await importSongs(page, [{ name: "Lanterns.cho", text }], t);
   await openOnStage(page, "Lanterns");
 }
+
+/** Plays a setlist of these texts, as the songs "Tune 101", "Tune 102" and so on. Returns their titles. */
+export async function playTexts(page, texts) {
+  const songs = texts.map((_, index) => `Tune ${index + 101}`);
+  await importSongs(
+    page,
+    texts.map((text, index) => ({ name: `${songs[index]}.cho`, text })),
+  );
+  await makeSetlist(page, { songs });
+  await button(page, "Play").click();
+  await expect(header(page)).toContainText(songs[0]);
+  return songs;
+}
+
+export const drawnSize = (text) =>
+  text.evaluate((element) => parseFloat(getComputedStyle(element).fontSize));
+export const lyricSize = (page) => drawnSize(chart(page).getByTestId("chart-lyric").first());
 
 export async function press(control, times) {
   for (let count = 0; count < times; count++) await control.click();
@@ -97,14 +115,16 @@ function drawingFaults(view) {
         faults.push(`cut off: ${text.textContent}`);
       if (text.offsetHeight > row.offsetHeight) faults.push(`wraps by itself: ${text.textContent}`);
     }
+    const fromRight = /[א-ת]/.test(words);
+    const startOf = (box) => (fromRight ? -box.right : box.left);
     let lastEnd = -Infinity;
     for (const chord of row.querySelectorAll('[data-testid="chart-chord"]')) {
       const box = inked(chord);
-      if (box.left - lastEnd < 2) faults.push(`touches the chord before: ${chord.textContent}`);
-      lastEnd = box.right;
+      if (startOf(box) - lastEnd < 2) faults.push(`touches the chord before: ${chord.textContent}`);
+      lastEnd = startOf(box) + box.width;
       const lyric = chord.parentElement.querySelector('[data-testid="chart-lyric"]');
       const under = lyric && inked(lyric);
-      if (under && (Math.abs(under.left - box.left) > 2 || under.top <= box.top)) {
+      if (under && (Math.abs(startOf(under) - startOf(box)) > 2 || under.top <= box.top)) {
         faults.push(`not above its syllable: ${chord.textContent}`);
       }
     }

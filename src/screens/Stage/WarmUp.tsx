@@ -50,7 +50,7 @@ function UnseenChart(): ReactElement {
   const gestures = useChartGestures({ attached: false, fontScale, inColumns, ...touches });
   return (
     <View ref={outer.ref} style={{ width, height }}>
-      <StageHeader songInKey={songInKey} growth={1} />
+      <StageHeader songInKey={songInKey} alphabet={undefined} growth={1} />
       <StageChart drawing={drawing} gestures={gestures} />
     </View>
   );
