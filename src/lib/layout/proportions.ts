@@ -24,7 +24,8 @@ export const KIND_SIZE: Record<RowKind, number> = {
   comment: 0.86,
   label: 0.82,
   key: 0.82,
-  tab: 0.68,
+  // A stave of 80 columns then takes two rows on a phone, and not three.
+  tab: 0.64,
   tabChords: 0.82,
   folded: 0.72,
   warning: 0.72,

@@ -8,6 +8,7 @@ const GUITAR_STRINGS = 6;
 const MOST_LINES = 12;
 /** The last piece of a stave has at least this many columns of its strings. */
 const SHORTEST_PIECE = 6;
+const LONGEST_WORD = 16;
 /** "e|" or "G ||", which is written again before each piece of a wrapped string. */
 const STRING_NAME = /^ {0,3}(?:[A-Ha-h][#b]?\d? {0,2})?[|:]+/;
 
@@ -56,17 +57,25 @@ function stavesOf(lines: string[], wordsFrom: number, mostLines: number): Stave[
   return staves;
 }
 
-/** Where a line is cut if its stave is cut at `column`. A word goes whole with the bar that it starts in. */
-function cutOfLine(line: string, column: number, limit: number): number {
-  let end = column;
-  while (
-    end <= limit &&
-    end < line.length &&
-    line[end] !== " " &&
-    !" -|".includes(line.charAt(end - 1))
-  )
-    end++;
-  return end;
+/** Where the word or the fret number that `column` falls in ends. One that is very long is parted there. */
+function endOfWord(line: string, column: number): number {
+  if (" -|".includes(line.charAt(column - 1))) return column;
+  const rest = `${line.slice(column, column + LONGEST_WORD)} `.search(/[ |]/);
+  return rest < LONGEST_WORD ? column + rest : column;
+}
+
+/**
+ * The words of a line that start between the columns `from` and `end`, moved together to end by
+ * `limit`. Null if they cannot be.
+ */
+function wordsUpTo(line: string, from: number, end: number, limit: number): string | null {
+  let words = line.slice(from, endOfWord(line, end));
+  while (from + words.length > limit) {
+    const spare = words.lastIndexOf("  ");
+    if (spare < 0) return null;
+    words = words.slice(0, spare) + words.slice(spare + 1);
+  }
+  return words;
 }
 
 /**
@@ -79,9 +88,9 @@ function chooseCut(stave: Stave, start: number, limit: number): number {
     strings.filter((line) => line[column - 1] === "|" && line[column] !== "|").length >
     strings.length / 2;
   const partsNoFret = (column: number): boolean =>
-    strings.every((line) => cutOfLine(line, column, limit) === column);
+    strings.every((line) => " -|".includes(line.charAt(column - 1)));
   const wordsFit = (column: number): boolean =>
-    lines.every((line) => strings.includes(line) || cutOfLine(line, column, limit) <= limit);
+    lines.every((line) => strings.includes(line) || wordsUpTo(line, start, column, limit) !== null);
   // A cut close to the start would leave a scrap of a row.
   const earliest = start + Math.ceil((limit - start) / 4);
   const beforeLastNotes = stringsEnd - SHORTEST_PIECE;
@@ -133,10 +142,10 @@ function cutStave(stave: Stave, offset: number, style: RowStyle): TabPart[] {
     const end = limit < length ? chooseCut(stave, start, limit) : limit;
     const cells = lines.map((line, index) => {
       const from = cuts[index] as number;
-      const wordEnd = strings.includes(line) ? end : cutOfLine(line, end, limit);
-      cuts[index] = Math.max(from, wordEnd <= limit ? wordEnd : end);
-      const text =
-        (named ? names[index] : "") + " ".repeat(from - start) + line.slice(from, cuts[index]);
+      const words = strings.includes(line) ? null : wordsUpTo(line, from, end, limit);
+      cuts[index] = Math.max(from, words === null ? end : endOfWord(line, end));
+      const lead = (named ? names[index] : "") + " ".repeat(Math.min(from, end) - start);
+      const text = lead + (words ?? line.slice(from, end));
       return textCell(
         first + index,
         text,

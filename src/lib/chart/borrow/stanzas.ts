@@ -14,6 +14,8 @@ export interface Stanza {
 
 /** In characters. A longer line is prose. */
 const LONGEST_LINE = 200;
+/** A line with this many more chords than syllables is played, and its words are a remark. */
+const MOST_UNSUNG_CHORDS = 6;
 /** How far the counts of syllables may differ, as a share: in any one line, and on average. */
 const MOST_UNEVEN = { line: 0.45, stanza: 0.2 };
 
@@ -35,7 +37,7 @@ export function stanzasOf({ lines, sections }: Chart): Stanza[] {
     }
     const text = kind === "sung" ? textOf(segments) : "";
     const syllables = text.length <= LONGEST_LINE ? syllablesOf(text, english) : [];
-    if (syllables.length === 0) return;
+    if (syllables.length === 0 || segments.length > syllables.length + MOST_UNSUNG_CHORDS) return;
     if (open.lines.push({ index, segments, syllables }) === 1) stanzas.push(open);
   });
   return stanzas;

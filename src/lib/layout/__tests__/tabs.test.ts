@@ -40,7 +40,7 @@ describe("a tab wider than the screen", () => {
         const pieces = rows.map(([high]) => high.slice(2));
         expect(pieces.join("")).toBe(string("-12-10") + after);
         expect(pieces.filter((piece) => piece.endsWith("1") || !piece.includes("-"))).toEqual([]);
-        expect(rows.filter(([high]) => widthOf(high, bundledFonts("mono"), 15) > width)).toEqual(
+        expect(rows.filter(([high]) => widthOf(high, bundledFonts("mono"), 14) > width)).toEqual(
           [],
         );
       }),
@@ -53,10 +53,10 @@ describe("a tab wider than the screen", () => {
     const [am, first, g, second] = layout.rows;
     expect(layout.rows.map(({ kind }) => kind)).toEqual(["tabChords", "tab", "tabChords", "tab"]);
     expect([first, second].map(({ cells }) => cells[2].text.trim().split(/ +/))).toEqual([
-      ["Row", "it"],
-      ["slowly", "homeward", "now"],
+      ["Row", "it", "slowly", "homeward"],
+      ["now"],
     ]);
-    const columnOf = ({ indent }) => Math.round(indent / widthOf("-", bundledFonts("mono"), 15));
+    const columnOf = ({ indent }) => Math.round(indent / widthOf("-", bundledFonts("mono"), 14));
     expect(columnOf(am)).toBe(2);
     expect(second.cells[0].text.slice(columnOf(g))).toBe("--3-----3-----3-|");
   });
