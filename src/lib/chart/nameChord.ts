@@ -1,7 +1,7 @@
 import { fullSuffix, type Chord, type Dialect } from "@/lib/music/dialect";
 import { alphabetFor, type Key } from "@/lib/music/key";
 import type { Notation } from "@/lib/music/notation";
-import type { Note } from "@/lib/music/note";
+import { simplify, type Note } from "@/lib/music/note";
 import type { WrittenNote } from "@/lib/music/readNote";
 import { intervalInKey, moveNote } from "@/lib/music/spelling";
 import { writeDegree, writeNote } from "@/lib/music/writeNote";
@@ -17,12 +17,11 @@ export interface Naming {
   notation: Notation;
 }
 
+const TO_RELATIVE_MAJOR: Note = -3;
 const MINOR_SIGN = /^(?:min|mi|m(?!a)|m(?=add)|-)/;
 
 /** No word of a suffix has a b in it, so "m7b5" is safely drawn as "m7♭5". */
 function withMusicSigns(suffix: string): string {
-  // Most suffixes are one of these.
-  if (suffix === "" || suffix === "m" || suffix === "7") return suffix;
   return suffix.replaceAll("#", "♯").replaceAll("b", "♭");
 }
 
@@ -31,6 +30,28 @@ function typedName({ text }: WrittenNote): string {
   return text.charAt(0) + withMusicSigns(text.slice(1).replace("B", "b"));
 }
 
+/** The note that is 1. A chart in a minor key that has 6m and no 1m counts from the relative major. */
+export function tonicOfNumbers({ key, dialect }: Naming): Note {
+  return key.tonic + (key.minor && dialect.numbers === "major" ? TO_RELATIVE_MAJOR : 0);
+}
+
+/** The notes of a chord's root and bass, once it has moved. */
+export function spellChord(
+  { root, bass, written }: Chord,
+  semitones: number,
+  naming: Naming,
+): [Note | null, Note | null] {
+  const { spellingKey, notation } = naming;
+  const noteOf = (note: Note): Note =>
+    written.root?.family === "number" ? simplify(tonicOfNumbers(naming) + note) : note;
+  const move = (note: Note | null): Note | null =>
+    note === null
+      ? null
+      : moveNote(noteOf(note), spellingKey, semitones, notation.spelling, noteOf(root ?? note));
+  return [move(root), move(bass)];
+}
+
+/** @deprecated Use `spellChord`. */
 export function spellNote(note: Note, semitones: number, { spellingKey, notation }: Naming): Note {
   return moveNote(note, spellingKey, semitones, notation.spelling);
 }
@@ -41,7 +62,8 @@ function nameNote(
   written: WrittenNote,
   { dialect, notation: { names } }: Naming,
 ): string {
-  if (names !== "written") return writeNote(moved, alphabetFor(names));
+  if (names !== "written" || written.family === "number")
+    return writeNote(moved, alphabetFor(names));
   if (moved === note) return typedName(written);
   return writeNote(
     moved,
@@ -76,23 +98,25 @@ export function nameWithNotes(
 
 /** Moves the root and the bass, and keeps the rest as typed. Numbers get letters here. */
 export function nameChord(chord: Chord, semitones: number, naming: Naming): string {
-  const spell = (note: Note | null): Note | null =>
-    note === null ? null : spellNote(note, semitones, naming);
-  return nameWithNotes(chord, spell(chord.root), spell(chord.bass), naming);
+  return nameWithNotes(chord, ...spellChord(chord, semitones, naming), naming);
 }
 
 /** A Nashville number. The sign for minor stays on the baseline, and the rest is raised. */
 export function numberChord(chord: Chord, key: Key): SymbolPiece[] {
   const { written, root, bass } = chord;
-  const degree = (note: Note): string => writeDegree(intervalInKey(note, key));
+  const degree = (note: Note, typed: WrittenNote | null): string =>
+    typed?.family === "number" ? withMusicSigns(typed.text) : writeDegree(intervalInKey(note, key));
   const suffix = withMusicSigns(fullSuffix(chord));
   const minor = MINOR_SIGN.exec(suffix)?.[0] ?? "";
   const pieces: SymbolPiece[] = [
-    { role: "chord", text: root === null ? "" : degree(root) + minor },
+    { role: "chord", text: root === null ? "" : degree(root, written.root) + minor },
     { role: "raised", text: suffix.slice(minor.length) },
     {
       role: "chord",
-      text: bass === null ? "" : written.link + degree(bass) + withMusicSigns(written.tail),
+      text:
+        bass === null
+          ? ""
+          : written.link + degree(bass, written.bass) + withMusicSigns(written.tail),
     },
   ];
   return pieces.filter(({ text }) => text !== "");

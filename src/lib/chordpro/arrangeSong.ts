@@ -54,14 +54,6 @@ function regionFor(parsed: ParsedSong, section: Section, inForce: number, again:
   return follows ? inForce : section.playedIn;
 }
 
-/** A change from major to minor moves no chord. A `{transpose}` always does. */
-function distanceBetween({ key, keyRegions }: ParsedSong, written: number, played: number): number {
-  const [from, to] = [keyRegions[written], keyRegions[played]] as [KeyRegion, KeyRegion];
-  const [fromKey, toKey] = [from.key ?? key, to.key ?? key];
-  const step = fromKey && toKey && fromKey.minor === toKey.minor ? toKey.pitch - fromKey.pitch : 0;
-  return (to.move - from.move + step) % 12;
-}
-
 /** A song while it is written out. */
 interface Writing {
   parsed: ParsedSong;
@@ -96,32 +88,36 @@ function enterRegion(writing: Writing, region: number, next: ChartLine | undefin
   if (region === writing.region) return;
   const { parsed, symbols } = writing;
   if (!isSameKey(keyHeardIn(parsed, region), keyHeardIn(parsed, writing.region))) {
-    const { key, move } = parsed.keyRegions[region] as KeyRegion;
+    const entered = parsed.keyRegions[region] as KeyRegion;
     const symbol =
-      symbols.push({
-        pieces: [],
-        unbracketed: false,
-        key,
-        spellingKey: null,
-        move,
-        uses: 0,
-      }) - 1;
+      symbols.push({ ...entered, pieces: [], unbracketed: false, spellingKey: null, uses: 0 }) - 1;
     writing.lines.push(lineOf("key", symbol, next));
   }
   writing.region = region;
 }
 
+/** Moves lines to the key region in force. A change from major to minor moves no chord, and a `{transpose}` always does. */
 function moveLines(
-  { symbols, moved }: Writing,
+  { parsed, symbols, moved, region }: Writing,
   lines: ChartLine[],
-  semitones: number,
+  writtenIn: number,
 ): ChartLine[] {
-  if (semitones === 0) return lines;
+  const [from, to] = [parsed.keyRegions[writtenIn], parsed.keyRegions[region]] as [
+    KeyRegion,
+    KeyRegion,
+  ];
+  const [fromKey, toKey] = [from.key ?? parsed.key, to.key ?? parsed.key];
+  const step = fromKey && toKey && fromKey.minor === toKey.minor ? toKey.pitch - fromKey.pitch : 0;
+  const semitones = (to.move - from.move + step) % 12;
+  if (semitones === 0 && to.capo === from.capo) return lines;
   return mapSymbols(lines, (index) => {
-    const name = `${index} ${semitones}`;
+    const name = `${index} ${semitones} ${to.capo}`;
     const symbol = symbols[index] as SongSymbol;
     if (!moved.has(name))
-      moved.set(name, symbols.push({ ...symbol, move: symbol.move + semitones }) - 1);
+      moved.set(
+        name,
+        symbols.push({ ...symbol, move: symbol.move + semitones, capo: to.capo }) - 1,
+      );
     return moved.get(name) as number;
   });
 }
@@ -130,8 +126,7 @@ function moveLines(
 function addInKey(writing: Writing, section: Section, run: ChartLine[], start: number): void {
   const { parsed, lines, region } = writing;
   const { playedIn } = section;
-  const moved =
-    region === playedIn ? run : moveLines(writing, run, distanceBetween(parsed, playedIn, region));
+  const moved = region === playedIn ? run : moveLines(writing, run, playedIn);
   if (!changesKey(parsed, section)) return addLines(lines, moved);
   let added = 0;
   for (const change of section.keyChanges) {
@@ -206,13 +201,10 @@ function writeOut(parsed: ParsedSong, order: number[], missing: string[]): Arran
 
 function arrange(parsed: ParsedSong, order: string[]): Arrangement {
   const { sections } = parsed;
-  if (order.every((id, place) => id === sections[place]?.id)) {
-    const places = order.map((_, place) => place);
-    return writeOut(parsed, places, []);
-  }
   const found = matchIds(order, sections);
-  const missing = [...new Set(order.filter((id) => !found.has(id)))];
-  if (found.size === 0) return { ...arrangeSong(parsed, null), missing };
+  const former = new Set(sections.map(({ formerId }) => formerId));
+  const missing = [...new Set(order.filter((id) => !found.has(id) && !former.has(id)))];
+  if (found.size === 0 && order !== parsed.order) return { ...arrangeSong(parsed, null), missing };
   const places = order.map((id) => found.get(id)).filter((place) => place !== undefined);
   return writeOut(parsed, places, missing);
 }

@@ -2,33 +2,26 @@ import type { SongFields } from "@/lib/model/song";
 import type { ParsedSong } from "./parsedSong";
 import { readSong } from "./readSong";
 
-type SongText = Pick<SongFields, "body" | "germanNames">;
-
-/**
- * A reading is ten times the size of its text, and an import holds thousands of songs at once. So
- * all readings are let go whenever this many characters have been read.
- */
+/** A reading is ten times the size of its text, and an import holds thousands of songs at once. */
 const KEPT_CHARACTERS = 1_000_000;
 
-let parsedSongs = new WeakMap<SongText, ParsedSong>();
-let charactersRead = 0;
-/** Saving a note or an order makes a new version of a song with the same text. */
-let latest: (SongText & { parsed: ParsedSong }) | null = null;
+const readings = new Map<string, Map<boolean | null, ParsedSong>>();
+let charactersKept = 0;
 
-function read({ body, germanNames }: SongText): ParsedSong {
-  if (latest?.body === body && latest.germanNames === germanNames) return latest.parsed;
-  if (charactersRead > KEPT_CHARACTERS) {
-    parsedSongs = new WeakMap();
-    charactersRead = 0;
+/** A song's text, read once while it is in use. Callers must not count on the same object. */
+export function parsedOf({
+  body,
+  germanNames,
+}: Pick<SongFields, "body" | "germanNames">): ParsedSong {
+  const ofText = readings.get(body) ?? new Map<boolean | null, ParsedSong>();
+  const known = ofText.get(germanNames);
+  if (known) return known;
+  if (charactersKept > KEPT_CHARACTERS) {
+    readings.clear();
+    charactersKept = 0;
   }
-  charactersRead += body.length;
-  latest = { body, germanNames, parsed: readSong(body, germanNames) };
-  return latest.parsed;
-}
-
-/** A song's text, read once for that version of the song. Callers must not count on the same object. */
-export function parsedOf(song: SongText): ParsedSong {
-  const parsed = parsedSongs.get(song) ?? read(song);
-  parsedSongs.set(song, parsed);
+  charactersKept += body.length;
+  const parsed = readSong(body, germanNames);
+  readings.set(body, ofText.set(germanNames, parsed).set(parsed.dialect.bareBIsFlat, parsed));
   return parsed;
 }

@@ -25,28 +25,35 @@ export interface TextDetails {
   others: { name: string; value: string }[];
 }
 
-export type SectionRole =
-  | "intro"
-  | "verse"
-  | "prechorus"
-  | "chorus"
-  | "bridge"
-  | "instrumental"
-  | "solo"
-  | "tag"
-  | "outro"
-  | "other";
+export const SECTION_ROLES = [
+  "intro",
+  "verse",
+  "prechorus",
+  "chorus",
+  "bridge",
+  "instrumental",
+  "solo",
+  "tag",
+  "outro",
+  "other",
+] as const;
+export type SectionRole = (typeof SECTION_ROLES)[number];
 
-/** A stretch of the song with one key and one `{transpose}`. */
+/** A stretch of the song with one key, one `{transpose}` and one capo. */
 export interface KeyRegion {
   /** The key that its chords are written in, or null for the song's opening key. */
   key: Key | null;
+  /** The semitones that the text itself moves its chords by. */
   move: number;
+  /** How much of `move` comes from moving the capo, and so leaves a guitarist's shapes alone. */
+  capo: number;
 }
 
 export interface Section {
   /** What a stored order holds. `arrangeSong` finds the section by it even after the text is edited. */
   id: string;
+  /** An order of format 2 may hold this too, for a label or a row of chords that stands above the rest. */
+  formerId?: string;
   /** An unlabelled stanza is a verse if it has words, and else an intro or an instrumental. */
   kind: SectionRole;
   /** The author's label. Empty if there is none, or if the app supplies one for `{soc}` or the like. */
@@ -67,17 +74,14 @@ export interface Section {
 }
 
 /** A distinct bracket or unbracketed chord. With no pieces, it announces a new key. */
-export interface SongSymbol {
+export interface SongSymbol extends KeyRegion {
   pieces: (Chord | Remark)[];
   /** It only flags a stretch of the text, which had no brackets, as a possible chord. */
   unbracketed: boolean;
-
-  /** The key that it is written in, or null for the song's opening key. */
-  key: Key | null;
+  /** It is the fret in "Capo 4", which lies this many frets above the opening capo. */
+  capoMove?: number;
   /** The key that its section has plainly moved to, unannounced. It decides spelling, not numbers. */
   spellingKey: Key | null;
-  /** The semitones that the text itself moves it by. */
-  move: number;
   uses: number;
 }
 

@@ -1,4 +1,6 @@
 import { storedKey } from "@/lib/music/key";
+import { findChords } from "./chords/findChords";
+import { flagDoubts } from "./chords/flagDoubts";
 import { placeChords } from "./chords/placeChords";
 import { classifyLines } from "./classify/classifyLines";
 import { readFields } from "./classify/readFields";
@@ -6,19 +8,16 @@ import type { ParsedSong } from "./parsedSong";
 import { readDefinition } from "./resolve/readDefinition";
 import { resolveKeys } from "./resolve/resolveKeys";
 import { resolveNames } from "./resolve/resolveNames";
-import { addSpellingKeys } from "./resolve/spellingKeys";
+import { withSpellingKeys } from "./resolve/spellingKeys";
 import { findSections } from "./structure/findSections";
 import { applyFlow } from "./structure/flow";
 import { splitLines } from "./text/splitLines";
-
-/** Raised whenever some text reads differently, so that anything stored from a reading is renewed. */
-export const READER_VERSION = 4;
 
 /** Reads a song's text. It never throws, and it keeps every sung word, whatever the text. */
 export function readSong(body: string, germanNames: boolean | null): ParsedSong {
   const classified = classifyLines(splitLines(body));
   const stated = readFields(classified.lines);
-  const placed = placeChords(classified);
+  const placed = placeChords(flagDoubts(findChords(classified)));
   const { table } = placed;
   const { preamble, postscript, sections, order } = applyFlow(
     findSections(placed, stated.flow !== null),
@@ -45,6 +44,5 @@ export function readSong(body: string, germanNames: boolean | null): ParsedSong 
     writtenChords: stated.keyHeader === "onSong" && !keys.namesSound ? "sounding" : "shapes",
     fingerings: stated.definitions.flatMap((value) => readDefinition(value, named.dialect) ?? []),
   };
-  addSpellingKeys(song);
-  return song;
+  return withSpellingKeys(song);
 }

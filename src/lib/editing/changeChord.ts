@@ -1,6 +1,5 @@
 import { symbolNamer, type SymbolNaming } from "@/lib/chart/buildChart";
 import type { Chart } from "@/lib/chart/chart";
-import { keyOfText, originalKey } from "@/lib/chart/keyAndCapo";
 import { nameChord, numberChord } from "@/lib/chart/nameChord";
 import type { SongInKey } from "@/lib/chart/songInKey";
 import { arrangeSong } from "@/lib/chordpro/arrangeSong";
@@ -11,7 +10,7 @@ import { readSong } from "@/lib/chordpro/readSong";
 import type { SongFields } from "@/lib/model/song";
 import { toHalfWidth } from "@/lib/music/characters";
 import { fullSuffix, type Chord } from "@/lib/music/dialect";
-import { isSameKey, storedKey } from "@/lib/music/key";
+import { isSameKey } from "@/lib/music/key";
 import { pitchOf, type Note } from "@/lib/music/note";
 import { rewriteSymbols } from "./rewriteSymbols";
 import { readTypedChord, withAsciiSigns, writeChord, type TypedChord } from "./typedChord";
@@ -39,8 +38,8 @@ export interface ChordToChange extends Occurrence {
   alike: Occurrence[];
 }
 
-/** The fields that a change of chord may set. The last two only keep the rest of the chart as it was. */
-export type ChordEdit = Pick<SongFields, "body" | "germanNames" | "keptGuess">;
+/** The fields that a change of chord may set. `germanNames` only keeps the rest of the chart as it was. */
+export type ChordEdit = Pick<SongFields, "body" | "germanNames">;
 
 type Piece = SongSymbol["pieces"][number];
 
@@ -163,12 +162,6 @@ function fingerprint(
   return parts.join("").replace(/\s/g, "");
 }
 
-/** A guessed key stays as it is on screen, since the spelling and the numbers of every chord follow it. */
-function guessToKeep(song: SongFields, before: ParsedSong, after: ParsedSong): string | null {
-  const shown = song.key === null ? originalKey(before, song) : null;
-  return shown && !isSameKey(shown, keyOfText(after, song.writtenChords)) ? storedKey(shown) : null;
-}
-
 function editWith(song: SongFields, places: Occurrence[], chord: TypedChord): ChordEdit | null {
   const parsed = parsedOf(song);
   const changed = new Map<number, number[]>();
@@ -199,7 +192,7 @@ function editWith(song: SongFields, places: Occurrence[], chord: TypedChord): Ch
     for (const germanNames of new Set([song.germanNames, true, false])) {
       const after = readSong(body, germanNames);
       if (fingerprint(after) !== wanted) continue;
-      const edit = { body, germanNames, keptGuess: guessToKeep(song, parsed, after) };
+      const edit = { body, germanNames };
       if (after.dialect.letters.naturals.join() === naturals) return edit;
       inOtherNames ??= edit;
     }

@@ -46,7 +46,14 @@ function bracketRow(body: string, line: ChartLine, at: number, symbols: NewSymbo
   const parts = line.segments.map(({ source, text }) =>
     source ? `[${symbols.get(source.start) ?? body.slice(source.start, source.end)}]${text}` : text,
   );
-  return { start, end: at + matchAt(REST_AND_WORDS, body, at).length, text: parts.join("") };
+  const typed = matchAt(REST_AND_WORDS, body, at);
+  // The words may follow a label on their line, as in "Ref.: Hol mich über".
+  const label = typed
+    .split(/[\r\n]/)
+    .at(-1)
+    ?.slice(0, line.segments[0]?.column)
+    .trimStart();
+  return { start, end: at + typed.length, text: label + parts.join("") };
 }
 
 function replaceInLine(

@@ -1,16 +1,18 @@
 import type { SymbolNaming } from "@/lib/chart/buildChart";
+import { tonicOfNumbers } from "@/lib/chart/nameChord";
 import type { ParsedSong } from "@/lib/chordpro/parsedSong";
 import { toHalfWidth } from "@/lib/music/characters";
 import { readChord } from "@/lib/music/chordGrammar";
 import { fullSuffix, settleChord, type Chord, type Dialect } from "@/lib/music/dialect";
 import { shiftKey } from "@/lib/music/key";
 import type { NamingSystem } from "@/lib/music/notation";
-import { SHARPEN, simplify, type Note } from "@/lib/music/note";
+import { simplify, type Note } from "@/lib/music/note";
+import { readNumberChord } from "@/lib/music/numberChord";
 import type { Casing } from "@/lib/music/readNote";
 import { intervalInKey } from "@/lib/music/spelling";
-import { GERMAN, LETTERS, writeNote } from "@/lib/music/writeNote";
+import { GERMAN, LETTERS, writeDegree, writeNote } from "@/lib/music/writeNote";
 
-/** A chord that the player typed, moved to the key of the song's text. */
+/** A chord that the player typed, moved to the key of the song's text. In a chart in numbers, its notes are intervals. */
 export interface TypedChord {
   root: Note;
   bass: Note | null;
@@ -19,25 +21,8 @@ export interface TypedChord {
   tail: string;
 }
 
-const NUMBER_CHORD = /^([#b]?[1-7])(.*?)(?:\/([#b]?[1-7]))?$/;
-/** The degrees of the major scale on the line of fifths, which starts one below the tonic. */
-const DEGREES = "4152637";
-
 export function withAsciiSigns(text: string): string {
   return text.replaceAll("♯", "#").replaceAll("♭", "b");
-}
-
-function intervalOf(degree: string): Note {
-  const sign = { "#": SHARPEN, b: -SHARPEN }[degree.charAt(0)] ?? 0;
-  return DEGREES.indexOf(degree.slice(-1)) - 1 + sign;
-}
-
-/** Reads a Nashville number, such as "b7" or "2m7/5". */
-function readNumber(text: string, { key }: SymbolNaming): TypedChord | null {
-  const [, root, suffix = "", bass] = NUMBER_CHORD.exec(text) ?? [];
-  if (root === undefined || readChord(`C${suffix}`)?.suffix !== suffix) return null;
-  const noteOf = (degree: string): Note => simplify(key.tonic + intervalOf(degree));
-  return { root: noteOf(root), bass: bass === undefined ? null : noteOf(bass), suffix, tail: "" };
 }
 
 /** What a bare B and a lowercase name mean on a screen that shows these names. */
@@ -57,13 +42,17 @@ function dialectOnScreen(own: Dialect, names: NamingSystem): Dialect {
 export function readTypedChord(typed: string, naming: SymbolNaming): TypedChord | null {
   const { dialect, notation, spellingKey, toShown } = naming;
   const text = withAsciiSigns(toHalfWidth(typed).trim());
-  if (notation.names === "nashville" && NUMBER_CHORD.test(text)) return readNumber(text, naming);
-  const written = readChord(text);
+  const number = notation.names === "nashville" ? readNumberChord(text) : null;
+  const written = number ?? readChord(text);
   const chord = written && settleChord(written, dialectOnScreen(dialect, notation.names));
   if (chord?.kind !== "chord" || chord.root === null) return null;
   const shownKey = shiftKey(spellingKey, toShown);
-  const inText = (note: Note): Note =>
-    simplify(toShown % 12 === 0 ? note : spellingKey.tonic + intervalInKey(note, shownKey));
+  const one = tonicOfNumbers(naming);
+  function inText(note: Note): Note {
+    if (number) return dialect.numbers ? note : simplify(one + note);
+    const moved = toShown % 12 === 0 ? note : spellingKey.tonic + intervalInKey(note, shownKey);
+    return simplify(dialect.numbers ? moved - one : moved);
+  }
   return {
     root: inText(chord.root),
     bass: chord.bass === null ? null : inText(chord.bass),
@@ -82,6 +71,16 @@ function chordsOf({ symbols }: ParsedSong): Chord[] {
  */
 export function writeChord(chord: TypedChord, replaced: Chord | null, parsed: ParsedSong): string {
   const { dialect } = parsed;
+  if (dialect.numbers) {
+    const degree = (note: Note): string =>
+      withAsciiSigns(writeDegree(note)).replace(
+        dialect.numbers === "minorScale" ? /b(?=[367])/ : "",
+        "",
+      );
+    return (
+      degree(chord.root) + chord.suffix + (chord.bass === null ? "" : `/${degree(chord.bass)}`)
+    );
+  }
   const chords = chordsOf(parsed);
   const model = (replaced?.written.root ? replaced : chords[0])?.written.root;
   const alphabet = model?.family === "solfege" ? dialect.solfege : dialect.letters;

@@ -1,5 +1,5 @@
 import type { Quality, WrittenChord } from "./chordGrammar";
-import { B_FLAT, B_NATURAL, type Note } from "./note";
+import { B_FLAT, B_NATURAL, SHARPEN, type Note } from "./note";
 import { isBareB, readNote, type WrittenNote } from "./readNote";
 import type { Remark } from "./readWord";
 import { ACCENTED_DO_RE_MI, DO_RE_MI, GERMAN, LETTERS, type Alphabet } from "./writeNote";
@@ -18,6 +18,11 @@ export interface Dialect {
   solfege: Alphabet;
   /** Whichever of those two it mostly uses. */
   main: Alphabet;
+  /**
+   * For a chart in numbers, what they count from: the major tonic ("6m 4 1 5"), the minor tonic on
+   * the major scale ("1m b6 b3 b7"), or the minor tonic on its own scale ("1m 6 3 7").
+   */
+  numbers: "major" | "minor" | "minorScale" | null;
 }
 
 /** A chord whose notes are settled. */
@@ -64,9 +69,9 @@ function findLetters(
   chordNotes: WrittenNote[],
   tonics: WrittenNote[],
   germanNames: boolean | null,
+  lowercaseMinors: boolean,
 ): Pick<Dialect, "letters" | "bareBIsFlat"> {
   const notes = chordNotes.concat(tonics);
-  if (notes.length === 0 && !germanNames) return { letters: LETTERS, bareBIsFlat: false };
   const naturals = notes.filter(({ note, family }) => note === B_NATURAL && family === "letter");
   const spelt = notes.filter(({ family }) => family === "spelt");
   const flat = notes.find(({ note, family }) => note === B_FLAT && family !== "solfege");
@@ -75,7 +80,7 @@ function findLetters(
   const bareBIsFlat = germanNames ?? (german && !flat);
   const longFlat = flat?.family === "spelt" ? "Bes" : LETTERS.bFlat;
   const letters = {
-    naturals: (usesH || bareBIsFlat ? GERMAN : LETTERS).naturals,
+    naturals: (usesH || bareBIsFlat || lowercaseMinors ? GERMAN : LETTERS).naturals,
     // "Do = Bes" over chords such as Bb says nothing of how the chords are spelt.
     spelt: spelt.length > 0 && (german || chordNotes.some(({ family }) => family === "spelt")),
     bFlat: bareBIsFlat && naturals.some(isBareB) ? GERMAN.bFlat : longFlat,
@@ -97,6 +102,7 @@ function takeCensus(chords: WrittenChord[]): Census {
   };
   chords.forEach((chord) => {
     const { root, bass, quality, suffix } = chord;
+    if (root?.family === "number") return;
     if (bass && isTelling(bass)) census.notes.push(bass);
     if (!root || (root.family === "spelt" && isDoubtfulFlat(chord))) return;
     if (isTelling(root)) census.notes.push(root);
@@ -116,6 +122,23 @@ function takeCensus(chords: WrittenChord[]): Census {
   return census;
 }
 
+function findNumbering(chords: WrittenChord[]): Dialect["numbers"] {
+  const numbers = chords.filter(({ root }) => root?.family === "number");
+  const has = (pattern: RegExp): boolean => numbers.some(({ text }) => pattern.test(text));
+  if (numbers.length === 0) return null;
+  if (!has(/^1(?:m(?!a)|-)/)) return "major";
+  return has(/^[b♭]|^1$|^[36](?:m(?!a)|-)/) ? "minor" : "minorScale";
+}
+
+/** A lowercase letter that the chart also has as a capital, as its only one, is a slip of the finger. */
+function hasOwnMinor(chords: WrittenChord[]): boolean {
+  const names = new Set(
+    chords.map(({ root }) => (root?.family === "solfege" ? "" : (root?.text ?? ""))),
+  );
+  const lowercase = [...names].filter((name) => /^[a-h]/.test(name));
+  return lowercase.length > 1 || lowercase.some((name) => !names.has(name.toUpperCase()));
+}
+
 /** `chords` are the chart's distinct chords, and `tonics` the keys that it names. `germanNames` overrules them on B. */
 export function findDialect(
   chords: WrittenChord[],
@@ -128,14 +151,19 @@ export function findDialect(
   const telling = tonics.filter(
     (tonic) => isTelling(tonic) && !(writesB && tonic.note === B_NATURAL),
   );
-  const { letters, bareBIsFlat } = findLetters(census.notes, telling, germanNames);
+  // A chart that writes "lam" does not mean a minor by "do".
+  const minorsByCase =
+    census.capitals > 0 && census.lowercaseMinors === 0 && census.plainLowercase > census.minors;
+  const { letters, bareBIsFlat } = findLetters(
+    census.notes,
+    telling,
+    germanNames,
+    minorsByCase && hasOwnMinor(chords),
+  );
   const accented =
     census.solfege > 0 && census.notes.concat(tonics).some(({ text }) => /^ré/i.test(text));
   const solfege = accented ? ACCENTED_DO_RE_MI : DO_RE_MI;
   const german = letters.naturals === GERMAN.naturals;
-  // A chart that writes "lam" does not mean a minor by "do".
-  const minorsByCase =
-    census.capitals > 0 && census.lowercaseMinors === 0 && census.plainLowercase > census.minors;
   return {
     bareBIsFlat,
     lowercaseIsMinor: german || minorsByCase,
@@ -144,10 +172,13 @@ export function findDialect(
     letters,
     solfege,
     main: census.solfege > census.letters ? solfege : letters,
+    numbers: findNumbering(chords),
   };
 }
 
 export function settleNote(written: WrittenNote, dialect: Dialect): Note {
+  if (dialect.numbers === "minorScale" && /^[367]$/.test(written.text))
+    return written.note - SHARPEN;
   return dialect.bareBIsFlat && isBareB(written) ? B_FLAT : written.note;
 }
 
@@ -161,7 +192,7 @@ function splitName(chord: WrittenChord, name: string, quality: Quality): Written
   };
 }
 
-/** The reading that suits the rest of the chart. Null when that makes it a word. */
+/** The reading that suits the rest of the chart. Null when it may be a word. */
 function reread(chord: WrittenChord, dialect: Dialect): WrittenChord | null {
   const { root, suffix } = chord;
   if (!root || root.family === "letter") return chord;
@@ -179,7 +210,7 @@ function reread(chord: WrittenChord, dialect: Dialect): WrittenChord | null {
 
 export function settleChord(typed: WrittenChord, dialect: Dialect): Chord | Remark {
   const written = reread(typed, dialect);
-  if (!written) return { kind: "mark", text: typed.text };
+  if (!written) return { kind: "untransposed", text: typed.text };
   const { root, bass, quality } = written;
   const impliedMinor =
     dialect.lowercaseIsMinor &&

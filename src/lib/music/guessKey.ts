@@ -52,7 +52,8 @@ export function findHarmony(played: PlayedSymbol[], closing: PlayedSymbol | unde
   played.forEach(({ pieces, uses }) => {
     for (let index = 0, count = pieces.length; index < count; index++) {
       const chord = pieces[index] as Chord | Remark;
-      if (chord.kind !== "chord") continue;
+      // A number says nothing about the key.
+      if (chord.kind !== "chord" || chord.written.root?.family === "number") continue;
       first ??= chord;
       const { root, quality } = chord;
       const note = root ?? chord.bass ?? 0;

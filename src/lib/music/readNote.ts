@@ -1,8 +1,8 @@
 import { SHARPEN, type Note } from "./note";
 import { remembering } from "./remember";
 
-/** `spelt` names carry their accidental as a syllable, as in Fis, Es and Bes. */
-type NoteFamily = "letter" | "spelt" | "solfege";
+/** `spelt` names carry their accidental as a syllable, as in Fis, Es and Bes. A `number` is a degree of the key. */
+type NoteFamily = "letter" | "spelt" | "solfege" | "number";
 export type Casing = "title" | "upper" | "lower";
 
 /** A note's name as typed. A bare B reads as B natural until the whole chart has been seen. */

@@ -19,9 +19,20 @@ export function intervalInKey(note: Note, key: Key): Note {
   return respellFrom(-5, interval);
 }
 
-/** Moves a note of a chart in `key`, and spells it as the new key or the fixed setting would. */
-export function moveNote(note: Note, key: Key, semitones: number, spelling: Spelling): Note {
+/**
+ * Moves a note of a chart in `key`, and spells it as the new key or the fixed setting would. A bass
+ * is respelt along with its `root`, so that C♭/E♭ becomes B/D♯.
+ */
+export function moveNote(
+  note: Note,
+  key: Key,
+  semitones: number,
+  spelling: Spelling,
+  root = note,
+): Note {
   if (semitones % 12 === 0) return applySpelling(note, spelling);
   const tonic = usualTonic(key.pitch + semitones, key.minor);
-  return applySpelling(simplify(tonic + intervalInKey(note, key)), spelling);
+  const movedRoot = tonic + intervalInKey(root, key);
+  const respelling = simplify(movedRoot) - movedRoot;
+  return applySpelling(simplify(tonic + intervalInKey(note, key) + respelling), spelling);
 }

@@ -22,7 +22,8 @@ export const ACCENTED_DO_RE_MI: Alphabet = {
   naturals: DO_RE_MI.naturals.map((name) => name.replace("Re", "Ré")),
 };
 
-const DEGREES = "4152637";
+/** The degrees of the major scale on the line of fifths, which starts one below the tonic. */
+export const DEGREES = "4152637";
 
 function signOf(note: Note): string {
   const steps = accidentalOf(note);

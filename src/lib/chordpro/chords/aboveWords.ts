@@ -1,14 +1,21 @@
-import type { ChordStyles } from "../classify/chordStyles";
-import type { TextLine } from "../classify/classifiedLine";
-import { findAsides, gapBetween, isAlsoAWord, isProse, type Token } from "../classify/tokens";
-import { NAMES_A_THING } from "./inBrackets";
-import type { DrawnToken } from "./symbolTable";
+import { LETTER } from "@/lib/music/characters";
+import { NAMES_A_PART, NAMES_A_THING } from "../classify/brackets";
+import { hasBeats, isKnown, type ChordStyles } from "../classify/chordStyles";
+import { isLyric, type ClassifiedLine, type TextLine } from "../classify/classifiedLine";
+import {
+  findAsides,
+  gapBetween,
+  isAlsoAWord,
+  isBar,
+  isBracketedChord,
+  isProse,
+  isSpacedForWords,
+  type Token,
+} from "../classify/tokens";
 
-/** In a grid, a strum has no chords, and a letter before the first bar line names a part. */
-const STRUM_LINE = /^[^|]*\|[|:]*[sS] /;
-const MARGIN_NOTE = /^ *[A-H]\d?:? +\|/;
-/** Frets beside a chord, as in "Gm (355333)", no longer match it once it has moved. */
-const FRETS = /^\([xX\d]{6}\),?$/;
+const BRACKETED = /\[[^[\]]*\]/g;
+/** A remark such as "(let ring)" is one mark, and so is each sign. */
+const MARK = /[^\s|./%-]\S*(?: [^\s|]+)*|\S+/g;
 const WIDE =
   /[\u1100-\u115f\u2e80-\ua4cf\uac00-\ud7a3\uf900-\ufaff\ufe30-\ufe4f\uff01-\uff60\ud800-\udbff]/;
 const NO_WIDTH = /[\u0300-\u036f]|[\ufe00-\ufe0f]|\u200d|[\udc00-\udfff]/;
@@ -33,14 +40,14 @@ function columnsOf(text: string): number[] | null {
 /** For each token of a row, the index of the lyric's character under it, between `from` and `to`. */
 export function findSyllables(
   row: string,
-  drawn: DrawnToken[],
+  drawn: Token[],
   lyric: string,
   from: number,
   to: number,
 ): number[] {
   const [above, below] = [columnsOf(row), columnsOf(lyric)];
   let index = from;
-  return drawn.map(({ token }) => {
+  return drawn.map((token) => {
     const column = above?.[token.start] ?? token.start;
     if (!below) return Math.max(from, Math.min(column, to));
     while (index < to && (below[index + 1] ?? Infinity) <= column) index++;
@@ -49,55 +56,76 @@ export function findSyllables(
 }
 
 /** In a remark, "(last time C)" and "(sem Em)" hold a chord, and "(Parte D)" and "(A bit slower)" do not. */
-function isChordInRemark(tokens: Token[], index: number, { known }: ChordStyles): boolean {
+function isChordInRemark(tokens: Token[], index: number, styles: ChordStyles): boolean {
   const token = tokens[index] as Token;
   if (token.kind === "doubtful" || NAMES_A_THING.test(tokens[index - 1]?.text ?? "")) return false;
   if (!isAlsoAWord(token) || tokens[index + 1]?.kind !== "prose") return true;
-  return token.chord?.suffix !== "" && known.has(token.chord?.text ?? "");
+  return token.chord?.suffix !== "" && isKnown(token, styles);
 }
 
-/** In a row of chords, all but the signs and the words of a remark are chords. */
-export function judgeRow(line: TextLine, styles: ChordStyles): DrawnToken[] {
-  const { tokens, source, setting } = line;
-  const asides = findAsides(line);
-  const strum = setting === "grid" && STRUM_LINE.test(source.text);
-  const margin = setting === "grid" && MARGIN_NOTE.test(source.text);
-  return tokens.map((token, index) => {
-    if (token.bracketed) return { token, drawnAs: "chords" };
-    if (token.chord === null && token.text[0] === "(" && FRETS.test(token.text))
-      return {
-        token: { ...token, pieces: [{ kind: "untransposed", text: token.text }] },
-        drawnAs: "chords",
-      };
-    const mark = token.kind === "sign" || isProse(token) || strum || (margin && index === 0);
-    return {
-      token,
-      drawnAs:
-        mark || (asides[index] && !isChordInRemark(tokens, index, styles)) ? "mark" : "chords",
-    };
+/** In a row of chords, all but the signs and the words of a remark are chords. The A of "Riff A" is such a word. */
+export function chordsOfRow({ tokens, source }: TextLine, styles: ChordStyles): Token[] {
+  const asides = findAsides(source.text, tokens);
+  return tokens.filter((token, index) => {
+    if (token.bracketed) return true;
+    if (!token.chord || isProse(token)) return false;
+    const before = tokens[index - 1];
+    const named =
+      before?.kind === "prose" && gapBetween(before, token) === 1 && NAMES_A_PART.test(before.text);
+    if (named && /^[A-D]$/.test(token.text)) return false;
+    return !asides[index] || isChordInRemark(tokens, index, styles);
   });
 }
 
-/** Above words, a remark such as "(let ring)" is one mark. */
-export function joinRemarks(text: string, row: DrawnToken[]): DrawnToken[] {
-  const joined: DrawnToken[] = [];
-  for (const each of row) {
-    const last = joined.at(-1);
-    const words =
-      last?.drawnAs === "mark" &&
-      each.drawnAs === "mark" &&
-      (isProse(each.token) || isProse(last.token));
-    if (!words || gapBetween(last.token, each.token) > 1) joined.push(each);
-    else {
-      const { end } = each.token;
-      const token: Token = {
-        ...last.token,
-        kind: "prose",
-        text: text.slice(last.token.start, end),
-        end,
-      };
-      joined[joined.length - 1] = { token, drawnAs: "mark" };
+/** Above words, all that a row holds is drawn: its chords, and the rest as marks. */
+export function withMarks(row: string, chords: Token[]): Token[] {
+  const drawn: Token[] = [];
+  let from = 0;
+  for (const chord of [...chords, undefined]) {
+    const between = row.slice(from, chord?.start);
+    for (const { 0: text, index } of between.trim() === "" ? [] : between.matchAll(MARK)) {
+      const [start, pieces] = [from + index, [{ kind: "mark" as const, text }]];
+      drawn.push({
+        kind: "sign",
+        pieces,
+        chord: null,
+        text,
+        start,
+        end: start + text.length,
+        bracketed: false,
+      });
     }
+    if (chord) drawn.push(chord);
+    from = chord?.end ?? from;
   }
-  return joined;
+  return drawn;
+}
+
+function canStandAboveWords({ setting, tokens, bare }: TextLine, styles: ChordStyles): boolean {
+  if (setting !== "line") return false;
+  if (tokens.some(isBar)) return styles.barRows && !hasBeats(tokens);
+  return (
+    bare.length > 0 || (styles.bracketRows && (tokens.length === 1 || isSpacedForWords(tokens)))
+  );
+}
+
+/** Words can take a row's chords if they have none of their own, or only after the last word. */
+function takesRow(line: ClassifiedLine | undefined): boolean {
+  if (!isLyric(line)) return false;
+  const { text } = line.source;
+  const first = line.tokens.find(isBracketedChord)?.start ?? text.length;
+  const hasWords = (part: string): boolean => LETTER.test(part.replace(BRACKETED, ""));
+  return hasWords(text.slice(0, first)) && !hasWords(text.slice(first));
+}
+
+/** The index of the words under a row of chords, if it stands above words. */
+export function findWordsUnder(
+  lines: ClassifiedLine[],
+  row: number,
+  styles: ChordStyles,
+): number | null {
+  const below = styles.doubleSpaced && lines[row + 1]?.kind === "blank" ? row + 2 : row + 1;
+  return canStandAboveWords(lines[row] as TextLine, styles) && takesRow(lines[below])
+    ? below
+    : null;
 }

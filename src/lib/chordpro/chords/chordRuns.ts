@@ -1,4 +1,5 @@
-import { noteStyleOf, type ChordStyles } from "../classify/chordStyles";
+import { NAMES_A_PART } from "../classify/brackets";
+import { isKnown, noteStyleOf, type ChordStyles } from "../classify/chordStyles";
 import type { Setting } from "../classify/classifiedLine";
 import { mentionsSection } from "../classify/sectionNames";
 import {
@@ -10,9 +11,6 @@ import {
   isSure,
   type Token,
 } from "../classify/tokens";
-
-export const NAMES_A_PART =
-  /^\(?(?:part[ei]?e?s?|teil|section|verse|chorus|plan|vitamine?|side|class)$/i;
 
 /** Words that have chords without brackets among them, and where they stand. */
 export interface MixedLine {
@@ -45,10 +43,6 @@ interface Evidence {
   known: boolean;
   /** No word follows closely. */
   closes: boolean;
-}
-
-export function isKnown({ chord }: Token, { known }: ChordStyles): boolean {
-  return chord !== null && known.has(chord.text);
 }
 
 /** In "a mi    Fa" and "de La    G", the syllables before the wide gap are still sung. */

@@ -1,9 +1,10 @@
 import type { ClassifiedLine, LabelLine, TextLine } from "../classify/classifiedLine";
-import type { ClassifiedText } from "../classify/classifyLines";
-import type { ChartLine, LineKind, Segment } from "../lines";
-import { findWordsUnder } from "./pairRows";
-import { placeAboveWords, placeLabel, placeSung, placeTab, placeText } from "./placeLine";
-import { applyKeyStatement, emptyTable, type SymbolTable } from "./symbolTable";
+import type { Token } from "../classify/tokens";
+import { ITALIC, textSegment, type ChartLine, type LineKind, type Segment } from "../lines";
+import type { ChordedText } from "./findChords";
+import { cutsOf, placeAboveWords, placeText } from "./placeLine";
+import { splitAtCuts } from "./segments";
+import { applyKeyStatement, emptyTable, symbolForFret, type SymbolTable } from "./symbolTable";
 
 /** A label, which may start a section. */
 export interface PlacedLabel {
@@ -29,10 +30,25 @@ export interface PlacedText {
   table: SymbolTable;
 }
 
+/** Staff lines that follow each other are one line of the chart, with no blank line at either end. */
+function placeTab(lines: ClassifiedLine[], first: number): Segment[] {
+  let end = first;
+  while (lines[end]?.kind === "tab") end++;
+  const staves = lines.slice(first, end).map(({ source }) => source.text);
+  return staves
+    .slice(staves.findIndex(Boolean), staves.findLastIndex(Boolean) + 1)
+    .map(textSegment);
+}
+
+function placeLabel({ source, italic }: LabelLine, drawn: Token[], table: SymbolTable): Segment[] {
+  const segments = splitAtCuts(source, cutsOf(source, drawn, table, false));
+  return italic ? segments.map((each) => ({ ...each, style: each.style | ITALIC })) : segments;
+}
+
 /** Puts each chord on its syllable, and numbers the distinct chords. */
-export function placeChords({ lines, styles }: ClassifiedText): PlacedText {
+export function placeChords({ lines, styles, drawn, rowAbove }: ChordedText): PlacedText {
   const table = emptyTable();
-  const context = { table, styles };
+  const aboveWords = new Set(rowAbove.values());
   const placed: PlacedLine[] = [];
   const regions = new Map<ChartLine, number>();
   let region = 0;
@@ -45,17 +61,19 @@ export function placeChords({ lines, styles }: ClassifiedText): PlacedText {
     return line;
   }
 
-  for (let index = 0, count = lines.length; index < count; index++) {
-    const line = lines[index] as ClassifiedLine;
+  lines.forEach((line, index) => {
+    const own = drawn[index] as Token[];
     switch (line.kind) {
-      case "sung":
-        placed.push(lineFor(line, "sung", placeSung(line, context)));
+      case "capo": {
+        const fret = { symbol: symbolForFret(table, line), text: "", style: 0 };
+        placed.push(lineFor(line, "comment", [textSegment("Capo "), fret]));
         break;
+      }
       case "blank":
         placed.push(lineFor(line, "gap", []));
         break;
       case "label": {
-        const shown = lineFor(line, "label", placeLabel(line, context));
+        const shown = lineFor(line, "label", placeLabel(line, own, table));
         placed.push({ kind: "start", line: shown, label: line, region });
         break;
       }
@@ -74,17 +92,16 @@ export function placeChords({ lines, styles }: ClassifiedText): PlacedText {
           placed.push(lineFor(line, "tab", placeTab(lines, index)));
         break;
       default: {
-        const under = findWordsUnder(lines, index, styles);
-        if (under === null) {
-          const { kind, segments } = placeText(line, context);
-          placed.push(lineFor(line, kind, segments));
-        } else {
-          const words = lines[under] as TextLine;
-          placed.push(lineFor(line, "sung", placeAboveWords(line, words, context)));
-          index = under;
-        }
+        if (aboveWords.has(index)) break;
+        const above = rowAbove.get(index) ?? index;
+        const row = lines[above] as TextLine;
+        const { kind, segments } =
+          row === line
+            ? placeText([line, own], table, styles)
+            : placeAboveWords([row, drawn[above] as Token[]], [line, own], table);
+        placed.push(lineFor(row, kind, segments));
       }
     }
-  }
+  });
   return { lines: placed, regions, table };
 }

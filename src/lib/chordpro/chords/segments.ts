@@ -12,7 +12,7 @@ export interface Cut {
 }
 
 /** Where the columns of a line from `start` up to `end` are in the stored text. */
-export function placeBetween(line: SourceLine, start: number, end: number): SourcePlace {
+function placeBetween(line: SourceLine, start: number, end: number): SourcePlace {
   const first = offsetAt(line, start);
   const after = line.offsets ? offsetAt(line, end - 1) + 1 : first + end - start;
   return { start: first, end: after, aboveWords: false };

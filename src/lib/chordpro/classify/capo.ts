@@ -1,43 +1,19 @@
 import { CAPO_FRET } from "@/lib/model/song";
 import { toHalfWidth } from "@/lib/music/characters";
+import { anyOf, NUMBER_NAMES, numberIn, pattern } from "../words/anyOf";
 
-/** Each fret as a Roman numeral and in words, in the languages that spell it out. */
-const FRET_NAMES = [
-  "first|one|primer[ao]?|primeir[ao]|erste[nmr]?|premi[eè]re?|prim[ao]|pertama|satu|一",
-  "second[aeo]?|two|segund[ao]|dos|zweite[nmr]?|zwei|deuxi[eè]me|deux|due|(?:ke)?dua|二",
-  "third|three|tercer[ao]?|terceir[ao]|tr[eê]s|dritte[nmr]?|drei|troisi[eè]me|trois|terz[ao]|(?:ke)?tiga|三",
-  "fourth|four|[cq]uart[ao]|[cq]uatro|vierte[nmr]?|vier|quatri[eè]me|quatre|(?:ke)?empat|四",
-  "fifth|five|quint[ao]|cinco|fünfte[nmr]?|cinqui[eè]me|cinq|(?:ke)?lima|五",
-  "sixth|six|se[xs]t[ao]|sechste[nmr]?|sixi[eè]me|(?:ke)?enam|六",
-  "seventh|seven|s[eé][pt]?tim[ao]|siebte[nmr]?|septi[eè]me|(?:ke)?tujuh|七",
-  "eighth|eight|o[cit]tav[ao]|achte[nmr]?|huiti[eè]me|(?:ke)?delapan|八",
-  "ninth|nine|noven[ao]|non[ao]|neunte[nmr]?|neuvi[eè]me|(?:ke)?sembilan|九",
-  "tenth|ten|d[eé]cim[ao]|zehnte[nmr]?|dixi[eè]me",
-  "eleventh|eleven",
-].map((names) => new RegExp(`^(?:${names})$`));
-const ROMAN_FRETS = ["i", "ii", "iii", "iv", "v", "vi", "vii", "viii", "ix", "x", "xi"];
+const FRET_WORD = anyOf("fret");
+/** "2", "2nd", "3ª", "2ème", "II", "second". In "capo I think", the I is no numeral. */
+const FRET = String.raw`(\d{1,2}(?![\d/x])(?:[a-zè]{1,4}\b|[ªº°^.])?|(?!i (?!${FRET_WORD})[a-z])(?:${NUMBER_NAMES.join("|")})[º°.]?)`;
+const BETWEEN = String.raw`(?:[ :=@#+.°º"“/→>()[\]–-]|${anyOf("fret", "capoFiller")}){0,12}`;
 
-const CAPO_WORD =
-  "[ck]apo(?:traste?|tasto|dastre|daster|dastro)?(?:ed|'d)?|cejill[ao]|transporte(?= .{1,14} traste)|barr[eèé](?= .{1,14} tasto)|^(?:traste|barr[eèé])(?=[ :]+(?:\\d|[iv]{1,3})\\W*$)|カポ(?:タスト)?";
-const FRET_WORD =
-  "frets?|fr|traste|casa|casilla|case|frette|bund|tasto|espacio|kolom|position|フレット?目?|f";
-const LINKING_WORD =
-  "on|at|the|is|to|up|goes|should|be|mobile|en|el|na|no|em|im|in|auf|de[mnr]|al|sul|sur|[aà]|la|di|pada|ke|nr?|を|は|に";
-const END_OF_WORD = "(?![a-zà-ÿ])";
-const ENDING = "(?:st|nd|rd|th|ers?|[eè]re|[iè]*[eè]?me|d[oa]|r[oa]|t[oa]|ten?|[eaoªº°^.])?";
-const BETWEEN = String.raw`(?:[ :=@#+.°º"“/→>()[\]–-]|(?:${FRET_WORD}|${LINKING_WORD})${END_OF_WORD}){0,12}`;
-const FRET = String.raw`(\d{1,2}(?![\d/x])|[a-zà-ÿ]+${END_OF_WORD}|[一二三四五六七八九])${ENDING}`;
-
-const CAPO = new RegExp(`(?:^|[^a-zà-ÿ])(${CAPO_WORD})${END_OF_WORD}`);
-const FRET_AFTER = new RegExp(`^${BETWEEN}${FRET}(?: ?(?:${FRET_WORD})${END_OF_WORD})?`);
-const FRET_BEFORE = new RegExp(String.raw`(?:^|[ (])${FRET}(?:[ -]?(?:${FRET_WORD})[ :に-]*| ?)$`);
-const NONE =
-  "none|no|non|não|nein|keine?r?|ohne|sin|sem|sans|pas de|senza|nessuno|tanpa|without|なし|無し";
-const NONE_AFTER = new RegExp(String.raw`^[ :=\]-]*(?:${NONE})(?: capo)?\W*$`);
-const NONE_BEFORE = new RegExp(`(?:^|[ (,])(?:${NONE}) $`);
-/** After these, a capo is a story about the song or another way to play it: "Originally capo 4". */
-const NOT_AN_ORDER =
-  /(?:\b(?:origin\w*|optional\w*|or|ou|oder|if|partial|da)[ ,:(]+(?:with |a )*|\b(?:can|could) also .{0,24})$/;
+const CAPO_WORD = pattern`${anyOf("capo")}`;
+/** " on the second fret", ": none". */
+const AFTER = pattern`^(?:[ :=\]-]*${anyOf("none")}(?: capo)?\W*$|${BETWEEN}${FRET}(?: ?${FRET_WORD})?)`;
+/** "2nd fret ", "no ". */
+const BEFORE = pattern`(?:${anyOf("none")} |(?<![\w/])${FRET}(?:[ -]?${FRET_WORD}[ :に-]*| ?))$`;
+/** "Traste" and "barrè" mean a capo only in a line that says no more. */
+const HAS_OTHER_MEANINGS = pattern`${anyOf("fret", "playing")}`;
 const MAX_LENGTH = 160;
 
 export interface CapoMention {
@@ -45,43 +21,28 @@ export interface CapoMention {
   /** Where it stands in the text. */
   start: number;
   end: number;
-}
-
-function fretOf(word: string): number | null {
-  const named =
-    ROMAN_FRETS.indexOf(word) + 1 || FRET_NAMES.findIndex((names) => names.test(word)) + 1;
-  const fret = named || Number(word);
-  return fret >= CAPO_FRET.min && fret <= CAPO_FRET.max ? fret : null;
+  sure: boolean;
 }
 
 /** Finds "Capo 2", "capo on the second fret", "Kapo im 3. Bund", "2nd fret capo", "2カポ" or "no capo". */
-export function findCapo(typed: string): CapoMention | null {
-  const text = typed.length > MAX_LENGTH ? "" : toHalfWidth(typed).toLowerCase();
-  const match = CAPO.exec(text);
-  if (!match) return null;
-  const wordEnd = match.index + match[0].length;
-  const wordStart = wordEnd - (match[1] as string).length;
-  const [before, after] = [text.slice(0, wordStart), text.slice(wordEnd)];
-  if (NOT_AN_ORDER.test(before)) return null;
-  if (NONE_AFTER.test(after)) return { fret: 0, start: wordStart, end: text.length };
-  const none = NONE_BEFORE.exec(before);
-  if (none) return { fret: 0, start: none.index, end: wordEnd };
-
-  const [following = "", word = "?"] = FRET_AFTER.exec(after) ?? [];
-  // In "capo I think", the I is no numeral.
-  const fret = word === "i" && /^ [a-z]/.test(after.slice(following.length)) ? null : fretOf(word);
-  if (fret !== null) return { fret, start: wordStart, end: wordEnd + following.length };
-  const leading = FRET_BEFORE.exec(before);
-  const leadingFret = leading && leading[1] !== "i" ? fretOf(leading[1] as string) : null;
-  return leading && leadingFret !== null
-    ? { fret: leadingFret, start: leading.index, end: wordEnd }
-    : null;
+export function findCapo(text: string): CapoMention | null {
+  const word = text.length > MAX_LENGTH ? null : CAPO_WORD.exec(text);
+  if (!word) return null;
+  const wordEnd = word.index + word[0].length;
+  const after = AFTER.exec(text.slice(wordEnd));
+  const match = after ?? BEFORE.exec(text.slice(0, word.index));
+  const fret = numberIn(match?.[1] ?? "0") ?? 0;
+  if (!match || fret > CAPO_FRET.max) return null;
+  return {
+    fret,
+    start: after ? word.index : match.index,
+    end: wordEnd + (after?.[0].length ?? 0),
+    sure: !HAS_OTHER_MEANINGS.test(word[0]),
+  };
 }
 
 /** The value of a `{capo}`: "2", "2nd fret", "IV", "none". */
 export function readCapo(value: string): number | null {
-  if (/^\d$/.test(value)) return Number(value);
-  return /^-\d/.test(value)
-    ? null
-    : (findCapo(`capo ${value.replace(/^capo/i, "")}`)?.fret ?? null);
+  if (/^-\d/.test(value)) return null;
+  return findCapo(`capo ${toHalfWidth(value).replace(/^capo/i, "")}`)?.fret ?? null;
 }

@@ -9,6 +9,7 @@ import {
   isAlsoAWord,
   isBar,
   isChord,
+  isPlayersWord,
   isProse,
   isSpreadOut,
   isSure,
@@ -29,9 +30,8 @@ export interface RowCandidate {
   chords: Token[];
 }
 
-/** What players write beside a chord. */
-const PLAYING_WORD =
-  /^\W*(?:hold|let|ring|it|out|stop|break|riff|fill|lick|pause|rest|tacet|mute[d]?|slide|barr[eé]?e?|strum|single|once|twice|times|bars?|repeat|bis|or|then|to|fade|end|only|bass|walk(?:down|up)?|rit|etc|veces|vezes|fois|mal|volte|kali|pausa|segura|corte|parada|halten|tenir|tahan|ou|oder)\W*$/i;
+const SELDOM_SUNG_TWICE = /^(?:D[Oo]|R[EÉeé]|F[Aa]|S[Oo][Ll])$|^[A-Z]\w+[m-]$/;
+const BEFORE_A_REMARK = /\] {3}| {3}\[|[(（][^[(（]*$|^ *[(（][^[(（]*[)）]/;
 const ENDS_A_PHRASE = /[^.][,.!?…]$/;
 const MAX_REMARK_WORDS = 3;
 
@@ -45,7 +45,7 @@ function areRemarks(tokens: Token[], chords: Token[]): boolean {
   const words = tokens.filter(isProse);
   if (words.length === 0) return true;
   if (words.length > MAX_REMARK_WORDS) return false;
-  const aboutPlaying = words.every(({ text }) => PLAYING_WORD.test(text));
+  const aboutPlaying = words.every(isPlayersWord);
   if (isProse(tokens[0] as Token))
     return (
       aboutPlaying &&
@@ -57,9 +57,14 @@ function areRemarks(tokens: Token[], chords: Token[]): boolean {
   if (chords.some(({ bracketed }) => bracketed) && !isSpreadOut(tokens, 3)) return false;
   const setApart = tokens.every((token, index) => {
     const before = tokens[index - 1];
-    return !before || isProse(before) === isProse(token) || gapBetween(before, token) > 1;
+    const touches = gapBetween(before, token) === 1 && !/^\d$/.test(before?.text ?? "");
+    return (
+      !before || isProse(before) === isProse(token) || !(touches || before.end === token.start)
+    );
   });
-  if (aboutPlaying) return setApart || !chords.every(isAlsoAWord);
+  const syllables = chords.every(({ kind }) => kind === "doubtful") && !hasSeveralRoots(chords);
+  if (aboutPlaying)
+    return (setApart && !syllables) || !chords.every(isAlsoAWord) || chords.some(isSolfegeMinor);
   return (
     setApart &&
     chords.length > 1 &&
@@ -79,10 +84,16 @@ function readsAsLyric(tokens: Token[], chords: Token[]): boolean {
   if (chords.some(({ pieces }) => isRunTogether(pieces))) return true;
   if (chords.every(({ kind }) => kind === "plain")) return false;
   if (chords.length > 1 && !hasSeveralRoots(chords) && !isSpreadOut(tokens))
-    return !/^(?:D[Oo]|R[EÉeé]|F[Aa]|S[Oo][Ll])$/.test(chords[1]?.text ?? "");
+    return (
+      !SELDOM_SUNG_TWICE.test(chords[1]?.text ?? "") &&
+      !(chords.length === 2 && chords[1]?.chord?.root?.casing === "upper")
+    );
   return (
     chords[0]?.chord?.root?.casing === "title" &&
-    chords.some(({ chord }) => chord?.root?.family === "solfege" && chord.root.casing === "lower")
+    chords.some(
+      (token) =>
+        isLowercaseWord(token) && token.chord?.root?.family === "solfege" && !isSolfegeMinor(token),
+    )
   );
 }
 
@@ -133,8 +144,11 @@ function likenessOf({ tokens, setting }: TextLine, chords: Token[]): RowLikeness
 /** Null for a line that is plainly not a row of chords. */
 export function asRowCandidate(line: TextLine): RowCandidate | null {
   const { tokens, setting } = line;
-  if (!tokens.some(isChord)) return null;
-  const asides = findAsides(line);
+  if (line.bare.length === 0 && !line.hasBrackets) return null;
+  const asides = findAsides(line.source.text, tokens);
+  // Words are no remark unless a wide gap or parentheses part them from the brackets.
+  const amongWords = line.hasBrackets && line.hasProse && setting !== "grid";
+  if (amongWords && !BEFORE_A_REMARK.test(line.source.text)) return null;
   const outside = asides.includes(true) ? tokens.filter((_, index) => !asides[index]) : tokens;
   const chords = outside.filter(isChord);
   if (setting !== "grid" && (chords.length === 0 || !areRemarks(outside, chords))) return null;

@@ -1,15 +1,12 @@
-import { readBracket } from "../chords/inBrackets";
 import type { RowCandidate } from "./chordRows";
-import type { ClassifiedLine, TextLine } from "./classifiedLine";
-import { forEachLyric, type PendingLines } from "./pendingLines";
+import { isLyric, type ClassifiedLine, type TextLine } from "./classifiedLine";
 import {
   isBar,
-  isBracketedChord,
   gapBetween,
   hasSeveralRoots,
   isAlsoAWord,
   isProse,
-  isSpreadOut,
+  isSpacedForWords,
   isUnbracketedChord,
   type Token,
 } from "./tokens";
@@ -45,6 +42,10 @@ const SPACED_BRACKET = /(?:^| )\[\[?[^[\]]*\]\]?(?= )/g;
 /** A clear line shows a style by itself, and a doubtful one needs another like it. */
 const CLEAR = 2;
 
+export function isKnown({ chord }: Token, { known }: ChordStyles): boolean {
+  return chord !== null && known.has(chord.text);
+}
+
 export function noteStyleOf({ chord }: Token): NoteStyle {
   if (chord?.root?.family === "solfege") return "solfege";
   return chord?.root?.casing === "lower" ? "lowercase" : "letters";
@@ -53,18 +54,12 @@ export function noteStyleOf({ chord }: Token): NoteStyle {
 /** Whether a line holds sung words, with no chords in brackets. */
 export function hasWordsAt(lines: ClassifiedLine[], rows: Rows, index: number): boolean {
   const line = lines[index];
-  if (rows[index] || line?.kind !== "lyric" || line.setting !== "line") return false;
-  return line.tokens.some(isProse) && !line.tokens.some(isBracketedChord);
+  return !rows[index] && isLyric(line) && line.hasProse && !line.hasBrackets;
 }
 
 /** The dots of "| G . . . |" are beats, so its columns are not those of any words. */
 export function hasBeats(tokens: Token[]): boolean {
   return tokens.some(({ text }) => text === ".");
-}
-
-/** "[G] [C] [D]" is an intro. Brackets that are spaced or indented are meant to meet syllables. */
-export function isSpacedForWords(tokens: Token[]): boolean {
-  return isSpreadOut(tokens, 3) || (tokens[0] as Token).start > 2;
 }
 
 /** "DO FA SOL", and "DO FA" above "Va piano", are clear rows of chords. "Do Fa" may be one, and "la" says nothing. */
@@ -112,7 +107,7 @@ function hasChordBetweenWords(tokens: Token[]): boolean {
 }
 
 /** A capital letter or a minor chord starts the line, and a word follows: "G Slow", "Am slow". */
-export function opensWithChord([first, second]: Token[]): boolean {
+function opensWithChord([first, second]: Token[]): boolean {
   return (
     first?.text === first?.chord?.text &&
     first?.chord?.root?.family === "letter" &&
@@ -154,7 +149,7 @@ function findRowLayout(
     if (!hasWordsAt(lines, rows, index + 1)) return;
     count.overWords++;
     if (line.tokens.some(isBar)) count.bars += Number(!hasBeats(line.tokens));
-    else if (line.tokens.some(isBracketedChord) && isSpacedForWords(line.tokens)) count.brackets++;
+    else if (line.hasBrackets && isSpacedForWords(line.tokens)) count.brackets++;
   });
   return {
     bracketRows: count.brackets > 0,
@@ -166,64 +161,31 @@ function findRowLayout(
   };
 }
 
-function countBracketsAmongWords({ setting, tokens }: TextLine): number {
-  const sung =
-    setting === "line" &&
-    tokens.some(isBracketedChord) &&
-    tokens.some(isProse) &&
-    !tokens.some(isBar);
-  return sung ? tokens.filter(({ bracketed }) => bracketed).length : 0;
-}
-
 /** Most brackets among words have a space on both sides. */
 function spacesBrackets(lines: ClassifiedLine[], rows: Rows): boolean {
   let balance = 0;
   lines.forEach((line, index) => {
-    let brackets = 0;
-    if (line.kind === "sung") brackets = line.parts.length >> 1;
-    else if (line.kind === "lyric" && !rows[index]) brackets = countBracketsAmongWords(line);
-    if (brackets === 0) return;
+    if (!isLyric(line) || rows[index] || !line.hasBrackets || !line.hasProse) return;
     const { text } = line.source;
+    if (text.includes("|")) return;
     const spaced = text.includes("] ") ? (text.match(SPACED_BRACKET)?.length ?? 0) : 0;
-    balance += 2 * spaced - brackets;
+    balance += 2 * spaced - (text.split(/\]+/).length - 1);
   });
   return balance > 0;
 }
 
-/** Adds a line's chords in brackets to `known`, and says whether it has any. */
-function addBracketedChords(known: Set<string>, line: ClassifiedLine): boolean {
-  if (line.kind === "sung") {
-    const { parts } = line;
-    for (let index = 1; index < parts.length; index += 2) {
-      const { chord } = readBracket(parts[index] as string);
-      if (chord) known.add(chord.text);
-    }
-    return true;
-  }
-  if (line.kind !== "lyric" || line.setting === "comment") return false;
-  const bracketed = line.tokens.filter(isBracketedChord);
-  bracketed.forEach(({ chord }) => chord && known.add(chord.text));
-  return bracketed.length > 0;
-}
-
-export function findChordStyles(pending: PendingLines, rows: Rows): ChordStyles {
-  const { lines } = pending;
+export function findChordStyles(lines: ClassifiedLine[], rows: Rows): ChordStyles {
   const known = new Set<string>();
   const closing: Token[] = [];
   let withChords = 0;
   let between = 0;
   let before = 0;
-  // Only a chord without brackets can be in doubt.
-  let inDoubt = false;
-  forEachLyric(pending, ({ tokens }) => (inDoubt ||= tokens.some(isUnbracketedChord)));
-  (inDoubt ? lines : []).forEach((line, index) => {
-    if (addBracketedChords(known, line) || rows[index]) return void withChords++;
-    if (
-      line.kind !== "lyric" ||
-      line.setting === "comment" ||
-      !line.tokens.some(isUnbracketedChord)
-    )
-      return;
+  lines.forEach((line, index) => {
+    if (line.kind !== "lyric" || (line.setting === "comment" && !rows[index])) return;
+    if (line.hasBrackets)
+      line.tokens.forEach(({ chord, bracketed }) => bracketed && chord && known.add(chord.text));
+    if (line.hasBrackets || rows[index]) return void withChords++;
+    if (line.bare.length === 0) return;
     const [first] = closingChords(line.tokens);
     if (opensWithChord(line.tokens) && !isAlsoAWord(line.tokens[0] as Token)) before++;
     if (first) closing.push(first);
@@ -232,7 +194,6 @@ export function findChordStyles(pending: PendingLines, rows: Rows): ChordStyles 
   const afterWords = closing.length >= CLEAR;
   const names = findRowStyles(lines, rows, known);
   if (afterWords) closing.forEach((token) => names.add(noteStyleOf(token)));
-  const { bracketRows, barRows, doubleSpaced } = findRowLayout(lines, rows);
   return {
     names,
     known,
@@ -240,8 +201,6 @@ export function findChordStyles(pending: PendingLines, rows: Rows): ChordStyles 
     beforeWords: before >= CLEAR,
     betweenWords: between >= CLEAR && between > 2 * (withChords + closing.length),
     spacedBrackets: spacesBrackets(lines, rows),
-    bracketRows,
-    barRows,
-    doubleSpaced,
+    ...findRowLayout(lines, rows),
   };
 }

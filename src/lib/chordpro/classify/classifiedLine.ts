@@ -1,5 +1,5 @@
-import type { SourceLine } from "../text/sourceLine";
-import { splitPlainChordPro, splitTokens, type Token } from "./tokens";
+import { sliceLine, type SourceLine } from "../text/sourceLine";
+import { splitTokens, type Tokens } from "./tokens";
 
 /** Where text stands: on a line of its own, in `{comment}`, after a section's label, or in a grid. */
 export type Setting = "line" | "comment" | "afterLabel" | "grid";
@@ -7,33 +7,27 @@ export type Setting = "line" | "comment" | "afterLabel" | "grid";
 /**
  * - `chords`: a row of chords, perhaps with bar lines and a short remark: "G  D  (let ring)".
  * - `instruction`: words that introduce or divide chords: "Riff: G C", "| G slowly | C |".
- * - `remark`: its letters are not chords: a tuning, a strumming pattern, a list of fingerings.
+ * - `remark`: words in which nothing moves, such as what is left of a header.
+ * - `tuning`, `strum`, `legend`, `fingerings`, `credit`: their letters are not chords.
  * - `lyric`: any other words, with or without chords among them. Every text line starts out as one.
  */
-export interface TextLine {
-  kind: "chords" | "instruction" | "remark" | "lyric";
+export interface TextLine extends Tokens {
+  kind: "chords" | "instruction" | "remark" | "lyric" | NoteKind;
   source: SourceLine;
   setting: Setting;
-  tokens: Token[];
 }
 
-/** A line of plain ChordPro, which needs no further thought: "[G]Slow the [D]tram". */
-export interface SungLine {
-  kind: "sung";
-  source: SourceLine;
-  /** Its words and its brackets in turn, with words first and last. */
-  parts: string[];
-}
-
-export type FieldName = "title" | "artist" | "key" | "tempo" | "duration" | "capo";
+export type NoteKind = "tuning" | "strum" | "legend" | "fingerings" | "credit";
+type FieldName = "title" | "artist" | "key" | "tempo" | "duration" | "capo";
 
 /** One thing that a directive or a header line says about the song. */
 export interface Statement {
-  /** A `keyChange` announces a new key without naming it. Its value is the semitones, if it says. */
+  /** A `keyChange` names no key, but perhaps its semitones. A `capoChange` counts from the first capo. */
   name:
     | FieldName
     | "transpose"
     | "keyChange"
+    | "capoChange"
     | "tags"
     | "flow"
     | "define"
@@ -63,6 +57,16 @@ export interface LabelLine {
   /** It is `{chorus}`, or a cue after a stanza's last word, and has no lines of its own. */
   recalls: boolean;
   italic: boolean;
+  /** It is typed under the row of chords that follows it, before that row's words. */
+  underRow: boolean;
+}
+
+/** A capo other than the song's own, and how many frets above that one it is. */
+export interface CapoLine {
+  kind: "capo";
+  source: SourceLine;
+  fret: number;
+  moved: number;
 }
 
 /** `end` is an `{end_of_…}` directive, and `tab` is one line of a tablature. */
@@ -71,22 +75,33 @@ export interface PlainLine {
   source: SourceLine;
 }
 
-export type ClassifiedLine = SungLine | TextLine | HeaderLine | LabelLine | PlainLine;
+export type ClassifiedLine = TextLine | HeaderLine | LabelLine | CapoLine | PlainLine;
 
-export function textLine(source: SourceLine, setting: Setting): SungLine | TextLine {
-  const parts = setting === "line" && !source.styles ? splitPlainChordPro(source.text) : null;
-  if (parts) return { kind: "sung", source, parts };
-  return { kind: "lyric", source, setting, tokens: splitTokens(source.text) };
+export function textLine(
+  source: SourceLine,
+  setting: Setting,
+  kind: TextLine["kind"] = "lyric",
+): TextLine {
+  const { tokens, bare, hasBrackets, hasProse } = splitTokens(source.text);
+  return { kind, source, setting, tokens, bare, hasBrackets, hasProse };
 }
 
-/** A comment in the reader's own arrangement of the author's words, with no chords in it. */
-export function remarkLine(source: SourceLine, text: string): TextLine {
-  return {
-    kind: "remark",
-    source: { ...source, text, styles: null },
-    setting: "comment",
-    tokens: [],
-  };
+/** Whether a line stands by itself, and has not been found to be anything but words. */
+export function isLyric(line: ClassifiedLine | undefined): line is TextLine & { setting: "line" } {
+  return line?.kind === "lyric" && line.setting === "line";
+}
+
+/** Whether a line has chords and no words, before the whole chart has said which lines are rows. */
+export function looksLikeRow(line: ClassifiedLine | undefined): boolean {
+  return isLyric(line) && !line.hasProse && (line.hasBrackets || line.bare.length > 0);
+}
+
+/** The same lines, with each lyric replaced by what `revise` makes of it. */
+export function reviseLyrics(
+  lines: ClassifiedLine[],
+  revise: (line: TextLine, index: number) => ClassifiedLine | ClassifiedLine[],
+): ClassifiedLine[] {
+  return lines.flatMap((line, index) => (line.kind === "lyric" ? revise(line, index) : line));
 }
 
 export function headerLine(
@@ -99,7 +114,11 @@ export function headerLine(
 
 export function labelLine(
   source: SourceLine,
-  { directive = null, recalls = false, italic = false }: Partial<LabelLine>,
+  { directive = null, recalls = false, italic = false, underRow = false }: Partial<LabelLine>,
 ): LabelLine {
-  return { kind: "label", source, directive, recalls, italic };
+  const { text } = source;
+  const name = text.endsWith(":")
+    ? sliceLine(source, 0, text.slice(0, -1).trimEnd().length)
+    : source;
+  return { kind: "label", source: name, directive, recalls, italic, underRow };
 }

@@ -1,8 +1,11 @@
 import type { SourceLine } from "../text/sourceLine";
+import { anyOf, pattern } from "../words/anyOf";
+import { findChanges, findCodes } from "./changes";
 import { asRowCandidate, type RowCandidate } from "./chordRows";
 import {
   findChordStyles,
   hasWordsAt,
+  isKnown,
   noteStyleOf,
   type ChordStyles,
   type Rows,
@@ -12,21 +15,11 @@ import { readDirectives } from "./directives";
 import { findGuitarNotes } from "./guitarNotes";
 import { findHeaders } from "./headers";
 import { findLabels } from "./labels";
+import { findNumbers } from "./numbers";
 import { findParentheses } from "./parentheses";
-import { forEachLyric, type PendingLines } from "./pendingLines";
 import { isCount } from "./sectionNames";
-import { markTabsAndRules } from "./tabs";
-import {
-  isBracketedChord,
-  isAlsoAWord,
-  isBar,
-  isLoneHum,
-  isLoneSyllable,
-  isProse,
-  isSpreadOut,
-  isUnbracketedChord,
-  type Token,
-} from "./tokens";
+import { findTabsAndRules } from "./tabs";
+import { isAlsoAWord, isBar, isProse, isSpreadOut, isUnbracketedChord, type Token } from "./tokens";
 
 export interface ClassifiedText {
   lines: ClassifiedLine[];
@@ -35,8 +28,7 @@ export interface ClassifiedText {
 
 /** A letter alone on its line, or in a comment, may name a part of the song. */
 const PART_NAME = /^\(?[ABCH]\W*$/;
-const ABOUT_REPEATS =
-  /\d (?:bars?|times|beats|measures|compases|compassos|takte|mesures|battute)\b|^\((?:repeat|play|same chords|end on)\b/i;
+const ABOUT_REPEATS = pattern`\d ${anyOf("times", "playing")}|^\((?:repeat|play|same chords|end on)\b`;
 const MAX_INTRODUCING_WORDS = 3;
 
 /** `sungHere` says that the line stands where words are due: under spaced chords, with none below it. */
@@ -48,7 +40,7 @@ function isRow(
 ): boolean {
   if (likeness === "sure") return true;
   const { tokens, setting } = line;
-  const known = chords.every(({ chord }) => styles.known.has(chord?.text ?? ""));
+  const known = chords.every((token) => isKnown(token, styles));
   if (
     sungHere &&
     !isSpreadOut(tokens) &&
@@ -64,9 +56,10 @@ function isRow(
 }
 
 /** "Riff: G C" and "| G slowly | C |" are not sung, even under a row of chords. */
-function isInstruction({ tokens }: TextLine): boolean {
+function isInstruction({ tokens, bare, hasBrackets }: TextLine): boolean {
+  if (bare.length === 0 || hasBrackets) return false;
   const first = tokens.findIndex((token) => isUnbracketedChord(token) && token.kind !== "doubtful");
-  if (first < 0 || tokens.some(isBracketedChord)) return false;
+  if (first < 0) return false;
   if (tokens.some(isBar))
     return tokens.some((token) => isUnbracketedChord(token) && !isAlsoAWord(token));
   const introduced =
@@ -75,11 +68,10 @@ function isInstruction({ tokens }: TextLine): boolean {
 }
 
 /** "(4 bars)" and "(repeat and fade)" are comments, and "(ooh, slow tram)" is sung. */
-function isAside({ setting, source, tokens }: TextLine): boolean {
-  if (setting !== "line") return false;
+function isAside({ setting, source, hasBrackets }: TextLine): boolean {
+  if (setting !== "line" || hasBrackets) return false;
   const text = source.text.trimStart();
-  const enclosed =
-    text.endsWith(")") && text.lastIndexOf("(") === 0 && !tokens.some(isBracketedChord);
+  const enclosed = text.endsWith(")") && text.lastIndexOf("(") === 0;
   return (text.length < 12 && isCount(text)) || (enclosed && ABOUT_REPEATS.test(text));
 }
 
@@ -89,11 +81,22 @@ function isLoneWord(
   above: ClassifiedLine | undefined,
   { known }: ChordStyles,
 ): boolean {
-  if (setting !== "line") return false;
-  if (isLoneHum(tokens)) return !known.has("Hm");
+  if (setting !== "line" || tokens.length > 1) return false;
+  const [{ text, chord }] = tokens as [Token];
+  if (chord?.text === "Hm") return !known.has("Hm");
   const underOneChord =
     above?.kind === "chords" && above.setting === "line" && above.tokens.length === 1;
-  return underOneChord && isLoneSyllable(tokens);
+  return (
+    underOneChord && chord?.root?.family === "solfege" && /^[a-z]+$/i.test(text) && !chord.suffix
+  );
+}
+
+/** A syllable that is set well in from the words below it is their chord, as "cis" may be. */
+function isSetIn({ tokens: [first] }: TextLine, words: TextLine): boolean {
+  return (
+    (first as Token).start > (words.tokens[0] as Token).start + 2 &&
+    !/[,.!?]$/.test(first?.text ?? "")
+  );
 }
 
 /** Words are due under a row of spaced chords. */
@@ -107,35 +110,41 @@ function awaitsWords(line: ClassifiedLine | undefined): boolean {
 }
 
 /** Decides which lines are rows of chords, by each line's neighbours and the whole chart's style. */
-function findChordRows(pending: PendingLines): ClassifiedText {
-  const { lines } = pending;
+function findChordRows(lines: ClassifiedLine[]): ClassifiedText {
   const rows: Rows = [];
-  forEachLyric(pending, (line, index) => {
-    const row = asRowCandidate(line);
+  lines.forEach((line, index) => {
+    const row = line.kind === "lyric" && asRowCandidate(line);
     if (row) rows[index] = row;
   });
-  const styles = findChordStyles(pending, rows);
-  function holdsChords(line: TextLine, index: number): boolean {
+  const styles = findChordStyles(lines, rows);
+  function holdsChords(line: TextLine, index: number, above: ClassifiedLine | undefined): boolean {
     const row = rows[index];
     if (!row) return false;
-    const above = lines[index - 1];
-    if (hasWordsAt(lines, rows, index + 1)) return isRow(line, row, styles, false);
-    if (isLoneWord(line, above, styles)) return false;
-    return isRow(line, row, styles, awaitsWords(above));
+    if (!hasWordsAt(lines, rows, index + 1))
+      return !isLoneWord(line, above, styles) && isRow(line, row, styles, awaitsWords(above));
+    const setIn =
+      styles.names.size > 0 &&
+      above?.kind !== "chords" &&
+      isSetIn(line, lines[index + 1] as TextLine);
+    return setIn || isRow(line, row, styles, false);
   }
-
-  forEachLyric(pending, (line, index) => {
-    if (holdsChords(line, index)) line.kind = "chords";
-    else if (isAside(line)) line.setting = "comment";
-    else if (isInstruction(line)) line.kind = "instruction";
-  });
-  return { lines, styles };
+  function settle(line: TextLine, index: number, above: ClassifiedLine | undefined): TextLine {
+    if (holdsChords(line, index, above)) return { ...line, kind: "chords" };
+    if (isAside(line)) return { ...line, setting: "comment" };
+    return isInstruction(line) ? { ...line, kind: "instruction" } : line;
+  }
+  let above: ClassifiedLine | undefined;
+  return {
+    lines: lines.map(
+      (line, index) => (above = line.kind === "lyric" ? settle(line, index, above) : line),
+    ),
+    styles,
+  };
 }
 
 /** Says what each line is. Every step looks only at the lines that the steps before it left as lyrics. */
 export function classifyLines(source: SourceLine[]): ClassifiedText {
-  const lines = readDirectives(source);
-  markTabsAndRules(lines);
-  const steps = [findLabels, findGuitarNotes, findParentheses];
-  return findChordRows(steps.reduce((pending, step) => step(pending), findHeaders(lines)));
+  const { opening, song } = findHeaders(findNumbers(findTabsAndRules(readDirectives(source))));
+  const steps = [findCodes, findLabels, findGuitarNotes, findParentheses];
+  return findChordRows(steps.reduce((lines, step) => step(lines), findChanges(opening, song)));
 }

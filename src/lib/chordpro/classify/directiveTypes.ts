@@ -1,4 +1,3 @@
-import { remembering } from "@/lib/music/remember";
 import type { Statement } from "./classifiedLine";
 
 /** What the lines up to the next `{end_of_…}` are. A `hidden` block is an embedded score or picture. */
@@ -23,6 +22,9 @@ const SECTION_INITIALS = { c: "chorus", v: "verse", b: "bridge", t: "tab", g: "g
 const LONG_NAMES = new Map([
   ...Object.entries({
     t: "title",
+    a: "artist",
+    k: "key",
+    f: "copyright",
     st: "subtitle",
     su: "subtitle",
     ns: "new_song",
@@ -47,9 +49,7 @@ const STATEMENTS = new Set(
     " ",
   ),
 );
-const DETAILS = new Set(
-  "album year time ccli book author lyricist arranger words music text".split(" "),
-);
+const DETAILS = new Set("album year time ccli book lyricist arranger words text".split(" "));
 const OTHER_NAMES = /^(?:(?:comment|meta|chorus|new_song)$|(?:start_of|end_of|x)_)/;
 
 export const HIDDEN_BLOCK = "(?:abc|ly|svg|musicxml|strum)";
@@ -64,12 +64,13 @@ function blockAfter(name: string): Block | null {
 
 function statedBy(name: string): DirectiveType["states"] {
   const label = name === "ccli" ? "CCLI" : name.charAt(0).toUpperCase() + name.slice(1);
+  if (name === "author" || name === "music") return { name: "composer", label };
   if (DETAILS.has(name)) return { name: "detail", label };
   return STATEMENTS.has(name) ? { name: name as Statement["name"], label } : null;
 }
 
 /** Reads a directive's name, short or long, in any case. */
-export const directiveTypeOf = remembering((typed): DirectiveType => {
+export function directiveTypeOf(typed: string): DirectiveType {
   const lowercase = typed.toLowerCase();
   const name = LONG_NAMES.get(lowercase) ?? lowercase;
   return {
@@ -80,4 +81,4 @@ export const directiveTypeOf = remembering((typed): DirectiveType => {
     block: blockAfter(name),
     states: statedBy(name),
   };
-});
+}

@@ -9,6 +9,7 @@ import {
 } from "./classifiedLine";
 import { directiveTypeOf, HIDDEN_BLOCK, type Block, type DirectiveType } from "./directiveTypes";
 import { isSectionName } from "./sectionNames";
+import { substitute } from "./substitutions";
 import { isSungLine } from "./tabs";
 
 interface Directive {
@@ -26,7 +27,7 @@ const ENDS_HIDDEN_BLOCK = new RegExp(`^ *\\{ *end_of_${HIDDEN_BLOCK}`, "i");
 const NAME_AND_SELECTOR = /^ *(\w*)(?:-(\w*!?))? *[:：]? */;
 const BRACED = /\{([^{}]*)\}/g;
 const ESCAPE = /\\(?:u([\da-fA-F]{4})|([{}\\])|n(?=[A-Z\d(]))/g;
-const PLAIN_NAME = /^[A-Za-z]+(?: \d)?$/;
+const INSTRUMENT = /^(?:guitar|uk[eu]|key|piano|bass|mandolin|banjo)/i;
 const GRID_SHAPE = /^(?:\d+\+)?\d+(?:x\d+)?(?:\+\d+)?(?: +|$)/;
 
 function unescape(value: SourceLine): SourceLine {
@@ -84,6 +85,10 @@ const readLoneDirective = remembering((line): Directive | null => {
   return (unclosed || nested) && directive.type.known ? directive : null;
 });
 
+function directiveOn({ text }: SourceLine): Directive | null {
+  return text.trimStart()[0] === "{" ? readLoneDirective(text) : null;
+}
+
 /** The label in `{sov: Verse 1}`, `{sov label="Verse 1"}` or `{sog: 4x4 Solo}`. */
 function labelOf(type: DirectiveType, value: SourceLine): SourceLine {
   if (value.text === "") return value;
@@ -114,13 +119,6 @@ function statesAField(part: Directive | SourceLine): boolean {
   return "type" in part && part.type.states !== null && part.type.states.name !== "detail";
 }
 
-/** `{c: Verse 2}` is a label, whatever stands around it. */
-function commentLine(source: SourceLine): ClassifiedLine {
-  return PLAIN_NAME.test(source.text) && isSectionName(source.text)
-    ? labelLine(trimLine(source), { italic: true })
-    : textLine(source, "comment");
-}
-
 /** The line that a directive stands for. A tab or a grid may sit inside a section without ending it. */
 function lineFor(
   directive: Directive,
@@ -139,10 +137,14 @@ function lineFor(
     if (type.block === "lyrics") return labelLine(label, { directive: starts });
     return label.text === "" ? null : labelLine(label, {});
   }
-  if (name === "comment") return source.text === "" ? null : commentLine(unescape(source));
+  if (name === "comment") return source.text === "" ? null : textLine(unescape(source), "comment");
   if (name === "chorus")
     return labelLine(labelOf(type, source), { directive: name, recalls: true });
   if (name === "new_song") return { kind: "blank", source };
+  // "{refrain}" and "{Verse 2}" are labels.
+  const braced = trimLine(sliceLine(line, line.text.indexOf("{") + 1, directive.end));
+  if (alone && (!type.states || source.text === "") && isSectionName(braced.text))
+    return labelLine(braced, {});
   const statement = statementOf(directive, source);
   return statement && headerLine(source, [statement], alone);
 }
@@ -155,8 +157,46 @@ function lineOfText(line: SourceLine, block: Block): ClassifiedLine {
   return textLine(source, block === "grid" ? "grid" : "line");
 }
 
+function withSubstitutions(lines: SourceLine[]): SourceLine[] {
+  if (!lines.some(({ text }) => text.includes("%{"))) return lines;
+  const values = new Map<string, string[]>();
+  for (const line of lines) {
+    const outer = directiveOn(line);
+    const found =
+      outer?.type.name === "meta" ? parseDirective(line.text, outer.start, outer.end) : outer;
+    if (!found) continue;
+    if (!values.has(found.type.name)) values.set(found.type.name, []);
+    values.get(found.type.name)?.push(line.text.slice(found.start, found.end));
+  }
+  return lines.map((line) => substitute(line, values));
+}
+
+/** Of a kind of section that is given for several instruments, the guitar's is played, or else the first's. */
+function forOneInstrument(lines: SourceLine[]): SourceLine[] {
+  const directives = lines.map(directiveOn);
+  const versions = directives.filter(
+    (each) => each?.type.starts && INSTRUMENT.test(each.selector ?? ""),
+  ) as Directive[];
+  if (versions.length < 2) return lines;
+  const ranked = [...versions.filter(appliesToGuitar), ...versions].reverse();
+  const chosen = new Map(ranked.map(({ type, selector }) => [type.starts, selector]));
+  const others = new Set(
+    versions.filter(({ type, selector }) => chosen.get(type.starts) !== selector),
+  );
+  const kept = lines.map(() => true);
+  let start = -1;
+  directives.forEach((directive, index) => {
+    if (directive?.type.starts) start = others.has(directive) ? index : -1;
+    if (!directive?.type.ends || start < 0) return;
+    kept.fill(false, start, index + 1);
+    start = -1;
+  });
+  return lines.filter((_, index) => kept[index]);
+}
+
 /** Reads the directives, and splits all other text into tokens. Lines that start with # are dropped. */
-export function readDirectives(source: SourceLine[]): ClassifiedLine[] {
+export function readDirectives(typed: SourceLine[]): ClassifiedLine[] {
+  const source = forOneInstrument(withSubstitutions(typed));
   const lines: ClassifiedLine[] = [];
   let block: Block = "lyrics";
   let lastHiddenEnd: number | undefined;
@@ -184,10 +224,8 @@ export function readDirectives(source: SourceLine[]): ClassifiedLine[] {
   source.forEach((line, index) => {
     const { text } = line;
     if (block === "hidden" && !ENDS_HIDDEN_BLOCK.test(text)) return;
-    if (text === "") return void lines.push(lineOfText(line, block));
-    const first = text.trimStart()[0];
-    if (first === "#") return;
-    const directive = first === "{" ? readLoneDirective(text) : null;
+    if (text.trimStart()[0] === "#") return;
+    const directive = directiveOn(line);
     if (directive) addDirective(directive, true, index);
     else if (text.includes("{")) addMixedLine(line, index);
     else lines.push(lineOfText(line, block));

@@ -1,7 +1,6 @@
 import { DURATION_SEC, TEMPO_BPM, type Range } from "@/lib/model/song";
 import { toHalfWidth } from "@/lib/music/characters";
 import { readWrittenKey, type WrittenKey } from "@/lib/music/key";
-import { remembering } from "@/lib/music/remember";
 
 function within(value: number, { min, max }: Range): number | null {
   return value >= min && value <= max ? value : null;
@@ -28,8 +27,8 @@ export function readDuration(typed: string): number | null {
 }
 
 /** "G", "[G]", "G major", "Do = G", and the first key of "G (capo 2)" or "G, A". */
-export const readKeyValue = remembering((value): WrittenKey | null => {
+export function readKeyValue(value: string): WrittenKey | null {
   const plain = value.slice(0, 60).replace(/^(?:do|1) *= *|[[\]]/gi, "");
   const first = plain.split(/[()（,;/→>]| - |-(?=[A-H](?!ur))| capo| \d| {2}/, 1)[0] ?? "";
   return readWrittenKey(first.replace(/(?:maj)?7 *$/, ""));
-});
+}

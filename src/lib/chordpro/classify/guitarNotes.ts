@@ -1,8 +1,16 @@
-import { pitchOf, wrapOctave } from "@/lib/music/note";
-import { headerLine, type ClassifiedLine, type Statement, type TextLine } from "./classifiedLine";
-import { reviseLyrics, type PendingLines } from "./pendingLines";
+import { readWord } from "@/lib/music/readWord";
+import { anyOf, pattern } from "../words/anyOf";
+import {
+  headerLine,
+  looksLikeRow,
+  type ClassifiedLine,
+  type NoteKind,
+  type Statement,
+  type TextLine,
+} from "./classifiedLine";
 import { meaningOf } from "./sectionNames";
-import { isBracketedChord, isChord, isProse, type Token } from "./tokens";
+import { isAlsoAWord, isChord } from "./tokens";
+import { isTuning } from "./tuning";
 
 const FRETS = String.raw`(?:[xX\d]{6}|[xX\d]{1,2}(?:[-.,][xX\d]{1,2}){5}|[xX\d]{1,2}(?: {1,2}[xX\d]{1,2}){5}|[0-5]{4}(?= *$| {2}))(?![\dxX])`;
 /** "G 320003", "Em: 0-2-2-0-0-0", "A = X 0 2 2 2 0", "D (xx0232)". */
@@ -10,18 +18,16 @@ const FINGERING = new RegExp(
   String.raw`(?:^|[ ,;|])\[?([A-HLMRS][^ :=[\]]{0,14}?)\]?(?: *[:=–-]+ *[[({]?| +[[({]?|[[({])(${FRETS})`,
   "g",
 );
-/** Every way to write frets starts like this. */
-const TWO_FRETS = /[xX\d][-., ]{0,2}[xX\d]/;
 const ONLY_FRETS = new RegExp(String.raw`^(?: *[[(]?${FRETS}[\])]?)+$`);
 const EACH_FRETS = new RegExp(FRETS, "g");
-const TUNING_WORD =
-  /\btuning|\btuned? (?:down|up|to|your|the guitar)|\b(?:drop(?:ped)?|open) [A-G]b?\b(?! [a-z])|step(?:s)? (?:down|up)|afina[cçdr]|accord(?:age|atura)|stimmung|gestimmt|\bstem(?:an)?\b.*:|チューニング|半音下げ/i;
-const STRUM_WORD =
-  /strum|pattern|picking|rhythm|rasgueo|r[ií]tmo|batida|levada|schlagmuster|anschlag|rythm|pennata|genjreng|ストローク/i;
+const TUNING_HEADING = pattern`${anyOf("tuning")}.{0,30}:$`;
+const STRUM_WORD = pattern`${anyOf("strum")}`;
+/** "h = hammer on", "| b  Bend", "Form: A A B A". */
+const LEGEND = pattern`^\W{0,8}[a-z](?: *[=:–-]+ *| {2,})(?:\w+ )?${anyOf("technique")}|^(?:form|structure|${anyOf("flow")}): *A[ ,A-D-]*$`;
+/** "Tabbed by D", "Words and music by Johnny B". */
+const CREDIT = pattern`^\W{0,8}${anyOf("credit", "composer")}(?:(?<=by| d[aei]|p[ao]r)| ?:(?= *[^ ]*[a-z]{3}))`;
 /** Down and up, also as Baixo and Cima, or Bas and Haut. */
 const STROKES = /^(?:[DUduxX↓↑^v.,|/&+ -]+|[BCbcxX ,-]+|[BHbhxX ,-]+)$/;
-/** The semitones between the strings in standard and dropped tuning, from either side. */
-const TUNINGS = /5,5,5,4,5|7,5,5,4,5|7,8,7,7,7/;
 const MAX_LENGTH = 200;
 
 function definitionOf(name: string, typed: string): Statement {
@@ -36,17 +42,6 @@ function definitionOf(name: string, typed: string): Statement {
   };
 }
 
-/** Six single notes a string apart: "E A D G B e", "Eb Ab Db Gb Bb Eb". */
-function spellsTuning(tokens: Token[]): boolean {
-  const chords = tokens.filter(isChord);
-  if (chords.length < 6 || chords.length > 8) return false;
-  const notes = chords.map(({ chord }) =>
-    chord?.suffix === "" && chord.root ? pitchOf(chord.root.note) : NaN,
-  );
-  const steps = notes.slice(1).map((pitch, index) => wrapOctave(pitch - (notes[index] as number)));
-  return TUNINGS.test(steps.join());
-}
-
 /** "Strum: D D D D" and "D D U U D U" are strokes. So is "D D D D" under a line about strumming. */
 function isStrum(text: string, heading: string): boolean {
   const colon = text.indexOf(":");
@@ -58,28 +53,24 @@ function isStrum(text: string, heading: string): boolean {
     : STRUM_WORD.test(text);
 }
 
-function isTuning({ tokens, source }: TextLine, heading: string): boolean {
-  if (spellsTuning(tokens)) return true;
-  if (tokens.some(({ chord }) => chord !== null && (chord.suffix !== "" || chord.bass !== null)))
-    return false;
-  if (tokens.some(isProse)) return TUNING_WORD.test(source.text);
-  return heading.endsWith(":") && TUNING_WORD.test(heading) && tokens.length >= 4;
-}
-
 /** A row of chords names fingerings if each chord has its frets below it. */
-function standsOverFrets({ tokens }: TextLine, below: string): boolean {
-  if (below.length > MAX_LENGTH || tokens.some(isProse) || !ONLY_FRETS.test(below)) return false;
-  return below.match(EACH_FRETS)?.length === tokens.filter(isChord).length;
+function standsOverFrets({ bare, hasProse }: TextLine, below: string): boolean {
+  if (below.length > MAX_LENGTH || hasProse || !ONLY_FRETS.test(below)) return false;
+  return below.match(EACH_FRETS)?.length === bare.length;
 }
 
-function findFingerings(text: string): RegExpExecArray[] {
-  return TWO_FRETS.test(text) && /\d/.test(text) ? [...text.matchAll(FINGERING)] : [];
-}
-
-/** Inside a section, "Gm (355333)" is a chord to play. Anywhere else it is an entry in a list. */
-function isList(first: RegExpExecArray, { tokens }: TextLine, label: string | undefined): boolean {
-  if (first.index > (tokens.find(isChord)?.start ?? 0)) return false;
-  return label === undefined || !first[0].includes("(") || meaningOf(label).role === "other";
+/** Inside a section, "Gm (355333)" is a chord to play, and so it is in a row with other chords. */
+function kindOfList(
+  found: RegExpExecArray[],
+  line: TextLine,
+  inSection: boolean,
+): TextLine["kind"] | null {
+  const [first] = found;
+  if (!first || first.index > (line.bare[0]?.start ?? 0) || (inSection && first[0].includes("(")))
+    return null;
+  if (line.bare.filter((token) => !isAlsoAWord(token) || !line.hasProse).length <= found.length)
+    return "fingerings";
+  return line.hasProse ? "remark" : null;
 }
 
 function textBefore(lines: ClassifiedLine[], index: number): string {
@@ -87,46 +78,52 @@ function textBefore(lines: ClassifiedLine[], index: number): string {
   return (line?.source.text.slice(-MAX_LENGTH) ?? "") + (line?.kind === "label" ? ":" : "");
 }
 
-function asRemark(line: TextLine): TextLine {
-  return { ...line, kind: "remark", tokens: [] };
-}
-
-/** Whether a line's letters name strings, strokes or the fingerings below them. */
-function explainsGuitar(line: TextLine, lines: ClassifiedLine[], index: number): boolean {
-  const { source, tokens } = line;
-  if (tokens.some(isBracketedChord)) return false;
+function kindOfNote(line: TextLine, lines: ClassifiedLine[], index: number): NoteKind | null {
+  const { source, bare, hasProse } = line;
+  const { text } = source;
+  if (hasProse && looksLikeRow(lines[index - 1]) && bare.every(isAlsoAWord)) return null;
+  if ((hasProse || bare.length > 5 || line.tokens.length === 1) && isTuning(text)) return "tuning";
+  if (bare.length === 0) return ONLY_FRETS.test(text) ? "fingerings" : null;
+  if (standsOverFrets(line, lines[index + 1]?.source.text ?? "")) return "fingerings";
   const heading = textBefore(lines, index);
-  return (
-    standsOverFrets(line, lines[index + 1]?.source.text ?? "") ||
-    isTuning(line, heading) ||
-    isStrum(source.text, heading)
-  );
+  if (isStrum(text, heading)) return "strum";
+  if (hasProse) return LEGEND.test(text) ? "legend" : CREDIT.test(text) ? "credit" : null;
+  const notes = bare.length > 3 && bare.every(({ chord }) => chord?.text === chord?.root?.text);
+  return notes && TUNING_HEADING.test(heading) ? "tuning" : null;
 }
 
-/** Finds tunings, strumming patterns and lists of fingerings, whose letters stay when the song moves. */
-export function findGuitarNotes(pending: PendingLines): PendingLines {
-  const { lines } = pending;
-  let label: string | undefined;
-  let searched = 0;
-  function labelAbove(index: number): string | undefined {
-    for (; searched < index; searched++) {
-      const { kind, source } = lines[searched] as ClassifiedLine;
-      if (kind === "label") label = source.text;
-    }
-    return label;
-  }
+/** In a grid, "|s d+ dn |" is a strum, and a letter before the first bar line names a part. */
+function readGridLine(line: TextLine): TextLine {
+  const { text } = line.source;
+  if (/^[^|]*\|[|:]*[sS] /.test(text)) return { ...line, kind: "strum" };
+  return /^ *[A-H]\d?:? +\|/.test(text) ? { ...line, tokens: line.tokens.slice(1) } : line;
+}
 
-  return reviseLyrics(pending, (line, index) => {
-    const { source, tokens, setting } = line;
-    const { text } = source;
-    if (setting === "grid" || text.length > MAX_LENGTH) return null;
-    if (!tokens.some(isChord)) return ONLY_FRETS.test(text) ? [asRemark(line)] : null;
-    const stays = explainsGuitar(line, lines, index);
-    const fingerings = findFingerings(text);
-    const first = fingerings[0];
-    if (!first) return stays ? [asRemark(line)] : null;
-    const definitions = fingerings.map(([, name = "", frets = ""]) => definitionOf(name, frets));
-    const remark = stays || isList(first, line, labelAbove(index));
-    return [headerLine(source, definitions, false), remark ? asRemark(line) : line];
+/** Finds tunings, strums, legends, fingerings and credits, whose letters stay when the song moves. */
+export function findGuitarNotes(lines: ClassifiedLine[]): ClassifiedLine[] {
+  let label = "";
+  return lines.flatMap((line, index) => {
+    if (line.kind === "label") label = line.source.text;
+    if (line.kind !== "lyric" && line.kind !== "remark") return line;
+    const { source, hasBrackets } = line;
+    if (line.setting === "grid") return readGridLine(line);
+    if (source.text.length > MAX_LENGTH) return line;
+    const found = /\d[-., ]{0,2}[\dxX]/.test(source.text)
+      ? [...source.text.matchAll(FINGERING)].filter(
+          ([, name = ""]) => readWord(name).kind !== "prose",
+        )
+      : [];
+    if (hasBrackets && found.length === 0) return line;
+    const kind =
+      (hasBrackets ? null : kindOfNote(line, lines, index)) ??
+      (line.tokens.some(isChord)
+        ? kindOfList(found, line, meaningOf(label).role !== "other")
+        : null);
+    const plain =
+      kind === "legend" || kind === "credit" || (kind === "tuning" && line.bare.length === 0);
+    const setting = plain ? line.setting : "comment";
+    const shown: TextLine = kind ? { ...line, kind, setting } : line;
+    const definitions = found.map(([, name = "", frets = ""]) => definitionOf(name, frets));
+    return found.length > 0 ? [headerLine(source, definitions, false), shown] : shown;
   });
 }

@@ -1,136 +1,129 @@
 import { ARTIST_LENGTH, TITLE_LENGTH } from "@/lib/model/song";
 import { toHalfWidth } from "@/lib/music/characters";
-import { remembering } from "@/lib/music/remember";
+import { anyOf, pattern } from "../words/anyOf";
 import { findCapo } from "./capo";
 import type { Statement } from "./classifiedLine";
 import { readDuration, readKeyValue, readTempo, readText } from "./fieldValues";
-import { KEY_WORD } from "./keyChanges";
+import { splitTokens } from "./tokens";
+import { isTuning } from "./tuning";
 
-/** What a header line calls each statement, in the eight languages. */
-const HEADER_NAMES: [Statement["name"], string][] = [
-  ["title", "title|song|t[ií]tulo|canci[oó]n|titel|titre|titolo|judul(?: lagu)?|タイトル|曲名"],
-  [
-    "artist",
-    "artist[ae]?|band|int[eé]rprete?|interprète|künstler|artis|penyanyi|アーティスト|歌手?",
-  ],
-  ["key", `${KEY_WORD}|do|1`],
-  ["tempo", "tempo|bpm|metronome|andamento|テンポ|♩"],
-  ["duration", "duration|duración|duração|dauer|durée|durata|durasi"],
-  [
-    "flow",
-    "flow|order|sequence|orden|ordem|sequ[eê]ncia|ablauf|reihenfolge|ordre|ordine|urutan|構成",
-  ],
-  ["tags", "tags|keywords|topics?"],
-  ["subtitle", "subtitle"],
-  ["composer", "composer|composit(?:or|eur|ore)|composição|komponist|pencipta|cipt\\.?|作曲"],
-  ["copyright", "copyright"],
-  [
-    "detail",
-    "(?:[a-z]+ )key|(?:tom|tono|tonalidad) original|originaltonart|原曲キー|play|book|notes?|ccli(?: song| licen[cs]e)?(?: #)?|aut(?:h?or|eur|ore)|[aá]lbum|year|time|comp[aá]s|compasso|takt|difficulty|(?:tabbed|transcribed|words|music) by|scripture.*|作詞",
-  ],
+/** "Music: G C D" is an interlude, and names no composer. */
+function isNotChords(value: string): boolean {
+  const { bare, hasBrackets, hasProse } = splitTokens(value);
+  return hasProse || (bare.length === 0 && !hasBrackets);
+}
+
+/** What each header states, its names, and what its value must be. The first whose name fits counts. */
+const HEADERS: [Statement["name"], string, (value: string) => unknown][] = [
+  ["title", anyOf("title"), (value) => readText(value, TITLE_LENGTH)],
+  ["artist", anyOf("artist"), (value) => readText(value, ARTIST_LENGTH)],
+  ["key", `${anyOf("key")}|do|1`, readKeyValue],
+  ["tempo", anyOf("tempo"), readTempo],
+  ["duration", anyOf("duration"), readDuration],
+  ["flow", anyOf("flow"), Boolean],
+  ["tags", anyOf("tags"), isNotChords],
+  ["subtitle", anyOf("subtitle"), Boolean],
+  ["composer", anyOf("composer"), isNotChords],
+  ["copyright", "copyright", Boolean],
+  ["detail", anyOf("otherKey"), readKeyValue],
+  ["detail", anyOf("meter"), (value) => /^\d/.test(value)],
+  ["detail", `${anyOf("credit", "detail")}(?: #| ref.*)?`, isNotChords],
 ];
-const HEADER_NAME = new RegExp(`^(?:${HEADER_NAMES.map(([, names]) => `(${names})`).join("|")})$`);
-const NAME_AND_VALUE =
-  /^([^:=[]{1,24}(?=[:=])|key(?= of )|(?:key|tempo|time)(?= - )|(?:key|tonart|tempo|bpm)(?= ))(?:[:=]| of | - | ) *(.*)$/i;
+const HEADER_NAME = pattern`^(?:${HEADERS.map(([, names]) => `(${names})`).join("|")})$`;
+/** "Name:", "Do =", "Key of", "Time -", "Tempo". */
+const NAME_AND_SIGN = pattern`^(?:(?!(?:do|1) ?[:：])([^:：=＝[]{1,24})[:：=＝]|(key|tonart|tempo|bpm|time(?= -))(?: of | - | )) *`;
 /** A value with two brackets, or with a word after one, is a lyric with chords. */
-const SUNG = /\](?: *[^ (]|[^\]]*\[)/;
+const SUNG = /^[^\]]*\](?: *[^ (]|[^\]]*\[)/;
 
-const FACT = String.raw`(?:(?:original |原曲)?(?:${KEY_WORD})|tempo|bpm|テンポ|time|play|tuning|afina[a-zçãó]+|accordage|stimmung|difficulty|do) ?(?:[:=]|of |- |\d)|[ck]apo|cejilla|カポ`;
-const STARTS_WITH_FACT = new RegExp(`^(?:${FACT})`, "i");
-const BEFORE_FACT = new RegExp(
-  String.raw`(?<!original|no|sem|sin|sans|ohne|[ |,;(/–-])[ |,;(/–-]+(?=${FACT})`,
-  "i",
-);
-const BEATS_A_MINUTE = /(?:^|[^\d])(\d{2,3}) ?bpm\b/i;
+const SEPARATOR = "[ |,;(/–-]";
+/** These are short enough to share a line: "Key: G", "Time - 4/4", "Tuning: Drop D", "96 bpm". */
+const SHORT_FACT = String.raw`(?:original |原曲)?(?:${anyOf("key", "tempo", "meter", "tuning")}|play|difficulty|do) ?(?:[:=]|of |- |\d)|(?<![:=-] )\d{2,3} ?bpm`;
+const OPENS_SHORT_FACT = pattern`^(?:${SHORT_FACT}|key )`;
+const BEFORE_SHORT_FACT = pattern`(?<!original|${SEPARATOR})${SEPARATOR}+(?=${SHORT_FACT})`;
+const BEATS_A_MINUTE = /^(\d+\/\d+\W+)?(\d{2,3}) ?bpm\b\W*(.*)/i;
 /** The frame of a boxed header, and the brackets of "[Capo 2]". */
-const FRAME = /^[|*([] *(.*?) *[|*)\]]$/;
-const NOTHING_BUT_SIGNS =
-  /^(?:[ -/:-@[\]*–—、。]|guitar|with|use|put|con|com|mit|avec|pakai|\ba\b)*$/i;
-const MAY_STATE_A_FACT =
-  /[:：=＝\d０-９]|apo|cejill|tasto|カポ|^\W*(?:key|tonart|time|traste|barr[eèé])[ :]/i;
+const FRAME = /^[|*([]([^()[\]]*)[|*)\]]$/;
+const SIGNS = String.raw`[ !"'-/:-@[\]–—、。]`;
+const OUTER_SIGNS = /^[ |,;.)/*\]、。–-]+|[ |,;.(/*[、。–-]+$/g;
+/** "Put a ", "with ", "** ". */
+const LEADS_TO_CAPO = pattern`(?:${SIGNS}|${anyOf("capoFiller")}|and )*$`;
+const ONLY_SIGNS = pattern`^${SIGNS}*$`;
 const MAX_FACTS_LENGTH = 160;
 
-/** What a line states, and the part of it that stays on show. */
+/** What a line states, and the parts of it that stay on show. */
 export interface Facts {
   statements: Statement[];
-  rest: string;
+  rest: string[];
 }
 
 export function splitHeader(text: string): { label: string; value: string } | null {
-  const match = NAME_AND_VALUE.exec(text.slice(0, 400).replace("：", ":").replace("＝", "="));
-  return match && !SUNG.test(text)
-    ? {
-        label: (match[1] as string).trimEnd(),
-        value: text.slice(match[0].length - (match[2] as string).length),
-      }
-    : null;
+  const [head, name, bareName] = NAME_AND_SIGN.exec(text) ?? [];
+  if (head === undefined || SUNG.test(text)) return null;
+  return { label: (name ?? bareName ?? "").trimEnd(), value: text.slice(head.length) };
 }
 
-function isReadable({ name, label, value }: Statement, text: string): boolean {
-  if (/^(?:do|1)$/i.test(label) && !/[=＝]/.test(text)) return false;
-  if (value === "") return true;
-  if (name === "key") return readKeyValue(value) !== null;
-  if (name === "tempo") return readTempo(value) !== null;
-  if (name === "duration") return readDuration(value) !== null;
-  if (name === "title") return readText(value, TITLE_LENGTH) !== null;
-  return name !== "artist" || readText(value, ARTIST_LENGTH) !== null;
-}
-
-/** Reads "Name: value", if the name is a known one and the value suits it. */
-function readNamedFact(text: string): Statement | null {
+/** Reads "Name: value", if the name is a known one and the value suits it, or "96 bpm". */
+function readFact(typed: string): Facts {
+  const text = typed.endsWith(")") && !typed.includes("(") ? typed.slice(0, -1) : typed;
   const header = splitHeader(text);
-  const index =
-    header &&
-    HEADER_NAME.exec(toHalfWidth(header.label).toLowerCase())?.slice(1).findIndex(Boolean);
-  const name = HEADER_NAMES[index ?? -1]?.[0];
-  const statement = header && name ? { name, label: header.label, value: header.value } : null;
-  return statement && isReadable(statement, text) ? statement : null;
-}
-
-/** A capo or a tempo counts in a sentence too, as in "Capo 2 to match the recording", which stays on show. */
-function readFact(text: string): Facts {
-  const named = readNamedFact(text);
-  if (named) {
+  const names = header && HEADER_NAME.exec(toHalfWidth(header.label));
+  const [name, , suits] = HEADERS[names?.slice(1).findIndex(Boolean) ?? -1] ?? [];
+  if (header && name && (header.value === "" || suits?.(header.value))) {
     // "BPM=120 4/4拍子" says more than the tempo.
-    const saysMore = named.name === "tempo" && /\d +\D*\d/.test(toHalfWidth(named.value));
-    return { statements: [named], rest: saysMore ? text : "" };
+    const saysMore = name === "tempo" && /\d \D{0,40}\d/.test(toHalfWidth(header.value));
+    return { statements: [{ name, ...header }], rest: saysMore ? [text] : [] };
   }
-  const capo = findCapo(text);
-  const tempo = BEATS_A_MINUTE.exec(text)?.[1];
-  if (!capo && !tempo) return { statements: [], rest: text };
-  const statements: Statement[] = [];
-  if (capo) statements.push({ name: "capo", label: "Capo", value: String(capo.fret) });
-  if (tempo) statements.push({ name: "tempo", label: "Tempo", value: tempo });
-  const others = (capo ? text.slice(0, capo.start) + text.slice(capo.end) : text).replace(
-    /\d+ ?bpm/i,
-    "",
-  );
-  return { statements, rest: NOTHING_BUT_SIGNS.test(others) ? "" : text };
-}
-
-/** Reads one fact of a line, without the parenthesis that an earlier one opened. */
-function readPiece(text: string): Facts {
-  return readFact(text.endsWith(")") && !text.includes("(") ? text.slice(0, -1) : text);
+  const [, meter, value, more] = BEATS_A_MINUTE.exec(text) ?? [];
+  if (!value) return { statements: [], rest: [text] };
+  return { statements: [{ name: "tempo", label: "", value }], rest: meter || more ? [text] : [] };
 }
 
 function joinFacts(facts: Facts[]): Facts {
   return {
-    statements: facts.flatMap((fact) => fact.statements),
-    rest: facts.flatMap((fact) => fact.rest || []).join(" · "),
+    statements: facts.flatMap(({ statements }) => statements),
+    rest: facts.flatMap(({ rest }) => rest),
   };
 }
 
-/** Reads a line above the song. Several facts may share it: "Key: G | Capo 2 | Time: 4/4". */
-export const readFacts = remembering((line): Facts | null => {
-  if (!MAY_STATE_A_FACT.test(line)) return null;
-  if (line.length > MAX_FACTS_LENGTH) {
-    const named = readNamedFact(line);
-    return named && { statements: [named], rest: "" };
-  }
-  const framed = FRAME.exec(line)?.[1];
-  const text = framed === undefined || /[()[\]]/.test(framed) ? line : framed;
-  const narrow = toHalfWidth(text);
-  const several = STARTS_WITH_FACT.test(narrow) && BEFORE_FACT.test(narrow);
-  const facts = several ? joinFacts(narrow.split(BEFORE_FACT).map(readPiece)) : readPiece(text);
+/** Reads "Key: G | Time: 4/4", a tuning, or nothing at all. Null for a text that opens in any other way. */
+function readShortFacts(typed: string): Facts | null {
+  const text = typed.replace(OUTER_SIGNS, "").replace(/^\(/, "");
+  if (ONLY_SIGNS.test(text)) return joinFacts([]);
+  const pieces = text.split(BEFORE_SHORT_FACT);
+  const opensWithFact = OPENS_SHORT_FACT.test(text) || isTuning(pieces[0] as string);
+  return opensWithFact ? joinFacts(pieces.map(readFact)) : null;
+}
+
+/**
+ * A line states a capo if it opens with it, as "Capo 2 to match the recording" does, or holds only
+ * facts, as "Key: G, with a capo on 2" does. "Second guitar capo 5" states none.
+ */
+export function readCapoLine(typed: string): (Facts & { sure: boolean }) | null {
+  const text = toHalfWidth(typed);
+  const capo = findCapo(text);
+  if (!capo) return null;
+  const { start, end, fret, sure } = capo;
+  const [opening, closing] = [text.slice(0, start), text.slice(end)];
+  const unled = readShortFacts(opening.replace(LEADS_TO_CAPO, ""));
+  // The A of "Key: A capo 2" is no article.
+  const whole = readShortFacts(opening);
+  const before = whole?.rest.length === 0 ? whole : unled;
+  const after = readShortFacts(closing);
+  const mayGoOn = sure && (whole !== null || /^ *\(/.test(closing));
+  if (!before || !(after || mayGoOn)) return null;
+  const shown = after ? [] : [whole ? text.slice(start) : text];
+  const own: Facts = {
+    statements: [{ name: "capo", label: "", value: String(fret) }],
+    rest: shown,
+  };
+  return { ...joinFacts([before, own, after ?? joinFacts([])]), sure };
+}
+
+/** Reads a line above the song. Null if it states nothing. */
+export function readFacts(line: string): Facts | null {
+  const text = FRAME.exec(line)?.[1]?.trim() ?? line;
+  const narrow = text.length > MAX_FACTS_LENGTH ? "" : toHalfWidth(text);
+  const several = BEFORE_SHORT_FACT.test(narrow) ? readShortFacts(narrow) : null;
+  const facts = readCapoLine(narrow) ?? several ?? readFact(text);
   return facts.statements.length > 0 ? facts : null;
-});
+}

@@ -1,111 +1,100 @@
+import { toHalfWidth } from "@/lib/music/characters";
+import { sliceLine } from "../text/sourceLine";
+import { anyOf, pattern } from "../words/anyOf";
+import { findCapo } from "./capo";
 import {
   headerLine,
-  remarkLine,
+  isLyric,
+  looksLikeRow,
+  textLine,
   type ClassifiedLine,
   type HeaderLine,
   type Statement,
   type TextLine,
 } from "./classifiedLine";
 import { readFacts, splitHeader, type Facts } from "./headerFacts";
-import { findKeyChange, mayChangeKey } from "./keyChanges";
 import { findLabel } from "./labels";
-import { capoOf, showLaterCapos } from "./laterCapos";
-import { pendingLinesOf, reviseLyrics, type PendingLines } from "./pendingLines";
-import {
-  isBracketedChord,
-  gapBetween,
-  isChord,
-  isNothingButAChord,
-  isProse,
-  isSure,
-} from "./tokens";
+import { gapBetween, isAlsoAWord, isChord, isProse, isSure, splitTokens } from "./tokens";
 
-/** Planning Center's codes. REDEFINE KEY renames the key and moves no chord. */
-const PLANNING_CODE = /^(?:(?:COLUMN|PAGE)_BREAK|(TRANSPOSE|REDEFINE) KEY ([-+]?\d+))$/;
-const COPYRIGHT = /^(?:©|Copyright +(?:©|\(c\)|\d{4})|\([Cc]\) *\d{4})/;
-const SONG_SELECT_FOOTER =
-  /^(?:CCLI[ -](?:Song|Licen[cs]e|Lied|Lizenz|#|No)|For use solely with the SongSelect)/i;
-/** A Planning Center code, a copyright, a footer and "Do = G" each start in one of these ways. */
-const OPENS_STATEMENT = /^(?:[a-z]+_break|[a-z]+ key|©|copyright|\(c|ccli|for use|(?:do|1) ?=)/i;
-/** "Time signature 6/8" is not sung, even under the chords of an intro. */
-const METER = /^(?:time(?: signature)?|comp[aá]s|compasso|takt|mesure|birama)[ :]+\d+\/\d+$/i;
+/** "Time signature 6/8" and "Bossa at 94 bpm" are not sung, even under the chords of an intro. */
+const ABOUT_THE_BEAT = pattern`^${anyOf("meter")}[ :]+\d+/\d+$|\d ?bpm\b`;
+const ABOUT_THE_GUITAR = pattern`${anyOf("tuning", "strum", "capo")}`;
 /** These count anywhere before the first sung word. Any other header belongs at the very top. */
 const AFTER_INTRO = new Set<Statement["name"]>(["capo", "key", "tempo", "flow"]);
 const MAX_UNNAMED_LINES = 8;
 const MAX_NAME_LENGTH = 60;
 
-function isText(line: ClassifiedLine | undefined): line is TextLine {
-  return line?.kind === "lyric" && line.setting !== "grid";
-}
-
-function isRowOfChords(line: ClassifiedLine | undefined): boolean {
-  return (
-    isText(line) &&
-    line.setting === "line" &&
-    line.tokens.some(isChord) &&
-    !line.tokens.some(isProse)
-  );
-}
-
-function hasBracketedChord({ tokens }: TextLine): boolean {
-  return tokens.some(isBracketedChord);
-}
-
 /** Whether words have chords with them: above, in brackets or parentheses, or to their right. */
 function isSung(line: TextLine, above: ClassifiedLine | undefined): boolean {
   const { tokens, setting, source } = line;
-  if (setting !== "line" || !tokens.some(isProse)) return false;
-  if (isRowOfChords(above) || hasBracketedChord(line) || /\([A-H][#b]?m?7?\)/.test(source.text))
+  if (setting !== "line" || !line.hasProse) return false;
+  if (looksLikeRow(above) || line.hasBrackets || /\([A-H][#b]?m?7?\)/.test(source.text))
     return true;
   const first = tokens.findIndex(isChord);
   return first > 1 && gapBetween(tokens[first - 1], tokens[first]) > 2;
 }
 
-function linesFor({ source }: ClassifiedLine, { statements, rest }: Facts): ClassifiedLine[] {
-  const header = headerLine(source, statements, rest === "");
-  return rest === "" ? [header] : [header, remarkLine(source, rest)];
+/** A line's statements, and each part of it that stays on show. */
+export function linesFor(
+  { source }: ClassifiedLine,
+  { statements, rest }: Facts,
+): ClassifiedLine[] {
+  const remarks = rest.map((text) => {
+    const start = toHalfWidth(source.text).indexOf(toHalfWidth(text));
+    return textLine(sliceLine(source, start, start + text.length), "comment", "remark");
+  });
+  return [headerLine(source, statements, rest.length === 0), ...remarks];
 }
 
-/** Among known headers, any "Name: value" is one too, as is "Church Key: Ab" in an OnSong file. */
-function readOtherHeader(line: TextLine): Facts | null {
-  const header = splitHeader(line.source.text.trim());
-  if (
-    !header ||
-    line.setting !== "line" ||
-    findLabel(line) ||
-    /tun|afina|accord|stimm|strum/i.test(header.label)
-  )
+/** Whether the headers from a line on run into a stanza, with no blank line or label between. */
+function runsIntoStanza(lines: ClassifiedLine[], index: number): boolean {
+  const next = lines
+    .slice(index + 1, index + MAX_UNNAMED_LINES)
+    .find((line) => !isLyric(line) || findLabel(line) || !splitHeader(line.source.text));
+  return isLyric(next) && !findLabel(next) && !readFacts(next.source.text.trim());
+}
+
+/**
+ * Reads a line at the very top. Under a known header any "Name: value" is one too, as "Mood: calm"
+ * is. But a stanza's first line is sung, though it open as "Note: to self" does.
+ */
+function readTopLine(lines: ClassifiedLine[], index: number, underHeader: boolean): Facts | null {
+  const line = lines[index] as TextLine;
+  const text = line.source.text.trim();
+  const [facts, header] = [readFacts(text), splitHeader(text)];
+  if (!header) return facts;
+  if (facts) {
+    const sentence = /^[A-Z]/.test(text) && /^(?:[a-zà-ÿ]+ |$)/.test(header.value);
+    return sentence && runsIntoStanza(lines, index) ? null : facts;
+  }
+  const other = underHeader && !findLabel(line) && !ABOUT_THE_GUITAR.test(text);
+  if (!other || runsIntoStanza(lines, index) || /^(?:[a-zà-ÿ']+ ){3}/.test(header.value))
     return null;
-  return line.tokens.some(isChord)
-    ? null
-    : { statements: [{ name: "detail", ...header }], rest: "" };
+  const chords =
+    !splitTokens(header.value).bare.every(isAlsoAWord) ||
+    line.hasBrackets ||
+    line.bare[0] === line.tokens[0];
+  return chords ? null : { statements: [{ name: "detail", ...header }], rest: [] };
 }
 
 function mayBeName(line: ClassifiedLine): boolean {
-  if (!isText(line) || line.setting !== "line" || line.source.text.length > MAX_NAME_LENGTH)
-    return false;
-  const { tokens, source } = line;
-  const plain =
-    tokens.some(isProse) &&
-    !tokens.some((token) => token.bracketed || isSure(token)) &&
-    !/:|[,;]$/.test(source.text);
-  return plain && !findLabel(line) && !readFacts(source.text.trim());
+  if (!isLyric(line) || line.source.text.length > MAX_NAME_LENGTH) return false;
+  const { tokens, source, hasProse } = line;
+  const plain = hasProse && !tokens.some((token) => token.bracketed || isSure(token));
+  return (
+    plain && !/:|[,;]$/.test(source.text) && !findLabel(line) && !readFacts(source.text.trim())
+  );
 }
 
 /** What follows OnSong's title and artist: "Key: G" at once, or a blank line and then "Verse 1:". */
 function followsNames([first, second]: ClassifiedLine[], artist: string | undefined): boolean {
-  if (isText(first) && first.source.text.includes(":")) {
+  if (isLyric(first) && first.source.text.includes(":")) {
     const name = readFacts(first.source.text.trim())?.statements[0]?.name;
     return name !== undefined && name !== "title" && (name !== "capo" || artist !== undefined);
   }
   const labelled =
-    isText(second) &&
-    second.source.text.endsWith(":") &&
-    /1|intro/i.test(second.source.text) &&
-    findLabel(second) !== null;
-  return (
-    first?.kind === "blank" && labelled && artist !== undefined && !/(?:^| )[a-z]{4}/.test(artist)
-  );
+    isLyric(second) && findLabel(second) && /(?:1|intro).*:$/i.test(second.source.text);
+  return first?.kind === "blank" && !!labelled && !!artist && !/(?:^| )[a-z]{4}/.test(artist);
 }
 
 /** In an OnSong file, the first line is the title and the second the artist. */
@@ -114,13 +103,10 @@ function readOnSongOpening(lines: ClassifiedLine[]): HeaderLine[] {
   const names = lines.slice(0, Math.max(0, count));
   if (names.length === 0 || !followsNames(lines.slice(count, count + 2), names[1]?.source.text))
     return [];
-  return names.map(({ source }, index) =>
-    headerLine(
-      source,
-      [{ name: index === 0 ? "title" : "artist", label: "", value: source.text.trim() }],
-      true,
-    ),
-  );
+  return names.map(({ source }, index) => {
+    const name = index === 0 ? "title" : "artist";
+    return headerLine(source, [{ name, label: "", value: source.text.trim() }], true);
+  });
 }
 
 /** A subtitle such as "Capo 2" or "Key of G" states a field, and names no artist. */
@@ -129,121 +115,42 @@ function readSubtitle(line: HeaderLine): HeaderLine {
   const facts = statement?.name === "subtitle" ? readFacts(statement.value) : null;
   const stated = facts?.statements.filter(({ name }) => AFTER_INTRO.has(name)) ?? [];
   if (stated.length === 0) return line;
-  return headerLine(line.source, facts?.rest ? [...stated, ...line.statements] : stated, false);
+  return headerLine(line.source, stated.concat(facts?.rest.length ? line.statements : []), false);
 }
 
-/** Reads the lines before the first sung word. Returns them, and the index of the line after them. */
-function readOpening(lines: ClassifiedLine[]): { opening: ClassifiedLine[]; end: number } {
+function readAfterIntro(text: string): Facts | null {
+  const facts = readFacts(text);
+  return facts?.statements.some(({ name }) => AFTER_INTRO.has(name)) ? facts : null;
+}
+
+/** Reads the plain lines that state a field or a detail, and parts the text at its first sung word. */
+export function findHeaders(lines: ClassifiedLine[]): Record<"opening" | "song", ClassifiedLine[]> {
   const opening: ClassifiedLine[] = readOnSongOpening(lines);
   let atTop = true;
   let unnamed = 0;
   let end = opening.length;
   for (; end < lines.length; end++) {
     const line = lines[end] as ClassifiedLine;
-    if (line.kind === "sung") break;
-    if (!isText(line)) {
+    if (line.kind !== "lyric" || line.setting === "grid") {
       opening.push(line.kind === "header" ? readSubtitle(line) : line);
       atTop &&= line.kind !== "label";
       continue;
     }
-    const above = opening[opening.length - 1];
-    const amongHeaders = atTop && above?.kind === "header" && lines[end - 1]?.kind === "lyric";
+    const above = opening.at(-1);
     const text = line.source.text.trim();
-    const lyric = hasBracketedChord(line) && !splitHeader(text) && !/^key/i.test(text);
-    const facts = lyric ? null : (readFacts(text) ?? (amongHeaders ? readOtherHeader(line) : null));
-    const anywhere = facts?.statements.some(({ name }) => AFTER_INTRO.has(name));
-    if (facts && (anywhere || (atTop && line.setting === "line"))) {
-      opening.push(...linesFor(line, facts));
-      continue;
+    const lyric = line.hasBrackets && !splitHeader(text);
+    const underHeader = above?.kind === "header" && lines[end - 1]?.kind === "lyric";
+    const top = !lyric && atTop && line.setting === "line" && readTopLine(lines, end, underHeader);
+    const facts = top || (!lyric && readAfterIntro(text));
+    if (facts) opening.push(...linesFor(line, facts));
+    else if (!lyric && (ABOUT_THE_BEAT.test(text) || findCapo(text)?.sure))
+      opening.push({ ...line, kind: "remark", setting: "comment" });
+    else {
+      const labelled = findLabel(line) !== null;
+      if (isSung(line, above) && !(labelled && line.tokens.filter(isProse).length < 3)) break;
+      atTop &&= !labelled && !looksLikeRow(line) && ++unnamed < MAX_UNNAMED_LINES;
+      opening.push(line);
     }
-    if (METER.test(text)) {
-      opening.push(remarkLine(line.source, text));
-      continue;
-    }
-    const labelled = findLabel(line) !== null;
-    if (isSung(line, above) && !(labelled && line.tokens.filter(isProse).length < 3)) break;
-    atTop &&= !labelled && !isRowOfChords(line) && ++unnamed < MAX_UNNAMED_LINES;
-    const parts = readAnywhere(line, above, false);
-    if (parts) opening.push(...parts);
-    else opening.push(line);
   }
-  return { opening, end };
-}
-
-/** A key change that says nothing else is replaced by the app's own line, which names the key heard. */
-function readKeyChange(line: TextLine, above: ClassifiedLine | undefined): ClassifiedLine[] | null {
-  const text = line.source.text.trim();
-  const facts = /^(?:do|1) ?=/i.test(text) ? readFacts(text) : null;
-  if (facts) return [headerLine(line.source, facts.statements, false)];
-  const aside = line.setting === "comment" || /[)\]:]$/.test(text);
-  const change = findKeyChange(text, aside);
-  if (!change) return null;
-  if (!change.whole && !aside && (isRowOfChords(above) || hasBracketedChord(line))) return null;
-  const statement: Statement = change.name
-    ? { name: "key", label: "", value: change.name }
-    : { name: "keyChange", label: "", value: String(change.semitones) };
-  const header = headerLine(line.source, [statement], false);
-  return change.whole
-    ? [header]
-    : [header, findLabel(line) ? line : { ...line, setting: "comment" }];
-}
-
-function statedLines({ source }: TextLine, name: Statement["name"], value: string): HeaderLine[] {
-  return [headerLine(source, [{ name, label: "", value }], false)];
-}
-
-/** Reads what may be stated on any line: a key change, a Planning Center code, a copyright. Null for none. */
-function readAnywhere(
-  line: TextLine,
-  above: ClassifiedLine | undefined,
-  begun: boolean,
-): ClassifiedLine[] | null {
-  const { source, tokens } = line;
-  const text = source.text.trim();
-  const afterDetail =
-    begun &&
-    above?.kind === "header" &&
-    above.statements[0]?.label === "" &&
-    above.statements[0].name === "detail";
-  if (!afterDetail && !OPENS_STATEMENT.test(text) && !(begun && mayChangeKey(text))) return null;
-  if (tokens.every(isNothingButAChord)) return null;
-  const code = PLANNING_CODE.exec(text);
-  if (code) {
-    const [, verb, semitones = ""] = code;
-    return verb
-      ? statedLines(line, verb === "TRANSPOSE" ? "transpose" : "keyChange", semitones)
-      : [];
-  }
-  if (COPYRIGHT.test(text)) return statedLines(line, "copyright", text);
-  const inFooter = afterDetail && !tokens.some(isSure) && !findLabel(line);
-  if (SONG_SELECT_FOOTER.test(text) || inFooter) return statedLines(line, "detail", text);
-  return begun ? readKeyChange(line, above) : null;
-}
-
-/** Reads what is stated in mid-song, which starts at the index `singingStarts`. */
-function readSinging(pending: PendingLines, singingStarts: number): PendingLines {
-  let above: ClassifiedLine | undefined;
-  let next = -1;
-  return reviseLyrics(pending, (line, index) => {
-    if (index < singingStarts || line.setting === "grid") return null;
-    if (index !== next) above = pending.lines[index - 1];
-    const parts = readAnywhere(line, above, true);
-    above = parts ? (parts.at(-1) ?? above) : line;
-    next = index + 1;
-    return parts;
-  });
-}
-
-/** Finds the plain lines that state a field, a detail or a key change. */
-export function findHeaders(lines: ClassifiedLine[]): PendingLines {
-  const { opening, end } = readOpening(lines);
-  const singingStarts = opening.length;
-  const pending = readSinging(pendingLinesOf(opening.concat(lines.slice(end))), singingStarts);
-  let hasCapo = false;
-  pending.lines.forEach((line, index) => {
-    if (line.kind !== "header") return;
-    if (index >= singingStarts && line.statements[0]?.name === "key") line.standsAlone = false;
-    hasCapo ||= capoOf(line) !== undefined;
-  });
-  return hasCapo ? pendingLinesOf(showLaterCapos(pending.lines, singingStarts)) : pending;
+  return { opening, song: lines.slice(end) };
 }

@@ -1,32 +1,19 @@
 import { toHalfWidth } from "@/lib/music/characters";
 import { readWrittenKey } from "@/lib/music/key";
+import { anyOf, pattern } from "../words/anyOf";
+import { mentionsSection } from "./sectionNames";
+import { semitonesIn } from "./tuning";
 
-export const KEY_WORD = "key|tom|tono|tonalidade?|tonart|tonalit[éeà]|nada dasar|キー";
-
-const CHANGE_PHRASE = [
-  "(?:half|whole|1/2)[ -](?:step|tone) up|up a (?:half |whole )?(?:step|(?:semi)?tone)(?=\\W*$)",
-  "key ?change|change (?:of |the )?key|new key|modul[aie][a-zçãóé]*",
-  "cambi(?:o|a|ar) (?:de |di )?ton[a-zà]*|nuev[oa] ton[a-z]*|sub(?:e|ir) (?:de |el |medio |un )tono|nuova tonalità",
-  "mud[a-zç]+ (?:de |o )?tom|novo tom|s[ou]b(?:e|ir) (?:de |o |meio |um )tom",
-  "tonartwechsel|neue tonart|rückung|changement de ton[a-zé]*|nouvelle tonalité",
-  "転調|ganti (?:nada|kunci)|naik (?:setengah |satu )?nada|overtone",
-].join("|");
-const LINK = "to|into|in|of|up|down|a|al|à|de|di|em|en|para|pra|nach|zu|vers|ke|the";
-const MODE =
-  "(?:[ -](?:major|minor|mayor|menor|maior|majeur|mineur|maggiore|minore|dur|moll|sharp|flat))*";
-/** After another word, as in "Original key: E", a key is a fact about the song and no change. */
-const PHRASE = `(?:(${CHANGE_PHRASE})|(?:in (?:the )?|(?<![a-z] ))(?:${KEY_WORD})(?= ?[:=]| of | de ))`;
-const ANYWHERE = new RegExp(`(^|[^a-zà-ÿ])${PHRASE}`, "i");
-/** Every key word and phrase above must hold one of these, or it is never looked for. Few lyrics do. */
-const STEM_OF_A_PHRASE = /key|to[mn]|step|modul|rückung|nada|kunci|転調|キー|[Ａ-ｚ]/i;
-const OPENING_SIGNS = /^[ (*[-]*$/;
-const LINKS = new RegExp(`^(?:[ :=→>(–-]|(?:${LINK}|${KEY_WORD})(?![a-zà-ÿ#♯♭]))*`);
-const KEY_NAME = new RegExp(
-  `^\\[?([A-H][a-z#♯♭]{0,4}|[DRMFSL][A-Za-zé#♯♭-]{1,4}|[a-h](?:is|es|s)?(?=-moll))${MODE.replace("dur|moll", "[Dd]ur|[Mm]oll")}\\]?(?![a-zà-ÿ\\d])`,
-);
-const COUNTED_STEPS = /[ +]([1-6])(?: ?(?:half|semi|halb|demi|半音)| *\)?$)/i;
-const HALF_STEP = /half|semi|1\/2|medio|meio|halb|demi|mezzo|半音|setengah/i;
-const WHOLE_STEP = /whole|full|a (?:step|tone)|u[nm] to[nm]|ganz|全音|satu/i;
+const STEP = `(?:(?:an?|un|um|satu|einen|one|1|1/2|whole|full) ){0,2}${anyOf("halfStep", "wholeStep")}`;
+/** "Key change", "half step up", "sube un tono". A bare "step up" is sung. */
+const CHANGE = `${anyOf("keyChange")}|(?!step|tone|one|a step)${STEP} ?${anyOf("up")}|${anyOf("up")} ${STEP}(?! (?!${anyOf("joining")})[a-z])`;
+/** "Key: ", "in the key of ". After any other word, as in "Original key: E", a key is no change. */
+const NAMES_KEY = `(?:in (?:the )?)?${anyOf("key")}(?= ?[:=]| of | de )`;
+const PHRASE = pattern`^[ (*[-]*(?:(${CHANGE})|${NAMES_KEY})`;
+const LINK = pattern`^(?:[ :=→>(–-]+|(?:from|von|de|dari|da) \S+ (?=(?:to|nach|a|à|para|ke) )|(?:the|${anyOf("joining", "key", "up", "down")})(?![#♯♭]))`;
+/** What parts a label from its remark: "Chorus (key of A)", "Bridge - new key". */
+const AFTER_LABEL = /[(,:]| - | (?=in |key|modul)/i;
+const COUNTED_STEPS = /[ +]([1-6]) *\)?$/;
 const MAX_LENGTH = 80;
 
 export interface KeyChange {
@@ -39,40 +26,32 @@ export interface KeyChange {
   whole: boolean;
 }
 
-function semitonesIn(text: string): number {
-  const counted = Number(COUNTED_STEPS.exec(text)?.[1] ?? 0);
-  const size = counted || (HALF_STEP.test(text) ? 1 : WHOLE_STEP.test(text) ? 2 : 0);
-  return /down|baj[ao]|desce|tiefer|turun/i.test(text) ? -size : size;
+/** The key's name that opens a text, in up to three words: "F sharp minor". "A half step" has none. */
+function leadingKey(text: string): string {
+  if (!/^\[?(?:[A-Z]|\w+-moll)/.test(text) || /^A (?:half|whole|full|step|semi|tone)/i.test(text))
+    return "";
+  const words = (/^[^(),.:;!*]*/.exec(text)?.[0] ?? "").split(" ");
+  const names = [3, 2, 1].map((count) => words.slice(0, count).join(" "));
+  return names.find((name) => readWrittenKey(name.replace(/[[\]]| -$/g, ""))) ?? "";
 }
 
-export function mayChangeKey(text: string): boolean {
-  return text.length <= MAX_LENGTH && STEM_OF_A_PHRASE.test(text);
-}
-
-/**
- * Reads "Key of F", "Key change to A", "(Changement de tonalité : Dm)" or "Modulate up a half step".
- * It may stand `anywhere` in a comment or a label. In a line that may be sung, it must come first.
- */
-export function findKeyChange(typed: string, anywhere: boolean): KeyChange | null {
-  if (!mayChangeKey(typed)) return null;
+/** Reads a text that opens as "Key of F", "(Key change to A)" or "Modulate up a half step" does, perhaps after a label. */
+export function findKeyChange(typed: string, mayHaveLabel: boolean): KeyChange | null {
+  if (typed.length > MAX_LENGTH) return null;
   const text = toHalfWidth(typed);
-  const match = ANYWHERE.exec(text);
-  if (!match || !(anywhere || OPENING_SIGNS.test(text.slice(0, match.index) + match[1])))
-    return null;
-  const phraseEnd = match.index + match[0].length;
-  const linked = LINKS.exec(text.slice(phraseEnd).replace(/Key/, "key")) as RegExpExecArray;
-  const nameStart = phraseEnd + linked[0].length;
-  const [written = ""] = KEY_NAME.exec(text.slice(nameStart)) ?? [];
-  const after = text.slice(nameStart + written.length);
-  const key = written.replace(/[[\]]/g, "");
-  const article = key === "A" && /^ (?:half|whole|full|step|semi|tone)/i.test(after);
-  const name = readWrittenKey(key) && !article ? key : "";
-  if (name === "" && match[2] === undefined) return null;
-  const leads = /^\W*$/.test(text.slice(0, match.index));
+  const labelEnd = mayHaveLabel && !PHRASE.test(text) ? text.search(AFTER_LABEL) + 1 : 0;
+  const match = PHRASE.exec(text.slice(labelEnd));
+  if (!match || (labelEnd > 0 && !mentionsSection(text.slice(0, labelEnd - 1)))) return null;
+  let nameStart = labelEnd + match[0].length;
+  let name = "";
+  while (!(name = leadingKey(text.slice(nameStart))) && LINK.test(text.slice(nameStart)))
+    nameStart += (LINK.exec(text.slice(nameStart)) as RegExpExecArray)[0].length;
+  if (name === "" && match[1] === undefined) return null;
+  const saysMore = /[^ -/:-@[\]]/.test(text.slice(nameStart + name.length));
   return {
-    name,
+    name: name.replace(/ -?$/, ""),
     nameStart,
-    semitones: semitonesIn(text),
-    whole: name !== "" && leads && /^[ -/:-@[\]]*$/.test(after),
+    semitones: Number(COUNTED_STEPS.exec(text)?.[1] ?? semitonesIn(text)),
+    whole: name !== "" && labelEnd === 0 && !saysMore,
   };
 }

@@ -1,16 +1,20 @@
-import { remembering } from "@/lib/music/remember";
-import { indentOf, sliceLine, trimLine, type SourceLine } from "../text/sourceLine";
-import { labelLine, textLine, type ClassifiedLine, type TextLine } from "./classifiedLine";
-import { reviseLyrics, type PendingLines } from "./pendingLines";
+import { indentOf, replaceInLine, sliceLine, trimLine, type SourceLine } from "../text/sourceLine";
+import {
+  labelLine,
+  looksLikeRow,
+  textLine,
+  type ClassifiedLine,
+  type LabelLine,
+  type TextLine,
+} from "./classifiedLine";
 import {
   isCount,
   isSectionName,
   leadingNameLength,
   meaningOf,
   mentionsSection,
-  opensAsAName,
 } from "./sectionNames";
-import { isChord, isNothingButAChord, isProse, splitTokens } from "./tokens";
+import { isSpacedForWords, splitTokens } from "./tokens";
 
 /** Where a label's own words are in its line, and where the rest of the line starts. */
 interface LabelPlace {
@@ -20,14 +24,12 @@ interface LabelPlace {
 }
 
 const WRAPPED = /^([(（<*【《〈「=~_/-]+ *)(.*?) *:?[)）>*】》〉」=~_/-]+$/;
-/** "// Coro", "-Coro x2" and "Coro…" have their signs on one side only. */
-const HALF_WRAPPED = /^((?:\/\/|[*>-]) *|)(.*?)(?:…|\.{3})?$/;
+/** "// Coro" and "-Coro x2" have their signs on one side only. */
+const OPENING_SIGN = /^(?:\/\/|[*>-]) */;
 /** Before a colon, one or two words make a heading. A longer phrase is usually sung. */
 const SHORT_HEADING = /^[A-ZÀ-Ý][a-zà-ÿA-Z]{2,}(?: \d+| [A-ZÀ-Ý][a-zà-ÿA-Z]+)?$/;
 const ENCLOSED_START = /^(?:[(（]([^()（）]{2,32})[)）]|【([^】]{1,32})】)/;
 const BEFORE_REMARK = /^ ?[(（]|^ [-–—] /;
-const PUNCTUATED = /[:：(（<>*【《〈「=~_/…–—-]|\.{3}/;
-const OPENING_SIGNS = /^[ (（<>*【《〈「=~_/-]+/;
 const CLOSING_CUE = / (R(?:it|IT|ef|EF)\.|\([A-Za-zã]{4,10}\))$/;
 const MAX_LABEL_LENGTH = 60;
 
@@ -42,24 +44,27 @@ function isNameWithRemark(text: string): boolean {
   return (
     length > 0 &&
     BEFORE_REMARK.test(remark) &&
-    splitTokens(remark).some(isProse) &&
+    splitTokens(remark).hasProse &&
     !remark.includes("[") &&
     !/\) ?\S/.test(remark)
   );
 }
 
 /** A label that fills its line: "Chorus", "(Chorus)", "【サビ】", "Last chorus:". */
-const findWholeLabel = remembering((text): LabelPlace | null => {
+function findWholeLabel(text: string): LabelPlace | null {
   if (text.length > MAX_LABEL_LENGTH) return null;
   const unpunctuated = withoutColon(text);
-  const { 1: opening = "", 2: name = unpunctuated } =
-    WRAPPED.exec(unpunctuated) ?? HALF_WRAPPED.exec(unpunctuated) ?? [];
+  if (isSectionName(unpunctuated)) return { start: 0, end: unpunctuated.length, rest: text.length };
+  if (text.includes("[")) return null;
+  const wrapped = WRAPPED.exec(unpunctuated);
+  const opening = wrapped?.[1] ?? OPENING_SIGN.exec(text)?.[0] ?? "";
+  const name = wrapped?.[2] ?? unpunctuated.slice(opening.length).replace(/(?:…|\.{3})$/, "");
   const announced = unpunctuated !== text && (mentionsSection(name) || SHORT_HEADING.test(name));
   const found = announced || isSectionName(name) || isNameWithRemark(name);
   return found
     ? { start: opening.length, end: opening.length + name.length, rest: text.length }
     : null;
-});
+}
 
 /** "[Chorus]" before anything, and "[Refrão — todos]" or "[Guitar riff]" on a line of its own. */
 function findBracketedLabel(text: string, { tokens: [first] }: TextLine): LabelPlace | null {
@@ -83,31 +88,26 @@ function findBracketedLabel(text: string, { tokens: [first] }: TextLine): LabelP
 }
 
 /** A label with more after it: "Intro: G C", "(Chorus) And they go", "Int. C G Am". */
-function findLeadingLabel(text: string, { tokens }: TextLine): LabelPlace | null {
+function findLeadingLabel(text: string, { bare, hasBrackets }: TextLine): LabelPlace | null {
   const enclosed = ENCLOSED_START.exec(text);
   const end = enclosed ? enclosed[0].length - 1 : text.slice(0, MAX_LABEL_LENGTH).search(/[:：]/);
   const start = enclosed ? 1 : 0;
   if (end >= 2 && isSectionName(text.slice(start, end).trim()))
     return { start, end, rest: end + 1 };
-  const length = tokens.some(isChord) ? leadingNameLength(text) : 0;
-  const rest = length > 0 ? splitTokens(text.slice(length)) : [];
+  const length = bare.length > 0 || hasBrackets ? leadingNameLength(text) : 0;
+  if (length === 0) return null;
+  const { tokens, hasProse } = splitTokens(text.slice(length));
   // In "Solo a La", the words after the first only look like chords.
-  const chordsFollow =
-    rest.some(({ kind }) => kind === "sure" || kind === "plain") && !rest.some(isProse);
+  const chordsFollow = !hasProse && tokens.some(({ kind }) => kind === "sure" || kind === "plain");
   return chordsFollow ? { start: 0, end: length, rest: length } : null;
 }
 
 /** Where the label of a line is, if it has one. */
 export function findLabel(line: TextLine): LabelPlace | null {
-  if (line.tokens.every(isNothingButAChord)) return null;
+  if (!line.hasProse && line.bare.length === line.tokens.length) return null;
   const text = line.source.text.trimStart();
   if (text[0] === "[") return findBracketedLabel(text, line);
-  // Only a colon at its end can make a label of a line that starts with any other word.
-  if (!opensAsAName(text.replace(OPENING_SIGNS, "")) && withoutColon(text) === text) return null;
-  if (line.tokens.length === 1 && !PUNCTUATED.test(text))
-    return isSectionName(text) ? { start: 0, end: text.length, rest: text.length } : null;
-  const whole = text.includes("[") && !isSectionName(text) ? null : findWholeLabel(text);
-  return whole ?? findLeadingLabel(text, line);
+  return findWholeLabel(text) ?? findLeadingLabel(text, line);
 }
 
 /** "Bridge: 2x" is the label "Bridge 2x", and "Estrofa: 2" is "Estrofa 2". */
@@ -117,7 +117,7 @@ function withCount(label: SourceLine, rest: string): SourceLine | null {
   return fits ? { ...label, text: counted, styles: null } : null;
 }
 
-function splitAtLabel(line: TextLine, place: LabelPlace): ClassifiedLine[] {
+function splitAtLabel(line: TextLine, place: LabelPlace): [LabelLine, TextLine?] {
   const { source, setting } = line;
   const { text } = source;
   const italic = setting === "comment";
@@ -134,7 +134,7 @@ function splitAtLabel(line: TextLine, place: LabelPlace): ClassifiedLine[] {
 }
 
 /** A stanza's last line may call for the chorus by the name that the chart gave it: "…to town. Rit." */
-function splitAtClosingCue(line: TextLine, chorusName: () => string): ClassifiedLine[] | null {
+function splitAtClosingCue(line: TextLine, chorusName: string): ClassifiedLine[] | null {
   const { source, setting } = line;
   const match = CLOSING_CUE.exec(source.text.slice(-MAX_LABEL_LENGTH));
   if (!match) return null;
@@ -144,7 +144,7 @@ function splitAtClosingCue(line: TextLine, chorusName: () => string): Classified
     setting !== "line" ||
     meaningOf(bare).role !== "chorus" ||
     !isSectionName(bare) ||
-    !chorusName().startsWith(bare)
+    !chorusName.startsWith(bare)
   )
     return null;
   const start = source.text.length - cue.length + 1;
@@ -156,34 +156,31 @@ function splitAtClosingCue(line: TextLine, chorusName: () => string): Classified
 }
 
 /** Finds the labels that need no directive, and parts each from whatever shares its line. */
-export function findLabels(pending: PendingLines): PendingLines {
-  const { lines } = pending;
+export function findLabels(lines: ClassifiedLine[]): ClassifiedLine[] {
+  const found: ClassifiedLine[] = [];
   let chorus = "";
-  let searched = 0;
-  function noteChorus({ source }: ClassifiedLine, index: number): void {
-    const { name, role } = meaningOf(source.text);
-    if (role !== "chorus") return;
-    chorus = name;
-    searched = index;
+  function add(line: ClassifiedLine): void {
+    found.push(line);
+    const meaning = line.kind === "label" ? meaningOf(line.source.text) : null;
+    if (meaning?.role === "chorus") chorus = meaning.name;
   }
-  /** The latest chorus's name may be in a comment that was a label before this step. */
-  function chorusAbove(index: number): string {
-    for (; searched < index; searched++) {
-      const line = lines[searched] as ClassifiedLine;
-      if (line.kind === "label" && line.italic) noteChorus(line, searched);
-    }
-    return chorus;
-  }
-
-  return reviseLyrics(pending, (line, index) => {
-    if (line.setting === "grid") return null;
+  lines.forEach((line, index) => {
+    if (line.kind !== "lyric" || line.setting === "grid") return add(line);
     const place = findLabel(line);
     if (!place) {
       const closesStanza = (lines[index + 1]?.kind ?? "blank") === "blank";
-      return closesStanza ? splitAtClosingCue(line, () => chorusAbove(index)) : null;
+      return void found.push(...((closesStanza && splitAtClosingCue(line, chorus)) || [line]));
     }
-    const parts = splitAtLabel(line, place);
-    noteChorus(parts[0] as ClassifiedLine, index);
-    return parts;
+    const [label, rest] = splitAtLabel(line, place);
+    const row = found.at(-1) as TextLine;
+    const sung = rest?.setting === "afterLabel" && rest.hasProse && !rest.hasBrackets;
+    if (!sung || !looksLikeRow(row) || !isSpacedForWords(row.tokens))
+      return [label, ...(rest ? [rest] : [])].forEach(add);
+    // The words of "Ref.: Hol mich über" keep their columns, and the label goes above their chords.
+    const typedLabel = new RegExp(`^.{${line.source.text.length - rest.source.text.length}}`, "g");
+    const words = replaceInLine(line.source, typedLabel, ([typed]) => " ".repeat(typed.length));
+    found.pop();
+    [{ ...label, underRow: true }, row, textLine(words, "line")].forEach(add);
   });
+  return found;
 }

@@ -1,10 +1,9 @@
 import { LETTER } from "@/lib/music/characters";
-import { readBracket } from "../chords/inBrackets";
-import type { TextLine } from "./classifiedLine";
-import { forEachLyric, reviseLyrics, type PendingLines } from "./pendingLines";
-import { isProse, OPENING_PARENTHESIS, splitTokens } from "./tokens";
+import { readBracket } from "./brackets";
+import { reviseLyrics, type ClassifiedLine, type TextLine } from "./classifiedLine";
+import { OPENING_PARENTHESIS, splitTokens } from "./tokens";
 
-const IN_PARENTHESES = /[(（][^\s()（）[\]]{1,12}[)）]/g;
+const IN_PARENTHESES = /(?<!\[)[(（][^\s()（）[\]]{1,12}[)）]/g;
 /** In "Dm   Am (G)", the parentheses mark an optional chord. */
 const AFTER_A_WORD = /^ *$|[^A-H\d ][^ \d#] ?$|\b[aI] $/;
 /** One clear chord in parentheses shows the style, and so do two less clear ones. */
@@ -16,7 +15,7 @@ function isChord(typed: string): boolean {
 }
 
 /** "(G)Slow" is clear, and "to (D) town" less so. "(A) Hello" at the start of a line may name a singer. */
-function weigh({ source: { text }, tokens }: TextLine): number {
+function weigh({ source: { text }, hasProse }: TextLine): number {
   let weight = 0;
   for (const { 0: typed, index } of text.matchAll(IN_PARENTHESES)) {
     if (!isChord(typed)) continue;
@@ -29,26 +28,25 @@ function weigh({ source: { text }, tokens }: TextLine): number {
     )
       weight += 1;
   }
-  const among = tokens.some(isProse) || /[)）][a-z\u3041-\ud7ff]/.test(text);
+  const among = hasProse || /[)）][a-z\u3041-\ud7ff]/.test(text);
   return among ? weight : 0;
 }
 
 /** Where a chart puts its chords in parentheses, "(G)Slow the (D) tram", they count as brackets. */
-export function findParentheses(pending: PendingLines): PendingLines {
-  const weights: number[] = [];
-  let total = 0;
-  forEachLyric(pending, (line, index) => {
-    if (line.setting === "comment" || !OPENING_PARENTHESIS.test(line.source.text)) return;
-    weights[index] = weigh(line);
-    total += weights[index];
-  });
-  if (total < CLEAR) return pending;
-  return reviseLyrics(pending, (line, index) => {
-    const weight = weights[index];
-    if (weight === undefined || (weight === 0 && !line.tokens.some(isProse))) return null;
+export function findParentheses(lines: ClassifiedLine[]): ClassifiedLine[] {
+  const weights = lines.map((line) =>
+    line.kind === "lyric" &&
+    line.setting !== "comment" &&
+    OPENING_PARENTHESIS.test(line.source.text)
+      ? weigh(line)
+      : null,
+  );
+  if (weights.reduce<number>((sum, weight) => sum + (weight ?? 0), 0) < CLEAR) return lines;
+  return reviseLyrics(lines, (line, index) => {
+    if (weights[index] === null || (weights[index] === 0 && !line.hasProse)) return line;
     const text = line.source.text.replace(IN_PARENTHESES, (typed) =>
       isChord(typed) ? `[${typed.slice(1, -1)}]` : typed,
     );
-    return [{ ...line, tokens: splitTokens(text) }];
+    return { ...line, ...splitTokens(text) };
   });
 }

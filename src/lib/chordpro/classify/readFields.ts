@@ -85,7 +85,7 @@ export function readFields(lines: ClassifiedLine[]): StatedFields {
     artistInferred: !stated.artist && Boolean(stated.subtitle ?? stated.composer),
     tuning:
       lines
-        .filter(({ kind }) => kind === "remark")
+        .filter(({ kind }) => kind === "tuning")
         .map(({ source }) => readTuning(source.text))
         .find(Boolean) ?? 0,
     details: {

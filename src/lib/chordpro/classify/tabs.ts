@@ -1,5 +1,5 @@
-import { readBracket } from "../chords/inBrackets";
-import type { ClassifiedLine } from "./classifiedLine";
+import { readBracket } from "./brackets";
+import { isLyric, type ClassifiedLine } from "./classifiedLine";
 
 /** A string's name, perhaps, and then frets on a line of dashes. A note may follow the last bar. */
 const STAFF =
@@ -13,7 +13,7 @@ const OPENS_STRING = /^(?:[A-Ha-h][#b]?\||\|+-+\d)(?!.*- -).{8}/;
 /** The lengths of the notes, as tab editors print them above a staff: "H   Q  E E". */
 const NOTE_LENGTHS = /^(?=.*[WHQSwqs])(?:[+a]?[WHQESTawhqest]\.?(?: +|$))+$/;
 /** Hammer-ons, pull-offs, slides and palm mutes, as they are written above or below a staff. */
-const PLAYING_MARKS = /^(?:(?:[HPSThpsbrtv~^x/\\]|P\.?M\.?|sl\.?|full|1\/[24])[-.|]*(?: +|$))+$/;
+const PLAYING_MARKS = /^(?:(?:[HPSThpsbrtv^x/\\]|~+|P\.?M\.?|sl\.?|full|1\/[24])[-.|]*(?: +|$))+$/;
 const RULE = /^[+|]?(?:[-*=_~–—─━＊#] ?){3,}[+|]?$/;
 const MAX_MARKS_LENGTH = 200;
 
@@ -50,14 +50,15 @@ function spreadToNeighbours(lines: ClassifiedLine[], index: number, step: 1 | -1
   const staff = (lines[index] as ClassifiedLine).source.text;
   for (let at = index + step; ; at += step) {
     const line = lines[at];
-    const open = line?.kind === "rule" || (line?.kind === "lyric" && line.setting === "line");
+    const open = line?.kind === "rule" || isLyric(line);
     if (!line || !open || !belongsToStaff(line.source.text, staff)) return;
     lines[at] = { kind: "tab", source: line.source };
   }
 }
 
-/** Marks, in place, the tablatures that no directive marks, and the lines of dashes or asterisks. */
-export function markTabsAndRules(lines: ClassifiedLine[]): void {
+/** Finds the tablatures that no directive marks, and the lines of dashes or asterisks. */
+export function findTabsAndRules(typed: ClassifiedLine[]): ClassifiedLine[] {
+  const lines = typed.slice();
   const staves: number[] = [];
   lines.forEach((line, index) => {
     if (line.kind !== "lyric" || line.setting === "grid") return;
@@ -74,4 +75,5 @@ export function markTabsAndRules(lines: ClassifiedLine[]): void {
     spreadToNeighbours(lines, index, -1);
     spreadToNeighbours(lines, index, 1);
   });
+  return lines;
 }

@@ -14,9 +14,18 @@ const STANDARD_PITCH = 4;
 
 /** "Drop D", "Open G", "Eb standard", "D tuning", "Tuning: Eb". */
 const NAMED = pattern`(${anyOf("tuningName")}[ -]?|${anyOf("tuning")} ?[:=] ?)(${NOTE})|(${NOTE})[ -]${anyOf("tuningName", "tuning")}`;
+const NAMED_IN_CAPITALS =
+  /\b(?:[Dd]rop(?:ped)?|DROP|[Oo]pen|OPEN)[ -][A-G][#b]?(?![a-z]| (?!tun)[a-z])|\b[A-G][#b]?[ -](?:[Ss]tandard|[Tt]uning)|(?:ドロップ|オープン)[A-G]/g;
+/** "Standard tuning", "(half a step down)". */
+const ONLY_ABOUT_TUNING = pattern`^(?:[^a-zà-ÿ\u3041-\ud7ff]|${anyOf("tuning", "tuningName", "halfStep", "wholeStep", "down", "capoFiller", "numbers")}|whole|full|einen|u[nm] )+$`;
 /** "half a step", "1/2 tom", "2 semitones", "1 1/2 steps", "whole step". */
 const STEPS = pattern`(?:([1-6])(?![/\d]) ?)?(1/2|½|[.,]5)?[ -]?(?:(${anyOf("halfStep")})|${anyOf("wholeStep")})`;
 const DOWN = pattern`${anyOf("down")}`;
+/** "Tuning: …", "Tune the low E down to D". */
+const OPENS_AS_TUNING = pattern`^\W*(?:${anyOf("tuningName")} )?${anyOf("tuning")}`;
+const TUNING_WORD = pattern`${anyOf("tuning", "tuningName")}`;
+const TELLS_WHAT_TO_PLAY = pattern`${anyOf("playing")}|\b[A-H][#b]?(?:m|7|sus|add)\d?\b`;
+const ANY_NOTE = new RegExp(`(?=[A-Z])${NOTE}`);
 const MAX_LENGTH = 200;
 
 /** The size of the interval that a text names, in semitones, or 0. It is negative if it goes down. */
@@ -28,7 +37,7 @@ export function semitonesIn(text: string): number {
 }
 
 /** The pitches of the six strings that a text spells, if they are a string apart. */
-export function spelledStrings(text: string): number[] | null {
+function spelledStrings(text: string): number[] | null {
   const names: string[] = SIX_STRINGS.exec(text)?.[0].match(EACH_STRING) ?? [];
   // Beside "Es", a B is B flat.
   const german = names.includes("Es");
@@ -43,6 +52,18 @@ function namedPitch(text: string): number | undefined {
   if (!found || SIX_STRINGS.test(text) || /open|オープン/i.test(text)) return undefined;
   const dropped = /drop|ドロップ/i.test(before);
   return pitchOf(readNote(first ?? second ?? "").note) + (dropped ? 2 : 0);
+}
+
+/** Whether a line is a tuning and no more: "Drop D tuning" is, and "Drop D, then start on G" is not. */
+export function isTuning(typed: string): boolean {
+  if (typed.length > MAX_LENGTH) return false;
+  const text = toHalfWidth(typed);
+  const worded = TUNING_WORD.test(text) || (DOWN.test(text) && semitonesIn(text) < 0);
+  if (!worded && !spelledStrings(text)) return false;
+  if (OPENS_AS_TUNING.test(text) && /[:=]| to |down/i.test(text))
+    return !TELLS_WHAT_TO_PLAY.test(text);
+  const rest = text.replace(new RegExp(SIX_STRINGS, "g"), "").replace(NAMED_IN_CAPITALS, "");
+  return !ANY_NOTE.test(rest) && (rest !== text || ONLY_ABOUT_TUNING.test(text));
 }
 
 /**

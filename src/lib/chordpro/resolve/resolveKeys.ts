@@ -1,5 +1,6 @@
 import { clashesWithKey, fitsKey, guessKey, scoreKey, type Harmony } from "@/lib/music/guessKey";
 import { isSameKey, keyOf, shiftKey, type Key } from "@/lib/music/key";
+import { wrapOctave } from "@/lib/music/note";
 import { settleKey } from "@/lib/music/settleKey";
 import type { SymbolTable, WrittenRegion } from "../chords/symbolTable";
 import type { StatedFields } from "../classify/readFields";
@@ -82,7 +83,7 @@ function followChanges(
 ): KeyRegion[] {
   let current: Key | null = null;
   let transposeAtKey = regions[0]?.transpose ?? 0;
-  return regions.map(({ transpose, announced }, index) => {
+  return regions.map(({ transpose, announced, capo }, index) => {
     const before = current ?? opening;
     const unnamed =
       before && announced !== null && index > 0 && transpose === regions[index - 1]?.transpose;
@@ -94,7 +95,7 @@ function followChanges(
       transposeAtKey = transpose;
       current = isSameKey(key, opening) ? null : key;
     }
-    return { key: current, move: transpose };
+    return { key: current, move: transpose, capo };
   });
 }
 
@@ -104,11 +105,18 @@ export function resolveKeys(
   { dialect, symbols }: NamedSymbols,
   stated: StatedFields,
 ): ResolvedKeys {
-  const { regions } = table;
   const harmonyIn: HarmonyIn = (start, end) => harmonyOfRegions(table, symbols, start, end);
-  const keys = regions.map(
+  const keys = table.regions.map(
     ({ named }, index) => named && settleKey(named, dialect, harmonyIn(index, index + 1)),
   );
+  let writtenIn: Key | null = null;
+  const regions = table.regions.map((region, index): WrittenRegion => {
+    const { target, transpose, capo } = region;
+    writtenIn = keys[index] ?? writtenIn ?? (target && guessKey(harmonyIn(0, index + 1)));
+    const wanted = target && writtenIn && settleKey(target, dialect, harmonyIn(index, index + 1));
+    const toTarget = wanted && writtenIn ? wrapOctave(wanted.pitch - writtenIn.pitch + 5) - 5 : 0;
+    return { ...region, transpose: toTarget + transpose + capo };
+  });
   const nextChange = (from: number): number => {
     const found = regions.findIndex(
       ({ named, announced }, index) =>

@@ -1,16 +1,11 @@
 import type { WrittenChord } from "@/lib/music/chordGrammar";
-import {
-  findDialect,
-  settleChord,
-  settleNote,
-  type Chord,
-  type Dialect,
-} from "@/lib/music/dialect";
-import { fitsKey, guessKey } from "@/lib/music/guessKey";
-import { keyOf } from "@/lib/music/key";
+import { findDialect, settleChord, type Chord, type Dialect } from "@/lib/music/dialect";
+import { guessKey, scoreKey } from "@/lib/music/guessKey";
+import type { Key } from "@/lib/music/key";
 import { B_FLAT } from "@/lib/music/note";
 import { isBareB } from "@/lib/music/readNote";
 import type { Remark, WrittenPiece } from "@/lib/music/readWord";
+import { settleKey } from "@/lib/music/settleKey";
 import type { SymbolTable } from "../chords/symbolTable";
 import type { SongSymbol } from "../parsedSong";
 import { harmonyOfRegions } from "./harmony";
@@ -21,6 +16,7 @@ export interface NamedSymbols {
 }
 
 const F_SHARP = 6;
+const FAR_BETTER = 0.8;
 /** The tonics of F, B♭, E♭ and A♭, and of their minors, whose scales have B flat. */
 const WITH_B_FLAT = { major: [-1, -2, -3, -4], minor: [2, 1, 0, -1] };
 
@@ -36,12 +32,14 @@ function nameSymbols({ symbols }: SymbolTable, dialect: Dialect): NamedSymbols {
     piece.kind === "chord" ? settleChord(piece, dialect) : piece;
   return {
     dialect,
-    symbols: symbols.map(({ pieces, unbracketed, uses }) => ({
+    symbols: symbols.map(({ pieces, unbracketed, capoMove, uses }) => ({
       pieces: pieces.map(settle),
       unbracketed,
       key: null,
       spellingKey: null,
       move: 0,
+      capo: 0,
+      capoMove,
       uses,
     })),
   };
@@ -61,18 +59,17 @@ function mayMeanBFlat(chords: WrittenChord[]): boolean {
   return !against && onB.every(({ quality }) => quality === "major" || quality === "open");
 }
 
-/** The key that the opening chords fit, when they are read in one way. A named key is the only candidate. */
-function fittingKey(
+/** How well the opening chords fit a key, when they are read in one way. A named key is the only candidate. */
+function findFit(
   table: SymbolTable,
   { dialect, symbols }: NamedSymbols,
   capo: boolean,
-): { tonic: number; minor: boolean } | null {
+): { key: Key; score: number } | null {
   const harmony = harmonyOfRegions(table, symbols, 0, 1);
   const named = capo ? null : table.regions[0]?.named;
-  const key = named
-    ? keyOf(settleNote(named.tonic, dialect), named.minor ?? named.tonic.casing === "lower")
-    : guessKey(harmony);
-  return key && harmony.triads.length > 2 && fitsKey(harmony, key) ? key : null;
+  const key = named ? settleKey(named, dialect, harmony) : guessKey(harmony);
+  if (!key || harmony.triads.length < (named ? 2 : 3)) return null;
+  return { key, score: scoreKey(harmony, key) };
 }
 
 /**
@@ -89,14 +86,15 @@ export function resolveNames(
     .map(({ named }) => named?.tonic)
     .filter((tonic) => tonic !== undefined);
   const asWritten = nameSymbols(table, findDialect(chords, tonics, germanNames));
-  if (
-    germanNames !== null ||
-    asWritten.dialect.bareBIsFlat ||
-    !mayMeanBFlat(chords) ||
-    fittingKey(table, asWritten, capo)
-  )
+  if (germanNames !== null || asWritten.dialect.bareBIsFlat || !mayMeanBFlat(chords))
     return asWritten;
   const german = nameSymbols(table, findDialect(chords, tonics, true));
-  const key = fittingKey(table, german, capo);
-  return key && WITH_B_FLAT[key.minor ? "minor" : "major"].includes(key.tonic) ? german : asWritten;
+  const [natural, flat] = [findFit(table, asWritten, capo), findFit(table, german, capo)];
+  if (!natural || !flat) return asWritten;
+  // A chart with lowercase minors is German already, so there any better fit is enough.
+  const better = asWritten.dialect.lowercaseIsMinor
+    ? flat.score > natural.score
+    : flat.score > natural.score + FAR_BETTER &&
+      WITH_B_FLAT[flat.key.minor ? "minor" : "major"].includes(flat.key.tonic);
+  return better ? german : asWritten;
 }

@@ -3,7 +3,7 @@ import { isCount } from "../classify/sectionNames";
 import { textOf, type ChartLine } from "../lines";
 import type { ParsedSong, Section, SectionRole } from "../parsedSong";
 import { joinStanzas, openingOf } from "./joinStanzas";
-import { sectionId } from "./sectionIds";
+import { sectionId, wordsOf } from "./sectionIds";
 import { isPlayed, isSung, splitStanzas, type Heading, type Stanza } from "./stanzas";
 
 export type Outline = Pick<ParsedSong, "preamble" | "postscript" | "sections" | "order">;
@@ -17,7 +17,7 @@ interface Earlier {
 const MAX_TITLE_LINES = 2;
 
 function hasSymbols({ lines }: Stanza): boolean {
-  return lines.some(({ segments }) => segments.some(({ source }) => source));
+  return lines.some((line) => line.segments.some(({ source }) => source) && isPlayed(line));
 }
 
 /** A title, a credit or a tab above the song is no verse: "Slow Tram by The Rails". */
@@ -104,12 +104,13 @@ function numberVerses(sections: Section[]): void {
   if (verses.length > 1) verses.forEach((verse) => (last = verse.number ??= last + 1));
 }
 
-function giveIds(sections: Section[]): void {
-  const counts = new Map<string, number>();
-  sections.forEach((section) => {
-    const name = section.label || (section.kind === "verse" ? "" : section.kind);
-    section.id = sectionId(name, section.opening, counts);
-  });
+function giveIds(section: Section, { heading, lead }: Stanza, counts: Map<string, number>): void {
+  const { label, kind, opening } = section;
+  if (heading?.detached === "row" && (lead.length > 0 || counts.size === 0))
+    section.formerId = sectionId(counts.size === 0 ? "intro" : "instrumental", "", counts);
+  if (heading?.detached === "label" && !counts.has(wordsOf(label)))
+    section.formerId = sectionId(label, "", counts);
+  section.id = sectionId(label || (kind === "verse" ? "" : kind), opening, counts);
 }
 
 /** Groups the lines into sections, and lists them as written, with each repeat as a reference. */
@@ -119,6 +120,7 @@ export function findSections(placed: PlacedText, hasFlow: boolean): Outline {
   const sections: Section[] = [];
   const order: Section[] = [];
   const earlier: Earlier = { byName: new Map(), byRole: new Map() };
+  const counts = new Map<string, number>();
   let preamble: ChartLine[] = [];
   /** The lines since the last section that belong to none. */
   const between: ChartLine[] = [];
@@ -153,10 +155,10 @@ export function findSections(placed: PlacedText, hasFlow: boolean): Outline {
       earlier.byName.set(heading.name, section);
       earlier.byRole.set(section.kind, section);
     }
+    giveIds(section, stanza, counts);
     sections.push(section);
     order.push(section);
   });
   numberVerses(sections);
-  giveIds(sections);
   return { preamble, postscript: between, sections, order: order.map(({ id }) => id) };
 }

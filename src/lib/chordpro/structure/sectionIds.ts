@@ -17,7 +17,7 @@ const MAX_WORDS_LENGTH = 32;
 /** The share of letter pairs that two openings must have in common to count as the same words. */
 const SIMILAR = 0.6;
 
-function wordsOf(text: string): string {
+export function wordsOf(text: string): string {
   return text && truncate(text.toLowerCase().replace(PUNCTUATION, "").trim(), MAX_WORDS_LENGTH);
 }
 
@@ -45,15 +45,19 @@ function areSimilar(one: string, other: string): boolean {
   return shared > SIMILAR * (one.length - 1);
 }
 
-/** From the surest match to the least sure. `alone` says that no other section has that name. */
-const MATCHES: ((old: Clues, now: Clues, alone: boolean) => boolean)[] = [
-  (old, now) => old.name === now.name && old.words === now.words,
-  (old, now) => old.words !== "" && old.words === now.words,
-  (old, now) =>
-    old.name === now.name && old.place === now.place && areSimilar(old.words, now.words),
-  (old, now, alone) => old.name !== "" && old.name === now.name && alone && old.place === "1",
-  (old, now) => old.name === now.name && areSimilar(old.words, now.words),
+/**
+ * From the surest match to the least sure: what an old id and a section must share, and whether their
+ * words must be alike too. `alone` says that no other section has that name.
+ */
+const MATCHES: [shared: (clues: Clues, alone: boolean) => string, similar: boolean][] = [
+  [({ name, words }) => `${name}:${words}`, false],
+  [({ words }) => words, false],
+  [({ name, place }) => `${name}:${place}`, true],
+  [({ name, place }, alone) => (alone && place === "1" ? name : ""), false],
+  [({ name }) => `${name}:`, true],
 ];
+/** An edited section is looked for among this many of the same name. */
+const MAX_COMPARED = 16;
 
 /** The index of the section that each stored id now means. An id whose section has gone is left out. */
 export function matchIds(ids: string[], sections: Section[]): Map<string, number> {
@@ -66,18 +70,28 @@ export function matchIds(ids: string[], sections: Section[]): Map<string, number
     unclaimed.delete((sections[index] as Section).id);
   };
   ids.forEach((id) => claim(id, unclaimed.get(id)));
-  const edited = [...new Set(ids.filter((id) => !found.has(id)))];
+  const former = new Set(sections.map(({ formerId }) => formerId));
+  const edited = [...new Set(ids.filter((id) => !found.has(id) && !former.has(id)))];
   if (edited.length === 0) return found;
 
+  edited.sort((one, other) => Number(cluesIn(one).place) - Number(cluesIn(other).place));
   const clues = sections.map(({ id }) => cluesIn(id));
-  const shared = new Set(clues.filter(({ place }) => place !== "1").map(({ name }) => name));
-  for (const matches of MATCHES) {
+  const several = new Set(clues.filter(({ place }) => place !== "1").map(({ name }) => name));
+  for (const [shared, similar] of MATCHES) {
+    const keyOf = (each: Clues): string => shared(each, !several.has(each.name));
+    const candidates = new Map<string, number[]>();
+    for (const index of [...unclaimed.values()].reverse()) {
+      const key = keyOf(clues[index] as Clues);
+      if (!candidates.get(key)?.push(index)) candidates.set(key, [index]);
+    }
+    candidates.delete("");
     for (const id of edited.filter((each) => !found.has(each))) {
       const old = cluesIn(id);
-      const index = [...unclaimed.values()].find((candidate) => {
-        const now = clues[candidate] as Clues;
-        return matches(old, now, !shared.has(now.name));
-      });
+      const lastFirst = candidates.get(keyOf(old)) ?? [];
+      const fits = (index: number): boolean =>
+        !similar || areSimilar(old.words, (clues[index] as Clues).words);
+      const index = lastFirst.slice(-MAX_COMPARED).findLast(fits);
+      if (index !== undefined) lastFirst.splice(lastFirst.lastIndexOf(index), 1);
       claim(id, index);
     }
   }

@@ -1,4 +1,5 @@
 import { LETTER } from "@/lib/music/characters";
+import { ABOUT_THE_SETUP } from "../chords/amongWords";
 import type { PlacedLabel, PlacedLine } from "../chords/placeChords";
 import { isCount, isSectionName, meaningOf, type LabelMeaning } from "../classify/sectionNames";
 import { textOf, textSegment, type ChartLine, type SectionKind, type Segment } from "../lines";
@@ -14,6 +15,8 @@ export interface Heading extends LabelMeaning {
   labelled: boolean;
   recalls: boolean;
   region: number;
+  /** Its label, or its first row of chords, is typed apart from the rest, above it. */
+  detached?: "label" | "row";
 }
 
 /** Lines that stand together: from a label or a blank line to the next, or between two directives. */
@@ -43,9 +46,12 @@ export function isSung(line: ChartLine): boolean {
   return line.kind === "sung" && !isInParentheses(line) && line.segments.some(hasWords);
 }
 
-/** Comments alone say something about a section, and do not make one. */
+/** A comment makes a section only if it has chords to play, which "Harp in C" has not. */
 export function isPlayed(line: ChartLine): boolean {
-  if (line.kind === "comment") return line.segments.some(({ source }) => source);
+  if (line.kind === "comment")
+    return (
+      line.segments.some(({ source }) => source) && !ABOUT_THE_SETUP.test(textOf(line.segments))
+    );
   return line.kind === "sung"
     ? !isInParentheses(line)
     : line.kind === "bars" || line.kind === "tab";
@@ -87,7 +93,11 @@ function ownLabel(directive: string | null): string {
   return isSectionName(label) ? label : "";
 }
 
-function headingOf({ line, label: { directive, recalls }, region }: PlacedLabel): Heading {
+function headingOf({
+  line,
+  label: { directive, recalls, underRow },
+  region,
+}: PlacedLabel): Heading {
   const text = plainTextOf(line);
   const kind = suppliedKind(directive);
   const byDirective = directive !== null;
@@ -114,6 +124,7 @@ function headingOf({ line, label: { directive, recalls }, region }: PlacedLabel)
     labelled,
     recalls,
     region,
+    detached: underRow ? "row" : undefined,
   };
 }
 
@@ -152,6 +163,12 @@ function stanzaForLabel(open: Stanza | null, label: PlacedLabel, lead: ChartLine
   return open;
 }
 
+/** "{c: Verse 1}" labels a "{start_of_verse}" even across a blank line. */
+function labelsFromAbove({ heading, lines }: Stanza, { label, line }: PlacedLabel): boolean {
+  if (!heading || heading.byDirective || heading.recalls || lines.length > 0) return false;
+  return label.directive === heading.role && !label.recalls && line.segments.length === 0;
+}
+
 export function splitStanzas(placed: PlacedLine[]): Stanza[] {
   const stanzas: Stanza[] = [];
   let open: Stanza | null = null;
@@ -177,6 +194,12 @@ export function splitStanzas(placed: PlacedLine[]): Stanza[] {
         break;
       case "start": {
         const { directive, recalls } = each.label;
+        const above = stanzas.at(-1);
+        if (!open && above?.heading && labelsFromAbove(above, each)) {
+          open = above;
+          open.heading = { ...above.heading, detached: "label" };
+          lead = [];
+        }
         const stanza = stanzaForLabel(open, each, lead);
         if (stanza !== open) begin(stanza);
         if (directive && !recalls) stanza.closed ||= isClosedAfter(placed, index);

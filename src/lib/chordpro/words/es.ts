@@ -27,7 +27,7 @@ export const SPANISH: WordTable = {
   numbers: `primer, primero, primera; segundo, segunda, dos; tercer, tercero, tercera, tres;
     cuarto, cuarta, cuatro; quinto, quinta, cinco; sexto, sexta; séptimo, séptima; octavo, octava;
     noveno, novena; décimo, décima`,
-  capo: "capo, capotraste, cejilla, cejillo, transporte",
+  capo: "capo, capotraste, cejilla, cejillo, transporte, traste",
   fret: "traste, casilla, espacio",
   capoFiller: "con, poner, usar, guitarra, en, el, la, al",
   none: "sin, no",

@@ -7,26 +7,20 @@ import {
   type Word,
   type WrittenPiece,
 } from "@/lib/music/readWord";
-import { remembering } from "@/lib/music/remember";
-import { isSectionName } from "../classify/sectionNames";
+import { anyOf, pattern } from "../words/anyOf";
+import { isSectionName } from "./sectionNames";
 
-const CHORD_START = String.raw`[A-H][#b]?(?:maj|sus|add|dim|m|\d|/[A-H][#b]?){0,6}`;
-/** A chord that has lost one of its brackets: "[G boats", "[B}Glory", "[Am7like", "G]boats". */
-export const HALF_BRACKETED = new RegExp(
-  String.raw`\[${CHORD_START}(?:[[})]|(?![a-z]))|\[[A-H][#b]?(?:m\d|m(?=[A-Z])|\d|#)|(?:[{(]|\b)${CHORD_START}\]`,
-  "g",
-);
-
-/** After these, a letter names a part of the song, a key or a string, and not a chord. */
-export const NAMES_A_THING =
-  /^\(?(?:part[ei]?e?|teil|section|verse|chorus|riff|fill|lick|solo|drop|key|tom)$/i;
+const PART = `${anyOf("other", "verse", "chorus")}s?|riff|fill|lick`;
+/** After these, a letter names a part of the song. */
+export const NAMES_A_PART = pattern`^\(?(?:${PART})$`;
+/** After these, it may name a part, a key or a tuning. */
+export const NAMES_A_THING = pattern`^\(?(?:${PART}|${anyOf("solo", "key", "tuningName")})$`;
 /** Before these, even "A" is a chord. */
-const PLAYING_WORD =
-  /^\(?(?:hold|stop|riff|bass|barr?e|single|strum|let|mute|only|once|to|or|ou|o)\b/i;
+const PLAYING_WORD = pattern`^\(?${anyOf("playing", "joining")}`;
 
-/** "Cmjaj7", "Gbarre" and "Dn" are chords that cannot be read. */
+/** "LAma", "Cmjaj7", "Gbarre" and "Dn" are chords that cannot be read. */
 const MISTYPED_CHORD =
-  /^[A-H][#b]?(?:[a-z]{1,5}\d+|m?(?:barr?e|riff|hold|bass|stop)|[b-df-gj-np-tv-xz])$/;
+  /^[A-H][#b]?(?:[a-z]{1,5}\d+|m?(?:barr?e|riff|hold|bass|stop)|[b-df-gj-np-tv-xz])$|^(?:DO|RE|MI|FA|SOL|LA|SI)[#b]?[a-z]+\d*$/;
 
 function isChordAmongWords(words: Word[], texts: string[], index: number): boolean {
   const { kind, chord } = words[index] as Word;
@@ -75,9 +69,9 @@ function insideOf(typed: string): string {
 }
 
 /** Reads a pair of brackets, which holds chords, an annotation, or a mixture of chords and marks. */
-export const readBracket = remembering((typed): Word => {
+export function readBracket(typed: string): Word {
   const pieces = piecesOf(insideOf(typed));
   const chord = pieces.find((piece) => piece.kind === "chord") ?? null;
   const unreadable = pieces.some(({ kind }) => kind === "untransposed");
   return { kind: chord ? "sure" : unreadable ? "untransposed" : "sign", pieces, chord };
-});
+}
