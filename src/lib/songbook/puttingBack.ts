@@ -91,7 +91,12 @@ export function puttingBackSong(book: Songbook, item: DeletedSong, deletion: Del
   const before = recordsOf(book, live);
   const after = applyKeyIntent(before, {
     kind: "revise",
-    fields: { ...item.song, id: live.id, descent: live.descent, updatedAt: deletion.deletedAt },
+    fields: {
+      ...item.song,
+      id: live.id,
+      descent: item.song.descent,
+      updatedAt: deletion.deletedAt,
+    },
     remembered: item.remembered ?? undefined,
   });
   const remembers = after.remembered !== before.remembered;
@@ -127,7 +132,7 @@ export function puttingBackSetlist(
   if (holdsTheSame(live, item.setlist)) return [removeDeleted(item)];
   return [
     removeDeleted(item),
-    putSetlist({ ...live, ...item.setlist, descent: live.descent, updatedAt: deletion.deletedAt }),
+    putSetlist({ ...item.setlist, updatedAt: deletion.deletedAt }),
     putDeleted(replacedSetlist(live, deletion)),
   ];
 }

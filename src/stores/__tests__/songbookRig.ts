@@ -17,6 +17,9 @@ jest.setTimeout(120_000);
 
 // A restart loads the modules anew. These hold none of the app's state, so they are loaded once.
 for (const name of [
+  "@/locales",
+  "date-fns",
+  "expo-document-picker",
   "expo-localization",
   "i18next",
   "intl-pluralrules",
@@ -28,10 +31,10 @@ for (const name of [
   const loaded = require(name);
   jest.doMock(name, () => loaded);
 }
-for (const file of readdirSync(`${__dirname}/../../lib`, { recursive: true })) {
+for (const file of readdirSync(`${__dirname}/../..`, { recursive: true })) {
   let loaded;
-  if (file.endsWith(".ts") && !file.includes("__tests__"))
-    jest.doMock(`../../lib/${file}`, () => (loaded ??= jest.requireActual(`../../lib/${file}`)));
+  if (/^(lib|locales\/en)\/.*\.ts$/.test(file) && !file.includes("__tests__"))
+    jest.doMock(`../../${file}`, () => (loaded ??= jest.requireActual(`../../${file}`)));
 }
 
 export const INDEX = "documents/index/songs.json";
