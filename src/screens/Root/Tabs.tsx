@@ -13,7 +13,7 @@ import { SetlistsTab } from "@/screens/Setlists";
 import { SettingsTab } from "@/screens/Settings";
 import { SongsTab } from "@/screens/Songs";
 import { useInstallation } from "@/services/installation";
-import { useLastBackup } from "@/stores/exporting";
+import { useLastBackup } from "@/stores/exportStatus";
 import { corners, MOST_GROWTH, READING_COLUMN } from "@/themes/metrics";
 
 const TABS = [

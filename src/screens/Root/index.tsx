@@ -17,8 +17,10 @@ import { PaywallScreen } from "@/screens/Paywall";
 import { PedalScreen } from "@/screens/Pedal";
 import { SetlistDetailScreen } from "@/screens/SetlistDetail";
 import { StageScreen } from "@/screens/Stage";
+import { TimingReview } from "@/screens/Stage/timing/TimingReview";
 import { followBackGesture } from "@/services/backButton";
 import { recordStartUp } from "@/stores/insights";
+import { AfterFirstScreen } from "./AfterFirstScreen";
 import { ResumeOffer } from "./ResumeOffer";
 import type { Routes } from "./routes";
 import { ScreenFrame } from "./ScreenFrame";
@@ -77,6 +79,10 @@ export function Root(): ReactElement {
           </Stack.Navigator>
           <ErrorBoundary fallback={null}>
             <ResumeOffer />
+            <TimingReview />
+          </ErrorBoundary>
+          <ErrorBoundary fallback={null}>
+            <AfterFirstScreen />
           </ErrorBoundary>
         </PortalProvider>
       </TapGuard>
