@@ -10,7 +10,7 @@ import { shiftKey, type Key } from "@/lib/music/key";
 import { planKeyIntent } from "@/lib/songbook/planKeyIntent";
 import { announce, withdrawNotice } from "@/stores/notices";
 import { perfStateOf } from "@/stores/perfStates";
-import { commitAtOnce } from "@/stores/saving";
+import { commitAtOnce, type CommitOptions } from "@/stores/saving";
 import { setlistsUsing } from "@/stores/setlists";
 import { changeEntry } from "@/stores/setlists/runningOrder";
 import { offerEasierFret, withdrawChordNames } from "./keyNotices";
@@ -39,9 +39,12 @@ function changeTarget(
   let changed = entry;
   if (setlistId && entry) {
     const records = { song, remembered: perfStateOf(song.id), entries: [entry] };
-    changed = applyKeyIntent(records, intentFor(0)).entries[0] ?? entry;
+    const intent = intentFor(0);
+    changed = applyKeyIntent(records, intent).entries[0] ?? entry;
     const { keyOverride, pickedKey, capoOverride } = changed;
-    changeEntry(setlistId, entry.id, { keyOverride, pickedKey, capoOverride });
+    // An offered fret can be accepted after the entry's key has been renamed, so it writes no key.
+    const keys = intent.kind === "pickCapo" ? {} : { keyOverride, pickedKey };
+    changeEntry(setlistId, entry.id, { ...keys, capoOverride });
   } else applyAtOnce(song, intentFor(null));
   return { songInKey: putSongInKey(song, perfStateOf(song.id), changed, notation), setlistId };
 }
@@ -129,8 +132,12 @@ export function stepCapo(target: KeyTarget, step: number): void {
 }
 
 /** Stores a song's original key. No chord moves, here or in any setlist. Null if it was not saved. */
-export async function nameKey(songId: string, key: Key): Promise<Song | null> {
-  const saving = await saveKeyIntent(songId, { kind: "nameKey", key });
+export async function nameKey(
+  songId: string,
+  key: Key,
+  options?: CommitOptions,
+): Promise<Song | null> {
+  const saving = await saveKeyIntent(songId, { kind: "nameKey", key }, options);
   return "song" in saving ? saving.song : null;
 }
 

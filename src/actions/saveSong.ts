@@ -20,7 +20,7 @@ export interface Editing {
 
 type Plan = () => PlannedSong | Promise<PlannedSong>;
 
-async function save(plan: Plan, alongside: Change = [], options?: CommitOptions): Promise<Saving> {
+async function save(plan: Plan, alongside: Change, options?: CommitOptions): Promise<Saving> {
   let song: Song | undefined;
   const outcome = await commit(async () => {
     const planned = await plan();
@@ -54,8 +54,12 @@ function saveFromEditor(draftId: string, plan: Plan): Promise<Saving> {
 }
 
 /** Saves the song, its remembered state and its entries as the intent leaves them: all, or none. */
-export function saveKeyIntent(songId: string, intent: KeyIntent): Promise<Saving> {
-  return save(() => planFor(songId, intent));
+export function saveKeyIntent(
+  songId: string,
+  intent: KeyIntent,
+  options?: CommitOptions,
+): Promise<Saving> {
+  return save(() => planFor(songId, intent), [], options);
 }
 
 export function saveEdit({ saved, draftId }: Editing, form: SongToSave): Promise<Saving> {

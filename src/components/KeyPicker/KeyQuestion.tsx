@@ -9,17 +9,24 @@ import { useNotation } from "@/hooks/useNotation";
 import { keyGuesses } from "@/lib/chart/keyGuesses";
 import type { Song } from "@/lib/model/song";
 import type { Key } from "@/lib/music/key";
+import type { Words } from "@/stores/notices";
 import { guardNextTap } from "@/stores/tapGuard";
 import { STAGE_TOUCH_TARGET } from "@/themes/metrics";
 import { KeyGrid } from "./KeyGrid";
 
 interface KeyQuestionProps {
   song: Song;
+  /** Announces the answer, with Undo. */
+  offersUndo?: boolean;
   onSettled?: (saved: Song) => void;
 }
 
 /** Asks which key a song is in, beside the chords that open and close it, and saves the answer. */
-export function KeyQuestion({ song, onSettled }: KeyQuestionProps): ReactElement | null {
+export function KeyQuestion({
+  song,
+  offersUndo,
+  onSettled,
+}: KeyQuestionProps): ReactElement | null {
   const { t } = useTranslation();
   const notation = useNotation();
   const [allKeys, setAllKeys] = useState(false);
@@ -29,7 +36,9 @@ export function KeyQuestion({ song, onSettled }: KeyQuestionProps): ReactElement
 
   async function answer(key: Key): Promise<void> {
     guardNextTap();
-    const saved = await nameKey(song.id, key);
+    const undo: Words = (words) =>
+      words("keys.guess.saved", { title: song.title, key: nameOf(key) });
+    const saved = await nameKey(song.id, key, offersUndo ? { undo } : {});
     if (saved) onSettled?.(saved);
   }
 

@@ -19,7 +19,7 @@ export function DraftOffer(): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const inFront = useIsFocused();
-  const midSet = useSetInPlay(({ place }) => place !== null);
+  const midSet = useSetInPlay(({ place, postponed }) => place !== null && !postponed);
   const [waiting, setWaiting] = useState(() => Object.entries(useEditorDrafts.getState()));
   const offered = waiting.at(-1);
   if (!offered || !inFront || midSet) return null;
