@@ -101,7 +101,7 @@ export function ChordSheet(props: ChordSheetProps): ReactElement | null {
         key={shape.name}
         songInKey={songInKey}
         chordShape={shape}
-        capo={songInKey.keyAndCapo.capo}
+        capo={editable?.naming.fret ?? songInKey.keyAndCapo.capo}
       />
     </Sheet>
   );

@@ -8,7 +8,7 @@ import { pitchOf, type Note } from "@/lib/music/note";
 import type { Remark } from "@/lib/music/readWord";
 import type { Chart, ChartSymbol, ChordShape, SymbolPiece } from "./chart";
 import { keyAsWritten, songKeyName, type ChartSource, type KeyAndCapo } from "./keyAndCapo";
-import { nameChord, nameWithNotes, numberChord, spellNote, type Naming } from "./nameChord";
+import { nameChord, nameWithNotes, numberChord, spellChord, type Naming } from "./nameChord";
 import { isTransposingPart, partShift } from "./parts";
 import { liftOfText } from "./reading";
 import { wordsOnly } from "./wordsOnly";
@@ -17,6 +17,8 @@ import { wordsOnly } from "./wordsOnly";
 export interface SymbolNaming extends Naming {
   toSounding: number;
   toShown: number;
+  /** The fret that the capo is on, which can change in the course of a song. */
+  fret: number;
 }
 
 /** Never seen: a song with a chord always has a key. */
@@ -28,26 +30,33 @@ export function symbolNamer(
   song: ChartSource,
   keyAndCapo: KeyAndCapo,
   notation: Notation,
-): (symbol: Pick<SongSymbol, "key" | "spellingKey" | "move">) => SymbolNaming {
-  const { original, shift } = keyAndCapo;
+): (symbol: Pick<SongSymbol, "key" | "spellingKey" | "move" | "capo">) => SymbolNaming {
+  const { original, shift, tunedDown } = keyAndCapo;
   const opening = original ? keyAsWritten(song, original) : ANY_KEY;
   // Each symbol's move includes the opening `{transpose}`, for which the stored reading stands in.
   const toSounding = liftOfText(song) - parsed.openingMove + shift;
-  const toShown = toSounding + partShift(notation.part, keyAndCapo);
-  return ({ key, spellingKey, move }) => ({
-    key: key ?? opening,
-    spellingKey: spellingKey ?? key ?? opening,
-    dialect: parsed.dialect,
-    notation,
-    toSounding: move + toSounding,
-    toShown: move + toShown,
-  });
+  const { dialect } = parsed;
+  // A chart in numbers stays in numbers as written, and wherever it has no key.
+  const inNumbers = dialect.numbers && (notation.names === "written" || !original);
+  const shown: Notation = inNumbers ? { ...notation, names: "nashville" } : notation;
+  return ({ key, spellingKey, move, capo }) => {
+    const fret = Math.max(0, keyAndCapo.capo + capo);
+    return {
+      key: key ?? opening,
+      spellingKey: spellingKey ?? key ?? opening,
+      dialect,
+      notation: shown,
+      fret,
+      toSounding: move + toSounding,
+      toShown: move + toSounding + partShift(notation.part, { capo: fret, tunedDown }),
+    };
+  };
 }
 
 export function shapeOf(chord: Chord, root: Note, naming: SymbolNaming): ChordShape {
   const { toShown, toSounding } = naming;
-  const rootNote = spellNote(root, toShown, naming);
-  const bassNote = chord.bass === null ? null : spellNote(chord.bass, toShown, naming);
+  const [moved, bassNote] = spellChord(chord, toShown, naming);
+  const rootNote = moved ?? root;
   const name = nameWithNotes(chord, rootNote, bassNote, naming);
   return {
     root: pitchOf(rootNote),
@@ -83,7 +92,10 @@ function drawPiece(
 }
 
 function drawSymbol(symbol: SongSymbol, naming: SymbolNaming): ChartSymbol {
-  const { pieces: written, uses, unbracketed } = symbol;
+  const { uses, unbracketed } = symbol;
+  // The number in a later "Capo 4" follows the capo in force.
+  const written: SongSymbol["pieces"] =
+    symbol.capoMove === symbol.capo ? [{ kind: "mark", text: String(naming.fret) }] : symbol.pieces;
   const chordShapes: ChordShape[] = [];
   const pieces =
     written.length === 1
@@ -111,10 +123,11 @@ export function buildChart(
   const arrangement = arrangeSong(parsed, order);
   const namingOf = symbolNamer(parsed, song, keyAndCapo, notation);
   const move = parsed.openingMove;
-  const opening = namingOf({ key: null, spellingKey: null, move });
+  const opening = namingOf({ key: null, spellingKey: null, move, capo: 0 });
   let shifted = opening.toShown % 12 !== 0;
   const symbols = arrangement.symbols.map((symbol) => {
-    const inOpeningKey = symbol.move === move && !symbol.key && !symbol.spellingKey;
+    const inOpeningKey =
+      symbol.move === move && symbol.capo === 0 && !symbol.key && !symbol.spellingKey;
     const naming = inOpeningKey ? opening : namingOf(symbol);
     shifted ||= naming.toShown % 12 !== 0;
     return symbol.pieces.length > 0 ? drawSymbol(symbol, naming) : drawKeyChange(parsed, naming);

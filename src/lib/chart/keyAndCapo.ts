@@ -5,16 +5,9 @@ import type { SongFields } from "@/lib/model/song";
 import { isSameKey, keyName, readKey, shiftKey, type Key } from "@/lib/music/key";
 import type { Notation } from "@/lib/music/notation";
 import { wrapOctave } from "@/lib/music/note";
-import {
-  findReading,
-  liftOfText,
-  readingOf,
-  textKey,
-  writtenKeyOfText,
-  type ReadText,
-} from "./reading";
+import { liftOfText, readingOf, textKey, writtenKeyOfText, type ReadText } from "./reading";
 
-export type ChartSource = ReadText & Pick<SongFields, "key" | "keptGuess" | "defaultCapo">;
+export type ChartSource = ReadText & Pick<SongFields, "key" | "defaultCapo">;
 export type TransposeAndCapo = Pick<PerfState, "transpose" | "capo">;
 type EntryKeyAndCapo = Pick<SetlistEntry, "keyOverride" | "pickedKey" | "capoOverride">;
 
@@ -36,8 +29,7 @@ export interface KeyAndCapo {
 
 /** What the audience hears when nothing is shifted: the stored key, or else the stored guess. */
 export function songKey(song: ChartSource): Key | null {
-  const stored = song.key ?? song.keptGuess;
-  return stored === null ? textKey(song) : readKey(stored);
+  return song.key === null ? textKey(song) : readKey(song.key);
 }
 
 /** The key that the opening chords are written in, given the key that they sound in. */
@@ -98,20 +90,4 @@ export function songKeyName(
   notation: Pick<Notation, "spelling" | "names">,
 ): string {
   return keyName(key, notation, parsed.dialect.main);
-}
-
-type WrittenChords = SongFields["writtenChords"];
-
-function readToday(parsed: ParsedSong, writtenChords: WrittenChords): ReadText {
-  return { body: "", germanNames: null, writtenChords, reading: findReading(parsed) };
-}
-
-/** @deprecated Use `textKey`. */
-export function keyOfText(parsed: ParsedSong, chords: WrittenChords): Key | null {
-  return textKey(readToday(parsed, chords));
-}
-
-/** @deprecated Use `songKey`. */
-export function originalKey(_parsed: ParsedSong, song: ChartSource): Key | null {
-  return songKey(song);
 }

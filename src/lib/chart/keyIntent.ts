@@ -174,9 +174,8 @@ export function applyKeyIntent<Fields extends SongFields>(
         changed(entry, { keyOverride: null, pickedKey: null, capoOverride: null }),
       );
     case "nameKey": {
-      const named = { ...song, key: storedKey(intent.key), keyConfirmed: true };
-      const after = { song: withReading(named), remembered };
-      return { ...after, entries: entries.map((entry) => keepPitch(entry, records, after, 0)) };
+      const fields = { ...song, key: storedKey(intent.key), keyConfirmed: true };
+      return revise(records, { kind: "revise", fields });
     }
     case "changeChords": {
       const read = withReading(song);

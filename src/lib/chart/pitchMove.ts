@@ -12,10 +12,11 @@ function raised(triad: Triad, semitones: number): Triad {
   return wrapOctave(triad + semitones) + (triad < 12 ? 0 : 12);
 }
 
-/** The written chords, in order, under the syllables that they stand on. */
+/** The written chords, in order, under the syllables that they stand on. Numbers have no pitch. */
 function chordsBySyllable(song: ChartSource): Map<string, Triad[]> {
-  const { sections, symbols } = parsedOf(song);
+  const { sections, symbols, dialect } = parsedOf(song);
   const chords = new Map<string, Triad[]>();
+  if (dialect.numbers) return chords;
   const segments = sections.flatMap(({ lines }) => lines).flatMap((line) => line.segments);
   for (const { symbol, text } of segments) {
     for (const piece of symbols[symbol]?.pieces ?? []) {
@@ -56,6 +57,13 @@ function writtenMove(before: ChartSource, after: ChartSource): number | null {
   ).reduce((best, move) => (likeness(move) > likeness(best) ? move : best), 0);
 }
 
+/** With no chords to compare, a song's key gives its pitch. Em is G's, unless the chart's 1 is minor. */
+function pitchByKey(song: ChartSource): number | null {
+  const key = songKey(song);
+  const countsFromMajor = (parsedOf(song).dialect.numbers ?? "major") === "major";
+  return key && key.pitch + (key.minor || !countsFromMajor ? 3 : 0);
+}
+
 /** The semitones, up to whole octaves, by which one version of a song sounds above another. */
 export function pitchMove(before: ChartSource, after: ChartSource): number {
   // A restore compares each song with itself, once for each of its entries.
@@ -64,9 +72,6 @@ export function pitchMove(before: ChartSource, after: ChartSource): number {
   );
   const written = isSame ? 0 : writtenMove(before, after);
   if (written !== null) return written + liftOfText(after) - liftOfText(before);
-  // With no chords to compare, the keys tell. G and Em are the same pitches.
-  const [from, to] = [before, after]
-    .map(songKey)
-    .map((key) => key && key.pitch + (key.minor ? 3 : 0));
-  return typeof from === "number" && typeof to === "number" ? to - from : 0;
+  const [from, to] = [pitchByKey(before), pitchByKey(after)];
+  return from === null || to === null ? 0 : to - from;
 }

@@ -41,7 +41,9 @@ export function chordsWithoutCapo(songInKey: SongInKey<SongFields>): ChordWithou
   for (const symbol of arrangeSong(parsed, orderInForce(songInKey)).symbols) {
     for (const chord of symbol.uses > 0 ? symbol.pieces : []) {
       if (chord.kind !== "chord" || chord.root === null) continue;
-      const { name, root, bass, suffix } = shapeOf(chord, chord.root, namingOf(symbol));
+      // A capo that moves later in the song changes no shape.
+      const naming = namingOf({ ...symbol, move: symbol.move - symbol.capo, capo: 0 });
+      const { name, root, bass, suffix } = shapeOf(chord, chord.root, naming);
       const known = byName.get(name) ?? {
         root,
         bass,

@@ -62,8 +62,6 @@ export const songFieldsSchema = v.object({
   artist: textWithin(ARTIST_LENGTH),
   /** The key that the audience hears. */
   key: v.nullable(storedKeySchema),
-  /** For a song with no key: the guess that was on screen when a changed chord would have moved it. */
-  keptGuess: v.nullable(storedKeySchema),
   tempoBpm: v.nullable(integerWithin(TEMPO_BPM)),
   durationSec: v.nullable(integerWithin(DURATION_SEC)),
   defaultCapo: integerWithin(CAPO_FRET),
@@ -113,7 +111,6 @@ export const BLANK_DETAILS: SongDetails = {
   title: "",
   artist: "",
   key: null,
-  keptGuess: null,
   tempoBpm: null,
   durationSec: null,
   defaultCapo: 0,

@@ -31,6 +31,7 @@ const start = (body) => ({ song: songOf(body), remembered: UNTOUCHED, entries: [
 describe("Tram, alone and in two setlists", () => {
   const KEYLESS = "[G]Slow [C]tram [D]going [Em]home";
   const TRAM = `{key: G}\n${KEYLESS}`;
+  const NUMBERS = "{key: G}\n[1]Slow [4]tram [5]going [6m]home";
   const IN_A = { fields: songOf("[A]Slow [D]tram [E]going [F#m]home") };
   const [G, A, B] = ["G C D Em", "A D E F#m", "B E F# G#m"];
   const up = { kind: "transpose", transpose: 2 };
@@ -52,6 +53,8 @@ describe("Tram, alone and in two setlists", () => {
     ["transposed, then confirmed", KEYLESS, [up, name("G")], [A, A, A]],
     ["rewritten", KEYLESS, [up, pick("B"), { kind: "revise", ...IN_A }], [A, B, A]],
     ["rewritten by the leader", KEYLESS, [up, { kind: "takeIn", ...IN_A }], [A, A, A]],
+    ["in numbers, given another key", NUMBERS, [pick("B"), name("A")], [A, B, A]],
+    ["in numbers, named Em", NUMBERS, [pick("B"), name("Em")], [G, B, G]],
     ["sent in another key", TRAM, [{ kind: "takeIn", ...IN_A }], [A, G, G]],
   ])("%s", (_, body, intents, expected) => {
     const records = after(body, ...intents);
