@@ -13,7 +13,7 @@ import type { SetlistEntry } from "@/lib/model/setlist";
 import type { Song } from "@/lib/model/song";
 import type { CommitOptions } from "@/stores/saving";
 import { changeEntry } from "@/stores/setlists/runningOrder";
-import { saveSongChange } from "@/stores/songs/saveFromSheet";
+import { changeSong } from "@/stores/songs";
 import { guardNextTap } from "@/stores/tapGuard";
 import { GUTTER } from "@/themes/metrics";
 import { OrderChips } from "./OrderChips";
@@ -33,11 +33,10 @@ function Arranger({ song, inSet }: Omit<SongSheetProps, "onClose">): ReactElemen
   const { t } = useTranslation();
   const styles = useStyles();
   const { sectionName } = useChartWords();
-  const stored = inSet ? inSet.entry.order : song.order;
-  // The order last tapped in, until it is saved. An empty one, from which a new one starts, stays.
-  const [tapped, setTapped] = useState<{ order: string[] | null } | null>(null);
-  const isCleared = tapped?.order?.length === 0 && stored === null;
-  const order = tapped && tapped.order?.length !== 0 ? tapped.order : stored;
+  const order = inSet ? inSet.entry.order : song.order;
+  // An empty order, from which a new one is tapped in, is never stored.
+  const [cleared, setCleared] = useState<{ order: string[] | null } | null>(null);
+  const isCleared = cleared !== null && order === null;
   const orderPane = useRef<ScrollView>(null);
   const justAdded = useRef(false);
   const parsed = parsedOf(song);
@@ -47,29 +46,35 @@ function Arranger({ song, inSet }: Omit<SongSheetProps, "onClose">): ReactElemen
   const ids = played.map(({ id }) => id);
   const { missing } = arrangement;
 
-  async function change(next: string[] | null): Promise<void> {
+  function change(next: string[] | null, options?: CommitOptions): void {
     justAdded.current = next?.length === ids.length + 1;
-    const latest = { order: next };
-    setTapped(latest);
-    const clears = next?.length === 0;
-    const patch = { order: clears ? null : next };
-    const options: CommitOptions =
-      clears && order !== null ? { undo: (words) => words("rehearsal.arrange.cleared") } : {};
-    if (inSet) changeEntry(inSet.setlistId, inSet.entry.id, patch, options);
-    else await saveSongChange(song.id, patch, options);
-    if (!clears) setTapped((now) => (now === latest ? null : now));
+    setCleared(next?.length === 0 ? { order } : null);
+    const stored = { order: next?.length ? next : null };
+    if (inSet) changeEntry(inSet.setlistId, inSet.entry.id, stored, options);
+    else void changeSong(song.id, stored, options);
+  }
+
+  /** An order that took many taps goes with one, so it can be got back. */
+  function resetTo(next: string[] | null): void {
+    change(next, order ? { undo: (words) => words("rehearsal.arrange.wasReset") } : {});
+  }
+
+  /** Undo takes the place of Clear, because a notice would move the sections that are tapped next. */
+  function clearOrUndo(): void {
+    guardNextTap();
+    change(isCleared ? cleared.order : []);
   }
 
   function remove(removed: number): void {
     // The next chip slides under the finger.
     guardNextTap();
-    void change(ids.filter((_, index) => index !== removed));
+    change(ids.filter((_, index) => index !== removed));
   }
 
   function move(from: number, to: number): void {
     const others = ids.filter((_, index) => index !== from);
     if (to !== from)
-      void change([...others.slice(0, to), ...ids.slice(from, from + 1), ...others.slice(to)]);
+      change([...others.slice(0, to), ...ids.slice(from, from + 1), ...others.slice(to)]);
   }
 
   const tooMany = Math.max(parsed.sections.length, ids.length) > MOST_SECTIONS;
@@ -96,21 +101,20 @@ function Arranger({ song, inSet }: Omit<SongSheetProps, "onClose">): ReactElemen
           </AppText>
           <View style={styles.wrapping}>
             <Button
-              label={t("rehearsal.arrange.clear")}
-              disabled={ids.length === 0}
-              onPress={() => change([])}
+              label={t(isCleared ? "common.undo" : "rehearsal.arrange.clear")}
+              onPress={clearOrUndo}
             />
             <Button
               icon="reset"
               label={t("rehearsal.arrange.asWritten")}
-              disabled={order === null && inherited === null}
-              onPress={() => change(inherited && parsed.order)}
+              disabled={order === null && inherited === null && !isCleared}
+              onPress={() => resetTo(inherited && parsed.order)}
             />
             {inherited && (
               <Button
                 label={t("rehearsal.arrange.useSongs")}
-                disabled={order === null}
-                onPress={() => change(null)}
+                disabled={order === null && !isCleared}
+                onPress={() => resetTo(null)}
               />
             )}
           </View>

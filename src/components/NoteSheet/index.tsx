@@ -7,7 +7,7 @@ import { Field } from "@/components/ui/Field";
 import { Sheet } from "@/components/ui/Sheet";
 import { NOTE_LENGTH } from "@/lib/model/song";
 import { changeEntry } from "@/stores/setlists/runningOrder";
-import { saveSongChange } from "@/stores/songs/saveFromSheet";
+import { changeSong } from "@/stores/songs";
 
 const NOTE_BOX = {
   maxLength: NOTE_LENGTH.max,
@@ -26,20 +26,15 @@ function NoteForm({ song, inSet, onClose }: SongSheetProps): ReactElement {
   const [songNote, setSongNote] = useState(song.note);
   const [entryNote, setEntryNote] = useState(inSet?.entry.note ?? "");
 
-  async function save(): Promise<boolean> {
+  function save(): void {
     if (inSet && oneLine(entryNote) !== inSet.entry.note)
-      void changeEntry(inSet.setlistId, inSet.entry.id, { note: oneLine(entryNote) });
-    const note = oneLine(songNote);
-    return note === song.note || (await saveSongChange(song.id, { note })) !== null;
-  }
-
-  async function finish(): Promise<void> {
-    if (await save()) onClose();
+      changeEntry(inSet.setlistId, inSet.entry.id, { note: oneLine(entryNote) });
+    if (oneLine(songNote) !== song.note) void changeSong(song.id, { note: oneLine(songNote) });
   }
 
   // A swipe, the back key or the next song can close the sheet too, and none of them loses the note.
   const saveOnClosing = useEffectEvent(save);
-  useEffect(() => () => void saveOnClosing(), []);
+  useEffect(() => () => saveOnClosing(), []);
 
   return (
     <>
@@ -63,7 +58,7 @@ function NoteForm({ song, inSet, onClose }: SongSheetProps): ReactElement {
         style={styles.note}
         onChangeText={setSongNote}
       />
-      <Button kind="primary" label={t("common.done")} onPress={finish} />
+      <Button kind="primary" label={t("common.done")} onPress={onClose} />
     </>
   );
 }

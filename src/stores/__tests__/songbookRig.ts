@@ -1,4 +1,5 @@
 import { readdirSync } from "node:fs";
+import { plainEntry } from "@/lib/model/setlist";
 import { BLANK_DETAILS } from "@/lib/model/song";
 import { device, putFile, wipeDevice } from "@/services/__tests__/fakeFileSystem";
 import { PAINT_DELAY_MS } from "@/services/pacing";
@@ -82,6 +83,7 @@ export async function restart({ pro = false, stepsLeft = Infinity } = {}) {
     ...require("@/stores/setlists/runningOrder"),
     ...require("../deleted"),
     ...require("../saving"),
+    ...require("@/actions/saveSong"),
     ...require("@/actions/deleting"),
     ...require("@/actions/puttingBack"),
     ...require("@/actions/readSongbook"),
@@ -109,6 +111,11 @@ export async function restart({ pro = false, stepsLeft = Infinity } = {}) {
     async deleted() {
       const { deletedSongs, deletedSetlists } = await app.readSongbook([]);
       return [...deletedSongs, ...deletedSetlists];
+    },
+    createSong: (song) => app.saveEdit({ draftId: "new" }, { fields: song }),
+    addEntry(setlistId: string, songId: string) {
+      const entry = plainEntry(crypto.randomUUID(), songId);
+      app.changeSetlist(setlistId, { entries: [...app.findSetlist(setlistId).entries, entry] });
     },
     create: async (title: string, more = {}) => (await app.createSong(fields(title, more))).song,
     /** Saves a setlist that plays these songs, and returns its id. */

@@ -96,7 +96,9 @@ test("on a full disk a save is refused and nothing changes", async () => {
   const app = await openFormatOne();
   const song = await app.openSong(LANTERN);
   device.full = true;
-  expect(await app.changeSong(LANTERN, { title: "Other" })).toEqual({ refusal: "saveFailed" });
+  expect(
+    await app.saveEdit({ saved: song, draftId: "draft" }, { fields: fields("Other") }),
+  ).toEqual({ refusal: "saveFailed" });
   expect(await app.createSong(fields("Other"))).toEqual({ refusal: "saveFailed" });
   await idle();
   expect(await app.openSong(LANTERN)).toEqual(song);
@@ -109,6 +111,16 @@ test("two songs saved at once can't both take the last free place", async () => 
   const savings = await Promise.all([app.createSong(fields("A")), app.createSong(fields("B"))]);
   expect(savings).toMatchObject([{ song: { title: "A" } }, { refusal: "overLimit" }]);
   expect((await restart()).titles()).toHaveLength(20);
+});
+
+test("over the limit without Pro, a song can still be edited, and none added", async () => {
+  const pro = await restart({ pro: true });
+  for (let number = 1; number <= 22; number++) await pro.create(`Song ${number}`);
+  const app = await restart();
+  const saved = await app.openSong(app.useSongs.getState().summaries[0].id);
+  await app.saveEdit({ saved, draftId: "draft" }, { fields: { ...saved, title: "Anthem" } });
+  expect(await app.createSong(fields("More"))).toEqual({ refusal: "overLimit" });
+  expect([app.titles()[0], app.titles().length]).toEqual(["Anthem", 22]);
 });
 
 test("the order follows the language, now and after a restart in another", async () => {

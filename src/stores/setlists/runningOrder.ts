@@ -1,6 +1,5 @@
 import { randomUUID } from "expo-crypto";
 import {
-  plainEntry,
   withEntryAt,
   type SetBreak,
   type Setlist,
@@ -20,11 +19,6 @@ function changeEntries(
   options?: CommitOptions,
 ): void {
   changeSetlist(id, { entries: change(findSetlist(id)?.entries ?? []) }, options);
-}
-
-export function addEntry(setlistId: string, songId: string): void {
-  const entry = plainEntry(randomUUID(), songId);
-  changeEntries(setlistId, (entries) => [...entries, entry]);
 }
 
 /** Puts a break with no name or length at `position`, counted from 0. */

@@ -37,10 +37,6 @@ async function readStoredSongs(ids: string[]): Promise<Map<string, Song>> {
   return songs;
 }
 
-export async function readStoredSong(id: string): Promise<Song | null> {
-  return (await readStoredSongs([id])).get(id) ?? null;
-}
-
 /** These songs by id, in the order asked, and from memory where they are in it. */
 export async function readSongs(ids: string[]): Promise<Map<string, Song>> {
   const { opened } = useSongs.getState();
@@ -49,9 +45,9 @@ export async function readSongs(ids: string[]): Promise<Map<string, Song>> {
   return new Map(songs.map((song) => [song.id, song]));
 }
 
-/** As `readStoredSong`, but a song that was opened lately comes from memory. */
+/** Brings a song into memory. Null when it cannot be read. */
 export async function openSong(id: string): Promise<Song | null> {
-  const song = useSongs.getState().opened.get(id) ?? (await readStoredSong(id));
+  const song = useSongs.getState().opened.get(id) ?? (await readStoredSongs([id])).get(id) ?? null;
   if (song) useSongs.setState({ opened: openedWith(song) });
   return song;
 }
