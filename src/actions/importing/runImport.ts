@@ -4,8 +4,10 @@ import { createPacker } from "@/lib/transfer/plan/parcels";
 import type { Outcome, Parcel } from "@/lib/transfer/plan/plan";
 import { createPacer } from "@/services/pacing";
 import type { PickedFile } from "@/services/picker.types";
+import { songRoom } from "@/stores/entitlement";
 import { useImport } from "@/stores/importStatus";
 import { useSettings } from "@/stores/settings";
+import { useSongs } from "@/stores/songs";
 import { createAsker, takeInParcel } from "./takeInParcel";
 
 function isStopped(): boolean {
@@ -21,7 +23,7 @@ function offerSettings(settings: Partial<Settings>): void {
 /** Reads the files in order, and takes in each parcel once it is complete. A stop keeps what has been read. */
 export async function runImport(files: PickedFile[]): Promise<Outcome[]> {
   const outcomes: Outcome[] = [];
-  const packer = createPacker();
+  const packer = createPacker(() => songRoom(useSongs.getState().summaries.length) > 0);
   const ask = createAsker();
   let songsRead = 0;
   const pace = createPacer(() => useImport.setState({ songsRead }));
@@ -29,7 +31,7 @@ export async function runImport(files: PickedFile[]): Promise<Outcome[]> {
   async function takeIn(parcel: Parcel | null): Promise<void> {
     if (!parcel) return;
     useImport.setState({ songsRead });
-    for (const outcome of await takeInParcel(parcel, ask)) outcomes.push(outcome);
+    for (const outcome of await takeInParcel(parcel, ask, outcomes)) outcomes.push(outcome);
   }
 
   async function read(picked: PickedFile): Promise<void> {

@@ -37,9 +37,10 @@ export function createAsker(): Ask {
     });
 }
 
-async function readBookFor(parcel: Parcel): Promise<ImportBook> {
+async function readBookFor(parcel: Parcel, earlier: Outcome[]): Promise<ImportBook> {
   const { summaries, unreadable } = useSongs.getState();
-  const ids = songsToRead(summaries, keptSetlists(), parcel);
+  const added = earlier.filter(({ result }) => result === "added").map(({ id }) => id);
+  const ids = songsToRead(summaries, keptSetlists(), parcel, new Set(added));
   const waiting = await waitingSongs();
   const book = await readSongbook(ids);
   const known = new Map(
@@ -68,12 +69,16 @@ function failedToSave(outcome: Outcome): Outcome {
  * Plans a parcel and saves it as one change. Other saves wait for a commit, so the questions are asked
  * between two of them, and the parcel is then planned anew.
  */
-export async function takeInParcel(parcel: Parcel, ask: Ask): Promise<Outcome[]> {
+export async function takeInParcel(
+  parcel: Parcel,
+  ask: Ask,
+  earlier: Outcome[],
+): Promise<Outcome[]> {
   const answers = new Map<Conflict["about"], Answer>();
   for (;;) {
     let plan = null as ImportPlan | null;
     const saving = await commit(async () => {
-      const book = await readBookFor(parcel);
+      const book = await readBookFor(parcel, earlier);
       plan = planImport(book, parcel, {
         now: new Date().toISOString(),
         newId: randomUUID,

@@ -35,9 +35,10 @@ export function descentOf({ id, descent }: Descendant): Descent | undefined {
   return descent?.ids.includes(id) ? descent : undefined;
 }
 
-/** The last part of a path, as a set of OpenSong's would spell it. */
+/** A file's name as OpenSong's sets spell it: without the extension that an export or a computer adds. */
 export function fileAlias(path: string): string {
-  return `file:${path.slice(path.lastIndexOf("/") + 1).normalize("NFC")}`;
+  const name = path.slice(path.lastIndexOf("/") + 1).replace(/\.(?:ost|xml|txt)$/i, "");
+  return `file:${name.normalize("NFC")}`;
 }
 
 /** What a file may know a song by, other than its id and title: other ids, its first version, its file. */

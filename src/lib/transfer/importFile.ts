@@ -7,7 +7,7 @@ import { fullAllowance, isZip, unpackZip, type Allowance } from "./formats/zip";
 import type { Imported } from "./imported";
 import { MAX_ARCHIVE_BYTES, MAX_FILE_BYTES, type ImportFailure } from "./importFailure";
 import { readExport } from "./readExport";
-import { songFromText } from "./songFromText";
+import { songFromText, titleFromName } from "./songFromText";
 import { isOwnExport } from "./splitExport";
 
 /** This much of a file's start tells its kind. */
@@ -49,8 +49,10 @@ function* readChordPro(name: string, text: string): Generator<Imported> {
   const writtenChords = /\.onsong$/i.test(name) ? "sounding" : undefined;
   for (const songText of splitSongs(text)) {
     const read = songFromText(name, songText, writtenChords);
+    if ("song" in read && read.song.body !== songText)
+      yield { ...read, asTyped: { title: titleFromName(name), body: songText } };
     // Remarks and settings may stand before, between and after the songs.
-    if (!("failure" in read && read.failure === "empty")) yield read;
+    else if ("song" in read || read.failure !== "empty") yield read;
   }
 }
 

@@ -13,6 +13,8 @@ export interface ImportedSong {
   namesCapo: boolean;
   /** What the setlists of the same file call this song, in their entries' `songId`. */
   ref?: string;
+  /** Its text as the file has it, if its heading has been rewritten. Earlier releases stored that. */
+  asTyped?: Pick<SongFields, "title" | "body">;
   /** Sets in other files call this song by its file's name, as OpenSong's do. */
   namedByFile?: boolean;
   /** What the file remembers about playing it, such as a transpose. */

@@ -79,6 +79,18 @@ function splitStretch(stretch: string): ExportParts["songs"] {
   return songs;
 }
 
+/** Two sent sets that were joined into one file may both hold a song. */
+function withoutRepeats(songs: ExportParts["songs"]): ExportParts["songs"] {
+  const seen = new Map<string, OwnSongText>();
+  return songs.filter((song) => {
+    // The first release wrote no ids, so its twins are alike in every character.
+    if (typeof song === "string" || !song.value.includes("%22id%22")) return true;
+    const earlier = seen.get(song.value);
+    seen.set(song.value, song);
+    return earlier?.header !== song.header || earlier.text !== song.text;
+  });
+}
+
 export function splitExport(text: string): ExportParts {
   const [setlists, settings] = [new Set<string>(), new Set<string>()];
   const hasEnd = text.search(LAST_LINES) >= 0;
@@ -89,7 +101,7 @@ export function splitExport(text: string): ExportParts {
   });
   const stretches = songsText.split(LAST_LINES).flatMap((part) => part.split(SONG_BREAKS));
   return {
-    songs: stretches.flatMap(splitStretch),
+    songs: withoutRepeats(stretches.flatMap(splitStretch)),
     setlists: [...setlists],
     settings: [...settings],
     hasEnd,

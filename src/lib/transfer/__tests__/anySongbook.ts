@@ -1,4 +1,5 @@
 import fc from "fast-check";
+import { withReading } from "@/lib/chart/reading";
 import { anyText } from "@/lib/chordpro/__tests__/anyText";
 import { perfStateSchema } from "@/lib/model/perfState";
 import { setlistSchema } from "@/lib/model/setlist";
@@ -41,10 +42,9 @@ function anyOf(schema) {
     case "array":
       return fc.array(anyOf(schema.item), { maxLength: 4 });
     case "nullable":
+      return fc.option(anyOf(schema.wrapped));
     case "optional":
-      return fc.option(anyOf(schema.wrapped), {
-        nil: schema.type === "nullable" ? null : undefined,
-      });
+      return fc.option(anyOf(schema.wrapped), { nil: schema.default });
     case "picklist":
       return fc.constantFrom(...schema.options);
     case "literal":
@@ -57,18 +57,23 @@ function anyOf(schema) {
       if (rules.regex) return fc.stringMatching(rules.regex);
       return (
         TEXT_FORMATS[Object.keys(rules).find((rule) => rule in TEXT_FORMATS)] ??
-        shortText.filter(({ length }) => length >= (rules.min_length ?? 0))
+        shortText.filter(
+          ({ length }) =>
+            length >= (rules.min_length ?? 0) && length <= (rules.max_length ?? length),
+        )
       );
   }
 }
 
-export const anySong = anyOf(songSchema);
+export const anySong = anyOf(songSchema).map(withReading);
 export const anyPerfState = anyOf(perfStateSchema);
 
 export const anySetlistOf = (songs) =>
   anyOf(setlistSchema).map((setlist) => ({
     ...setlist,
     entries: setlist.entries.map((item, index) =>
-      item.kind === "song" ? { ...item, songId: songs[index % songs.length].id } : item,
+      item.kind === "song"
+        ? { ...item, songId: songs[index % songs.length].id, missingTitle: undefined }
+        : item,
     ),
   }));

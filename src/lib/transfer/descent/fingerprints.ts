@@ -1,10 +1,10 @@
-import { songKey } from "@/lib/chart/keyAndCapo";
-import { liftOfText } from "@/lib/chart/reading";
+import { keyAndCapoOf, songKey } from "@/lib/chart/keyAndCapo";
+import { liftOfText, textKey } from "@/lib/chart/reading";
 import { descentOf } from "@/lib/model/descent";
 import { UNTOUCHED, type PerfState } from "@/lib/model/perfState";
 import { songEntries, type Setlist } from "@/lib/model/setlist";
 import type { SongFields } from "@/lib/model/song";
-import { storedKey } from "@/lib/music/key";
+import { shiftKey, storedKey } from "@/lib/music/key";
 import { inMode, playedAs, type Copies } from "../playedEntry";
 
 /*
@@ -14,13 +14,14 @@ import { inMode, playedAs, type Copies } from "../playedEntry";
 
 /** A short name for any JSON value: two 32-bit multiplicative hashes in the manner of FNV-1a. */
 export function fingerprintOf(value: unknown): string {
+  const { imul } = Math;
   const text = JSON.stringify(value);
   let first = 0x811c9dc5;
   let second = text.length;
   for (let at = 0; at < text.length; at++) {
     const code = text.charCodeAt(at);
-    first = Math.imul(first ^ code, 0x01000193);
-    second = Math.imul(second ^ (second >>> 15) ^ code, 0x5bd1e995);
+    first = imul(first ^ code, 0x01000193);
+    second = imul(second ^ (second >>> 15) ^ code, 0x5bd1e995);
   }
   return (first >>> 0).toString(36) + (second >>> 0).toString(36);
 }
@@ -63,11 +64,16 @@ export function sharedName(setlist: Setlist): string {
   return renamed?.to === setlist.name ? renamed.from : setlist.name;
 }
 
-/** Of a setlist as it is played. G and Em count as one key, since naming one as the other moves no chord. */
+/** Of a setlist as it is played. Naming a key moves no chord, so the text's own key counts, and G as Em. */
 export function setlistFingerprint(setlist: Setlist, copies: Copies): string {
   const items = setlist.entries.map((item) => {
     if (item.kind === "break") return [item.name, item.minutes];
-    const { key, capo, order } = playedAs(item, copies(item.songId));
+    const copy = copies(item.songId);
+    const { key: named, capo, order } = playedAs(item, copy);
+    const unshifted = copy && textKey(copy.song);
+    const key = unshifted
+      ? shiftKey(unshifted, keyAndCapoOf(copy.song, copy.remembered, item).shift)
+      : named;
     return [item.songId, key && inMode(key, false).pitch, capo, order, item.note, item.segue];
   });
   return fingerprintOf([sharedName(setlist), setlist.venue, setlist.date, items]);

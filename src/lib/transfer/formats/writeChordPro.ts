@@ -1,3 +1,4 @@
+import { MAX_BODY_BYTES } from "@/lib/model/song";
 import { readChord } from "@/lib/music/chordGrammar";
 import { groupBy } from "../groupBy";
 
@@ -77,6 +78,17 @@ function codesByStep(sections: CodedSection[]): Map<string, string[]> {
   return steps;
 }
 
+/** It stops once the song is too large anyway, since each step may stand for thousands of sections. */
+function writeFlow(steps: string[], sections: CodedSection[], names: SectionNames): string {
+  const codes = codesByStep(sections);
+  let flow = "";
+  for (const step of steps) {
+    if (flow.length > MAX_BODY_BYTES) break;
+    for (const code of codes.get(step.toLowerCase()) ?? [step]) flow += `, ${labelOf(code, names)}`;
+  }
+  return flow.slice(2);
+}
+
 /** `order` is the file's own, such as "V1 C V2 C", or empty. */
 export function writeChordPro(
   fields: Record<string, string>,
@@ -86,11 +98,7 @@ export function writeChordPro(
 ): string {
   const steps = order.split(/[\s,]+/).filter(Boolean);
   const sections = steps.length > 0 ? joinNamesakes(written) : written;
-  const codes = codesByStep(sections);
-  const flow = steps
-    .flatMap((step) => codes.get(step.toLowerCase()) ?? step)
-    .map((code) => labelOf(code, names))
-    .join(", ");
+  const flow = writeFlow(steps, sections, names);
   const header = writeDirectives({ ...fields, flow }).join("\n");
   const blocks = [header, ...sections.map((section) => writeSection(section, names))];
   return `${blocks.filter(Boolean).join("\n\n")}\n`;

@@ -1,5 +1,6 @@
 import { distance, songKey } from "@/lib/chart/keyAndCapo";
 import { carryEntry, pinEntry } from "@/lib/chart/keyIntent";
+import { liftOfText } from "@/lib/chart/reading";
 import { parsedOf } from "@/lib/chordpro/parsedOf";
 import { descentOf, fileAlias, type Descent } from "@/lib/model/descent";
 import { UNTOUCHED } from "@/lib/model/perfState";
@@ -11,7 +12,7 @@ import { copiesIn, inMode, type Copies, type Copy } from "../playedEntry";
 import { shorten } from "../songFromText";
 import { arrivalOf, titleAlias } from "./matchSongs";
 import type { FoundSetlist, Given } from "./plan";
-import type { SongsPlan } from "./planSongs";
+import { gapsIn, type SongsPlan } from "./planSongs";
 
 /** A setlist of the file, with entries that play the songbook's songs as the file's played its own. */
 export interface CarriedSetlist {
@@ -21,6 +22,8 @@ export interface CarriedSetlist {
   descent: Descent | undefined;
   /** The titles of the songs that neither the file nor the songbook has. */
   gaps: string[];
+  /** One of its songs has been changed here since the file was written. */
+  hasOlderSong: boolean;
 }
 
 /** An override is counted from the song's tonic. So G on a song that was renamed Em must become Em. */
@@ -45,6 +48,25 @@ function fromStatedKey(entry: SetlistEntry, song: SongFields): SetlistEntry {
   return { ...entry, keyOverride: key, pickedKey: key };
 }
 
+/** Whether two copies have one text, read and played in one way, as after a restore. */
+function opensAlike(one: Copy, other: Copy): boolean {
+  const settingOf = ({ song, remembered: { transpose, capo } }: Copy): string =>
+    JSON.stringify([
+      songKey(song),
+      liftOfText(song),
+      song.defaultCapo,
+      song.order,
+      transpose,
+      capo,
+    ]);
+  const [first, second] = [one.song, other.song];
+  return (
+    first.body === second.body &&
+    first.germanNames === second.germanNames &&
+    settingOf(one) === settingOf(other)
+  );
+}
+
 function carry(
   entry: SetlistEntry,
   found: FoundSetlist,
@@ -52,7 +74,7 @@ function carry(
   to: Copy,
 ): SetlistEntry {
   const { purpose, namesFiles } = found;
-  if (!from && purpose === "backup") return entry;
+  if (purpose === "backup" && (!from || opensAlike(from, to))) return entry;
   // For a song that the file lacks, the songbook's own stands in, with nothing remembered.
   const source = from ?? { song: { ...to.song, order: null }, remembered: UNTOUCHED };
   if (namesFiles) {
@@ -69,11 +91,13 @@ function carry(
 /** Returns what carries the setlists of one parcel over, once its songs are planned. */
 export function createCarrier(
   plan: SongsPlan,
+  setlists: Setlist[],
   { now, newId }: Given,
 ): (found: FoundSetlist) => CarriedSetlist {
   const mine = copiesIn(plan);
   const byRef = new Map([...plan.outcomes.keys()].reverse().map((found) => [found.ref, found]));
-  const gapIds = new Map<string, string>();
+  // Sets that lack one song share its id, so that one import fills all its places.
+  const gapIds = new Map(gapsIn(setlists).map(({ id, title }) => [title, id]));
 
   function songIdFor(
     ref: string,
@@ -88,9 +112,9 @@ export function createCarrier(
     return found ? plan.outcomes.get(found)?.id : stored && plan.finder.find([ref])[0]?.id;
   }
 
-  function gapIdFor(ref: string): string {
-    const id = gapIds.get(ref) ?? newId();
-    gapIds.set(ref, id);
+  function gapIdFor(title: string): string {
+    const id = gapIds.get(title) ?? newId();
+    gapIds.set(title, id);
     return id;
   }
 
@@ -104,17 +128,22 @@ export function createCarrier(
     const isWhole = songEntries(found.setlist.entries).every(({ songId }) => byRef.has(songId));
     const written = stored && descentOf(stored);
     const descent = written && isWhole ? setlistDescent(stored, theirs) : written;
+    const hasOlderSong = songEntries(found.setlist.entries).some(({ songId }) => {
+      const song = byRef.get(songId);
+      return song && plan.outcomes.get(song)?.result === "older";
+    });
     const gaps = new Set<string>();
 
     function carryOver(entry: SetlistEntry): SetlistEntry {
       const ref = entry.songId;
-      const songId = songIdFor(ref, found) ?? (stored ? ref : gapIdFor(ref));
+      const title = shorten(titles[ref] ?? "", TITLE_LENGTH);
+      const songId = songIdFor(ref, found) ?? (stored ? ref : gapIdFor(title));
       const [from, to] = [theirs(ref), mine(songId)];
       if (to) {
         const stated = from && byRef.get(ref)?.keyEdited ? inSongsMode(entry, from.song) : entry;
-        return { ...carry(stated, found, from, to), songId };
+        return { ...carry(stated, found, from, to), songId, missingTitle: undefined };
       }
-      const missingTitle = shorten(titles[ref] ?? "", TITLE_LENGTH) || entry.missingTitle;
+      const missingTitle = title || entry.missingTitle;
       gaps.add(missingTitle ?? "?");
       return { ...entry, songId, missingTitle };
     }
@@ -124,6 +153,12 @@ export function createCarrier(
       id: stored ? item.id : newId(),
     }));
     const identity = stored ?? { id: newId(), createdAt: now, updatedAt: now };
-    return { found, setlist: { ...identity, ...found.setlist, entries }, descent, gaps: [...gaps] };
+    return {
+      found,
+      setlist: { ...identity, ...found.setlist, entries },
+      descent,
+      gaps: [...gaps],
+      hasOlderSong,
+    };
   };
 }

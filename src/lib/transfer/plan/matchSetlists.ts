@@ -102,7 +102,12 @@ export function matchSetlist(
     const left = { setlist: moved(mine), copies: after };
     const proposal = proposalFor(carried, left.setlist, kinship, after);
     const differences = setlistDifferences(left, { setlist: proposal, copies: after });
-    return { mine, descent, kinship, proposal, differences };
+    // Chords that were rewritten here under the same key's name have moved my set unnoticed.
+    const hasMoved =
+      kinship === "same" &&
+      carried.hasOlderSong &&
+      differences.some(({ aspect }) => aspect === "key");
+    return { mine, descent, kinship: hasMoved ? "older" : kinship, proposal, differences };
   });
   const rank = ({ differences, kinship }: SetlistMatch): number =>
     differences.length === 0 ? -1 : KINSHIPS.indexOf(kinship);

@@ -43,13 +43,15 @@ export function titleAlias(title: string): string {
   return `title:${title.normalize("NFC").toLowerCase()}`;
 }
 
-function firstVersionOf({ descent }: Arrival): string[] {
+export function firstVersionOf({ descent }: Arrival): string[] {
   return descent.shared.versions.slice(0, 1);
 }
 
 /** What the songbook may know an arrival by. */
 export function aliasesOfArrival(arrival: Arrival): string[] {
-  return [...arrival.descent.ids, ...firstVersionOf(arrival), titleAlias(arrival.song.title)];
+  const { descent, song, found } = arrival;
+  const titles = [song, found.asTyped ?? song].map(({ title }) => titleAlias(title));
+  return [...descent.ids, ...firstVersionOf(arrival), ...titles];
 }
 
 function compare(theirs: Lineage, mine: Lineage, hasDescent: boolean): Kinship {
@@ -70,16 +72,19 @@ function matchOf(arrival: Arrival, mine: Song, remembered: PerfState | undefined
   return { mine, descent, shared, own: own === "apart" && isUnmarked ? "newer" : own };
 }
 
+type TitledText = Pick<Song, "title" | "body">;
+
 /** The songs that an import knows of, by all that a file may call them. */
 export interface SongFinder {
   add(song: Song): void;
   find(aliases: string[]): Song[];
   /** The song with this title and text, whatever its other fields. */
-  withTextOf(song: Song): Song | undefined;
+  withTextOf(song: TitledText): Song | undefined;
 }
 
 export function createSongFinder(songs: Song[]): SongFinder {
-  const textAlias = ({ title, body }: Song): string => [title, ...plainLines(body)].join("\n");
+  const textAlias = ({ title, body }: TitledText): string =>
+    [title, ...plainLines(body)].join("\n");
   const aliases = (song: Song): string[] => [
     song.id,
     titleAlias(song.title),
@@ -101,6 +106,7 @@ export function createSongFinder(songs: Song[]): SongFinder {
 export function matchLooseSong(arrival: Arrival, finder: SongFinder): Song | undefined {
   return (
     finder.withTextOf(arrival.song) ??
+    (arrival.found.asTyped && finder.withTextOf(arrival.found.asTyped)) ??
     finder.find(firstVersionOf(arrival)).find((mine) => haveSameWords(mine, arrival.song))
   );
 }

@@ -14,9 +14,10 @@ export interface Packer {
 
 /**
  * Sorts what an import reads into parcels. The songs and setlists of an export, or of a SongbookPro
- * file, stay together. Sets that name songs by their files come last, once all of those are in.
+ * file, stay together. Sets that name songs by their files come last, once all of those are in. The
+ * songs that the free limit has no room for are saved as one document, and so make one parcel.
  */
-export function createPacker(): Packer {
+export function createPacker(hasRoom = (): boolean => true): Packer {
   let open: Parcel = { songs: [], setlists: [] };
   let isBound = false;
   let lastFile = "";
@@ -30,7 +31,8 @@ export function createPacker(): Packer {
         return null;
       }
       const binds = "setlist" in item || item.ref !== undefined || item.purpose !== undefined;
-      const closes = isBound || binds ? item.file !== lastFile : open.songs.length >= LOOSE_SONGS;
+      const closes =
+        isBound || binds ? item.file !== lastFile : open.songs.length >= LOOSE_SONGS && hasRoom();
       const closed = closes ? open : null;
       if (closes) [open, isBound] = [{ songs: [], setlists: [] }, false];
       if ("setlist" in item) open.setlists.push(item);

@@ -4,24 +4,33 @@ import { changeEntries } from "@/lib/model/songbook";
 import { copiesIn } from "../playedEntry";
 import { createCarrier } from "./carrySetlist";
 import { createSetlistFinder } from "./matchSetlists";
-import { aliasesOfArrival, arrivalOf, titleAlias } from "./matchSongs";
+import { aliasesOfArrival, arrivalOf, firstVersionOf, titleAlias } from "./matchSongs";
 import type { Given, ImportBook, ImportPlan, Parcel } from "./plan";
 import { planSetlists } from "./planSetlists";
 import { planSongs } from "./planSongs";
 
-/** The listed songs that a parcel's plan depends on. The others need not be read from the disk. */
+/**
+ * The listed songs that a parcel's plan depends on. The others need not be read from the disk. Thousands
+ * of loose songs may share one title, so those that were `justAdded` are found by their first version.
+ */
 export function songsToRead(
   listed: { id: string; title: string; aliases: string[] }[],
   setlists: Setlist[],
   parcel: Parcel,
+  justAdded: ReadonlySet<string | undefined> = new Set(),
 ): string[] {
+  const isLoose = parcel.setlists.length === 0 && parcel.songs.every(({ purpose }) => !purpose);
+  const known = new Set(isLoose ? listed.flatMap(({ aliases }) => aliases) : []);
   const find = createSetlistFinder(setlists, parcel.setlists);
   const entriesIn = (some: Iterable<Setlist>): SetlistEntry[] =>
     [...some].flatMap(({ entries }) => songEntries(entries));
   const compared = new Set(parcel.setlists.flatMap((found) => find(found).candidates));
   const gaps = entriesIn(setlists).filter(({ missingTitle }) => missingTitle);
   const wanted = new Set([
-    ...parcel.songs.flatMap((found) => aliasesOfArrival(arrivalOf(found))),
+    ...parcel.songs.map(arrivalOf).flatMap((arrival) => {
+      const first = firstVersionOf(arrival);
+      return first.some((version) => known.has(version)) ? first : aliasesOfArrival(arrival);
+    }),
     ...[...entriesIn(compared), ...gaps].map(({ songId }) => songId),
     ...parcel.setlists.flatMap(({ setlist, namesFiles, titles }) =>
       songEntries(setlist.entries).flatMap(({ songId }) =>
@@ -30,8 +39,10 @@ export function songsToRead(
     ),
   ]);
   return listed
-    .filter(({ id, title, aliases }) =>
-      [id, titleAlias(title), ...aliases].some((alias) => wanted.has(alias)),
+    .filter(
+      ({ id, title, aliases }) =>
+        [id, ...aliases].some((alias) => wanted.has(alias)) ||
+        (!(isLoose && justAdded.has(id)) && wanted.has(titleAlias(title))),
     )
     .map(({ id }) => id);
 }
@@ -55,7 +66,7 @@ export function planImport(book: ImportBook, parcel: Parcel, given: Given): Impo
     entries: setlist.entries.map((item) => (item.kind === "song" ? move(item) : item)),
   });
   const scene = { before: copiesIn(book), after: copiesIn(songs), moved };
-  const carried = parcel.setlists.map(createCarrier(songs, given));
+  const carried = parcel.setlists.map(createCarrier(songs, book.setlists, given));
   const setlists = planSetlists(book.setlists, carried, scene, given);
 
   const waiting = [...songs.waiting.values()];

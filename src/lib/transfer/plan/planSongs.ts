@@ -8,7 +8,7 @@ import {
 import { replacedSong } from "@/lib/model/deleted";
 import { descentOf, fileAlias, type Descent, type Lineage } from "@/lib/model/descent";
 import { UNTOUCHED, type PerfState } from "@/lib/model/perfState";
-import { songEntries, type SetlistEntry } from "@/lib/model/setlist";
+import { songEntries, type Setlist, type SetlistEntry } from "@/lib/model/setlist";
 import type { Song } from "@/lib/model/song";
 import { entriesOf } from "@/lib/model/songbook";
 import { songDescent } from "../descent/descentNow";
@@ -52,12 +52,17 @@ interface Planning extends Given {
 
 type Result = Pick<Outcome, "result" | "id" | "changes" | "capoReading">;
 
-function vacanciesIn({ setlists, unreadable }: ImportBook): Planning["vacancies"] {
-  const gaps = setlists
+/** The places that setlists keep for songs that their files lacked. */
+export function gapsIn(setlists: Setlist[]): { id: string; title: string }[] {
+  return setlists
     .flatMap(({ entries }) => songEntries(entries))
     .flatMap(({ songId, missingTitle }) =>
       missingTitle ? { id: songId, title: missingTitle } : [],
     );
+}
+
+function vacanciesIn({ setlists, unreadable }: ImportBook): Planning["vacancies"] {
+  const gaps = gapsIn(setlists);
   return groupBy([...unreadable.filter(({ damaged }) => damaged), ...gaps], ({ id, title }) =>
     title === null ? [id] : [id, titleAlias(title), fileAlias(title)],
   );
@@ -221,10 +226,10 @@ function planLoose(planning: Planning, arrival: Arrival): Result {
     put(planning, found, { ...mine, descent }, false);
     finder.add({ ...mine, descent });
   }
-  return {
-    result: finder.withTextOf({ ...song, title: mine.title }) ? "present" : "older",
-    id: mine.id,
-  };
+  const hasItsText = [song, found.asTyped ?? song].some(({ body }) =>
+    finder.withTextOf({ title: mine.title, body }),
+  );
+  return { result: hasItsText ? "present" : "older", id: mine.id };
 }
 
 /** A song that waited before this import is new to the songbook, if there is room for it now. */

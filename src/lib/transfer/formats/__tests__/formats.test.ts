@@ -30,6 +30,25 @@ describe("OpenSong", () => {
     expect(shown(file)).toEqual(["[G]Slow [D]tram"]);
   });
 
+  it("keeps its notes, its duration and its themes", () => {
+    const fields =
+      "<notes>Drums\nin</notes><duration>217</duration><theme>Travel; Night</theme><alttheme>travel</alttheme>";
+    expect(songIn(openSongOf(" Slow tram", fields))).toMatchObject({
+      note: "Drums in",
+      durationSec: 217,
+      tags: ["Travel", "Night"],
+    });
+  });
+
+  it("has shapes where its key fits the chords raised by the capo", () => {
+    const file = openSongOf(
+      ".G    C    D    G\n Slow tram goes home",
+      "<key>A</key><capo>2</capo>",
+    );
+    expect(songIn(file)).toMatchObject({ key: "A", defaultCapo: 2, writtenChords: "shapes" });
+    expect(shown(file)).toEqual(["[G]Slow [C]tram [D]goes [G]home"]);
+  });
+
   it("plays its sections in the order of the presentation", () => {
     const lyrics = "[V1]\n.G\n One\n[c]\n.C\n Home\n[Interlude]\n.D\n";
     expect(shown(openSongOf(lyrics, "<presentation>C v1 Interlude C </presentation>"), 2)).toEqual([
@@ -85,13 +104,14 @@ describe("OpenLyrics", () => {
 
   it("fills the fields, and applies its transposition", () => {
     const properties =
-      '<authors><author>Ann</author><author>Bo</author></authors><key>G</key><tempo type="bpm">90</tempo><transposition>2</transposition>';
+      '<authors><author>Ann</author><author>Bo</author></authors><key>G</key><tempo type="bpm">90</tempo><transposition>2</transposition><themes><theme>Travel</theme><theme>Night</theme></themes>';
     const file = openLyricsOf(verse("v1", '<chord root="G"/>Slow'), properties);
     expect(songIn(file)).toMatchObject({
       title: "Slow Tram",
       artist: "Ann, Bo",
       key: "A",
       tempoBpm: 90,
+      tags: ["Travel", "Night"],
     });
     expect(shown(file)).toEqual(["Verse 1", "[A]Slow"]);
   });
@@ -153,6 +173,7 @@ describe("SongbookPro", () => {
       TempoInt: 96,
       Duration: 217,
       NotesText: "Drums in",
+      _tags: '["Wedding","slow"]',
     };
     expect(
       itemsIn(songbookProOf([song, { Deleted: true }, { key: 22, content: "[Em]Late" }])),
@@ -165,6 +186,7 @@ describe("SongbookPro", () => {
           tempoBpm: 96,
           durationSec: 217,
           note: "Drums in",
+          tags: ["Wedding", "slow"],
         },
         remembered: { transpose: -2 },
       },
@@ -196,13 +218,14 @@ describe("SongbookPro", () => {
       [{ contents }, { contents, Deleted: 1 }],
     );
     const entries = [
-      { songId: "1", soundsIn: "G", capoOverride: null },
-      { songId: "1", soundsIn: "E", capoOverride: 4, note: "Encore" },
+      { songId: "1", pickedKey: "G", capoOverride: null },
+      { songId: "1", pickedKey: "E", capoOverride: 4, note: "Encore" },
+      { songId: "2", pickedKey: null },
     ];
     expect(itemsIn(file)).toMatchObject([
       { ref: "1" },
       { failure: "pdf", title: "Scan" },
-      { setlist: { name: "Friday", date: "2027-03-13", entries } },
+      { setlist: { name: "Friday", date: "2027-03-13", entries }, titles: { 2: "Scan" } },
     ]);
   });
 });
