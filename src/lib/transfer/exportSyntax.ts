@@ -1,6 +1,6 @@
 import * as v from "valibot";
 import { LINE_END } from "@/lib/chordpro/lines";
-import { NEW_SONG } from "@/lib/chordpro/splitSongs";
+import { NEW_SONG, TITLE_LINE } from "@/lib/chordpro/splitSongs";
 
 /*
  * The app's own lines in an export, which other ChordPro readers ignore. docs/export-file.md
@@ -13,8 +13,6 @@ export const SETLIST_DIRECTIVE = "x_songbook_setlist";
 export const SETTINGS_DIRECTIVE = "x_songbook_settings";
 /** The last line of an export. A file without it has been cut short. */
 export const END_DIRECTIVE = "x_songbook_end";
-/** A line that starts with a title. In an export, each one heads a song. */
-export const TITLE_LINE = /^[ \t\ufeff]*\{[ \t]*(?:title|t)[ \t:]/im;
 
 /** Turns a line of a song's text into a comment for other readers. */
 const COMMENT_PREFIX = "#songbook ";
@@ -46,7 +44,7 @@ function mapLines(text: string, change: (line: string, index: number) => string)
 function looksLikeExportLine(line: string): boolean {
   return (
     line.startsWith(COMMENT_PREFIX) ||
-    [OWN_LINE_START, NEW_SONG, TITLE_LINE].some((pattern) => pattern.test(line))
+    [OWN_LINE_START, NEW_SONG, TITLE_LINE].some((pattern) => line.search(pattern) >= 0)
   );
 }
 

@@ -1,10 +1,9 @@
-import { NEW_SONG } from "@/lib/chordpro/splitSongs";
+import { NEW_SONG, TITLE_LINE } from "@/lib/chordpro/splitSongs";
 import {
   END_DIRECTIVE,
   SETLIST_DIRECTIVE,
   SETTINGS_DIRECTIVE,
   SONG_DIRECTIVE,
-  TITLE_LINE,
 } from "./exportSyntax";
 
 /** A whole line that holds one of the app's directives. An editor may have added spaces to it. */
@@ -25,7 +24,6 @@ const ANY_OWN_LINE = new RegExp(
   "im",
 );
 const SONG_BREAKS = new RegExp(String.raw`${NEW_SONG.source}(?:\r\n|\r|\n)?`, "im");
-const TITLE_LINES = new RegExp(TITLE_LINE, "gim");
 /** A line that is neither a directive nor a remark. */
 const CHART_LINE = /^[ \t\ufeff]*[^\s{#]/m;
 
@@ -52,7 +50,7 @@ export function isOwnExport(text: string): boolean {
 
 /** Where the header starts in the text above a song's directive. */
 function headerStart(above: string, opensStretch: boolean): number {
-  const titles = [...above.matchAll(TITLE_LINES)];
+  const titles = [...above.matchAll(TITLE_LINE)];
   const start = titles.at(-1)?.index;
   if (start === undefined) return opensStretch ? 0 : above.length;
   const isOnlyRemarks =
@@ -71,7 +69,9 @@ function splitStretch(stretch: string): ExportParts["songs"] {
     const end = at === pieces.length - 1 ? piece.length : headerStart(piece, at === 0);
     const below = piece.slice(0, end);
     const value = pieces[at - 1];
-    const pastedAt = value === undefined ? 0 : (TITLE_LINE.exec(below)?.index ?? end);
+    // An exported text's own titles are commented out, so a title there heads a pasted song.
+    const [title] = below.matchAll(TITLE_LINE);
+    const pastedAt = value === undefined ? 0 : (title?.index ?? end);
     if (value !== undefined) songs.push({ header, value, text: below.slice(0, pastedAt) });
     if (/\S/.test(below.slice(pastedAt))) songs.push(below.slice(pastedAt));
     header = piece.slice(end);

@@ -1,4 +1,4 @@
-import type { Lineage } from "@/lib/model/descent";
+import type { Descent, Lineage } from "@/lib/model/descent";
 import { fingerprintOf } from "./fingerprints";
 
 /** How a file's version stands to the songbook's. They are `apart` when neither grew from the other. */
@@ -35,6 +35,15 @@ export function joinLineages(mine: Lineage | undefined, theirs: Lineage): Lineag
   const known = new Set(theirs.versions);
   const onlyMine = mine?.versions.filter((version) => !known.has(version)) ?? [];
   return { ...theirs, versions: [...onlyMine, ...theirs.versions] };
+}
+
+/**
+ * The descent that an updated version is kept with. Whoever puts it back has turned the update down, so
+ * from then on neither replaces the other unasked.
+ */
+export function branchedOff(descent: Descent): Descent {
+  const { versions } = lineageAt(descent.shared, "put back");
+  return { ...descent, shared: { ...descent.shared, versions } };
 }
 
 export function versionsInCommon(one: Lineage | undefined, other: Lineage | undefined): number {

@@ -5,7 +5,7 @@ import { SETLIST_NAME_LENGTH, type Setlist } from "@/lib/model/setlist";
 import { truncate } from "@/lib/music/characters";
 import { idsOf, setlistDescent } from "../descent/descentNow";
 import { setlistFingerprint, sharedName } from "../descent/fingerprints";
-import { joinLineages } from "../descent/lineage";
+import { branchedOff, joinLineages } from "../descent/lineage";
 import type { CarriedSetlist } from "./carrySetlist";
 import { setlistDifferences } from "./differences";
 import {
@@ -81,8 +81,7 @@ function takeIn(
   const left = moved(mine);
   if (differences.length > 0) {
     const taken = asVersion({ ...proposal, updatedAt: now }, descent, planning);
-    // Put back after an update, the old version counts as an edit of the new one, and so can be sent on.
-    const old = chosen ? left : { ...left, descent: taken.descent };
+    const old = chosen ? left : { ...left, descent: branchedOff(own) };
     const kept = replacedSetlist(old, { id: newId(), deletedAt: now });
     plan.change.push(putDeleted(kept), putSetlist(taken));
   } else {

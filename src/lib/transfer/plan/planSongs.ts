@@ -13,7 +13,7 @@ import type { Song } from "@/lib/model/song";
 import { entriesOf } from "@/lib/model/songbook";
 import { songDescent } from "../descent/descentNow";
 import { adjustments } from "../descent/fingerprints";
-import { joinLineages, lineageAt, type Kinship } from "../descent/lineage";
+import { branchedOff, joinLineages, lineageAt, type Kinship } from "../descent/lineage";
 import { groupBy, itemsUnder } from "../groupBy";
 import { keyAndCapoDifferences, marksDifferences, songDifferences } from "./differences";
 import {
@@ -173,8 +173,10 @@ function takeIn(planning: Planning, arrival: Arrival, match: Match, chosen: bool
   }
 
   if (!plan.waiting.has(id)) {
-    // Put back after an update, the old text counts as an edit of the new one, and so can be sent on.
-    const old = match.shared === "newer" ? { ...match.mine, descent } : match.mine;
+    const old =
+      match.shared === "newer"
+        ? { ...match.mine, descent: branchedOff(match.descent) }
+        : match.mine;
     const remembered = after.remembered === before.remembered ? null : before.remembered;
     plan.change.push(putDeleted(replacedSong(old, { id: newId(), deletedAt: now }, remembered)));
   }

@@ -60,14 +60,9 @@ const WORK = {
         putDeleted({ ...phone.deletion(), replaced: false, setlist: set }),
       ]);
   },
-  putBack({ phone, number, world }) {
+  putBack({ phone, number }) {
     const item = pick([...phone.book.deletedSongs, ...phone.book.deletedSetlists], number);
-    if (!item) return;
-    // Taking an update back is an edit that removes its words on purpose.
-    const live = item.song ? phone.song(item.song.id) : phone.setlist(item.setlist.id);
-    if (live && world.updatedAway.has(item.id))
-      world.withdraw(item.song ? wordsIn(live.body, live.note) : setWords(live));
-    phone.putBack(item);
+    if (item) phone.putBack(item);
   },
 };
 
@@ -93,7 +88,6 @@ function checkNothingIsLost(world, phone, before, file) {
     const copy = kept.find(
       (item) => !earlier.has(item.id) && (item.song ?? item.setlist).id === id,
     );
-    if (copy && resultFor(id) === "updated") world.updatedAway.add(copy.id);
     const gone = wordsOf(old).filter((word) => !wordsOf(now).includes(word));
     if (gone.length === 0) return;
     expect(wordsOf(copy.song ?? copy.setlist)).toEqual(wordsOf(old));
@@ -194,7 +188,6 @@ test("a band that edits, sends, forwards, deletes and restores loses nothing, an
       phones: [leader, me, bassist],
       files: [{ text: first, sounds: leader.sounds() }],
       songNotes: new Set(),
-      updatedAway: new Set(),
       withdrawn,
       withdraw: (words) => words.forEach((word) => withdrawn.add(word)),
       results,

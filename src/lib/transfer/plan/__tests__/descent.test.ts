@@ -95,13 +95,16 @@ test("the bassist's improvement updates the leader, and a stale copy then does n
   });
 });
 
-test("an update that the leader takes back reaches the band", () => {
+test("an update that the leader takes back is asked about from then on", () => {
   const { leader, bassist } = band();
   bassist.retype("Tram", "bell", "bells");
   leader.open(bassist.send());
   leader.putBack(leader.book.deletedSongs[0]);
-  expect(bassist.open(leader.send())).toEqual(["Tram updated", "Friday present"]);
-  expect(bassist.song("Tram").body).not.toContain("bells");
+  expect([leader.open(bassist.send())[0], bassist.open(leader.send())[0]]).toEqual([
+    "Tram?",
+    "Tram?",
+  ]);
+  expect(leader.song("Tram").body).not.toContain("bells");
 });
 
 test("a set's question and its summary name the keys and entries that differ", () => {
