@@ -151,7 +151,9 @@ export function applyKeyIntent<Fields extends SongFields>(
         song,
         remembered: changed(remembered, { transpose: intent.transpose }),
         // An entry that does not know which key was picked notes the one that it is about to leave.
-        entries: entries.map((entry) => keepPitch(entry, records, records, 0)),
+        entries: entries.map((entry) =>
+          entry.keyOverride && !entry.pickedKey ? keepPitch(entry, records, records, 0) : entry,
+        ),
       };
     case "pickKey": {
       const original = songKey(song);
