@@ -13,6 +13,7 @@ import {
   unfoldHeading,
 } from "./support/setlists";
 import { importSongs, numberedSongs, restartWithPro, songRow } from "./support/songs";
+import { closeStage } from "./support/stage";
 import { fillDisk, putFiles, storedFiles, storedSongs } from "./support/storage";
 
 const THREE = ["Song 1", "Song 2", "Song 3"];
@@ -297,7 +298,7 @@ test("the stage, the row, the text and the PDF name the same key, and a later tr
     if (index + 1 < cases.length) await page.keyboard.press("PageDown");
   }
 
-  await button(page, "Close").click();
+  await closeStage(page);
   await button(page, "Back").click();
   await openTab(page, "Songs");
   await songRow(page, "Song 1").click();

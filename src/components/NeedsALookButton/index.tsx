@@ -5,7 +5,7 @@ import type { StyleProp, ViewStyle } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { Icon } from "@/components/ui/Icon";
 import { Touchable } from "@/components/ui/Touchable";
-import { useDoubtfulSongs } from "@/hooks/useDoubts";
+import { useDoubts } from "@/hooks/useDoubts";
 import { themedStyles } from "@/hooks/usePalette";
 import { corners, TOUCH_TARGET } from "@/themes/metrics";
 
@@ -20,8 +20,7 @@ export function NeedsALookButton({ songIds, style }: NeedsALookButtonProps): Rea
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
-  const doubtful = useDoubtfulSongs();
-  const count = new Set(songIds.filter((id) => doubtful.has(id))).size;
+  const count = useDoubts(songIds).songCount;
   if (count === 0) return null;
   return (
     <Touchable

@@ -53,7 +53,13 @@ export function SongScroller({
   const list = useRef<FlatList<SongMatch>>(null);
   const onRowsInView = useReadAhead(songs, readsAhead);
   const railed = even && !searching && songs.length >= LONG_LIST;
-  useLayoutEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [filter]);
+  const shownFilter = useRef(filter);
+  useLayoutEffect(() => {
+    // A scroll on mounting would force a layout before the first paint.
+    if (shownFilter.current !== filter)
+      list.current?.scrollToOffset({ offset: 0, animated: false });
+    shownFilter.current = filter;
+  }, [filter]);
 
   const heightOf = useCallback(
     ({ matchedLine }: SongMatch) => evenRowHeight(matchedLine ? 2 : 1, fontScale) + ROW_GAP,

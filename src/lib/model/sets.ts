@@ -53,19 +53,3 @@ export function playingTime(durations: (number | null)[]): PlayingTime {
     untimed: durations.filter((duration) => duration === null).length,
   };
 }
-
-/** A song that the audience asked for. It is played during a setlist and never saved in it. */
-export interface SongRequest {
-  /** The id of the entry, break or earlier request that it comes straight after. */
-  follows: string;
-  entry: SetlistEntry;
-}
-
-/** The running order with its requests, given oldest first, in their places. */
-export function withRequests(items: SetlistItem[], requests: SongRequest[]): SetlistItem[] {
-  const queue = [...items];
-  for (const { follows, entry } of requests) {
-    queue.splice(queue.findIndex(({ id }) => id === follows) + 1, 0, entry);
-  }
-  return queue;
-}

@@ -53,3 +53,14 @@ export function findDoubts(songs: SongSummary[]): Doubt[] {
 export function withDismissal(dismissed: string[], { kind, dismissal }: Doubt): string[] {
   return [...dismissed.filter((earlier) => !earlier.startsWith(`${kind}:`)), dismissal];
 }
+
+/** The doubts about these songs, or about any if none are named. `songCount` says how many of those songs have one. */
+export function doubtsAbout(
+  everyDoubt: Doubt[],
+  songIds?: string[],
+): { doubts: Doubt[]; songCount: number } {
+  const wanted = songIds && new Set(songIds);
+  const isWanted = ({ id }: SongSummary): boolean => wanted?.has(id) ?? true;
+  const doubts = everyDoubt.filter(({ songs }) => songs.some(isWanted));
+  return { doubts, songCount: new Set(doubts.flatMap(({ songs }) => songs.filter(isWanted))).size };
+}

@@ -92,12 +92,13 @@ export function matchNamesWithTypo(songs: SongSummary[], words: string[]): SongS
     // Nothing is sorted here, and the default would make a collator at each keystroke.
     compare: () => 0,
   });
-  function matchesIn(field: keyof Names): SongSummary[] {
-    const texts = songs.map((song) => namesOf(song)[field]);
+  function matchesIn(candidates: SongSummary[], field: keyof Names): SongSummary[] {
+    const texts = candidates.map((song) => namesOf(song)[field]);
     return words
       .reduce((indexes, word) => fuzzy.filter(texts, word, indexes) ?? [], [...texts.keys()])
-      .map((index) => songs[index] as SongSummary);
+      .map((index) => candidates[index] as SongSummary);
   }
-  const byTitle = matchesIn("title").sort((a, b) => a.title.length - b.title.length);
-  return [...new Set([...byTitle, ...matchesIn("all")])];
+  const found = matchesIn(songs, "all");
+  const byTitle = matchesIn(found, "title").sort((a, b) => a.title.length - b.title.length);
+  return [...new Set([...byTitle, ...found])];
 }

@@ -33,8 +33,6 @@ export const summarySchema = v.object({
       bFlat: v.string(),
     }),
   ),
-  /** The id under which someone sent this song. */
-  receivedId: v.optional(v.string()),
   /** The ids that this song has on other devices. */
   aliases: v.array(v.string()),
   /** Drawing the song needs the Japanese fonts. */
@@ -67,7 +65,6 @@ export function summarise(song: Song): SongSummary {
     tags,
     guessedKey: guess && storedKey(guess),
     alphabet: own.naturals === LETTERS.naturals && !own.spelt ? null : own,
-    receivedId: song.received?.id,
     aliases: aliasesOf(song),
     japanese: [title, artist, note, ...tags, song.body].some(hasJapanese),
     keyDoubt: keyDoubt(song),

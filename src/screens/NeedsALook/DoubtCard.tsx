@@ -54,9 +54,14 @@ export function DoubtCard({ doubt, next }: DoubtCardProps): ReactElement {
       {twins && <Twins songs={songs} />}
       {song &&
         !twins &&
-        (kind === "flagged" ? <FlaggedLines song={song} /> : <KeyQuestion song={song} />)}
+        (kind === "flagged" ? (
+          <FlaggedLines song={song} />
+        ) : (
+          <KeyQuestion offersUndo song={song} />
+        ))}
       <Button
         label={t(twins ? "songs.look.keepTwins" : "songs.look.dismiss")}
+        style={styles.quiet}
         onPress={() => {
           guardNextTap();
           void dismissDoubt(doubt);
@@ -69,5 +74,6 @@ export function DoubtCard({ doubt, next }: DoubtCardProps): ReactElement {
 const styles = StyleSheet.create({
   card: { padding: 14, gap: 12 },
   head: { flexDirection: "row", alignItems: "flex-start", gap: 12 },
+  quiet: { borderWidth: 0 },
   fill: { flex: 1 },
 });

@@ -18,17 +18,18 @@ export function FlaggedLines({ song }: { song: Song }): ReactElement {
   const styles = useStyles();
   const navigation = useNavigation();
   const lines = flaggedLines(parsedOf(song));
+  const texts = [...new Set(lines.map(({ text }) => text.replace(/\s+/g, " ")))];
   return (
     <>
       <View style={styles.quote}>
-        {lines.slice(0, MOST_LINES_QUOTED).map(({ line, text }) => (
-          <AppText key={line} numberOfLines={3} testID="user-text">
+        {texts.slice(0, MOST_LINES_QUOTED).map((text) => (
+          <AppText key={text} numberOfLines={3} testID="user-text">
             {text}
           </AppText>
         ))}
-        {lines.length > MOST_LINES_QUOTED && (
+        {texts.length > MOST_LINES_QUOTED && (
           <AppText variant="secondary">
-            {t("songs.look.more", { total: lines.length - MOST_LINES_QUOTED })}
+            {t("songs.look.more", { total: texts.length - MOST_LINES_QUOTED })}
           </AppText>
         )}
       </View>

@@ -18,13 +18,8 @@ import { DoubtCard } from "./DoubtCard";
 /** What could go wrong on stage. One doubt is open at the top, and the next comes up once it is settled or dismissed. */
 export function NeedsALookScreen({ navigation, route }: RouteProps<"NeedsALook">): ReactElement {
   const { t } = useTranslation();
-  const { songIds } = route.params;
   const alphabet = useSongbookAlphabet();
-  const everyDoubt = useDoubts();
-  const doubts = useMemo(() => {
-    const wanted = new Set(songIds);
-    return everyDoubt.filter(({ songs }) => !songIds || songs.some(({ id }) => wanted.has(id)));
-  }, [everyDoubt, songIds]);
+  const { doubts, songCount } = useDoubts(route.params.songIds);
   const list = useRef<FlatList<Doubt>>(null);
   // When the open doubt leaves the list, the one after it moves into its place.
   const [place, setPlace] = useState(0);
@@ -63,9 +58,7 @@ export function NeedsALookScreen({ navigation, route }: RouteProps<"NeedsALook">
       title={t("songs.look.title")}
       onBack={navigation.goBack}
       actions={
-        open && (
-          <AppText variant="secondary">{t("songs.look.left", { total: doubts.length })}</AppText>
-        )
+        open && <AppText variant="secondary">{t("songs.look.left", { total: songCount })}</AppText>
       }
     >
       {open ? (

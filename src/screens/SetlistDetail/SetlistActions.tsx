@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { sendSetlist } from "@/actions/exporting";
 import { PartChoices } from "@/components/PartSheet/PartChoices";
 import { Button } from "@/components/ui/Button";
 import { MenuSheet } from "@/components/ui/MenuSheet";
@@ -10,7 +11,6 @@ import { setlistName } from "@/hooks/setlistWords";
 import { copyTitle } from "@/lib/editing/songForm";
 import { SETLIST_NAME_LENGTH, type Setlist } from "@/lib/model/setlist";
 import type { Part } from "@/lib/music/notation";
-import { sendSetlist } from "@/stores/exporting";
 import { announce } from "@/stores/notices";
 import { findSetlist } from "@/stores/setlists";
 import { duplicateSetlist } from "@/stores/setlists/runningOrder";

@@ -10,6 +10,7 @@ import { songEntries } from "@/lib/model/setlist";
 import type { RouteProps } from "@/screens/Root/routes";
 import { discardIfUntouched, findSetlist } from "@/stores/setlists";
 import { GUTTER } from "@/themes/metrics";
+import { ContinueSet } from "./ContinueSet";
 import { ItemSheet } from "./ItemSheet";
 import { RunningOrder } from "./RunningOrder";
 import { SetlistActions } from "./SetlistActions";
@@ -56,6 +57,7 @@ export function SetlistDetailScreen({
   const openItem = items.find(({ id }) => id === openItemId);
   const overview = (
     <View style={styles.overview}>
+      <ContinueSet setlistId={setlistId} items={items} onPlay={play} />
       <SetlistHeading
         key={setlistId}
         setlistId={setlistId}

@@ -1,13 +1,13 @@
 import { useNavigation } from "@react-navigation/native";
 import { useCallback, useEffect, useRef, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { sendSongs } from "@/actions/exporting";
 import { RowBoundary } from "@/components/Boundary";
 import { DeleteSongSheet } from "@/components/DeleteSongSheet";
 import { SongList, type SongListHandle } from "@/components/SongList";
 import { Button } from "@/components/ui/Button";
 import { useSongbookAlphabet } from "@/hooks/useListedSongs";
 import type { SongMatch } from "@/lib/songbook/searchSongs";
-import { sendSong } from "@/stores/exporting";
 import { openSong, useSongs, type SongSummary } from "@/stores/songs";
 import { AddToSetlistSheet } from "./AddToSetlistSheet";
 import { FreeCounter } from "./FreeCounter";
@@ -64,7 +64,7 @@ export function SongRows(): ReactElement {
   );
 
   function actOnAll(action: BulkAction, songs: SongSummary[]): void {
-    if (action === "send") songs.forEach(({ id }) => void sendSong(id));
+    if (action === "send") void sendSongs(songs.map(({ id }) => id));
     else setSheet({ kind: action, songs });
   }
 

@@ -3,7 +3,7 @@ import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { MenuSheet } from "@/components/ui/MenuSheet";
 import { RoundButton } from "@/components/ui/RoundButton";
-import { useDoubtfulSongs } from "@/hooks/useDoubts";
+import { useDoubts } from "@/hooks/useDoubts";
 import { FREE_SONG_LIMIT } from "@/lib/model/entitlement";
 import { useSongs, type SongSummary } from "@/stores/songs";
 import { selectSongs } from "./selection";
@@ -19,7 +19,7 @@ interface SongMenuProps {
 export function SongMenu({ song, onEdit, onAction, onClose }: SongMenuProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const needsALook = useDoubtfulSongs().has(song.id);
+  const needsALook = useDoubts([song.id]).songCount > 0;
   const does = (action: BulkAction) => () => onAction(action, [song]);
   return (
     <MenuSheet
@@ -45,7 +45,7 @@ export function SongMenu({ song, onEdit, onAction, onClose }: SongMenuProps): Re
 function SongbookMenu({ onClose }: { onClose: () => void }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const count = useDoubtfulSongs().size;
+  const count = useDoubts().songCount;
   return (
     <MenuSheet
       title={t("setlists.songCount", { count: useSongs((state) => state.summaries.length) })}

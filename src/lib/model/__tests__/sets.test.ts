@@ -1,4 +1,4 @@
-import { divideIntoSets, playingTime, songNumbers, withRequests } from "../sets";
+import { divideIntoSets, playingTime, seguesOn, songNumbers } from "../sets";
 
 /** Letters are songs, and figures are breaks. */
 const itemsOf = (ids) => [...ids].map((id) => ({ id, kind: /\d/.test(id) ? "break" : "song" }));
@@ -27,8 +27,7 @@ test.each([
   expect(playingTime(durations)).toEqual({ minutes, untimed });
 });
 
-test("the latest request comes straight after the item that it was made at", () => {
-  const request = (id, follows) => ({ follows, entry: { id, kind: "song" } });
-  const requests = [request("X", "a"), request("Y", "a"), request("Z", "X"), request("W", "1")];
-  expect(idsOf(withRequests(itemsOf("ab1c"), requests))).toBe("aYXZb1Wc");
+test("a segue leads into a song, and never into a break or past the end", () => {
+  const items = itemsOf("abc1d").map((item) => ({ ...item, segue: item.id !== "b" }));
+  expect(idsOf(items.filter((_, index) => seguesOn(items, index)))).toBe("a");
 });

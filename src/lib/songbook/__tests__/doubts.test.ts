@@ -1,4 +1,4 @@
-import { findDoubts, withDismissal } from "../doubts";
+import { doubtsAbout, findDoubts, withDismissal } from "../doubts";
 import { summaryFrom } from "./summaries";
 
 const SURE = "[G]Slow [C]down [D7]old [G]tram [C]to [D7]the [G]sea";
@@ -27,6 +27,17 @@ it("lists the worst first, and neither a sure guess nor a stated key that fits",
     "twins: Café, Tram,cafe tram",
     "unsure: Awning",
   ]);
+});
+
+it("counts each of a setlist's songs once, and shows it a twin from outside the set", () => {
+  const songs = [
+    summaryFrom("Bus", UNSURE),
+    summaryFrom("Tram", UNSURE),
+    summaryFrom("Tram", SURE),
+  ];
+  const { doubts, songCount } = doubtsAbout(findDoubts(songs), [songs[1].id, songs[1].id]);
+  expect(doubts.map((doubt) => doubt.songs)).toEqual([songs.slice(1), [songs[1]]]);
+  expect(songCount).toBe(1);
 });
 
 it("dismisses one doubt, and leaves the song's others", () => {
