@@ -66,7 +66,10 @@ describe("a song of format 2 shows the chords that it showed", () => {
   test("when it states a tuning, or a transposition to a key", () => {
     const tuned = stored(2, `Tuning: Eb Ab Db Gb Bb Eb\nKey: F#\n${TRAM}`, { key: "F#" });
     expect(looks(upgradeSong(tuned))).toEqual(["F#, capo 0: G C D"]);
-    const transposed = stored(2, `{key: G}\n{transpose: D}\n${TRAM}`);
+    const transposed = stored(
+      2,
+      `{key: G}\n{transpose: D}\n[G]Slow\n{transpose: A}\n[C]tram [D]home`,
+    );
     expect(looks(upgradeSong(transposed))).toEqual(["G, capo 0: G C D"]);
   });
 
@@ -85,6 +88,9 @@ describe("a song of format 2 shows the chords that it showed", () => {
     const song = stored(2, "Tonart: F-Dur\n[F]Über [B]den [G7]Steg [C7]heim", { key: "F" });
     const indexed = { format: 2, data: { guessedKey: null, alphabet: null } };
     expect(looks(upgradeSong(song, { indexed }))).toEqual(["F, capo 0: F B G7 C7"]);
+    expect(looks(upgradeSong(song))).toEqual(["F, capo 0: F B G7 C7"]);
+    const german = stored(2, "[F]Über [B]den [C]Steg", { key: "F" });
+    expect(looks(upgradeSong(german))).toEqual(["F, capo 0: F B♭ C"]);
   });
 });
 
