@@ -5,6 +5,8 @@ import { usePerfStates } from "@/stores/perfStates";
 import { useOlderData } from "@/stores/saving/olderData";
 import { loadSetlists } from "@/stores/setlists";
 import { loadSongs } from "@/stores/songs";
+// A bundle runs a module when it is first used, and a change names this kind of record without using it.
+import "@/stores/songs/documents";
 import { watchWaitingSongs } from "./importing";
 import { upgradeStored } from "./upgradeStored";
 

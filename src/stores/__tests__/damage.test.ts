@@ -4,7 +4,7 @@ import { idle, INDEX, pathOf, restart } from "./songbookRig";
 
 const unreadable = (app) => app.useSongs.getState().unreadable;
 
-/** The song Buoy has never been changed, so it has no previous version. It is damaged after a backup. */
+/** The song Buoy is damaged after a backup, and has no previous version. */
 async function withDamagedSong(text = "") {
   const before = await restart();
   const [anchor, buoy] = [await before.create("Anchor"), await before.create("Buoy")];
@@ -12,6 +12,7 @@ async function withDamagedSong(text = "") {
   const backup = await before.shared(before.exportSongbook);
   await idle();
   putFile(pathOf(buoy.id), text);
+  device.files.delete(`documents/songs-previous/${buoy.id}.json`);
   const app = await restart();
   await idle();
   return { app, buoy, backup };
@@ -113,7 +114,8 @@ test("removing a damaged song ends the warning, and takes it out of its setlists
 
 test("a song from a newer version is never replaced", async () => {
   const { app, buoy, backup } = await withDamagedSong('{"format":9}');
-  expect(await app.import({ "backup.cho": backup })).toContain("Buoy saveFailed");
+  expect(await app.import({ "backup.cho": backup })).toContain("Buoy added");
+  await app.deleteSongsForGood([buoy.id]);
   expect(device.files.get(pathOf(buoy.id))).toBe('{"format":9}');
 });
 

@@ -2,7 +2,7 @@ import { putRemembered, putSong } from "@/lib/model/change";
 import { UNTOUCHED } from "@/lib/model/perfState";
 import { device } from "@/services/__tests__/fakeFileSystem";
 import { RETRY_MS } from "../saving/backlog";
-import { idle, restart } from "./songbookRig";
+import { idle, install, restart } from "./songbookRig";
 
 const NOT_SAVED = [expect.stringContaining("could not be saved")];
 const DRAFT = { songId: null, title: "Tram", body: "[G]Slow", edits: {}, basedOn: null };
@@ -67,6 +67,18 @@ test("a commit that the disk refuses changes nothing, and is not saved later", a
     ["Tram"],
     { ...UNTOUCHED, capo: 1 },
   ]);
+});
+
+test("a backup that a full disk refused comes in whole at the second try", async () => {
+  const before = await start();
+  await before.createSetlist("Friday", [await before.create("Tram")]);
+  const file = { "backup.cho": await before.shared(before.exportSongbook) };
+  const app = await install();
+  device.writesLeft = 1;
+  expect(await app.import(file)).toEqual(["Tram saveFailed", "Friday saveFailed"]);
+  device.writesLeft = Infinity;
+  expect(await app.import(file)).toEqual(["Tram added", "Friday added"]);
+  expect((await start()).setlists()).toMatchObject([{ name: "Friday" }]);
 });
 
 test("a change stays whole, and later ones count, when only AsyncStorage is full", async () => {
