@@ -6,6 +6,7 @@ import type { ParsedSong } from "@/lib/chordpro/parsedSong";
 import { songFieldsSchema, type SongFields } from "@/lib/model/song";
 import { fitsKey, guessKey } from "@/lib/music/guessKey";
 import { readKey, storedKey, type Key } from "@/lib/music/key";
+import { isBareB } from "@/lib/music/readNote";
 import { GERMAN } from "@/lib/music/writeNote";
 
 /** A song's row in an earlier release's index, which is the only record of its guess and its names. */
@@ -20,6 +21,7 @@ export interface Findings extends Partial<v.InferOutput<typeof indexRowSchema>> 
 }
 
 const TRANSPOSE_TO_KEY = /(\{ *)(transpose[: ]+[a-z])/gi;
+const GERMAN_NOTE = /^(?:[Hh]|Es|As|Des)$/;
 /** The tonics of F, B♭, E♭ and A♭, and of their minors, on the line of fifths. */
 const WITH_B_FLAT = { major: [-1, -2, -3, -4], minor: [2, 1, 0, -1] };
 
@@ -34,8 +36,11 @@ function wasReadAsGerman(body: string): boolean {
   const fittingKey = ({ key, harmony }: ParsedSong): Key | null =>
     key && harmony.triads.length > 2 && fitsKey(harmony, key) ? key : null;
   const natural = parsedOf({ body, germanNames: false });
-  const { naturals, spelt } = natural.dialect.letters;
-  if (naturals === GERMAN.naturals || spelt) return true;
+  const notes = natural.symbols
+    .flatMap(({ pieces }) => pieces)
+    .flatMap((piece) => (piece.kind === "chord" ? [piece.written.root, piece.written.bass] : []));
+  if (notes.some((note) => note && GERMAN_NOTE.test(note.text))) return true;
+  if (!notes.some((note) => note && isBareB(note))) return true;
   const key = fittingKey(natural) ? null : fittingKey(parsedOf({ body, germanNames: true }));
   return key !== null && WITH_B_FLAT[key.minor ? "minor" : "major"].includes(key.tonic);
 }
