@@ -11,7 +11,7 @@ import type { Outcome } from "@/lib/transfer/plan/plan";
 import { useSetlists } from "@/stores/setlists";
 import { useSummary } from "@/stores/songs";
 import { TOUCH_TARGET } from "@/themes/metrics";
-import { useDifferenceWords } from "./importWords";
+import { joinSentences, useDifferenceWords } from "./importWords";
 
 function noteOn({ result, isSetlist, reason, capoReading }: Outcome, t: TFunction): string | null {
   if (reason) return t(`importing.failure.${reason}`, FAILURE_LIMITS);
@@ -31,14 +31,14 @@ interface ImportOutcomeProps {
 export function ImportOutcome({ outcome, namesFile }: ImportOutcomeProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const words = useDifferenceWords();
   const { id = "", isSetlist, file, changes = [], gaps = [] } = outcome;
+  const words = useDifferenceWords(id);
   const hasSong = useSummary(id) !== undefined;
   const hasSetlist = useSetlists(
     ({ setlists }) => isSetlist && setlists.some((one) => one.id === id),
   );
   const title = outcome.title || (isSetlist ? t("setlists.untitled") : "");
-  const note = [noteOn(outcome, t), words.changes(changes, title)].filter(Boolean).join(" ");
+  const note = joinSentences([noteOn(outcome, t), words.changes(changes, title)]);
   const text = (
     <View style={styles.words}>
       <View testID="user-text">

@@ -14,19 +14,15 @@ const ANSWERS = ["replace", "keepBoth", "skip"] as const;
 /** Closing the sheet skips this and every later conflict of its kind, which changes nothing in the songbook. */
 export function ImportQuestion({ conflict, answer }: Question): ReactElement {
   const { t } = useTranslation();
-  const { kind, about, differences } = conflict;
+  const { kind, about, id } = conflict;
   // The switch is about songs or about setlists, and so is off again when the other kind comes up.
   const [forAllOf, setForAllOf] = useState<typeof kind | null>(null);
   const forAll = forAllOf === kind;
   const title = conflict.title || t("setlists.untitled");
   return (
-    <Sheet
-      key={kind}
-      title={t(`backup.conflict.title.${kind}`)}
-      onClose={() => answer("skip", true)}
-    >
+    <Sheet key={id} title={t(`backup.conflict.title.${kind}`)} onClose={() => answer("skip", true)}>
       <AppText>{t("backup.conflict.message", { title, file: about.file })}</AppText>
-      <ImportDifferences differences={differences} />
+      <ImportDifferences conflict={conflict} />
       <SwitchRow
         label={t(`backup.conflict.forAll.${kind}`)}
         value={forAll}

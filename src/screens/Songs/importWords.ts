@@ -2,9 +2,14 @@ import type { ParseKeys, TFunction } from "i18next";
 import { useTranslation } from "react-i18next";
 import { useDateLocale } from "@/hooks/useDateLocale";
 import { useNotation } from "@/hooks/useNotation";
+import { sharedAlphabet } from "@/lib/chart/sharedAlphabet";
 import { formatDay } from "@/lib/language/days";
+import { songEntries } from "@/lib/model/setlist";
 import { keyName, readKey } from "@/lib/music/key";
+import type { Alphabet } from "@/lib/music/writeNote";
 import type { Aspect, Difference } from "@/lib/transfer/plan/differences";
+import { findSetlist } from "@/stores/setlists";
+import { summaryOf } from "@/stores/songs";
 
 const LABELS = {
   title: "editor.field.title",
@@ -45,14 +50,27 @@ function labelOf({ aspect, song }: Difference, t: TFunction): string {
   return song === undefined ? label : t("backup.aspect.ofSong", { label, title: song });
 }
 
-export function useDifferenceWords(): DifferenceWords {
+/** How the song with this id names its keys, or the setlist with it. */
+function alphabetOf(id: string): Alphabet {
+  const entries = findSetlist(id)?.entries;
+  const ids = entries ? songEntries(entries).map(({ songId }) => songId) : [id];
+  return sharedAlphabet(ids.map((songId) => summaryOf(songId)?.alphabet ?? null));
+}
+
+/** Japanese puts no space after its full stop. */
+export function joinSentences(sentences: (string | null)[]): string {
+  return sentences.filter(Boolean).join(" ").replaceAll("。 ", "。");
+}
+
+/** The words for what differs in the song or setlist with this id. */
+export function useDifferenceWords(id: string): DifferenceWords {
   const { t } = useTranslation();
   const notation = useNotation();
   const dateLocale = useDateLocale();
 
   function value(aspect: Aspect, text: string): string {
     const key = (aspect === "key" || aspect === "originalKey") && readKey(text);
-    if (key) return keyName(key, notation);
+    if (key) return keyName(key, notation, alphabetOf(id));
     if (text === "") return aspect === "order" ? t("backup.aspect.asWritten") : "—";
     return aspect === "date" ? formatDay(text, dateLocale, "short") : text;
   }
@@ -80,7 +98,7 @@ export function useDifferenceWords(): DifferenceWords {
       const labels = [...new Set(others.map((difference) => labelOf(difference, t)))];
       if (labels.length > 0)
         sentences.push(t("backup.change.others", { labels: labels.join(" · ") }));
-      return [...new Set(sentences)].filter(Boolean).join(" ");
+      return joinSentences([...new Set(sentences)]);
     },
   };
 }

@@ -37,6 +37,8 @@ export interface Conflict {
   kind: "song" | "setlist";
   /** What the answer belongs to. */
   about: FoundSong | FoundSetlist;
+  /** Of the songbook's version. */
+  id: string;
   title: string;
   differences: Difference[];
 }

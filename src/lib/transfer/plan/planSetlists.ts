@@ -107,8 +107,7 @@ function planOne(planning: Planning, carried: CarriedSetlist, match?: SetlistMat
   if (answer === "replace" || (answer === "keepBoth" && isTheirCopy))
     return takeIn(planning, carried, match, true);
   if (answer === "keepBoth") return add(planning, carried, true);
-  if (!answer)
-    planning.plan.conflicts.push({ kind: "setlist", about, title: mine.name, differences });
+  if (!answer) planning.plan.conflicts.push({ kind: "setlist", about, ...known, differences });
   return { ...known, result: "kept" };
 }
 

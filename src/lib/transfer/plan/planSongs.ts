@@ -197,7 +197,7 @@ function conflictOver({ plan }: Planning, { found, song }: Arrival, match: Match
   if (found.purpose === "backup" && found.stored)
     differences.push(...marksDifferences(mine, theirs));
   else if (found.remembered) differences.push(...keyAndCapoDifferences(mine, theirs));
-  return { kind: "song", about: found, title: match.mine.title, differences };
+  return { kind: "song", about: found, id: match.mine.id, title: match.mine.title, differences };
 }
 
 function planExported(planning: Planning, arrival: Arrival, match: Match | undefined): Result {
