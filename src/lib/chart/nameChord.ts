@@ -51,11 +51,6 @@ export function spellChord(
   return [move(root), move(bass)];
 }
 
-/** @deprecated Use `spellChord`. */
-export function spellNote(note: Note, semitones: number, { spellingKey, notation }: Naming): Note {
-  return moveNote(note, spellingKey, semitones, notation.spelling);
-}
-
 function nameNote(
   note: Note,
   moved: Note,

@@ -51,6 +51,17 @@ export interface ChartLine {
   section: SectionKind | null;
   /** Its line in the stored text, counted from 0. Words under a row of chords give the row's line. */
   sourceLine: number;
+  /** The index of the key region that it is written in. */
+  region?: number;
+}
+
+export function chartLine(
+  kind: LineKind,
+  segments: Segment[],
+  sourceLine = 0,
+  region = 0,
+): ChartLine {
+  return { kind, segments, inChorus: false, section: null, sourceLine, region };
 }
 
 export function textSegment(text: string): Segment {
@@ -59,7 +70,6 @@ export function textSegment(text: string): Segment {
 
 /** The joined text of a line's segments, a row's cells or a symbol's pieces. */
 export function textOf(parts: { text: string }[]): string {
-  if (parts.length === 1) return (parts[0] as { text: string }).text;
   return parts.reduce((text, part) => text + part.text, "");
 }
 

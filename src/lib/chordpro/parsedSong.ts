@@ -52,8 +52,6 @@ export interface KeyRegion {
 export interface Section {
   /** What a stored order holds. `arrangeSong` finds the section by it even after the text is edited. */
   id: string;
-  /** An order of format 2 may hold this too, for a label or a row of chords that stands above the rest. */
-  formerId?: string;
   /** An unlabelled stanza is a verse if it has words, and else an intro or an instrumental. */
   kind: SectionRole;
   /** The author's label. Empty if there is none, or if the app supplies one for `{soc}` or the like. */
@@ -68,9 +66,8 @@ export interface Section {
   lead: ChartLine[];
   /** For a repeat with its own label, remark or key: the section whose lines follow its own. */
   repeats: Section | null;
-  /** An index into `keyRegions`, at its start and at each of its `lines` that starts another. */
-  playedIn: number;
-  keyChanges: { line: number; region: number }[];
+  /** Indexes into `keyRegions`: the one that it starts in, and each later one that it enters. */
+  regions: [number, ...number[]];
 }
 
 /** A distinct bracket or unbracketed chord. With no pieces, it announces a new key. */
@@ -97,6 +94,8 @@ export interface ParsedSong {
   sections: Section[];
   /** The sections' ids in the text's own order: its flow, else as written, with its repeats. */
   order: string[];
+  /** The ids of labels and rows of chords that belong to the section below them. Orders of format 2 hold these too. */
+  detachedIds: string[];
   keyRegions: KeyRegion[];
   /** What the chords in the opening key say about it. */
   harmony: Harmony;
@@ -120,12 +119,9 @@ export interface ParsedSong {
 }
 
 /** One playing of a section. Its lines run from `firstLine` up to the next one's. */
-export interface PlayedSection extends Pick<
-  Section,
-  "id" | "kind" | "label" | "number" | "opening"
-> {
+export type PlayedSection = Pick<Section, "id" | "kind" | "label" | "number" | "opening"> & {
   firstLine: number;
-}
+};
 
 /** A song's sections, written out in playing order. */
 export interface Arrangement {

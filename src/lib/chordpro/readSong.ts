@@ -17,19 +17,12 @@ import { splitLines } from "./text/splitLines";
 export function readSong(body: string, germanNames: boolean | null): ParsedSong {
   const classified = classifyLines(splitLines(body));
   const stated = readFields(classified.lines);
-  const placed = placeChords(flagDoubts(findChords(classified)));
-  const { table } = placed;
-  const { preamble, postscript, sections, order } = applyFlow(
-    findSections(placed, stated.flow !== null),
-    stated.flow,
-  );
+  const { lines, table } = placeChords(flagDoubts(findChords(classified)));
+  const outline = findSections(lines, stated.flow !== undefined);
   const named = resolveNames(table, germanNames, Boolean(stated.fields.capo));
   const keys = resolveKeys(table, named, stated);
-  const song: ParsedSong = {
-    preamble,
-    postscript,
-    sections,
-    order,
+  return withSpellingKeys({
+    ...(stated.flow ? applyFlow(outline, stated.flow) : outline),
     fields: { key: keys.named && storedKey(keys.named), ...stated.fields },
     details: stated.details,
     fieldLines: stated.fieldLines,
@@ -43,6 +36,5 @@ export function readSong(body: string, germanNames: boolean | null): ParsedSong 
     artistInferred: stated.artistInferred,
     writtenChords: stated.keyHeader === "onSong" && !keys.namesSound ? "sounding" : "shapes",
     fingerings: stated.definitions.flatMap((value) => readDefinition(value, named.dialect) ?? []),
-  };
-  return withSpellingKeys(song);
+  });
 }

@@ -5,8 +5,6 @@ const SONG_BREAK = new RegExp(`${NEW_SONG.source}(?:\\r\\n|\\r|\\n)?`, "gim");
 export const TITLE_LINE = /^[ \t\ufeff]*\{[ \t]*(?:title|t)[ \t]*[: ][ \t]*([^\r\n}]*)/gim;
 /** A line that is no directive and no remark, and has a word outside its brackets. */
 const SUNG_LINE = /^(?![ \t\ufeff]*[{#])(?:[^\r\n]*[^\r\n[\w])?[^\s\d!-/:-@[-`{-~]{3}/m;
-/** A song that this app exported is one song, whatever its text holds. */
-const EXPORTED = /^\{x_songbook\b/m;
 
 /** A directive with a value, other than one that is part of a chart, or a remark. */
 const HEADER = /^[ \t]*(?:#|\{(?! *(?:c[bi]?|comment\w*|chorus|[se]o.|\w+_of_\w+)\b) *[\w-]+[: ])/i;
@@ -23,7 +21,7 @@ function headersLength(text: string): number {
 function* splitAtTitles(text: string): Generator<string> {
   let start = 0;
   let last: { name: string; end: number } | null = null;
-  for (const match of EXPORTED.test(text) ? [] : text.matchAll(TITLE_LINE)) {
+  for (const match of text.matchAll(TITLE_LINE)) {
     const name = (match[1] as string).trim().toLowerCase();
     const end = match.index + match[0].length;
     if (

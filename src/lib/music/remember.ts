@@ -1,4 +1,4 @@
-const MAX_ENTRIES = 4000;
+const MAX_ENTRIES = 10_000;
 const MAX_TEXT_LENGTH = 40;
 
 /**

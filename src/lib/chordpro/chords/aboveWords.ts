@@ -2,16 +2,7 @@ import { LETTER } from "@/lib/music/characters";
 import { NAMES_A_PART, NAMES_A_THING } from "../classify/brackets";
 import { hasBeats, isKnown, type ChordStyles } from "../classify/chordStyles";
 import { isLyric, type ClassifiedLine, type TextLine } from "../classify/classifiedLine";
-import {
-  findAsides,
-  gapBetween,
-  isAlsoAWord,
-  isBar,
-  isBracketedChord,
-  isProse,
-  isSpacedForWords,
-  type Token,
-} from "../classify/tokens";
+import { findAsides, isSpacedForWords, remarkToken, type Token } from "../classify/tokens";
 
 const BRACKETED = /\[[^[\]]*\]/g;
 /** A remark such as "(let ring)" is one mark, and so is each sign. */
@@ -37,21 +28,14 @@ function columnsOf(text: string): number[] | null {
   return columns;
 }
 
-/** For each token of a row, the index of the lyric's character under it, between `from` and `to`. */
-export function findSyllables(
-  row: string,
-  drawn: Token[],
-  lyric: string,
-  from: number,
-  to: number,
-): number[] {
+/** For each token of a row, the index of the lyric's character under it. */
+export function findSyllables(row: string, drawn: Token[], lyric: string): number[] {
   const [above, below] = [columnsOf(row), columnsOf(lyric)];
-  let index = from;
-  return drawn.map((token) => {
-    const column = above?.[token.start] ?? token.start;
-    if (!below) return Math.max(from, Math.min(column, to));
-    while (index < to && (below[index + 1] ?? Infinity) <= column) index++;
-    return index;
+  let index = 0;
+  return drawn.map(({ start }) => {
+    const column = above?.[start] ?? start;
+    while (below && (below[index + 1] ?? Infinity) <= column) index++;
+    return below ? index : column;
   });
 }
 
@@ -59,19 +43,18 @@ export function findSyllables(
 function isChordInRemark(tokens: Token[], index: number, styles: ChordStyles): boolean {
   const token = tokens[index] as Token;
   if (token.kind === "doubtful" || NAMES_A_THING.test(tokens[index - 1]?.text ?? "")) return false;
-  if (!isAlsoAWord(token) || tokens[index + 1]?.kind !== "prose") return true;
+  if (!token.alsoAWord || tokens[index + 1]?.kind !== "prose") return true;
   return token.chord?.suffix !== "" && isKnown(token, styles);
 }
 
 /** In a row of chords, all but the signs and the words of a remark are chords. The A of "Riff A" is such a word. */
-export function chordsOfRow({ tokens, source }: TextLine, styles: ChordStyles): Token[] {
-  const asides = findAsides(source.text, tokens);
+export function chordsOfRow({ tokens, hasAside }: TextLine, styles: ChordStyles): Token[] {
+  const asides = hasAside ? findAsides(tokens) : [];
   return tokens.filter((token, index) => {
     if (token.bracketed) return true;
-    if (!token.chord || isProse(token)) return false;
+    if (!token.chord || token.kind === "prose") return false;
     const before = tokens[index - 1];
-    const named =
-      before?.kind === "prose" && gapBetween(before, token) === 1 && NAMES_A_PART.test(before.text);
+    const named = before?.end === token.start - 1 && NAMES_A_PART.test(before.text);
     if (named && /^[A-D]$/.test(token.text)) return false;
     return !asides[index] || isChordInRemark(tokens, index, styles);
   });
@@ -83,27 +66,18 @@ export function withMarks(row: string, chords: Token[]): Token[] {
   let from = 0;
   for (const chord of [...chords, undefined]) {
     const between = row.slice(from, chord?.start);
-    for (const { 0: text, index } of between.trim() === "" ? [] : between.matchAll(MARK)) {
-      const [start, pieces] = [from + index, [{ kind: "mark" as const, text }]];
-      drawn.push({
-        kind: "sign",
-        pieces,
-        chord: null,
-        text,
-        start,
-        end: start + text.length,
-        bracketed: false,
-      });
-    }
+    for (const { 0: text, index } of between.trim() === "" ? [] : between.matchAll(MARK))
+      drawn.push(remarkToken("mark", text, from + index));
     if (chord) drawn.push(chord);
     from = chord?.end ?? from;
   }
   return drawn;
 }
 
-function canStandAboveWords({ setting, tokens, bare }: TextLine, styles: ChordStyles): boolean {
+function canStandAboveWords(line: TextLine, styles: ChordStyles): boolean {
+  const { setting, tokens, bare, hasBars } = line;
   if (setting !== "line") return false;
-  if (tokens.some(isBar)) return styles.barRows && !hasBeats(tokens);
+  if (hasBars) return styles.barRows && !hasBeats(tokens);
   return (
     bare.length > 0 || (styles.bracketRows && (tokens.length === 1 || isSpacedForWords(tokens)))
   );
@@ -113,7 +87,8 @@ function canStandAboveWords({ setting, tokens, bare }: TextLine, styles: ChordSt
 function takesRow(line: ClassifiedLine | undefined): boolean {
   if (!isLyric(line)) return false;
   const { text } = line.source;
-  const first = line.tokens.find(isBracketedChord)?.start ?? text.length;
+  const first =
+    line.tokens.find(({ chord, bracketed }) => chord && bracketed)?.start ?? text.length;
   const hasWords = (part: string): boolean => LETTER.test(part.replace(BRACKETED, ""));
   return hasWords(text.slice(0, first)) && !hasWords(text.slice(first));
 }

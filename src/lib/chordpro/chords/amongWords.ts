@@ -3,21 +3,13 @@ import { isKnown, type ChordStyles } from "../classify/chordStyles";
 import type { TextLine } from "../classify/classifiedLine";
 import { findKeyChange } from "../classify/keyChanges";
 import { mentionsSection } from "../classify/sectionNames";
-import {
-  gapBetween,
-  isAlsoAWord,
-  isBar,
-  isBracketedChord,
-  isProse,
-  isSure,
-  type Token,
-} from "../classify/tokens";
+import { gapBetween, isProse, isSure, type Token } from "../classify/tokens";
 import { anyOf, pattern } from "../words/anyOf";
 import { findChordRuns, type MixedLine } from "./chordRuns";
+import { ABOUT_PLAYING } from "./inDoubt";
 
 /** The letters in such a sentence may be keys, strings or parts of the song, so they are too doubtful to move. */
 export const ABOUT_THE_SETUP = pattern`${anyOf("key", "capo", "tuning", "flow")}|\b(?:keys|drop|strings?|harmonica|harp|form|structure|meta)\b|${anyOf("other")}s? [A-H] `;
-export const ABOUT_PLAYING = pattern`${anyOf("playing", "repeat", "twice", "solo")}`;
 /** These can be a vitamin, a mark or a road as well: "B12", "C-47", "A+", "A/C", "Bb". */
 const ALSO_A_THING = /^[A-H](?:-?\d+|\+|-|\/[A-H]|b|m)$/;
 /** No key or string is called so: "Em/F#", "Cadd9". */
@@ -42,16 +34,17 @@ function findNewKey({ source: { text }, bare, setting }: TextLine): Token | unde
  */
 function isChordInSentence(index: number, line: MixedLine, amongChords: boolean): boolean {
   const { tokens, styles, underRow, setting } = line;
-  const [before, token, after] = [tokens[index - 1], tokens[index] as Token, tokens[index + 1]];
-  if (!token.chord || token.chord.root?.casing === "lower" || after?.text === "=") return false;
-  if (line.aboutOtherThings && !NEVER_A_KEY.test(token.text)) return false;
+  const token = tokens[index] as Token;
+  if (!token.chord || token.chord.root?.casing === "lower") return false;
+  const [before, after] = [tokens[index - 1], tokens[index + 1]];
+  if (after?.text === "=" || (line.aboutOtherThings && !NEVER_A_KEY.test(token.text))) return false;
   if (isSure(token) && !ALSO_A_THING.test(token.chord.text)) return true;
   if (underRow) return false;
   const known = isKnown(token, styles);
   if (isSure(token)) return known || amongChords || styles.betweenWords || setting === "comment";
   if (token.kind !== "plain" || NAMES_A_PART.test(before?.text ?? "")) return false;
   const article =
-    isAlsoAWord(token) &&
+    token.alsoAWord &&
     after?.kind === "prose" &&
     gapBetween(token, after) === 1 &&
     !/^[()]/.test(after.text);
@@ -64,9 +57,9 @@ function isChordInSentence(index: number, line: MixedLine, amongChords: boolean)
 }
 
 /** Where a sung line has its chords in brackets, it is not clear where one without them belongs. */
-function hasOnlyBrackets({ tokens, setting, hasBrackets }: TextLine, styles: ChordStyles): boolean {
-  if (!hasBrackets || setting !== "line" || tokens.some(isBar)) return false;
-  return !styles.afterWords || tokens.slice(tokens.findIndex(isBracketedChord)).some(isProse);
+function hasOnlyBrackets(line: TextLine, { afterWords }: ChordStyles): boolean {
+  if (!line.hasBrackets || line.setting !== "line" || line.hasBars) return false;
+  return !afterWords || line.tokens.findLastIndex(isProse) > line.tokens.findIndex(isSure);
 }
 
 /** A line's brackets, and those of its words that are surely chords. */
@@ -77,7 +70,7 @@ export function chordsAmongWords(line: TextLine, styles: ChordStyles, underRow: 
   const aboutOtherThings =
     bare.some(({ kind }) => kind !== "doubtful") && ABOUT_THE_SETUP.test(source.text);
   const mixed = { tokens, setting, underRow, styles, aboutOtherThings };
-  const found = new Set([...findChordRuns(mixed), underRow ? undefined : findNewKey(line)]);
+  const found = findChordRuns(mixed).add(underRow ? undefined : findNewKey(line));
   const amongChords =
     found.has(tokens[0]) ||
     (bare.some(isSure) && (setting === "comment" || ABOUT_PLAYING.test(source.text)));

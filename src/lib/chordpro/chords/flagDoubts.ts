@@ -1,52 +1,37 @@
 import type { WrittenPiece } from "@/lib/music/readWord";
 import type { ChordStyles } from "../classify/chordStyles";
-import type { ClassifiedLine } from "../classify/classifiedLine";
+import { NOTE_KINDS, type ClassifiedLine } from "../classify/classifiedLine";
 import { isSectionName, meaningOf, SELDOM_LETTERED } from "../classify/sectionNames";
-import {
-  findAsides,
-  isPlayersWord,
-  isProse,
-  OPENING_PARENTHESIS,
-  splitTokens,
-  type Token,
-} from "../classify/tokens";
+import { findAsides, remarkToken, splitTokens, type Token, type Tokens } from "../classify/tokens";
 import { anyOf } from "../words/anyOf";
-import { ABOUT_PLAYING } from "./amongWords";
 import type { ChordedText } from "./findChords";
 import { isInDoubt, type Place } from "./inDoubt";
 
-/** The only kinds of line that are not searched. A tab is marked as a whole, and the last four show no text. */
-const WITHOUT_CHORDS = new Set<ClassifiedLine["kind"]>([
-  "tuning",
-  "strum",
-  "legend",
-  "fingerings",
-  "credit",
-  "tab",
-  "header",
-  "capo",
-  "end",
-  "blank",
-]);
+/** The only kinds of line that are not searched. A tab is marked as a whole, and the others show no text. */
+const WITHOUT_CHORDS = new Set<string>([...NOTE_KINDS, "tab", "header", "capo", "end", "blank"]);
 
 /** "a cappella", "Aメロ". */
 const NOT_CHORDS = new RegExp(anyOf("notChords", "verse", "prechorus", "bridge"), "gi");
 const NAME = String.raw`[A-HＡ-Ｈ][a-z\d#♯♭/+ａ-ｚ０-９＃]{0,8}?(?:[A-H][#b]?)?|[DRMFSL][A-Za-zé#\d]{1,5}`;
-/** A chord that is joined to a word: "Am(V1)", "G-Dur", "G's", "最後はAmで". "A-men" and "D'un" have none. */
-const INSIDE_A_WORD = new RegExp(
-  String.raw`(?<=^|[(（{,=/…"\u3001-\ud7ff]|\.\.)(?![AE](?:-|\.\.)(?![Dd]ur|[Mm]oll|chord|shape))(?:${NAME})(?=$|[()（）},=/…"\u3001-\ud7ff]|\.\.|-[a-zA-Z]{3}|['’]s\b)`,
+const EDGE = String.raw`[()（）{},=/…"\u3001-\ud7ff]|\.\.`;
+const HELD_VOWEL = String.raw`[AE](?:\.\.|-(?![Dd]ur|[Mm]oll|chord|shape))`;
+/** A chord that is joined to a word: "Am(V1)", "G-Dur", "G's", "最後はAmで". "A-men" has none. */
+const JOINED = new RegExp(
+  `(?<=^|${EDGE})(?!${HELD_VOWEL})(?:${NAME})(?=$|${EDGE}|-[a-zA-Z]{3}|['’]s)`,
   "g",
 );
+const MAY_JOIN = /[^ \w,.!?[\]]|[,.]\S/;
 /** Frets beside a chord, as in "Gm (355333)", no longer match it once it has moved. */
 const FRETS = /^\(?[xX\d]{6}\)?,?$/;
+const NEAR = 60;
 
 /** A word of prose, in parts if a chord is joined to it. */
-function splitWord(token: Token): Token[] {
-  const { text, start } = token;
-  if (!isProse(token) || text.length < 2) return [token];
-  const spaced = text.replace(INSIDE_A_WORD, (name) => (name === text ? name : ` ${name} `));
-  if (spaced === text) return [token];
-  let end = start;
+function splitWord(token: Token): Token | Token[] {
+  if (token.kind !== "prose" || token.pieces.length === 0 || !MAY_JOIN.test(token.text))
+    return token;
+  const spaced = token.text.replace(JOINED, " $& ");
+  if (spaced === token.text) return token;
+  let end = token.start;
   return splitTokens(spaced).tokens.map((part) => ({
     ...part,
     start: end,
@@ -54,73 +39,43 @@ function splitWord(token: Token): Token[] {
   }));
 }
 
-/** The words of a text that may be chords. */
-function findDoubts(text: string, words: Token[], place: Place, styles: ChordStyles): Token[] {
-  const tokens = text.search(INSIDE_A_WORD) < 0 ? words : words.flatMap(splitWord);
-  if (tokens.every(({ chord, kind }) => !chord && kind !== "untransposed")) return [];
-  const asides = findAsides(text, tokens);
-  const terse = tokens.every((token) => !isProse(token) || isPlayersWord(token));
-  const sentence = { tokens, styles, terse, aboutPlaying: ABOUT_PLAYING.test(text) };
+/** The words of a text that may be chords. An aside in parentheses is not among the sung words. */
+function findDoubts(text: string, words: Tokens, linePlace: Place, styles: ChordStyles): Token[] {
+  const tokens =
+    linePlace === "sung" && !words.hasAside ? words.tokens : words.tokens.flatMap(splitWord);
+  const asides = linePlace === "sung" && words.hasAside ? findAsides(tokens) : [];
   const doubts = tokens.filter((token, index) => {
-    const aside = place === "sung" && (asides[index] || /^\(.*\)$/.test(token.text));
-    return (
-      isInDoubt(index, aside ? "plain" : place, sentence) ||
-      (place === "remark" && FRETS.test(token.text))
+    if (linePlace === "remark" && FRETS.test(token.text)) return true;
+    if (token.bracketed || !(token.chord || token.kind === "untransposed")) return false;
+    const near = text.slice(Math.max(0, token.start - NEAR), token.end + NEAR);
+    const place =
+      asides[index] || (linePlace === "sung" && token.text[0] === "(") ? "plain" : linePlace;
+    return isInDoubt(
+      { token, before: tokens[index - 1], after: tokens[index + 1], near, place },
+      styles,
     );
   });
   if (doubts.length === 0) return doubts;
   const unexplained = text.replace(NOT_CHORDS, (phrase) => " ".repeat(phrase.length));
-  return doubts.filter(({ start, end }) => /[^ -/:-@]|\d/.test(unexplained.slice(start, end)));
+  return doubts.filter(({ start, end }) => /[^ -/:-@]/.test(unexplained.slice(start, end)));
 }
 
 /** What stands beside the chords in a pair of brackets is a remark: "[*hold the G]". */
 function flagInsideBracket(token: Token, styles: ChordStyles): Token {
-  if (!token.bracketed || (token.pieces[0] === token.chord && token.pieces.length === 1))
-    return token;
-  const pieces = token.pieces.map((piece): WrittenPiece => {
-    const { kind, text } = piece;
-    if (kind !== "mark" || isSectionName(text)) return piece;
-    return findDoubts(text, splitTokens(text).tokens, "remark", styles).length > 0
-      ? { kind: "untransposed", text }
-      : piece;
-  });
-  return { ...token, pieces };
+  if (!token.bracketed || (token.chord && token.pieces.length === 1)) return token;
+  const isDoubtful = ({ kind, text }: WrittenPiece): boolean =>
+    kind === "mark" &&
+    !isSectionName(text) &&
+    findDoubts(text, splitTokens(text), "remark", styles).length > 0;
+  const flagged = (piece: WrittenPiece): WrittenPiece =>
+    isDoubtful(piece) ? { kind: "untransposed", text: piece.text } : piece;
+  return { ...token, pieces: token.pieces.map(flagged) };
 }
 
-function placeOf(line: ClassifiedLine, hasChords: boolean): Place {
-  if (line.kind !== "lyric" || line.setting === "comment" || line.setting === "grid")
-    return "remark";
-  return hasChords || line.hasBrackets ? "sung" : "plain";
-}
-
-function flagLine(
-  line: ClassifiedLine,
-  drawn: Token[],
-  place: Place,
-  styles: ChordStyles,
-): Token[] {
-  const { text } = line.source;
-  if (
-    line.kind === "label" &&
-    (text.length < 3 || isSectionName(text)) &&
-    !SELDOM_LETTERED.has(meaningOf(text).role)
-  )
-    return drawn;
-  const { tokens, bare } = "tokens" in line ? line : splitTokens(text);
-  if (tokens.length === drawn.length) return drawn;
-  if (place === "sung" && bare.length === 0 && !OPENING_PARENTHESIS.test(text)) return drawn;
-  const moved = new Set(drawn.map(({ start }) => start));
-  const flags = findDoubts(text, tokens, place, styles)
-    .filter(({ start }) => !moved.has(start))
-    .map((token): Token => ({
-      ...token,
-      kind: "untransposed",
-      chord: null,
-      pieces: [{ kind: "untransposed", text: token.text }],
-    }));
-  return flags.length > 0
-    ? drawn.concat(flags).sort((one, other) => one.start - other.start)
-    : drawn;
+/** "Verse B" and "{sov: A}" are only labels, but the letter of "Intro A" may be its chord. */
+function isPlainLabel({ kind, source: { text } }: ClassifiedLine): boolean {
+  if (kind !== "label") return false;
+  return text.length < 3 || (isSectionName(text) && !SELDOM_LETTERED.has(meaningOf(text).role));
 }
 
 /**
@@ -129,16 +84,22 @@ function flagLine(
  */
 export function flagDoubts(text: ChordedText): ChordedText {
   const { lines, styles, rowAbove } = text;
-  const drawn = text.drawn.map((chords, index) => {
+  const drawn = text.drawn.map((found, index) => {
     const line = lines[index] as ClassifiedLine;
-    if (WITHOUT_CHORDS.has(line.kind)) return chords;
-    const place = placeOf(line, rowAbove.has(index) || (styles.afterWords && chords.length > 0));
-    return flagLine(
-      line,
-      chords.map((token) => flagInsideBracket(token, styles)),
-      place,
-      styles,
-    );
+    if (WITHOUT_CHORDS.has(line.kind) || isPlainLabel(line)) return found;
+    const words = "tokens" in line ? line : splitTokens(line.source.text);
+    const lyric = line.kind === "lyric" && line.setting !== "comment" && line.setting !== "grid";
+    const sung =
+      words.hasBrackets || rowAbove.has(index) || (styles.afterWords && found.length > 0);
+    const place = lyric ? (sung ? "sung" : "plain") : "remark";
+    const chords = found.map((token) => flagInsideBracket(token, styles));
+    const doubts =
+      found.length < words.tokens.length ? findDoubts(line.source.text, words, place, styles) : [];
+    if (doubts.length === 0) return chords;
+    const moved = new Set(found.map(({ start }) => start));
+    const left = doubts.filter(({ start }) => !moved.has(start));
+    const flags = left.map((token) => remarkToken("untransposed", token.text, token.start));
+    return chords.concat(flags).sort((one, other) => one.start - other.start);
   });
   return { ...text, drawn };
 }

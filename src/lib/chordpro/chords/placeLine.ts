@@ -1,15 +1,13 @@
 import { LETTER } from "@/lib/music/characters";
 import type { ChordStyles } from "../classify/chordStyles";
 import type { TextLine } from "../classify/classifiedLine";
-import { isBar, isChord, isProse, type Token } from "../classify/tokens";
+import { isChord, isProse, type Token } from "../classify/tokens";
 import { NO_SYMBOL, textOf, type ChartLine, type Segment } from "../lines";
 import { indentOf, type SourceLine } from "../text/sourceLine";
 import { findSyllables, withMarks } from "./aboveWords";
 import { closeUpEnding, moveOntoWords, placeOf, splitAtCuts, type Cut } from "./segments";
 import { symbolFor, type SymbolTable } from "./symbolTable";
 
-/** A line, and those of its tokens that are drawn apart from its words. */
-type Drawn = [line: TextLine, drawn: Token[]];
 type Placing = Pick<ChartLine, "kind" | "segments">;
 
 /** `sure` says that the tokens without brackets can tell how the chart names its notes. */
@@ -27,7 +25,8 @@ function isBarLine(segments: Segment[]): boolean {
 }
 
 /** In "Bass plays F# here", the chord is part of a sentence, and stays in its line. */
-function isSentence([{ source, tokens, hasBrackets }, drawn]: Drawn, styles: ChordStyles): boolean {
+function isSentence(line: TextLine, drawn: Token[], styles: ChordStyles): boolean {
+  const { source, tokens, hasBrackets } = line;
   const first = drawn[0] as Token;
   if (styles.betweenWords || first.start === tokens[0]?.start || hasBrackets) return false;
   const closes =
@@ -36,15 +35,19 @@ function isSentence([{ source, tokens, hasBrackets }, drawn]: Drawn, styles: Cho
 }
 
 /** A row with no words under it is drawn as chords, and one with bar lines or a remark as a line of text. */
-function placeRow({ tokens, hasBrackets }: TextLine, segments: Segment[]): Placing {
-  if (tokens.some(isBar)) return { kind: "bars", segments };
-  if (hasBrackets) return { kind: "sung", segments };
-  if (textOf(segments).trim() !== "") return { kind: "bars", segments };
+function placeRow({ hasBars, hasBrackets }: TextLine, segments: Segment[]): Placing {
+  if (hasBrackets && !hasBars) return { kind: "sung", segments };
+  if (hasBars || textOf(segments).trim() !== "") return { kind: "bars", segments };
   const chords = segments.filter(({ symbol }) => symbol !== NO_SYMBOL);
   return { kind: "sung", segments: chords.map((chord) => ({ ...chord, text: " " })) };
 }
 
-export function placeText([line, drawn]: Drawn, table: SymbolTable, styles: ChordStyles): Placing {
+export function placeText(
+  line: TextLine,
+  drawn: Token[],
+  table: SymbolTable,
+  styles: ChordStyles,
+): Placing {
   const { kind, setting, source } = line;
   const segments = splitAtCuts(
     source,
@@ -53,7 +56,7 @@ export function placeText([line, drawn]: Drawn, table: SymbolTable, styles: Chor
   if (setting === "comment") return { kind: "comment", segments };
   if (setting === "grid" || kind === "instruction") return { kind: "bars", segments };
   if (kind === "chords") return placeRow(line, segments);
-  if (source.text.includes("|") && isBarLine(segments)) return { kind: "bars", segments };
+  if (line.hasBars && isBarLine(segments)) return { kind: "bars", segments };
   if (drawn.every(({ bracketed }) => bracketed)) {
     const inParentheses = source.text[drawn[0]?.start ?? 0] === "(";
     return {
@@ -61,7 +64,7 @@ export function placeText([line, drawn]: Drawn, table: SymbolTable, styles: Chor
       segments: moveOntoWords(segments, inParentheses || styles.spacedBrackets),
     };
   }
-  if (isSentence([line, drawn], styles)) return { kind: "comment", segments };
+  if (isSentence(line, drawn, styles)) return { kind: "comment", segments };
   const flagged = drawn.some((token) => !token.bracketed && !isChord(token));
   return {
     kind: "sung",
@@ -70,25 +73,27 @@ export function placeText([line, drawn]: Drawn, table: SymbolTable, styles: Chor
 }
 
 export function placeAboveWords(
-  [row, chords]: Drawn,
-  [lyric, own]: Drawn,
+  row: SourceLine,
+  chords: Token[],
+  lyric: SourceLine,
+  own: Token[],
   table: SymbolTable,
 ): Placing {
-  const { text } = lyric.source;
-  const above = withMarks(row.source.text, chords);
-  const wordsEnd = own.find(isChord)?.start ?? text.length;
-  const syllables = findSyllables(row.source.text, above, text, indentOf(text), wordsEnd);
+  const { text } = lyric;
+  const above = withMarks(row.text, chords);
+  const [indent, wordsEnd] = [indentOf(text), own.find(isChord)?.start ?? text.length];
+  const syllables = findSyllables(row.text, above, text);
   // A flag or an annotation is drawn whole, so a chord above any part of it goes before it.
   const wholeFrom = new Map<number, number>();
   for (const { start, end } of own) for (let at = start; at < end; at++) wholeFrom.set(at, start);
-  const cuts = cutsOf(row.source, above, table, true).map(({ symbol, source }, index) => {
-    const syllable = syllables[index] as number;
+  const cuts = cutsOf(row, above, table, true).map(({ symbol, source }, index) => {
+    const syllable = Math.max(indent, Math.min(syllables[index] as number, wordsEnd));
     const at = wholeFrom.get(syllable) ?? syllable;
     return { start: at, end: at, symbol, source: { ...source, aboveWords: true } };
   });
-  const all = [...cuts, ...cutsOf(lyric.source, own, table, false)];
+  const all = [...cuts, ...cutsOf(lyric, own, table, false)];
   const segments = splitAtCuts(
-    lyric.source,
+    lyric,
     all.sort((one, other) => one.start - other.start),
   );
   return {

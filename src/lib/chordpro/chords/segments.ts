@@ -11,22 +11,14 @@ export interface Cut {
   source: SourcePlace;
 }
 
-/** Where the columns of a line from `start` up to `end` are in the stored text. */
-function placeBetween(line: SourceLine, start: number, end: number): SourcePlace {
-  const first = offsetAt(line, start);
-  const after = line.offsets ? offsetAt(line, end - 1) + 1 : first + end - start;
-  return { start: first, end: after, aboveWords: false };
-}
-
-export function placeOf(line: SourceLine, { text, start, end, bracketed }: Token): SourcePlace {
-  if (!bracketed) return placeBetween(line, start, end);
-  let first = 1;
-  let last = text.length - 2;
-  if (last > first) {
-    while (text[first] === "[" || text[first] === " ") first++;
-    while (last > first && (text[last] === "]" || text[last] === " ")) last--;
-  }
-  return placeBetween(line, start + first, start + last + 1);
+/** Where a token is in the stored text, without its brackets and their padding. */
+export function placeOf(line: SourceLine, { text, start, bracketed }: Token): SourcePlace {
+  let first = Number(bracketed);
+  let last = text.length - 1 - first;
+  while (bracketed && first < last && (text[first] === "[" || text[first] === " ")) first++;
+  while (bracketed && last > first && (text[last] === "]" || text[last] === " ")) last--;
+  const end = offsetAt(line, start + last) + 1;
+  return { start: offsetAt(line, start + first), end, aboveWords: false };
 }
 
 /** Parts a segment, whose text starts at `start` in its line, wherever the style changes. */
@@ -44,26 +36,16 @@ function splitAtStyles(segment: Segment, start: number, styles: number[]): Segme
 export function splitAtCuts({ text: line, styles }: SourceLine, cuts: Cut[]): Segment[] {
   const segments: Segment[] = [];
   let start = indentOf(line);
-  let column = start;
-  let symbol = NO_SYMBOL;
-  let source: SourcePlace | undefined;
   for (let index = 0; index <= cuts.length; index++) {
-    const next = index < cuts.length ? cuts[index] : undefined;
-    const text = line.slice(start, next?.start);
-    if (symbol !== NO_SYMBOL || text !== "") {
-      const segment = {
-        symbol,
-        text,
-        style: 0,
-        source: symbol === NO_SYMBOL ? undefined : source,
-        column,
-      };
-      if (styles) splitAtStyles(segment, start, styles).forEach((part) => segments.push(part));
-      else segments.push(segment);
-    }
-    if (!next) break;
-    ({ symbol, source, start: column } = next);
-    if (next.end > start) start = next.end;
+    const cut = index > 0 ? cuts[index - 1] : undefined;
+    const symbol = cut?.symbol ?? NO_SYMBOL;
+    start = Math.max(start, cut?.end ?? 0);
+    const text = line.slice(start, cuts[index]?.start);
+    if (symbol === NO_SYMBOL && text === "") continue;
+    const source = symbol === NO_SYMBOL ? undefined : cut?.source;
+    const segment = { symbol, text, style: 0, source, column: cut?.start ?? start };
+    if (styles) splitAtStyles(segment, start, styles).forEach((part) => segments.push(part));
+    else segments.push(segment);
   }
   return segments;
 }

@@ -1,18 +1,16 @@
 import type { WrittenKey } from "@/lib/music/key";
 import type { WrittenPiece } from "@/lib/music/readWord";
-import type { CapoLine, Statement } from "../classify/classifiedLine";
 import { readKeyValue } from "../classify/fieldValues";
+import type { Statement } from "../classify/statement";
 import type { Token } from "../classify/tokens";
+import type { SongSymbol } from "../parsedSong";
 
 /** A distinct bracket or chord of one key region, before the naming system is known. */
-export interface WrittenSymbol {
+interface WrittenSymbol extends Pick<SongSymbol, "unbracketed" | "capoMove" | "uses"> {
   pieces: WrittenPiece[];
-  unbracketed: boolean;
   /** It stands in brackets or in a row of chords, so it can tell how the chart names its notes. */
   sure: boolean;
-  capoMove?: number;
   region: number;
-  uses: number;
 }
 
 /** A key region as the text states it. */
@@ -38,7 +36,7 @@ export interface SymbolTable {
   region: WrittenRegion;
   byText: Map<string, number>;
   /** The last region has words or a label, so it has begun even if it has no chords. */
-  regionHasBegun: boolean;
+  regionHasBegun?: boolean;
   /** The transpositions that an empty `{transpose}` returns to. */
   earlierTransposes: Pick<WrittenRegion, "transpose" | "target">[];
 }
@@ -47,14 +45,7 @@ const UNNAMED = { named: null, announced: null, lastChord: -1 };
 
 export function emptyTable(): SymbolTable {
   const region = { ...UNNAMED, transpose: 0, target: null, capo: 0, firstSymbol: 0 };
-  return {
-    symbols: [],
-    regions: [region],
-    region,
-    byText: new Map(),
-    regionHasBegun: false,
-    earlierTransposes: [],
-  };
+  return { symbols: [], regions: [region], region, byText: new Map(), earlierTransposes: [] };
 }
 
 /** Notes one more use of a token, and gives its number. */
@@ -75,17 +66,6 @@ export function symbolFor(table: SymbolTable, token: Token, sure: boolean): numb
   return number;
 }
 
-export function symbolForFret(
-  { symbols, regions }: SymbolTable,
-  { fret, moved }: CapoLine,
-): number {
-  const pieces: WrittenPiece[] = [{ kind: "mark", text: String(fret) }];
-  const region = regions.length - 1;
-  return (
-    symbols.push({ pieces, unbracketed: true, sure: false, capoMove: moved, region, uses: 1 }) - 1
-  );
-}
-
 /** Statements that stand together, with nothing played between them, start a single region. */
 function regionStartingHere(table: SymbolTable): WrittenRegion {
   const last = table.region;
@@ -104,14 +84,10 @@ function applyTranspose(table: SymbolTable, value: string): void {
   const target = readKeyValue(value);
   if (steps === undefined && value !== "" && !target) return;
   const region = regionStartingHere(table);
-  if (value === "") Object.assign(region, table.earlierTransposes.pop());
-  else {
-    table.earlierTransposes.push({ transpose: region.transpose, target: region.target });
-    Object.assign(
-      region,
-      target ? { target, transpose: 0 } : { transpose: region.transpose + Number(steps) },
-    );
-  }
+  if (value === "") return void Object.assign(region, table.earlierTransposes.pop());
+  table.earlierTransposes.push({ transpose: region.transpose, target: region.target });
+  region.transpose = target ? 0 : region.transpose + Number(steps);
+  region.target = target ?? region.target;
 }
 
 export function applyKeyStatement(table: SymbolTable, { name, value }: Statement): void {

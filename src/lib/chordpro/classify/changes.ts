@@ -5,13 +5,13 @@ import {
   reviseLyrics,
   type ClassifiedLine,
   type HeaderLine,
-  type Statement,
   type TextLine,
 } from "./classifiedLine";
 import { readCapoLine, readFacts } from "./headerFacts";
 import { linesFor } from "./headers";
 import { findKeyChange } from "./keyChanges";
 import { findLabel } from "./labels";
+import type { Statement } from "./statement";
 import { isSure } from "./tokens";
 
 /** Planning Center's codes. REDEFINE KEY renames the key and moves no chord. */

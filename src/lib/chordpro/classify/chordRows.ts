@@ -1,13 +1,9 @@
 import { isRunTogether } from "@/lib/music/readWord";
 import type { TextLine } from "./classifiedLine";
 import {
-  isBracketedChord,
-  isUnbracketedChord,
   findAsides,
   gapBetween,
   hasSeveralRoots,
-  isAlsoAWord,
-  isBar,
   isChord,
   isPlayersWord,
   isProse,
@@ -22,7 +18,7 @@ import {
  * - `likely`: capital letters that could also be sung or name a part: "A", "A B C".
  * - `doubtful`: syllables that are as likely sung: "La", "Mi Sol", "a e".
  */
-export type RowLikeness = "sure" | "likely" | "doubtful";
+type RowLikeness = "sure" | "likely" | "doubtful";
 
 export interface RowCandidate {
   likeness: RowLikeness;
@@ -31,7 +27,7 @@ export interface RowCandidate {
 }
 
 const SELDOM_SUNG_TWICE = /^(?:D[Oo]|R[EÉeé]|F[Aa]|S[Oo][Ll])$|^[A-Z]\w+[m-]$/;
-const BEFORE_A_REMARK = /\] {3}| {3}\[|[(（][^[(（]*$|^ *[(（][^[(（]*[)）]/;
+const ASIDE = /[(（][^[(（]*$|^ *[(（][^[(（]*[)）]/;
 const ENDS_A_PHRASE = /[^.][,.!?…]$/;
 const MAX_REMARK_WORDS = 3;
 
@@ -64,12 +60,16 @@ function areRemarks(tokens: Token[], chords: Token[]): boolean {
   });
   const syllables = chords.every(({ kind }) => kind === "doubtful") && !hasSeveralRoots(chords);
   if (aboutPlaying)
-    return (setApart && !syllables) || !chords.every(isAlsoAWord) || chords.some(isSolfegeMinor);
+    return (
+      (setApart && !syllables) ||
+      !chords.every(({ alsoAWord }) => alsoAWord) ||
+      chords.some(isSolfegeMinor)
+    );
   return (
     setApart &&
     chords.length > 1 &&
     chords.every(({ bracketed }) => !bracketed) &&
-    !chords.every(isAlsoAWord)
+    !chords.every(({ alsoAWord }) => alsoAWord)
   );
 }
 
@@ -77,7 +77,7 @@ function areRemarks(tokens: Token[], chords: Token[]): boolean {
 function readsAsLyric(tokens: Token[], chords: Token[]): boolean {
   if (
     chords.some(({ text }) => ENDS_A_PHRASE.test(text)) &&
-    chords.every((token) => isAlsoAWord(token) || token.chord?.suffix === "M")
+    chords.every((token) => token.alsoAWord || token.chord?.suffix === "M")
   )
     return true;
   if (isSpreadOut(tokens) && hasSeveralRoots(chords)) return false;
@@ -103,23 +103,13 @@ function isLowercaseWord(token: Token | undefined): boolean {
 
 /** The words of "la [G]", "[Bm]Bm [G]G" and "a mi    Fa" are sung, though each could be a chord. */
 function hasSungWords(tokens: Token[]): boolean {
-  if (tokens.some(isBracketedChord)) {
-    const bare = tokens.filter(isUnbracketedChord);
+  const bare = tokens.filter(({ chord, bracketed }) => chord && !bracketed);
+  if (tokens.some(({ chord, bracketed }) => chord && bracketed)) {
     // In "DO    FA    [SOL DO]", the brackets only group two chords of a row.
-    if (
-      hasSeveralRoots(bare) &&
-      isSpreadOut(bare, 3) &&
-      tokens[0] === bare[0] &&
-      !bare.some(isLowercaseWord)
-    )
-      return false;
-    return tokens.some((token, index) => {
-      const before = tokens[index - 1];
-      return (
-        isUnbracketedChord(token) &&
-        (token.kind === "doubtful" || (before?.bracketed && gapBetween(before, token) === 0))
-      );
-    });
+    const spaced = hasSeveralRoots(bare) && isSpreadOut(bare, 3) && tokens[0] === bare[0];
+    if (spaced && !bare.some(isLowercaseWord)) return false;
+    const bracketEnds = new Set(tokens.map(({ bracketed, end }) => bracketed && end));
+    return bare.some(({ kind, start }) => kind === "doubtful" || bracketEnds.has(start));
   }
   const opensWithWords =
     isLowercaseWord(tokens[0]) &&
@@ -128,15 +118,17 @@ function hasSungWords(tokens: Token[]): boolean {
   return opensWithWords && isSpreadOut(tokens, 3) && !isLowercaseWord(tokens.at(-1));
 }
 
-function likenessOf({ tokens, setting }: TextLine, chords: Token[]): RowLikeness | null {
+function likenessOf({ tokens, setting, hasBars }: TextLine, chords: Token[]): RowLikeness | null {
   if (setting === "grid" || chords.some(isSure)) return "sure";
   const several = hasSeveralRoots(chords);
   const plain = chords.filter(({ kind }) => kind === "plain");
-  if (tokens.some(isBar) && (several || plain.length > 0)) return "sure";
+  if (hasBars && (several || plain.length > 0)) return "sure";
   if (readsAsLyric(tokens, chords)) return null;
   if (setting === "afterLabel" && (several || plain.length === chords.length)) return "sure";
   if (several && (isSpreadOut(tokens) || chords.some(isSolfegeMinor))) return "sure";
-  return plain.length === chords.length || plain.length > 1 || !plain.every(isAlsoAWord)
+  return plain.length === chords.length ||
+    plain.length > 1 ||
+    !plain.every(({ alsoAWord }) => alsoAWord)
     ? "likely"
     : "doubtful";
 }
@@ -145,11 +137,16 @@ function likenessOf({ tokens, setting }: TextLine, chords: Token[]): RowLikeness
 export function asRowCandidate(line: TextLine): RowCandidate | null {
   const { tokens, setting } = line;
   if (line.bare.length === 0 && !line.hasBrackets) return null;
-  const asides = findAsides(line.source.text, tokens);
   // Words are no remark unless a wide gap or parentheses part them from the brackets.
   const amongWords = line.hasBrackets && line.hasProse && setting !== "grid";
-  if (amongWords && !BEFORE_A_REMARK.test(line.source.text)) return null;
-  const outside = asides.includes(true) ? tokens.filter((_, index) => !asides[index]) : tokens;
+  if (
+    amongWords &&
+    !line.source.text.includes("   ") &&
+    !(line.hasAside && ASIDE.test(line.source.text))
+  )
+    return null;
+  const asides = line.hasAside ? findAsides(tokens) : null;
+  const outside = asides ? tokens.filter((_, index) => !asides[index]) : tokens;
   const chords = outside.filter(isChord);
   if (setting !== "grid" && (chords.length === 0 || !areRemarks(outside, chords))) return null;
   if (setting === "line" && hasSungWords(outside)) return null;

@@ -1,15 +1,6 @@
 import type { RowCandidate } from "./chordRows";
 import { isLyric, type ClassifiedLine, type TextLine } from "./classifiedLine";
-import {
-  isBar,
-  gapBetween,
-  hasSeveralRoots,
-  isAlsoAWord,
-  isProse,
-  isSpacedForWords,
-  isUnbracketedChord,
-  type Token,
-} from "./tokens";
+import { gapBetween, hasSeveralRoots, isProse, isSpacedForWords, type Token } from "./tokens";
 
 export type NoteStyle = "letters" | "lowercase" | "solfege";
 
@@ -78,8 +69,8 @@ function weightOf({ likeness, chords }: RowCandidate, aboveWords: boolean): numb
 
 /** The chords that close a line of words: "…the tram    G", "…el tren   Do  Sol", "…the tram G D". */
 function closingChords(tokens: Token[]): Token[] {
-  const last = tokens.map(isProse).lastIndexOf(true);
-  const rest = tokens.slice(last + 1).filter(isUnbracketedChord);
+  const last = tokens.findLastIndex(isProse);
+  const rest = tokens.slice(last + 1).filter(({ chord }) => chord);
   const apart = rest.findIndex(
     (token, index) => gapBetween(rest[index - 1] ?? tokens[last], token) > 2,
   );
@@ -100,9 +91,7 @@ function closingChords(tokens: Token[]): Token[] {
 function hasChordBetweenWords(tokens: Token[]): boolean {
   return tokens.some(
     (token, index) =>
-      token.text === token.chord?.text &&
-      !isAlsoAWord(token) &&
-      tokens[index + 1]?.kind === "prose",
+      token.text === token.chord?.text && !token.alsoAWord && tokens[index + 1]?.kind === "prose",
   );
 }
 
@@ -148,7 +137,7 @@ function findRowLayout(
     if (lines[index + 1]?.kind === "blank" && hasWordsAt(lines, rows, index + 2)) count.overBlank++;
     if (!hasWordsAt(lines, rows, index + 1)) return;
     count.overWords++;
-    if (line.tokens.some(isBar)) count.bars += Number(!hasBeats(line.tokens));
+    if (line.hasBars) count.bars += Number(!hasBeats(line.tokens));
     else if (line.hasBrackets && isSpacedForWords(line.tokens)) count.brackets++;
   });
   return {
@@ -165,11 +154,11 @@ function findRowLayout(
 function spacesBrackets(lines: ClassifiedLine[], rows: Rows): boolean {
   let balance = 0;
   lines.forEach((line, index) => {
-    if (!isLyric(line) || rows[index] || !line.hasBrackets || !line.hasProse) return;
+    if (!isLyric(line) || rows[index] || !line.hasBrackets || !line.hasProse || line.hasBars)
+      return;
     const { text } = line.source;
-    if (text.includes("|")) return;
     const spaced = text.includes("] ") ? (text.match(SPACED_BRACKET)?.length ?? 0) : 0;
-    balance += 2 * spaced - (text.split(/\]+/).length - 1);
+    balance += 2 * spaced - line.tokens.filter(({ bracketed }) => bracketed).length;
   });
   return balance > 0;
 }
@@ -187,7 +176,7 @@ export function findChordStyles(lines: ClassifiedLine[], rows: Rows): ChordStyle
     if (line.hasBrackets || rows[index]) return void withChords++;
     if (line.bare.length === 0) return;
     const [first] = closingChords(line.tokens);
-    if (opensWithChord(line.tokens) && !isAlsoAWord(line.tokens[0] as Token)) before++;
+    if (opensWithChord(line.tokens) && !line.tokens[0]?.alsoAWord) before++;
     if (first) closing.push(first);
     else if (!rows[index - 1] && hasChordBetweenWords(line.tokens)) between++;
   });

@@ -1,8 +1,9 @@
 import { sliceLine, type SourceLine } from "../text/sourceLine";
+import type { Statement } from "./statement";
 import { splitTokens, type Tokens } from "./tokens";
 
 /** Where text stands: on a line of its own, in `{comment}`, after a section's label, or in a grid. */
-export type Setting = "line" | "comment" | "afterLabel" | "grid";
+type Setting = "line" | "comment" | "afterLabel" | "grid";
 
 /**
  * - `chords`: a row of chords, perhaps with bar lines and a short remark: "G  D  (let ring)".
@@ -17,28 +18,8 @@ export interface TextLine extends Tokens {
   setting: Setting;
 }
 
-export type NoteKind = "tuning" | "strum" | "legend" | "fingerings" | "credit";
-type FieldName = "title" | "artist" | "key" | "tempo" | "duration" | "capo";
-
-/** One thing that a directive or a header line says about the song. */
-export interface Statement {
-  /** A `keyChange` names no key, but perhaps its semitones. A `capoChange` counts from the first capo. */
-  name:
-    | FieldName
-    | "transpose"
-    | "keyChange"
-    | "capoChange"
-    | "tags"
-    | "flow"
-    | "define"
-    | "subtitle"
-    | "composer"
-    | "copyright"
-    | "detail";
-  /** What the text calls it, as in "Original Key". */
-  label: string;
-  value: string;
-}
+export const NOTE_KINDS = ["tuning", "strum", "legend", "fingerings", "credit"] as const;
+export type NoteKind = (typeof NOTE_KINDS)[number];
 
 export interface HeaderLine {
   kind: "header";
@@ -52,13 +33,15 @@ export interface HeaderLine {
 export interface LabelLine {
   kind: "label";
   source: SourceLine;
-  /** The name in `{start_of_…}`, or null for a label in the text or in a comment. */
-  directive: string | null;
+  /** The name in `{start_of_…}`. */
+  directive?: string;
   /** It is `{chorus}`, or a cue after a stanza's last word, and has no lines of its own. */
-  recalls: boolean;
-  italic: boolean;
+  recalls?: boolean;
+  italic?: boolean;
+  /** It is typed as "{refrain}". */
+  braced?: boolean;
   /** It is typed under the row of chords that follows it, before that row's words. */
-  underRow: boolean;
+  underRow?: boolean;
 }
 
 /** A capo other than the song's own, and how many frets above that one it is. */
@@ -77,13 +60,9 @@ export interface PlainLine {
 
 export type ClassifiedLine = TextLine | HeaderLine | LabelLine | CapoLine | PlainLine;
 
-export function textLine(
-  source: SourceLine,
-  setting: Setting,
-  kind: TextLine["kind"] = "lyric",
-): TextLine {
-  const { tokens, bare, hasBrackets, hasProse } = splitTokens(source.text);
-  return { kind, source, setting, tokens, bare, hasBrackets, hasProse };
+export function textLine(source: SourceLine, setting: Setting): TextLine {
+  const { tokens, bare, hasBrackets, hasProse, hasBars, hasAside } = splitTokens(source.text);
+  return { kind: "lyric", source, setting, tokens, bare, hasBrackets, hasProse, hasBars, hasAside };
 }
 
 /** Whether a line stands by itself, and has not been found to be anything but words. */
@@ -101,7 +80,13 @@ export function reviseLyrics(
   lines: ClassifiedLine[],
   revise: (line: TextLine, index: number) => ClassifiedLine | ClassifiedLine[],
 ): ClassifiedLine[] {
-  return lines.flatMap((line, index) => (line.kind === "lyric" ? revise(line, index) : line));
+  const revised: ClassifiedLine[] = [];
+  lines.forEach((line, index) => {
+    const made = line.kind === "lyric" ? revise(line, index) : line;
+    if (Array.isArray(made)) revised.push(...made);
+    else revised.push(made);
+  });
+  return revised;
 }
 
 export function headerLine(
@@ -112,13 +97,7 @@ export function headerLine(
   return { kind: "header", source, statements, standsAlone };
 }
 
-export function labelLine(
-  source: SourceLine,
-  { directive = null, recalls = false, italic = false, underRow = false }: Partial<LabelLine>,
-): LabelLine {
-  const { text } = source;
-  const name = text.endsWith(":")
-    ? sliceLine(source, 0, text.slice(0, -1).trimEnd().length)
-    : source;
-  return { kind: "label", source: name, directive, recalls, italic, underRow };
+export function labelLine(source: SourceLine, traits: Partial<LabelLine>): LabelLine {
+  const end = source.text.endsWith(":") ? source.text.slice(0, -1).trimEnd().length : undefined;
+  return { kind: "label", source: sliceLine(source, 0, end), ...traits };
 }

@@ -19,7 +19,7 @@ import { findNumbers } from "./numbers";
 import { findParentheses } from "./parentheses";
 import { isCount } from "./sectionNames";
 import { findTabsAndRules } from "./tabs";
-import { isAlsoAWord, isBar, isProse, isSpreadOut, isUnbracketedChord, type Token } from "./tokens";
+import { isProse, isSpreadOut, type Token } from "./tokens";
 
 export interface ClassifiedText {
   lines: ClassifiedLine[];
@@ -44,7 +44,7 @@ function isRow(
   if (
     sungHere &&
     !isSpreadOut(tokens) &&
-    !(likeness === "likely" && (known || !chords.some(isAlsoAWord)))
+    !(likeness === "likely" && (known || !chords.some(({ alsoAWord }) => alsoAWord)))
   )
     return false;
   const inStyle = chords.every((token) => styles.names.has(noteStyleOf(token)));
@@ -52,16 +52,14 @@ function isRow(
   const [first] = tokens as [Token];
   if (tokens.length > 1 || first.start > 0) return true;
   if (PART_NAME.test(first.text)) return inStyle && setting !== "comment";
-  return inStyle || known || !isAlsoAWord(first);
+  return inStyle || known || !first.alsoAWord;
 }
 
 /** "Riff: G C" and "| G slowly | C |" are not sung, even under a row of chords. */
-function isInstruction({ tokens, bare, hasBrackets }: TextLine): boolean {
+function isInstruction({ tokens, bare, hasBrackets, hasBars }: TextLine): boolean {
   if (bare.length === 0 || hasBrackets) return false;
-  const first = tokens.findIndex((token) => isUnbracketedChord(token) && token.kind !== "doubtful");
-  if (first < 0) return false;
-  if (tokens.some(isBar))
-    return tokens.some((token) => isUnbracketedChord(token) && !isAlsoAWord(token));
+  if (hasBars) return bare.some(({ alsoAWord }) => !alsoAWord);
+  const first = tokens.findIndex(({ chord, kind }) => chord && kind !== "doubtful");
   const introduced =
     tokens[first - 1]?.text.endsWith(":") === true && first <= MAX_INTRODUCING_WORDS;
   return introduced && !tokens.slice(first, first + 2).some(isProse);
@@ -102,10 +100,7 @@ function isSetIn({ tokens: [first] }: TextLine, words: TextLine): boolean {
 /** Words are due under a row of spaced chords. */
 function awaitsWords(line: ClassifiedLine | undefined): boolean {
   return (
-    line?.kind === "chords" &&
-    line.setting === "line" &&
-    isSpreadOut(line.tokens) &&
-    !line.tokens.some(isBar)
+    line?.kind === "chords" && line.setting === "line" && isSpreadOut(line.tokens) && !line.hasBars
   );
 }
 
@@ -145,6 +140,7 @@ function findChordRows(lines: ClassifiedLine[]): ClassifiedText {
 /** Says what each line is. Every step looks only at the lines that the steps before it left as lyrics. */
 export function classifyLines(source: SourceLine[]): ClassifiedText {
   const { opening, song } = findHeaders(findNumbers(findTabsAndRules(readDirectives(source))));
-  const steps = [findCodes, findLabels, findGuitarNotes, findParentheses];
+  // What follows a label is split into tokens afresh, so its numbers are looked for again.
+  const steps = [findCodes, findLabels, findNumbers, findGuitarNotes, findParentheses];
   return findChordRows(steps.reduce((lines, step) => step(lines), findChanges(opening, song)));
 }

@@ -1,234 +1,114 @@
-import { remembering } from "@/lib/music/remember";
-import { replaceInLine, sliceLine, trimLine, type SourceLine } from "../text/sourceLine";
-import {
-  headerLine,
-  labelLine,
-  textLine,
-  type ClassifiedLine,
-  type Statement,
-} from "./classifiedLine";
-import { directiveTypeOf, HIDDEN_BLOCK, type Block, type DirectiveType } from "./directiveTypes";
+import { replaceInLine, sliceLine, type SourceLine } from "../text/sourceLine";
+import { isDirective, splitDirectives, type Directive, type Part } from "../text/splitDirectives";
+import { headerLine, labelLine, textLine, type ClassifiedLine } from "./classifiedLine";
 import { isSectionName } from "./sectionNames";
-import { substitute } from "./substitutions";
+import { STATEMENT_NAMES, type Statement } from "./statement";
 import { isSungLine } from "./tabs";
 
-interface Directive {
-  type: DirectiveType;
-  /** The condition in `{capo-guitar: 2}`. */
-  selector: string | undefined;
-  /** Where its value is in its line. */
-  start: number;
-  end: number;
-}
-
-const MAX_FIELDS_A_LINE = 8;
-
-const ENDS_HIDDEN_BLOCK = new RegExp(`^ *\\{ *end_of_${HIDDEN_BLOCK}`, "i");
-const NAME_AND_SELECTOR = /^ *(\w*)(?:-(\w*!?))? *[:：]? */;
-const BRACED = /\{([^{}]*)\}/g;
-const ESCAPE = /\\(?:u([\da-fA-F]{4})|([{}\\])|n(?=[A-Z\d(]))/g;
+const DETAIL = /^(?:album|year|time|ccli|book|lyricist|arranger|words|text)$/;
+const EMBEDDED_SCORE = /^start_of_(?:abc|ly|svg|musicxml|strum)$/;
 const INSTRUMENT = /^(?:guitar|uk[eu]|key|piano|bass|mandolin|banjo)/i;
-const GRID_SHAPE = /^(?:\d+\+)?\d+(?:x\d+)?(?:\+\d+)?(?: +|$)/;
+const ESCAPE = /\\(?:u([\da-fA-F]{4})|([{}\\])|n(?=[A-Z\d(]))/g;
+/** What stands before the label in `{sov label="Verse 1"}` or `{sog: 1+4x2 Solo}`, and the label. */
+const QUOTED_LABEL = /^(.{0,200}?\blabel=(["']))(.*?)\2/;
+const ATTRIBUTES = /^\w+=.*/;
+const GRID_SHAPE = /^(?:\d+\+)?\d+(?:x\d+)?(?:\+\d+)?(?: +|$)|^\w+=.*/;
 
 function unescape(value: SourceLine): SourceLine {
-  if (!value.text.includes("\\")) return value;
-  return replaceInLine(
-    value,
-    ESCAPE,
-    ([, code = "20", sign]) => sign ?? String.fromCharCode(parseInt(code, 16)).replace(/\s/, " "),
-  );
+  const character = ([, code = "20", sign]: RegExpExecArray): string =>
+    sign ?? String.fromCharCode(parseInt(code, 16)).replace(/\s/, " ");
+  return value.text.includes("\\") ? replaceInLine(value, ESCAPE, character) : value;
 }
 
-/** Reads the text between a pair of braces. */
-function parseDirective(text: string, start: number, end: number): Directive {
-  const inner = text.slice(start, end).trimEnd();
-  const { 0: head, 1: typed = "", 2: selector } = NAME_AND_SELECTOR.exec(inner) as RegExpExecArray;
-  return {
-    type: directiveTypeOf(typed),
-    selector,
-    start: start + head.length,
-    end: start + inner.length,
-  };
-}
-
-/** Directives belong alone on a line, but people also put them side by side, or beside a lyric. */
-function splitMixedLine(line: SourceLine): (Directive | SourceLine)[] {
-  const onlyDirectives = line.text.replace(BRACED, "").trim() === "";
-  const parts: (Directive | SourceLine)[] = [];
-  let start = 0;
-  for (const match of line.text.matchAll(BRACED)) {
-    const end = match.index + match[0].length;
-    const directive = parseDirective(line.text, match.index + 1, end - 1);
-    if (!onlyDirectives && !directive.type.known && !/^\{\w+:/.test(match[0])) continue;
-    parts.push(trimLine(sliceLine(line, start, match.index)), directive);
-    start = end;
-  }
-  if (start === 0) return [line];
-  parts.push(trimLine(sliceLine(line, start)));
-  return parts.filter((part) => "type" in part || part.text !== "");
-}
-
-/** The directive that fills a line. "{title: Unclosed" and "{title: A {quiet} one}" are one each. */
-const readLoneDirective = remembering((line): Directive | null => {
-  const text = line.trimEnd();
-  const open = text.indexOf("{");
-  const close = text.indexOf("}");
-  const directive = parseDirective(text, open + 1, text.length - (close < 0 ? 0 : 1));
-  if (close === text.length - 1) return directive;
-  const unclosed = close < 0 && text.includes(":");
-  const nested =
-    text.endsWith("}") &&
-    !text.slice(directive.start, directive.end).startsWith("}") &&
-    (text.lastIndexOf("{", close) > open ||
-      !text.includes("{", open + 1) ||
-      text[close - 1] === "\\");
-  return (unclosed || nested) && directive.type.known ? directive : null;
-});
-
-function directiveOn({ text }: SourceLine): Directive | null {
-  return text.trimStart()[0] === "{" ? readLoneDirective(text) : null;
-}
-
-/** The label in `{sov: Verse 1}`, `{sov label="Verse 1"}` or `{sog: 4x4 Solo}`. */
-function labelOf(type: DirectiveType, value: SourceLine): SourceLine {
-  if (value.text === "") return value;
-  const quoted = value.text.includes("=") && /\blabel=(["'])(.*?)\1/.exec(value.text);
-  if (quoted) {
-    const end = quoted.index + quoted[0].length - 1;
-    return unescape(sliceLine(value, end - (quoted[2] as string).length, end));
-  }
-  const skipped =
-    /^\w+=.*/.exec(value.text) ?? (type.block === "grid" ? GRID_SHAPE.exec(value.text) : null);
-  return unescape(skipped ? sliceLine(value, skipped[0].length) : value);
+function labelOf({ name, value }: Directive): SourceLine {
+  const [, before, , label = ""] = QUOTED_LABEL.exec(value.text) ?? [];
+  if (before) return unescape(sliceLine(value, before.length, before.length + label.length));
+  const skipped = (name === "start_of_grid" ? GRID_SHAPE : ATTRIBUTES).exec(value.text);
+  return unescape(sliceLine(value, skipped?.[0].length ?? 0));
 }
 
 /** Words meant for any player are shown. A field or a transposition applies if it is for a guitar. */
 function appliesToGuitar({ selector }: Directive): boolean {
-  return !selector || /^guitar/i.test(selector) !== selector.endsWith("!");
+  return selector === "" || /^guitar/i.test(selector) !== selector.endsWith("!");
 }
 
-function statementOf(directive: Directive, source: SourceLine): Statement | null {
-  const meta = directive.type.name === "meta" ? parseDirective(source.text, 0, Infinity) : null;
-  const value = meta ? sliceLine(source, meta.start, meta.end) : source;
-  const { states } = (meta ?? directive).type;
-  if (!states || (states.name !== "define" && !appliesToGuitar(directive))) return null;
-  return { name: states.name, label: states.label, value: unescape(value).text.trim() };
-}
-
-function statesAField(part: Directive | SourceLine): boolean {
-  return "type" in part && part.type.states !== null && part.type.states.name !== "detail";
+function statementOf(directive: Directive): Statement | null {
+  const typed = directive.name;
+  const meant = DETAIL.test(typed) ? "detail" : typed.replace(/^(?:author|music)$/, "composer");
+  const name = STATEMENT_NAMES.find((known) => known === meant);
+  if (!name || (name !== "define" && !appliesToGuitar(directive))) return null;
+  const label = typed === "ccli" ? "CCLI" : typed.charAt(0).toUpperCase() + typed.slice(1);
+  return { name, label, value: unescape(directive.value).text.trim() };
 }
 
 /** The line that a directive stands for. A tab or a grid may sit inside a section without ending it. */
-function lineFor(
-  directive: Directive,
-  line: SourceLine,
-  block: Block,
-  alone: boolean,
-): ClassifiedLine | null {
-  const { type } = directive;
-  const source = sliceLine(line, directive.start, directive.end);
-  const { name, starts } = type;
-  if (type.ends)
-    return block === "lyrics" || name === "end_of_chorus" ? { kind: "end", source } : null;
-  if (starts !== null) {
-    if (type.block === "hidden") return null;
-    const label = labelOf(type, source);
-    if (type.block === "lyrics") return labelLine(label, { directive: starts });
+function lineFor(directive: Directive, inBlock: boolean, alone: boolean): ClassifiedLine | null {
+  const { name, value: source, inside } = directive;
+  if (name === "comment") return source.text === "" ? null : textLine(unescape(source), "comment");
+  if (name === "chorus") return labelLine(labelOf(directive), { directive: name, recalls: true });
+  if (name === "new_song") return { kind: "blank", source };
+  if (name.startsWith("end_of_"))
+    return inBlock && name !== "end_of_chorus" ? null : { kind: "end", source };
+  if (name.startsWith("start_of_") && !EMBEDDED_SCORE.test(name)) {
+    const [label, kind] = [labelOf(directive), name.slice("start_of_".length)];
+    if (kind !== "tab" && kind !== "grid") return labelLine(label, { directive: kind });
     return label.text === "" ? null : labelLine(label, {});
   }
-  if (name === "comment") return source.text === "" ? null : textLine(unescape(source), "comment");
-  if (name === "chorus")
-    return labelLine(labelOf(type, source), { directive: name, recalls: true });
-  if (name === "new_song") return { kind: "blank", source };
+  const statement = statementOf(directive);
   // "{refrain}" and "{Verse 2}" are labels.
-  const braced = trimLine(sliceLine(line, line.text.indexOf("{") + 1, directive.end));
-  if (alone && (!type.states || source.text === "") && isSectionName(braced.text))
-    return labelLine(braced, {});
-  const statement = statementOf(directive, source);
+  if (!statement?.value && isSectionName(inside.text)) return labelLine(inside, { braced: true });
   return statement && headerLine(source, [statement], alone);
 }
 
-function lineOfText(line: SourceLine, block: Block): ClassifiedLine {
-  const text = line.text.trimEnd();
-  const source = text === line.text ? line : sliceLine(line, 0, text.length);
-  if (block === "tab" && !isSungLine(text)) return { kind: "tab", source };
-  if (text === "") return { kind: "blank", source };
-  return textLine(source, block === "grid" ? "grid" : "line");
-}
-
-function withSubstitutions(lines: SourceLine[]): SourceLine[] {
-  if (!lines.some(({ text }) => text.includes("%{"))) return lines;
-  const values = new Map<string, string[]>();
-  for (const line of lines) {
-    const outer = directiveOn(line);
-    const found =
-      outer?.type.name === "meta" ? parseDirective(line.text, outer.start, outer.end) : outer;
-    if (!found) continue;
-    if (!values.has(found.type.name)) values.set(found.type.name, []);
-    values.get(found.type.name)?.push(line.text.slice(found.start, found.end));
-  }
-  return lines.map((line) => substitute(line, values));
-}
-
-/** Of a kind of section that is given for several instruments, the guitar's is played, or else the first's. */
-function forOneInstrument(lines: SourceLine[]): SourceLine[] {
-  const directives = lines.map(directiveOn);
-  const versions = directives.filter(
-    (each) => each?.type.starts && INSTRUMENT.test(each.selector ?? ""),
-  ) as Directive[];
-  if (versions.length < 2) return lines;
+/**
+ * Leaves out embedded scores, and sections for other instruments: where a kind of section is given
+ * for several, the guitar's is played, or else the first's. A block that is never closed stays.
+ */
+function withoutHiddenBlocks(lines: Part[][]): Part[][] {
+  const directives = lines.map((parts) => parts.find(isDirective));
+  const versions = directives
+    .filter((each) => each !== undefined)
+    .filter(({ name, selector }) => name.startsWith("start_of_") && INSTRUMENT.test(selector));
   const ranked = [...versions.filter(appliesToGuitar), ...versions].reverse();
-  const chosen = new Map(ranked.map(({ type, selector }) => [type.starts, selector]));
-  const others = new Set(
-    versions.filter(({ type, selector }) => chosen.get(type.starts) !== selector),
-  );
-  const kept = lines.map(() => true);
-  let start = -1;
+  const played = new Map(ranked.map(({ name, selector }) => [name, selector]));
+  const shown = lines.slice();
+  const open = new Map<string, number>();
   directives.forEach((directive, index) => {
-    if (directive?.type.starts) start = others.has(directive) ? index : -1;
-    if (!directive?.type.ends || start < 0) return;
-    kept.fill(false, start, index + 1);
-    start = -1;
+    if (!directive?.name.includes("_of_")) return;
+    const { name, selector } = directive;
+    const forAnother = INSTRUMENT.test(selector) && (played.get(name) ?? selector) !== selector;
+    if (forAnother || EMBEDDED_SCORE.test(name)) open.set(name.replace("start", "end"), index);
+    if (open.has(name)) shown.fill([], open.get(name), index + 1);
+    open.delete(name);
   });
-  return lines.filter((_, index) => kept[index]);
+  return shown;
 }
 
 /** Reads the directives, and splits all other text into tokens. Lines that start with # are dropped. */
-export function readDirectives(typed: SourceLine[]): ClassifiedLine[] {
-  const source = forOneInstrument(withSubstitutions(typed));
-  const lines: ClassifiedLine[] = [];
-  let block: Block = "lyrics";
-  let lastHiddenEnd: number | undefined;
-  function hiddenBlockEndsAfter(index: number): boolean {
-    lastHiddenEnd ??= source.map(({ text }) => ENDS_HIDDEN_BLOCK.test(text)).lastIndexOf(true);
-    return lastHiddenEnd > index;
-  }
-  function addDirective(directive: Directive, alone: boolean, index: number): void {
-    const line = lineFor(directive, source[index] as SourceLine, block, alone);
-    if (line) lines.push(line);
-    const next = directive.type.block;
-    // With no end in sight, hiding a score could hide the rest of the song.
-    if (next !== null && (next !== "hidden" || hiddenBlockEndsAfter(index))) block = next;
-  }
-  function addMixedLine(line: SourceLine, index: number): void {
-    const parts = splitMixedLine(line);
-    const alone =
-      parts.length === 1 || (parts.length < MAX_FIELDS_A_LINE && parts.every(statesAField));
-    for (const part of parts) {
-      if ("type" in part) addDirective(part, alone, index);
-      else lines.push(lineOfText(part, block));
+export function readDirectives(source: SourceLine[]): ClassifiedLine[] {
+  const lines: (ClassifiedLine | null)[] = [];
+  let block: string | undefined;
+  function readPart(part: Part, alone: boolean): ClassifiedLine | null {
+    if (isDirective(part)) {
+      const line = lineFor(part, block !== undefined, alone);
+      if (part.name === "chorus" || part.name.includes("_of_"))
+        block = /^start_of_(tab|grid)$/.exec(part.name)?.[1];
+      return line;
     }
+    const line = sliceLine(part, 0, part.text.trimEnd().length);
+    if (block === "tab" && !isSungLine(line.text)) return { kind: "tab", source: line };
+    return line.text === ""
+      ? { kind: "blank", source: line }
+      : textLine(line, block === "grid" ? block : "line");
   }
-
-  source.forEach((line, index) => {
-    const { text } = line;
-    if (block === "hidden" && !ENDS_HIDDEN_BLOCK.test(text)) return;
-    if (text.trimStart()[0] === "#") return;
-    const directive = directiveOn(line);
-    if (directive) addDirective(directive, true, index);
-    else if (text.includes("{")) addMixedLine(line, index);
-    else lines.push(lineOfText(line, block));
+  const split = source.filter(({ text }) => text.trimStart()[0] !== "#").map(splitDirectives);
+  withoutHiddenBlocks(split).forEach((parts) => {
+    const alone =
+      parts.length === 1 ||
+      parts.every(
+        (part) => isDirective(part) && STATEMENT_NAMES.some((name) => name === part.name),
+      );
+    parts.forEach((part) => lines.push(readPart(part, alone)));
   });
-  return lines;
+  return lines.filter((line) => line !== null);
 }

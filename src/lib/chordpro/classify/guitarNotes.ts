@@ -5,11 +5,11 @@ import {
   looksLikeRow,
   type ClassifiedLine,
   type NoteKind,
-  type Statement,
   type TextLine,
 } from "./classifiedLine";
 import { meaningOf } from "./sectionNames";
-import { isAlsoAWord, isChord } from "./tokens";
+import type { Statement } from "./statement";
+import { isChord } from "./tokens";
 import { isTuning } from "./tuning";
 
 const FRETS = String.raw`(?:[xX\d]{6}|[xX\d]{1,2}(?:[-.,][xX\d]{1,2}){5}|[xX\d]{1,2}(?: {1,2}[xX\d]{1,2}){5}|[0-5]{4}(?= *$| {2}))(?![\dxX])`;
@@ -68,7 +68,7 @@ function kindOfList(
   const [first] = found;
   if (!first || first.index > (line.bare[0]?.start ?? 0) || (inSection && first[0].includes("(")))
     return null;
-  if (line.bare.filter((token) => !isAlsoAWord(token) || !line.hasProse).length <= found.length)
+  if (line.bare.filter((token) => !token.alsoAWord || !line.hasProse).length <= found.length)
     return "fingerings";
   return line.hasProse ? "remark" : null;
 }
@@ -81,7 +81,8 @@ function textBefore(lines: ClassifiedLine[], index: number): string {
 function kindOfNote(line: TextLine, lines: ClassifiedLine[], index: number): NoteKind | null {
   const { source, bare, hasProse } = line;
   const { text } = source;
-  if (hasProse && looksLikeRow(lines[index - 1]) && bare.every(isAlsoAWord)) return null;
+  if (hasProse && looksLikeRow(lines[index - 1]) && bare.every(({ alsoAWord }) => alsoAWord))
+    return null;
   if ((hasProse || bare.length > 5 || line.tokens.length === 1) && isTuning(text)) return "tuning";
   if (bare.length === 0) return ONLY_FRETS.test(text) ? "fingerings" : null;
   if (standsOverFrets(line, lines[index + 1]?.source.text ?? "")) return "fingerings";

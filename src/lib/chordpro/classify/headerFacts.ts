@@ -2,8 +2,8 @@ import { ARTIST_LENGTH, TITLE_LENGTH } from "@/lib/model/song";
 import { toHalfWidth } from "@/lib/music/characters";
 import { anyOf, pattern } from "../words/anyOf";
 import { findCapo } from "./capo";
-import type { Statement } from "./classifiedLine";
 import { readDuration, readKeyValue, readTempo, readText } from "./fieldValues";
+import type { Statement } from "./statement";
 import { splitTokens } from "./tokens";
 import { isTuning } from "./tuning";
 

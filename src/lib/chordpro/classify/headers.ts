@@ -9,12 +9,12 @@ import {
   textLine,
   type ClassifiedLine,
   type HeaderLine,
-  type Statement,
   type TextLine,
 } from "./classifiedLine";
 import { readFacts, splitHeader, type Facts } from "./headerFacts";
 import { findLabel } from "./labels";
-import { gapBetween, isAlsoAWord, isChord, isProse, isSure, splitTokens } from "./tokens";
+import type { Statement } from "./statement";
+import { gapBetween, isChord, isProse, isSure, splitTokens } from "./tokens";
 
 /** "Time signature 6/8" and "Bossa at 94 bpm" are not sung, even under the chords of an intro. */
 const ABOUT_THE_BEAT = pattern`^${anyOf("meter")}[ :]+\d+/\d+$|\d ?bpm\b`;
@@ -35,13 +35,11 @@ function isSung(line: TextLine, above: ClassifiedLine | undefined): boolean {
 }
 
 /** A line's statements, and each part of it that stays on show. */
-export function linesFor(
-  { source }: ClassifiedLine,
-  { statements, rest }: Facts,
-): ClassifiedLine[] {
-  const remarks = rest.map((text) => {
+export function linesFor({ source }: TextLine, { statements, rest }: Facts): ClassifiedLine[] {
+  const remarks = rest.map((text): TextLine => {
     const start = toHalfWidth(source.text).indexOf(toHalfWidth(text));
-    return textLine(sliceLine(source, start, start + text.length), "comment", "remark");
+    const remark = sliceLine(source, start, start + text.length);
+    return { ...textLine(remark, "comment"), kind: "remark" };
   });
   return [headerLine(source, statements, rest.length === 0), ...remarks];
 }
@@ -71,7 +69,7 @@ function readTopLine(lines: ClassifiedLine[], index: number, underHeader: boolea
   if (!other || runsIntoStanza(lines, index) || /^(?:[a-zà-ÿ']+ ){3}/.test(header.value))
     return null;
   const chords =
-    !splitTokens(header.value).bare.every(isAlsoAWord) ||
+    !splitTokens(header.value).bare.every(({ alsoAWord }) => alsoAWord) ||
     line.hasBrackets ||
     line.bare[0] === line.tokens[0];
   return chords ? null : { statements: [{ name: "detail", ...header }], rest: [] };

@@ -1,7 +1,7 @@
 import { LETTER } from "@/lib/music/characters";
 import { readBracket } from "./brackets";
 import { reviseLyrics, type ClassifiedLine, type TextLine } from "./classifiedLine";
-import { OPENING_PARENTHESIS, splitTokens } from "./tokens";
+import { splitTokens } from "./tokens";
 
 const IN_PARENTHESES = /(?<!\[)[(（][^\s()（）[\]]{1,12}[)）]/g;
 /** In "Dm   Am (G)", the parentheses mark an optional chord. */
@@ -35,11 +35,7 @@ function weigh({ source: { text }, hasProse }: TextLine): number {
 /** Where a chart puts its chords in parentheses, "(G)Slow the (D) tram", they count as brackets. */
 export function findParentheses(lines: ClassifiedLine[]): ClassifiedLine[] {
   const weights = lines.map((line) =>
-    line.kind === "lyric" &&
-    line.setting !== "comment" &&
-    OPENING_PARENTHESIS.test(line.source.text)
-      ? weigh(line)
-      : null,
+    line.kind === "lyric" && line.setting !== "comment" && line.hasAside ? weigh(line) : null,
   );
   if (weights.reduce<number>((sum, weight) => sum + (weight ?? 0), 0) < CLEAR) return lines;
   return reviseLyrics(lines, (line, index) => {

@@ -1,101 +1,65 @@
 import { ARTIST_LENGTH, TITLE_LENGTH } from "@/lib/model/song";
-import type { TextDetails, TextFields } from "../parsedSong";
+import type { ParsedSong, TextFields } from "../parsedSong";
 import { readCapo } from "./capo";
-import type { ClassifiedLine, Statement } from "./classifiedLine";
+import type { ClassifiedLine } from "./classifiedLine";
 import { readDuration, readKeyValue, readTempo, readText } from "./fieldValues";
+import { FIELD_NAMES, type Statement } from "./statement";
 import { readTuning } from "./tuning";
 
 /** What the text's directives and headers say, apart from its keys. */
-export interface StatedFields {
+export interface StatedFields extends Pick<
+  ParsedSong,
+  "details" | "artistInferred" | "fieldLines"
+> {
   fields: Omit<TextFields, "key">;
-  details: TextDetails;
   /** "Key: [A]" is OnSong's form. "Tom: A" and "Do = A" name the key that is heard. */
   keyHeader: "standard" | "onSong" | "sounding";
-  flow: Statement | null;
-  tuning: 0 | 1 | 2;
-  artistInferred: boolean;
+  tuning: ParsedSong["tunedDown"];
+  flow: Statement | undefined;
   definitions: string[];
-  fieldLines: number[];
 }
-
-const FIELD_NAMES = new Set<Statement["name"]>([
-  "title",
-  "artist",
-  "key",
-  "tempo",
-  "duration",
-  "capo",
-]);
 
 function keyHeaderOf(key: Statement | undefined): StatedFields["keyHeader"] {
-  if (!key) return "standard";
-  if (key.value.startsWith("[") && /^key$/i.test(key.label)) return "onSong";
-  return /^(?:tom|do|1)$/i.test(key.label) ? "sounding" : "standard";
+  if (key?.value.startsWith("[") && /^key$/i.test(key.label)) return "onSong";
+  return /^(?:tom|do|1)$/i.test(key?.label ?? "") ? "sounding" : "standard";
 }
 
-function firstReadable<Value>(
-  statements: Statement[] | undefined,
-  read: (value: string) => Value | null,
-): Value | null {
-  return statements?.reduce<Value | null>((found, { value }) => found ?? read(value), null) ?? null;
-}
-
-function readTitle(value: string): string | null {
-  return readText(value, TITLE_LENGTH);
-}
-
-function readArtist(value: string): string | null {
-  return readText(value, ARTIST_LENGTH);
-}
-
-function joinValues(statements: Statement[] | undefined): string | null {
-  return statements ? [...new Set(statements.map(({ value }) => value))].join(" · ") : null;
+function first<Value>(values: string[], read: (value: string) => Value | null): Value | null {
+  return values.reduce<Value | null>((found, value) => found ?? read(value), null);
 }
 
 /** The first readable statement of each field counts. The subtitle, else the composer, stands in for the artist. */
 export function readFields(lines: ClassifiedLine[]): StatedFields {
-  const stated: Partial<Record<Statement["name"], Statement[]>> = {};
-  const others: TextDetails["others"] = [];
-  const fieldLines: number[] = [];
-  function add(statement: Statement): void {
-    const { name, label, value } = statement;
-    if (value === "") return;
-    if (name === "detail" || name === "composer")
-      others.push({ name: label, value: value.replace(/^\[(.*)\]$/, "$1") });
-    (stated[name] ??= []).push(statement);
-  }
-  lines.forEach((line) => {
-    if (line.kind !== "header") return;
-    line.statements.forEach(add);
-    if (line.standsAlone && line.statements.some(({ name }) => FIELD_NAMES.has(name)))
-      fieldLines.push(line.source.number);
-  });
+  const headers = lines.filter((line) => line.kind === "header");
+  const stated = headers.flatMap(({ statements }) => statements).filter(({ value }) => value);
+  const values = (wanted: Statement["name"]): string[] =>
+    stated.filter(({ name }) => name === wanted).map(({ value }) => value);
+  const artists = [...values("artist"), ...values("subtitle"), ...values("composer")];
+  const tunings = lines.filter(({ kind }) => kind === "tuning").map(({ source }) => source.text);
+  const isField = ({ name }: Statement): boolean => FIELD_NAMES.some((field) => field === name);
   return {
     fields: {
-      title: firstReadable(stated.title, readTitle),
-      artist:
-        firstReadable(stated.artist, readArtist) ??
-        firstReadable(stated.subtitle, readArtist) ??
-        firstReadable(stated.composer, readArtist),
-      tempoBpm: firstReadable(stated.tempo, readTempo),
-      durationSec: firstReadable(stated.duration, readDuration),
-      capo: firstReadable(stated.capo, readCapo),
-      tags: (stated.tags ?? []).flatMap(({ value }) => value.split(/[,;、] */)).filter(Boolean),
+      title: first(values("title"), (value) => readText(value, TITLE_LENGTH)),
+      artist: first(artists, (value) => readText(value, ARTIST_LENGTH)),
+      tempoBpm: first(values("tempo"), readTempo),
+      durationSec: first(values("duration"), readDuration),
+      capo: first(values("capo"), readCapo),
+      tags: values("tags").flatMap((value) => value.split(/[,;、] */).filter(Boolean)),
     },
-    artistInferred: !stated.artist && Boolean(stated.subtitle ?? stated.composer),
-    tuning:
-      lines
-        .filter(({ kind }) => kind === "tuning")
-        .map(({ source }) => readTuning(source.text))
-        .find(Boolean) ?? 0,
+    artistInferred: artists.length > 0 && values("artist").length === 0,
     details: {
-      subtitle: joinValues(stated.subtitle),
-      copyright: joinValues(stated.copyright),
-      others,
+      subtitle: [...new Set(values("subtitle"))].join(" · ") || null,
+      copyright: [...new Set(values("copyright"))].join(" · ") || null,
+      others: stated
+        .filter(({ name }) => name === "detail" || name === "composer")
+        .map(({ label, value }) => ({ name: label, value: value.replace(/^\[(.*)\]$/, "$1") })),
     },
-    keyHeader: keyHeaderOf(stated.key?.find(({ value }) => readKeyValue(value))),
-    flow: stated.flow?.[0] ?? null,
-    definitions: stated.define?.map(({ value }) => value) ?? [],
-    fieldLines,
+    keyHeader: keyHeaderOf(stated.find(({ name, value }) => name === "key" && readKeyValue(value))),
+    tuning: tunings.map(readTuning).find(Boolean) ?? 0,
+    flow: stated.find(({ name }) => name === "flow"),
+    definitions: values("define"),
+    fieldLines: headers
+      .filter(({ standsAlone, statements }) => standsAlone && statements.some(isField))
+      .map(({ source }) => source.number),
   };
 }

@@ -26,13 +26,7 @@ const NOT_THE_NAME = new RegExp(
 const MAX_NAME_LENGTH = 32;
 
 /** A letter after one of these is likelier a chord than a number: "Intro D". */
-export const SELDOM_LETTERED = new Set<SectionRole>([
-  "intro",
-  "instrumental",
-  "solo",
-  "tag",
-  "outro",
-]);
+export const SELDOM_LETTERED = new Set(["intro", "instrumental", "solo", "tag", "outro"]);
 
 export interface LabelMeaning {
   /** In lower case, with no count or remark: "chorus" for "Repeat Chorus (x2)". */
@@ -52,21 +46,20 @@ export const meaningOf = remembering((label): LabelMeaning => {
 });
 
 /** A section's name and nothing else: "Verse 2", "Refrão (2x)". */
-export function isSectionName(text: string): boolean {
+export const isSectionName = remembering((text) => {
   if (text.length > MAX_NAME_LENGTH || !NAME.test(toHalfWidth(text))) return false;
   return !/(?<!riff) [c-f]\b/i.test(text) || !SELDOM_LETTERED.has(meaningOf(text).role);
-}
+});
 
-/** The length of the section's name that starts a longer text, as in "Int. C G", or 0. */
-export function leadingNameLength(text: string): number {
-  return LEADING_NAME.exec(toHalfWidth(text.slice(0, MAX_NAME_LENGTH)))?.[0].length ?? 0;
+/** The section's name that starts a longer text, as in "Int. C G", or "". */
+export function leadingName(text: string): string {
+  return LEADING_NAME.exec(toHalfWidth(text.slice(0, MAX_NAME_LENGTH)))?.[0] ?? "";
 }
 
 /** A few words of which one names a section: "Bridge intro", "Solo de guitarra". */
 export function mentionsSection(text: string): boolean {
-  return (
-    text.length <= MAX_NAME_LENGTH && text.split(" ").length <= 4 && ROLE.test(toHalfWidth(text))
-  );
+  const short = text.length <= MAX_NAME_LENGTH && text.split(" ").length <= 4;
+  return short && ROLE.test(toHalfWidth(text));
 }
 
 export function isCount(text: string): boolean {

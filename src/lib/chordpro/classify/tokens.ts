@@ -1,4 +1,4 @@
-import { readWord, type Word } from "@/lib/music/readWord";
+import { readWord, type Remark, type Word } from "@/lib/music/readWord";
 import { remembering } from "@/lib/music/remember";
 import { anyOf, pattern } from "../words/anyOf";
 import { readBracket } from "./brackets";
@@ -10,16 +10,21 @@ export interface Token extends Word {
   start: number;
   end: number;
   bracketed: boolean;
+  /** It is a chord, and also a common word in one of the eight languages: "La", "es", "A", "Em". */
+  alsoAWord: boolean;
 }
 
 /** A line's tokens, and what every pass asks about them. */
 export interface Tokens {
   tokens: Token[];
-  /** Those that are spelt like a chord and have no pair of brackets. */
+  /** The chords that have no brackets. */
   bare: Token[];
   /** It has a chord in brackets. */
   hasBrackets: boolean;
   hasProse: boolean;
+  hasBars: boolean;
+  /** It opens a parenthesis. */
+  hasAside: boolean;
 }
 
 /** "[G]", "[ G hold ]", "[[G]]". */
@@ -31,17 +36,19 @@ const SOLFEGE = "(?:D[oO]|R[eéE]|M[iI]|F[aA]|S[oO][lL]|L[aA]|S[iI])";
 /** A suffix may stand apart where no word follows it: "La m    Mi 7". */
 const SPACED_CHORD = `${SOLFEGE}[#b]? (?:m7?|M7?|7)(?=$| [ |]| ${SOLFEGE}(?![a-ln-z]))`;
 const WORD = String.raw`[[{]?[^ |｜:[{]+:*|[|｜:]+|[[{]`;
-const TOKEN = new RegExp(`${BRACKET}|${HALF_BRACKET}|${SPACED_CHORD}|${WORD}`, "g");
+/** The words that a bracket stands on are one token, up to the next capital or sign: "[G]Slow the tram,". */
+const SUNG_WORDS = String.raw`(?<=\])[I-Za-zà-ÿ][a-zà-ÿ',]*(?: [a-zà-ÿ][a-zà-ÿ',]*)*(?![^ [])`;
+const TOKEN = new RegExp(`${BRACKET}|(${SUNG_WORDS})|${HALF_BRACKET}|${SPACED_CHORD}|${WORD}`, "g");
 const ONLY_HALF_BRACKET = new RegExp(`^(?:${HALF_BRACKET})$`);
 
-export const OPENING_PARENTHESIS = /[(（]/;
+const OPENING_PARENTHESIS = /[(（]/;
 const ALSO_A_WORD = /^\W*(?:A|E|Am|Em|Ab)[,.!?]*$/;
 const INITIAL = /^[A-H]\.(?:[A-Z]\.)*$/;
 const NAMES_A_STRING = /^[A-Ha-h][#b]?(?:\|+[-\d~]{4}|\|+[-\d~]+-| \|-[-\d]{5})/;
 /** French drops a vowel: "D' donner", "Em'nez". */
-const ELIDED = /^[A-Ha-h]m?['’](?!s\b) ?[a-zà-ÿ]/;
+const ELIDED = /^[A-Ha-h]m?['’](?!s\b) ?[a-zà-ÿI-Z]/;
 const OPENS_COUNT = /^\[[x\d]/;
-const PLAYERS_WORD = pattern`^\W{0,3}${anyOf("playing", "joining", "times", "twice")}\W*$`;
+const PLAYERS_WORD = pattern`(?:^\W{0,3}|[ \u3041-\ud7ff])${anyOf("playing", "joining", "times", "twice")}\W{0,4}$`;
 const PROSE: Word = { kind: "prose", pieces: [], chord: null };
 
 function isBracket(typed: string): boolean {
@@ -73,33 +80,43 @@ function isPartOfProse(word: Word, typed: string, line: string, start: number): 
   return /[I-Z]\. $/.test(before) || (/^[A-ZÀ-Ý]/.test(next) && readWord(next).kind === "prose");
 }
 
-export function splitTokens(line: string): Tokens {
-  const found: Tokens = { tokens: [], bare: [], hasBrackets: false, hasProse: false };
-  let end = 0;
-  found.tokens = (line.match(TOKEN) ?? []).map((text) => {
-    const start = line.indexOf(text, end);
-    end = start + text.length;
-    const word = readToken(text);
+export const splitTokens = remembering((line): Tokens => {
+  const tokens: Token[] = [];
+  const bare: Token[] = [];
+  let hasBrackets = false;
+  let hasProse = false;
+  let hasBars = false;
+  for (let match = TOKEN.exec(line); match; match = TOKEN.exec(line)) {
+    const { 0: text, 1: sung, index: start } = match;
+    const word = sung ? PROSE : readToken(text);
     const bracketed = word.kind !== "prose" && isBracket(text);
     const { kind, pieces, chord } =
       word.chord && !bracketed && isPartOfProse(word, text, line, start) ? PROSE : word;
-    const token = { kind, pieces, chord, text, start, end, bracketed };
-    if (kind === "prose") found.hasProse = true;
-    if (bracketed) found.hasBrackets ||= chord !== null;
-    else if (chord || kind === "untransposed") found.bare.push(token);
-    return token;
-  });
-  return found;
-}
+    const alsoAWord = kind === "doubtful" || (kind === "plain" && ALSO_A_WORD.test(text));
+    const token = { kind, pieces, chord, text, start, end: TOKEN.lastIndex, bracketed, alsoAWord };
+    tokens.push(token);
+    if (chord && !bracketed) bare.push(token);
+    hasBrackets ||= bracketed && chord !== null;
+    hasProse ||= kind === "prose";
+    hasBars ||= kind === "sign" && isBar(token);
+  }
+  const hasAside = line.includes("(") || line.includes("（");
+  return { tokens, bare, hasBrackets, hasProse, hasBars, hasAside };
+});
 
-/** A chord that is also a common word in one of the eight languages: "La", "es", "A", "Em". */
-export function isAlsoAWord({ kind, text }: Token): boolean {
-  return kind === "doubtful" || (kind === "plain" && ALSO_A_WORD.test(text));
+/** A stretch of a line that is drawn as a mark, or as a flag. */
+export function remarkToken(kind: Remark["kind"], text: string, start: number): Token {
+  const word: Word = {
+    kind: kind === "mark" ? "sign" : kind,
+    pieces: [{ kind, text }],
+    chord: null,
+  };
+  return { ...word, text, start, end: start + text.length, bracketed: false, alsoAWord: false };
 }
 
 /** What players write beside a chord: "hold", "then", "veces". */
 export function isPlayersWord(token: Token | undefined): boolean {
-  return token !== undefined && PLAYERS_WORD.test(token.text);
+  return token !== undefined && PLAYERS_WORD.test(token.text.slice(-20));
 }
 
 export function isBar({ kind, text }: Token): boolean {
@@ -116,14 +133,6 @@ export function isProse({ kind }: Token): boolean {
 
 export function isChord({ chord }: Token): boolean {
   return chord !== null;
-}
-
-export function isUnbracketedChord({ chord, bracketed }: Token): boolean {
-  return chord !== null && !bracketed;
-}
-
-export function isBracketedChord({ chord, bracketed }: Token): boolean {
-  return chord !== null && bracketed;
 }
 
 export function gapBetween(left: Token | undefined, right: Token | undefined): number {
@@ -146,8 +155,7 @@ export function hasSeveralRoots(chords: Token[]): boolean {
 }
 
 /** Which tokens stand in parentheses together with a word, as all of "(last time C)" does. */
-export function findAsides(text: string, tokens: Token[]): boolean[] {
-  if (!OPENING_PARENTHESIS.test(text)) return [];
+export function findAsides(tokens: Token[]): boolean[] {
   const asides = tokens.map(() => false);
   let open = -1;
   tokens.forEach((token, index) => {

@@ -1,18 +1,18 @@
-import type { PlacedText } from "../chords/placeChords";
+import type { PlacedLine } from "../chords/placeChords";
 import { isCount } from "../classify/sectionNames";
-import { textOf, type ChartLine } from "../lines";
-import type { ParsedSong, Section, SectionRole } from "../parsedSong";
-import { joinStanzas, openingOf } from "./joinStanzas";
+import { textOf } from "../lines";
+import type { ParsedSong, Section } from "../parsedSong";
+import { joinStanzas } from "./joinStanzas";
 import { sectionId, wordsOf } from "./sectionIds";
-import { isPlayed, isSung, splitStanzas, type Heading, type Stanza } from "./stanzas";
+import { isPlayed, isSung, openingOf, splitStanzas, type Heading, type Stanza } from "./stanzas";
 
-export type Outline = Pick<ParsedSong, "preamble" | "postscript" | "sections" | "order">;
+export type Outline = Pick<
+  ParsedSong,
+  "preamble" | "postscript" | "sections" | "order" | "detachedIds"
+>;
 
-/** The latest section with lines of its own, by its label's name and by its role. */
-interface Earlier {
-  byName: Map<string, Section>;
-  byRole: Map<SectionRole, Section>;
-}
+/** The latest section with lines of its own, by "name …" and by "role …". */
+type Earlier = Map<string, Section>;
 
 const MAX_TITLE_LINES = 2;
 
@@ -31,24 +31,17 @@ function countOpeningNotes(stanzas: Stanza[]): number {
   return verse >= 0 && verse < song ? verse : song;
 }
 
-function roleOf({ heading, firstSung }: Stanza, first: boolean): SectionRole {
-  if (heading) return heading.role;
-  if (firstSung) return "verse";
-  return first ? "intro" : "instrumental";
-}
-
 /** "Chorus 1" is found by its name. "{chorus: Final}" and "Coro" mean the last chorus of any name. */
-function findRepeated(heading: Heading, { byName, byRole }: Earlier): Section | undefined {
+function findRepeated(heading: Heading, earlier: Earlier): Section | undefined {
   const { name, role, number, recalls } = heading;
-  const anyOfRole =
-    recalls ||
-    (number === null && (role === "chorus" || role === "prechorus" || role === "bridge"));
-  if (recalls && heading.label === "" && number === null) return byRole.get("chorus");
-  return byName.get(name) ?? (anyOfRole ? byRole.get(role) : undefined);
+  const recurs = role === "chorus" || role === "prechorus" || role === "bridge";
+  if (recalls && heading.label === "" && number === null) return earlier.get("role chorus");
+  const ofRole = recalls || (number === null && recurs) ? earlier.get(`role ${role}`) : undefined;
+  return earlier.get(`name ${name}`) ?? ofRole;
 }
 
 /** A repeat is the same section again, unless it has its own count, remark or name. */
-function saysNothingNew({ heading, lines }: Stanza, lead: ChartLine[], repeated: Section): boolean {
+function saysNothingNew({ heading, lines, lead }: Stanza, repeated: Section): boolean {
   const { label, line, name } = heading as Heading;
   if (lines.length > 0 || lead.some(({ kind }) => kind !== "gap" && kind !== "rule")) return false;
   if (label === "") return !line || !isCount(textOf(line.segments));
@@ -59,41 +52,23 @@ function saysNothingNew({ heading, lines }: Stanza, lead: ChartLine[], repeated:
   );
 }
 
-/** Notes the key region that a section starts in, and each of its lines that starts a later one. */
-function addKeyRegions(
-  section: Section,
-  { heading, lines }: Stanza,
-  { regions }: PlacedText,
-): void {
-  const regionOf = (line: ChartLine): number => regions.get(line) ?? 0;
-  const first = lines.find(isPlayed);
-  let region = first ? regionOf(first) : (heading?.region ?? 0);
-  section.playedIn = region;
-  section.lines.forEach((line, index) => {
-    if (regionOf(line) > region && isPlayed(line))
-      section.keyChanges.push({ line: index, region: (region = regionOf(line)) });
-  });
-}
-
-function sectionOf(
-  { heading, lines, firstSung }: Stanza,
-  lead: ChartLine[],
-  kind: SectionRole,
-  repeats: Section | null,
-): Section {
-  const own = heading?.line ? [heading.line].concat(lines) : lines;
-  if (kind === "chorus") own.forEach((line) => (line.inChorus = true));
+function sectionOf(stanza: Stanza, first: boolean, repeats: Section | null): Section {
+  const { heading, lines, lead, firstSung } = stanza;
+  const kind = heading?.role ?? (firstSung ? "verse" : first ? "intro" : "instrumental");
+  const own = heading?.line ? [heading.line, ...lines] : lines;
+  const [opening = heading?.region ?? 0, ...later] = new Set(
+    lines.filter(isPlayed).map(({ region = 0 }) => region),
+  );
   return {
     id: "",
     kind,
     label: heading?.label ?? "",
     number: repeats ? repeats.number : (heading?.number ?? null),
     opening: repeats ? repeats.opening : openingOf(firstSung),
-    lines: own,
+    lines: kind === "chorus" ? own.map((line) => ({ ...line, inChorus: true })) : own,
     repeats,
     lead,
-    playedIn: 0,
-    keyChanges: [],
+    regions: [opening, ...later],
   };
 }
 
@@ -104,61 +79,50 @@ function numberVerses(sections: Section[]): void {
   if (verses.length > 1) verses.forEach((verse) => (last = verse.number ??= last + 1));
 }
 
-function giveIds(section: Section, { heading, lead }: Stanza, counts: Map<string, number>): void {
-  const { label, kind, opening } = section;
-  if (heading?.detached === "row" && (lead.length > 0 || counts.size === 0))
-    section.formerId = sectionId(counts.size === 0 ? "intro" : "instrumental", "", counts);
-  if (heading?.detached === "label" && !counts.has(wordsOf(label)))
-    section.formerId = sectionId(label, "", counts);
-  section.id = sectionId(label || (kind === "verse" ? "" : kind), opening, counts);
-}
-
 /** Groups the lines into sections, and lists them as written, with each repeat as a reference. */
-export function findSections(placed: PlacedText, hasFlow: boolean): Outline {
-  const written = splitStanzas(placed.lines);
+export function findSections(placed: PlacedLine[], hasFlow: boolean): Outline {
+  const written = splitStanzas(placed);
   const notes = written.splice(0, countOpeningNotes(written));
-  const sections: Section[] = [];
-  const order: Section[] = [];
-  const earlier: Earlier = { byName: new Map(), byRole: new Map() };
+  const outline: Outline = {
+    preamble: [],
+    postscript: [],
+    sections: [],
+    order: [],
+    detachedIds: [],
+  };
+  // Lines that belong to no section wait in the postscript, until a section follows them.
+  const { postscript: between, sections, order, detachedIds } = outline;
+  const earlier: Earlier = new Map();
   const counts = new Map<string, number>();
-  let preamble: ChartLine[] = [];
-  /** The lines since the last section that belong to none. */
-  const between: ChartLine[] = [];
   let region = 0;
   function setAside(stanza: Stanza): void {
     stanza.lead.concat(stanza.lines).forEach((line) => between.push(line));
   }
 
   notes.forEach(setAside);
-  joinStanzas(written, hasFlow).forEach((stanza) => {
-    const { heading, played } = stanza;
-    if (!played && !heading) return setAside(stanza);
-    let { lead } = stanza;
-    if (between.length > 0) lead = between.splice(0).concat(lead);
-    const first = order.length === 0;
-    if (first) {
-      preamble = lead;
-      lead = [];
-    }
+  joinStanzas(written, hasFlow).forEach((joined) => {
+    const { heading, played } = joined;
+    if (!played && !heading) return setAside(joined);
+    const [first, lead] = [order.length === 0, between.splice(0).concat(joined.lead)];
+    if (first) outline.preamble = lead;
+    const stanza = { ...joined, lead: first ? [] : lead };
     const repeated = !played && heading ? findRepeated(heading, earlier) : undefined;
-    const same = repeated && saysNothingNew(stanza, lead, repeated);
-    if (same && heading?.region === region) return void order.push(repeated);
-    const repeats = repeated ? (repeated.repeats ?? repeated) : null;
-    const section = sectionOf(stanza, lead, roleOf(stanza, first), repeats);
-    // A song in one key has every section in its first region.
-    if (placed.regions.size > 0) {
-      addKeyRegions(section, stanza, placed);
-      region = section.keyChanges.at(-1)?.region ?? section.playedIn;
-    }
+    const same = repeated && saysNothingNew(stanza, repeated);
+    if (same && heading?.region === region) return void order.push(repeated.id);
+    const section = sectionOf(stanza, first, repeated ? (repeated.repeats ?? repeated) : null);
+    const { label, kind, opening, regions } = section;
+    region = regions.at(-1) as number;
     // After a key change, later repeats refer to the one in the new key.
-    if (heading && (played || same)) {
-      earlier.byName.set(heading.name, section);
-      earlier.byRole.set(section.kind, section);
-    }
-    giveIds(section, stanza, counts);
+    if (heading && (played || same))
+      earlier.set(`name ${heading.name}`, section).set(`role ${kind}`, section);
+    if (heading?.underRow && (first || lead.length > 0))
+      detachedIds.push(sectionId(first ? "intro" : "instrumental", "", counts));
+    if (heading?.detached && !counts.has(wordsOf(label)))
+      detachedIds.push(sectionId(label, "", counts));
+    section.id = sectionId(label || (kind === "verse" ? "" : kind), opening, counts);
     sections.push(section);
-    order.push(section);
+    order.push(section.id);
   });
   numberVerses(sections);
-  return { preamble, postscript: between, sections, order: order.map(({ id }) => id) };
+  return outline;
 }

@@ -1,29 +1,26 @@
-import type { Statement } from "../classify/classifiedLine";
 import { isSectionName, meaningOf } from "../classify/sectionNames";
-import { textSegment, type ChartLine } from "../lines";
+import type { Statement } from "../classify/statement";
+import { chartLine, textSegment } from "../lines";
 import type { Section, SectionRole } from "../parsedSong";
 import type { Outline } from "./findSections";
 
-/** The sections by their labels, by the initials of those, and by their roles. */
-type SectionIndex = Map<string, Section[]>[];
+/** The sections by "label verse1", "initials v1" and "role verse1". */
+type SectionIndex = Map<string, Section[]>;
 
-const SHORT_NAMES: Record<string, SectionRole> = {
-  i: "intro",
-  v: "verse",
-  s: "verse",
-  pc: "prechorus",
-  p: "prechorus",
-  pre: "prechorus",
-  c: "chorus",
-  ch: "chorus",
-  r: "chorus",
-  b: "bridge",
-  br: "bridge",
-  t: "tag",
-  o: "outro",
-  e: "outro",
-};
+const SHORT_NAMES: [RegExp, SectionRole][] = [
+  [/^i$/, "intro"],
+  [/^[vs]?$/, "verse"],
+  [/^p(?:c|re)?$/, "prechorus"],
+  [/^(?:ch?|r)$/, "chorus"],
+  [/^br?$/, "bridge"],
+  [/^t$/, "tag"],
+  [/^[oe]$/, "outro"],
+];
 const COUNT = /^\(?(?:[x×]([1-9])|([1-9])[x×])\)?$/i;
+/** The count of "Cx2" touches its name. */
+const BEFORE_COUNT = /(?<=[^ (])(?=\(?[x×]\d\)?(?: |$))/g;
+/** "V1 C", "Verse C" and "Chorus x2" are two items each. */
+const SEVERAL_ITEMS = /^\w{1,2}\d? \D| [a-z]$|[x×]\d|\d[x×]/i;
 const MAX_NAME_WORDS = 6;
 const MAX_FLOW_LENGTH = 2000;
 
@@ -31,67 +28,44 @@ function fold(text: string): string {
   return text.toLowerCase().replace(/[ .:-]/g, "");
 }
 
-/** "V1" for "Verse 1", "PC" for "Pre-Chorus". */
-function initialsOf(label: string): string {
-  return fold(label.replace(/([^ \d-])[^ \d-]*/g, "$1"));
-}
-
-/** Every name by which a flow may call each section. A label comes before initials, and those before a role. */
+/** Every name by which a flow may call each section. The initials of "Pre-Chorus 2" are "pc2". */
 function indexSections(sections: Section[]): SectionIndex {
-  const index = [0, 1, 2].map(() => new Map<string, Section[]>());
-  const add = (rank: number, name: string, section: Section): void => {
-    const named = index[rank]?.get(name) ?? [];
-    index[rank]?.set(name, named);
-    named.push(section);
-  };
-  const counts = new Map<SectionRole, number>();
+  const index: SectionIndex = new Map();
   for (const section of sections) {
     const { label, kind, number } = section;
-    counts.set(kind, (counts.get(kind) ?? 0) + 1);
-    if (label !== "") add(0, fold(label), section);
-    if (label !== "") add(1, initialsOf(label), section);
-    add(2, kind, section);
-    add(2, `${kind}${number ?? counts.get(kind)}`, section);
+    const names = [
+      `role ${kind}`,
+      `role ${kind}${number ?? (index.get(`role ${kind}`)?.length ?? 0) + 1}`,
+    ];
+    const initials = label.replace(/([^ \d-])[^ \d-]*/g, "$1");
+    if (label !== "") names.push(`label ${fold(label)}`, `initials ${fold(initials)}`);
+    for (const name of names) if (!index.get(name)?.push(section)) index.set(name, [section]);
   }
   return index;
 }
 
-function sectionsNamed(
-  name: string,
-  [labels, initials, roles]: SectionIndex,
-): Section[] | undefined {
-  const folded = fold(name);
-  const [, letters = "", digits = ""] = /^([a-z]{0,3})(\d*)$/.exec(folded) ?? [];
+/** A label comes before initials, and those before a role. But "C" is the chorus, even beside a coda. */
+function sectionsNamed(name: string, index: SectionIndex): Section[] | undefined {
+  const [folded = fold(name), letters = "?", digits = ""] =
+    /^(?=.)([a-z]{0,3})(\d*)$/.exec(fold(name)) ?? [];
+  const short = SHORT_NAMES.find(([form]) => form.test(letters))?.[1];
   const { role, number } = meaningOf(name);
-  const short = letters === "" && digits !== "" ? "verse" : SHORT_NAMES[letters];
-  const byRole = short
-    ? short + digits
-    : role !== "other" && isSectionName(name)
-      ? `${role}${number ?? ""}`
-      : "";
-  // "C" is the chorus, even beside a coda.
-  const alike = initials?.get(folded);
+  const long = role !== "other" && isSectionName(name) ? role + (number ?? "") : "";
+  const alike = index.get(`initials ${folded}`);
   const ofRole = alike?.filter(({ kind }) => kind === short);
-  return (
-    labels?.get(folded) ?? (ofRole?.length ? ofRole : undefined) ?? roles?.get(byRole) ?? alike
-  );
+  const byRole = index.get(`role ${short ? short + digits : long}`);
+  return [index.get(`label ${folded}`), ofRole, byRole, alike].find((named) => named?.length);
 }
 
-/** Splits a flow into names and counts. "Verse 1 Chorus x2" has two names, and "V C" is never one. */
+/** Splits a flow into names and counts, taking the longest name that fits each time. */
 function splitFlow(flow: string, index: SectionIndex): string[] {
-  const isName = (words: string[]): boolean => {
+  function isName(words: string[]): boolean {
     const name = words.join(" ");
-    if (index[0]?.has(fold(name)) && !COUNT.test(words.at(-1) ?? "")) return true;
-    return (
-      !/^\w{1,2}\d? \D| [a-z]$|[x×]\d|\d[x×]/i.test(name) &&
-      sectionsNamed(name, index) !== undefined
-    );
-  };
+    if (index.has(`label ${fold(name)}`) && !COUNT.test(words.at(-1) ?? "")) return true;
+    return !SEVERAL_ITEMS.test(name) && sectionsNamed(name, index) !== undefined;
+  }
   return flow.split(/[,;|→>、]| [-–/] /).flatMap((phrase) => {
-    const words = phrase
-      .replace(/([^ (])(\(?[x×]\d\)?)(?= |$)/g, "$1 $2")
-      .split(" ")
-      .filter(Boolean);
+    const words = phrase.replace(BEFORE_COUNT, " ").split(" ").filter(Boolean);
     const names: string[] = [];
     while (words.length > 0) {
       let length = Math.min(words.length, MAX_NAME_WORDS);
@@ -102,63 +76,42 @@ function splitFlow(flow: string, index: SectionIndex): string[] {
   });
 }
 
-/** The sections that a flow names, or null if a name matches none. "V" means the next verse each time. */
-function followFlow(flow: string, sections: Section[]): Section[] | null {
+/** The sections that a flow names, or none if a name matches none. "V" means the next verse each time. */
+function followFlow(flow: string, sections: Section[]): Section[] {
   const index = indexSections(sections);
   const turns = new Map<Section | undefined, number>();
   const order: Section[] = [];
   for (const name of splitFlow(flow, index)) {
-    const count = COUNT.exec(name);
-    const last = order.at(-1);
-    if (count && last) {
-      order.push(...Array<Section>(Number(count[1] ?? count[2]) - 1).fill(last));
-      continue;
-    }
+    const [count, last] = [COUNT.exec(name), order.at(-1)];
     const named = sectionsNamed(name, index);
-    if (!named) return null;
-    const turn = turns.get(named[0]) ?? 0;
-    if (named.length > 1) turns.set(named[0], turn + 1);
-    order.push(named[Math.min(turn, named.length - 1)] as Section);
+    if (count && last) order.push(...Array<Section>(Number(count[1] ?? count[2]) - 1).fill(last));
+    else if (!named) return [];
+    else {
+      const turn = turns.get(named[0]) ?? 0;
+      if (named.length > 1) turns.set(named[0], turn + 1);
+      order.push(named[Math.min(turn, named.length - 1)] as Section);
+    }
   }
-  return order.length > 0 ? order : null;
+  return order;
 }
 
-/** The ids in the order of a `Flow:` line, such as "V1 C V2 C x2" or "Verse 1, Chorus". Null if it does not fit. */
-function readFlow(flow: string, sections: Section[]): string[] | null {
-  const written = sections.filter(({ repeats }) => !repeats);
-  const order = flow.length > MAX_FLOW_LENGTH ? null : followFlow(flow, written);
-  if (!order) return null;
+/** Follows a flow such as "V1 C V2 C x2". One that cannot be followed is shown above the song instead. */
+export function applyFlow(outline: Outline, { label, value }: Statement): Outline {
+  const written = outline.sections.filter(({ repeats }) => !repeats);
+  const named = value.length > MAX_FLOW_LENGTH ? [] : followFlow(value, written);
+  const comment = chartLine("comment", [textSegment(`${label}: ${value}`)]);
+  if (named.length === 0) return { ...outline, preamble: [comment, ...outline.preamble] };
   // A flow cannot name chords that have no label, so those stay where they are written.
-  const ids: string[] = [];
   const unnamed = new Set(
-    written.filter(
-      (section) => section.label === "" && section.opening === "" && !order.includes(section),
-    ),
+    written.filter((each) => !each.label && !each.opening && !named.includes(each)),
   );
-  const addUnnamedFrom = (start: number): void => {
-    for (let at = start; unnamed.delete(written[at] as Section); at++)
-      ids.push((written[at] as Section).id);
-  };
-  addUnnamedFrom(0);
-  for (const section of order) {
-    ids.push(section.id);
-    addUnnamedFrom(written.indexOf(section) + 1);
+  function unnamedFrom(start: number): Section[] {
+    let end = start;
+    while (unnamed.delete(written[end] as Section)) end++;
+    return written.slice(start, end);
   }
-  return ids;
-}
-
-/** A flow that cannot be followed is shown above the song, for the player to follow. */
-export function applyFlow(outline: Outline, flow: Statement | null): Outline {
-  if (!flow) return outline;
-  const order = readFlow(flow.value, outline.sections);
-  if (order) return { ...outline, order };
-  const segments = [textSegment(`${flow.label}: ${flow.value}`)];
-  const comment: ChartLine = {
-    kind: "comment",
-    segments,
-    inChorus: false,
-    section: null,
-    sourceLine: 0,
-  };
-  return { ...outline, preamble: [comment, ...outline.preamble] };
+  const order = unnamedFrom(0).concat(
+    named.flatMap((each) => [each, ...unnamedFrom(written.indexOf(each) + 1)]),
+  );
+  return { ...outline, order: order.map(({ id }) => id) };
 }

@@ -1,8 +1,7 @@
-import { truncate } from "@/lib/music/characters";
 import type { ChartLine } from "../lines";
 import type { SectionRole } from "../parsedSong";
 import { startAlike } from "./sectionIds";
-import { stanzaOf, isPlayed, plainTextOf, type Heading, type Stanza } from "./stanzas";
+import { stanzaOf, isPlayed, openingOf, type Heading, type Stanza } from "./stanzas";
 
 /** How one chart marks its sections. */
 interface Labelling {
@@ -16,22 +15,14 @@ interface Labelling {
 }
 
 const WITHOUT_WORDS = new Set<SectionRole | undefined>(["intro", "instrumental", "solo"]);
-const MAX_OPENING_LENGTH = 60;
-
-export function openingOf(firstSung: ChartLine | undefined): string {
-  return firstSung ? truncate(plainTextOf(firstSung), MAX_OPENING_LENGTH) : "";
-}
 
 function findLabelling(stanzas: Stanza[], hasFlow: boolean): Labelling {
-  let labelledVerses = 0;
-  let sung = 0;
-  let single = 0;
-  stanzas.forEach(({ heading, lines, firstSung }) => {
-    if (heading?.role === "verse" && !heading.byDirective) labelledVerses++;
-    if (firstSung) sung++;
-    if (firstSung && lines.length === 1) single++;
-  });
-  const doubleSpaced = single >= 6 && single > 0.8 * sung;
+  const labelledVerses = stanzas.filter(
+    ({ heading }) => heading?.role === "verse" && !heading.directive && !heading.braced,
+  ).length;
+  const sung = stanzas.filter(({ firstSung }) => firstSung);
+  const single = sung.filter(({ lines }) => lines.length === 1).length;
+  const doubleSpaced = single >= 6 && single > 0.8 * sung.length;
   return { labelledVerses, doubleSpaced, hasFlow, openings: new Map() };
 }
 
@@ -45,16 +36,13 @@ function splitOffVerse({ heading, lines, lead, closed, firstSung }: Stanza): Sta
 }
 
 /** Whether a stanza with no label goes on with the section before it. */
-function continues(
-  section: Stanza,
-  stanza: Stanza,
-  { labelledVerses, doubleSpaced, hasFlow }: Labelling,
-): boolean {
+function continues(section: Stanza, stanza: Stanza, labelling: Labelling): boolean {
+  const { labelledVerses, doubleSpaced, hasFlow } = labelling;
   const { heading } = section;
   if (!section.firstSung && WITHOUT_WORDS.has(heading?.role)) return !stanza.firstSung;
   if (doubleSpaced && stanza.lead.length === 1)
     return !stanza.firstSung === !section.firstSung || heading !== null;
-  if (!heading || (heading.byDirective && heading.role === "chorus")) return false;
+  if (!heading || (heading.directive && heading.role === "chorus")) return false;
   return labelledVerses > 1 || (labelledVerses === 1 && !hasFlow && heading.role !== "chorus");
 }
 
@@ -63,15 +51,13 @@ function continues(
  * labels, "(Chorus)" is followed by the next verse, whose words are not the chorus's.
  */
 function isCue(heading: Heading, { firstSung }: Stanza, labelling: Labelling): boolean {
-  if (
-    !firstSung ||
-    labelling.labelledVerses > 0 ||
-    heading.role !== "chorus" ||
-    heading.byDirective
-  )
-    return false;
+  if (!firstSung || labelling.labelledVerses > 0 || heading.directive) return false;
   const earlier = labelling.openings.get(heading.name);
-  return earlier !== undefined && !startAlike(openingOf(earlier), openingOf(firstSung));
+  return (
+    heading.role === "chorus" &&
+    earlier !== undefined &&
+    !startAlike(openingOf(earlier), openingOf(firstSung))
+  );
 }
 
 /** Whether a stanza is the first of a label that has only a blank line or a comment under it. */
@@ -113,10 +99,7 @@ export function joinStanzas(written: Stanza[], hasFlow: boolean): Stanza[] {
     if (firstSung && current?.role === "chorus" && !openings.has(current.name))
       openings.set(current.name, firstSung);
   }
-  written.forEach((stanza) => {
-    const parts = labelling.labelledVerses === 0 ? splitOffVerse(stanza) : null;
-    if (parts) parts.forEach(add);
-    else add(stanza);
-  });
+  const split = (stanza: Stanza): Stanza[] => splitOffVerse(stanza) ?? [stanza];
+  (labelling.labelledVerses === 0 ? written.flatMap(split) : written).forEach(add);
   return sections;
 }

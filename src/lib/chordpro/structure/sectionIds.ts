@@ -1,5 +1,6 @@
 import { truncate } from "@/lib/music/characters";
-import type { Section } from "../parsedSong";
+import type { ParsedSong, Section } from "../parsedSong";
+import { openingOf } from "./stanzas";
 
 /*
  * An id holds three clues, as in "chorus:2:row it home": the section's name, its place among the
@@ -10,6 +11,8 @@ interface Clues {
   name: string;
   place: string;
   words: string;
+  /** The words of the line above those, which an earlier text or reading may have opened with. */
+  above?: string;
 }
 
 const PUNCTUATION = /[!-/:-@[-`{-~’“”¡¿、。]/g;
@@ -52,6 +55,7 @@ function areSimilar(one: string, other: string): boolean {
 const MATCHES: [shared: (clues: Clues, alone: boolean) => string, similar: boolean][] = [
   [({ name, words }) => `${name}:${words}`, false],
   [({ words }) => words, false],
+  [({ words, above }) => above ?? words, false],
   [({ name, place }) => `${name}:${place}`, true],
   [({ name, place }, alone) => (alone && place === "1" ? name : ""), false],
   [({ name }) => `${name}:`, true],
@@ -70,12 +74,14 @@ export function matchIds(ids: string[], sections: Section[]): Map<string, number
     unclaimed.delete((sections[index] as Section).id);
   };
   ids.forEach((id) => claim(id, unclaimed.get(id)));
-  const former = new Set(sections.map(({ formerId }) => formerId));
-  const edited = [...new Set(ids.filter((id) => !found.has(id) && !former.has(id)))];
+  const edited = [...new Set(ids.filter((id) => !found.has(id)))];
   if (edited.length === 0) return found;
 
   edited.sort((one, other) => Number(cluesIn(one).place) - Number(cluesIn(other).place));
-  const clues = sections.map(({ id }) => cluesIn(id));
+  const clues = sections.map(({ id, lines }) => ({
+    ...cluesIn(id),
+    above: wordsOf(openingOf(lines[0])),
+  }));
   const several = new Set(clues.filter(({ place }) => place !== "1").map(({ name }) => name));
   for (const [shared, similar] of MATCHES) {
     const keyOf = (each: Clues): string => shared(each, !several.has(each.name));
@@ -96,4 +102,17 @@ export function matchIds(ids: string[], sections: Section[]): Map<string, number
     }
   }
   return found;
+}
+
+/** Those of the ids without a section whose lines have left the text, and have not just joined their neighbours. */
+export function findMissing(ids: string[], song: ParsedSong): string[] {
+  if (ids.length === 0) return ids;
+  const stanzas = song.sections.flatMap(({ lines }) =>
+    lines.filter((_, at) => lines[at - 1]?.kind === "gap"),
+  );
+  const present = new Set(
+    [...song.preamble, ...stanzas].map((line) => wordsOf(openingOf(line)) || null),
+  );
+  const detached = new Set(song.detachedIds);
+  return [...new Set(ids)].filter((id) => !detached.has(id) && !present.has(cluesIn(id).words));
 }

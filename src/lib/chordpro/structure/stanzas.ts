@@ -1,22 +1,21 @@
-import { LETTER } from "@/lib/music/characters";
+import { LETTER, truncate } from "@/lib/music/characters";
 import { ABOUT_THE_SETUP } from "../chords/amongWords";
 import type { PlacedLabel, PlacedLine } from "../chords/placeChords";
+import type { LabelLine } from "../classify/classifiedLine";
 import { isCount, isSectionName, meaningOf, type LabelMeaning } from "../classify/sectionNames";
-import { textOf, textSegment, type ChartLine, type SectionKind, type Segment } from "../lines";
+import { textOf, textSegment, type ChartLine, type Segment } from "../lines";
 
 /** The start of a section, by a label, a directive or both. */
-export interface Heading extends LabelMeaning {
+export interface Heading extends LabelMeaning, Omit<LabelLine, "kind" | "source"> {
   /** Null for a directive that shows nothing, such as a bare `{start_of_part}`. */
   line: ChartLine | null;
   /** The author's own words, or "" where the app supplies the label. */
   label: string;
-  byDirective: boolean;
   /** The directive itself gives the label, as `{sov: Verse 1}` does. */
   labelled: boolean;
-  recalls: boolean;
   region: number;
-  /** Its label, or its first row of chords, is typed apart from the rest, above it. */
-  detached?: "label" | "row";
+  /** A blank line parts its label from its directive. */
+  detached?: boolean;
 }
 
 /** Lines that stand together: from a label or a blank line to the next, or between two directives. */
@@ -31,6 +30,8 @@ export interface Stanza {
   firstSung: ChartLine | undefined;
   played: boolean;
 }
+
+const MAX_OPENING_LENGTH = 60;
 
 /** "(full band)" on a line of its own says how to play, as a comment does. */
 function isInParentheses({ segments }: ChartLine): boolean {
@@ -52,13 +53,7 @@ export function isPlayed(line: ChartLine): boolean {
     return (
       line.segments.some(({ source }) => source) && !ABOUT_THE_SETUP.test(textOf(line.segments))
     );
-  return line.kind === "sung"
-    ? !isInParentheses(line)
-    : line.kind === "bars" || line.kind === "tab";
-}
-
-function emptyStanza(heading: Heading | null, lead: ChartLine[], closed: boolean): Stanza {
-  return { heading, lines: [], lead, closed, firstSung: undefined, played: false };
+  return line.kind === "sung" ? !isInParentheses(line) : ["bars", "tab"].includes(line.kind);
 }
 
 function addToStanza(stanza: Stanza, line: ChartLine): void {
@@ -69,80 +64,59 @@ function addToStanza(stanza: Stanza, line: ChartLine): void {
 }
 
 export function stanzaOf(heading: Heading | null, lines: ChartLine[], lead: ChartLine[]): Stanza {
-  const stanza = emptyStanza(heading, lead, false);
+  const stanza = { heading, lines: [], lead, closed: false, firstSung: undefined, played: false };
   lines.forEach((line) => addToStanza(stanza, line));
   return stanza;
 }
 
-/** A line's text, with single spaces only and none at either end. */
-export function plainTextOf({ segments }: ChartLine): string {
-  const text = textOf(segments).trim();
-  return text.includes("  ") ? text.replace(/ {2,}/g, " ") : text;
+function plainTextOf({ segments }: ChartLine): string {
+  return textOf(segments).trim().replace(/ {2,}/g, " ");
 }
 
-function suppliedKind(directive: string | null): SectionKind | null {
-  return directive === "chorus" || directive === "verse" || directive === "bridge"
-    ? directive
-    : null;
+export function openingOf(line: ChartLine | undefined): string {
+  return line ? truncate(plainTextOf(line), MAX_OPENING_LENGTH) : "";
 }
 
 /** "{start_of_intro}" labels itself. */
-function ownLabel(directive: string | null): string {
-  if (directive === null || directive === "part") return "";
+function ownLabel(directive = ""): string {
   const label = directive.charAt(0).toUpperCase() + directive.slice(1).replace("_", "-");
-  return isSectionName(label) ? label : "";
+  return directive !== "part" && isSectionName(label) ? label : "";
 }
 
-function headingOf({
-  line,
-  label: { directive, recalls, underRow },
-  region,
-}: PlacedLabel): Heading {
-  const text = plainTextOf(line);
-  const kind = suppliedKind(directive);
-  const byDirective = directive !== null;
-  const labelled = byDirective && text !== "";
+function headingOf({ line: placed, label: typed }: PlacedLabel): Heading {
+  const [text, { directive }] = [plainTextOf(placed), typed];
+  const kind = (["chorus", "verse", "bridge"] as const).find((each) => each === directive);
+  const traits = { ...typed, labelled: !!directive && text !== "", region: placed.region ?? 0 };
   // The app names "{sov: 2}" and "{chorus: x2}" itself, and keeps the number or the count.
   if (kind && (text === "" || /^\d+\.?$/.test(text) || isCount(text))) {
     const number = text === "" || isCount(text) ? null : parseInt(text);
     const name = number ? `${kind} ${number}` : kind;
-    line.section = kind;
-    return { name, role: kind, number, line, label: "", byDirective, labelled, recalls, region };
+    return { ...traits, name, role: kind, number, line: { ...placed, section: kind }, label: "" };
   }
   const label = text || ownLabel(directive);
-  if (text === "" && label !== "") line.segments = [textSegment(label)];
+  const line = text ? placed : label ? { ...placed, segments: [textSegment(label)] } : null;
   const { name, role, number } = meaningOf(label);
   // "{sov: Intro}" and "{soc: Pre-Chorus}" are what their labels say.
   const overruled = kind && role !== "prechorus" && (kind !== "verse" || role === "other");
-  return {
-    name,
-    role: overruled ? kind : role,
-    number,
-    line: line.segments.length > 0 ? line : null,
-    label,
-    byDirective,
-    labelled,
-    recalls,
-    region,
-    detached: underRow ? "row" : undefined,
-  };
+  return { ...traits, name, role: overruled ? kind : role, number, line, label };
 }
 
 /** An author's label just above a directive, or just inside it, serves as that section's label. */
 function joinHeadings(first: Heading, second: Heading): Heading | null {
-  const [directive, label] = first.byDirective ? [first, second] : [second, first];
-  if (first.recalls || label.byDirective || !directive.byDirective || directive.label !== "")
+  const [directive, label] = first.directive ? [first, second] : [second, first];
+  if (first.recalls || label.directive || !directive.directive || directive.label !== "")
     return null;
   const agree =
     label.role === directive.role || label.role === "other" || directive.role === "other";
   if (!agree && directive === second) return null;
   const role = directive.role === "chorus" || label.role === "other" ? directive.role : label.role;
-  return { ...label, role, byDirective: true, recalls: directive.recalls, region: second.region };
+  const { recalls } = directive;
+  return { ...label, role, directive: directive.directive, recalls, region: second.region };
 }
 
 /** Whether an `{end_of_…}` follows a line before another directive does. */
 function isClosedAfter(placed: PlacedLine[], start: number): boolean {
-  for (let index = start + 1, count = placed.length; index < count; index++) {
+  for (let index = start + 1; index < placed.length; index++) {
     const each = placed[index] as PlacedLine;
     if (each.kind === "end") return true;
     if (each.kind === "start" && each.label.directive) return false;
@@ -155,17 +129,17 @@ function stanzaForLabel(open: Stanza | null, label: PlacedLabel, lead: ChartLine
   const heading = headingOf(label);
   const joined =
     open?.heading && open.lines.length === 0 ? joinHeadings(open.heading, heading) : null;
-  const inDirective = open?.closed === true && !heading.byDirective;
+  const inDirective = open?.closed === true && !heading.directive;
   if (open && joined) open.heading = joined;
   else if (inDirective && (open.heading?.role === "chorus" || open.heading?.labelled))
     open.lines.push(label.line);
-  else return emptyStanza(heading, lead, inDirective);
+  else return { ...stanzaOf(heading, [], lead), closed: inDirective };
   return open;
 }
 
 /** "{c: Verse 1}" labels a "{start_of_verse}" even across a blank line. */
 function labelsFromAbove({ heading, lines }: Stanza, { label, line }: PlacedLabel): boolean {
-  if (!heading || heading.byDirective || heading.recalls || lines.length > 0) return false;
+  if (!heading || heading.directive || heading.recalls || lines.length > 0) return false;
   return label.directive === heading.role && !label.recalls && line.segments.length === 0;
 }
 
@@ -197,7 +171,7 @@ export function splitStanzas(placed: PlacedLine[]): Stanza[] {
         const above = stanzas.at(-1);
         if (!open && above?.heading && labelsFromAbove(above, each)) {
           open = above;
-          open.heading = { ...above.heading, detached: "label" };
+          open.heading = { ...above.heading, detached: true };
           lead = [];
         }
         const stanza = stanzaForLabel(open, each, lead);
@@ -207,8 +181,7 @@ export function splitStanzas(placed: PlacedLine[]): Stanza[] {
         break;
       }
       default:
-        if (each.segments.length > 0)
-          addToStanza((open ??= begin(emptyStanza(null, lead, false))), each);
+        if (each.segments.length > 0) addToStanza((open ??= begin(stanzaOf(null, [], lead))), each);
     }
   });
   return stanzas;

@@ -16,6 +16,7 @@ export function offsetAt(line: SourceLine, column: number): number {
 }
 
 export function sliceLine(line: SourceLine, start: number, end = line.text.length): SourceLine {
+  if (start === 0 && end === line.text.length) return line;
   const { offsets, styles } = line;
   return {
     text: line.text.slice(start, end),

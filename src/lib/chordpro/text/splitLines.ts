@@ -1,13 +1,12 @@
 import { LINE_END } from "../lines";
 import { applyMarkup, hasMarkup } from "./markup";
 import { indentOf, joinLines, replaceInLine, sliceLine, type SourceLine } from "./sourceLine";
+import { substitute } from "./substitutions";
 
 const ACCENTS = String.raw`\u0300-\u036f\u1160-\u11ff\u3099\u309a`;
 /** Control characters that end no line, unusual spaces, invisible marks and full-width brackets. */
 const ODD = String.raw`\0-\t\x0e-\x1f\x7f-\xa0\xad\u1680\u2000-\u200b\u2028-\u202f\u205f\u2060\u3000\ufeff\uff3b\uff3d`;
 const UNTIDY = new RegExp(`[${ODD}${ACCENTS}]`);
-/** Most texts need no tidying, and end their lines in one way only. */
-const PLAIN = new RegExp(String.raw`^[^${ODD}${ACCENTS}\v\f\r]*$`);
 const TO_TIDY = new RegExp(`[${ODD}]|.[${ACCENTS}]{1,4}`, "g");
 const ODD_CHARACTER = new RegExp(`[${ODD}]`);
 const SPACE = /[\u00a0\u1680\u2000-\u200a\u202f\u205f]/;
@@ -42,15 +41,15 @@ function joinContinued(lines: SourceLine[]): SourceLine[] {
 
 /** The text's lines, with composed accents, plain spaces only, and no markup or invisible marks. */
 export function splitLines(body: string): SourceLine[] {
-  const plain = PLAIN.test(body);
   let next = 0;
-  const typed = body.split(plain ? "\n" : LINE_END).map((text, number): SourceLine => {
+  const typed = body.split(LINE_END).map((text, number): SourceLine => {
     const offset = next;
     next += text.length;
-    next += !plain && body.startsWith("\r\n", next) ? 2 : 1;
+    next += body.startsWith("\r\n", next) ? 2 : 1;
     return { text, number, offset, offsets: null, styles: null };
   });
-  const lines = plain || !UNTIDY.test(body) ? typed : typed.map(tidy);
+  const lines = typed.map(tidy);
   const joined = body.includes("\\") ? joinContinued(lines) : lines;
-  return hasMarkup(body) ? applyMarkup(joined) : joined;
+  const filled = body.includes("%{") ? substitute(joined) : joined;
+  return hasMarkup(body) ? applyMarkup(filled) : filled;
 }
