@@ -21,7 +21,7 @@ const MOUNTED_SCREENS = 5;
 /** Fewer still during a search, whose every keystroke refills them. */
 const MOUNTED_SCREENS_OF_MATCHES = 2;
 const FIRST_ROWS = 12;
-const ROW_GAP = 8;
+const SPACE_UNDER_ROW = 8;
 
 export function useIsSongbookLong(): boolean {
   return useSongs((state) => state.summaries.length >= LONG_LIST);
@@ -62,7 +62,7 @@ export function SongScroller({
   }, [filter]);
 
   const heightOf = useCallback(
-    ({ matchedLine }: SongMatch) => evenRowHeight(matchedLine ? 2 : 1, fontScale) + ROW_GAP,
+    ({ matchedLine }: SongMatch) => evenRowHeight(matchedLine ? 2 : 1, fontScale) + SPACE_UNDER_ROW,
     [fontScale],
   );
   const tops = useMemo(() => {
@@ -118,8 +118,8 @@ function keyByPosition(_: SongMatch, index: number): string {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  rows: { paddingLeft: GUTTER, paddingRight: GUTTER, paddingBottom: GUTTER - ROW_GAP },
+  rows: { paddingLeft: GUTTER, paddingRight: GUTTER, paddingBottom: GUTTER - SPACE_UNDER_ROW },
   besideRail: { paddingRight: RAIL_WIDTH },
   // Padding and not `gap`, which the list's spacers leave out of their sums.
-  row: { paddingBottom: ROW_GAP },
+  row: { paddingBottom: SPACE_UNDER_ROW },
 });

@@ -16,6 +16,8 @@ interface TagsFieldProps {
   label?: string;
   /** Tags not to offer. */
   unwantedIds?: string[];
+  /** Otherwise the tags to tap take no room until the field has had the focus. */
+  offersAtOnce?: boolean;
   onEnter?: () => void;
 }
 
@@ -25,11 +27,13 @@ export function TagsField({
   onChange,
   label,
   unwantedIds,
+  offersAtOnce = false,
   onEnter,
 }: TagsFieldProps): ReactElement {
   const { t } = useTranslation();
   const summaries = useSongs((state) => state.summaries);
   const known = useMemo(() => tagsInUse(summaries), [summaries]);
+  const [offering, setOffering] = useState(offersAtOnce);
   const [typed, setTyped] = useState("");
   // The tags can also change from outside, when the song's text names one.
   const text = tidyTags([typed]).join() === tags.join() ? typed : tags.join(", ");
@@ -51,10 +55,11 @@ export function TagsField({
         value={text}
         autoCapitalize="none"
         error={hasOverlongTag(text) ? t("songs.tags.tooLong", { max: TAG_LENGTH.max }) : null}
+        onFocus={() => setOffering(true)}
         onChangeText={change}
         onSubmitEditing={onEnter}
       />
-      {suggestions.length > 0 && (
+      {offering && suggestions.length > 0 && (
         <ScrollView
           horizontal
           showsHorizontalScrollIndicator={false}

@@ -77,6 +77,18 @@ export function matchNames(songs: SongSummary[], query: string): NameMatches {
   return { songs: ranked.flat(), hasWholeTitle: Boolean(ranked[0]?.length) };
 }
 
+/** One typo leaves the letters on one side of a word's middle as they are, which rules most songs out quickly. */
+function withHalfOfEach(songs: SongSummary[], words: string[]): SongSummary[] {
+  const halves = words.map((word) => {
+    const middle = Math.floor(word.length / 2);
+    return [word.slice(0, middle), word.slice(middle + 1)];
+  });
+  return songs.filter((song) => {
+    const { all } = namesOf(song);
+    return halves.every((pair) => pair.some((half) => all.includes(half)));
+  });
+}
+
 /**
  * The songs whose names have every word, give or take one wrong, missing, added or swapped letter.
  * Titles come first, and of those the shortest, which is the closest. A short word may only have two
@@ -98,7 +110,7 @@ export function matchNamesWithTypo(songs: SongSummary[], words: string[]): SongS
       .reduce((indexes, word) => fuzzy.filter(texts, word, indexes) ?? [], [...texts.keys()])
       .map((index) => candidates[index] as SongSummary);
   }
-  const found = matchesIn(songs, "all");
+  const found = matchesIn(withHalfOfEach(songs, words), "all");
   const byTitle = matchesIn(found, "title").sort((a, b) => a.title.length - b.title.length);
   return [...new Set([...byTitle, ...found])];
 }

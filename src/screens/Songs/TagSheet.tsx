@@ -56,6 +56,7 @@ function TagForm({ songs, onClose, onTagged }: TagSheetProps): ReactElement {
         </View>
       )}
       <TagsField
+        offersAtOnce
         label={t("songs.tags.add")}
         tags={added}
         unwantedIds={present.filter(({ count }) => count === songs.length).map(({ id }) => id)}

@@ -88,6 +88,19 @@ describe("a typo", () => {
     ).toEqual(found);
   });
 
+  it.each(["harbour", "window"])("is forgiven at every place in %s", (word) => {
+    const typos = [...word].flatMap((letter, at) => {
+      const [before, after] = [word.slice(0, at), word.slice(at + 1)];
+      return [
+        before + after,
+        `${before}x${after}`,
+        `${before}x${letter}${after}`,
+        before + after.slice(0, 1) + letter + after.slice(1),
+      ];
+    });
+    expect(typos.filter((typo) => titlesFound(typo, [named(word)]).length === 0)).toEqual([]);
+  });
+
   it("ranks a title over words that are scattered in a line, and lists its song once", () => {
     const bodies = { A: "the rover is slow", "Slow River": "my rover, so slow" };
     expect(find("slow rover", bodies)).toEqual(["Slow River", "A: the rover is slow"]);
