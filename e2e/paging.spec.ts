@@ -152,13 +152,13 @@ test.describe("with fingers", () => {
     await press(button(page, "Larger font size"), 20);
     await turnScreen(page, 568, 320);
     const read = [];
-    while (!read.join(" ").endsWith("Mile2b row it slow")) {
+    for (;;) {
       await expect(toolbar(page)).toBeVisible();
       await expect(header(page)).toContainText("Tune 101");
       const whole = (await rowsOnScreen(page)).filter((row) => row.whole).map(({ words }) => words);
       read.push(...whole.filter((words) => words !== read.at(-1)));
       const top = await scrollTop(page);
-      if ((await leftToScroll(page)) <= 1) break;
+      if (read.join(" ").endsWith("Mile2b row it slow")) break;
       const { y } = await chart(page).boundingBox();
       await touch(page, [
         [400, y + 30],

@@ -130,7 +130,7 @@ test("from the ⋯ menu, a song is edited at the line being read, given a note, 
 
   await chooseFromMenu(page, "Note");
   const sheet = await openSheet(page);
-  await sheet.getByRole("textbox").fill("Drums count in");
+  await sheet.getByRole("textbox").last().fill("Drums count in");
   await button(sheet, "Done").click();
   await expect(page.getByTestId("stage-notes")).toHaveText("Drums count in");
 

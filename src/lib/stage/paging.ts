@@ -56,7 +56,7 @@ export function pageAfter(layout: ChartLayout, frame: Frame): number | null {
   const furthest = furthestTop(layout, height);
   const unread = firstUnread(layout, frame);
   if (!unread || top >= furthest) return null;
-  const byShare = Math.round(top + height * PAGE_SHARE);
+  const byShare = Math.round(top) + Math.round(height * PAGE_SHARE);
   return Math.min(furthest, byShare, unread.top > top ? unread.top : Infinity);
 }
 
@@ -73,5 +73,5 @@ export function pageBefore(layout: ChartLayout, frame: Frame): number | null {
   const showing = [last, passed]
     .map((index) => Math.ceil(bottomOf(rows[index] as Row) - height))
     .find((y) => y < top);
-  return Math.max(0, Math.round(top - height * PAGE_SHARE), showing ?? 0);
+  return Math.max(0, Math.round(top) - Math.round(height * PAGE_SHARE), showing ?? 0);
 }

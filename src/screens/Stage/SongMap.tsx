@@ -10,11 +10,11 @@ import { faceFor, hasJapanese } from "@/lib/layout/faces";
 import { bundledFonts, widthOf } from "@/lib/layout/measurer";
 import { GUTTER, STAGE_TOUCH_TARGET } from "@/themes/metrics";
 
-const HEIGHT = 24;
+const HEIGHT = 26;
 const FONT_SIZE = 13;
 const PADDING = 5;
-/** A target reaches this far into the header, whose own padding it is, and the rest into the chart. */
-const REACH_ABOVE = 4;
+/** A target reaches this far into the header, and the rest into the chart. */
+const REACH_ABOVE = 8;
 /** Targets narrow so that a whole song fits the row. One that still does not fit scrolls. */
 const TARGET_WIDTH = { least: 44, most: 64 };
 /** A very long song's map is drawn in stretches of this many sections, three at a time. */

@@ -14,6 +14,8 @@ it("turns 85% of the viewport", () => {
   const layout = layoutFrom(verses(20));
   expect(pageAfter(layout, { top: 0, height: 700 })).toBe(595);
   expect(pageBefore(layout, { top: 1000, height: 700 })).toBe(405);
+  const there = pageAfter(layout, { top: 0, height: 650 });
+  expect(pageBefore(layout, { top: there, height: 650 })).toBe(0);
 });
 
 it("turns about 85% of what columns show, so that one page's last stanza leads the next", () => {
