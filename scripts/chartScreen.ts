@@ -33,8 +33,11 @@ function wordsOfRows({ chart, rows }: ChartLayout): string[][] {
   );
   for (const { kind, line, cells } of rows) {
     const printed = byLine[line] ?? [];
-    if (kind === "tab") for (const { segment, text } of cells) printed[segment]?.push(text);
-    else if (kind === chart.lines[line]?.kind) printed[0]?.push(textOf(cells));
+    if (kind === "tab") {
+      // The lines of words under a tab are its later cells.
+      for (const { segment, text } of cells)
+        (printed[segment] ?? byLine[line + 1 + segment - printed.length]?.[0])?.push(text);
+    } else if (kind === chart.lines[line]?.kind) printed[0]?.push(textOf(cells));
   }
   return byLine.flat();
 }

@@ -11,16 +11,23 @@ import { swipeGesture } from "./useChartGestures";
 import { useStagePedal } from "./useStagePedal";
 
 interface OnePageProps {
+  /** For content that scrolls. False when it has no page left in that direction. */
+  turnPage?: (direction: 1 | -1) => boolean;
   onStep: (direction: 1 | -1) => void;
   onClose: () => void;
   children: ReactNode;
 }
 
 /** A break, or a song that cannot be drawn. The pedal or a swipe turns it like any other page. */
-export function OnePage({ onStep, onClose, children }: OnePageProps): ReactElement {
+export function OnePage({
+  turnPage = () => false,
+  onStep,
+  onClose,
+  children,
+}: OnePageProps): ReactElement {
   const { t } = useTranslation();
   const swipe = useMemo(() => swipeGesture(onStep), [onStep]);
-  const pressPedal = useStagePedal({ turnPage: () => false, changeSong: onStep });
+  const pressPedal = useStagePedal({ turnPage, changeSong: onStep });
   const hasPageButton = useSettings((settings) => settings.pageButton);
   return (
     <>

@@ -12,6 +12,7 @@ import { holdInsightWrites, recordTiming } from "@/stores/insights";
 import { announce } from "@/stores/notices";
 import { OnePage } from "./OnePage";
 import { Performance } from "./Performance";
+import { OrPlainStage } from "./PlainStage";
 import { BreakPage } from "./set/BreakPage";
 import { RunningOrderSheet } from "./set/RunningOrderSheet";
 import { SetBar, setBarHeight } from "./set/SetBar";
@@ -96,14 +97,16 @@ function StageContent({
   return (
     <>
       {songInKey && (
-        <Performance
-          songInKey={songInKey}
-          queue={queue}
-          width={width}
-          height={height - (position ? setBarHeight(position, growth) : 0)}
-          growth={growth}
-          onClose={close}
-        />
+        <OrPlainStage song={songInKey.song} queue={queue} onClose={close}>
+          <Performance
+            songInKey={songInKey}
+            queue={queue}
+            width={width}
+            height={height - (position ? setBarHeight(position, growth) : 0)}
+            growth={growth}
+            onClose={close}
+          />
+        </OrPlainStage>
       )}
       {atBreak && (
         <OnePage onStep={queue.step} onClose={close}>

@@ -14,8 +14,9 @@ const ASSUMED_INTRO = 8;
 /** Nobody sings a line faster or slower than this. */
 const QUICKEST_LINE = 0.9;
 const SLOWEST_PACE = 20;
-/** A longer wait between two marks is a stop. A timing that is being corrected has its solos already. */
+/** A longer wait between two marks is a stop. */
 const LONGEST_SOLO = 90;
+/** The same where no solo is due: at the song's end, or by a timing that has its solos already. */
 const LONGEST_DELAY = 45;
 const SHORTEST_SONG = 20;
 
@@ -92,7 +93,9 @@ export function lengthsOfRun(run: Run, timeline: Timeline, leftAt: number): numb
   if (!first || !last || likely === null) return null;
   const turns = seenMarks(run);
   const left = { place: timeline.spans.length, second: leftAt };
-  const endSeen = isPlausible(run, timeline, expectedLengths(run, timeline, turns), [last, left]);
+  const endSeen =
+    leftAt <= likely + LONGEST_DELAY &&
+    isPlausible(run, timeline, expectedLengths(run, timeline, turns), [last, left]);
   const seen = endSeen ? [...turns, left] : turns;
   const pace = paceOf(timeline, seen);
   if (pace === null || pace < QUICKEST_LINE || pace > SLOWEST_PACE) return null;

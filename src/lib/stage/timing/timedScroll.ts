@@ -87,10 +87,9 @@ export function planTimedSong(
     while (index < passages.length - 1 && (passages[index] as Passage).end <= ms) index++;
     return aimAt(passages[index] as Passage, ms, view.height);
   });
-  const eased = smoothed(
-    aims.map(({ y }) => clamp(y, chart)),
-    EASING_STEPS,
-  );
+  const wanted = aims.map(({ y }) => clamp(y, chart));
+  // The first pass takes out the jumps, and the second the sudden starts and stops.
+  const eased = smoothed(smoothed(wanted, EASING_STEPS), EASING_STEPS);
   const whole = aims.map((aim, step) => clamp(clamp(eased[step] ?? 0, aim), chart));
   return { positions: smoothed(whole, 1), startsAfter: 0, endsAfter };
 }

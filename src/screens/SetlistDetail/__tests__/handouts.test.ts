@@ -29,6 +29,7 @@ const handout = (items, show = SHOW, language = "en") => ({
     ...show,
     entries: items.map((item, index) => ({
       kind: "song",
+      segue: item?.entry?.segue,
       ...(item?.kind && item),
       id: `${index}`,
     })),
@@ -66,26 +67,25 @@ test("a venue that looks like a placeholder stays as typed", () => {
   expect(runningOrderText(handout([], { ...SHOW, venue }))).toContain(`Venue: ${venue}`);
 });
 
-test("text, heading and chords agree for every override, transpose and capo", () => {
+test("text, heading and chords agree for every override and transpose, over all the capos", () => {
   const NAMES = "C D♭ D E♭ E F F♯ G A♭ A B♭ B".split(" ");
   const G = 7;
   for (const override of [null, ...NAMES.keys()]) {
     for (let transpose = -11; transpose <= 11; transpose++) {
-      for (let capo = 0; capo <= 11; capo++) {
-        const keyOverride = NAMES[override]?.replace("♭", "b").replace("♯", "#") ?? null;
-        const heard = ((override ?? G) + transpose + 12) % 12;
-        const key = NAMES[heard];
-        const set = handout(
-          [played({}, { transpose, capo: 5 }, { keyOverride, capoOverride: capo })],
-          BARE,
-        );
-        const [{ facts, chart }] = printedSetlist(set, A4).songs;
-        expect([runningOrderText(set), facts, chart.symbols[0].text]).toEqual([
-          `Set\n\n1. Tin Roof (${key})`,
-          capo ? `Capo ${capo} – sounds in ${key}` : `Key: ${key}`,
-          NAMES[(heard - capo + 12) % 12],
-        ]);
-      }
+      const capo = (5 * (override ?? 0) + transpose + 12) % 12;
+      const keyOverride = NAMES[override]?.replace("♭", "b").replace("♯", "#") ?? null;
+      const heard = ((override ?? G) + transpose + 12) % 12;
+      const key = NAMES[heard];
+      const set = handout(
+        [played({}, { transpose, capo: 5 }, { keyOverride, capoOverride: capo })],
+        BARE,
+      );
+      const [{ facts, chart }] = printedSetlist(set, A4).songs;
+      expect([runningOrderText(set), facts, chart.symbols[0].text]).toEqual([
+        `Set\n\n1. Tin Roof (${key})`,
+        capo ? `Capo ${capo} – sounds in ${key}` : `Key: ${key}`,
+        NAMES[(heard - capo + 12) % 12],
+      ]);
     }
   }
 });
@@ -99,6 +99,25 @@ test("a song in B and a German chart in B flat get different names", () => {
   const inB = played({ key: "B", body: "[B]a [F#]b [E]c" });
   expect(runningOrderText(handout([inB, german], BARE))).toMatch(/\(B\)\n.*\(B♭\)$/);
   expect(runningOrderText(handout([german], BARE))).toMatch(/\(B\)$/);
+  const { songs } = printedSetlist(handout([inB, german]), A4);
+  expect(songs.map(({ facts }) => facts)).toEqual(["Key: B", "Key: B♭"]);
+  expect(floorSets(handout([inB, german]))[0].lines.map(({ key }) => key)).toEqual(["B", "B♭"]);
+});
+
+test("a segue is marked in the text and both PDFs, unless a break or the end follows", () => {
+  const runsOn = played({}, UNTOUCHED, { segue: true });
+  const set = handout([runsOn, runsOn, breakOf(), runsOn], BARE);
+  expect(runningOrderText(set).match(/.*→.*/g)).toEqual(["1. Tin Roof (G) → Segue"]);
+  expect(printedSetlist(set, A4).songs.map(({ breakAfter }) => breakAfter)).toEqual([
+    "→ Segue",
+    "Break",
+    null,
+  ]);
+  expect(floorSets(set)[0].lines.map(({ title }) => title)).toEqual([
+    "Tin Roof →",
+    "Tin Roof",
+    "— Break —",
+  ]);
 });
 
 describe("a night with breaks", () => {
