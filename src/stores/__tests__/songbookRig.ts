@@ -19,7 +19,8 @@ jest.setTimeout(120_000);
 // A restart loads the modules anew. These hold none of the app's state, so they are loaded once.
 for (const name of [
   "@/locales",
-  "date-fns",
+  "date-fns/addDays",
+  "date-fns/addYears",
   "expo-document-picker",
   "expo-localization",
   "i18next",
