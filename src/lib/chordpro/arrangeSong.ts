@@ -1,5 +1,5 @@
 import { isSameKey, shiftKey } from "@/lib/music/key";
-import { chartLine, mapSymbols, NO_SYMBOL, textOf, type ChartLine } from "./lines";
+import { chartLine, mapSymbols, NO_SYMBOL, textOf, type ChartLine, type Segment } from "./lines";
 import type { Arrangement, KeyRegion, ParsedSong, Section, SongSymbol } from "./parsedSong";
 import { findMissing, matchIds } from "./structure/sectionIds";
 
@@ -28,6 +28,7 @@ function sizeOf(lines: ChartLine[]): number {
 }
 
 function soundAlike({ key, keyRegions }: ParsedSong, one: number, other: number): boolean {
+  if (one === other) return true;
   const [from, to] = [keyRegions[one], keyRegions[other]] as [KeyRegion, KeyRegion];
   return !key || isSameKey(shiftKey(from.key ?? key, from.move), shiftKey(to.key ?? key, to.move));
 }
@@ -71,6 +72,7 @@ function enterRegion(writing: Writing, region: number, sourceLine = 0): void {
 
 /** Moves lines to the key region in force. A change from major to minor moves no chord, and a `{transpose}` always does. */
 function moveLines(writing: Writing, lines: ChartLine[], writtenIn: number): ChartLine[] {
+  if (writtenIn === writing.region) return lines;
   const { key, keyRegions } = writing.parsed;
   const [from, to] = [keyRegions[writtenIn], keyRegions[writing.region]] as [KeyRegion, KeyRegion];
   const [fromKey, toKey] = [from.key ?? key, to.key ?? key];
@@ -88,10 +90,10 @@ function moveLines(writing: Writing, lines: ChartLine[], writtenIn: number): Cha
 
 /** Adds some of a section's lines, in the key in force and with the section's own key changes. */
 function addInKey(writing: Writing, section: Section, lines: ChartLine[]): void {
-  const changes = new Set(changesKey(writing.parsed, section) ? section.regions.slice(1) : []);
+  let next = changesKey(writing.parsed, section) ? 1 : Infinity;
   moveLines(writing, lines, section.regions[0]).forEach((line) => {
-    if (line.region && changes.delete(line.region))
-      enterRegion(writing, line.region, line.sourceLine);
+    const enters = line.region && line.region === section.regions[next];
+    if (enters) enterRegion(writing, section.regions[next++] as number, line.sourceLine);
     addLine(writing.lines, line);
   });
 }
@@ -101,12 +103,13 @@ function labelLength({ lines }: Section): number {
 }
 
 function withUses({ lines, symbols }: Writing): SongSymbol[] {
-  const counted = symbols.map((symbol) => ({ ...symbol, uses: 0 }));
-  for (const { segments } of lines.filter(({ kind }) => kind !== "key"))
-    segments.forEach(
-      ({ symbol }) => symbol !== NO_SYMBOL && (counted[symbol] as SongSymbol).uses++,
-    );
-  return counted;
+  const uses = symbols.map(() => 0);
+  const count = ({ symbol }: Segment): unknown =>
+    symbol !== NO_SYMBOL && (uses[symbol] as number)++;
+  lines.forEach(({ kind, segments }) => kind !== "key" && segments.forEach(count));
+  return symbols.map((each, at) =>
+    each.uses === uses[at] ? each : { ...each, uses: uses[at] ?? 0 },
+  );
 }
 
 function arrange(parsed: ParsedSong, order: string[]): Arrangement {
@@ -123,7 +126,7 @@ function arrange(parsed: ParsedSong, order: string[]): Arrangement {
   let repeatedSize = 0;
 
   parsed.preamble.forEach((line) => addLine(lines, line));
-  const places = order.flatMap((id) => found.get(id) ?? []);
+  const places = order.map((id) => found.get(id)).filter((place) => place !== undefined);
   const sections = places.map((place) => {
     const section = parsed.sections[place] as Section;
     const { id, kind, label, number, opening, repeats, lines: own } = section;

@@ -1,6 +1,5 @@
 import { LETTER, LETTER_RANGES, toHalfWidth } from "./characters";
 import { matchChord, matchLoneBass, readChord, type WrittenChord } from "./chordGrammar";
-import { remembering } from "./remember";
 
 /** Text beside a chord. An `untransposed` one looks like a chord, but cannot be read and so cannot move. */
 export interface Remark {
@@ -146,7 +145,7 @@ function withoutChords(kind: WordKind, text: string): Word {
 }
 
 /** Reads text with no spaces in it. */
-export const readWord = remembering((typed): Word => {
+export function readWord(typed: string): Word {
   if (typed.length > LONGEST_WORD)
     return { kind: "prose", pieces: [{ kind: "untransposed", text: typed }], chord: null };
   if (isOrdinaryWord(typed)) return withoutChords("prose", typed);
@@ -173,4 +172,4 @@ export const readWord = remembering((typed): Word => {
   }
   if (pieces.every(isMark)) return withoutChords(kind, typed);
   return { kind, pieces, chord: chords[0] ?? null };
-});
+}

@@ -65,8 +65,7 @@ function hasOnlyBrackets(line: TextLine, { afterWords }: ChordStyles): boolean {
 /** A line's brackets, and those of its words that are surely chords. */
 export function chordsAmongWords(line: TextLine, styles: ChordStyles, underRow: boolean): Token[] {
   const { tokens, bare, setting, source } = line;
-  if (bare.length === 0 || hasOnlyBrackets(line, styles))
-    return tokens.filter(({ bracketed }) => bracketed);
+  if (bare.length === 0 || hasOnlyBrackets(line, styles)) return line.brackets;
   const aboutOtherThings =
     bare.some(({ kind }) => kind !== "doubtful") && ABOUT_THE_SETUP.test(source.text);
   const mixed = { tokens, setting, underRow, styles, aboutOtherThings };

@@ -15,6 +15,7 @@ export interface ChordedText extends ClassifiedText {
 }
 
 function chordsOf(line: ClassifiedLine, styles: ChordStyles, underRow: boolean): Token[] {
+  if (line.kind === "sung") return line.brackets;
   if (line.kind === "lyric" || line.kind === "instruction")
     return chordsAmongWords(line, styles, underRow);
   if (line.kind === "chords") return chordsOfRow(line, styles);

@@ -7,8 +7,8 @@ import { anyOf } from "../words/anyOf";
 import type { ChordedText } from "./findChords";
 import { isInDoubt, type Place } from "./inDoubt";
 
-/** The only kinds of line that are not searched. A tab is marked as a whole, and the others show no text. */
-const WITHOUT_CHORDS = new Set<string>([...NOTE_KINDS, "tab", "header", "capo", "end", "blank"]);
+/** The only kinds of line that are not searched. A tab is marked as a whole, and the last four show no text. */
+const SETTLED = new Set<string>([...NOTE_KINDS, "sung", "tab", "header", "capo", "end", "blank"]);
 
 /** "a cappella", "Aメロ". */
 const NOT_CHORDS = new RegExp(anyOf("notChords", "verse", "prechorus", "bridge"), "gi");
@@ -20,7 +20,7 @@ const JOINED = new RegExp(
   `(?<=^|${EDGE})(?!${HELD_VOWEL})(?:${NAME})(?=$|${EDGE}|-[a-zA-Z]{3}|['’]s)`,
   "g",
 );
-const MAY_JOIN = /[^ \w,.!?[\]]|[,.]\S/;
+const MAY_JOIN = /[^ \w,.!?[\]|'’:]|[,.]\S|[A-H\d]['’]/;
 /** Frets beside a chord, as in "Gm (355333)", no longer match it once it has moved. */
 const FRETS = /^\(?[xX\d]{6}\)?,?$/;
 const NEAR = 60;
@@ -42,10 +42,12 @@ function splitWord(token: Token): Token | Token[] {
 /** The words of a text that may be chords. An aside in parentheses is not among the sung words. */
 function findDoubts(text: string, words: Tokens, linePlace: Place, styles: ChordStyles): Token[] {
   const tokens =
-    linePlace === "sung" && !words.hasAside ? words.tokens : words.tokens.flatMap(splitWord);
+    (linePlace === "sung" && !words.hasAside) || !MAY_JOIN.test(text)
+      ? words.tokens
+      : words.tokens.flatMap(splitWord);
   const asides = linePlace === "sung" && words.hasAside ? findAsides(tokens) : [];
   const doubts = tokens.filter((token, index) => {
-    if (linePlace === "remark" && FRETS.test(token.text)) return true;
+    if (linePlace === "remark" && token.text.length > 5 && FRETS.test(token.text)) return true;
     if (token.bracketed || !(token.chord || token.kind === "untransposed")) return false;
     const near = text.slice(Math.max(0, token.start - NEAR), token.end + NEAR);
     const place =
@@ -75,7 +77,10 @@ function flagInsideBracket(token: Token, styles: ChordStyles): Token {
 /** "Verse B" and "{sov: A}" are only labels, but the letter of "Intro A" may be its chord. */
 function isPlainLabel({ kind, source: { text } }: ClassifiedLine): boolean {
   if (kind !== "label") return false;
-  return text.length < 3 || (isSectionName(text) && !SELDOM_LETTERED.has(meaningOf(text).role));
+  return (
+    text.length < 3 ||
+    (isSectionName(text) && !(/ [A-H]\b/.test(text) && SELDOM_LETTERED.has(meaningOf(text).role)))
+  );
 }
 
 /**
@@ -86,7 +91,7 @@ export function flagDoubts(text: ChordedText): ChordedText {
   const { lines, styles, rowAbove } = text;
   const drawn = text.drawn.map((found, index) => {
     const line = lines[index] as ClassifiedLine;
-    if (WITHOUT_CHORDS.has(line.kind) || isPlainLabel(line)) return found;
+    if (SETTLED.has(line.kind) || isPlainLabel(line)) return found;
     const words = "tokens" in line ? line : splitTokens(line.source.text);
     const lyric = line.kind === "lyric" && line.setting !== "comment" && line.setting !== "grid";
     const sung =

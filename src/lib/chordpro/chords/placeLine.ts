@@ -53,6 +53,7 @@ export function placeText(
     source,
     cutsOf(source, drawn, table, kind === "chords" || styles.afterWords),
   );
+  if (kind === "sung" && !source.text.includes("] ")) return { kind, segments };
   if (setting === "comment") return { kind: "comment", segments };
   if (setting === "grid" || kind === "instruction") return { kind: "bars", segments };
   if (kind === "chords") return placeRow(line, segments);

@@ -79,18 +79,17 @@ export function findChanges(opening: ClassifiedLine[], song: ClassifiedLine[]): 
   const lines = opening.concat(changed);
   const first = opening.map(fretOf).find((fret) => fret !== null) ?? 0;
   let inForce = first;
-  return lines.flatMap((line, index): ClassifiedLine | ClassifiedLine[] => {
-    if (line.kind !== "header") return line;
+  function readHeader(line: HeaderLine, index: number): ClassifiedLine[] {
     const { source } = line;
     const fret = fretOf(line) ?? inForce;
     const begun = index >= opening.length;
-    if (!begun && fret === inForce) return line;
+    if (!begun && fret === inForce) return [line];
     const others = headerLine(
       source,
       line.statements.filter(({ name }) => name !== "capo"),
       false,
     );
-    if (fret === inForce) return others;
+    if (fret === inForce) return [others];
     if (begun) inForce = fret;
     const next = lines[index + 1];
     const worded = next?.kind === "remark" && next.source.number === source.number;
@@ -98,5 +97,10 @@ export function findChanges(opening: ClassifiedLine[], song: ClassifiedLine[]): 
       ? []
       : [{ kind: "capo", source, fret, moved: fret - first }];
     return [stating(line, "capoChange", String(inForce - first)), others, ...shown];
-  });
+  }
+  const read: ClassifiedLine[] = [];
+  lines.forEach((line, index) =>
+    line.kind === "header" ? read.push(...readHeader(line, index)) : read.push(line),
+  );
+  return read;
 }

@@ -28,7 +28,7 @@ export interface ChordStyles {
   doubleSpaced: boolean;
 }
 
-const SPACED_BRACKET = /(?:^| )\[\[?[^[\]]*\]\]?(?= )/g;
+const SPACED_BRACKET = /\] (?<=(?:^| )\[\[?[^[\]]*\]\]? )/g;
 
 /** A clear line shows a style by itself, and a doubtful one needs another like it. */
 const CLEAR = 2;
@@ -150,29 +150,26 @@ function findRowLayout(
   };
 }
 
-/** Most brackets among words have a space on both sides. */
-function spacesBrackets(lines: ClassifiedLine[], rows: Rows): boolean {
-  let balance = 0;
-  lines.forEach((line, index) => {
-    if (!isLyric(line) || rows[index] || !line.hasBrackets || !line.hasProse || line.hasBars)
-      return;
-    const { text } = line.source;
-    const spaced = text.includes("] ") ? (text.match(SPACED_BRACKET)?.length ?? 0) : 0;
-    balance += 2 * spaced - line.tokens.filter(({ bracketed }) => bracketed).length;
-  });
-  return balance > 0;
-}
-
 export function findChordStyles(lines: ClassifiedLine[], rows: Rows): ChordStyles {
   const known = new Set<string>();
   const closing: Token[] = [];
   let withChords = 0;
   let between = 0;
   let before = 0;
+  /** By how many the brackets among words that have a space on both sides outnumber the others. */
+  let spaced = 0;
   lines.forEach((line, index) => {
-    if (line.kind !== "lyric" || (line.setting === "comment" && !rows[index])) return;
-    if (line.hasBrackets)
-      line.tokens.forEach(({ chord, bracketed }) => bracketed && chord && known.add(chord.text));
+    if (line.kind !== "sung" && line.kind !== "lyric") return;
+    if (line.setting === "comment" && !rows[index]) return;
+    line.brackets.forEach(({ chord }) => chord && known.add(chord.text));
+    if (
+      line.hasBrackets &&
+      line.hasProse &&
+      line.setting === "line" &&
+      !rows[index] &&
+      !line.hasBars
+    )
+      spaced += 2 * (line.source.text.match(SPACED_BRACKET)?.length ?? 0) - line.brackets.length;
     if (line.hasBrackets || rows[index]) return void withChords++;
     if (line.bare.length === 0) return;
     const [first] = closingChords(line.tokens);
@@ -189,7 +186,7 @@ export function findChordStyles(lines: ClassifiedLine[], rows: Rows): ChordStyle
     afterWords,
     beforeWords: before >= CLEAR,
     betweenWords: between >= CLEAR && between > 2 * (withChords + closing.length),
-    spacedBrackets: spacesBrackets(lines, rows),
+    spacedBrackets: spaced > 0,
     ...findRowLayout(lines, rows),
   };
 }

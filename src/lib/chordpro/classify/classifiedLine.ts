@@ -6,14 +6,15 @@ import { splitTokens, type Tokens } from "./tokens";
 type Setting = "line" | "comment" | "afterLabel" | "grid";
 
 /**
+ * - `sung`: words with their chords in brackets, and nothing else to think about.
  * - `chords`: a row of chords, perhaps with bar lines and a short remark: "G  D  (let ring)".
  * - `instruction`: words that introduce or divide chords: "Riff: G C", "| G slowly | C |".
  * - `remark`: words in which nothing moves, such as what is left of a header.
  * - `tuning`, `strum`, `legend`, `fingerings`, `credit`: their letters are not chords.
- * - `lyric`: any other words, with or without chords among them. Every text line starts out as one.
+ * - `lyric`: any other words, with or without chords among them. Later steps look only at these.
  */
 export interface TextLine extends Tokens {
-  kind: "chords" | "instruction" | "remark" | "lyric" | NoteKind;
+  kind: "sung" | "chords" | "instruction" | "remark" | "lyric" | NoteKind;
   source: SourceLine;
   setting: Setting;
 }
@@ -61,8 +62,12 @@ export interface PlainLine {
 export type ClassifiedLine = TextLine | HeaderLine | LabelLine | CapoLine | PlainLine;
 
 export function textLine(source: SourceLine, setting: Setting): TextLine {
-  const { tokens, bare, hasBrackets, hasProse, hasBars, hasAside } = splitTokens(source.text);
-  return { kind: "lyric", source, setting, tokens, bare, hasBrackets, hasProse, hasBars, hasAside };
+  const line = splitTokens(source.text) as TextLine;
+  const sung = line.plainChordPro && setting === "line" && !/[:：【]/.test(source.text);
+  line.kind = sung ? "sung" : "lyric";
+  line.source = source;
+  line.setting = setting;
+  return line;
 }
 
 /** Whether a line stands by itself, and has not been found to be anything but words. */
@@ -75,14 +80,14 @@ export function looksLikeRow(line: ClassifiedLine | undefined): boolean {
   return isLyric(line) && !line.hasProse && (line.hasBrackets || line.bare.length > 0);
 }
 
-/** The same lines, with each lyric replaced by what `revise` makes of it. */
+/** The same lines, with each lyric or remark replaced by what `revise` makes of it. */
 export function reviseLyrics(
   lines: ClassifiedLine[],
   revise: (line: TextLine, index: number) => ClassifiedLine | ClassifiedLine[],
 ): ClassifiedLine[] {
   const revised: ClassifiedLine[] = [];
   lines.forEach((line, index) => {
-    const made = line.kind === "lyric" ? revise(line, index) : line;
+    const made = line.kind === "lyric" || line.kind === "remark" ? revise(line, index) : line;
     if (Array.isArray(made)) revised.push(...made);
     else revised.push(made);
   });

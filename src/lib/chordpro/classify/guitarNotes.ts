@@ -3,6 +3,7 @@ import { anyOf, pattern } from "../words/anyOf";
 import {
   headerLine,
   looksLikeRow,
+  reviseLyrics,
   type ClassifiedLine,
   type NoteKind,
   type TextLine,
@@ -28,6 +29,8 @@ const LEGEND = pattern`^\W{0,8}[a-z](?: *[=:–-]+ *| {2,})(?:\w+ )?${anyOf("tec
 const CREDIT = pattern`^\W{0,8}${anyOf("credit", "composer")}(?:(?<=by| d[aei]|p[ao]r)| ?:(?= *[^ ]*[a-z]{3}))`;
 /** Down and up, also as Baixo and Cima, or Bas and Haut. */
 const STROKES = /^(?:[DUduxX↓↑^v.,|/&+ -]+|[BCbcxX ,-]+|[BHbhxX ,-]+)$/;
+/** A tuning with no note in it, such as "half a step down", is looked for only at the top. */
+const MAX_TUNING_LINE = 15;
 const MAX_LENGTH = 200;
 
 function definitionOf(name: string, typed: string): Statement {
@@ -81,9 +84,15 @@ function textBefore(lines: ClassifiedLine[], index: number): string {
 function kindOfNote(line: TextLine, lines: ClassifiedLine[], index: number): NoteKind | null {
   const { source, bare, hasProse } = line;
   const { text } = source;
-  if (hasProse && looksLikeRow(lines[index - 1]) && bare.every(({ alsoAWord }) => alsoAWord))
-    return null;
-  if ((hasProse || bare.length > 5 || line.tokens.length === 1) && isTuning(text)) return "tuning";
+  const wordsOnly = hasProse && bare.every(({ alsoAWord }) => alsoAWord);
+  if (wordsOnly && (index > MAX_TUNING_LINE || looksLikeRow(lines[index - 1]))) return null;
+  if (
+    (hasProse ||
+      bare.length > 5 ||
+      (bare.length === 1 && text.length > 5 && line.tokens.length === 1)) &&
+    isTuning(text)
+  )
+    return "tuning";
   if (bare.length === 0) return ONLY_FRETS.test(text) ? "fingerings" : null;
   if (standsOverFrets(line, lines[index + 1]?.source.text ?? "")) return "fingerings";
   const heading = textBefore(lines, index);
@@ -103,9 +112,8 @@ function readGridLine(line: TextLine): TextLine {
 /** Finds tunings, strums, legends, fingerings and credits, whose letters stay when the song moves. */
 export function findGuitarNotes(lines: ClassifiedLine[]): ClassifiedLine[] {
   let label = "";
-  return lines.flatMap((line, index) => {
-    if (line.kind === "label") label = line.source.text;
-    if (line.kind !== "lyric" && line.kind !== "remark") return line;
+  const labels = lines.map((line) => (label = line.kind === "label" ? line.source.text : label));
+  return reviseLyrics(lines, (line, index) => {
     const { source, hasBrackets } = line;
     if (line.setting === "grid") return readGridLine(line);
     if (source.text.length > MAX_LENGTH) return line;
@@ -118,7 +126,7 @@ export function findGuitarNotes(lines: ClassifiedLine[]): ClassifiedLine[] {
     const kind =
       (hasBrackets ? null : kindOfNote(line, lines, index)) ??
       (line.tokens.some(isChord)
-        ? kindOfList(found, line, meaningOf(label).role !== "other")
+        ? kindOfList(found, line, meaningOf(labels[index] ?? "").role !== "other")
         : null);
     const plain =
       kind === "legend" || kind === "credit" || (kind === "tuning" && line.bare.length === 0);

@@ -49,6 +49,7 @@ function runsIntoStanza(lines: ClassifiedLine[], index: number): boolean {
   const next = lines
     .slice(index + 1, index + MAX_UNNAMED_LINES)
     .find((line) => !isLyric(line) || findLabel(line) || !splitHeader(line.source.text));
+  if (next?.kind === "sung") return true;
   return isLyric(next) && !findLabel(next) && !readFacts(next.source.text.trim());
 }
 
@@ -129,6 +130,7 @@ export function findHeaders(lines: ClassifiedLine[]): Record<"opening" | "song",
   let end = opening.length;
   for (; end < lines.length; end++) {
     const line = lines[end] as ClassifiedLine;
+    if (line.kind === "sung") break;
     if (line.kind !== "lyric" || line.setting === "grid") {
       opening.push(line.kind === "header" ? readSubtitle(line) : line);
       atTop &&= line.kind !== "label";

@@ -18,6 +18,7 @@ function asNumbers(token: Token): Token {
 
 /** A number without brackets is a chord only in a line with no words. */
 function withNumbers(line: TextLine): TextLine {
+  if (!/[1-7]/.test(line.source.text)) return line;
   const row = !line.tokens.map(asNumbers).some(isProse);
   const tokens = line.tokens.map((token) => (row || token.bracketed ? asNumbers(token) : token));
   const bare = tokens.filter(({ chord, bracketed }) => chord && !bracketed);
@@ -37,6 +38,7 @@ function weigh({ tokens, source }: TextLine): number {
 
 /** "Key: F#" names a note, but no chord. */
 function hasNamedChords(line: ClassifiedLine): boolean {
+  if (line.kind === "sung") return true;
   if (line.kind !== "lyric" || line.setting !== "line" || /[:=]/.test(line.source.text))
     return false;
   const named = line.tokens.filter(({ chord }) => chord?.root && chord.root.family !== "number");
@@ -47,7 +49,7 @@ function hasNamedChords(line: ClassifiedLine): boolean {
 
 /** Reads the chords of a chart that is written in numbers: "[1]Slow the [5]tram". */
 export function findNumbers(lines: ClassifiedLine[]): ClassifiedLine[] {
-  if (lines.some(hasNamedChords)) return lines;
+  if (lines.findLast(hasNamedChords)) return lines;
   const read = reviseLyrics(lines, withNumbers);
   const weight = read.reduce((sum, line) => sum + (line.kind === "lyric" ? weigh(line) : 0), 0);
   return weight >= LEAST_NUMBERS ? read : lines;

@@ -17,6 +17,7 @@ export interface Token extends Word {
 /** A line's tokens, and what every pass asks about them. */
 export interface Tokens {
   tokens: Token[];
+  brackets: Token[];
   /** The chords that have no brackets. */
   bare: Token[];
   /** It has a chord in brackets. */
@@ -25,6 +26,8 @@ export interface Tokens {
   hasBars: boolean;
   /** It opens a parenthesis. */
   hasAside: boolean;
+  /** It holds nothing but words, punctuation and single chords in brackets, of which one stands on a word. */
+  plainChordPro: boolean;
 }
 
 /** "[G]", "[ G hold ]", "[[G]]". */
@@ -37,7 +40,7 @@ const SOLFEGE = "(?:D[oO]|R[eéE]|M[iI]|F[aA]|S[oO][lL]|L[aA]|S[iI])";
 const SPACED_CHORD = `${SOLFEGE}[#b]? (?:m7?|M7?|7)(?=$| [ |]| ${SOLFEGE}(?![a-ln-z]))`;
 const WORD = String.raw`[[{]?[^ |｜:[{]+:*|[|｜:]+|[[{]`;
 /** The words that a bracket stands on are one token, up to the next capital or sign: "[G]Slow the tram,". */
-const SUNG_WORDS = String.raw`(?<=\])[I-Za-zà-ÿ][a-zà-ÿ',]*(?: [a-zà-ÿ][a-zà-ÿ',]*)*(?![^ [])`;
+const SUNG_WORDS = String.raw`(?<=\])[I-Za-zà-ÿ][a-zà-ÿ'’,]*(?: [a-zà-ÿI][a-zà-ÿ'’,]*)*[.!?;]?(?![^ [])`;
 const TOKEN = new RegExp(`${BRACKET}|(${SUNG_WORDS})|${HALF_BRACKET}|${SPACED_CHORD}|${WORD}`, "g");
 const ONLY_HALF_BRACKET = new RegExp(`^(?:${HALF_BRACKET})$`);
 
@@ -49,16 +52,21 @@ const NAMES_A_STRING = /^[A-Ha-h][#b]?(?:\|+[-\d~]{4}|\|+[-\d~]+-| \|-[-\d]{5})/
 const ELIDED = /^[A-Ha-h]m?['’](?!s\b) ?[a-zà-ÿI-Z]/;
 const OPENS_COUNT = /^\[[x\d]/;
 const PLAYERS_WORD = pattern`(?:^\W{0,3}|[ \u3041-\ud7ff])${anyOf("playing", "joining", "times", "twice")}\W{0,4}$`;
-const PROSE: Word = { kind: "prose", pieces: [], chord: null };
+type Reading = Omit<Token, "text" | "start" | "end">;
+const PROSE: Reading = {
+  kind: "prose",
+  pieces: [],
+  chord: null,
+  bracketed: false,
+  alsoAWord: false,
+};
 
-function isBracket(typed: string): boolean {
-  return typed[0] === "[" && typed.endsWith("]");
-}
-
-const readToken = remembering((typed): Word => {
-  if (isBracket(typed)) return readBracket(typed);
-  if (!ONLY_HALF_BRACKET.test(typed)) return readWord(typed);
-  return { kind: "untransposed", pieces: [{ kind: "untransposed", text: typed }], chord: null };
+const readToken = remembering((typed): Reading => {
+  const bracketed = typed[0] === "[" && typed.endsWith("]");
+  if (!bracketed && ONLY_HALF_BRACKET.test(typed)) return remarkToken("untransposed", typed, 0);
+  const { kind, pieces, chord } = bracketed ? readBracket(typed) : readWord(typed);
+  const alsoAWord = kind === "doubtful" || (kind === "plain" && ALSO_A_WORD.test(typed));
+  return { kind, pieces, chord, bracketed, alsoAWord };
 });
 
 /**
@@ -80,29 +88,45 @@ function isPartOfProse(word: Word, typed: string, line: string, start: number): 
   return /[I-Z]\. $/.test(before) || (/^[A-ZÀ-Ý]/.test(next) && readWord(next).kind === "prose");
 }
 
-export const splitTokens = remembering((line): Tokens => {
+export function splitTokens(line: string): Tokens {
   const tokens: Token[] = [];
+  const brackets: Token[] = [];
   const bare: Token[] = [];
   let hasBrackets = false;
   let hasProse = false;
-  let hasBars = false;
+  let onWords = false;
+  let mixed = false;
+  const close = !line.includes("   ");
   for (let match = TOKEN.exec(line); match; match = TOKEN.exec(line)) {
-    const { 0: text, 1: sung, index: start } = match;
-    const word = sung ? PROSE : readToken(text);
-    const bracketed = word.kind !== "prose" && isBracket(text);
-    const { kind, pieces, chord } =
-      word.chord && !bracketed && isPartOfProse(word, text, line, start) ? PROSE : word;
-    const alsoAWord = kind === "doubtful" || (kind === "plain" && ALSO_A_WORD.test(text));
+    const { 0: text, index: start } = match;
+    let word = match[1] ? PROSE : readToken(text);
+    if (word.chord && !word.bracketed && isPartOfProse(word, text, line, start)) word = PROSE;
+    const { kind, pieces, chord, bracketed, alsoAWord } = word;
     const token = { kind, pieces, chord, text, start, end: TOKEN.lastIndex, bracketed, alsoAWord };
     tokens.push(token);
-    if (chord && !bracketed) bare.push(token);
-    hasBrackets ||= bracketed && chord !== null;
-    hasProse ||= kind === "prose";
-    hasBars ||= kind === "sign" && isBar(token);
+    if (kind === "prose") {
+      hasProse = true;
+      onWords ||= line[start - 1] === "]" || (line[start - 2] === "]" && close);
+    } else if (bracketed) {
+      brackets.push(token);
+      hasBrackets ||= chord !== null;
+      mixed ||= !chord || pieces.length > 1;
+    } else if (chord) bare.push(token);
+    else mixed ||= kind !== "sign" || /[\d|｜]/.test(text);
   }
   const hasAside = line.includes("(") || line.includes("（");
-  return { tokens, bare, hasBrackets, hasProse, hasBars, hasAside };
-});
+  const plainChordPro = onWords && hasBrackets && !mixed && !hasAside && bare.length === 0;
+  return {
+    tokens,
+    brackets,
+    bare,
+    hasBrackets,
+    hasProse,
+    hasBars: mixed && tokens.some(isBar),
+    hasAside,
+    plainChordPro,
+  };
+}
 
 /** A stretch of a line that is drawn as a mark, or as a flag. */
 export function remarkToken(kind: Remark["kind"], text: string, start: number): Token {

@@ -16,8 +16,6 @@ const STANDARD_PITCH = 4;
 const NAMED = pattern`(${anyOf("tuningName")}[ -]?|${anyOf("tuning")} ?[:=] ?)(${NOTE})|(${NOTE})[ -]${anyOf("tuningName", "tuning")}`;
 const NAMED_IN_CAPITALS =
   /\b(?:[Dd]rop(?:ped)?|DROP|[Oo]pen|OPEN)[ -][A-G][#b]?(?![a-z]| (?!tun)[a-z])|\b[A-G][#b]?[ -](?:[Ss]tandard|[Tt]uning)|(?:ドロップ|オープン)[A-G]/g;
-/** "Standard tuning", "(half a step down)". */
-const ONLY_ABOUT_TUNING = pattern`^(?:[^a-zà-ÿ\u3041-\ud7ff]|${anyOf("tuning", "tuningName", "halfStep", "wholeStep", "down", "capoFiller", "numbers")}|whole|full|einen|u[nm] )+$`;
 /** "half a step", "1/2 tom", "2 semitones", "1 1/2 steps", "whole step". */
 const STEPS = pattern`(?:([1-6])(?![/\d]) ?)?(1/2|½|[.,]5)?[ -]?(?:(${anyOf("halfStep")})|${anyOf("wholeStep")})`;
 const DOWN = pattern`${anyOf("down")}`;
@@ -63,7 +61,7 @@ export function isTuning(typed: string): boolean {
   if (OPENS_AS_TUNING.test(text) && /[:=]| to |down/i.test(text))
     return !TELLS_WHAT_TO_PLAY.test(text);
   const rest = text.replace(new RegExp(SIX_STRINGS, "g"), "").replace(NAMED_IN_CAPITALS, "");
-  return !ANY_NOTE.test(rest) && (rest !== text || ONLY_ABOUT_TUNING.test(text));
+  return !ANY_NOTE.test(rest) && (rest !== text || text.split(" ").length < 6);
 }
 
 /**

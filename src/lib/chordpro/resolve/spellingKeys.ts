@@ -7,7 +7,7 @@ import {
   type PlayedSymbol,
 } from "@/lib/music/guessKey";
 import type { Key } from "@/lib/music/key";
-import { mapSymbols, type ChartLine } from "../lines";
+import { mapSymbols, type ChartLine, type Segment } from "../lines";
 import type { ParsedSong, SongSymbol } from "../parsedSong";
 
 /** A stanza has left its key when this share of its chords is foreign to that key. */
@@ -58,9 +58,10 @@ export function withSpellingKeys(song: ParsedSong): ParsedSong {
   const copies = new Map<string, number>();
   let moved: Key | null = null;
   const respell = (stanza: ChartLine[]): ChartLine[] => {
-    const played = stanza.flatMap(({ segments }) =>
-      segments.flatMap(({ symbol }) => symbols[symbol] ?? []),
-    );
+    const played: SongSymbol[] = [];
+    const add = ({ symbol }: Segment): unknown =>
+      symbol >= 0 && played.push(symbols[symbol] as SongSymbol);
+    stanza.forEach(({ segments }) => segments.forEach(add));
     const [first, last] = [played[0], played.at(-1)];
     if (!first || first.key !== last?.key) return stanza;
     moved = keyMovedTo(findHarmony(tallyOf(played), last), first.key ?? opening, moved);
@@ -73,9 +74,11 @@ export function withSpellingKeys(song: ParsedSong): ParsedSong {
       return copies.get(name) as number;
     });
   };
-  const sections = song.sections.map((section) => ({
-    ...section,
-    lines: splitAtGaps(section.lines).flatMap(respell),
+  const lines = song.sections.map((section) => splitAtGaps(section.lines).map(respell));
+  if (copies.size === 0) return song;
+  const sections = song.sections.map((each, index) => ({
+    ...each,
+    lines: lines[index]?.flat() ?? [],
   }));
   const respelt = new Map(sections.map((section) => [section.id, section]));
   for (const section of sections) section.repeats &&= respelt.get(section.repeats.id) ?? null;

@@ -55,20 +55,22 @@ function saysNothingNew({ heading, lines, lead }: Stanza, repeated: Section): bo
 function sectionOf(stanza: Stanza, first: boolean, repeats: Section | null): Section {
   const { heading, lines, lead, firstSung } = stanza;
   const kind = heading?.role ?? (firstSung ? "verse" : first ? "intro" : "instrumental");
-  const own = heading?.line ? [heading.line, ...lines] : lines;
-  const [opening = heading?.region ?? 0, ...later] = new Set(
-    lines.filter(isPlayed).map(({ region = 0 }) => region),
-  );
+  const own = heading?.line ? [heading.line].concat(lines) : lines;
+  const later = lines
+    .filter((line) => line.region && isPlayed(line))
+    .map(({ region = 0 }) => region);
+  const opening = (lines.find(isPlayed) ?? heading)?.region ?? 0;
+  if (kind === "chorus") own.forEach((line) => (line.inChorus = true));
   return {
     id: "",
     kind,
     label: heading?.label ?? "",
     number: repeats ? repeats.number : (heading?.number ?? null),
     opening: repeats ? repeats.opening : openingOf(firstSung),
-    lines: kind === "chorus" ? own.map((line) => ({ ...line, inChorus: true })) : own,
+    lines: own,
     repeats,
     lead,
-    regions: [opening, ...later],
+    regions: [opening, ...later.filter((region, at) => region > (later[at - 1] ?? opening))],
   };
 }
 
@@ -100,12 +102,13 @@ export function findSections(placed: PlacedLine[], hasFlow: boolean): Outline {
   }
 
   notes.forEach(setAside);
-  joinStanzas(written, hasFlow).forEach((joined) => {
-    const { heading, played } = joined;
-    if (!played && !heading) return setAside(joined);
-    const [first, lead] = [order.length === 0, between.splice(0).concat(joined.lead)];
+  joinStanzas(written, hasFlow).forEach((stanza) => {
+    const { heading, played } = stanza;
+    if (!played && !heading) return setAside(stanza);
+    const first = order.length === 0;
+    const lead = between.splice(0).concat(stanza.lead);
     if (first) outline.preamble = lead;
-    const stanza = { ...joined, lead: first ? [] : lead };
+    stanza.lead = first ? [] : lead;
     const repeated = !played && heading ? findRepeated(heading, earlier) : undefined;
     const same = repeated && saysNothingNew(stanza, repeated);
     if (same && heading?.region === region) return void order.push(repeated.id);
@@ -115,7 +118,7 @@ export function findSections(placed: PlacedLine[], hasFlow: boolean): Outline {
     // After a key change, later repeats refer to the one in the new key.
     if (heading && (played || same))
       earlier.set(`name ${heading.name}`, section).set(`role ${kind}`, section);
-    if (heading?.underRow && (first || lead.length > 0))
+    if (heading?.typed.underRow && (first || lead.length > 0))
       detachedIds.push(sectionId(first ? "intro" : "instrumental", "", counts));
     if (heading?.detached && !counts.has(wordsOf(label)))
       detachedIds.push(sectionId(label, "", counts));

@@ -18,7 +18,7 @@ const WITHOUT_WORDS = new Set<SectionRole | undefined>(["intro", "instrumental",
 
 function findLabelling(stanzas: Stanza[], hasFlow: boolean): Labelling {
   const labelledVerses = stanzas.filter(
-    ({ heading }) => heading?.role === "verse" && !heading.directive && !heading.braced,
+    ({ heading }) => heading?.role === "verse" && !heading.directive && !heading.typed.braced,
   ).length;
   const sung = stanzas.filter(({ firstSung }) => firstSung);
   const single = sung.filter(({ lines }) => lines.length === 1).length;
@@ -99,7 +99,7 @@ export function joinStanzas(written: Stanza[], hasFlow: boolean): Stanza[] {
     if (firstSung && current?.role === "chorus" && !openings.has(current.name))
       openings.set(current.name, firstSung);
   }
-  const split = (stanza: Stanza): Stanza[] => splitOffVerse(stanza) ?? [stanza];
-  (labelling.labelledVerses === 0 ? written.flatMap(split) : written).forEach(add);
+  const unlabelled = labelling.labelledVerses === 0;
+  written.forEach((stanza) => ((unlabelled && splitOffVerse(stanza)) || [stanza]).forEach(add));
   return sections;
 }

@@ -3,16 +3,15 @@ import { ABOUT_THE_SETUP } from "../chords/amongWords";
 import type { PlacedLabel, PlacedLine } from "../chords/placeChords";
 import type { LabelLine } from "../classify/classifiedLine";
 import { isCount, isSectionName, meaningOf, type LabelMeaning } from "../classify/sectionNames";
-import { textOf, textSegment, type ChartLine, type Segment } from "../lines";
+import { chartLine, textOf, textSegment, type ChartLine, type Segment } from "../lines";
 
 /** The start of a section, by a label, a directive or both. */
-export interface Heading extends LabelMeaning, Omit<LabelLine, "kind" | "source"> {
+export interface Heading extends LabelMeaning, Pick<LabelLine, "directive" | "recalls"> {
+  typed: LabelLine;
   /** Null for a directive that shows nothing, such as a bare `{start_of_part}`. */
   line: ChartLine | null;
   /** The author's own words, or "" where the app supplies the label. */
   label: string;
-  /** The directive itself gives the label, as `{sov: Verse 1}` does. */
-  labelled: boolean;
   region: number;
   /** A blank line parts its label from its directive. */
   detached?: boolean;
@@ -31,6 +30,7 @@ export interface Stanza {
   played: boolean;
 }
 
+const SUPPLIED = ["chorus", "verse", "bridge"] as const;
 const MAX_OPENING_LENGTH = 60;
 
 /** "(full band)" on a line of its own says how to play, as a comment does. */
@@ -53,7 +53,9 @@ export function isPlayed(line: ChartLine): boolean {
     return (
       line.segments.some(({ source }) => source) && !ABOUT_THE_SETUP.test(textOf(line.segments))
     );
-  return line.kind === "sung" ? !isInParentheses(line) : ["bars", "tab"].includes(line.kind);
+  return line.kind === "sung"
+    ? !isInParentheses(line)
+    : line.kind === "bars" || line.kind === "tab";
 }
 
 function addToStanza(stanza: Stanza, line: ChartLine): void {
@@ -84,21 +86,30 @@ function ownLabel(directive = ""): string {
 }
 
 function headingOf({ line: placed, label: typed }: PlacedLabel): Heading {
-  const [text, { directive }] = [plainTextOf(placed), typed];
-  const kind = (["chorus", "verse", "bridge"] as const).find((each) => each === directive);
-  const traits = { ...typed, labelled: !!directive && text !== "", region: placed.region ?? 0 };
+  const text = plainTextOf(placed);
+  const { directive, recalls } = typed;
+  const kind = SUPPLIED.find((each) => each === directive);
   // The app names "{sov: 2}" and "{chorus: x2}" itself, and keeps the number or the count.
-  if (kind && (text === "" || /^\d+\.?$/.test(text) || isCount(text))) {
-    const number = text === "" || isCount(text) ? null : parseInt(text);
-    const name = number ? `${kind} ${number}` : kind;
-    return { ...traits, name, role: kind, number, line: { ...placed, section: kind }, label: "" };
-  }
-  const label = text || ownLabel(directive);
-  const line = text ? placed : label ? { ...placed, segments: [textSegment(label)] } : null;
-  const { name, role, number } = meaningOf(label);
+  const supplied = kind && (text === "" || /^\d+\.?$/.test(text) || isCount(text));
+  const label = supplied ? "" : text || ownLabel(directive);
+  const {
+    name,
+    role: named,
+    number,
+  } = meaningOf(supplied ? `${kind} ${text.replace(".", "")}` : label);
   // "{sov: Intro}" and "{soc: Pre-Chorus}" are what their labels say.
-  const overruled = kind && role !== "prechorus" && (kind !== "verse" || role === "other");
-  return { ...traits, name, role: overruled ? kind : role, number, line, label };
+  const role =
+    kind && named !== "prechorus" && (kind !== "verse" || named === "other") ? kind : named;
+  const { sourceLine, region = 0 } = placed;
+  const shown = chartLine(
+    "label",
+    text || !label ? placed.segments : [textSegment(label)],
+    sourceLine,
+    region,
+  );
+  if (supplied) shown.section = kind;
+  const line = supplied || label ? shown : null;
+  return { name, role, number, line, label, directive, recalls, typed, region };
 }
 
 /** An author's label just above a directive, or just inside it, serves as that section's label. */
@@ -131,7 +142,11 @@ function stanzaForLabel(open: Stanza | null, label: PlacedLabel, lead: ChartLine
     open?.heading && open.lines.length === 0 ? joinHeadings(open.heading, heading) : null;
   const inDirective = open?.closed === true && !heading.directive;
   if (open && joined) open.heading = joined;
-  else if (inDirective && (open.heading?.role === "chorus" || open.heading?.labelled))
+  else if (
+    inDirective &&
+    (open.heading?.role === "chorus" ||
+      (open.heading?.typed.directive && open.heading.typed.source.text))
+  )
     open.lines.push(label.line);
   else return { ...stanzaOf(heading, [], lead), closed: inDirective };
   return open;

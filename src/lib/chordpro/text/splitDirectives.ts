@@ -59,14 +59,12 @@ function readDirective(line: SourceLine, start: number, end: number): Directive 
 /** "{title: Unclosed" and "{title: A {quiet} one}" are one directive each. */
 function readLoneDirective(line: SourceLine): Directive | null {
   const { text } = line;
-  const closed = text.endsWith("}");
-  if (
-    text[0] !== "{" ||
-    (closed ? SIDE_BY_SIDE.test(text) : text.includes("}") || !text.includes(":"))
-  )
-    return null;
-  const directive = readDirective(line, 1, text.length - Number(closed));
-  return KNOWN.test(directive.name) && directive.value.text[0] !== "}" ? directive : null;
+  if (text[0] !== "{") return null;
+  const close = text.indexOf("}");
+  const directive = readDirective(line, 1, text.length - Number(close >= 0));
+  if (close === text.length - 1) return directive;
+  const nested = text.endsWith("}") && !SIDE_BY_SIDE.test(text) && directive.value.text[0] !== "}";
+  return (close < 0 ? text.includes(":") : nested) && KNOWN.test(directive.name) ? directive : null;
 }
 
 /** Directives belong alone on a line, but people also put them side by side, or beside a lyric. */

@@ -48,7 +48,7 @@ export function splitLines(body: string): SourceLine[] {
     next += body.startsWith("\r\n", next) ? 2 : 1;
     return { text, number, offset, offsets: null, styles: null };
   });
-  const lines = typed.map(tidy);
+  const lines = UNTIDY.test(body) ? typed.map(tidy) : typed;
   const joined = body.includes("\\") ? joinContinued(lines) : lines;
   const filled = body.includes("%{") ? substitute(joined) : joined;
   return hasMarkup(body) ? applyMarkup(filled) : filled;
