@@ -105,7 +105,8 @@ test("a keyboard that is laid over the page, as Safari's is, hides no field", as
   await typeIn(page.locator("textarea"));
   await page.reload();
   await makeSetlist(page, { songs: ["Song 1"] });
-  await typeIn((await openEntry(page, 0)).getByRole("textbox").last());
+  await (await openEntry(page, 0)).getByRole("button", { name: /note/i }).click();
+  await typeIn((await openSheet(page)).getByRole("textbox").last());
 });
 
 test("Settings says how to install, and warns once there are songs that the browser may clear", async ({

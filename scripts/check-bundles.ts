@@ -4,6 +4,8 @@ import { readdirSync, readFileSync } from "node:fs";
 import { join } from "node:path";
 import { inTemporaryFolder, npx, readJson } from "./run-tool";
 
+const { readerHash } = require("./reader-hash") as { readerHash: () => string };
+
 interface SourceMap {
   sources: string[];
 }
@@ -28,6 +30,9 @@ function checkCode(output: string, platform: string): void {
     matching(/src\/.*\.web\.tsx?$/).filter((path) => !path.includes("node_modules")),
     [],
   );
+  const bundle = readdirSync(folder).find((file) => !file.endsWith(".map")) ?? "";
+  const hasHash = readFileSync(join(folder, bundle)).includes(readerHash());
+  assert.ok(hasHash, "The bundle does not say which reader it holds.");
   assert.deepEqual(matching(TEST_CODE), []);
   assert.deepEqual(matching(GPL_CODE), []);
   console.log(`${platform}: ${sources.length} modules, with no test code and no ChordSheetJS`);

@@ -21,6 +21,7 @@ async function playSong(page: WebKitPage, url: string, stopServer: () => void): 
   const becomes = (expression: string, wanted: unknown): Promise<void> =>
     eventually(async () => assert.equal(await page.run(`return ${expression}`), wanted));
 
+  await page.send("window/rect", { width: 420, height: 900 });
   await page.send("url", { url });
   await eventually(async () => assert.ok(await page.run(DROP_FILE, SONG)));
   await page.click('//*[@role="dialog"]//button[. = "Done"]');

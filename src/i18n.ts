@@ -1,5 +1,3 @@
-// Hermes has no Intl.PluralRules.
-import "intl-pluralrules";
 import { createInstance, type ResourceLanguage } from "i18next";
 import { initReactI18next } from "react-i18next";
 import { LANGUAGES, type Language } from "@/lib/model/settings";
@@ -10,6 +8,9 @@ declare module "i18next" {
     resources: { translation: typeof TRANSLATIONS.en };
   }
 }
+
+// Hermes has no Intl.PluralRules.
+if (!Intl.PluralRules) require("intl-pluralrules");
 
 function loadedOnUse(language: Language): ResourceLanguage {
   return {

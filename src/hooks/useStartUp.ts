@@ -1,7 +1,7 @@
-import { useLocales } from "expo-localization";
 import { hide as hideSplash } from "expo-splash-screen";
 import { useEffect, useState } from "react";
 import { startUp } from "@/actions/startUp";
+import { usePhoneLanguages } from "@/services/phoneLanguages";
 import { applySystemTheme } from "@/services/systemTheme";
 import { applyLanguage, useSettings } from "@/stores/settings";
 
@@ -11,7 +11,7 @@ type Phase = "loading" | "open" | "openElsewhere";
 /** Loads the app, and keeps its language and theme in step from then on. */
 export function useStartUp(): Phase {
   const [phase, setPhase] = useState<Phase>("loading");
-  const phoneLocales = useLocales();
+  const phoneLanguages = usePhoneLanguages();
   const choice = useSettings((settings) => settings.language);
   const theme = useSettings((settings) => settings.theme);
 
@@ -20,7 +20,7 @@ export function useStartUp(): Phase {
     const onLoaded = (): void => setPhase((now) => (now === "loading" ? "open" : now));
     void startUp(onLost).then((ours) => (ours ? onLoaded() : onLost()));
   }, []);
-  useEffect(() => applyLanguage(), [phoneLocales, choice]);
+  useEffect(() => applyLanguage(), [phoneLanguages, choice]);
   useEffect(() => applySystemTheme(theme), [theme]);
   useEffect(() => (phase === "loading" ? undefined : hideSplash()), [phase]);
   return phase;

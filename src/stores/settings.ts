@@ -1,4 +1,3 @@
-import { getLocales } from "expo-localization";
 import { Dimensions } from "react-native";
 import { i18n } from "@/i18n";
 import { chooseLanguage } from "@/lib/language/choose";
@@ -9,6 +8,7 @@ import {
   type Language,
   type Settings,
 } from "@/lib/model/settings";
+import { phoneLanguages } from "@/services/phoneLanguages";
 import { applySystemLanguage } from "@/services/systemTheme";
 import { persistedStore } from "./persisted";
 
@@ -30,8 +30,7 @@ export function changeSettings(change: Partial<Settings>): void {
 }
 
 export function languageInForce(): Language {
-  const phoneTags = getLocales().map((locale) => locale.languageTag);
-  return chooseLanguage(useSettings.getState().language, phoneTags);
+  return chooseLanguage(useSettings.getState().language, phoneLanguages());
 }
 
 /** Brings the interface into the language that the setting and the phone call for. */

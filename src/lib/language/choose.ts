@@ -18,7 +18,10 @@ function supported(tag: string): Language | undefined {
 }
 
 /** The user's choice, else the first supported language in the phone's list, else English. */
-export function chooseLanguage(choice: Settings["language"], phoneTags: string[]): Language {
+export function chooseLanguage(
+  choice: Settings["language"],
+  phoneTags: readonly string[],
+): Language {
   if (choice !== "system") return choice;
   return phoneTags.map(supported).find((language) => language !== undefined) ?? "en";
 }

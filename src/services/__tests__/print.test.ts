@@ -1,5 +1,7 @@
 import { printToFileAsync } from "expo-print";
 import { shareAsync } from "expo-sharing";
+import { Platform } from "react-native";
+import { printDocument } from "@/lib/print/document";
 import { A4 } from "@/lib/print/paper";
 import { sharePdf } from "../print";
 import { device, putFile, wipeDevice } from "./fakeFileSystem";
@@ -21,4 +23,24 @@ test("the PDF is shared under the setlist's name, in place of an earlier export"
     "cache/Friday.pdf",
     expect.objectContaining({ mimeType: "application/pdf" }),
   );
+});
+
+test.each([
+  ["ios", false],
+  ["android", true],
+])("on %s the page's margins are given once", async (system, inHtml) => {
+  jest.replaceProperty(Platform, "OS", system);
+  putFile("cache/Print/0002.pdf", "");
+  printToFileAsync.mockResolvedValue({ uri: "cache/Print/0002.pdf" });
+  const html = printDocument({
+    title: "Friday",
+    language: "en",
+    paper: A4,
+    sections: "",
+    fonts: [],
+  });
+  await sharePdf({ name: "Friday", html, paper: A4 });
+  const [options] = printToFileAsync.mock.lastCall;
+  expect(options.html.includes(`margin:${A4.margin}pt`)).toBe(inHtml);
+  expect(options.margins.left).toBe(A4.margin);
 });
