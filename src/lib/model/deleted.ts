@@ -17,7 +17,7 @@ const itemEntries = {
 const placesSchema = v.object({
   setlistId: v.string(),
   entries: v.array(entrySchema),
-  /** The ids of the setlist's items in running order, those of other deleted songs included. */
+  /** The ids of the entries and of the items before them, those of other deleted songs included. */
   order: v.array(v.string()),
 });
 

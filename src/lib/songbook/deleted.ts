@@ -3,6 +3,9 @@ import { newestFirst, type DeletedSong, type Deletion } from "@/lib/model/delete
 import { songEntries, type Setlist, type SetlistItem } from "@/lib/model/setlist";
 import { changeItems, type Songbook } from "@/lib/model/songbook";
 
+/** An entry notes this many of the items before it, so that deleting a long set takes little room. */
+const ITEMS_NOTED = 50;
+
 type Place = DeletedSong["places"][number];
 
 /**
@@ -41,10 +44,19 @@ function placesBySong(book: Songbook): Map<string, Place[]> {
     const leaving = songEntries(items).filter(({ songId }) => book.songs.has(songId));
     if (leaving.length === 0) return;
     const gone = earlier.filter((place) => place.setlistId === setlistId);
-    const order = gone.reduce(itemsWith, items).map(({ id }) => id);
-    for (const songId of new Set(leaving.map((entry) => entry.songId))) {
-      const entries = leaving.filter((entry) => entry.songId === songId);
-      found.set(songId, [...(found.get(songId) ?? []), { setlistId, entries, order }]);
+    const ids = gone.reduce(itemsWith, items).map(({ id }) => id);
+    const positions = new Map(ids.map((id, position) => [id, position]));
+    for (const entry of leaving) {
+      const places = found.get(entry.songId) ?? [];
+      const sameSet = places.at(-1)?.setlistId === setlistId ? places.pop() : undefined;
+      const end = (positions.get(entry.id) ?? 0) + 1;
+      const near = ids.slice(Math.max(0, end - ITEMS_NOTED), end);
+      places.push({
+        setlistId,
+        entries: [...(sameSet?.entries ?? []), entry],
+        order: [...new Set([...(sameSet?.order ?? []), ...near])],
+      });
+      found.set(entry.songId, places);
     }
   }
   [...setlists, ...deletedSetlists.map(({ setlist }) => setlist)].forEach(note);

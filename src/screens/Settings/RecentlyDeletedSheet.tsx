@@ -47,11 +47,11 @@ export function RecentlyDeletedSheet({
             t("storage.kind.setlist"),
             item.setlist.date && formatDay(item.setlist.date, dateLocale, "short"),
           ];
-    return joinFacts(
-      ...parts,
-      item.replaced ? t("storage.deleted.replaced") : null,
+    const status = joinFacts(
+      item.replaced && t("storage.deleted.replaced"),
       t("storage.deleted.daysLeft", { count: daysLeft(item, now) }),
     );
+    return `${joinFacts(...parts)}\n${status}`;
   }
 
   async function restore(item: Deleted): Promise<void> {

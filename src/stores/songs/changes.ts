@@ -14,7 +14,6 @@ export function newSong(fields: SongFields): Song {
     id: randomUUID(),
     createdAt: now,
     updatedAt: now,
-    received: undefined,
   };
 }
 
