@@ -89,11 +89,6 @@ export const songSchema = v.object({
   ...songFieldsSchema.entries,
   createdAt: timestampSchema,
   updatedAt: timestampSchema,
-  /**
-   * Set for a song that someone sent: its id and version on their device. The song has been edited
-   * here when its own `updatedAt` is another.
-   */
-  received: v.optional(v.object({ id: uuidSchema, updatedAt: timestampSchema })),
   descent: v.optional(descentSchema),
 });
 
