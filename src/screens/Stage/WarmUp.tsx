@@ -1,3 +1,9 @@
+import {
+  NavigationProvider,
+  useNavigation,
+  type NavigationProp,
+  type ParamListBase,
+} from "@react-navigation/native";
 import { useState, type ReactElement } from "react";
 import { Dimensions, StyleSheet, View } from "react-native";
 import { useNotation } from "@/hooks/useNotation";
@@ -5,12 +11,8 @@ import { putSongInKey } from "@/lib/chart/songInKey";
 import { UNTOUCHED } from "@/lib/model/perfState";
 import { BLANK_DETAILS, type Song } from "@/lib/model/song";
 import { START } from "@/lib/stage/bookmark";
-import { StageChart } from "./StageChart";
-import { StageHeader } from "./StageHeader";
-import { useChartGestures } from "./useChartGestures";
-import { useChartRoom } from "./useChartRoom";
-import { usePlayedChart } from "./usePlayedChart";
-import { useStageChart } from "./useStageChart";
+import { Performance } from "./Performance";
+import type { StageQueue } from "./set/useStageQueue";
 
 const VISIT = "warm-up";
 const LINE = "[G]Lanterns on the wa[C]ter, all the [D/F#]way back [Em7]home\n";
@@ -18,41 +20,44 @@ const SONG: Song = {
   ...BLANK_DETAILS,
   id: VISIT,
   title: "Lanterns",
-  body: `Verse 1:\n${LINE.repeat(3)}\n{soc}\n${LINE.repeat(3)}{eoc}`,
+  key: "G",
+  tempoBpm: 96,
+  body: `{c: Verse}\n${LINE.repeat(4)}\n{soc}\n${LINE.repeat(3)}{eoc}`,
   createdAt: "",
   updatedAt: "",
 };
 
 const ignore = (): void => undefined;
 
+const NO_QUEUE: StageQueue = {
+  songInKey: null,
+  position: null,
+  visit: VISIT,
+  opensAt: START,
+  opensScrolling: false,
+  step: ignore,
+  jumpTo: ignore,
+  request: ignore,
+  markBookmark: ignore,
+};
+
+/** Its route is never the focused one, so it takes no pedal key and shows no notice. */
 function UnseenChart(): ReactElement {
   const { width, height } = Dimensions.get("window");
+  const navigation = useNavigation<NavigationProp<ParamListBase>>();
   const notation = useNotation();
   const [songInKey] = useState(() => putSongInKey(SONG, UNTOUCHED, null, notation));
-  const { heights, outer } = useChartRoom({
-    visit: VISIT,
-    height,
-    takenInPlay: 0,
-    takenWithToolbar: 0,
-    toolbarShown: false,
-  });
-  const { drawing, fontScale, inColumns, openTabsAt } = useStageChart({
-    ...heights,
-    songId: SONG.id,
-    chart: usePlayedChart(songInKey, VISIT),
-    width,
-    visit: VISIT,
-    opensAt: START,
-    oneColumn: true,
-    onJump: ignore,
-  });
-  const touches = { onPinch: ignore, onHold: ignore, onSwipe: ignore, onTap: openTabsAt };
-  const gestures = useChartGestures({ attached: false, fontScale, inColumns, ...touches });
   return (
-    <View ref={outer.ref} style={{ width, height }}>
-      <StageHeader songInKey={songInKey} alphabet={undefined} growth={1} />
-      <StageChart drawing={drawing} gestures={gestures} />
-    </View>
+    <NavigationProvider route={{ key: VISIT, name: VISIT }} navigation={navigation}>
+      <View style={{ width, height }}>
+        <Performance
+          {...{ songInKey, width, height }}
+          queue={NO_QUEUE}
+          growth={1}
+          onClose={ignore}
+        />
+      </View>
+    </NavigationProvider>
   );
 }
 
