@@ -2,6 +2,7 @@ import { useMemo, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
+import useLatestCallback from "use-latest-callback";
 import { PassingNotices } from "@/components/ui/NoticeBar";
 import { RoundButton } from "@/components/ui/RoundButton";
 import { useSettings } from "@/stores/settings";
@@ -26,7 +27,10 @@ export function OnePage({
   children,
 }: OnePageProps): ReactElement {
   const { t } = useTranslation();
-  const swipe = useMemo(() => swipeGesture(onStep), [onStep]);
+  const onSwipe = useLatestCallback(
+    (direction: 1 | -1) => turnPage(direction) || onStep(direction),
+  );
+  const swipe = useMemo(() => swipeGesture(onSwipe), [onSwipe]);
   const pressPedal = useStagePedal({ turnPage, changeSong: onStep });
   const hasPageButton = useSettings((settings) => settings.pageButton);
   return (

@@ -1,6 +1,6 @@
 import { useEffect, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { AccessibilityInfo, View } from "react-native";
+import { AccessibilityInfo, View, type GestureResponderEvent } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { Touchable } from "@/components/ui/Touchable";
 import { themedStyles } from "@/hooks/usePalette";
@@ -52,7 +52,9 @@ export function Tempo({ song, bpm }: { song: Song; bpm: number }): ReactElement 
   const styles = useStyles();
   const [counting, setCounting] = useState<Counting | null>(null);
 
-  async function countIn(): Promise<void> {
+  async function countIn({ currentTarget }: GestureResponderEvent): Promise<void> {
+    // A browser would draw a ring around it at the pedal's next press.
+    currentTarget.blur();
     const flashes = !(await AccessibilityInfo.isReduceMotionEnabled());
     const beats = beatsInBar(parsedOf(song).details);
     setCounting({ bpm, beats, flashes, startedAt: performance.now() });

@@ -24,11 +24,9 @@ export function useTimedScroll(scrolling: Scrolling, played: PlayedSong): TimedS
   /** The moment to resume at. The chart's position cannot say that during an intro or a solo. */
   const resumesAt = useRef<number | null>(null);
 
-  function wholeSong(): { lengths: number[]; plan: ScrollPlan } {
-    const timeline = played.timeline();
-    const lengths = timing ? lengthsOf(timing, timeline) : [];
-    return { lengths, plan: planTimedSong(timeline, lengths, scrolling) };
-  }
+  const lengthsNow = (): number[] => (timing ? lengthsOf(timing, played.timeline()) : []);
+  const wholeSong = (): ScrollPlan => planTimedSong(played.timeline(), lengthsNow(), scrolling);
+  const momentOf = (place: number): number => 1000 * sumBetween(lengthsNow(), 0, place);
 
   function momentNow(): number | null {
     if (!clock.current) return null;
@@ -37,18 +35,17 @@ export function useTimedScroll(scrolling: Scrolling, played: PlayedSong): TimedS
   }
 
   function scrollFrom(known: number | null): void {
-    const { lengths, plan } = wholeSong();
+    const plan = wholeSong();
     const y = scroller.position();
     const moment = known ?? momentAt(plan, y);
     if (moment === 0) noteStart();
-    noteFollowed(lengths.map((length) => length / speedFactor));
+    noteFollowed(lengthsNow().map((length) => length / speedFactor));
     clock.current = { moment, at: performance.now(), speed: speedFactor };
     run(joinPlan(plan, moment, y, speedFactor));
   }
 
   const start = useEffectEvent(() => {
-    const moment = resumesAt.current;
-    if (segues || scroller.position() < furthest - ROUNDING_PX) scrollFrom(moment);
+    if (segues || scroller.position() < furthest - ROUNDING_PX) scrollFrom(resumesAt.current);
     else scrolling.onNothingToScroll();
   });
 
@@ -65,16 +62,12 @@ export function useTimedScroll(scrolling: Scrolling, played: PlayedSong): TimedS
     start();
     return () => stop();
   }, [playing]);
-  useLayoutEffect(() => void (resumesAt.current = null), [visit]);
+  useLayoutEffect(() => void (resumesAt.current = null), [visit, timing]);
 
   return {
-    positionAt(place) {
-      const { lengths, plan } = wholeSong();
-      return plannedPosition(plan, 1000 * sumBetween(lengths, 0, place));
-    },
+    positionAt: (place) => plannedPosition(wholeSong(), momentOf(place)),
     seek(place) {
-      if (!timing) return;
-      const moment = place === null ? null : 1000 * sumBetween(wholeSong().lengths, 0, place);
+      const moment = place === null ? null : momentOf(place);
       if (clock.current) scrollFrom(moment);
       else resumesAt.current = moment;
     },

@@ -5,6 +5,7 @@ import { keepTimings } from "@/actions/keepTimings";
 import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
 import { RoundButton } from "@/components/ui/RoundButton";
+import { joinFacts } from "@/hooks/setlistWords";
 import { themedStyles } from "@/hooks/usePalette";
 import { announce, type Words } from "@/stores/notices";
 import { guardNextTap } from "@/stores/tapGuard";
@@ -17,9 +18,12 @@ import {
 import { GUTTER, MOST_GROWTH, STAGE_TOUCH_TARGET } from "@/themes/metrics";
 import { finishRun } from "./rehearsal";
 
-function wordsFor(number: number): { question: Words; answer: Words } {
+/** One run is named, since in a set it may be of any song. */
+function wordsFor(offers: TimingOffer[]): { question: Words; answer: Words; title?: string } {
+  const number = offers.length;
   return {
     question: (t) => (number > 1 ? t("timing.offerSeveral", { number }) : t("timing.offer")),
+    title: number > 1 ? undefined : offers[0]?.title,
     answer: (t) => t(number > 1 ? "timing.review" : "timing.keep"),
   };
 }
@@ -39,29 +43,37 @@ function accept(offers: TimingOffer[]): void {
 export function offerTimingsOffStage(): void {
   const offers = takeOffers();
   if (offers.length === 0) return;
-  const { question, answer } = wordsFor(offers.length);
-  announce(question, "info", { action: { label: answer, onPress: () => accept(offers) } });
+  const { question, answer, title } = wordsFor(offers);
+  announce((t) => joinFacts(title, question(t)), "info", {
+    action: { label: answer, onPress: () => accept(offers) },
+  });
 }
 
 /** It lies over the header, whose song has ended, so that no line is covered or moved. */
 export function TimingOfferBar({ height }: { height: number }): ReactElement | null {
   const { t } = useTranslation();
   const styles = useStyles();
-  const count = useTimingOffers(({ offers }) => offers.length);
-  if (count === 0) return null;
-  const { question, answer } = wordsFor(count);
+  const offers = useTimingOffers((state) => state.offers);
+  if (offers.length === 0) return null;
+  const { question, answer, title } = wordsFor(offers);
   return (
-    <View testID="timing-offer" style={[styles.bar, { height }]}>
-      <AppText
-        role="alert"
-        variant="control"
-        ink="lyric"
-        numberOfLines={2}
-        maxFontSizeMultiplier={MOST_GROWTH}
-        style={styles.question}
-      >
-        {question(t)}
-      </AppText>
+    <View testID="timing-offer" style={[styles.bar, { minHeight: height }]}>
+      <View style={styles.question}>
+        <AppText role="alert" variant="control" ink="lyric" maxFontSizeMultiplier={MOST_GROWTH}>
+          {question(t)}
+        </AppText>
+        {title && (
+          <AppText
+            testID="user-text"
+            variant="caption"
+            ink="aside"
+            numberOfLines={1}
+            maxFontSizeMultiplier={MOST_GROWTH}
+          >
+            {title}
+          </AppText>
+        )}
+      </View>
       <Button
         label={answer(t)}
         style={styles.answer}
