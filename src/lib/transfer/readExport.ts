@@ -5,8 +5,8 @@ import { settingsSchema } from "@/lib/model/settings";
 import { readHeader } from "./exportHeader";
 import { readDirectiveValue } from "./exportSyntax";
 import type { Imported } from "./imported";
-import { anyFormatSchema, isWhole, purposeSchema, readExportedSong } from "./readExportedSong";
-import { splitExport, type ExportParts } from "./splitExport";
+import { anyFormatSchema, purposeSchema, readExportedSong } from "./readExportedSong";
+import { CHART_LINE, hasItsLength, splitExport, type ExportParts } from "./splitExport";
 
 /** A setlist of format 2 fits too, since each field added since has a default. */
 const setlistDataSchema = v.object({
@@ -56,17 +56,21 @@ export function* readExport(
   readPlain: (songText: string) => Iterable<Imported>,
 ): Generator<Imported> {
   const parts = splitExport(text);
-  const { songs } = parts;
-  const last = isCutShort(parts) ? (songs.pop() ?? "") : null;
-  const cut = last !== null && typeof last !== "string" && !isWhole(last) ? last : null;
-  if (last !== null && typeof last !== "string" && !cut) songs.push(last);
-  for (const song of songs) {
+  const cutShort = isCutShort(parts);
+  const last = parts.songs.at(-1) ?? "";
+  // A cut in a header leaves plain text with no line of a chart. Any other plain text was pasted in.
+  const isLastCut =
+    cutShort && !(typeof last === "string" ? CHART_LINE.test(last) : hasItsLength(last));
+  for (const song of isLastCut ? parts.songs.slice(0, -1) : parts.songs) {
     const read = typeof song === "string" ? null : readExportedSong(song);
     if (read) yield read;
     else yield* readPlain(typeof song === "string" ? song : song.header + song.text);
   }
-  if (last !== null)
-    yield { failure: "incomplete", title: cut ? readHeader(cut.header).details.title : undefined };
+  if (cutShort) {
+    const title =
+      isLastCut && typeof last !== "string" ? readHeader(last.header).details.title : undefined;
+    yield { failure: "incomplete", title };
+  }
   yield* readSetlists(parts.setlists);
   const settings = readDirectiveValue(parts.settings[0] ?? "", settingsDataSchema);
   if (settings) yield settings;

@@ -102,9 +102,3 @@ export function readExportedSong(own: OwnSongText): ImportedSong | FailedImport 
     return null;
   }
 }
-
-/** Whether the last song of a file that was cut short has all of its text. */
-export function isWhole({ value, text }: OwnSongText): boolean {
-  const data = readDirectiveValue(value, songDataSchema);
-  return text.endsWith("\n") && uncomment(text).length - 1 === data?.bodyLength;
-}

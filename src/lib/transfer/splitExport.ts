@@ -1,9 +1,12 @@
-import { NEW_SONG, TITLE_LINE } from "@/lib/chordpro/splitSongs";
+import * as v from "valibot";
+import { NEW_SONG, splitSongs, TITLE_LINE } from "@/lib/chordpro/splitSongs";
 import {
   END_DIRECTIVE,
+  readDirectiveValue,
   SETLIST_DIRECTIVE,
   SETTINGS_DIRECTIVE,
   SONG_DIRECTIVE,
+  uncomment,
 } from "./exportSyntax";
 
 /** A whole line that holds one of the app's directives. An editor may have added spaces to it. */
@@ -25,7 +28,9 @@ const ANY_OWN_LINE = new RegExp(
 );
 const SONG_BREAKS = new RegExp(String.raw`${NEW_SONG.source}(?:\r\n|\r|\n)?`, "im");
 /** A line that is neither a directive nor a remark. */
-const CHART_LINE = /^[ \t\ufeff]*[^\s{#]/m;
+export const CHART_LINE = /^[ \t\ufeff]*[^\s{#]/m;
+
+const extentSchema = v.object({ format: v.number(), bodyLength: v.number() });
 
 /** A song as the app wrote it, perhaps edited since: its header, its directive's value and its text. */
 export interface OwnSongText {
@@ -58,6 +63,23 @@ function headerStart(above: string, opensStretch: boolean): number {
   return isOnlyRemarks ? 0 : start;
 }
 
+/** Whether a song's text is as long as when it was exported. */
+export function hasItsLength({ value, text }: OwnSongText): boolean {
+  const length = readDirectiveValue(value, extentSchema)?.bodyLength;
+  return text.endsWith("\n") && uncomment(text).length - 1 === length;
+}
+
+/** How much of the text under a song's directive is its own. The rest has been pasted in. */
+function ownLength(song: OwnSongText): number {
+  const { header, value, text } = song;
+  const titleAt = text.search(TITLE_LINE);
+  if (titleAt < 0 || hasItsLength(song)) return text.length;
+  // Before format 3, a title that shared its line was not commented out.
+  if ((readDirectiveValue(value, extentSchema)?.format ?? 1) >= 3) return titleAt;
+  const [first = ""] = splitSongs(header + text);
+  return Math.max(0, first.length - header.length);
+}
+
 /** The songs between two `{new_song}` lines. There is one, unless someone has pasted others in. */
 function splitStretch(stretch: string): ExportParts["songs"] {
   // Splitting leaves the directives' values at the odd places, with the texts around them.
@@ -69,9 +91,7 @@ function splitStretch(stretch: string): ExportParts["songs"] {
     const end = at === pieces.length - 1 ? piece.length : headerStart(piece, at === 0);
     const below = piece.slice(0, end);
     const value = pieces[at - 1];
-    // An exported text's own titles are commented out, so a title there heads a pasted song.
-    const [title] = below.matchAll(TITLE_LINE);
-    const pastedAt = value === undefined ? 0 : (title?.index ?? end);
+    const pastedAt = value === undefined ? 0 : ownLength({ header, value, text: below });
     if (value !== undefined) songs.push({ header, value, text: below.slice(0, pastedAt) });
     if (/\S/.test(below.slice(pastedAt))) songs.push(below.slice(pastedAt));
     header = piece.slice(end);

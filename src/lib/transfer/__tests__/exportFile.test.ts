@@ -3,6 +3,7 @@ import { ChordProParser } from "chordsheetjs";
 import fc from "fast-check";
 import { putRemembered, putSetlist, putSong } from "@/lib/model/change";
 import { BLANK_DETAILS, MAX_BODY_BYTES } from "@/lib/model/song";
+import { writeDirective } from "../exportSyntax";
 import { importFile } from "../importFile";
 import { Phone } from "../plan/__tests__/phone";
 import { exportSong, writeExport } from "../writeExport";
@@ -100,6 +101,28 @@ test("an export that is cut short anywhere says so, and gives no half of a song"
       expect(contents).toContainEqual(item);
   }
 });
+
+test("a song pasted in the place of the last line is read, and the missing end is reported", () => {
+  const edited = write([song({})]).replace("{x_songbook_end}", "{title: Added}\n[C]more");
+  expect(read(edited)).toMatchObject([
+    { title: "New" },
+    { title: "Added" },
+    { failure: "incomplete" },
+  ]);
+});
+
+test.each([1, 2])(
+  "a title inside a song of format %i starts no song, and a pasted one does",
+  (format) => {
+    const body = "{title: One} {c: slow}\n[G]la la la la words";
+    const fields = { id: randomUUID(), ...STAMPS };
+    const data = format === 1 ? {} : { format, purpose: "backup", bodyLength: body.length, fields };
+    const fileWith = (pasted) =>
+      `{title: One}\n${writeDirective("x_songbook", data)}${body}\n${pasted}{x_songbook_end}\n`;
+    expect(read(fileWith(""))).toMatchObject([{ body }]);
+    expect(read(fileWith("{title: Two}\n[C]more\n"))).toMatchObject([{ body }, { title: "Two" }]);
+  },
+);
 
 test("a file from a newer version is refused by name", () => {
   expect(read(write([song({})]).replace("format%22%3A", "format%22%3A9"))).toEqual([
