@@ -1,16 +1,14 @@
 import { useRef, type ReactElement, type ReactNode } from "react";
 import { ErrorBoundary } from "react-error-boundary";
-import { useTranslation } from "react-i18next";
-import { StyleSheet, View, type ScrollView } from "react-native";
+import { StyleSheet, type ScrollView } from "react-native";
 import { PlainChart } from "@/components/Boundary/PlainChart";
 import { AppText } from "@/components/ui/AppText";
-import { RoundButton } from "@/components/ui/RoundButton";
 import { ROUNDING_PX } from "@/lib/layout/onScreen";
 import { clamp, type Song } from "@/lib/model/song";
 import { PAGE_SHARE } from "@/lib/stage/paging";
-import { GUTTER, STAGE_TOUCH_TARGET } from "@/themes/metrics";
+import { GUTTER } from "@/themes/metrics";
+import { OnePage } from "./OnePage";
 import type { StageQueue } from "./set/useStageQueue";
-import { useStagePedal } from "./useStagePedal";
 
 interface PlainStageProps {
   song: Song;
@@ -20,7 +18,6 @@ interface PlainStageProps {
 
 /** A song's stored text in place of its chart. The pedal still pages it, and goes on with the set. */
 function PlainStage({ song, queue, onClose }: PlainStageProps): ReactElement {
-  const { t } = useTranslation();
   const view = useRef<ScrollView>(null);
   const scroll = useRef({ y: 0, height: 0, length: 0 });
 
@@ -34,21 +31,12 @@ function PlainStage({ song, queue, onClose }: PlainStageProps): ReactElement {
     view.current?.scrollTo({ y, animated: false });
     return Math.abs(y - from) > ROUNDING_PX;
   }
-  useStagePedal({ turnPage, changeSong: queue.step });
 
   return (
-    <View style={styles.fill}>
-      <View testID="stage-header" style={styles.header}>
-        <AppText variant="strong" role="heading" numberOfLines={1} style={styles.fill}>
-          {song.title}
-        </AppText>
-        <RoundButton
-          icon="close"
-          label={t("stage.close")}
-          size={STAGE_TOUCH_TARGET}
-          onPress={onClose}
-        />
-      </View>
+    <OnePage turnPage={turnPage} onStep={queue.step} onClose={onClose}>
+      <AppText variant="strong" role="heading" numberOfLines={1} style={styles.title}>
+        {song.title}
+      </AppText>
       <PlainChart
         ref={view}
         body={song.body}
@@ -56,7 +44,7 @@ function PlainStage({ song, queue, onClose }: PlainStageProps): ReactElement {
         onContentSizeChange={(_width, length) => void (scroll.current.length = length)}
         onScroll={({ nativeEvent }) => void (scroll.current.y = nativeEvent.contentOffset.y)}
       />
-    </View>
+    </OnePage>
   );
 }
 
@@ -76,13 +64,4 @@ export function OrPlainStage({
   );
 }
 
-const styles = StyleSheet.create({
-  fill: { flex: 1 },
-  header: {
-    flexDirection: "row",
-    alignItems: "center",
-    gap: 8,
-    paddingHorizontal: GUTTER,
-    paddingVertical: 4,
-  },
-});
+const styles = StyleSheet.create({ title: { paddingHorizontal: GUTTER, paddingTop: GUTTER } });

@@ -22,7 +22,7 @@ interface ChartTouches {
   /** In the chart's own coordinates. */
   onHold: (x: number, y: number) => void;
   /** True if the chart has a use for a tap there, which then leaves the toolbar alone. */
-  onTap?: (x: number, y: number) => boolean;
+  onTap: (x: number, y: number) => boolean;
   onSwipe: (direction: 1 | -1) => void;
 }
 
@@ -73,7 +73,7 @@ function chartGestures(latest: () => ChartTouches, inColumns: boolean): Composed
       })
       .onEnd(({ x, y, absoluteX, absoluteY }, completed) => {
         if (!completed) return;
-        const taken = !touch.pausedScroll && latest().onTap?.(x, y);
+        const taken = !touch.pausedScroll && latest().onTap(x, y);
         // The toolbar may come up under the finger, where a second tap would change the key.
         coverSpot({ x: absoluteX, y: absoluteY }, taken ? undefined : toggleToolbar);
         if (!taken && !touch.pausedScroll) toggleToolbar();
