@@ -6,9 +6,9 @@ import { LETTER } from "@/lib/music/characters";
 const CHORD = "\ue000";
 const REMOVED = "\ue001";
 
-const REPEAT = /[x×] ?\d+|\d+ ?[x×]/i;
+const REPEAT = /[x×] ?\d+|\d{1,3} ?[x×]/i;
 /** What an author types around a chord to make room for it: spaces, dashes and underscores. */
-const PADDING = /[ _\-\ue000]*\ue000[ _\-\ue000]*/g;
+const PADDING = /(?<![ _-])[ _-]*\ue000[ _\-\ue000]*/g;
 const VOWEL = /[aeiouy]/;
 
 function isLowercase(character: string): boolean {

@@ -1,9 +1,11 @@
 import * as v from "valibot";
 import { fieldsFromText } from "@/lib/chart/fieldsFromText";
+import { withReading } from "@/lib/chart/reading";
 import { arrangeSong } from "@/lib/chordpro/arrangeSong";
 import { parsedOf } from "@/lib/chordpro/parsedOf";
 import { readSong } from "@/lib/chordpro/readSong";
 import {
+  ARTIST_LENGTH,
   BLANK_DETAILS,
   MAX_BODY_BYTES,
   songFieldsSchema,
@@ -14,6 +16,7 @@ import {
 import { tidyTags } from "@/lib/model/tags";
 import { truncate } from "@/lib/music/characters";
 import type { FailedImport, ImportedSong } from "./imported";
+import { takeHeading } from "./page/takeHeading";
 
 /** Enough of a song's text to hold its title. */
 const HEADER_LENGTH = 2000;
@@ -35,9 +38,13 @@ export function titleFromName(name: string): string {
  */
 export function songFromText(
   fileName: string,
-  body: string,
+  text: string,
   writtenChords?: SongFields["writtenChords"],
 ): ImportedSong | FailedImport {
+  const fileTitle = titleFromName(fileName);
+  const heading =
+    text.length > MAX_BODY_BYTES - HEADER_LENGTH ? null : takeHeading(text, fileTitle);
+  const body = heading?.body ?? text;
   if (body.length > MAX_BODY_BYTES || !v.is(songFieldsSchema.entries.body, body)) {
     const { title } = readSong(body.slice(0, HEADER_LENGTH), null).fields;
     return { failure: "songTooLarge", title: title ?? undefined };
@@ -47,15 +54,18 @@ export function songFromText(
     return { failure: "empty" };
   const reading = writtenChords ?? parsed.writtenChords;
   const stated = fieldsFromText(parsed, reading);
+  const namesArtist = parsed.fields.artist !== null && !parsed.artistInferred;
   return {
-    song: {
+    song: withReading({
       ...BLANK_DETAILS,
-      title: titleFromName(fileName),
+      title: fileTitle,
       ...stated,
+      ...(heading && { title: shorten(heading.title, TITLE_LENGTH) || fileTitle }),
+      ...(heading?.artist && !namesArtist && { artist: shorten(heading.artist, ARTIST_LENGTH) }),
       tags: tidyTags(parsed.fields.tags),
       writtenChords: reading,
       body,
-    },
+    }),
     namesCapo: (parsed.fields.capo ?? 0) > 0,
   };
 }

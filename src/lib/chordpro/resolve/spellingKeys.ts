@@ -13,6 +13,7 @@ import type { ParsedSong, SongSymbol } from "../parsedSong";
 /** A stanza has left its key when this share of its chords is foreign to that key. */
 const PLAINLY_FOREIGN = 0.4;
 const LEAST_TRIADS = 3;
+const STANZAS_REMEMBERED = 12;
 
 /** Each symbol of a stanza once, in the order of first use, with its uses there. */
 function tallyOf(played: SongSymbol[]): PlayedSymbol[] {
@@ -31,15 +32,14 @@ function splitAtGaps(lines: ChartLine[]): ChartLine[][] {
   return stanzas;
 }
 
-/** `moved` is the key that the stanza before had moved to. Two chords are enough to stay there. */
-function keyMovedTo(harmony: Harmony, home: Key, moved: Key | null): Key | null {
+/** `visited` are the keys of the earlier stanzas, the latest last. Two chords are enough to return to one. */
+function keyMovedTo(harmony: Harmony, home: Key, visited: Key[]): Key | null {
   const foreign = foreignShare(harmony, home);
-  if (
-    moved &&
-    foreignShare(harmony, moved) < foreign &&
-    foreignShare(harmony, moved) < PLAINLY_FOREIGN
-  )
-    return moved;
+  const limit = Math.min(foreign, PLAINLY_FOREIGN);
+  const again = visited
+    .slice(foreign > PLAINLY_FOREIGN ? -STANZAS_REMEMBERED : -1)
+    .findLast((key) => foreignShare(harmony, key) < limit);
+  if (again) return again;
   const guess =
     foreign > PLAINLY_FOREIGN && harmony.triads.length >= LEAST_TRIADS ? guessKey(harmony) : null;
   return guess && (fitsKey(harmony, guess) || foreignShare(harmony, guess) < foreign / 3)
@@ -56,7 +56,7 @@ export function withSpellingKeys(song: ParsedSong): ParsedSong {
   if (!opening || (keyRegions.length === 1 && fitsKey(harmony, opening))) return song;
   const symbols = song.symbols.slice();
   const copies = new Map<string, number>();
-  let moved: Key | null = null;
+  const visited: Key[] = [];
   const respell = (stanza: ChartLine[]): ChartLine[] => {
     const played: SongSymbol[] = [];
     const add = ({ symbol }: Segment): unknown =>
@@ -64,8 +64,9 @@ export function withSpellingKeys(song: ParsedSong): ParsedSong {
     stanza.forEach(({ segments }) => segments.forEach(add));
     const [first, last] = [played[0], played.at(-1)];
     if (!first || first.key !== last?.key) return stanza;
-    moved = keyMovedTo(findHarmony(tallyOf(played), last), first.key ?? opening, moved);
-    const spellingKey = moved;
+    const home = first.key ?? opening;
+    const spellingKey = keyMovedTo(findHarmony(tallyOf(played), last), home, visited);
+    visited.push(spellingKey ?? home);
     if (!spellingKey) return stanza;
     return mapSymbols(stanza, (index) => {
       const name = `${index} ${spellingKey.tonic} ${spellingKey.minor}`;

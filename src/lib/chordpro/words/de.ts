@@ -46,4 +46,9 @@ export const GERMAN: WordTable = {
   joining: "und, oder, dann, auf, nach, zu, von, mit, in, über",
   playing: "akkord*, spiel, spiele, spielen, halten, enden, endet, schluss, takte",
   notChords: "am ende, am anfang, am schluss",
+  siteChart: "akkorde",
+  sitePhrase: `# aufrufe, rechte vorbehalten, datenschutz*, nutzungsbedingungen, ähnliche songs,
+    ähnliche lieder, zu favoriten`,
+  siteButton: `startseite, suche, suchen, anmelden, registrieren, drucken, teilen, akkorde,
+    transponieren, anzeige, werbung, kommentare, kontakt, impressum`,
 };

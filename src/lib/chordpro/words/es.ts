@@ -47,4 +47,9 @@ export const SPANISH: WordTable = {
   joining: "y, o, luego, en, a, al, de, hasta, con, sobre",
   playing: "acorde, acordes, toca, tocar, termina, terminar, mantener, pausa, corte, compases",
   notChords: "a capela, la primera, la segunda, la última",
+  siteChart: "acordes",
+  sitePhrase: `# visitas, # vistas, derechos reservados, política de privac*, iniciar sesión,
+    enviad* por, otras versiones, canciones relacionadas, añadir a favoritos`,
+  siteButton: `inicio, buscar, entrar, registrarse, imprimir, compartir, acordes, publicidad,
+    comentarios, contacto, artistas`,
 };

@@ -46,4 +46,9 @@ export const FRENCH: WordTable = {
   joining: "et, ou, puis, sur, vers, à, en, de, avec",
   playing: "accord, accords, joue, jouer, tenir, finir, terminer, barré, mesures",
   notChords: "a la, la fin",
+  siteChart: "accords",
+  sitePhrase: `# vues, droits réservés, mentions légales, de confidentialité, se connecter,
+    ajouter aux favoris, partitions similaires`,
+  siteButton: `accueil, recherche, rechercher, connexion, inscription, imprimer, partager,
+    accords, transposer, publicité, commentaires`,
 };

@@ -46,4 +46,8 @@ export const INDONESIAN: WordTable = {
   joining: "dan, atau, lalu, di, ke, dari, dengan",
   playing: "kunci, tahan, petik, mainkan, berhenti, akhiri",
   notChords: "si dia",
+  siteChart: "kunci gitar, chord gitar",
+  sitePhrase: `hak cipta dilindungi, kebijakan privasi, chord terkait, chord lainnya, baca juga,
+    kunci gitar lainnya, tinggalkan komentar`,
+  siteButton: "beranda, cari, masuk, daftar, daftar isi, cetak, bagikan, iklan, komentar, kontak",
 };

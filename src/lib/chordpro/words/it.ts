@@ -46,4 +46,9 @@ export const ITALIAN: WordTable = {
   joining: "e, o, poi, su, sul, in, di, con, da",
   playing: "accordo, accordi, suonare, tieni, tenere, finire, chiudere, pausa, battute",
   notChords: "e poi, la prima, la seconda, si ripete",
+  siteChart: "accordi",
+  sitePhrase: `# visualizzazioni, diritti riservati, informativa privacy, sulla privacy,
+    aggiungi ai preferiti, altre canzoni, lascia un commento`,
+  siteButton: `cerca, accedi, registrati, stampa, condividi, accordi, trasponi, pubblicità,
+    commenti, contatti`,
 };

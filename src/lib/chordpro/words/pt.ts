@@ -47,4 +47,11 @@ export const PORTUGUESE: WordTable = {
   joining: "e, ou, depois, em, no, para, pra, até, de, com",
   playing: "acorde, acordes, toca, tocar, termina, segura, segurar, pausa, parada, compassos",
   notChords: "em seguida, e depois",
+  siteChart: "cifra",
+  sitePhrase: `# exibições, # visualizações, direitos reservados, termos de uso, quer tocar,
+    enviar cifra, favoritar, simplificar cifra, cifra:, auto rolagem, composição:, composição de,
+    informação está errada, colaboração e revisão, adicionar à lista, mais acessadas, mais músicas`,
+  siteButton: `início, menu principal, salvar, página inicial, listas, aprenda, assine,
+    cadastre-se, compartilhar, corrigir, baixar cifra, afinador, metrônomo, exibir, dicionário,
+    publicidade, comentários`,
 };

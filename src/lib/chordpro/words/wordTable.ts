@@ -64,4 +64,9 @@ export interface WordTable {
   playing: string;
   /** Phrases that only look as if they held a chord: "a cappella". */
   notChords: string;
+
+  /** What a chord site calls a chart, its phrases that are never sung, and its buttons. */
+  siteChart: string;
+  sitePhrase: string;
+  siteButton: string;
 }

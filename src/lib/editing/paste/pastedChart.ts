@@ -1,9 +1,14 @@
 import { readSong } from "@/lib/chordpro/readSong";
 import type { Edits } from "@/lib/editing/songForm";
 import { TITLE_LENGTH } from "@/lib/model/song";
-import { findHeading, type Heading } from "./findHeading";
-import { findSettings, isSiteHeader, readPageLines, type PageLine } from "./pageLines";
-import { A_WORD, OFTEN_SUNG } from "./siteWords";
+import { findHeading, type Heading } from "@/lib/transfer/page/findHeading";
+import {
+  A_WORD,
+  findSettings,
+  isSiteHeader,
+  readPageLines,
+  type PageLine,
+} from "@/lib/transfer/page/pageLines";
 
 /** What surrounds the song in a pasted text, and the text without it. */
 export interface Clutter {
@@ -27,6 +32,8 @@ const LEAST_MUSIC = 4;
 const MOST_LINES_ABOVE = 600;
 const MOST_MENU_WORDS = 3;
 const LONGEST_FIRST_LINE = 48;
+/** These buttons could as well be a song's last line, so a site's footer never starts at one. */
+const OFTEN_SUNG = /^(?:home|help|search|save|share|cerca|cari|buscar)$/i;
 const REMARK = /^\(|.\d|\b(?:capo|tab|riff)\b/i;
 
 /** The first and the last line of the song's music. A text with no chords is taken by its plain lines. */
@@ -58,7 +65,7 @@ function endOfTopClutter(head: PageLine[], heading: Heading | null): number {
   let end = head.findLastIndex(({ kind }) => kind === "site") + 1;
   const lastBreak = isSiteHeader(head) ? head.findLastIndex(({ kind }) => kind === "blank") : 0;
   while (end < lastBreak && isMenuLine(head[end] as PageLine)) end++;
-  const [first = 0, last = first] = heading?.lines ?? [-1];
+  const [first = -1, last = first] = heading?.lines ?? [];
   const comesNext = head.slice(end, first).every(({ kind }) => kind === "blank");
   return last >= end && comesNext ? last + 1 : end;
 }

@@ -1,6 +1,7 @@
-import { NO_SYMBOL, type ChartLine, textOf } from "@/lib/chordpro/lines";
+import { type ChartLine, textOf } from "@/lib/chordpro/lines";
+import type { SongSymbol } from "@/lib/chordpro/parsedSong";
 import { readSong } from "@/lib/chordpro/readSong";
-import { A_WORD, SETTING_NAME, SITE_BUTTON, SITE_PHRASE } from "./siteWords";
+import { anyOf, pattern } from "@/lib/chordpro/words/anyOf";
 
 /**
  * - `music`: chords with their words, a row of several chords, or a tab.
@@ -18,6 +19,16 @@ export interface PageLine {
   words: string;
 }
 
+/** Two characters that are neither digits, spaces nor punctuation. */
+export const A_WORD = /[^\s\d!-@[-`{-~]{2}/;
+
+/** An address, a site's name, a trail of links, an index of letters. */
+const SITE_SIGNS = String.raw`https?://|www\.|\w\.(?:com|net|org)\b|►|^»|\s»\s.*»|\s>\s.+\s>\s|^#? ?A B C D E F G H I\b`;
+const SITE_NAMES = "ultimate.guitar|cifra ?club|lacuerda|chordwiki|u-?fret|chordtela";
+const SITE_PHRASE = pattern`${SITE_SIGNS}|${SITE_NAMES}|^(?:difficulty|author|tabbed by)\b|${anyOf("sitePhrase")}`;
+const SITE_BUTTON = pattern`^(?:x|[-+−]\d?|[\d.,]+(?: min| bpm)?|[★☆& ]+|(?:\+ ?)?${anyOf("siteButton")})$`;
+/** A setting that a site puts above the song, with its value on the same line or the next. */
+const SETTING_NAME = "Key|Capo|Tuning|Tom|Tono|Tonart|Tonalité|Tonalità|Afinação|Afinación";
 const SITE_NEIGHBOURS = 3;
 const LONGEST_SITE_LINE = 200;
 const SETTING = new RegExp(`^(?:${SETTING_NAME}) ?:`, "i");
@@ -48,8 +59,8 @@ function findSiteLines(texts: string[]): Set<number> {
   return new Set(site.map(({ line }) => line));
 }
 
-function kindOf({ kind, segments }: ChartLine, words: string): PageLineKind {
-  const chords = segments.filter(({ symbol }) => symbol !== NO_SYMBOL).length;
+function kindOf({ kind, segments }: ChartLine, words: string, symbols: SongSymbol[]): PageLineKind {
+  const chords = segments.filter(({ symbol }) => symbols[symbol]?.unbracketed === false).length;
   if (kind === "tab" || chords > 1) return "music";
   if (kind === "label") return "label";
   if (chords === 0) return "text";
@@ -62,7 +73,7 @@ export function readPageLines(page: string): PageLine[] {
   const texts = lines.map((line) => line.trim());
   const site = findSiteLines(texts);
   const shown = lines.map((line, at) => (site.has(at) || SETTING.test(line) ? "" : line));
-  const { preamble, sections, postscript } = readSong(shown.join("\n"), null);
+  const { preamble, sections, postscript, symbols } = readSong(shown.join("\n"), null);
   const result = texts.map((text, at): PageLine => {
     const plain = text === "" ? "blank" : text.startsWith("{") ? "label" : "text";
     return { text, kind: site.has(at) ? "site" : plain, words: "" };
@@ -74,7 +85,7 @@ export function readPageLines(page: string): PageLine[] {
     if (pageLine.text.startsWith("{")) continue;
     const text = textOf(line.segments);
     pageLine.words = line.kind === "sung" ? text.replace(/\s+/g, " ").trim() : "";
-    pageLine.kind = kindOf(line, pageLine.words);
+    pageLine.kind = kindOf(line, pageLine.words, symbols);
   }
   return result;
 }
@@ -101,6 +112,6 @@ export function isSiteHeader(head: PageLine[]): boolean {
   return head.filter(({ kind }) => kind === "site").length > 1;
 }
 
-export function namesSetting({ text }: PageLine): boolean {
-  return SETTING.test(text) || isSetting(text);
+export function namesSetting({ text, words }: PageLine): boolean {
+  return SETTING.test(text) || (words === "" && isSetting(text));
 }
