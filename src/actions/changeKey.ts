@@ -54,11 +54,14 @@ function driftedSetlists(song: Song): { name: string; entries: SetlistEntry[] }[
   const hasDrifted = (entry: SetlistEntry): boolean =>
     entry.songId === song.id &&
     keyAndCapoOf(song, perfStateOf(song.id), entry).driftedFrom !== null;
-  const today = dayOf(new Date());
   return setlistsUsing(song.id)
-    .filter(({ date }) => date === null || date >= today)
-    .map(({ name, entries }) => ({ name, entries: songEntries(entries).filter(hasDrifted) }))
-    .filter(({ entries }) => entries.length > 0);
+    .map(({ name, date, entries }) => ({
+      name,
+      date,
+      entries: songEntries(entries).filter(hasDrifted),
+    }))
+    .filter(({ entries }) => entries.length > 0)
+    .filter(({ date }) => date === null || date >= dayOf(new Date()));
 }
 
 function returnToPickedKeys(transposed: Song): void {
