@@ -33,9 +33,10 @@ export function mightFit(
   size: number,
   columns: number,
 ): boolean {
-  if (lines.length * LOWEST_LINE * size > columns * screen.height) return false;
+  const shown = lines.filter(({ segments }) => segments.length > 0);
+  if (shown.length * LOWEST_LINE * size > columns * screen.height) return false;
   let room = (screen.width * screen.height) / (SMALLEST_CHARACTER * size * size);
-  return lines.every(({ segments }) => segments.every(({ text }) => (room -= text.length + 1) > 0));
+  return shown.every(({ segments }) => segments.every(({ text }) => (room -= text.length + 1) > 0));
 }
 
 export function layOutInColumns(

@@ -1,4 +1,5 @@
 import { findFit, layOutFitted, SMALLEST_KEPT } from "../fit";
+import { layOutInColumns, mightFit } from "../layOutForScreen";
 import { showsWholeChart } from "../onScreen";
 import { bottomOf } from "../rows";
 import { chartFrom, layoutFrom, screenOf, verses } from "./charts";
@@ -23,6 +24,16 @@ it.each([
   );
   expect(layout.columns).toBe(columns);
   expect(showsWholeChart(layout, height)).toBe(true);
+});
+
+it("rules out at a glance no song that would fit, however many of its lines are left out", () => {
+  const screen = screenOf(358, 660);
+  const fitting = [verses(3), verses(6), "la\n".repeat(26), `${"[G] [C]\n".repeat(90)}Row it slow`]
+    .flatMap((text) => [chartFrom(text), chartFrom(text, 0, "words")])
+    .flatMap((chart) => [13, 15, 22].map((size) => layOutInColumns(chart, screen, size, 1)))
+    .filter((layout) => showsWholeChart(layout, screen.height));
+  expect(fitting.length).toBeGreaterThan(12);
+  expect(fitting.filter(({ chart, size }) => !mightFit(chart, screen, size, 1))).toHaveLength(0);
 });
 
 it("gives up on a song that would be too small to read", () => {
