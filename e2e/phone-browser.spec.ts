@@ -126,6 +126,8 @@ test("Settings says how to install, and warns once there are songs that the brow
   await expect(page.getByTestId("risk-dot")).toBeVisible();
   await openTab(page, "Settings");
   await expect(warning).toBeVisible();
+  await Promise.all([page.waitForEvent("download"), button(page, "Save a backup").click()]);
+  await expect(page.getByTestId("risk-dot")).toBeHidden();
 
   await browser.evaluate((state) => {
     async function prompt() {

@@ -1,10 +1,17 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { exportSongbook } from "@/actions/exporting";
 import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
 import { Group } from "@/components/ui/Group";
 import { install, useInstallation } from "@/services/installation";
+import { guardNextTap } from "@/stores/tapGuard";
 import { Setting } from "./Setting";
+
+function backUp(): void {
+  guardNextTap();
+  void exportSongbook();
+}
 
 /** In a browser: how to install the app, whether it works offline, and whether its songs are safe. */
 export function BrowserSection(): ReactElement | null {
@@ -15,10 +22,11 @@ export function BrowserSection(): ReactElement | null {
   return (
     <Group label={t("browser.section")}>
       {mayBeCleared && (
-        <Setting label={t("browser.mayBeCleared.title")}>
-          <AppText variant="secondary">
-            {t(way ? "browser.mayBeCleared.install" : "browser.mayBeCleared.backUp")}
-          </AppText>
+        <Setting
+          label={t("browser.mayBeCleared.title")}
+          hint={t(way ? "browser.mayBeCleared.inTab" : "browser.mayBeCleared.installed")}
+        >
+          <Button icon="share" label={t("browser.mayBeCleared.backUp")} onPress={backUp} />
         </Setting>
       )}
       {way && (
