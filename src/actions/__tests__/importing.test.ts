@@ -4,7 +4,7 @@ import { device } from "@/services/__tests__/fakeFileSystem";
 import { idle, LIFETIME, restart } from "@/stores/__tests__/songbookRig";
 
 const mockPick = jest.fn();
-jest.mock("expo-document-picker", () => ({ getDocumentAsync: mockPick }));
+jest.mock("@/services/picker", () => ({ pickFiles: mockPick }));
 
 async function withSongs(count: number) {
   const app = await restart();
@@ -152,7 +152,7 @@ test("on a full disk a song is listed as failed", async () => {
 
 test("a cancelled picker says nothing, and a broken one says so", async () => {
   const app = await restart();
-  mockPick.mockResolvedValue({ canceled: true, assets: null });
+  mockPick.mockResolvedValue([]);
   await app.pickAndImport();
   expect(app.notices()).toEqual([]);
   mockPick.mockRejectedValue(new Error("No picker"));

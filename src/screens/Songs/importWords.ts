@@ -24,7 +24,7 @@ const LABELS = {
   order: "backup.aspect.order",
   note: "rehearsal.note.title",
   tags: "songs.tags.title",
-  timing: "backup.aspect.timing",
+  timing: "timing.title",
   display: "backup.aspect.display",
   name: "setlists.name",
   venue: "setlists.venue",

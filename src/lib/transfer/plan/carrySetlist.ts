@@ -10,9 +10,10 @@ import { readKey, shiftKey, storedKey } from "@/lib/music/key";
 import { setlistDescent } from "../descent/descentNow";
 import { copiesIn, inMode, type Copies, type Copy } from "../playedEntry";
 import { shorten } from "../songFromText";
+import { gapsIn } from "./addSong";
 import { arrivalOf, titleAlias } from "./matchSongs";
 import type { FoundSetlist, Given } from "./plan";
-import { gapsIn, type SongsPlan } from "./planSongs";
+import type { SongsPlan } from "./songsPlan";
 
 /** A setlist of the file, with entries that play the songbook's songs as the file's played its own. */
 export interface CarriedSetlist {

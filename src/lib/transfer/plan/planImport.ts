@@ -2,6 +2,7 @@ import { fileAlias } from "@/lib/model/descent";
 import { songEntries, type Setlist, type SetlistEntry } from "@/lib/model/setlist";
 import { changeEntries } from "@/lib/model/songbook";
 import { copiesIn } from "../playedEntry";
+import { gapsIn } from "./addSong";
 import { createCarrier } from "./carrySetlist";
 import { createSetlistFinder } from "./matchSetlists";
 import { aliasesOfArrival, arrivalOf, firstVersionOf, titleAlias } from "./matchSongs";
@@ -22,16 +23,14 @@ export function songsToRead(
   const isLoose = parcel.setlists.length === 0 && parcel.songs.every(({ purpose }) => !purpose);
   const known = new Set(isLoose ? listed.flatMap(({ aliases }) => aliases) : []);
   const find = createSetlistFinder(setlists, parcel.setlists);
-  const entriesIn = (some: Iterable<Setlist>): SetlistEntry[] =>
-    [...some].flatMap(({ entries }) => songEntries(entries));
   const compared = new Set(parcel.setlists.flatMap((found) => find(found).candidates));
-  const gaps = entriesIn(setlists).filter(({ missingTitle }) => missingTitle);
   const wanted = new Set([
     ...parcel.songs.map(arrivalOf).flatMap((arrival) => {
       const first = firstVersionOf(arrival);
       return first.some((version) => known.has(version)) ? first : aliasesOfArrival(arrival);
     }),
-    ...[...entriesIn(compared), ...gaps].map(({ songId }) => songId),
+    ...[...compared].flatMap(({ entries }) => songEntries(entries).map(({ songId }) => songId)),
+    ...gapsIn(setlists).map(({ id }) => id),
     ...parcel.setlists.flatMap(({ setlist, namesFiles, titles }) =>
       songEntries(setlist.entries).flatMap(({ songId }) =>
         namesFiles ? [fileAlias(songId), titleAlias(titles[songId] ?? "")] : songId,

@@ -1,132 +1,30 @@
-import {
-  putDeleted,
-  putRemembered,
-  putSong,
-  removeRemembered,
-  type Change,
-} from "@/lib/model/change";
+import { putDeleted, removeRemembered } from "@/lib/model/change";
 import { replacedSong } from "@/lib/model/deleted";
-import { descentOf, fileAlias, type Descent, type Lineage } from "@/lib/model/descent";
-import { UNTOUCHED, type PerfState } from "@/lib/model/perfState";
-import { songEntries, type Setlist, type SetlistEntry } from "@/lib/model/setlist";
-import type { Song } from "@/lib/model/song";
+import { descentOf, type Descent, type Lineage } from "@/lib/model/descent";
+import { UNTOUCHED } from "@/lib/model/perfState";
 import { entriesOf } from "@/lib/model/songbook";
 import { songDescent } from "../descent/descentNow";
 import { adjustments } from "../descent/fingerprints";
-import { branchedOff, joinLineages, lineageAt, type Kinship } from "../descent/lineage";
-import { groupBy, itemsUnder } from "../groupBy";
+import { branchedOff, joinLineages, type Kinship } from "../descent/lineage";
+import { addSong, vacanciesIn } from "./addSong";
 import { keyAndCapoDifferences, marksDifferences, songDifferences } from "./differences";
 import {
   arrivalOf,
   createSongFinder,
   matchExportedSongs,
   matchLooseSong,
-  titleAlias,
   type Arrival,
   type Match,
-  type SongFinder,
 } from "./matchSongs";
-import type { Conflict, FoundSong, Given, ImportBook, Outcome, WaitingSong } from "./plan";
+import type { Conflict, FoundSong, Given, ImportBook } from "./plan";
 import { reviseSong } from "./reviseSong";
-
-/** The songbook's songs as the plan has them so far, and what it takes to get there. */
-export interface SongsPlan {
-  songs: Map<string, Song>;
-  remembered: Record<string, PerfState>;
-  waiting: Map<string, WaitingSong>;
-  room: number;
-  finder: SongFinder;
-  /** What each of the songbook's entries must become, so that it sounds as it did. */
-  movedEntries: Map<SetlistEntry, SetlistEntry>;
-  change: Change;
-  conflicts: Conflict[];
-  outcomes: Map<FoundSong, Outcome>;
-}
-
-interface Planning extends Given {
-  book: ImportBook;
-  plan: SongsPlan;
-  /** The ids that a new song should take, by alias: those of damaged songs, and of gaps in setlists. */
-  vacancies: Map<string, { id: string; damaged?: boolean }[]>;
-}
-
-type Result = Pick<Outcome, "result" | "id" | "changes" | "capoReading">;
-
-/** The places that setlists keep for songs that their files lacked. */
-export function gapsIn(setlists: Setlist[]): { id: string; title: string }[] {
-  return setlists
-    .flatMap(({ entries }) => songEntries(entries))
-    .flatMap(({ songId, missingTitle }) =>
-      missingTitle ? { id: songId, title: missingTitle } : [],
-    );
-}
-
-function vacanciesIn({ setlists, unreadable }: ImportBook): Planning["vacancies"] {
-  const gaps = gapsIn(setlists);
-  return groupBy([...unreadable.filter(({ damaged }) => damaged), ...gaps], ({ id, title }) =>
-    title === null ? [id] : [id, titleAlias(title), fileAlias(title)],
-  );
-}
-
-/** Returns false for a song that has to wait, since the free limit leaves no room for it. */
-function put({ plan }: Planning, found: FoundSong, song: Song, needsRoom: boolean): boolean {
-  plan.songs.set(song.id, song);
-  if (needsRoom || plan.waiting.has(song.id)) {
-    if (plan.room < 1) {
-      plan.waiting.set(song.id, { file: found.file, namesCapo: found.namesCapo, song });
-      return false;
-    }
-    plan.room--;
-    plan.waiting.delete(song.id);
-  }
-  plan.change.push(putSong(song));
-  return true;
-}
-
-function remember({ plan }: Planning, id: string, state: PerfState): void {
-  plan.remembered[id] = state;
-  plan.change.push(putRemembered(id, state));
-}
-
-function add(planning: Planning, { found, song, descent }: Arrival): Result {
-  const { book, plan, vacancies, now, newId } = planning;
-  const isFree = (id: string): boolean =>
-    !plan.songs.has(id) && !book.unreadable.some((one) => one.id === id && !one.damaged);
-  // A song with an id of its own is not the namesake that some other set lacks.
-  const vacancy = itemsUnder(vacancies, [
-    ...descent.ids,
-    titleAlias(song.title),
-    fileAlias(found.file),
-  ]).find(
-    ({ id, damaged }) => isFree(id) && (damaged || found.purpose !== "backup" || id === song.id),
-  );
-  const id = vacancy?.id ?? (found.stored && isFree(song.id) ? song.id : newId());
-  const added = {
-    ...song,
-    ...(!found.stored && { createdAt: now, updatedAt: now }),
-    id,
-    descent: {
-      ...descent,
-      ids: [...new Set([...descent.ids, id])],
-      ...(found.purpose === "sent" && { own: lineageAt(undefined, descent.own.fingerprint) }),
-      ...(found.namedByFile && { file: found.file }),
-    },
-  };
-  plan.finder.add(added);
-  const remembered = { ...UNTOUCHED, ...found.remembered };
-  if (found.remembered && !(vacancy?.damaged && id in plan.remembered))
-    remember(planning, id, remembered);
-  if (!put(planning, found, added, !vacancy?.damaged)) return { result: "skipped", id };
-  const { writtenChords, defaultCapo } = song;
-  return {
-    result: vacancy?.damaged ? "replaced" : "added",
-    id,
-    ...(found.namesCapo && { capoReading: { writtenChords, defaultCapo } }),
-    ...(found.purpose === "sent" && {
-      changes: keyAndCapoDifferences({ song, remembered: UNTOUCHED }, { song, remembered }),
-    }),
-  };
-}
+import {
+  keepSong,
+  remember,
+  type SongPlanning,
+  type SongResult,
+  type SongsPlan,
+} from "./songsPlan";
 
 /** A version that replaces another by the user's choice did not grow from it. */
 function lineageAfter(kinship: Kinship, mine: Lineage, theirs: Lineage, chosen: boolean): Lineage {
@@ -147,7 +45,12 @@ function descentAfter({ song, descent: theirs }: Arrival, match: Match, chosen: 
 }
 
 /** Takes what is newer in the file, or all that differs if the user has `chosen` the file's version. */
-function takeIn(planning: Planning, arrival: Arrival, match: Match, chosen: boolean): Result {
+function takeIn(
+  planning: SongPlanning,
+  arrival: Arrival,
+  match: Match,
+  chosen: boolean,
+): SongResult {
   const { book, plan, now, newId } = planning;
   const { found } = arrival;
   const { id } = match.mine;
@@ -168,7 +71,7 @@ function takeIn(planning: Planning, arrival: Arrival, match: Match, chosen: bool
   const descent = descentAfter(arrival, match, chosen);
   if (!shared && !own && changes.length === 0) {
     if (JSON.stringify(descent) !== JSON.stringify(match.descent))
-      put(planning, found, { ...match.mine, descent }, false);
+      keepSong(planning, found, { ...match.mine, descent }, false);
     return { result: "present", id };
   }
 
@@ -180,7 +83,7 @@ function takeIn(planning: Planning, arrival: Arrival, match: Match, chosen: bool
     const remembered = after.remembered === before.remembered ? null : before.remembered;
     plan.change.push(putDeleted(replacedSong(old, { id: newId(), deletedAt: now }, remembered)));
   }
-  put(planning, found, { ...after.song, updatedAt: now, descent }, false);
+  keepSong(planning, found, { ...after.song, updatedAt: now, descent }, false);
   if (after.remembered !== before.remembered) {
     remember(planning, id, after.remembered);
     if (adjustments(after.remembered).length === 0) plan.change.push(removeRemembered(id));
@@ -190,7 +93,7 @@ function takeIn(planning: Planning, arrival: Arrival, match: Match, chosen: bool
   return { result: chosen ? "replaced" : "updated", id, changes };
 }
 
-function conflictOver({ plan }: Planning, { found, song }: Arrival, match: Match): Conflict {
+function conflictOver({ plan }: SongPlanning, { found, song }: Arrival, match: Match): Conflict {
   const mine = { song: match.mine, remembered: plan.remembered[match.mine.id] ?? UNTOUCHED };
   const theirs = { song, remembered: { ...UNTOUCHED, ...found.remembered } };
   const differences = songDifferences(match.mine, song);
@@ -200,14 +103,18 @@ function conflictOver({ plan }: Planning, { found, song }: Arrival, match: Match
   return { kind: "song", about: found, id: match.mine.id, title: match.mine.title, differences };
 }
 
-function planExported(planning: Planning, arrival: Arrival, match: Match | undefined): Result {
-  if (!match) return add(planning, arrival);
+function planExported(
+  planning: SongPlanning,
+  arrival: Arrival,
+  match: Match | undefined,
+): SongResult {
+  if (!match) return addSong(planning, arrival);
   const { plan, answerTo } = planning;
   const { id } = match.mine;
   if (match.shared === "apart" || match.own === "apart") {
     const answer = plan.waiting.has(id) ? "replace" : answerTo(arrival.found);
     if (answer === "replace") return takeIn(planning, arrival, match, true);
-    if (answer === "keepBoth") return add(planning, arrival);
+    if (answer === "keepBoth") return addSong(planning, arrival);
     if (!answer) plan.conflicts.push(conflictOver(planning, arrival, match));
     return { result: "kept", id };
   }
@@ -218,14 +125,14 @@ function planExported(planning: Planning, arrival: Arrival, match: Match | undef
   return taken.result === "present" && hasOlderMarks ? { result: "older", id } : taken;
 }
 
-function planLoose(planning: Planning, arrival: Arrival): Result {
+function planLoose(planning: SongPlanning, arrival: Arrival): SongResult {
   const { finder, remembered } = planning.plan;
   const { found, song } = arrival;
   const mine = matchLooseSong(arrival, finder);
-  if (!mine) return add(planning, arrival);
+  if (!mine) return addSong(planning, arrival);
   if (found.namedByFile && descentOf(mine)?.file === undefined) {
     const descent = { ...songDescent(mine, remembered[mine.id]), file: found.file };
-    put(planning, found, { ...mine, descent }, false);
+    keepSong(planning, found, { ...mine, descent }, false);
     finder.add({ ...mine, descent });
   }
   const hasItsText = [song, found.asTyped ?? song].some(({ body }) =>
@@ -235,9 +142,9 @@ function planLoose(planning: Planning, arrival: Arrival): Result {
 }
 
 /** A song that waited before this import is new to the songbook, if there is room for it now. */
-function admit(planning: Planning, found: FoundSong, id: string): Result {
+function admit(planning: SongPlanning, found: FoundSong, id: string): SongResult {
   const song = planning.plan.waiting.get(id)?.song;
-  return { result: !song || put(planning, found, song, true) ? "added" : "skipped", id };
+  return { result: !song || keepSong(planning, found, song, true) ? "added" : "skipped", id };
 }
 
 /** Adds, updates or leaves each song, in the file's order, or lists it as a conflict. */

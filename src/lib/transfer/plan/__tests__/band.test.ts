@@ -195,8 +195,8 @@ test("a band that edits, sends, forwards, deletes and restores loses nothing, an
     steps.forEach((step, index) => takeStep(world, step, index));
   });
   fc.assert(property, {
-    numRuns: Number(process.env.RUNS ?? 100),
-    seed: Number(process.env.SEED ?? 31),
+    numRuns: 100,
+    seed: 31,
   });
   expect([...results].sort()).toEqual(["added", "kept", "older", "present", "replaced", "updated"]);
 });
