@@ -1,4 +1,4 @@
-import { putRemembered, putSong } from "@/lib/model/change";
+import { putRemembered, putSetlist, putSong } from "@/lib/model/change";
 import { UNTOUCHED } from "@/lib/model/perfState";
 import { device } from "@/services/__tests__/fakeFileSystem";
 import { RETRY_MS } from "../saving/backlog";
@@ -116,6 +116,17 @@ test("a tap during a save is saved too", async () => {
   app.rememberForSong(tram.id, { transpose: 1 });
   await idle();
   expect((await start()).perfStateOf(tram.id).transpose).toBe(2);
+});
+
+test("a tap during a commit to the same setlist loses neither", async () => {
+  const app = await start();
+  const friday = await app.createSetlist("Friday", []);
+  device.afterStep = jest
+    .fn()
+    .mockImplementationOnce(() => app.changeSetlist(friday, { venue: "Pier" }));
+  await app.commit([putSetlist({ ...app.findSetlist(friday), name: "Sunday" })]);
+  await idle();
+  expect((await start()).setlists()).toMatchObject([{ name: "Sunday", venue: "Pier" }]);
 });
 
 test("a burst of taps is one write, after the paint, and touches no file", async () => {

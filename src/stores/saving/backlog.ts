@@ -52,7 +52,7 @@ export async function saveWithBacklog(change: Change): Promise<void> {
     if (earlier.length === 0 || !onlyRemovesFiles(change)) throw error;
     await saveTogether(textsOf(change));
   }
-  // The change is about to be shown, and stays whole over a tap that came while it was being saved.
+  // A tap that came meanwhile knew nothing of this change, so it must not be saved over it.
   for (const write of change) backlog.delete(recordName(write));
   if (backlog.size === 0) stopRetrying?.();
 }

@@ -3,6 +3,7 @@ import { inTurn } from "@/services/storage";
 import { announce, withdrawNotice, type Notice, type Words } from "@/stores/notices";
 import { saveSoon, saveWithBacklog } from "./backlog";
 import { batchOf, kindNamed, reverseOf, showChange } from "./kinds";
+import { noteTap, tapsDuring } from "./overlap";
 import { offerUndo, withdrawUndoFor } from "./undo";
 
 const FAILURE_TOPIC = "saveFailed";
@@ -33,13 +34,17 @@ async function saveAndShow(change: Change, undo?: Words): Promise<Outcome> {
   if (change.length === 0) return "saved";
   const batch = [...batchOf(change)];
   if (batch.some(([kind, records]) => kind.isOverLimit?.(records))) return "overLimit";
-  for (const [kind, records] of batch) await kind.prepare?.(records);
-  const reverse = undo ? await reverseOf(change) : [];
-  await saveWithBacklog(change);
+  const reverse = undo ? reverseOf(change) : [];
+  const taps = await tapsDuring(change, async () => {
+    await reverse;
+    for (const [kind, records] of batch) await kind.prepare?.(records);
+    await saveWithBacklog(change);
+  });
   showChange(change);
   withdrawNotice(FAILURE_TOPIC);
   withdrawUndoFor(change);
-  if (undo) offerUndo(change, undo, () => commitReverse(reverse));
+  if (undo) offerUndo(change, undo, async () => commitReverse(await reverse));
+  commitAtOnce(taps);
   return "saved";
 }
 
@@ -76,6 +81,7 @@ export function commitAtOnce(change: Change, { undo }: Pick<CommitOptions, "undo
     const reverse = reverseOf(change);
     offerUndo(change, undo, async () => commitAtOnce(await reverse));
   }
+  noteTap(change);
   saveSoon(change);
   showChange(change);
 }

@@ -62,8 +62,9 @@ export const songDocuments: DocumentKind<Song> = documentKind({
   schema: songSchema,
   upgrade: (data, format) => upgradeSong({ format, data }).song,
   alongside: indexRemoval,
-  current: async (id) =>
-    useSongs.getState().opened.get(id) ?? (await songDocuments.readAll([id])).documents[0],
+  current: (id) =>
+    useSongs.getState().opened.get(id) ??
+    songDocuments.readAll([id]).then(({ documents }) => documents[0]),
   prepare,
   show,
   isOverLimit,
