@@ -83,6 +83,15 @@ test("what I replace can be put back, and neither version then overwrites the ot
   expect(bassist.open(me.send())).toContain("Tram?");
 });
 
+test("a set that I chose over the leader's does not overwrite the leader's unasked", () => {
+  const { leader, me, bassist } = band();
+  leader.pickKey("Friday", 0, "A");
+  bassist.changeSetlist("Friday", { venue: "Barn" });
+  me.open(leader.send());
+  me.open(bassist.send(), "replace");
+  expect(leader.open(me.send())).toContain("Friday?");
+});
+
 test("the bassist's improvement updates the leader, and a stale copy then does not", () => {
   const { leader, me, bassist } = band();
   bassist.retype("Tram", "bell", "bells");
