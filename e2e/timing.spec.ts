@@ -93,6 +93,14 @@ test("a rehearsed song shows each section at its time, after a restart and at an
     await expectLine(page, line);
   }
 
+  await test.step("a run that was corrected is offered at its end", async () => {
+    await page.keyboard.press("PageUp");
+    await advance(page, 45_000);
+    await expectLine(page, LINES);
+    await advance(page, 15_000);
+    await button(offer(page), "Dismiss").click();
+  });
+
   await test.step("the map, the pedal and a drag each put the song where the band is", async () => {
     await songMap(page).getByRole("button").nth(4).click();
     await advance(page, 8000);

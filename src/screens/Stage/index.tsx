@@ -102,7 +102,7 @@ function StageContent({
             songInKey={songInKey}
             queue={queue}
             width={width}
-            height={height - (position ? setBarHeight(position, growth) : 0)}
+            height={height - (position ? setBarHeight(position, growth, width) : 0)}
             growth={growth}
             onClose={close}
           />

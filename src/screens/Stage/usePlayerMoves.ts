@@ -1,5 +1,6 @@
 import { useEffect, useEffectEvent, useLayoutEffect } from "react";
 import useLatestCallback from "use-latest-callback";
+import { REPORT_STEP } from "@/hooks/useChartScroll";
 import { startOfLine } from "@/lib/layout/findRows";
 import { ROUNDING_PX, showsWholeChart, type Frame } from "@/lib/layout/onScreen";
 import { placeBeingRead, placeOfTurn } from "@/lib/stage/timing/places";
@@ -7,11 +8,11 @@ import { lightHaptic } from "@/services/haptics";
 import type { AutoScroll } from "./autoScroll/useAutoScroll";
 import { showChartEnd } from "./stageStore";
 import {
-  abandonRun,
   beginRun,
   finishRun,
   noteEnd,
   noteMove,
+  noteOvershoot,
   noteTop,
   noteTurnBack,
   type PlayedSong,
@@ -41,11 +42,11 @@ interface PlayerMoves {
 export function usePlayerMoves(stage: SongOnStage): PlayerMoves {
   const { view, played, autoScroll, visit, playingHeight } = stage;
   const { layout, scroller } = view;
-  const { height } = view.drawing.rows;
+  const { top, height, wholeRowsOnly: jumped } = view.drawing.rows;
   const { playing, seek } = autoScroll;
   const { body, timing } = played.song;
   const followsTiming = playing && timing !== null;
-  const frameAt = (top: number): Frame => ({ top, height });
+  const frameAt = (y: number): Frame => ({ top: y, height });
   const isAtTop = (): boolean => scroller.position() < ROUNDING_PX;
 
   const begin = useEffectEvent(() => beginRun(played, isAtTop()));
@@ -54,7 +55,9 @@ export function usePlayerMoves(stage: SongOnStage): PlayerMoves {
     return finishRun;
   }, [visit, body, timing, played.order]);
 
-  const atEnd = view.linesOnScreen.last >= (layout.rows.at(-1)?.line ?? 0);
+  // A scrolling chart's position is reported in steps, and the last part of the way never is.
+  const nearlyThere = !jumped && !view.inColumns && view.furthest - top <= 3 * REPORT_STEP;
+  const atEnd = nearlyThere || view.linesOnScreen.last >= (layout.rows.at(-1)?.line ?? 0);
   const reachEnd = useEffectEvent(() => void (showsWholeChart(layout, playingHeight) || noteEnd()));
   useEffect(() => {
     showChartEnd(atEnd);
@@ -64,7 +67,7 @@ export function usePlayerMoves(stage: SongOnStage): PlayerMoves {
   useDrags(view, playing, ({ from, to, startedAt }) => {
     seek(null);
     if (isAtTop()) return noteTop();
-    if (to - from > height) return abandonRun();
+    if (to - from > height || to < from) noteOvershoot(to > from);
     const timeline = played.timeline();
     const lastSeen = placeOfTurn(timeline, layout, frameAt(from), 1);
     noteMove(Math.min(lastSeen, placeBeingRead(timeline, layout, frameAt(to))), true, startedAt);

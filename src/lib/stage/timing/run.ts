@@ -29,10 +29,12 @@ export interface Run {
   /** The spans' lengths by the timing that auto-scroll followed, if it did. */
   followed: number[] | null;
   marks: Mark[];
+  /** A flick has passed over lines that were never read, and the player has not gone back. */
+  overshot: boolean;
 }
 
 export function newRun(openedAt: number): Run {
-  return { openedAt, startedAt: null, followed: null, marks: [] };
+  return { openedAt, startedAt: null, followed: null, marks: [], overshot: false };
 }
 
 /**
@@ -90,7 +92,7 @@ function isPlausible(run: Run, timeline: Timeline, expected: number[], marks: Ma
  */
 export function lengthsOfRun(run: Run, timeline: Timeline, leftAt: number): number[] | null {
   const [first, last, likely] = [run.marks[0], run.marks.at(-1), likelyEnd(run, timeline)];
-  if (!first || !last || likely === null) return null;
+  if (!first || !last || likely === null || run.overshot) return null;
   const turns = seenMarks(run);
   const left = { place: timeline.spans.length, second: leftAt };
   const endSeen =

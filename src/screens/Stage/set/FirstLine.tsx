@@ -24,7 +24,7 @@ interface FirstLineProps {
 }
 
 /** The first line that this part plays or sings of a song, drawn as its chart draws it. */
-export function FirstLine({ songInKey, width: screenWidth, growth }: FirstLineProps): ReactElement {
+export function FirstLine({ songInKey, width: outerWidth, growth }: FirstLineProps): ReactElement {
   const palette = usePalette();
   const words = useChartWords();
   const chart = chartOf(songInKey);
@@ -32,7 +32,7 @@ export function FirstLine({ songInKey, width: screenWidth, growth }: FirstLinePr
     ({ kind, segments }) => (kind === "sung" || kind === "bars") && segments.length > 0,
   );
   const opening = { ...chart, lines: first ? [{ ...first, inChorus: false }] : [] };
-  const width = screenWidth - 2 * GUTTER;
+  const width = outerWidth - 2 * GUTTER;
   const layouts = SIZES.map((size) =>
     layOutChart(opening, { width, size: Math.round(size * growth), words, measurer: bundledFonts }),
   );
@@ -40,7 +40,10 @@ export function FirstLine({ songInKey, width: screenWidth, growth }: FirstLinePr
     ({ kind }) => kind !== "warning",
   );
   return (
-    <View testID="segue-line" style={[styles.line, { height: firstLineHeight(growth) }]}>
+    <View
+      testID="segue-line"
+      style={[styles.line, { width: outerWidth, height: firstLineHeight(growth) }]}
+    >
       {row && (
         <ChartRow row={row} left={0} top={0} width={width} palette={palette} awaitsLayout={false} />
       )}

@@ -1,7 +1,7 @@
 import type { TFunction } from "i18next";
 import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { useWindowDimensions, View } from "react-native";
+import { View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { Icon } from "@/components/ui/Icon";
 import { Touchable } from "@/components/ui/Touchable";
@@ -18,13 +18,16 @@ import type { SetPosition } from "./useStageQueue";
 const FONT_SIZE = 16;
 const LINE_HEIGHT = 21;
 const PADDING = 3;
-/** From this width on, the next song, its key and its note share one line. */
-const ONE_LINE_FROM = 700;
+/** From this width on, the next song, its key and its note share one line, or stand beside a segue's line. */
+const WIDE = 700;
+const FIRST_LINE_SHARE = 0.55;
 
 /** The bar's height while the next song has no note. On a narrow screen, a note adds one line. */
-export function setBarHeight({ segues }: SetPosition, growth: number): number {
+export function setBarHeight({ segues }: SetPosition, growth: number, width: number): number {
   const twoLines = 2 * (Math.round(LINE_HEIGHT * growth) + PADDING) + 1;
-  return Math.max(STAGE_TOUCH_TARGET, twoLines) + (segues ? firstLineHeight(growth) : 0);
+  const facts = Math.max(STAGE_TOUCH_TARGET, twoLines);
+  if (!segues) return facts;
+  return firstLineHeight(growth) + (width >= WIDE ? 2 * PADDING + 1 : facts);
 }
 
 /** "3 / 12" for a song of the setlist. A request and a break have no number. */
@@ -59,7 +62,8 @@ export const SetBar = memo(function SetBar({
   const { name, notes, songInKey } = useListedItem(next);
   const whatComes = next ? t(segues ? "set.segue.into" : "set.next", { title: name }) : t(ending);
   useSpoken(whatComes);
-  const oneLine = useWindowDimensions().width >= ONE_LINE_FROM;
+  const oneLine = width >= WIDE && !segues;
+  const sideBySide = width >= WIDE && segues;
   const ink = over ? "page" : "lyric";
   const line = {
     allowFontScaling: false,
@@ -69,10 +73,15 @@ export const SetBar = memo(function SetBar({
     <Touchable
       testID="set-bar"
       accessibilityHint={t("setlists.runningOrder")}
-      style={[styles.bar, { minHeight: setBarHeight(position, growth) }, over && styles.over]}
+      style={[
+        styles.bar,
+        { minHeight: setBarHeight(position, growth, width) },
+        sideBySide && styles.sideBySide,
+        over && styles.over,
+      ]}
       onPress={onPress}
     >
-      <View style={styles.facts}>
+      <View style={[styles.facts, sideBySide && styles.next]}>
         <AppText variant="strong" ink={ink} allowFontScaling={false}>
           {describePlace(position, t)}
         </AppText>
@@ -102,7 +111,11 @@ export const SetBar = memo(function SetBar({
         <Icon name="up" ink={ink} />
       </View>
       {showsFirstLine && songInKey && (
-        <FirstLine songInKey={songInKey} width={width} growth={growth} />
+        <FirstLine
+          songInKey={songInKey}
+          width={sideBySide ? FIRST_LINE_SHARE * width : width}
+          growth={growth}
+        />
       )}
     </Touchable>
   );
@@ -116,6 +129,7 @@ const useStyles = themedStyles((palette) => ({
     justifyContent: "center",
   },
   facts: { paddingHorizontal: GUTTER, flexDirection: "row", alignItems: "center", gap: 14 },
+  sideBySide: { flexDirection: "row", alignItems: "center" },
   over: { backgroundColor: palette.chord },
   next: { flex: 1 },
   oneLine: { flexDirection: "row", gap: 14 },

@@ -73,6 +73,10 @@ export function noteMove(place: number, merges: boolean, at = performance.now())
   setRun(run && withMark(run, { place, second: at / 1000 }, merges));
 }
 
+export function noteOvershoot(overshot: boolean): void {
+  setRun(run && { ...run, overshot });
+}
+
 export function noteTurnBack(): void {
   reachedEnd = false;
   setRun(run && withTurnBack(run, secondsNow()));
@@ -82,7 +86,7 @@ export function noteTurnBack(): void {
 export function noteTop(): void {
   reachedEnd = false;
   const goesOn = run && !run.followed && withMark(run, { place: 0, second: secondsNow() }, false);
-  setRun(goesOn ? { ...goesOn, marks: [] } : newRun(secondsNow()));
+  setRun(goesOn ? { ...goesOn, marks: [], overshot: false } : newRun(secondsNow()));
 }
 
 /** The last line has come on screen. */

@@ -6,6 +6,7 @@ import {
   finishRun,
   noteEnd,
   noteMove,
+  noteOvershoot,
   noteStart,
   noteTop,
 } from "../rehearsal";
@@ -78,6 +79,7 @@ test("starting again from the top is a new run, whose start is estimated", () =>
 test.each([
   ["leaving the app", () => [playToLastPage(), abandonRun()]],
   ["opening the song part of the way through", () => [open("a", false), playToLastPage()]],
+  ["a flick past unread lines", () => [playToLastPage(), noteOvershoot(true)]],
   ["stopping before the last page", () => [wait(50), noteMove(inLine(8), false)]],
 ])("%s offers nothing", (_, play) => {
   play();
