@@ -1,5 +1,5 @@
+import { readBracket } from "@/lib/chordpro/classify/brackets";
 import { MAX_BODY_BYTES } from "@/lib/model/song";
-import { readChord } from "@/lib/music/chordGrammar";
 import { groupBy } from "../groupBy";
 
 /** A section of a song in another app's file. */
@@ -17,13 +17,13 @@ const SECTION_DIRECTIVES = ["verse", "chorus", "bridge"];
 
 /**
  * Words that ChordPro cannot take for a chord, a directive or a hidden line, in as many columns.
- * "[: again :] [loud]" gives "|: again :| (loud)". A chord that was typed in brackets stays one.
+ * "[: again :] [loud]" gives "|: again :| (loud)". Chords that were typed in brackets stay chords.
  */
 export function plainWords(text: string): string {
   return text
     .replace(/\[:|:\]/g, (repeat) => (repeat === "[:" ? "|:" : ":|"))
-    .replace(/\[([A-H][^[\]\s]*)\]|[[\]{}]/g, (brackets, name?: string) => {
-      if (name !== undefined) return readChord(name) ? brackets : `(${name})`;
+    .replace(/\[([^[\]{}]*)\]|[[\]{}]/g, (brackets, name?: string) => {
+      if (name !== undefined) return readBracket(name).chord ? brackets : `(${name})`;
       return "[{".includes(brackets) ? "(" : ")";
     })
     .replace(/^( *)#/, "$1＃");

@@ -96,7 +96,8 @@ export function matchSetlist(
   areKin: boolean,
   { before, after, moved }: SetlistScene,
 ): SetlistMatch | undefined {
-  const matches = candidates.map((mine): SetlistMatch => {
+  const matches: SetlistMatch[] = [];
+  for (const mine of candidates) {
     const descent = setlistDescent(mine, before);
     const kinship = kinshipOf(carried.descent?.shared, descent.shared);
     const left = { setlist: moved(mine), copies: after };
@@ -107,8 +108,17 @@ export function matchSetlist(
       kinship === "same" &&
       carried.hasOlderSong &&
       differences.some(({ aspect }) => aspect === "key");
-    return { mine, descent, kinship: hasMoved ? "older" : kinship, proposal, differences };
-  });
+    const match = {
+      mine,
+      descent,
+      kinship: hasMoved ? "older" : kinship,
+      proposal,
+      differences,
+    } as const;
+    // With no descent to compare, none can be closer.
+    if (differences.length === 0 && !carried.descent) return match;
+    matches.push(match);
+  }
   const rank = ({ differences, kinship }: SetlistMatch): number =>
     differences.length === 0 ? -1 : KINSHIPS.indexOf(kinship);
   const inCommon = ({ descent }: SetlistMatch): number =>

@@ -138,6 +138,11 @@ describe("OpenLyrics", () => {
     ]);
   });
 
+  it("transposes chords that were typed in brackets, also several in one", () => {
+    const file = openLyricsOf(verse("v1", "[G]Slow the [C D]tram [loud]"));
+    expect(shown(file, 2).at(-1)).toMatch(/^\[A\]Slow the \[D\W+E\]tram \(loud\)$/);
+  });
+
   it("keeps a verse's translation when there is an order", () => {
     const verses = verse("v1", "Slow tram") + verse("v1", "Langsame Bahn");
     expect(shown(openLyricsOf(verses, "<verseOrder>v1</verseOrder>"))).toEqual([
