@@ -67,7 +67,7 @@ test("a set that is sent again says what changed, and asks only where I have cha
   leader.pickKey("Friday", 0, "A");
   leader.addEntry("Friday", "Bus");
   const summary = await pickSongs(page, [...sent(), ...sent(first)]);
-  await expect(summary).toContainText(/Tram is now in A\. Bus was added\..*The file is older/);
+  await expect(summary).toContainText(/Tram is now in A\. Bus was added\..*the file is older/);
 
   await summary.getByText("Bus was added").click();
   await overrideEntry(page, 0, { key: "B" });

@@ -107,7 +107,9 @@ function withoutRepeats(songs: ExportParts["songs"]): ExportParts["songs"] {
     if (typeof song === "string" || !song.value.includes("%22id%22")) return true;
     const earlier = seen.get(song.value);
     seen.set(song.value, song);
-    return earlier?.header !== song.header || earlier.text !== song.text;
+    return (
+      earlier?.header.trim() !== song.header.trim() || earlier.text.trim() !== song.text.trim()
+    );
   });
 }
 

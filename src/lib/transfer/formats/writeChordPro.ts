@@ -23,7 +23,7 @@ export function plainWords(text: string): string {
   return text
     .replace(/\[:|:\]/g, (repeat) => (repeat === "[:" ? "|:" : ":|"))
     .replace(/\[([^[\]{}]*)\]|[[\]{}]/g, (brackets, name?: string) => {
-      if (name !== undefined) return readBracket(name).chord ? brackets : `(${name})`;
+      if (name !== undefined) return readBracket(brackets).chord ? brackets : `(${name})`;
       return "[{".includes(brackets) ? "(" : ")";
     })
     .replace(/^( *)#/, "$1＃");

@@ -28,13 +28,16 @@ export interface CarriedSetlist {
 }
 
 /** An override is counted from the song's tonic. So G on a song that was renamed Em must become Em. */
-function inSongsMode(entry: SetlistEntry, song: SongFields): SetlistEntry {
+export function inSongsMode(entry: SetlistEntry, song: SongFields): SetlistEntry {
   const minor = songKey(song)?.minor;
   const convert = (name: string | null): string | null => {
     const key = readKey(name ?? "");
     return key && minor !== undefined && key.minor !== minor ? storedKey(inMode(key, minor)) : name;
   };
-  return { ...entry, keyOverride: convert(entry.keyOverride), pickedKey: convert(entry.pickedKey) };
+  const keyOverride = convert(entry.keyOverride);
+  return keyOverride === entry.keyOverride
+    ? entry
+    : { ...entry, keyOverride, pickedKey: convert(entry.pickedKey) };
 }
 
 /** OpenSong transposes from the key that a song's file states, even a wrong one, and else not at all. */

@@ -1,5 +1,11 @@
+import { keyAndCapoOf } from "@/lib/chart/keyAndCapo";
 import { descentOf, type Descent } from "@/lib/model/descent";
-import type { Setlist, SetlistEntry, SetlistItem } from "@/lib/model/setlist";
+import {
+  songEntries,
+  type Setlist,
+  type SetlistEntry,
+  type SetlistItem,
+} from "@/lib/model/setlist";
 import { idsOf, setlistDescent } from "../descent/descentNow";
 import { sharedName } from "../descent/fingerprints";
 import { kinshipOf, KINSHIPS, versionsInCommon, type Kinship } from "../descent/lineage";
@@ -89,6 +95,23 @@ function proposalFor(
   return { ...mine, name: name === sharedName(mine) ? mine.name : name, venue, date, entries };
 }
 
+/** Keys can move without an edit of the set, so the descent alone may misjudge a set whose keys differ. */
+function kinshipOverKeys(
+  carried: CarriedSetlist,
+  { mine, kinship }: SetlistMatch,
+  copies: Copies,
+): Kinship {
+  // Chords that were rewritten here under the same key's name have moved my set unnoticed.
+  if (kinship === "same" && carried.hasOlderSong) return "older";
+  // A transpose from Songs has moved an entry from its picked key. Only the player knows if that was meant.
+  const hasDrifted = songEntries(mine.entries).some((entry) => {
+    const copy = copies(entry.songId);
+    return copy && keyAndCapoOf(copy.song, copy.remembered, entry).driftedFrom;
+  });
+  const isMyLastVersion = kinshipOf(carried.descent?.shared, descentOf(mine)?.shared) === "same";
+  return kinship === "older" && hasDrifted && isMyLastVersion ? "apart" : kinship;
+}
+
 /** The closest of the candidates. A mere namesake of the app's own setlist counts only if it is the same. */
 export function matchSetlist(
   carried: CarriedSetlist,
@@ -103,18 +126,9 @@ export function matchSetlist(
     const left = { setlist: moved(mine), copies: after };
     const proposal = proposalFor(carried, left.setlist, kinship, after);
     const differences = setlistDifferences(left, { setlist: proposal, copies: after });
-    // Chords that were rewritten here under the same key's name have moved my set unnoticed.
-    const hasMoved =
-      kinship === "same" &&
-      carried.hasOlderSong &&
-      differences.some(({ aspect }) => aspect === "key");
-    const match = {
-      mine,
-      descent,
-      kinship: hasMoved ? "older" : kinship,
-      proposal,
-      differences,
-    } as const;
+    const match = { mine, descent, kinship, proposal, differences };
+    if (differences.some(({ aspect }) => aspect === "key"))
+      match.kinship = kinshipOverKeys(carried, match, before);
     // With no descent to compare, none can be closer.
     if (differences.length === 0 && !carried.descent) return match;
     matches.push(match);

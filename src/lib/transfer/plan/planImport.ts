@@ -3,7 +3,7 @@ import { songEntries, type Setlist, type SetlistEntry } from "@/lib/model/setlis
 import { changeEntries } from "@/lib/model/songbook";
 import { copiesIn } from "../playedEntry";
 import { gapsIn } from "./addSong";
-import { createCarrier } from "./carrySetlist";
+import { createCarrier, inSongsMode } from "./carrySetlist";
 import { createSetlistFinder } from "./matchSetlists";
 import { aliasesOfArrival, arrivalOf, firstVersionOf, titleAlias } from "./matchSongs";
 import type { Given, ImportBook, ImportPlan, Parcel } from "./plan";
@@ -56,9 +56,11 @@ export function planImport(book: ImportBook, parcel: Parcel, given: Given): Impo
     return { conflicts: songs.conflicts, change: [], waiting: book.waiting, outcomes: [] };
 
   function move(entry: SetlistEntry): SetlistEntry {
-    const isFilled = entry.missingTitle !== undefined && songs.songs.has(entry.songId);
-    const next = songs.movedEntries.get(entry) ?? entry;
-    return isFilled && !book.songs.has(entry.songId) ? { ...next, missingTitle: undefined } : next;
+    const arrived = book.songs.has(entry.songId) ? undefined : songs.songs.get(entry.songId);
+    if (!arrived) return songs.movedEntries.get(entry) ?? entry;
+    // The entry has waited for this song, which may name its key in the other mode.
+    const filled = inSongsMode(songs.movedEntries.get(entry) ?? entry, arrived);
+    return entry.missingTitle === undefined ? filled : { ...filled, missingTitle: undefined };
   }
   const moved = (setlist: Setlist): Setlist => ({
     ...setlist,

@@ -40,6 +40,14 @@ test("naming a song's key is no edit of the sets that play it", () => {
   expect([me.open(leader.send()), me.sounds()]).toEqual([["Tram older", "Friday updated"], [IN_A]]);
 });
 
+test("a set that my transpose has moved from the band's key is asked about when it comes again", () => {
+  const { leader, me } = band();
+  me.transpose("Tram", -2);
+  expect(me.setlist().entries[0].pickedKey).toBe("G");
+  expect(me.open(leader.send(), "replace")).toEqual(["Friday?", "Tram present", "Friday replaced"]);
+  expect([me.sounds(), me.key("Tram")]).toEqual([[IN_G], "F"]);
+});
+
 test("a key that goes back to what it was is still newer", () => {
   const { leader, me } = band();
   leader.pickKey("Friday", 0, "A");

@@ -27,6 +27,15 @@ describe.each([
     expect([me.asked, me.sounds()]).toEqual([[], leader.sounds()]);
   });
 
+  test("keeps a gap's pitch when its song arrives named Em", () => {
+    const [me, bassist] = [new Phone(), new Phone()];
+    me.open(file.replace(/^.*?\{new_song\}\n/s, ""));
+    bassist.open(file);
+    bassist.nameKey("Tram", "Em");
+    me.open(bassist.sendSong("Tram"));
+    expect(me.sounds()).toEqual(leader.sounds());
+  });
+
   test("plays my own copy of a song that was deleted from it", () => {
     const me = new Phone();
     me.open(leader.sendSong("Tram"));
@@ -104,6 +113,8 @@ describe.each([
     ["a space after each line", (text) => text.replaceAll("\n", " \n")],
     ["Windows line ends", (text) => text.replaceAll("\n", "\r\n")],
     ["old Mac line ends", (text) => text.replaceAll("\n", "\r")],
+    ["all of it pasted twice", (text) => text + text],
+    ["all of it pasted twice, with a gap", (text) => `${text}\n{new_song}\n\n${text}`],
     ["no last line end", (text) => text.trimEnd()],
   ])("is the same with %s", (__, edit) => {
     const me = new Phone();
