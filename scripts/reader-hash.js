@@ -23,4 +23,4 @@ function addReaderHash({ serializer }) {
     `globalThis.songReaderHash = "${readerHash()}";${runModule(...module)}`;
 }
 
-module.exports = { addReaderHash };
+module.exports = { addReaderHash, readerHash };
