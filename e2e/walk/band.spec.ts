@@ -22,6 +22,7 @@ walk("Needs a look, and selecting several songs", async ({ page, t, look }) => {
     await button(doubt, t(`songs.look.${kind === "twins" ? "keepTwins" : "dismiss"}`)).click();
   }
   await button(page, t("common.back")).click();
+  await closeSheet(await openSheet(page));
 
   await button(await openSongMenu(page, "Awning"), t("songs.select.start")).click();
   await button(page, t("songs.select.all")).click();
