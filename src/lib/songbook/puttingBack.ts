@@ -18,6 +18,7 @@ import { UNTOUCHED } from "@/lib/model/perfState";
 import { songEntries, type Setlist, type SetlistEntry } from "@/lib/model/setlist";
 import type { Song } from "@/lib/model/song";
 import { changeEntries, changeItems, entriesOf, type Songbook } from "@/lib/model/songbook";
+import { haveSameWords } from "@/lib/transfer/plan/sameWords";
 import { currentSetlists, itemsWith } from "./deleted";
 
 /** These say which copy a record is, and not what it holds. */
@@ -34,7 +35,7 @@ function holdsTheSame<T extends Song | Setlist>(one: T, other: T): boolean {
 export function standsFor(song: Song, { song: gone, replaced, deletedAt }: DeletedSong): boolean {
   if (song.id === gone.id) return true;
   const cameSince = !replaced && Date.parse(song.createdAt) >= Date.parse(deletedAt);
-  return cameSince && song.title === gone.title && song.artist === gone.artist;
+  return cameSince && song.title === gone.title && haveSameWords(song, gone);
 }
 
 function standIn(book: Songbook, item: DeletedSong): Song | undefined {

@@ -155,6 +155,14 @@ test("one of two songs with one title comes back beside the other", async () => 
   expect(app.titles()).toEqual(["Tram", "Tram"]);
 });
 
+test("a new song with a deleted one's title and other words stays when that is put back", async () => {
+  const { app, id } = await withTram();
+  await app.deleteSongs([id]);
+  await app.create("Tram", { body: "[D]Quite another [A]story about rails" });
+  await putBack(app, "Tram");
+  expect(app.titles()).toEqual(["Tram", "Tram"]);
+});
+
 test("putting back a replaced version swaps it with today's, also twice at once", async () => {
   const { app, id, friday } = await withTram();
   const [song, setlist] = [await app.openSong(id), app.findSetlist(friday)];
