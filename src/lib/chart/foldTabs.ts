@@ -33,16 +33,17 @@ function chordsOnWords(chords: Segment[], words: string): Segment[] {
   return lead ? [textSegment(lead), ...placed] : placed;
 }
 
-function foldLines(lines: ChartLine[]): ChartLine[] {
+function foldLines({ lines, symbols }: Chart): ChartLine[] {
   const folded = [...lines];
   function rewrite(index: number, segments: Segment[], kind: ChartLine["kind"] = "sung"): void {
     folded[index] = { ...(lines[index] as ChartLine), kind, segments: closedUp(segments) };
   }
+  const isChord = ({ symbol }: Segment): boolean => !!symbols[symbol]?.chordShapes.length;
   let inRun = false;
   for (let index = 0; index < lines.length; index++) {
     const line = lines[index] as ChartLine;
     if (!folds(line)) {
-      inRun &&= line.kind === "gap" || chordsOverTab(lines, index + 1) !== null;
+      inRun &&= line.kind === "gap" || !!chordsOverTab(lines, index + 1)?.segments.some(isChord);
       continue;
     }
     rewrite(index, [], inRun ? "sung" : "tab");
@@ -65,7 +66,7 @@ const known = new WeakMap<ChartLine[], ChartLine[]>();
  * that is left out stays as an empty one, so that every line keeps its index.
  */
 export function foldTabs(chart: Chart): Chart {
-  const lines = known.get(chart.lines) ?? foldLines(chart.lines);
+  const lines = known.get(chart.lines) ?? foldLines(chart);
   known.set(chart.lines, lines);
   return { ...chart, lines };
 }

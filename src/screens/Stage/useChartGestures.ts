@@ -46,8 +46,8 @@ function chartGestures(latest: () => ChartTouches, inColumns: boolean): Composed
   return Gesture.Race(
     Gesture.Simultaneous(
       // Android's pinch starts after three touch slops, and the scroll view cancels it after one. This
-      // starts as the second finger lands, and so takes the touch from the scroll view first.
-      Gesture.Pan().runOnJS(true).minPointers(2).minDistance(0),
+      // takes the touch from the scroll view first. At a distance of 0, a browser would lose the pinch.
+      Gesture.Pan().runOnJS(true).minPointers(2).minDistance(1),
       Gesture.Pinch()
         .runOnJS(true)
         .onStart(() => void (touch.pinchedFrom = latest().fontScale))
