@@ -57,7 +57,12 @@ function stavesOf(lines: string[], wordsFrom: number, mostLines: number): Stave[
   return staves;
 }
 
-/** Where the word or the fret number that `column` falls in ends. One that is very long is parted there. */
+function followsBar({ strings }: Stave, column: number): boolean {
+  const barred = strings.filter((line) => line[column - 1] === "|" && line[column] !== "|");
+  return barred.length > strings.length / 2;
+}
+
+/** Where the word that `column` falls in ends. One that is very long is parted there. */
 function endOfWord(line: string, column: number): number {
   if (" -|".includes(line.charAt(column - 1))) return column;
   const rest = `${line.slice(column, column + LONGEST_WORD)} `.search(/[ |]/);
@@ -84,9 +89,6 @@ function wordsUpTo(line: string, from: number, end: number, limit: number): stri
  */
 function chooseCut(stave: Stave, start: number, limit: number): number {
   const { lines, strings, length, stringsEnd } = stave;
-  const followsBar = (column: number): boolean =>
-    strings.filter((line) => line[column - 1] === "|" && line[column] !== "|").length >
-    strings.length / 2;
   const partsNoFret = (column: number): boolean =>
     strings.every((line) => " -|".includes(line.charAt(column - 1)));
   const wordsFit = (column: number): boolean =>
@@ -101,7 +103,7 @@ function chooseCut(stave: Stave, start: number, limit: number): number {
 
   const isClean = (column: number): boolean => partsNoFret(column) && wordsFit(column);
   for (let column = latest; column >= earliest; column--) {
-    if (followsBar(column) && wordsFit(column)) return column;
+    if (followsBar(stave, column) && wordsFit(column)) return column;
   }
   for (let column = even; column <= latest; column++) if (isClean(column)) return column;
   for (let column = even; column >= earliest; column--) if (isClean(column)) return column;
@@ -140,11 +142,15 @@ function cutStave(stave: Stave, offset: number, style: RowStyle): TabPart[] {
     let limit = start + 1;
     while (limit < length && (used += columnWidth(limit)) <= room) limit++;
     const end = limit < length ? chooseCut(stave, start, limit) : limit;
+    // A piece that starts inside a bar opens with no bar line.
+    const openings = followsBar(stave, start)
+      ? names
+      : names.map((name) => name.replace(/[|:]/g, " "));
     const cells = lines.map((line, index) => {
       const from = cuts[index] as number;
       const words = strings.includes(line) ? null : wordsUpTo(line, from, end, limit);
       cuts[index] = Math.max(from, words === null ? end : endOfWord(line, end));
-      const lead = (named ? names[index] : "") + " ".repeat(Math.min(from, end) - start);
+      const lead = (named ? openings[index] : "") + " ".repeat(Math.min(from, end) - start);
       const text = lead + (words ?? line.slice(from, end));
       return textCell(
         first + index,

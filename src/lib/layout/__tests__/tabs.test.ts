@@ -26,6 +26,11 @@ describe("a tab wider than the screen", () => {
     ]);
   });
 
+  it("draws no bar line where it cuts inside a bar", () => {
+    const rows = tabRows([`e|${"--0".repeat(20)}-|`, `B|${"--1".repeat(20)}-|`]);
+    expect(rows.map(([high]) => high.slice(0, 2))).toEqual(["e|", "e "]);
+  });
+
   it("loses nothing, parts no fret number, and leaves no piece with only a bar line or a count", () => {
     const tabs = fc.record({
       beats: fc.integer({ min: 1, max: 20 }),
