@@ -42,7 +42,7 @@ const useStyles = themedStyles((palette) => ({
     bottom: 12,
     paddingHorizontal: 18,
     paddingVertical: 8,
-    backgroundColor: palette.chord,
+    backgroundColor: palette.lyric,
     pointerEvents: "none",
   },
 }));

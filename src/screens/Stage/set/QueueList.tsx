@@ -46,7 +46,7 @@ function QueueRow(props: QueueRowProps): ReactElement {
       <Touchable aria-selected={onStage} style={styles.main} onPress={onPress}>
         <View style={styles.number}>
           {onStage ? (
-            <Icon name="play" ink="chord" />
+            <Icon name="play" />
           ) : (
             <AppText variant="strong" ink="aside" {...ONE_LINE}>
               {number}
@@ -127,7 +127,7 @@ const useStyles = themedStyles((palette) => ({
   row: { height: ROW_HEIGHT, paddingBottom: 8 },
   card: { flex: 1, flexDirection: "row", alignItems: "center" },
   quiet: { borderStyle: "dashed", backgroundColor: palette.sheet },
-  onStage: { borderColor: palette.chord },
+  onStage: { borderColor: palette.ink },
   main: {
     flex: 1,
     alignSelf: "stretch",

@@ -73,6 +73,7 @@ export function RunningOrderSheet({ queue, onClose }: RunningOrderSheetProps): R
       <View style={styles.list}>
         <SongList
           whenBlank={<QueueList position={queue.position} onPick={jumpTo} />}
+          onEnter={({ id }) => request(id, "now")}
           renderItem={({ item }) => <RequestRow song={item} onRequest={request} />}
         />
       </View>

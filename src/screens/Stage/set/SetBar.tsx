@@ -130,7 +130,7 @@ const useStyles = themedStyles((palette) => ({
   },
   facts: { paddingHorizontal: GUTTER, flexDirection: "row", alignItems: "center", gap: 14 },
   sideBySide: { flexDirection: "row", alignItems: "center" },
-  over: { backgroundColor: palette.chord },
+  over: { backgroundColor: palette.lyric },
   next: { flex: 1 },
   oneLine: { flexDirection: "row", gap: 14 },
   title: { maxWidth: "55%" },
