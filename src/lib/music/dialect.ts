@@ -158,7 +158,7 @@ export function findDialect(
     census.notes,
     telling,
     germanNames,
-    minorsByCase && hasOwnMinor(chords),
+    minorsByCase && census.minors === 0 && hasOwnMinor(chords),
   );
   const accented =
     census.solfege > 0 && census.notes.concat(tonics).some(({ text }) => /^ré/i.test(text));

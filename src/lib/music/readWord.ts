@@ -35,7 +35,7 @@ const STARTS_AS_WORD = new RegExp(`^[-'’.]?[${LETTER_RANGES}]`);
 const LOOKS_LIKE_CHORD =
   /^(?:[A-H]|Do|Re|Mi|Fa|Sol|La|Si)(?:[#♯♭]|b?(?:maj|sus|add|dim|aug)(?![a-z]{3})|b?[a-z]?\d)|^[J-UW-Z][#b]?(?:m|maj|sus)[2479]$/;
 const CHORD_NUMBERS = /^(?:\D|1[13]|6\/?9|[2479]{1,2}(?!\d)|[56](?!\d))*$/;
-const WORD_SUFFIX = /^(?:m|M|o|mi|min|dur|alt|aum|-)?$/;
+const WORD_SUFFIX = /^(?:m|M|o|mi|min|dur|alt|aum|o?-)?$/;
 /** No real run of chords is longer, and reading one that is would take too long. */
 const LONGEST_WORD = 300;
 const HUMMED = /^\W*[a-h]m{2,}\W*$/i;
@@ -131,7 +131,7 @@ function isOrdinaryWord(text: string): boolean {
     (ONLY_LETTERS.test(text) &&
       !matchChord(text, 0) &&
       !LOOKS_LIKE_CHORD.test(text) &&
-      !(text.endsWith("mb") && readChord(text))) ||
+      !/^[A-H]mb$/.test(text)) ||
     HUMMED.test(text)
   );
 }

@@ -8,6 +8,8 @@ const MINOR_SCALE_START = -4;
 /** Beyond ♭1 and ♯2, an interval only says that the key and the chord were spelt on different sides. */
 const FLATTEST_INTERVAL = -7;
 const SHARPEST_INTERVAL = 9;
+const [MINOR_THIRD, FIFTH, MAJOR_THIRD] = [-3, 1, 4];
+const TRIAD = [MINOR_THIRD, FIFTH, MAJOR_THIRD];
 
 /** A note of the key's scale takes the scale's spelling, however it was typed. */
 export function intervalInKey(note: Note, key: Key): Note {
@@ -21,7 +23,7 @@ export function intervalInKey(note: Note, key: Key): Note {
 
 /**
  * Moves a note of a chart in `key`, and spells it as the new key or the fixed setting would. A bass
- * is respelt along with its `root`, so that C♭/E♭ becomes B/D♯.
+ * on the third or fifth of its `root` is spelt from that: B/D♯, never B/E♭.
  */
 export function moveNote(
   note: Note,
@@ -32,7 +34,8 @@ export function moveNote(
 ): Note {
   if (semitones % 12 === 0) return applySpelling(note, spelling);
   const tonic = usualTonic(key.pitch + semitones, key.minor);
-  const movedRoot = tonic + intervalInKey(root, key);
-  const respelling = simplify(movedRoot) - movedRoot;
-  return applySpelling(simplify(tonic + intervalInKey(note, key) + respelling), spelling);
+  const moved = simplify(tonic + intervalInKey(note, key));
+  const movedRoot = simplify(tonic + intervalInKey(root, key));
+  const fromRoot = respellFrom(MINOR_THIRD, moved - movedRoot);
+  return applySpelling(TRIAD.includes(fromRoot) ? simplify(movedRoot + fromRoot) : moved, spelling);
 }

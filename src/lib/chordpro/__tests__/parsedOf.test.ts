@@ -1,4 +1,5 @@
 import { parsedOf } from "../parsedOf";
+import { readSong } from "../readSong";
 
 const songOf = (body) => ({ body, germanNames: null });
 
@@ -12,6 +13,14 @@ test("a song is read once, even with another read in between", () => {
 test("a new version of a song with the same text is not read again", () => {
   const parsed = parsedOf(songOf("[A]Row it [E]home"));
   expect(parsedOf(songOf("[A]Row it [E]home"))).toBe(parsed);
+});
+
+test("a reading serves the song once its names are stored", () => {
+  const body = "[F]Kleiner [B]Kahn [G/H]fährt";
+  const parsed = parsedOf(songOf(body));
+  expect(parsedOf({ body, germanNames: true })).toBe(parsed);
+  expect(readSong(body, true)).toEqual(parsed);
+  expect(parsedOf({ body, germanNames: false }).dialect.bareBIsFlat).toBe(false);
 });
 
 test("songs that an import holds on to do not all keep their readings", () => {

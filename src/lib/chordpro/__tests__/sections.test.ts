@@ -31,6 +31,8 @@ describe("labels", () => {
     ["[Aメロ]", "Aメロ"],
     ["【サビ】", "サビ"],
     ["Reff :", "Reff"],
+    ["{refrain}", "refrain"],
+    ["**)", "**)"],
     ["{sop: Verse 1}", "Verse 1"],
     ["[Refrão — todos, 2ª voz]", "Refrão — todos, 2ª voz"],
     ["{c: Intro - full band}", "Intro - full band"],
@@ -77,6 +79,10 @@ describe("labels", () => {
     expect(sung.map(({ inChorus }) => inChorus)).toEqual([true, true, false, true]);
   });
 
+  it("leaves a label's chords out of its section's name", () => {
+    expect(readSong("Solo (A pentatonic)\n[G]la", null).sections[0].label).toBe("Solo");
+  });
+
   it("ends a chorus that was never closed at its first blank line", () => {
     expect(chords("{soc}\n[C]One\n\n[G]Two\n{chorus}")).toBe("C G C");
   });
@@ -96,6 +102,28 @@ describe("the text's own order", () => {
       "C Am C",
     ],
     ["Chorus:\n[C]bay\n\nVerse:\n[Am]bus\n\n{chorus}", "chorus verse chorus", "C Am C"],
+    [
+      "refrain:\n[G]bac\n\n[C]pluie\n\n{refrain}\n\n[D]quai",
+      "chorus verse1 chorus verse2",
+      "G C G D",
+    ],
+    ["*)\n[C]perahu\n\nReff :\n[F]angin\n\n*)", "other chorus other", "C F C"],
+    [
+      "*)\n[C]perahu\n\nReff :\n[F]angin\n\nKembali ke : (*), Reff",
+      "other chorus other chorus",
+      "C F C F",
+    ],
+    [
+      "{c: Verse 1}\n\n{sov}\n[G]one\n{eov}\n\n{c: Verse 2}\n\n{sov}\n[C]two\n{eov}",
+      "verse1 verse2",
+      "G C",
+    ],
+    [
+      "{soc}\n[G]bac\n{eoc}\n\nVerse 1:\n[C]pluie\n\n{refrain}\n\n[D]quai",
+      "chorus verse1 chorus verse2",
+      "G C G D",
+    ],
+    ["[G]ooh\n\nVerse 1:\n[C]one\n\nVerse 2:\n[D]two", "verse verse1 verse2", "G C D"],
     ["Intro\n\nVerse 1:\n[C]tram", "intro verse1", "C"],
     [
       "[G]one\n\n(Chorus) [C]row it\n\n[D]two\n(Chorus)\n[E]three",
@@ -156,11 +184,37 @@ describe("a stored order", () => {
       "Late Row Slow Row",
     ],
     ["a rewritten chorus", [one, "Chorus:\n[C]Bring me back", two], "Late Bring Slow Bring"],
+    ["a new first line", [`{c: Softly}\n${one}`, chorus, two], "Late Row Slow Row"],
     ["swapped verses", [two, chorus, one], "Late Row Slow Row"],
   ])("survives %s", (_, stanzas, expected) => {
     const { sections, missing } = arrangeSong(parse(...stanzas), order);
     expect(sections.map(({ opening }) => opening.split(" ")[0]).join(" ")).toBe(expected);
     expect(missing).toEqual([]);
+  });
+
+  it.each([
+    [
+      "{c: Chorus}\n\n{soc}\n[G]row\n{eoc}\n\n{c: Verse 1}\n\n{sov}\n[C]one\n{eov}\n\n{c: Chorus}\n\n{soc}\n[A]row\n{eoc}",
+      ["chorus:3:row", "verse 1:1:", ":1:one", "chorus:1:", "chorus:2:row"],
+      "A C G",
+    ],
+    [
+      "[G]eins\n\n      C    F\nRef.: Hol mich über\n\n[D]zwei\n\nA7 E7",
+      ["instrumental:2:", "instrumental:1:", "ref:1:hol mich über", ":1:eins"],
+      "A7 E7 C F G",
+    ],
+    ["*)\n[C]perahu\n\n[F]angin", [":2:angin", ":1:perahu"], "F C"],
+    ["Originally capo 4\n[C]one\n\n[F]two", [":2:two", ":1:originally capo 4"], "F C"],
+  ])("of format 2 plays the same music in %j", (text, stored, expected) => {
+    expect(chords(text, { song: { order: stored } })).toBe(expected);
+    expect(arrangeSong(readSong(text, null), stored).missing).toEqual([]);
+  });
+
+  it("finds 3,000 sections that were all renamed", () => {
+    const song = (label) =>
+      parse(...Array.from({ length: 3000 }, (_, at) => `{sov: ${label}}\nword ${at}`));
+    const { sections, missing } = arrangeSong(song("New"), song("Old").order.toReversed());
+    expect([sections[0].opening, sections.length, missing]).toEqual(["word 2999", 3000, []]);
   });
 
   it("names a section that has gone, and plays no other in its place", () => {
@@ -188,4 +242,12 @@ it.each([
   ["{t: One}\n[C]Slow tram\n{t: One}\n[G]Late bus", 1],
 ])("finds the songs in %j", (text, count) => {
   expect([...splitSongs(text)]).toHaveLength(count);
+});
+
+it("gives the directives above a second title to its song", () => {
+  const [first, second] = [
+    "{t: One}\n[C]Slow tram\n{tempo: 90}\n\n",
+    "{artist: Depots}\n{t: Two}\n[G]Late bus",
+  ];
+  expect([...splitSongs(first + second)]).toEqual([first, second]);
 });

@@ -60,18 +60,24 @@ export function chordsOfRow({ tokens, hasAside }: TextLine, styles: ChordStyles)
   });
 }
 
-/** Above words, all that a row holds is drawn: its chords, and the rest as marks. */
-export function withMarks(row: string, chords: Token[]): Token[] {
-  const drawn: Token[] = [];
+/** Above words, all that a row holds is drawn: its chords, and the rest as marks. A flag covers its whole mark. */
+export function withMarks(row: string, drawn: Token[]): Token[] {
+  const chords = drawn.filter(({ chord, bracketed }) => chord || bracketed);
+  const flags = drawn.filter(({ chord, bracketed }) => !chord && !bracketed).reverse();
+  const all: Token[] = [];
   let from = 0;
   for (const chord of [...chords, undefined]) {
     const between = row.slice(from, chord?.start);
-    for (const { 0: text, index } of between.trim() === "" ? [] : between.matchAll(MARK))
-      drawn.push(remarkToken("mark", text, from + index));
-    if (chord) drawn.push(chord);
+    for (const { 0: text, index } of between.trim() === "" ? [] : between.matchAll(MARK)) {
+      const mark = remarkToken("mark", text, from + index);
+      for (; (flags.at(-1)?.start ?? Infinity) < mark.end; flags.pop())
+        mark.pieces = [{ kind: "untransposed", text }];
+      all.push(mark);
+    }
+    if (chord) all.push(chord);
     from = chord?.end ?? from;
   }
-  return drawn;
+  return all;
 }
 
 function canStandAboveWords(line: TextLine, styles: ChordStyles): boolean {

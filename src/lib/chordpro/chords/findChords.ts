@@ -1,6 +1,6 @@
+import type { ClassifiedText } from "../classify/chordRows";
 import type { ChordStyles } from "../classify/chordStyles";
 import { textLine, type ClassifiedLine } from "../classify/classifiedLine";
-import type { ClassifiedText } from "../classify/classifyLines";
 import { isSectionName } from "../classify/sectionNames";
 import type { Token } from "../classify/tokens";
 import { chordsOfRow, findWordsUnder } from "./aboveWords";

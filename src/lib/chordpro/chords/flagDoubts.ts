@@ -12,12 +12,13 @@ const SETTLED = new Set<string>([...NOTE_KINDS, "sung", "tab", "header", "capo",
 
 /** "a cappella", "Aメロ". */
 const NOT_CHORDS = new RegExp(anyOf("notChords", "verse", "prechorus", "bridge"), "gi");
-const NAME = String.raw`[A-HＡ-Ｈ][a-z\d#♯♭/+ａ-ｚ０-９＃]{0,8}?(?:[A-H][#b]?)?|[DRMFSL][A-Za-zé#\d]{1,5}`;
+const NAME = String.raw`[A-HＡ-Ｈ][a-z\d#♯♭/+ａ-ｚ０-９＃]{0,8}?(?:[A-H][#b]?)?|[DRMFSL][A-Za-zé#\d]{1,5}-?|[acdfg]is|[a-h](?=-[Mm]oll)`;
 const EDGE = String.raw`[()（）{},=/…"\u3001-\ud7ff]|\.\.`;
-const HELD_VOWEL = String.raw`[AE](?:\.\.|-(?![Dd]ur|[Mm]oll|chord|shape))`;
-/** A chord that is joined to a word: "Am(V1)", "G-Dur", "G's", "最後はAmで". "A-men" has none. */
+/** "A-men", "A..aa", "Re-intro", "Drop-D". */
+const SYLLABLE = String.raw`[DRMFSL][aeio]l?-[a-z]|(?<=[Dd]rop-)|[AE](?:\.\.|-(?![Dd]ur|[Mm]oll|chord|shape))`;
+/** A chord that is joined to a word: "Am(V1)", "G-Dur", "G's", "最後はAmで". */
 const JOINED = new RegExp(
-  `(?<=^|${EDGE})(?!${HELD_VOWEL})(?:${NAME})(?=$|${EDGE}|-[a-zA-Z]{3}|['’]s)`,
+  `(?<=^|${EDGE}|[a-z]{2}-(?=[BCDFG]))(?!${SYLLABLE})(?:${NAME})(?=$|${EDGE}|-[a-zA-Z]{3}|['’]s)`,
   "g",
 );
 const MAY_JOIN = /[^ \w,.!?[\]|'’:]|[,.]\S|[A-H\d]['’]/;

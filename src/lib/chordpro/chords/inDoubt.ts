@@ -24,6 +24,8 @@ const SUNG_LIKE_A_CHORD = /^(?:[AE][M-]?|H[mM])$/;
 /** Many words can be read as a chord, but nobody writes a chord as "Go" or "Ami". */
 const USUAL_SUFFIX = /^(?:[mM-]?[2-79]?|maj7|sus[24]?|dim|dur|moll)$/;
 const COMMON_WORD = /^(?:[ae][bms]?|[adf]is|[cd]es|[dr][oóeé]m?|[fl][aá]|[ms]im?|sol)-?$/i;
+/** "A slow waltz", "Do not rush", "Am Klavier". */
+const OPENS_PHRASES = /^(?:[AE][sS]?|[Dd](?:[oO]|es|is)|L[aáA]|[MS][iI]|Sim) |^A[bm] [A-Z]/;
 /** A mark, a plane or a machine. */
 const LIKELY_A_THING = /^(?:A\+|[A-H]-\d\d|A\/C)$/;
 /** In "Y M C A" and "A B C", letters are sung one by one. */
@@ -34,10 +36,8 @@ const IN_LOWER_CASE = /^\W*[a-zà-ÿ\u3041-\ud7ff]/;
  * Whether a chord that is also a word, such as "A", "La" or "es", is used as no word would be. In
  * "Vamp on A until cue" its capital gives it away, and in "END ON A" no noun follows it.
  */
-function isUsedAsChord(
-  { token, before, after, near, place }: Suspect,
-  styles: ChordStyles,
-): boolean {
+function isUsedAsChord(suspect: Suspect, styles: ChordStyles): boolean {
+  const { token, before, after, near, place } = suspect;
   const { root, suffix = "", text = "" } = token.chord ?? {};
   if (isRunTogether(token.pieces)) return place === "remark" && /^[BCDFG]{3}/.test(token.text);
   if (!root || !USUAL_SUFFIX.test(suffix)) return place === "remark" && /^[A-H].*\d/.test(text);
@@ -45,35 +45,48 @@ function isUsedAsChord(
   const letter = root.family === "letter";
   const inStyle = known || (root.family === "solfege" && styles.names.has("solfege"));
   if (!before && !after) return inStyle || !common || (place === "remark" && text !== "A");
+  if (/^-moll/i.test(after?.text ?? "")) return true;
   if (root.casing === "lower" && (place === "sung" || (common && !known))) return false;
 
   const leadsWords =
     gapBetween(token, after) === 1 &&
-    after?.kind !== "sign" &&
+    (after?.kind === "prose" || after?.alsoAWord) &&
     /[\wà-ÿ] ['"“¿¡^]?[a-zà-ÿ]/i.test(`${token.text} ${after?.text}`);
-  const cued = isPlayersWord(before) && (!leadsWords || JOINING_WORD.test(after?.text ?? ""));
+  const goesOn = JOINING_WORD.test(after?.text ?? "");
+  const cued = isPlayersWord(before) && (!leadsWords || goesOn);
   const instructed = cued && (place === "remark" || ABOUT_PLAYING.test(near));
   if (root.casing === "lower") return instructed || (known && !common);
   if (!before && letter && known && (styles.beforeWords || styles.betweenWords)) return true;
 
   const midSentence =
-    /[a-zà-ÿ\u3041-\ud7ff]$/.test(before?.text ?? "") && gapBetween(before, token) < 3;
+    /[a-zà-ÿ\u3041-\ud7ff](?<!^La)$/.test(before?.text ?? "") && gapBetween(before, token) < 3;
   const standsOut =
     midSentence &&
     (!leadsWords || (/^\w/.test(token.text) && IN_LOWER_CASE.test(after?.text ?? "")));
-  const stranded = letter && !leadsWords && token.kind === "plain" && !token.text.endsWith("-");
+  const stranded =
+    letter && !leadsWords && token.kind === "plain" && !after?.bracketed && suffix !== "-";
   if (stranded && before?.chord && !before.alsoAWord) return true;
   if (place === "sung")
     return (
       (standsOut && instructed && (letter || known)) ||
       (stranded && known && !after && gapBetween(before, token) > 2)
     );
-  if (place === "remark")
-    return known || standsOut || !leadsWords || !common || isPlayersWord(after);
+  const opensPhrase = leadsWords && OPENS_PHRASES.test(`${text} ${after?.text}`);
+  if (place === "remark") return known || standsOut || !opensPhrase || isPlayersWord(after);
   if (standsOut) return letter || known || !common || (cued && inStyle) || instructed;
+  if (
+    before &&
+    known &&
+    !letter &&
+    (root.casing === "upper"
+      ? /[a-z]{2}/.test(near)
+      : isKnown(before, styles) && before.text !== text && !leadsWords)
+  )
+    return true;
+  if (stranded) return known || gapBetween(token, after) > 3;
   const opensOrder =
-    !before && known && JOINING_WORD.test(after?.text ?? "") && ABOUT_PLAYING.test(near);
-  return (stranded && known) || (instructed && (letter || inStyle)) || (opensOrder && letter);
+    isPlayersWord(after) && known && (suffix === "m" || (goesOn && ABOUT_PLAYING.test(near)));
+  return (letter || inStyle) && (instructed || (!before && opensOrder) || (!letter && !common));
 }
 
 /** Whether a word that has not moved may be a chord. Outside sung words, it is unless it is surely none. */
@@ -84,14 +97,18 @@ export function isInDoubt(suspect: Suspect, styles: ChordStyles): boolean {
   if (!chord) return /[#♯♭[\]]/.test(text) || (place !== "sung" && /\d/.test(text));
   const known = isKnown(token, styles);
   if (token.kind === "sure") return place === "remark" || known || !LIKELY_A_THING.test(chord.text);
-  // "Part B", "Lick 1b", "B: hello" and a lone "B" name a part or a singer.
-  if (/^\d+[a-h]/.test(text) || (!before && !known && (after ? /^\(?[AB][):]$/ : /^B$/).test(text)))
+  // "Part B", "Lick 1b", "B: hello" and a lone "B" name a part or a singer, and "D-d-did" is a stutter.
+  if (
+    /^\d+[a-d]|^([a-h])-\1\w?-/i.test(text) ||
+    (!before && !known && (after ? /^\(?[AB][):]$/ : /^B$/).test(text))
+  )
     return false;
   if ((known ? /^[A-C]\W*$/ : /^[A-F]\W*$/).test(text) && NAMES_A_PART.test(before?.text ?? ""))
     return false;
+  if (place === "sung" && SPELLED_OUT.test(near)) return false;
   if (token.alsoAWord || SUNG_LIKE_A_CHORD.test(chord.text)) return isUsedAsChord(suspect, styles);
   if (place !== "sung") return true;
   const setApart = gapBetween(before, token) > 1 || (!before && styles.beforeWords);
   const besideChord = before?.kind === "plain" || after?.kind === "plain";
-  return !SPELLED_OUT.test(near) && (setApart || known || besideChord || ABOUT_PLAYING.test(near));
+  return setApart || known || besideChord || ABOUT_PLAYING.test(near);
 }

@@ -52,7 +52,7 @@ export function emptyTable(): SymbolTable {
 export function symbolFor(table: SymbolTable, token: Token, sure: boolean): number {
   const { symbols, regions, byText } = table;
   const { text, pieces, chord, kind } = token;
-  const name = chord ? text : `${kind} ${text}`;
+  const name = chord ? text : `${kind} ${pieces[0]?.kind} ${text}`;
   let number = byText.get(name);
   if (number === undefined) {
     const unbracketed = kind === "untransposed" && !token.bracketed;

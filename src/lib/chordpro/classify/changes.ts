@@ -42,13 +42,10 @@ export function findCodes(lines: ClassifiedLine[]): ClassifiedLine[] {
 }
 
 /** A key change that says nothing else is replaced by the app's own line, which names the key heard. */
-function readChange(
-  line: TextLine,
-  above: ClassifiedLine | undefined,
-): ClassifiedLine[] | TextLine {
-  if (line.hasBrackets && line.setting === "line" && !line.source.text.endsWith("]")) return line;
+function readChange(line: TextLine, underRow: boolean): ClassifiedLine[] | TextLine {
+  if (line.bare.length === line.tokens.length || line.brackets.length > 1) return line;
   const text = line.source.text.trim();
-  const sung = line.setting === "line" && (line.hasBrackets || looksLikeRow(above));
+  const sung = line.setting === "line" && (line.hasBrackets || underRow);
   const capo = readCapoLine(text);
   const facts = /^(?:do|1) ?=/i.test(text) ? readFacts(text) : capo?.sure && capo;
   if (facts && !(sung && facts.rest.length > 0)) return linesFor(line, facts);
@@ -58,9 +55,8 @@ function readChange(
   const header = change.name
     ? stating(line, "key", change.name)
     : stating(line, "keyChange", String(change.semitones));
-  return change.whole
-    ? [header]
-    : [header, findLabel(line) ? line : { ...line, setting: "comment" }];
+  if (change.whole) return [header];
+  return [header, findLabel(line) ? line : { ...line, setting: "comment" }];
 }
 
 function fretOf(line: ClassifiedLine): number | null {
@@ -73,9 +69,7 @@ function fretOf(line: ClassifiedLine): number | null {
  * capo above that word is the song's, and any other there is only shown.
  */
 export function findChanges(opening: ClassifiedLine[], song: ClassifiedLine[]): ClassifiedLine[] {
-  const changed = reviseLyrics(song, (line, index) =>
-    line.hasProse || line.bare.length < 3 ? readChange(line, song[index - 1]) : line,
-  );
+  const changed = reviseLyrics(song, (line, at) => readChange(line, looksLikeRow(song[at - 1])));
   const lines = opening.concat(changed);
   const first = opening.map(fretOf).find((fret) => fret !== null) ?? 0;
   let inForce = first;
@@ -84,19 +78,14 @@ export function findChanges(opening: ClassifiedLine[], song: ClassifiedLine[]): 
     const fret = fretOf(line) ?? inForce;
     const begun = index >= opening.length;
     if (!begun && fret === inForce) return [line];
-    const others = headerLine(
-      source,
-      line.statements.filter(({ name }) => name !== "capo"),
-      false,
-    );
+    const statements = line.statements.filter(({ name }) => name !== "capo");
+    const others = headerLine(source, statements, false);
     if (fret === inForce) return [others];
     if (begun) inForce = fret;
     const next = lines[index + 1];
     const worded = next?.kind === "remark" && next.source.number === source.number;
-    const shown: ClassifiedLine[] = worded
-      ? []
-      : [{ kind: "capo", source, fret, moved: fret - first }];
-    return [stating(line, "capoChange", String(inForce - first)), others, ...shown];
+    const change = [stating(line, "capoChange", String(inForce - first)), others];
+    return worded ? change : [...change, { kind: "capo", source, fret, moved: fret - first }];
   }
   const read: ClassifiedLine[] = [];
   lines.forEach((line, index) =>

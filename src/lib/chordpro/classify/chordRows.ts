@@ -1,155 +1,89 @@
-import { isRunTogether } from "@/lib/music/readWord";
-import type { TextLine } from "./classifiedLine";
-import {
-  findAsides,
-  gapBetween,
-  hasSeveralRoots,
-  isChord,
-  isPlayersWord,
-  isProse,
-  isSpreadOut,
-  isSure,
-  type Token,
-} from "./tokens";
+import { anyOf, pattern } from "../words/anyOf";
+import { findChordStyles, hasWordsAt, isKnown, noteStyleOf, type ChordStyles } from "./chordStyles";
+import type { ClassifiedLine, TextLine } from "./classifiedLine";
+import { asRowCandidate, isSungSyllable, type RowCandidate } from "./rowCandidate";
+import { isCount } from "./sectionNames";
+import { isProse, isSpreadOut, type Token } from "./tokens";
 
-/**
- * How much a line, judged by itself, looks like a row of chords.
- * - `sure`: nothing else looks like it: "G7", "| A | E |", "Do    Sol".
- * - `likely`: capital letters that could also be sung or name a part: "A", "A B C".
- * - `doubtful`: syllables that are as likely sung: "La", "Mi Sol", "a e".
- */
-type RowLikeness = "sure" | "likely" | "doubtful";
-
-export interface RowCandidate {
-  likeness: RowLikeness;
-  /** Its chords, without those in a remark. */
-  chords: Token[];
+export interface ClassifiedText {
+  lines: ClassifiedLine[];
+  styles: ChordStyles;
 }
 
-const SELDOM_SUNG_TWICE = /^(?:D[Oo]|R[EÉeé]|F[Aa]|S[Oo][Ll])$|^[A-Z]\w+[m-]$/;
-const ASIDE = /[(（][^[(（]*$|^ *[(（][^[(（]*[)）]/;
-const ENDS_A_PHRASE = /[^.][,.!?…]$/;
-const MAX_REMARK_WORDS = 3;
+/** The row of chords just above a line, and the words just below it. */
+type Neighbours = Record<"row" | "words", TextLine | null>;
 
-/** "Lam" and "Re-" are seldom words, though "Sim" and "mim" are. */
-function isSolfegeMinor({ chord, text }: Token): boolean {
-  return chord?.root?.family === "solfege" && chord.suffix !== "" && !/^[sm]im/i.test(text);
+/** A letter alone on its line, or in a comment, may name a part of the song. */
+const PART_NAME = /^\(?[ABCH]\W*$/;
+const ABOUT_REPEATS = pattern`\d ${anyOf("times", "playing")}|^\((?:repeat|play|same chords|end on)\b`;
+const MAX_INTRODUCING_WORDS = 3;
+
+/** Words are due under spaced chords. "Si" under one chord, "La La" above no words and a stray "Hm" are sung too. */
+function isSungHere(line: TextLine, { row, words }: Neighbours, known: boolean): boolean {
+  const { tokens, source } = line;
+  if (/^ *(\w\w) \1$/.test(source.text) && tokens[0]?.kind === "doubtful")
+    return isSungSyllable(tokens[0]) && (!words || row !== null);
+  if (words || isSpreadOut(tokens)) return false;
+  if (line.setting === "line" && /^ *Hm\W*$/.test(source.text)) return !known;
+  if (!row) return false;
+  if (row.tokens.length === 1) return /^ *(?:do|re|mi|fa|sol|la|si)$/i.test(source.text);
+  const doubtful = tokens.some(
+    ({ kind, alsoAWord }) => kind === "doubtful" || (alsoAWord && !known),
+  );
+  return doubtful && isSpreadOut(row.tokens) && !row.hasBars;
 }
 
-/** Whether the words in a line of chords are a remark: "D hold", "G   C   slowly", but not "A break". */
-function areRemarks(tokens: Token[], chords: Token[]): boolean {
-  const words = tokens.filter(isProse);
-  if (words.length === 0) return true;
-  if (words.length > MAX_REMARK_WORDS) return false;
-  const aboutPlaying = words.every(isPlayersWord);
-  if (isProse(tokens[0] as Token))
-    return (
-      aboutPlaying &&
-      !words[0]?.text.endsWith(":") &&
-      isSpreadOut(chords, 3) &&
-      gapBetween(tokens[0], tokens[1]) === 1 &&
-      tokens[1] === chords[0]
-    );
-  if (chords.some(({ bracketed }) => bracketed) && !isSpreadOut(tokens, 3)) return false;
-  const setApart = tokens.every((token, index) => {
-    const before = tokens[index - 1];
-    const touches = gapBetween(before, token) === 1 && !/^\d$/.test(before?.text ?? "");
-    return (
-      !before || isProse(before) === isProse(token) || !(touches || before.end === token.start)
-    );
+function isRow(line: TextLine, row: RowCandidate, near: Neighbours, styles: ChordStyles): boolean {
+  if (row.likeness === "sure") return true;
+  const known = row.chords.every((token) => isKnown(token, styles));
+  if (isSungHere(line, near, known)) return false;
+  const { start, text, alsoAWord } = line.tokens[0] as Token;
+  // A syllable that is set well in from the words below it is their chord, as "cis" may be.
+  const setIn = start > (near.words?.tokens[0]?.start ?? Infinity) + 2 && !/[,.!?]$/.test(text);
+  if (setIn && !near.row && styles.names.size > 0) return true;
+  const inStyle = row.chords.every((token) => styles.names.has(noteStyleOf(token)));
+  if (row.likeness === "doubtful") return inStyle;
+  if (line.tokens.length > 1 || start > 0) return true;
+  return PART_NAME.test(text)
+    ? inStyle && line.setting !== "comment"
+    : inStyle || known || !alsoAWord;
+}
+
+/** "Riff: G C" and "| G slowly | C |" are not sung, even under a row of chords. */
+function isInstruction({ tokens, bare, hasBrackets, hasBars }: TextLine): boolean {
+  if (bare.length === 0 || hasBrackets) return false;
+  if (hasBars) return bare.some(({ alsoAWord }) => !alsoAWord);
+  const first = tokens.findIndex(({ chord, kind }) => chord && kind !== "doubtful");
+  if (first > MAX_INTRODUCING_WORDS || !tokens[first - 1]?.text.endsWith(":")) return false;
+  return !tokens.slice(first, first + 2).some(isProse);
+}
+
+/** "(4 bars)" and "(repeat and fade)" are comments, and "(ooh, slow tram)" is sung. */
+function isAside({ setting, source, hasBrackets }: TextLine): boolean {
+  if (setting !== "line" || hasBrackets) return false;
+  const text = source.text.trimStart();
+  const enclosed = text.endsWith(")") && text.lastIndexOf("(") === 0;
+  return (text.length < 12 && isCount(text)) || (enclosed && ABOUT_REPEATS.test(text));
+}
+
+/** Decides which lines are rows of chords, by each line's neighbours and the whole chart's style. */
+export function findChordRows(lines: ClassifiedLine[]): ClassifiedText {
+  const rows: RowCandidate[] = [];
+  lines.forEach((line, index) => {
+    const row = line.kind === "lyric" && asRowCandidate(line);
+    if (row) rows[index] = row;
   });
-  const syllables = chords.every(({ kind }) => kind === "doubtful") && !hasSeveralRoots(chords);
-  if (aboutPlaying)
-    return (
-      (setApart && !syllables) ||
-      !chords.every(({ alsoAWord }) => alsoAWord) ||
-      chords.some(isSolfegeMinor)
-    );
-  return (
-    setApart &&
-    chords.length > 1 &&
-    chords.every(({ bracketed }) => !bracketed) &&
-    !chords.every(({ alsoAWord }) => alsoAWord)
-  );
-}
-
-/** "La la la", "A a a", "La mi" and "AM, FM" are sung, and "FACE" is a word. */
-function readsAsLyric(tokens: Token[], chords: Token[]): boolean {
-  if (
-    chords.some(({ text }) => ENDS_A_PHRASE.test(text)) &&
-    chords.every((token) => token.alsoAWord || token.chord?.suffix === "M")
-  )
-    return true;
-  if (isSpreadOut(tokens) && hasSeveralRoots(chords)) return false;
-  if (chords.some(({ pieces }) => isRunTogether(pieces))) return true;
-  if (chords.every(({ kind }) => kind === "plain")) return false;
-  if (chords.length > 1 && !hasSeveralRoots(chords) && !isSpreadOut(tokens))
-    return (
-      !SELDOM_SUNG_TWICE.test(chords[1]?.text ?? "") &&
-      !(chords.length === 2 && chords[1]?.chord?.root?.casing === "upper")
-    );
-  return (
-    chords[0]?.chord?.root?.casing === "title" &&
-    chords.some(
-      (token) =>
-        isLowercaseWord(token) && token.chord?.root?.family === "solfege" && !isSolfegeMinor(token),
-    )
-  );
-}
-
-function isLowercaseWord(token: Token | undefined): boolean {
-  return token?.kind === "doubtful" && token.chord?.root?.casing === "lower";
-}
-
-/** The words of "la [G]", "[Bm]Bm [G]G" and "a mi    Fa" are sung, though each could be a chord. */
-function hasSungWords(tokens: Token[]): boolean {
-  const bare = tokens.filter(({ chord, bracketed }) => chord && !bracketed);
-  if (tokens.some(({ chord, bracketed }) => chord && bracketed)) {
-    // In "DO    FA    [SOL DO]", the brackets only group two chords of a row.
-    const spaced = hasSeveralRoots(bare) && isSpreadOut(bare, 3) && tokens[0] === bare[0];
-    if (spaced && !bare.some(isLowercaseWord)) return false;
-    const bracketEnds = new Set(tokens.map(({ bracketed, end }) => bracketed && end));
-    return bare.some(({ kind, start }) => kind === "doubtful" || bracketEnds.has(start));
+  const styles = findChordStyles(lines, rows);
+  const settled: ClassifiedLine[] = [];
+  function settle(line: TextLine, index: number): TextLine {
+    const above = settled.at(-1);
+    const row = above?.kind === "chords" && above.setting === "line" ? above : null;
+    const words = hasWordsAt(lines, rows, index + 1) ? (lines[index + 1] as TextLine) : null;
+    if (rows[index] && isRow(line, rows[index], { row, words }, styles))
+      return { ...line, kind: "chords" };
+    if (isAside(line)) return { ...line, setting: "comment" };
+    return isInstruction(line) ? { ...line, kind: "instruction" } : line;
   }
-  const opensWithWords =
-    isLowercaseWord(tokens[0]) &&
-    isLowercaseWord(tokens[1]) &&
-    gapBetween(tokens[0], tokens[1]) === 1;
-  return opensWithWords && isSpreadOut(tokens, 3) && !isLowercaseWord(tokens.at(-1));
-}
-
-function likenessOf({ tokens, setting, hasBars }: TextLine, chords: Token[]): RowLikeness | null {
-  if (setting === "grid" || chords.some(isSure)) return "sure";
-  const several = hasSeveralRoots(chords);
-  const plain = chords.filter(({ kind }) => kind === "plain");
-  if (hasBars && (several || plain.length > 0)) return "sure";
-  if (readsAsLyric(tokens, chords)) return null;
-  if (setting === "afterLabel" && (several || plain.length === chords.length)) return "sure";
-  if (several && (isSpreadOut(tokens) || chords.some(isSolfegeMinor))) return "sure";
-  return plain.length === chords.length ||
-    plain.length > 1 ||
-    !plain.every(({ alsoAWord }) => alsoAWord)
-    ? "likely"
-    : "doubtful";
-}
-
-/** Null for a line that is plainly not a row of chords. */
-export function asRowCandidate(line: TextLine): RowCandidate | null {
-  const { tokens, setting } = line;
-  if (line.bare.length === 0 && !line.hasBrackets) return null;
-  // Words are no remark unless a wide gap or parentheses part them from the brackets.
-  const amongWords = line.hasBrackets && line.hasProse && setting !== "grid";
-  if (
-    amongWords &&
-    !line.source.text.includes("   ") &&
-    !(line.hasAside && ASIDE.test(line.source.text))
-  )
-    return null;
-  const asides = line.hasAside ? findAsides(tokens) : null;
-  const outside = asides ? tokens.filter((_, index) => !asides[index]) : tokens;
-  const chords = outside.filter(isChord);
-  if (setting !== "grid" && (chords.length === 0 || !areRemarks(outside, chords))) return null;
-  if (setting === "line" && hasSungWords(outside)) return null;
-  const likeness = likenessOf(line, chords);
-  return likeness && { likeness, chords };
+  lines.forEach((line, index) => settled.push(line.kind === "lyric" ? settle(line, index) : line));
+  return { lines: settled, styles };
 }

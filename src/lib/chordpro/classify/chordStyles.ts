@@ -1,5 +1,5 @@
-import type { RowCandidate } from "./chordRows";
 import { isLyric, type ClassifiedLine, type TextLine } from "./classifiedLine";
+import type { RowCandidate } from "./rowCandidate";
 import { gapBetween, hasSeveralRoots, isProse, isSpacedForWords, type Token } from "./tokens";
 
 export type NoteStyle = "letters" | "lowercase" | "solfege";

@@ -5,7 +5,7 @@ import { isSectionName } from "./sectionNames";
 import { STATEMENT_NAMES, type Statement } from "./statement";
 import { isSungLine } from "./tabs";
 
-const DETAIL = /^(?:album|year|time|ccli|book|lyricist|arranger|words|text)$/;
+const DETAIL = /^(?:tuning|album|year|time|ccli|book|lyricist|arranger|words|text)$/;
 const EMBEDDED_SCORE = /^start_of_(?:abc|ly|svg|musicxml|strum)$/;
 const INSTRUMENT = /^(?:guitar|uk[eu]|key|piano|bass|mandolin|banjo)/i;
 const ESCAPE = /\\(?:u([\da-fA-F]{4})|([{}\\])|n(?=[A-Z\d(]))/g;

@@ -26,7 +26,7 @@ const STRUM_WORD = pattern`${anyOf("strum")}`;
 /** "h = hammer on", "| b  Bend", "Form: A A B A". */
 const LEGEND = pattern`^\W{0,8}[a-z](?: *[=:–-]+ *| {2,})(?:\w+ )?${anyOf("technique")}|^(?:form|structure|${anyOf("flow")}): *A[ ,A-D-]*$`;
 /** "Tabbed by D", "Words and music by Johnny B". */
-const CREDIT = pattern`^\W{0,8}${anyOf("credit", "composer")}(?:(?<=by| d[aei]|p[ao]r)| ?:(?= *[^ ]*[a-z]{3}))`;
+const CREDIT = pattern`^\W{0,8}${anyOf("credit", "composer")}(?:(?<=by| d[aei]|p[ao]r)| ?:(?= *[^ ]*[a-z]{3}))(?!.*(?:[,;(]| - |${anyOf("playing")}))`;
 /** Down and up, also as Baixo and Cima, or Bas and Haut. */
 const STROKES = /^(?:[DUduxX↓↑^v.,|/&+ -]+|[BCbcxX ,-]+|[BHbhxX ,-]+)$/;
 /** A tuning with no note in it, such as "half a step down", is looked for only at the top. */

@@ -18,15 +18,15 @@ const HEADERS: [Statement["name"], string, (value: string) => unknown][] = [
   ["title", anyOf("title"), (value) => readText(value, TITLE_LENGTH)],
   ["artist", anyOf("artist"), (value) => readText(value, ARTIST_LENGTH)],
   ["key", `${anyOf("key")}|do|1`, readKeyValue],
-  ["tempo", anyOf("tempo"), readTempo],
+  ["tempo", anyOf("tempo"), (value) => !/\d(?: [a-z]+){3}/.test(value) && readTempo(value)],
   ["duration", anyOf("duration"), readDuration],
   ["flow", anyOf("flow"), Boolean],
   ["tags", anyOf("tags"), isNotChords],
-  ["subtitle", anyOf("subtitle"), Boolean],
+  ["subtitle", "subtitle", Boolean],
   ["composer", anyOf("composer"), isNotChords],
   ["copyright", "copyright", Boolean],
   ["detail", anyOf("otherKey"), readKeyValue],
-  ["detail", anyOf("meter"), (value) => /^\d/.test(value)],
+  ["detail", `${anyOf("meter")}|year`, (value) => /^\d\S*(?: \S+)?$|^\d+\/\d/.test(value)],
   ["detail", `${anyOf("credit", "detail")}(?: #| ref.*)?`, isNotChords],
 ];
 const HEADER_NAME = pattern`^(?:${HEADERS.map(([, names]) => `(${names})`).join("|")})$`;

@@ -15,6 +15,7 @@ import { readFacts, splitHeader, type Facts } from "./headerFacts";
 import { findLabel } from "./labels";
 import type { Statement } from "./statement";
 import { gapBetween, isChord, isProse, isSure, splitTokens } from "./tokens";
+import { readTuning } from "./tuning";
 
 /** "Time signature 6/8" and "Bossa at 94 bpm" are not sung, even under the chords of an intro. */
 const ABOUT_THE_BEAT = pattern`^${anyOf("meter")}[ :]+\d+/\d+$|\d ?bpm\b`;
@@ -55,7 +56,7 @@ function runsIntoStanza(lines: ClassifiedLine[], index: number): boolean {
 
 /**
  * Reads a line at the very top. Under a known header any "Name: value" is one too, as "Mood: calm"
- * is. But a stanza's first line is sung, though it open as "Note: to self" does.
+ * is. But a stanza's first line is sung, even if it opens as "Note: to self" does.
  */
 function readTopLine(lines: ClassifiedLine[], index: number, underHeader: boolean): Facts | null {
   const line = lines[index] as TextLine;
@@ -63,26 +64,27 @@ function readTopLine(lines: ClassifiedLine[], index: number, underHeader: boolea
   const [facts, header] = [readFacts(text), splitHeader(text)];
   if (!header) return facts;
   if (facts) {
-    const sentence = /^[A-Z]/.test(text) && /^(?:[a-zà-ÿ]+ |$)/.test(header.value);
+    const worded = facts.statements[0]?.name === "detail" ? /^$|[a-z] [a-z]/ : /^(?:[a-zà-ÿ]+ |$)/;
+    const sentence =
+      /^[A-Z]/.test(text) && facts.statements.length === 1 && worded.test(header.value);
     return sentence && runsIntoStanza(lines, index) ? null : facts;
   }
   const other = underHeader && !findLabel(line) && !ABOUT_THE_GUITAR.test(text);
   if (!other || runsIntoStanza(lines, index) || /^(?:[a-zà-ÿ']+ ){3}/.test(header.value))
     return null;
-  const chords =
-    !splitTokens(header.value).bare.every(({ alsoAWord }) => alsoAWord) ||
-    line.hasBrackets ||
-    line.bare[0] === line.tokens[0];
-  return chords ? null : { statements: [{ name: "detail", ...header }], rest: [] };
+  const chords = splitTokens(header.value).tokens.some((each) => each.chord && !each.alsoAWord);
+  return chords || line.bare[0] === line.tokens[0]
+    ? null
+    : { statements: [{ name: "detail", ...header }], rest: [] };
 }
 
 function mayBeName(line: ClassifiedLine): boolean {
   if (!isLyric(line) || line.source.text.length > MAX_NAME_LENGTH) return false;
   const { tokens, source, hasProse } = line;
   const plain = hasProse && !tokens.some((token) => token.bracketed || isSure(token));
-  return (
-    plain && !/:|[,;]$/.test(source.text) && !findLabel(line) && !readFacts(source.text.trim())
-  );
+  const text = source.text.trim();
+  if (!plain || /:|[,;]$/.test(text) || findLabel(line)) return false;
+  return !readFacts(text) && !findCapo(text) && readTuning(text) === 0;
 }
 
 /** What follows OnSong's title and artist: "Key: G" at once, or a blank line and then "Verse 1:". */
@@ -143,7 +145,7 @@ export function findHeaders(lines: ClassifiedLine[]): Record<"opening" | "song",
     const top = !lyric && atTop && line.setting === "line" && readTopLine(lines, end, underHeader);
     const facts = top || (!lyric && readAfterIntro(text));
     if (facts) opening.push(...linesFor(line, facts));
-    else if (!lyric && (ABOUT_THE_BEAT.test(text) || findCapo(text)?.sure))
+    else if (!lyric && !findLabel(line) && (ABOUT_THE_BEAT.test(text) || findCapo(text)?.sure))
       opening.push({ ...line, kind: "remark", setting: "comment" });
     else {
       const labelled = findLabel(line) !== null;

@@ -35,19 +35,19 @@ function leadingKey(text: string): string {
   return names.find((name) => readWrittenKey(name.replace(/[[\]]| -$/g, ""))) ?? "";
 }
 
-/** Reads a text that opens as "Key of F", "(Key change to A)" or "Modulate up a half step" does, perhaps after a label. */
-export function findKeyChange(typed: string, mayHaveLabel: boolean): KeyChange | null {
+/** Reads a text that opens as "Key of F", "(Key change to A)" or "Modulate up a half step" does. An `aside` is not sung, and may say more or have a label. */
+export function findKeyChange(typed: string, aside: boolean): KeyChange | null {
   if (typed.length > MAX_LENGTH) return null;
   const text = toHalfWidth(typed);
-  const labelEnd = mayHaveLabel && !PHRASE.test(text) ? text.search(AFTER_LABEL) + 1 : 0;
+  const labelEnd = aside && !PHRASE.test(text) ? text.search(AFTER_LABEL) + 1 : 0;
   const match = PHRASE.exec(text.slice(labelEnd));
   if (!match || (labelEnd > 0 && !mentionsSection(text.slice(0, labelEnd - 1)))) return null;
   let nameStart = labelEnd + match[0].length;
   let name = "";
   while (!(name = leadingKey(text.slice(nameStart))) && LINK.test(text.slice(nameStart)))
     nameStart += (LINK.exec(text.slice(nameStart)) as RegExpExecArray)[0].length;
-  if (name === "" && match[1] === undefined) return null;
   const saysMore = /[^ -/:-@[\]]/.test(text.slice(nameStart + name.length));
+  if (match[1] === undefined && (name === "" || (saysMore && !aside))) return null;
   return {
     name: name.replace(/ -?$/, ""),
     nameStart,

@@ -1,4 +1,5 @@
 import { replaceInLine, sliceLine, trimLine, type SourceLine } from "../text/sourceLine";
+import { anyOf, pattern } from "../words/anyOf";
 import {
   labelLine,
   looksLikeRow,
@@ -25,6 +26,7 @@ const SHORT_HEADING = /^[A-ZÀ-Ý][a-zà-ÿA-Z]{2,}(?: \d+| [A-ZÀ-Ý][a-zà-ÿA
 const REMARK = /^(?: ?[(（]| [-–—] )(?!.*\) ?\S)/;
 const SEPARATOR = /^ *(?::(?!\|)|[-–—] )? */;
 const CLOSING_CUE = /^(.*\S) (?: *(R(?:it|IT|ef|EF)\.)| *\(([A-Za-zã]{4,10})\))$/;
+const RECALLS = pattern`^ *${anyOf("repeat")}[ :]+(?=.*[,&*])(.+)`;
 const MAX_LABEL_LENGTH = 60;
 
 function partsIn(text: string, form: RegExp): LabelParts | undefined {
@@ -63,8 +65,10 @@ function findLeadingLabel(text: string, { bare, hasBrackets }: TextLine): LabelP
   if (parts && isSectionName(parts[1].trim())) return parts;
   const name = bare.length > 0 || hasBrackets ? leadingName(text) : "";
   if (name === "") return undefined;
-  const { tokens, hasProse } = splitTokens(text.slice(name.length));
-  const chordsFollow = !hasProse && tokens.some(({ kind }) => kind === "sure" || kind === "plain");
+  const rest = splitTokens(text.slice(name.length).replace(/\(\d \w+\)$/, ""));
+  const capitals = rest.bare.filter(({ chord }) => chord?.root?.casing !== "lower");
+  const clear = rest.tokens.some(({ kind }) => kind === "sure" || kind === "plain");
+  const chordsFollow = !rest.hasProse && (clear || capitals.length > 1);
   return chordsFollow ? ["", name, ""] : undefined;
 }
 
@@ -100,12 +104,22 @@ function splitAtClosingCue(line: TextLine, chorusName: string): ClassifiedLine[]
   return [textLine(sliceLine(source, 0, words.length), setting), label];
 }
 
+/** "Kembali ke *), Reff" and "Repeat verse 1, chorus" call for several earlier sections. */
+function findRecalled(source: SourceLine): ClassifiedLine[] {
+  const list = source.text.length > MAX_LABEL_LENGTH ? undefined : RECALLS.exec(source.text)?.[1];
+  const names = list?.split(/ *[,&] *| (?=\(?\*)/) ?? [];
+  if (!names.every(isSectionName)) return [];
+  return names.map((text) => labelLine({ ...source, text, styles: null }, { recalls: true }));
+}
+
 /** Finds the labels that need no directive, and parts each from whatever shares its line. */
 export function findLabels(lines: ClassifiedLine[]): ClassifiedLine[] {
   const found: ClassifiedLine[] = [];
   let chorus = "";
   lines.forEach((line, index) => {
     if (line.kind !== "lyric" || line.setting === "grid") return found.push(line);
+    const recalled = line.hasProse ? findRecalled(line.source) : [];
+    if (recalled.length > 0) return found.push(...recalled);
     const { name, rest } = findLabel(line) ?? {};
     const mayCall = chorus !== "" && (lines[index + 1]?.kind ?? "blank") === "blank";
     if (!name || !rest)

@@ -36,6 +36,7 @@ export function readFields(lines: ClassifiedLine[]): StatedFields {
     stated.filter(({ name }) => name === wanted).map(({ value }) => value);
   const artists = [...values("artist"), ...values("subtitle"), ...values("composer")];
   const tunings = lines.filter(({ kind }) => kind === "tuning").map(({ source }) => source.text);
+  for (const { label, value } of stated) if (label === "Tuning") tunings.push(`Tuning: ${value}`);
   const isField = ({ name }: Statement): boolean => FIELD_NAMES.some((field) => field === name);
   return {
     fields: {

@@ -34,7 +34,7 @@ export interface Tokens {
 const BRACKET = String.raw`\[(?:\[[^[\]]+\]\]?|[^[\]]*\])`;
 const CHORD_START = String.raw`[A-H][#b]?(?:maj|sus|add|dim|m|\d|/[A-H][#b]?){0,6}`;
 /** A chord that has lost a bracket: "[G boats", "[B}Glory", "[Am7like", "G]boats". */
-const HALF_BRACKET = String.raw`\[${CHORD_START}(?:[})]|\[(?=\])|(?![a-z]))|\[[A-H][#b]?(?:m\d|m(?=[A-Z])|\d|#)|[{(]?${CHORD_START}\]`;
+const HALF_BRACKET = String.raw`\[${CHORD_START}(?:[})]|\[(?![^[\]]{1,20}\])|(?![a-z]))|\[[A-H][#b]?(?:m\d|m(?=[A-Z])|\d|#)|[{(]?${CHORD_START}\]`;
 const SOLFEGE = "(?:D[oO]|R[eéE]|M[iI]|F[aA]|S[oO][lL]|L[aA]|S[iI])";
 /** A suffix may stand apart where no word follows it: "La m    Mi 7". */
 const SPACED_CHORD = `${SOLFEGE}[#b]? (?:m7?|M7?|7)(?=$| [ |]| ${SOLFEGE}(?![a-ln-z]))`;
@@ -77,7 +77,7 @@ function isPartOfProse(word: Word, typed: string, line: string, start: number): 
   const end = start + typed.length;
   const onward = line.slice(start, end + 12);
   if (NAMES_A_STRING.test(onward) || ELIDED.test(onward)) return true;
-  if (word.kind === "sure") return false;
+  if (word.kind === "sure" && !typed.endsWith("mb")) return false;
   if (line[start - 1] === "]") return !line.endsWith(`[${typed}]`, start) || typed === "A";
   if (line[end] === "[") return !OPENS_COUNT.test(line.slice(end, end + 2));
   if (!INITIAL.test(typed)) return false;

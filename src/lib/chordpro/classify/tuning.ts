@@ -2,6 +2,7 @@ import { toHalfWidth } from "@/lib/music/characters";
 import { pitchOf, wrapOctave } from "@/lib/music/note";
 import { NOTE_PATTERN, readNote } from "@/lib/music/readNote";
 import { anyOf, pattern } from "../words/anyOf";
+import { splitTokens, type Token } from "./tokens";
 
 const NOTE = `(?<![a-zA-Zà-ÿ])${NOTE_PATTERN}(?![a-zA-Zà-ÿ#♯♭/])`;
 const LETTER = "[A-H][#b♯♭]?";
@@ -20,10 +21,9 @@ const NAMED_IN_CAPITALS =
 const STEPS = pattern`(?:([1-6])(?![/\d]) ?)?(1/2|½|[.,]5)?[ -]?(?:(${anyOf("halfStep")})|${anyOf("wholeStep")})`;
 const DOWN = pattern`${anyOf("down")}`;
 /** "Tuning: …", "Tune the low E down to D". */
-const OPENS_AS_TUNING = pattern`^\W*(?:${anyOf("tuningName")} )?${anyOf("tuning")}`;
+const OPENS_AS_TUNING = pattern`^\W*(?:${anyOf("tuningName")} )?${anyOf("tuning")}(?: ?[:=]|.* to |.*down)`;
 const TUNING_WORD = pattern`${anyOf("tuning", "tuningName")}`;
-const TELLS_WHAT_TO_PLAY = pattern`${anyOf("playing")}|\b[A-H][#b]?(?:m|7|sus|add)\d?\b`;
-const ANY_NOTE = new RegExp(`(?=[A-Z])${NOTE}`);
+const TELLS_WHAT_TO_PLAY = pattern`${anyOf("playing")}`;
 const MAX_LENGTH = 200;
 
 /** The size of the interval that a text names, in semitones, or 0. It is negative if it goes down. */
@@ -58,10 +58,13 @@ export function isTuning(typed: string): boolean {
   const text = toHalfWidth(typed);
   const worded = TUNING_WORD.test(text) || (DOWN.test(text) && semitonesIn(text) < 0);
   if (!worded && !spelledStrings(text)) return false;
-  if (OPENS_AS_TUNING.test(text) && /[:=]| to |down/i.test(text))
-    return !TELLS_WHAT_TO_PLAY.test(text);
   const rest = text.replace(new RegExp(SIX_STRINGS, "g"), "").replace(NAMED_IN_CAPITALS, "");
-  return !ANY_NOTE.test(rest) && (rest !== text || text.split(" ").length < 6);
+  const namesStrings = OPENS_AS_TUNING.test(text) && !TELLS_WHAT_TO_PLAY.test(text);
+  const stringsEnd = namesStrings ? rest.search(/[,;.] [a-z]{3}|$/) : 0;
+  const isString = ({ chord, start }: Token): boolean =>
+    chord?.root?.casing === "lower" || (start < stringsEnd && chord?.text === chord?.root?.text);
+  const short = rest !== text || namesStrings || text.split(" ").length < 6;
+  return short && splitTokens(rest.replace(/[^ -ÿ]/g, " ")).bare.every(isString);
 }
 
 /**

@@ -149,13 +149,7 @@ export function resolveKeys(
     opening,
     harmony,
     regions: resolved,
-    symbols:
-      regions.length === 1 && move === 0
-        ? symbols
-        : symbols.map((symbol, index) => ({
-            ...symbol,
-            ...resolved[table.symbols[index]?.region ?? 0],
-          })),
+    symbols: symbols.map((each, at) => ({ ...each, ...resolved[table.symbols[at]?.region ?? 0] })),
     namesSound: offset !== 0 && offset !== move,
     tunedDown: untuned.includes(offset) ? 0 : stated.tuning,
   };

@@ -20,13 +20,6 @@ const FAR_BETTER = 0.8;
 /** The tonics of F, B♭, E♭ and A♭, and of their minors, whose scales have B flat. */
 const WITH_B_FLAT = { major: [-1, -2, -3, -4], minor: [2, 1, 0, -1] };
 
-function sureChordsOf({ symbols }: SymbolTable): WrittenChord[] {
-  const chords: WrittenChord[] = [];
-  const add = (piece: WrittenPiece): unknown => piece.kind === "chord" && chords.push(piece);
-  symbols.forEach(({ pieces, sure }) => sure && pieces.forEach(add));
-  return chords;
-}
-
 function nameSymbols({ symbols }: SymbolTable, dialect: Dialect): NamedSymbols {
   const settle = (piece: WrittenPiece): Chord | Remark =>
     piece.kind === "chord" ? settleChord(piece, dialect) : piece;
@@ -45,10 +38,9 @@ function nameSymbols({ symbols }: SymbolTable, dialect: Dialect): NamedSymbols {
   };
 }
 
-/** B is played as a major chord, and nothing speaks for B natural, as Bm, B7, G/B, Bb or A# would. */
+/** B is played as a major chord, and nothing speaks for B natural, as Bm, G/B, Bb or A# would. */
 function mayMeanBFlat(chords: WrittenChord[]): boolean {
   const onB = chords.filter(({ root }) => root && isBareB(root));
-  if (onB.length === 0) return false;
   const against = chords.some(
     ({ root, bass }) =>
       root?.note === B_FLAT ||
@@ -56,7 +48,8 @@ function mayMeanBFlat(chords: WrittenChord[]): boolean {
       bass?.note === B_FLAT ||
       (bass && isBareB(bass) && /^[GE]$/.test(root?.text ?? "")),
   );
-  return !against && onB.every(({ quality }) => quality === "major" || quality === "open");
+  const qualities = onB.map(({ quality }) => quality).join();
+  return !against && /major|open/.test(qualities) && !/minor|diminished/.test(qualities);
 }
 
 /** How well the opening chords fit a key, when they are read in one way. A named key is the only candidate. */
@@ -81,7 +74,9 @@ export function resolveNames(
   germanNames: boolean | null,
   capo: boolean,
 ): NamedSymbols {
-  const chords = sureChordsOf(table);
+  const chords = table.symbols
+    .flatMap(({ pieces, sure }) => (sure ? pieces : []))
+    .filter((piece) => piece.kind === "chord");
   const tonics = table.regions
     .map(({ named }) => named?.tonic)
     .filter((tonic) => tonic !== undefined);

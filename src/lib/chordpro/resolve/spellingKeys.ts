@@ -36,9 +36,10 @@ function splitAtGaps(lines: ChartLine[]): ChartLine[][] {
 function keyMovedTo(harmony: Harmony, home: Key, visited: Key[]): Key | null {
   const foreign = foreignShare(harmony, home);
   const limit = Math.min(foreign, PLAINLY_FOREIGN);
-  const again = visited
-    .slice(foreign > PLAINLY_FOREIGN ? -STANZAS_REMEMBERED : -1)
-    .findLast((key) => foreignShare(harmony, key) < limit);
+  const recent = visited.slice(
+    harmony.triads.length < LEAST_TRIADS && foreign > PLAINLY_FOREIGN ? -STANZAS_REMEMBERED : -1,
+  );
+  const again = recent.findLast((key) => foreignShare(harmony, key) < limit);
   if (again) return again;
   const guess =
     foreign > PLAINLY_FOREIGN && harmony.triads.length >= LEAST_TRIADS ? guessKey(harmony) : null;

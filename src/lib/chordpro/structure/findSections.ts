@@ -36,7 +36,10 @@ function findRepeated(heading: Heading, earlier: Earlier): Section | undefined {
   const { name, role, number, recalls } = heading;
   const recurs = role === "chorus" || role === "prechorus" || role === "bridge";
   if (recalls && heading.label === "" && number === null) return earlier.get("role chorus");
-  const ofRole = recalls || (number === null && recurs) ? earlier.get(`role ${role}`) : undefined;
+  const ofRole =
+    (recalls && role === "chorus") || (number === null && recurs)
+      ? earlier.get(`role ${role}`)
+      : undefined;
   return earlier.get(`name ${name}`) ?? ofRole;
 }
 
@@ -45,7 +48,7 @@ function saysNothingNew({ heading, lines, lead }: Stanza, repeated: Section): bo
   const { label, line, name } = heading as Heading;
   if (lines.length > 0 || lead.some(({ kind }) => kind !== "gap" && kind !== "rule")) return false;
   if (label === "") return !line || !isCount(textOf(line.segments));
-  const plain = label.toLowerCase();
+  const plain = (heading?.typed.source.text || label).toLowerCase();
   return (
     plain === repeated.label.toLowerCase() ||
     (plain.endsWith(name) && !name.includes(" ") && !heading?.recalls)
@@ -74,11 +77,15 @@ function sectionOf(stanza: Stanza, first: boolean, repeats: Section | null): Sec
   };
 }
 
-/** Verses with no number of their own are counted, if there are several. */
+/** Verses with no number of their own are counted, if there are several and no label has that number. */
 function numberVerses(sections: Section[]): void {
   const verses = sections.filter(({ kind, repeats }) => kind === "verse" && !repeats);
+  const taken = new Set(verses.map(({ number }) => number));
   let last = 0;
-  if (verses.length > 1) verses.forEach((verse) => (last = verse.number ??= last + 1));
+  for (const verse of verses.length > 1 ? verses : []) {
+    if (!taken.has(last + 1)) verse.number ??= last + 1;
+    last = verse.number ?? last;
+  }
 }
 
 /** Groups the lines into sections, and lists them as written, with each repeat as a reference. */
@@ -122,7 +129,11 @@ export function findSections(placed: PlacedLine[], hasFlow: boolean): Outline {
       detachedIds.push(sectionId(first ? "intro" : "instrumental", "", counts));
     if (heading?.detached && !counts.has(wordsOf(label)))
       detachedIds.push(sectionId(label, "", counts));
-    section.id = sectionId(label || (kind === "verse" ? "" : kind), opening, counts);
+    section.id = sectionId(
+      (label && openingOf(section.lines[0])) || (kind === "verse" ? "" : kind),
+      opening,
+      counts,
+    );
     sections.push(section);
     order.push(section.id);
   });

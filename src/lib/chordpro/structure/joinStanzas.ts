@@ -10,7 +10,7 @@ interface Labelling {
   /** Nearly every line has a blank line after it. */
   doubleSpaced: boolean;
   hasFlow: boolean;
-  /** The first sung line under each chorus's label so far. */
+  /** The first sung line under each chorus's label or star so far. */
   openings: Map<string, ChartLine>;
 }
 
@@ -51,13 +51,11 @@ function continues(section: Stanza, stanza: Stanza, labelling: Labelling): boole
  * labels, "(Chorus)" is followed by the next verse, whose words are not the chorus's.
  */
 function isCue(heading: Heading, { firstSung }: Stanza, labelling: Labelling): boolean {
-  if (!firstSung || labelling.labelledVerses > 0 || heading.directive) return false;
-  const earlier = labelling.openings.get(heading.name);
-  return (
-    heading.role === "chorus" &&
-    earlier !== undefined &&
-    !startAlike(openingOf(earlier), openingOf(firstSung))
-  );
+  const { openings, labelledVerses } = labelling;
+  const { braced } = heading.typed;
+  if (!firstSung || heading.directive || (labelledVerses > 0 && !braced)) return false;
+  const earlier = openings.get(heading.name) ?? openings.get(braced ? heading.role : "");
+  return earlier !== undefined && !startAlike(openingOf(earlier), openingOf(firstSung));
 }
 
 /** Whether a stanza is the first of a label that has only a blank line or a comment under it. */
@@ -96,8 +94,8 @@ export function joinStanzas(written: Stanza[], hasFlow: boolean): Stanza[] {
       sections.push(stanza);
     }
     const current = last.heading;
-    if (firstSung && current?.role === "chorus" && !openings.has(current.name))
-      openings.set(current.name, firstSung);
+    const recurs = current?.role === "chorus" || current?.name[0] === "*";
+    if (firstSung && recurs && !openings.has(current.name)) openings.set(current.name, firstSung);
   }
   const unlabelled = labelling.labelledVerses === 0;
   written.forEach((stanza) => ((unlabelled && splitOffVerse(stanza)) || [stanza]).forEach(add));

@@ -31,6 +31,7 @@ export interface Stanza {
 }
 
 const SUPPLIED = ["chorus", "verse", "bridge"] as const;
+const BEFORE_REMARK = /^.+?(?= ?[(（]| - )/;
 const MAX_OPENING_LENGTH = 60;
 
 /** "(full band)" on a line of its own says how to play, as a comment does. */
@@ -91,7 +92,10 @@ function headingOf({ line: placed, label: typed }: PlacedLabel): Heading {
   const kind = SUPPLIED.find((each) => each === directive);
   // The app names "{sov: 2}" and "{chorus: x2}" itself, and keeps the number or the count.
   const supplied = kind && (text === "" || /^\d+\.?$/.test(text) || isCount(text));
-  const label = supplied ? "" : text || ownLabel(directive);
+  // The chords of "Solo (over G)" move, so they are no part of its name.
+  const own =
+    placed.segments.some(({ source }) => source) && BEFORE_REMARK.exec(typed.source.text)?.[0];
+  const label = supplied ? "" : own || text || ownLabel(directive);
   const {
     name,
     role: named,

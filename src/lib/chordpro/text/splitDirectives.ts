@@ -47,7 +47,8 @@ export function isDirective(part: Part): part is Directive {
 function readDirective(line: SourceLine, start: number, end: number): Directive {
   const inside = trimLine(sliceLine(line, start, end));
   const { 0: head = "", 1: typed = "", 2: selector = "" } = NAME.exec(inside.text) ?? [];
-  const name = typed.toLowerCase();
+  // "{a cappella}" and "{F G}" name no artist and no footer.
+  const name = /^[akf] *$/i.test(head) ? "" : typed.toLowerCase();
   return {
     name: LONG_NAMES.get(name) ?? name,
     selector,
@@ -77,7 +78,7 @@ export function splitDirectives(line: SourceLine): Part[] {
   let start = 0;
   for (const { 0: typed, index } of line.text.matchAll(BRACED)) {
     const directive = readDirective(line, index + 1, index + typed.length - 1);
-    const known = (KNOWN.test(directive.name) && typed.length > 3) || /^\{\w+:/.test(typed);
+    const known = KNOWN.test(directive.name) || /^\{\w+:/.test(typed);
     if (!onlyDirectives && !known) continue;
     parts.push(trimLine(sliceLine(line, start, index)), directive);
     start = index + typed.length;

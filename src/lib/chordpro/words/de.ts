@@ -13,7 +13,6 @@ export const GERMAN: WordTable = {
   other: "teil",
   title: "titel",
   artist: "künstler, interpret",
-  subtitle: "untertitel",
   composer: "komponist, autor, melodie, text und musik, text und melodie",
   credit: "übersetzung, deutscher text",
   key: "tonart",

@@ -13,7 +13,6 @@ export const SPANISH: WordTable = {
   other: "parte, post coro",
   title: "título, canción",
   artist: "artista, intérprete",
-  subtitle: "subtítulo",
   composer: "compositor, autor, letra y música",
   credit: "letra de, transcrito por, transcripción",
   key: "tono, tonalidad",

@@ -13,7 +13,6 @@ export const INDONESIAN: WordTable = {
   other: "bagian",
   title: "judul, judul lagu",
   artist: "artis, penyanyi",
-  subtitle: "subjudul",
   composer: "pencipta, cipt, cipt., ciptaan",
   credit: "aransemen",
   key: "nada dasar",

@@ -13,7 +13,6 @@ export const ITALIAN: WordTable = {
   other: "parte",
   title: "titolo",
   artist: "artista, interprete",
-  subtitle: "sottotitolo",
   composer: "compositore, autore, testo e musica",
   credit: "testo di, trascritto da",
   key: "tonalità",

@@ -13,7 +13,6 @@ export const JAPANESE: WordTable = {
   other: "パート",
   title: "タイトル, 曲名",
   artist: "アーティスト, 歌, 歌手",
-  subtitle: "サブタイトル",
   composer: "作曲, 作詞・作曲, 作詞作曲",
   credit: "作詞, 編曲",
   key: "キー",

@@ -13,7 +13,6 @@ export const PORTUGUESE: WordTable = {
   other: "parte, pós refrão",
   title: "título",
   artist: "artista, intérprete",
-  subtitle: "subtítulo",
   composer: "compositor, composição, autor",
   credit: "cifrado por, letra de",
   key: "tom, tonalidade",

@@ -18,7 +18,6 @@ export interface WordTable {
 
   title: string;
   artist: string;
-  subtitle: string;
   /** A credit that fills an empty artist, and any other credit. */
   composer: string;
   credit: string;

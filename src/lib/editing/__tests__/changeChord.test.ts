@@ -1,5 +1,6 @@
 import fc from "fast-check";
 import { fieldsFromText } from "@/lib/chart/fieldsFromText";
+import { readingOf } from "@/lib/chart/reading";
 import { chartOf, putSongInKey } from "@/lib/chart/songInKey";
 import { parsedOf } from "@/lib/chordpro/parsedOf";
 import { BLANK_DETAILS } from "@/lib/model/song";
@@ -8,7 +9,7 @@ import { changeChord, chordToChange } from "../changeChord";
 
 function songOf(body) {
   const song = { ...BLANK_DETAILS, body };
-  return { ...song, ...fieldsFromText(parsedOf(song), "shapes") };
+  return { ...song, ...fieldsFromText(parsedOf(song), "shapes"), reading: readingOf(song) };
 }
 
 function onStage(song, { transpose = 0, capo = null, ...notation } = {}) {
@@ -40,6 +41,9 @@ function change(song, index, typed, { everywhere = false, chord = 0, ...view } =
 const changed = (body, ...rest) => change(songOf(body), ...rest).body;
 
 it.each([
+  ["{key: G}\n[1]a [4]b", "F#m7", { transpose: 2, names: "letters" }, "{key: G}\n[1]a [6m7]b"],
+  ["{key: G}\n[1]a [4]b", "b7/2", {}, "{key: G}\n[1]a [b7/2]b"],
+  ["      G   C D\nRef.: Hol mich über", "Cmaj7", {}, "Ref.: [G]Hol [Cmaj7]mi[D]ch über"],
   ["{key: G}\n[G]a [C]b", "F#m7", { transpose: 2 }, "{key: G}\n[G]a [Em7]b"],
   [
     "{key: G}\n{capo: 2}\n[G]a [C]b",

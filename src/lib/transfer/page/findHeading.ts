@@ -25,7 +25,7 @@ const CHART_BY = pattern`^(.+?) ${CHART_WORD} (?:by|de|von|di|par) (.+)$`;
 const SITE_SUFFIX = / (?:[@|]|- (?=cifra ?club)).*$/i;
 const ARTIST_LINE = /^(?:by:? |歌[:：] ?)(.+?)(?:\s+作詞.*)?$/i;
 /** "Tabbed by Ann", "Chords used:", "(slowly)", "Eb x68886". */
-const NEVER_A_HEADING = pattern`^${anyOf("credit", "composer")}|^\S+:|[:,;]$|^[[\\|]|^\([^)]*\)$|[x\d]{6}`;
+const NEVER_A_HEADING = pattern`^${anyOf("credit", "composer")}|^\S+:|[:,;]$|^[[\\|]|^\([^)]*\)$|[x\d]{6}|\bx\d|\b(?:riff|intro|fig(?:ure)? \w\b|verse \d|chorus \w)|^drop [a-g]\b`;
 const PLAYERS_WORD = anyOf("playing", "strum", "capo", "tuning", "repeat", ...SECTION_ROLES);
 /** "Play softly" and "Solo strumentale" open with a player's word, and "Intro Riff" has no other. */
 const OPENS_AS_REMARK = pattern`^${PLAYERS_WORD}|${anyOf("strum", "capo", "tuning")}`;
@@ -99,6 +99,9 @@ function findAtTop(page: PageLine[], head: PageLine[], hints: Hints): Heading | 
     (named || /[A-Z]|^歌/.test(second))
   )
     return { title, artist: artistIn(second), lines: run };
+  // Japanese has no capitals to tell a name from a sung line.
+  if (standsApart && /^[\u3041-\ud7ff]{1,10} [\u3041-\ud7ff]{1,6}$/.test(`${line} ${second}`))
+    return { title, artist: second, lines: [] };
   const inCapitals =
     /^[^a-z]*[A-Z]{3}[^a-z]*$/.test(line) &&
     /[a-z]{3}/.test(
@@ -107,11 +110,13 @@ function findAtTop(page: PageLine[], head: PageLine[], hints: Hints): Heading | 
         .map(({ text }) => text)
         .join(),
     );
+  const next = page.slice(first + 1, first + 4).find(({ text }) => text !== "");
+  const overHeaders = next?.words === "" && /[:：]/.test(next.text);
   const alone = standsApart && !second;
   if (
     inCapitals ||
     CHART_WORDS.test(line) ||
-    (alone && (named || (/ [A-Z]/.test(line) && isCapitalised(line))))
+    (alone && (named || overHeaders || (/ [A-Z]/.test(line) && isCapitalised(line))))
   )
     return { title, artist: "", lines: [first] };
   return named || (alone && line.split(" ").length <= MOST_TITLE_WORDS)

@@ -7,7 +7,7 @@ import { readPageLines, type PageLine } from "./pageLines";
 /** A song's first chords are looked for among this many lines, and then among the larger number. */
 const LINES_READ = [8, 120];
 
-/** "Night Bus.txt" is a better title than a first line that shares no word with it and may be sung. */
+/** "Night Bus.txt" is a better title than a first line that shares no word with it and names no artist. */
 function namesAnother(fileTitle: string, line: string): boolean {
   const words = foldForSearch(fileTitle).match(/[^\s\d]{3,}/g) ?? [];
   return words.length > 1 && !words.some((word) => foldForSearch(line).includes(word));
@@ -37,8 +37,7 @@ export function takeHeading(text: string, fileTitle: string): (Heading & { body:
       music < 0 ? Math.max(0, firstBreak) : music,
       fileTitle,
     );
-    if (!heading || (heading.lines.length === 0 && namesAnother(fileTitle, heading.title)))
-      return null;
+    if (!heading || (heading.artist === "" && namesAnother(fileTitle, heading.title))) return null;
     const hidden = typed.map((line, at) => (heading.lines.includes(at) ? `# ${line}` : line));
     return { ...heading, body: hidden.join("") };
   }
