@@ -27,3 +27,25 @@ it("reaches the end of the song before on Android, which scrolls before new cont
   act(() => jest.advanceTimersByTime(200));
   expect(android.y).toBe(long.height - HEIGHT);
 });
+
+function turnedTo(y, layout) {
+  jest.useFakeTimers();
+  const hook = renderHook((height) => useChartScroll(layout, height), { initialProps: HEIGHT });
+  act(() => hook.result.current.jumpTo(y));
+  act(() => jest.advanceTimersByTime(200));
+  return hook;
+}
+
+it("turns from the position that it draws, however the device has rounded it", () => {
+  const { scroller, top } = turnedTo(494, layoutFrom(verses(20))).result.current;
+  scroller.offset.set(494.33);
+  expect([top, scroller.position()]).toEqual([494, 494]);
+});
+
+it("returns to the top when the toolbar's going leaves room for the whole chart", () => {
+  const layout = layoutFrom(verses(3));
+  const { result, rerender } = turnedTo(layout.height - HEIGHT, layout);
+  expect(result.current.top).toBeGreaterThan(1);
+  rerender(layout.height);
+  expect([result.current.top, result.current.scroller.position()]).toEqual([0, 0]);
+});
