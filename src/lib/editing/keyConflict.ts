@@ -1,5 +1,6 @@
 import { distance, keyAsWritten } from "@/lib/chart/keyAndCapo";
 import { applyKeyIntent, type KeyIntent } from "@/lib/chart/keyIntent";
+import { pitchMove } from "@/lib/chart/pitchMove";
 import { liftOfText, misfits, readingOf, textKey } from "@/lib/chart/reading";
 import { parsedOf } from "@/lib/chordpro/parsedOf";
 import type { PerfState } from "@/lib/model/perfState";
@@ -51,6 +52,15 @@ function conflictIn(song: SongFields, isWrong: Misfit): KeyConflict | null {
   return { fieldKey, chordsKey: agrees ? shiftKey(guess, liftOfText(song)) : ofText, named: false };
 }
 
+/** The chords of a text that names no key were rewritten, and the saved key stayed behind. */
+function leftBehind(edited: SongFields, saved: SongFields): KeyConflict | null {
+  const [fieldKey, savedKey] = [edited, saved].map(({ key }) => readKey(key ?? ""));
+  if (!fieldKey || !savedKey || edited.keyConfirmed || !readingOf(edited).keyGuessed) return null;
+  const stayed = isSameKey(fieldKey, shiftKey(savedKey, liftOfText(edited) - liftOfText(saved)));
+  const chordsKey = stayed ? shiftKey(savedKey, pitchMove(saved, edited)) : fieldKey;
+  return isSameKey(fieldKey, chordsKey) ? null : { fieldKey, chordsKey, named: false };
+}
+
 /** The key in the field, the text's key and the chords' key, as one value to compare. */
 function keysOf(song: SongFields): string {
   return [song.key, textKey(song)?.pitch, guessKey(parsedOf(song).harmony)?.pitch].join();
@@ -65,6 +75,8 @@ export function findKeyConflict(
   saved: SongFields | undefined,
 ): KeyConflict | null {
   if (saved && keysOf(saved) === keysOf(edited)) return conflictIn(edited, misfits);
+  const rewritten = saved && leftBehind(edited, saved);
+  if (rewritten) return rewritten;
   const conflict = conflictIn(edited, isOutdone);
   const savedKey = saved?.key ? readKey(saved.key) : null;
   if (!conflict || conflict.named || !saved || !savedKey) return conflict;

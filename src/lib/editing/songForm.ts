@@ -1,7 +1,7 @@
 import * as v from "valibot";
 import { fieldsFromText, namedKey } from "@/lib/chart/fieldsFromText";
 import { songKeyName } from "@/lib/chart/keyAndCapo";
-import { readingOf, textKey, withText, type ReadText } from "@/lib/chart/reading";
+import { liftOfText, readingOf, textKey, withText, type ReadText } from "@/lib/chart/reading";
 import { LINE_END } from "@/lib/chordpro/lines";
 import { parsedOf } from "@/lib/chordpro/parsedOf";
 import {
@@ -14,7 +14,15 @@ import {
 import { retagged, tagId } from "@/lib/model/tags";
 import { toHalfWidth, truncate } from "@/lib/music/characters";
 import { settleNote } from "@/lib/music/dialect";
-import { isSameKey, keyOf, readKey, readWrittenKey, storedKey, type Key } from "@/lib/music/key";
+import {
+  isSameKey,
+  keyOf,
+  readKey,
+  readWrittenKey,
+  shiftKey,
+  storedKey,
+  type Key,
+} from "@/lib/music/key";
 
 /** The editor's one-line text boxes, in the order shown. */
 export const BOXES = ["title", "artist", "key", "tempoBpm", "durationSec", "defaultCapo"] as const;
@@ -106,15 +114,17 @@ function followText(saved: SongFields, text: ReadText, stated: BoxValues): BoxVa
 
 /**
  * Null leaves the key to the text. One that the edit has named is taken even if it misfits the
- * chords, so that Save asks about it.
+ * chords, so that Save asks about it. Where the text names none, the key moves with its capo.
  */
 function followKey(saved: SongFields, text: ReadText): string | null {
   const savedKey = readKey(saved.key ?? "");
-  if (savedKey && !isSameKey(savedKey, textKey(saved))) return saved.key;
-  if (!readingOf(text).keyGuessed) return isSameKey(savedKey, textKey(text)) ? saved.key : null;
+  const isTyped = savedKey !== null && !isSameKey(savedKey, textKey(saved));
+  if (!readingOf(text).keyGuessed)
+    return isTyped || isSameKey(savedKey, textKey(text)) ? saved.key : null;
   const parsed = parsedOf(text);
   const isNewlyNamed = parsed.fields.key !== parsedOf(saved).fields.key;
-  return (isNewlyNamed && namedKey(parsed, text.writtenChords)) || saved.key;
+  const lifted = savedKey && storedKey(shiftKey(savedKey, liftOfText(text) - liftOfText(saved)));
+  return (isNewlyNamed && !isTyped && namedKey(parsed, text.writtenChords)) || lifted;
 }
 
 /** The tags that the edit has added to the text are added, and those that it has taken out are removed. */

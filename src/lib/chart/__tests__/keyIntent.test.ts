@@ -75,11 +75,35 @@ describe("Tram, alone and in two setlists", () => {
     expect(keyAndCapoOf(song, remembered, entries[0]).shift).toBe(-1);
   });
 
-  test("a drifted entry can return to its picked pitch after the key is renamed", () => {
-    const back = { kind: "returnToPickedKeys", entries: [0, 1] };
-    const records = after(TRAM, pick("A"), up, name("Em"), back);
-    expect(records.entries.map((entry) => heard(records, entry))).toEqual([A, A]);
-    expect(records.entries).toMatchObject([{ pickedKey: "F#m" }, { pickedKey: null }]);
+  const back = { kind: "returnToPickedKeys", entries: [0, 1] };
+
+  test.each([
+    ["renamed", name("Em"), "G#m"],
+    ["rewritten", { kind: "revise", ...IN_A }, "B"],
+  ])(
+    "a drifted entry can return to its picked pitch after the song is %s",
+    (_, intent, pickedKey) => {
+      const records = after(TRAM, pick("B"), up, intent, back);
+      expect(records.entries.map((entry) => heard(records, entry))).toEqual([B, A]);
+      expect(records.entries).toMatchObject([{ pickedKey }, { pickedKey: null }]);
+    },
+  );
+
+  test("so can an entry of the first release, which stored no picked key", () => {
+    const old = { ...start(TRAM), entries: [{ ...ENTRY, keyOverride: "B" }] };
+    const records = [up, back].reduce(applyKeyIntent, old);
+    expect(heard(records, records.entries[0])).toBe(B);
+  });
+
+  test("someone else's capo reaches none of my entries", () => {
+    const { song, remembered, entries } = after(TRAM, {
+      kind: "takeIn",
+      fields: {},
+      remembered: { capo: 2 },
+    });
+    expect([null, ...entries].map((entry) => keyAndCapoOf(song, remembered, entry).capo)).toEqual([
+      2, 0, 0,
+    ]);
   });
 
   test("a new default capo clears the remembered one", () => {

@@ -89,3 +89,14 @@ test("an edit that leaves the key a fifth from the chords asks, and a later edit
   expect(asks("[C]a [Am]b [Dm]c [G7]d [Em]e [F]f [C]g", null, inG)).toBe(true);
   expect(asks(`${inG.body} more words`, null, { ...inG, key: "C" })).toBe(false);
 });
+
+test("a confirmed guess moves with a new capo, and is asked about when the chords are rewritten", () => {
+  const saved = { ...songOf("[G]Slow [C]down", "G"), keyConfirmed: true };
+  const withCapo = songOf(`{capo: 7}\n${saved.body}`, null, saved);
+  expect([withCapo.key, findKeyConflict(withCapo, saved)]).toEqual(["D", null]);
+  expect(answers(songOf("[D]Slow [G]down", null, saved), saved)).toEqual([
+    "G: G C",
+    "G: D G",
+    "D: D G",
+  ]);
+});
