@@ -147,7 +147,7 @@ test("each part has its own chords and header, and only the guitar has a capo an
   }
   await play("Half step down", current);
   await expect(chords(page)).toHaveText(["A♭", "E♭/G", "Fm"]);
-  await expect(header(page)).toContainText("Capo 2 – sounds in A · Tuned ½ step down");
+  await expect(header(page)).toContainText("Capo 2 – sounds in A · Tuned ½ down");
 
   await play("Keys and bass");
   await expect(chords(page)).toHaveText(["A", "E/G♯", "F♯m"]);

@@ -10,7 +10,7 @@ import { joinFacts } from "./setlistWords";
 export interface KeyWords {
   /** The key that the audience hears, such as "A". One that rests on a guess reads "A?". */
   key: string | null;
-  /** What the part must know beside the key: "Capo 2", a tuning, or "Written in B" for a horn. */
+  /** What the part must know beside the key: "Capo 2", a retuning, or "Written in B" for a horn. */
   detail: string | null;
   /** Both of those, for a row or a bar: "A · Capo 2". Empty for a song with neither. */
   brief: string;
@@ -20,25 +20,30 @@ export interface KeyWords {
   full: string | null;
 }
 
-/** "Tuned ½ step down". Null in standard tuning. */
+/** "Tuned ½ down". Null in standard tuning. */
 export function tuningWords(tunedDown: number, t: TFunction): string | null {
   if (tunedDown === 0) return null;
   return t(tunedDown === 1 ? "keys.tuning.tunedHalf" : "keys.tuning.tunedWhole");
 }
 
 function partWords(
-  { keyAndCapo: { capo: fret, tunedDown }, notation: { part }, partKey }: SongInKey<SongFields>,
+  {
+    keyAndCapo: { capo: fret, tunedDown },
+    notation: { part, tunedDown: ownTuning },
+    partKey,
+  }: SongInKey<SongFields>,
   key: string | null,
   nameOf: (key: Key) => string,
   t: TFunction,
 ): Pick<KeyWords, "detail" | "note"> {
-  const tuning = usesCapo(part) && tuningWords(tunedDown, t);
-  if (usesCapo(part) && fret > 0) {
-    const detail = joinFacts(t("stage.capo.at", { fret }), tuning);
-    return { detail, note: key ? joinFacts(t("stage.capo.note", { fret, key }), tuning) : detail };
+  if (usesCapo(part)) {
+    const capo = fret > 0 && t("stage.capo.at", { fret });
+    const tuning = tuningWords(tunedDown, t);
+    const detail = joinFacts(capo, tunedDown !== ownTuning && tuning) || null;
+    if (!key) return { detail, note: joinFacts(capo, tuning) || null };
+    if (capo) return { detail, note: joinFacts(t("stage.capo.note", { fret, key }), tuning) };
+    return { detail, note: tuning && t("keys.tuning.note", { tuning, key }) };
   }
-  if (tuning)
-    return { detail: tuning, note: key ? t("keys.tuning.note", { tuning, key }) : tuning };
   if (!isTransposingPart(part) || !partKey) return { detail: null, note: null };
   const written = nameOf(partKey);
   return {

@@ -65,13 +65,10 @@ test("no fret is offered for a key that was only passed through, or to a part wi
 test("the advice and the header follow a guitar tuned down", async () => {
   const target = await onStage(TRAM, { tunedDown: 1 });
   const note = () => app.keyWords(target().songInKey, app.t).full;
-  expect(note()).toBe("Tuned ½ step down – sounds in G");
+  expect(note()).toBe("Tuned ½ down – sounds in G");
   app.offerCapo(app.pickKey(target(), readKey("A")));
   (await offer()).onPress();
-  expect([note(), chordsOf(target())]).toEqual([
-    "Capo 3 – sounds in A · Tuned ½ step down",
-    "G C D Em",
-  ]);
+  expect([note(), chordsOf(target())]).toEqual(["Capo 3 – sounds in A · Tuned ½ down", "G C D Em"]);
 });
 
 test("the notice of a changed chord goes when the chart is transposed", async () => {

@@ -50,5 +50,5 @@ test("a chord that is not understood says so, and shows no other", () => {
 test("a guitar tuned down gets the raised shape, and is told what it sounds as", () => {
   holdFirstChord("[D]Lanterns", 2);
   expect(firstFrets()).toBe("022100");
-  expect(screen.getByText("Tuned 1 step down: sounds as D")).toBeOnTheScreen();
+  expect(screen.getByText("Tuned 1 down: sounds as D")).toBeOnTheScreen();
 });
