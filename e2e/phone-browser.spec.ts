@@ -2,7 +2,16 @@
 import { button, expect, openSheet, openTab, test } from "./support/app";
 import { field, makeSetlist, openEntry } from "./support/setlists";
 import { importSongs, numberedSongs, openSongMenu, songRows } from "./support/songs";
-import { chart, chords, closeStage, header, stageWith, toolbar, verses } from "./support/stage";
+import {
+  chart,
+  chords,
+  closeStage,
+  header,
+  stageWith,
+  toolbar,
+  touch,
+  verses,
+} from "./support/stage";
 
 test.use({ hasTouch: true, isMobile: true });
 
@@ -54,6 +63,15 @@ test("the screen stays awake on stage, and no gesture of the browser's disturbs 
   await expect(songRows(page)).toBeHidden();
   await swipeBack();
   await expect(songRows(page)).toBeVisible();
+});
+
+test("a finger that starts on a row scrolls the list", async ({ page }) => {
+  await importSongs(page, numberedSongs(18));
+  await touch(page, [
+    [200, 600],
+    [200, 300],
+  ]);
+  await expect(songRows(page).first()).not.toBeInViewport();
 });
 
 test("a song goes to the share sheet where that takes the file, and is downloaded elsewhere", async ({

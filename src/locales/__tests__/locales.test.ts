@@ -61,10 +61,10 @@ it("draws every character from a bundled font", () => {
     "node_modules/@expo-google-fonts/noto-sans-jp/500Medium/NotoSansJP_500Medium.ttf",
   );
   const missing = LANGUAGES.flatMap((language) => Object.values(stringsIn(language))).flatMap(
-    (text) =>
-      Array.from(text).filter(
-        (sign) => sign !== "\n" && !(hasJapanese(text) ? japanese : latin).charToGlyphIndex(sign),
-      ),
+    (text) => {
+      const font = hasJapanese(text) ? japanese : latin;
+      return Array.from(text).filter((sign) => sign !== "\n" && !font.charToGlyphIndex(sign));
+    },
   );
   expect([...new Set(missing)]).toEqual([]);
 });
