@@ -48,9 +48,8 @@ test("New song says why nothing was pasted, and trims nothing unasked", async ({
   expect(await storedSongs(page)).toMatchObject([
     { ...PROPOSED, body: expect.stringContaining(PAGE) },
   ]);
-});
 
-test("a page pasted into the text box gets the same offer", async ({ page }) => {
+  // A page pasted into the text box gets the same offer.
   await button(page, "New song").click();
   await field(page, "ChordPro body").fill(PAGE);
   await button(page, "Trim").click();
