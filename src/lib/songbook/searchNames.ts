@@ -10,7 +10,7 @@ interface Names {
   title: string;
   artist: string;
   tags: string;
-  /** Also with their hyphens and slashes closed up, so that "acdc" finds "AC/DC". */
+  /** Also with their hyphens and slashes closed up and umlauts spelt out: "acdc" finds "AC/DC", and "fuer" finds "Für". */
   all: string;
 }
 
@@ -35,11 +35,12 @@ export function namesOf(song: SongSummary): Names {
   const title = foldedTitle(song);
   const artist = title + spacedWords(song.artist);
   const tags = artist + spacedWords(song.tags.join(" "));
+  const speltOut = `${song.title} ${song.artist}`.replace(/[äöü]/gi, "$&e");
   const names = {
     title,
     artist,
     tags,
-    all: `${tags} ${foldForSearch(`${song.title} ${song.artist}`)}`,
+    all: `${tags} ${foldForSearch(speltOut)}`,
   };
   namesBySong.set(song, names);
   return names;
@@ -100,7 +101,8 @@ export function matchNamesWithTypo(songs: SongSummary[], words: string[]): SongS
     intraSlice: [0, Infinity],
     // Folded text has no capitals, and everything beyond ASCII counts as a letter.
     interSplit: "[^a-z\\d\\u0080-\\uffff]+",
-    intraChars: "\\S",
+    // The letter that is wrong or missing may be a space.
+    intraChars: ".",
     // Nothing is sorted here, and the default would make a collator at each keystroke.
     compare: () => 0,
   });

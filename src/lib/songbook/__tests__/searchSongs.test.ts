@@ -23,6 +23,9 @@ it.each([
   ["salt and stone", "Salt & Stone"],
   ["salt & stone", "Salt and Stone"],
   ["???", "???"],
+  ["fuer dich", "Für dich"],
+  ["fur dich", "Für dich"],
+  ["slowtram", "Slow Tram"],
   ["c++ (", "C++ (Blues)"],
   ["st johns", "St. John’s Road"],
 ])("%s finds the title %s", (query, title) => {
