@@ -98,7 +98,17 @@ test("a rehearsed song shows each section at its time, after a restart and at an
     await advance(page, 45_000);
     await expectLine(page, LINES);
     await advance(page, 15_000);
-    await button(offer(page), "Dismiss").click();
+    await expect(offer(page)).toBeVisible();
+    await tapChart(page);
+    await advance(page, 1000);
+    await playTimed(page).click();
+    await expect(page.getByText("There is nothing left to scroll.")).toBeVisible();
+    await advance(page, 5000);
+    await page.keyboard.press("PageUp");
+    await expect(offer(page)).toHaveCount(0);
+    await tapChart(page);
+    await advance(page, 1000);
+    await playTimed(page).click();
   });
 
   await test.step("the map, the pedal and a drag each put the song where the band is", async () => {

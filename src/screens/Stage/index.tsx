@@ -78,6 +78,7 @@ function StageContent({
   const { askedAt } = route.params;
   const queue = useStageQueue(route.params, navigation.goBack);
   const { songInKey, position, visit, opensScrolling } = queue;
+  const songEnded = useVisit(visit, (state) => state.songEnded);
   const atBreak = position?.item.kind === "break";
   const growth = useTextGrowth(songInKey?.song.id, { width, height });
   const [firstVisit] = useState(visit);
@@ -113,7 +114,9 @@ function StageContent({
           <BreakPage queue={queue} />
         </OnePage>
       )}
-      {(!position || position.over || atBreak) && <TimingOfferBar height={headerHeight(growth)} />}
+      {(position ? position.over || atBreak : songEnded) && (
+        <TimingOfferBar height={headerHeight(growth)} />
+      )}
       {position && (
         <SetBar position={position} growth={growth} width={width} onPress={openRunningOrder} />
       )}

@@ -22,6 +22,8 @@ interface VisitState {
   countdownEndsAt: number | null;
   /** The chart's last line is on screen. */
   endShown: boolean;
+  /** The song has been played to its end, and the player has not gone back into it. */
+  songEnded: boolean;
 }
 
 interface StageState extends VisitState {
@@ -35,6 +37,7 @@ const NEW_VISIT: VisitState = {
   autoScroll: "off",
   countdownEndsAt: null,
   endShown: false,
+  songEnded: false,
 };
 const NEW_STAGE: StageState = { ...NEW_VISIT, visit: null, toolbarShown: true };
 
@@ -95,6 +98,10 @@ export function toggleAutoScroll(): void {
 
 export function showChartEnd(endShown: boolean): void {
   useStage.setState({ endShown });
+}
+
+export function setSongEnded(songEnded: boolean): void {
+  useStage.setState({ songEnded });
 }
 
 export function setCountdown(countdownEndsAt: number | null): void {

@@ -27,7 +27,12 @@ export function useAutoScroll(
   const { visit, opensScrolling } = queue;
   const segues = queue.position?.segues ?? false;
   const playing = useVisit(visit, ({ autoScroll }) => autoScroll === "playing");
-  const onEnd = useLatestCallback(() => (segues ? queue.step(1) : pauseAutoScroll()));
+  const onEnd = useLatestCallback(() => {
+    if (segues) return queue.step(1);
+    // The view reports its last movement later, when it would pass for a drag.
+    view.moveTo(furthest);
+    pauseAutoScroll();
+  });
 
   // A player who has pressed nothing needs no answer.
   const unasked = useRef(false);

@@ -45,7 +45,10 @@ export function useTimedScroll(scrolling: Scrolling, played: PlayedSong): TimedS
   }
 
   const start = useEffectEvent(() => {
-    if (segues || scroller.position() < furthest - ROUNDING_PX) scrollFrom(resumesAt.current);
+    const moment = resumesAt.current;
+    const goesOn =
+      scroller.position() < furthest - ROUNDING_PX && (moment ?? 0) < wholeSong().endsAfter;
+    if (segues || goesOn) scrollFrom(moment);
     else scrolling.onNothingToScroll();
   });
 

@@ -10,6 +10,7 @@ import {
 import { timingOf } from "@/lib/stage/timing/storedTiming";
 import { sumBetween, type Timeline } from "@/lib/stage/timing/timeline";
 import { addTimingOffer } from "@/stores/timingOffers";
+import { setSongEnded } from "../stageStore";
 
 /* This file notes how the song on stage is played, and offers its timing. */
 
@@ -34,6 +35,7 @@ function offer(): void {
   const lengths = lengthsOfRun(run, timeline, secondsNow());
   if (!lengths) return;
   const { id: songId, title, timing } = onStage.song;
+  setSongEnded(true);
   addTimingOffer({
     songId,
     title,
@@ -51,6 +53,11 @@ function setRun(next: Run | null): void {
   if (end) offerTimer = setTimeout(offer, 1000 * (end - secondsNow()));
 }
 
+function leaveEnd(): void {
+  reachedEnd = false;
+  setSongEnded(false);
+}
+
 export function beginRun(song: PlayedSong, atTop: boolean): void {
   onStage = song;
   reachedEnd = false;
@@ -59,7 +66,7 @@ export function beginRun(song: PlayedSong, atTop: boolean): void {
 
 /** Auto-scroll has started with the song. */
 export function noteStart(): void {
-  reachedEnd = false;
+  leaveEnd();
   setRun({ ...newRun(secondsNow()), startedAt: secondsNow() });
 }
 
@@ -78,13 +85,13 @@ export function noteOvershoot(overshot: boolean): void {
 }
 
 export function noteTurnBack(): void {
-  reachedEnd = false;
+  leaveEnd();
   setRun(run && withTurnBack(run, secondsNow()));
 }
 
 /** A return to the top starts a new run, unless it only takes back a slip. */
 export function noteTop(): void {
-  reachedEnd = false;
+  leaveEnd();
   const goesOn = run && !run.followed && withMark(run, { place: 0, second: secondsNow() }, false);
   setRun(goesOn ? { ...goesOn, marks: [], overshot: false } : newRun(secondsNow()));
 }
