@@ -17,7 +17,16 @@ const DIRECTORY_RECORD = latin1("PK\x01\x02");
 describe("a text file", () => {
   it("fills the fields, and keeps the text as it is", () => {
     const body = "{t: Tin Roof}\r\n{key: G}\r\n{capo: 2}\r\n{tempo: 999}\r\n[G]Rain\r\n";
-    const song = { ...BLANK_DETAILS, title: "Tin Roof", key: "A", defaultCapo: 2, body };
+    const reading = { capo: 2, transpose: 0, tunedDown: 0, key: "G", keyGuessed: false };
+    const song = {
+      ...BLANK_DETAILS,
+      title: "Tin Roof",
+      key: "A",
+      defaultCapo: 2,
+      body,
+      reading,
+      germanNames: false,
+    };
     expect(itemsIn(`\ufeff${body}`)).toEqual([{ song, namesCapo: true }]);
   });
 
