@@ -45,6 +45,7 @@ function isUsedAsChord(suspect: Suspect, styles: ChordStyles): boolean {
   const letter = root.family === "letter";
   const inStyle = known || (root.family === "solfege" && styles.names.has("solfege"));
   if (!before && !after) return inStyle || !common || (place === "remark" && text !== "A");
+  if (token.kind === "prose" && !letter) return false;
   if (/^-moll/i.test(after?.text ?? "")) return true;
   if (root.casing === "lower" && (place === "sung" || (common && !known))) return false;
 

@@ -58,10 +58,15 @@ function runsIntoStanza(lines: ClassifiedLine[], index: number): boolean {
  * Reads a line at the very top. Under a known header any "Name: value" is one too, as "Mood: calm"
  * is. But a stanza's first line is sung, even if it opens as "Note: to self" does.
  */
-function readTopLine(lines: ClassifiedLine[], index: number, underHeader: boolean): Facts | null {
+function readTopLine(
+  lines: ClassifiedLine[],
+  index: number,
+  facts: Facts | null,
+  underHeader: boolean,
+): Facts | null {
   const line = lines[index] as TextLine;
   const text = line.source.text.trim();
-  const [facts, header] = [readFacts(text), splitHeader(text)];
+  const header = splitHeader(text);
   if (!header) return facts;
   if (facts) {
     const worded = facts.statements[0]?.name === "detail" ? /^$|[a-z] [a-z]/ : /^(?:[a-zà-ÿ]+ |$)/;
@@ -119,11 +124,6 @@ function readSubtitle(line: HeaderLine): HeaderLine {
   return headerLine(line.source, stated.concat(facts?.rest.length ? line.statements : []), false);
 }
 
-function readAfterIntro(text: string): Facts | null {
-  const facts = readFacts(text);
-  return facts?.statements.some(({ name }) => AFTER_INTRO.has(name)) ? facts : null;
-}
-
 /** Reads the plain lines that state a field or a detail, and parts the text at its first sung word. */
 export function findHeaders(lines: ClassifiedLine[]): Record<"opening" | "song", ClassifiedLine[]> {
   const opening: ClassifiedLine[] = readOnSongOpening(lines);
@@ -142,13 +142,19 @@ export function findHeaders(lines: ClassifiedLine[]): Record<"opening" | "song",
     const text = line.source.text.trim();
     const lyric = line.hasBrackets && !splitHeader(text);
     const underHeader = above?.kind === "header" && lines[end - 1]?.kind === "lyric";
-    const top = !lyric && atTop && line.setting === "line" && readTopLine(lines, end, underHeader);
-    const facts = top || (!lyric && readAfterIntro(text));
+    const stated = lyric ? null : readFacts(text);
+    const counts = stated?.statements.some(({ name }) => AFTER_INTRO.has(name));
+    const mayBeAny: boolean = !counts && !lyric && atTop && line.setting === "line";
+    const facts: Facts | null = mayBeAny
+      ? readTopLine(lines, end, stated, underHeader)
+      : counts
+        ? stated
+        : null;
+    const labelled: boolean = !facts && findLabel(line) !== null;
     if (facts) opening.push(...linesFor(line, facts));
-    else if (!lyric && !findLabel(line) && (ABOUT_THE_BEAT.test(text) || findCapo(text)?.sure))
+    else if (!lyric && !labelled && (ABOUT_THE_BEAT.test(text) || findCapo(text)?.sure))
       opening.push({ ...line, kind: "remark", setting: "comment" });
     else {
-      const labelled = findLabel(line) !== null;
       if (isSung(line, above) && !(labelled && line.tokens.filter(isProse).length < 3)) break;
       atTop &&= !labelled && !looksLikeRow(line) && ++unnamed < MAX_UNNAMED_LINES;
       opening.push(line);

@@ -32,8 +32,9 @@ function first<Value>(values: string[], read: (value: string) => Value | null): 
 export function readFields(lines: ClassifiedLine[]): StatedFields {
   const headers = lines.filter((line) => line.kind === "header");
   const stated = headers.flatMap(({ statements }) => statements).filter(({ value }) => value);
-  const values = (wanted: Statement["name"]): string[] =>
-    stated.filter(({ name }) => name === wanted).map(({ value }) => value);
+  const byName: Partial<Record<Statement["name"], string[]>> = {};
+  stated.forEach(({ name, value }) => (byName[name] ??= []).push(value));
+  const values = (name: Statement["name"]): string[] => byName[name] ?? [];
   const artists = [...values("artist"), ...values("subtitle"), ...values("composer")];
   const tunings = lines.filter(({ kind }) => kind === "tuning").map(({ source }) => source.text);
   for (const { label, value } of stated) if (label === "Tuning") tunings.push(`Tuning: ${value}`);

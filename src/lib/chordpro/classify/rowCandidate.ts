@@ -5,6 +5,7 @@ import {
   gapBetween,
   hasSeveralRoots,
   isChord,
+  isLowercaseWord,
   isPlayersWord,
   isProse,
   isSpreadOut,
@@ -74,10 +75,6 @@ function readsAsLyric(tokens: Token[], chords: Token[]): boolean {
     /^(?:d[oó]|r[eé]|[fl][aá]|[ms]im?|sol)\W*$/.test(token.text),
   );
   return chords[0]?.chord?.root?.casing === "title" && !syllables.every(isSolfegeMinor);
-}
-
-function isLowercaseWord(token: Token | undefined): boolean {
-  return token?.kind === "doubtful" && token.chord?.root?.casing === "lower";
 }
 
 /** The words of "la [G]", "[Bm]Bm [G]G" and "a mi    Fa" are sung, though each could be a chord. */

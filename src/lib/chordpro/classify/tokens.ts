@@ -39,8 +39,8 @@ const SOLFEGE = "(?:D[oO]|R[eéE]|M[iI]|F[aA]|S[oO][lL]|L[aA]|S[iI])";
 /** A suffix may stand apart where no word follows it: "La m    Mi 7". */
 const SPACED_CHORD = `${SOLFEGE}[#b]? (?:m7?|M7?|7)(?=$| [ |]| ${SOLFEGE}(?![a-ln-z]))`;
 const WORD = String.raw`[[{]?[^ |｜:[{]+:*|[|｜:]+|[[{]`;
-/** The words that a bracket stands on are one token, up to the next capital or sign: "[G]Slow the tram,". */
-const SUNG_WORDS = String.raw`(?<=\])[I-Za-zà-ÿ][a-zà-ÿ'’,]*(?: [a-zà-ÿI][a-zà-ÿ'’,]*)*[.!?;]?(?![^ [])`;
+/** The words that a bracket stands on, or that lead to one, are one token, up to the next capital or sign: "[G]Slow the tram,". */
+const SUNG_WORDS = String.raw`(?:(?<=\])[I-Za-zà-ÿ]|(?<=^|\] )[I-KO-QT-WYi-ko-qt-wy](?=[^[]{0,60}\[))[a-zà-ÿ'’,]*(?: [a-zà-ÿI][a-zà-ÿ'’,]*)*[.!?;]?(?![^ [])`;
 const TOKEN = new RegExp(`${BRACKET}|(${SUNG_WORDS})|${HALF_BRACKET}|${SPACED_CHORD}|${WORD}`, "g");
 const ONLY_HALF_BRACKET = new RegExp(`^(?:${HALF_BRACKET})$`);
 
@@ -102,7 +102,16 @@ export function splitTokens(line: string): Tokens {
     let word = match[1] ? PROSE : readToken(text);
     if (word.chord && !word.bracketed && isPartOfProse(word, text, line, start)) word = PROSE;
     const { kind, pieces, chord, bracketed, alsoAWord } = word;
-    const token = { kind, pieces, chord, text, start, end: TOKEN.lastIndex, bracketed, alsoAWord };
+    const token = {
+      kind,
+      pieces,
+      chord,
+      text,
+      start,
+      end: start + text.length,
+      bracketed,
+      alsoAWord,
+    };
     tokens.push(token);
     if (kind === "prose") {
       hasProse = true;
@@ -115,7 +124,8 @@ export function splitTokens(line: string): Tokens {
     else mixed ||= kind !== "sign" || /[\d|｜]/.test(text);
   }
   const hasAside = line.includes("(") || line.includes("（");
-  const plainChordPro = onWords && hasBrackets && !mixed && !hasAside && bare.length === 0;
+  const plainChordPro =
+    onWords && hasBrackets && !mixed && !hasAside && bare.every(isLowercaseWord);
   return {
     tokens,
     brackets,
@@ -141,6 +151,10 @@ export function remarkToken(kind: Remark["kind"], text: string, start: number): 
 /** What players write beside a chord: "hold", "then", "veces". */
 export function isPlayersWord(token: Token | undefined): boolean {
   return token !== undefined && PLAYERS_WORD.test(token.text.slice(-20));
+}
+
+export function isLowercaseWord(token: Token | undefined): boolean {
+  return token?.kind === "doubtful" && token.chord?.root?.casing === "lower";
 }
 
 export function isBar({ kind, text }: Token): boolean {

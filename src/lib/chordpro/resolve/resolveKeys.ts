@@ -149,7 +149,10 @@ export function resolveKeys(
     opening,
     harmony,
     regions: resolved,
-    symbols: symbols.map((each, at) => ({ ...each, ...resolved[table.symbols[at]?.region ?? 0] })),
+    symbols: symbols.map((each, at) => {
+      const region = resolved[table.symbols[at]?.region ?? 0] as KeyRegion;
+      return region.key || region.move || region.capo ? { ...each, ...region } : each;
+    }),
     namesSound: offset !== 0 && offset !== move,
     tunedDown: untuned.includes(offset) ? 0 : stated.tuning,
   };
