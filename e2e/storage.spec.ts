@@ -34,7 +34,7 @@ test("a song keeps its place in a setlist through damage and deleting, and a ful
   await openTab(page, "Settings");
   await button(page, "Recently deleted").click();
   const sheet = await openSheet(page);
-  await expect(sheet).toContainText(/Paper Lantern.*30 days left/);
+  await expect(sheet).toContainText(/Paper Lantern.*30 days left/s);
   await button(sheet, "Put back").click();
   await expect(sheet).toContainText("Nothing has been deleted");
   await button(sheet, "Dismiss").first().click();
