@@ -1,6 +1,6 @@
 import { LINE_END, textOf } from "@/lib/chordpro/lines";
 import type { ParsedSong } from "@/lib/chordpro/parsedSong";
-import { CAPO_FRET } from "@/lib/model/song";
+import { CAPO_FRET, type SongFields } from "@/lib/model/song";
 import { toHalfWidth } from "@/lib/music/characters";
 import { linesWithChords } from "./linesWithChords";
 
@@ -55,6 +55,7 @@ const TAB_EDGE = /^\{ *(sot|start_of_tab|eot|end_of_tab)\b/;
 const OTHER_HEADER = /^(?:title|song|artist|notes?|album|book) *:/;
 /** "Transporte en segundo traste" has none of these, and so was never looked at. */
 const LOOKED_AT = /[:=\d]|apo|cejill|tasto|カポ|^\W*(?:traste|barr[eèé]) /;
+const FINGERING = /^[a-h]\S* +[\dx]{6}\b/;
 const BRACKETED_CHORD = /\[[a-h][#b]?(?:m|\d|sus|add|dim|\/|\])/;
 
 function fretOf(word: string): number | null {
@@ -90,7 +91,10 @@ function wordsOf(line: string): string[] {
 }
 
 /** The fret that the second release took from a song's text, or 0. */
-export function secondReleaseCapo(body: string, parsed: ParsedSong): number {
+export function secondReleaseCapo(
+  { body, defaultCapo }: Pick<SongFields, "body" | "defaultCapo">,
+  parsed: ParsedSong,
+): number {
   const sung = linesWithChords(parsed).find(
     ({ kind, segments }) => kind === "sung" && /\p{L}{2}/u.test(textOf(segments)),
   );
@@ -99,6 +103,8 @@ export function secondReleaseCapo(body: string, parsed: ParsedSong): number {
   for (const text of body.split(LINE_END, sung && sung.sourceLine + (underRow ? 2 : 0))) {
     if (text.length > MAX_LENGTH) continue;
     const line = toHalfWidth(text).replace(/\s/g, " ").trim().toLowerCase();
+    // Some lists of fingerings passed for sung lines. A song that has no default capo shows that.
+    if (defaultCapo === 0 && FINGERING.test(line)) return 0;
     inTab = TAB_EDGE.exec(line)?.[1]?.startsWith("s") ?? inTab;
     for (const words of inTab && !line.startsWith("{") ? [] : wordsOf(line)) {
       const isSung = BRACKETED_CHORD.test(words) && !/^key|^[^[]*[:=]/.test(words);

@@ -51,7 +51,7 @@ function fromFormatOne<Fields extends SongFields>(
   const later: Findings =
     noted === undefined && indexed?.format !== 2
       ? { capo: parsed.fields.capo ?? 0 }
-      : { capo: secondReleaseCapo(body, parsed), ...rowOf(indexed, 2) };
+      : { capo: secondReleaseCapo(song, parsed), ...rowOf(indexed, 2) };
   return keepChoices({ ...stored, song }, rereadSong(song, later));
 }
 
@@ -63,7 +63,7 @@ function fromFormatTwo<Fields extends SongFields>(
   // An export's header names no capo beside sounding chords.
   const knownCapo = song.writtenChords === "shapes" ? exportedCapo : undefined;
   return withEarlierReading(song, {
-    capo: knownCapo ?? secondReleaseCapo(song.body, parsedOf(song)),
+    capo: knownCapo ?? secondReleaseCapo(song, parsedOf(song)),
     ...rowOf(indexed, 2),
     ...(keptGuess && { guessedKey: keptGuess }),
   });

@@ -38,15 +38,16 @@ test.each([
   ["Intro: G C\nCapo 2\n[G]Slow", 0, 2],
   ["Second guitar capo 5\n[G]Slow", 0, 5],
   ["{c: Do not use capo 2 on this one}\n[G]Slow", 0, 2],
+  ["G:  320033   Ab:  466544\nTranspose to F; capo 3rd fret.\n[G]Slow", 0, 0],
   ["Originally capo 4\n[G]Slow", 0, 0],
   ["Transporte en segundo traste\n[G]Slow", 0, 0],
   ["{title: Tram (capo 2)}\n# capo 3\n[G]Slow", 0, 0],
 ])("from %j, the first release took capo %d and the second capo %d", (body, first, second) => {
   const parsed = parsedOf({ body, germanNames: null });
-  expect([firstReleaseCapo(body, parsed), secondReleaseCapo(body, parsed)]).toEqual([
-    first,
-    second,
-  ]);
+  expect([
+    firstReleaseCapo(body, parsed),
+    secondReleaseCapo({ body, defaultCapo: 0 }, parsed),
+  ]).toEqual([first, second]);
 });
 
 describe("a song of format 2 shows the chords that it showed", () => {
