@@ -1,3 +1,4 @@
+import { availableParallelism } from "node:os";
 import { defineConfig } from "@playwright/test";
 import { findBrowser } from "./scripts/find-browser";
 
@@ -6,6 +7,7 @@ const port = Number(process.env.E2E_PORT ?? 4100);
 export default defineConfig({
   testDir: "e2e",
   fullyParallel: true,
+  workers: Math.max(2, availableParallelism() - 1),
   timeout: 90_000,
   expect: { timeout: 10_000 },
   reporter: "list",

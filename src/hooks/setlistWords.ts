@@ -13,7 +13,7 @@ export function describeBreak({ name, minutes }: SetBreak, t: TFunction): string
 }
 
 /** "47 min · 3 untimed", for songs of these durations in seconds. */
-export function describePlayingTime(durations: (number | null)[], t: TFunction): string {
+function describePlayingTime(durations: (number | null)[], t: TFunction): string {
   const { minutes, untimed } = playingTime(durations);
   return joinFacts(
     minutes > 0 && t("set.minutes", { minutes }),

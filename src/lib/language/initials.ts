@@ -31,7 +31,7 @@ export function filedAs(title: string): string {
  * What an index in this language lists a title under. "Über" gives "U", "ゴール" gives "か", and
  * "99" gives "#". The reading of a kanji is not known, so they all share one place.
  */
-export function initialOf(title: string, language: Language): string {
+function initialOf(title: string, language: Language): string {
   const filed = filedAs(title);
   if (/^[a-z](?![\u0300-\u036f])/i.test(filed)) return filed.charAt(0).toUpperCase();
   const written = filed.slice(0, 2).normalize("NFC").charAt(0).toUpperCase();

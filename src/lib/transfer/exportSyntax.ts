@@ -3,7 +3,7 @@ import { LINE_END } from "@/lib/chordpro/lines";
 import { NEW_SONG, TITLE_LINE } from "@/lib/chordpro/splitSongs";
 
 /*
- * The app's own lines in an export, which other ChordPro readers ignore. docs/export-file.md
+ * The app's own lines in an export, which other ChordPro readers ignore. docs/developers/export-file.md
  * describes the whole file.
  */
 

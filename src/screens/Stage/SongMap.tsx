@@ -16,7 +16,7 @@ const PADDING = 5;
 /** A target reaches this far into the header, and the rest into the chart. */
 const REACH_ABOVE = 8;
 /** Targets narrow so that a whole song fits the row. One that still does not fit scrolls. */
-const TARGET_WIDTH = { least: 44, most: 64 };
+const TARGET_WIDTH = { least: STAGE_TOUCH_TARGET, most: 64 };
 /** A very long song's map is drawn in stretches of this many sections, three at a time. */
 const STRETCH = 16;
 

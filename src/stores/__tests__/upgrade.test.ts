@@ -2,6 +2,7 @@ import { randomUUID } from "node:crypto";
 import { chartOf, putSongInKey } from "@/lib/chart/songInKey";
 import { FORMAT } from "@/lib/model/migrations";
 import { storedKey } from "@/lib/music/key";
+import { queueOf } from "@/lib/stage/setQueue";
 import { device, putFile } from "@/services/__tests__/fakeFileSystem";
 import { fixtureOf } from "./fixtures";
 import { idle, install, INDEX, pathOf, putFixture, restart, snapshotDevice } from "./songbookRig";
@@ -72,6 +73,29 @@ test.each([1, 2])(
     expect(await (await restart()).everything()).toEqual(opened);
   },
 );
+
+test("a set that format 2 left in play keeps its place and its request", async () => {
+  putFixture(2);
+  const [{ id: setlistId, entries }] = recordsOf(2).songbook.setlists;
+  const request = { ...entries[2], id: randomUUID(), note: "Asked for" };
+  const data = {
+    place: { setlistId, entryId: entries[0].id },
+    bookmark: { line: 3, offset: 0, below: 0 },
+    requests: [{ follows: entries[0].id, entry: request }],
+  };
+  device.preferences.set("setInPlay", JSON.stringify({ format: 2, data }));
+  const app = await restart();
+  const { useSetInPlay } = require("../setInPlay");
+  await useSetInPlay.load();
+  const inPlay = useSetInPlay.getState();
+  expect(inPlay).toMatchObject({ place: data.place, bookmark: data.bookmark });
+  expect(queueOf(app.setlists()[0].entries, inPlay)).toMatchObject([
+    entries[0],
+    request,
+    entries[1],
+    entries[2],
+  ]);
+});
 
 test("an export of format 2 holds the same as the songbook that it was made from", async () => {
   putFixture(2);

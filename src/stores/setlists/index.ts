@@ -44,7 +44,7 @@ function show(records: Records<Setlist>): void {
   }));
 }
 
-export const setlistDocuments = documentKind({
+const setlistDocuments = documentKind({
   folder: KINDS.setlist,
   schema: setlistSchema,
   upgrade: upgradeSetlist,

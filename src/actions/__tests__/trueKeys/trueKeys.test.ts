@@ -30,16 +30,20 @@ test("a step changes the pitches that it asks to change, and no others", async (
 
 const USUAL = { title: "Tram", place: "Songs", number: 2, agrees: true, answer: "keep" };
 const step = (name, more = {}) => ({ ...USUAL, header: { namesKey: true }, name, ...more });
+const DETAILS = {
+  followSong: { place: "Friday" },
+  request: { title: "German" },
+  changeInstrument: { part: "bb" },
+};
 const meanwhile = { theirs: [step("rewrite", { number: 5 })], mine: [step("transpose")] };
 
 test.each([
-  step("transpose"),
+  // Changing the German song's names would change its pitch here, so that step would save nothing.
+  ...Object.keys(STEPS)
+    .filter((name) => name !== "changeNames")
+    .map((name) => step(name, { ...meanwhile, ...DETAILS[name] })),
   step("pickKey", { place: "Friday" }),
-  step("rewrite"),
   step("deleteSong", { agrees: false }),
-  step("toggleShow"),
-  step("receiveSet", meanwhile),
-  step("restoreBackup", meanwhile),
 ])(
   "$name happens whole or not at all, wherever the app is killed or the disk fills",
   async (last) => {
@@ -52,6 +56,7 @@ test.each([
       step("request"),
       step("toggleShow"),
     ]);
+    if (last.name === "putBackVersion") await band.play([step("receiveSet", meanwhile)]);
     band.suffersMishaps = true;
     await band.play([last]);
   },

@@ -7,7 +7,7 @@ import type { Timeline } from "./timeline";
 export const READING_SHARE = 0.5;
 
 /** The start of the first played line from `line` on, or else of the lead-out. */
-export function placeFromLine({ spans }: Timeline, line: number): number {
+function placeFromLine({ spans }: Timeline, line: number): number {
   const index = spans.findIndex((span) => span.line !== null && span.line >= line);
   return index < 0 ? spans.length - 1 : index;
 }
