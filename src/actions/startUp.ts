@@ -4,7 +4,7 @@ import { claimSongbook } from "@/services/songbookLock";
 import { useEditorDrafts } from "@/stores/editorDrafts";
 import { loadEntitlement } from "@/stores/entitlement";
 import { loadInsights } from "@/stores/insights";
-import { stopSaving } from "@/stores/saving";
+import { abandonSaving, stopSaving } from "@/stores/saving";
 import { useSetInPlay } from "@/stores/setInPlay";
 import { applyLanguage, useSettings } from "@/stores/settings";
 import { loadSongbook } from "./loadSongbook";
@@ -22,7 +22,7 @@ function wasInterrupted(): boolean {
 export async function startUp(onLost: () => void): Promise<boolean> {
   const fonts = loadBundledFonts().catch(() => {});
   const update = findWaitingUpdate().catch(() => null);
-  const ours = await claimSongbook({ stopSaving, onLost });
+  const ours = await claimSongbook({ stopSaving, abandonSaving, onLost });
   const language = useSettings.load().then(applyLanguage);
   const look = Promise.allSettled([fonts, language]);
   if (!ours) return look.then(() => false);

@@ -19,7 +19,7 @@ function listen(hear: (message: Message) => unknown): void {
 }
 
 /** Resolves to a function that lets the lock go, or to null if it was not granted. */
-function requestLock(options: LockOptions): Promise<(() => void) | null> {
+function requestLock(options: LockOptions, onStolen?: () => void): Promise<(() => void) | null> {
   return new Promise((settle) => {
     let granted = false;
     navigator.locks
@@ -27,18 +27,27 @@ function requestLock(options: LockOptions): Promise<(() => void) | null> {
         granted = lock !== null;
         return granted ? new Promise<void>((release) => settle(release)) : settle(null);
       })
-      // A tab that wakes to find its lock stolen holds old songs, and must not write them.
-      .catch(() => (granted ? location.reload() : settle(null)));
+      .catch(() => (granted ? onStolen?.() : settle(null)));
   });
 }
 
 /** Makes this tab the only one that reads and writes the songbook. False if another tab is. */
-export async function claimSongbook({ stopSaving, onLost }: SongbookHolder): Promise<boolean> {
+export async function claimSongbook({
+  stopSaving,
+  abandonSaving,
+  onLost,
+}: SongbookHolder): Promise<boolean> {
   // Only a page from https or localhost has locks.
   if (!navigator.locks) return true;
+  // A tab that wakes to find its lock stolen holds old songs, and must not write them.
+  function onStolen(): void {
+    abandonSaving();
+    otherTabs.onmessage = null;
+    onLost();
+  }
   const release =
-    (await requestLock({ ifAvailable: true })) ??
-    (await requestLock({ signal: AbortSignal.timeout(RELOAD_MS) }));
+    (await requestLock({ ifAvailable: true }, onStolen)) ??
+    (await requestLock({ signal: AbortSignal.timeout(RELOAD_MS) }, onStolen));
   if (!release) return false;
   // A page that comes back from the browser's history gave up its lock when it was left.
   addEventListener("pageshow", ({ persisted }) => persisted && location.reload());

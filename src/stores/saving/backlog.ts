@@ -105,3 +105,8 @@ export async function stopSaving(): Promise<boolean> {
   }
   return false;
 }
+
+/** Writes no more, for a tab whose songbook another tab has already taken. */
+export function abandonSaving(): void {
+  isStopped = true;
+}

@@ -1,2 +1,2 @@
-export { flushSaves, stopSaving, useUnsaved } from "./backlog";
+export { abandonSaving, flushSaves, stopSaving, useUnsaved } from "./backlog";
 export { commit, commitAtOnce, type CommitOptions, type Outcome } from "./commit";
