@@ -124,8 +124,9 @@ export function sendSetlist(id: string): Promise<void> {
   const songIds = (): string[] =>
     songEntries(findSetlist(id)?.entries ?? []).map(({ songId }) => songId);
   return send(songIds(), async () => {
+    const waiting = (await waitingSongs()).map(({ song }) => song);
     const book = await readSongbook(songIds());
     const setlist = findSetlist(id);
-    return setlist && planSentSetlist(book, setlist);
+    return setlist && planSentSetlist(book, setlist, waiting);
   });
 }

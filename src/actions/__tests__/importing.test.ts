@@ -1,5 +1,5 @@
 import { songbookProOf } from "@/lib/transfer/__tests__/madeFiles";
-import { band } from "@/lib/transfer/plan/__tests__/phone";
+import { band, Phone } from "@/lib/transfer/plan/__tests__/phone";
 import { device } from "@/services/__tests__/fakeFileSystem";
 import { idle, LIFETIME, restart } from "@/stores/__tests__/songbookRig";
 
@@ -159,4 +159,16 @@ test("a cancelled picker says nothing, and a broken one says so", async () => {
   await app.pickAndImport();
   expect(app.notices()).toEqual(["The files could not be opened. Try again."]);
   expect(app.useImport.getState().summary).toBeNull();
+});
+
+test("a song that waits for Pro is not replaced unasked, and travels with its set", async () => {
+  const { leader, bassist } = band();
+  leader.retype("Tram", "[C]", "[Am]");
+  bassist.retype("Tram", "Slow", "Roll");
+  const app = await withSongs(20);
+  await app.import({ "bassist.cho": bassist.send() });
+  expect(await app.import({ "leader.cho": leader.send() })).toContain("Tram?");
+  const standIn = new Phone();
+  standIn.open(await app.shared(() => app.sendSetlist(app.setlists()[0].id)));
+  expect(standIn.song("Tram").body).toBe(bassist.song("Tram").body);
 });

@@ -26,11 +26,18 @@ function recordSongs(book: Book, ids: Iterable<string>): { songs: Song[]; change
   return { songs, change: edited.map(putSong) };
 }
 
+function withSongs(book: Book, more: Song[]): Book {
+  return {
+    ...book,
+    songs: new Map([...more.map((song) => [song.id, song] as const), ...book.songs]),
+  };
+}
+
 /** Everything, with the player's own marks. `waiting` are the songs that the free limit keeps out. */
 export function planBackup(book: Book, ids: string[], waiting: Song[] = []): ExportPlan {
   const { songs, change } = recordSongs(book, ids);
   const every = [...songs, ...waiting];
-  const copies = copiesIn({ ...book, songs: new Map(every.map((song) => [song.id, song])) });
+  const copies = copiesIn(withSongs(book, waiting));
   const setlists = book.setlists.map((setlist) => {
     const descent = setlistDescent(setlist, copies);
     return descent === setlist.descent ? setlist : { ...setlist, descent };
@@ -74,10 +81,12 @@ function entryToSend(entry: SetlistEntry, { song, remembered }: Copy): SetlistEn
 }
 
 /** A setlist with its songs. The sender's keys, capos, orders and notes travel on its entries. */
-export function planSentSetlist(book: Book, setlist: Setlist): ExportPlan {
+export function planSentSetlist(stored: Book, setlist: Setlist, waiting: Song[] = []): ExportPlan {
+  const book = withSongs(stored, waiting);
   const copies = copiesIn(book);
   const ids = songEntries(setlist.entries).map(({ songId }) => songId);
-  const { songs, change } = recordSongs(book, ids);
+  const { songs, change: recorded } = recordSongs(book, ids);
+  const change = recorded.filter(({ id }) => stored.songs.has(id));
   const entries = setlist.entries.map((item) => {
     const copy = item.kind === "song" && copies(item.songId);
     return copy ? entryToSend(item, copy) : item;

@@ -25,8 +25,11 @@ function withLineages(record: Song | Setlist, { shared, own }: Omit<Descent, "id
 /** A song's descent, with a version for any edit since it was recorded. Else it is the stored object. */
 export function songDescent(song: Song, remembered: Partial<PerfState> | undefined): Descent {
   const descent = descentOf(song);
+  // A duration that a timing filled in is no edit of the band's song.
+  const unfilled = song.timing && songFingerprint({ ...song, durationSec: null });
+  const shared = unfilled === descent?.shared.fingerprint ? unfilled : songFingerprint(song);
   return withLineages(song, {
-    shared: lineageAt(descent?.shared, songFingerprint(song)),
+    shared: lineageAt(descent?.shared, shared),
     own: lineageAt(descent?.own, marksFingerprint(song, remembered)),
   });
 }

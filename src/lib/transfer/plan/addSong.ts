@@ -44,7 +44,10 @@ export function addSong(planning: SongPlanning, { found, song, descent }: Arriva
     descent: {
       ...descent,
       ids: [...new Set([...descent.ids, id])],
-      ...(found.purpose === "sent" && { own: lineageAt(undefined, descent.own.fingerprint) }),
+      // The marks on a received song are this player's, and no earlier version of the sender's.
+      ...(found.purpose === "sent" && {
+        own: lineageAt(lineageAt(undefined, newId()), descent.own.fingerprint),
+      }),
       ...(found.namedByFile && { file: found.file }),
     },
   };

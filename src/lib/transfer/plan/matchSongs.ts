@@ -1,7 +1,7 @@
 import { withReading } from "@/lib/chart/reading";
 import { aliasesOf, descentOf, type Descent, type Lineage } from "@/lib/model/descent";
-import type { PerfState } from "@/lib/model/perfState";
 import { BLANK_DETAILS, type Song } from "@/lib/model/song";
+import { entriesOf, type Songbook } from "@/lib/model/songbook";
 import { idsOf, songDescent } from "../descent/descentNow";
 import { marksFingerprint, plainLines } from "../descent/fingerprints";
 import { kinshipOf, KINSHIPS, versionsInCommon, type Kinship } from "../descent/lineage";
@@ -60,7 +60,8 @@ function compare(theirs: Lineage, mine: Lineage, hasDescent: boolean): Kinship {
   return kinship === "same" ? "apart" : kinship;
 }
 
-function matchOf(arrival: Arrival, mine: Song, remembered: PerfState | undefined): Match {
+function matchOf(arrival: Arrival, mine: Song, book: Songbook): Match {
+  const remembered = book.remembered[mine.id];
   const { found, song, descent: theirs } = arrival;
   const descent = songDescent(mine, remembered);
   const hasDescent = descentOf(song) !== undefined;
@@ -69,7 +70,11 @@ function matchOf(arrival: Arrival, mine: Song, remembered: PerfState | undefined
   const own = compare(theirs.own, descent.own, hasDescent);
   const blank = { ...BLANK_DETAILS, body: "", defaultCapo: mine.reading?.capo ?? 0 };
   const isUnmarked = !remembered && descent.own.fingerprint === marksFingerprint(blank);
-  return { mine, descent, shared, own: own === "apart" && isUnmarked ? "newer" : own };
+  const movesASet = (): boolean =>
+    Boolean(found.remembered?.transpose) &&
+    entriesOf(book, mine.id).some(({ keyOverride }) => keyOverride === null);
+  const losesNothing = own === "apart" && hasDescent && isUnmarked && !movesASet();
+  return { mine, descent, shared, own: losesNothing ? "newer" : own };
 }
 
 type TitledText = Pick<Song, "title" | "body">;
@@ -118,7 +123,7 @@ export function matchLooseSong(arrival: Arrival, finder: SongFinder): Song | und
 export function matchExportedSongs(
   exported: Arrival[],
   finder: SongFinder,
-  remembered: Record<string, PerfState>,
+  book: Songbook,
 ): Map<Arrival, Match> {
   const ownIds = new Set(exported.map(({ song }) => song.id));
   const linked = new Set(exported.flatMap(({ descent }) => finder.find(descent.ids)));
@@ -134,7 +139,7 @@ export function matchExportedSongs(
 
   const pairs = exported.flatMap((arrival) =>
     candidatesFor(arrival).map((mine) => {
-      const match = matchOf(arrival, mine, remembered[mine.id]);
+      const match = matchOf(arrival, mine, book);
       const inCommon = versionsInCommon(arrival.descent.shared, match.descent.shared);
       return { arrival, match, closeness: inCommon + (mine.id === arrival.song.id ? 0.5 : 0) };
     }),

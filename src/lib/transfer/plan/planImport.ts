@@ -1,4 +1,6 @@
+import { carryEntry, type SongCopy } from "@/lib/chart/keyIntent";
 import { fileAlias } from "@/lib/model/descent";
+import { UNTOUCHED } from "@/lib/model/perfState";
 import { songEntries, type Setlist, type SetlistEntry } from "@/lib/model/setlist";
 import { changeEntries } from "@/lib/model/songbook";
 import { copiesIn } from "../playedEntry";
@@ -55,12 +57,20 @@ export function planImport(book: ImportBook, parcel: Parcel, given: Given): Impo
   if (songs.conflicts.length > 0)
     return { conflicts: songs.conflicts, change: [], waiting: book.waiting, outcomes: [] };
 
+  const isSent = parcel.songs.some(({ purpose }) => purpose === "sent");
   function move(entry: SetlistEntry): SetlistEntry {
     const arrived = book.songs.has(entry.songId) ? undefined : songs.songs.get(entry.songId);
     if (!arrived) return songs.movedEntries.get(entry) ?? entry;
     // The entry has waited for this song, which may name its key in the other mode.
     const filled = inSongsMode(songs.movedEntries.get(entry) ?? entry, arrived);
-    return entry.missingTitle === undefined ? filled : { ...filled, missingTitle: undefined };
+    if (entry.missingTitle === undefined) return filled;
+    // A sent song's transpose is not meant for this entry, as a backup's is.
+    const copyIn = ({ remembered }: Pick<ImportBook, "remembered">): SongCopy => ({
+      song: arrived,
+      remembered: remembered[arrived.id] ?? UNTOUCHED,
+    });
+    const kept = isSent ? carryEntry(filled, copyIn(book), copyIn(songs)) : filled;
+    return { ...kept, missingTitle: undefined };
   }
   const moved = (setlist: Setlist): Setlist => ({
     ...setlist,

@@ -75,7 +75,7 @@ function takeIn(
     return { result: "present", id };
   }
 
-  if (!plan.waiting.has(id)) {
+  if (chosen || !plan.waiting.has(id)) {
     const old =
       match.shared === "newer"
         ? { ...match.mine, descent: branchedOff(match.descent) }
@@ -112,7 +112,7 @@ function planExported(
   const { plan, answerTo } = planning;
   const { id } = match.mine;
   if (match.shared === "apart" || match.own === "apart") {
-    const answer = plan.waiting.has(id) ? "replace" : answerTo(arrival.found);
+    const answer = answerTo(arrival.found);
     if (answer === "replace") return takeIn(planning, arrival, match, true);
     if (answer === "keepBoth") return addSong(planning, arrival);
     if (!answer) plan.conflicts.push(conflictOver(planning, arrival, match));
@@ -165,7 +165,7 @@ export function planSongs(book: ImportBook, found: FoundSong[], given: Given): S
   const waited = new Set(plan.waiting.keys());
   const arrivals = found.map(arrivalOf);
   const exported = arrivals.filter((arrival) => arrival.found.purpose);
-  const matches = matchExportedSongs(exported, plan.finder, book.remembered);
+  const matches = matchExportedSongs(exported, plan.finder, book);
   for (const arrival of arrivals) {
     const { file, purpose } = arrival.found;
     const planned = purpose

@@ -60,6 +60,8 @@ export function reviseSong(mine: SongRecords, arrival: Arrival, halves: Halves):
     ...(halves.own && marksOf(arrival.song)),
     ...(isSent && { timing: mine.song.timing ?? arrival.song.timing }),
   };
+  // A duration that came with a timing stays with it.
+  if (song.timing) song.durationSec ??= mine.song.durationSec ?? arrival.song.durationSec;
   return applyKeyIntent(mine, {
     kind: isSent ? "takeIn" : "revise",
     fields: song,

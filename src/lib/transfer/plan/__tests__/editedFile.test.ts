@@ -137,3 +137,12 @@ describe.each([
     expect(me.book.setlists).toMatchObject([{ date: null }]);
   });
 });
+
+test("a gap keeps its pitch when its song is sent alone with a transpose", () => {
+  const [{ leader }, me] = [band(), new Phone()];
+  leader.addEntry("Friday", "Bus");
+  leader.transpose("Tram", 2);
+  me.open(leader.send().replace(/^.*?\{new_song\}\n/s, ""));
+  me.open(leader.sendSong("Tram"));
+  expect([me.sound("Tram"), me.sounds()]).toEqual([IN_A, leader.sounds()]);
+});

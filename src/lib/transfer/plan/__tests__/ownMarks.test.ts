@@ -211,3 +211,29 @@ describe("a backup", () => {
     expect(leader.titles()).toEqual(["Bus", "Tram"]);
   });
 });
+
+test("keeping a timing, which fills the duration, is no edit of the band's song", () => {
+  const { leader, me } = band();
+  me.change("Tram", { timing: TIMING, durationSec: 180 });
+  for (const [old, fixed] of [
+    ["[C]", "[Am]"],
+    ["[Am]", "[C]"],
+  ]) {
+    leader.retype("Tram", old, fixed);
+    expect(me.open(leader.send())).toEqual(["Tram updated", "Friday present"]);
+  }
+  expect(me.song("Tram")).toMatchObject({ timing: TIMING, durationSec: 180 });
+  leader.transpose("Tram", 2);
+  me.open(leader.sendSong("Tram"));
+  expect(me.sound("Tram")).toBe(IN_A);
+  leader.open(me.sendSong("Tram"));
+  expect(leader.song("Tram")).toMatchObject({ timing: TIMING, durationSec: 180 });
+});
+
+test("someone else's backup asks before its transpose moves a set of mine", () => {
+  const { leader, me } = band();
+  me.makeSetlist("Mine", ["Tram"]);
+  leader.transpose("Tram", 2);
+  expect(me.open(leader.backUp())).toContain("Tram?");
+  expect(me.sounds("Mine")).toEqual([IN_G]);
+});
