@@ -10,12 +10,12 @@ const stamps = () => ({
 });
 
 /** A backup of these texts and the setlist "Friday". `order` holds their indexes, and null for a break. */
-export function setFile(texts, order) {
-  const songs = texts.map((text) => ({ ...songFromText("", text).song, ...stamps() }));
+export function setFile(texts, order, { song, entry } = {}) {
+  const songs = texts.map((text) => ({ ...songFromText("", text).song, ...song, ...stamps() }));
   const entries = order.map((index) =>
     index === null
       ? { kind: "break", id: randomUUID(), name: "", minutes: null }
-      : plainEntry(randomUUID(), songs[index].id),
+      : { ...plainEntry(randomUUID(), songs[index].id), ...entry },
   );
   const setlist = { ...stamps(), name: "Friday", venue: "", date: null, entries };
   const exported = songs.map((song) => exportSong(song, "backup"));

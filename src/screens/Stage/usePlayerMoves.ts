@@ -83,8 +83,10 @@ export function usePlayerMoves(stage: SongOnStage): PlayerMoves {
       lightHaptic();
       view.moveTo(corrected, startOfLine(timeline.spans[Math.floor(place)]?.line ?? 0));
       seek(place);
-    } else if (view.turn(direction)) seek(followsTiming && isAtTop() ? place : null);
-    else return false;
+    } else if (view.turn(direction)) {
+      const isSungThere = followsTiming ? isAtTop() : direction > 0;
+      seek(isSungThere ? place : null);
+    } else return false;
 
     if (isAtTop() && !followsTiming) noteTop();
     else if (direction < 0 && !playing) noteTurnBack();

@@ -104,3 +104,9 @@ it("keeps every word, and lends a line all of its chords in order or none", () =
   );
   expect(lent).toBeGreaterThan(30);
 });
+
+it("borrows nothing from before a key change that the text does not announce", () => {
+  const raised = "Chorus:\n[Ab]Row it [Db]home, [Eb]row it [Ab]home\n\nVerse 2:";
+  const text = `{key: G}\nVerse 1:\n${FIRST}\n\n${raised}\n${SECOND}`;
+  expect(lastRows(text)).toEqual(SECOND.split("\n"));
+});

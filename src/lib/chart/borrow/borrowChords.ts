@@ -26,9 +26,15 @@ function bestLender(bare: Stanza, lenders: Stanza[]): Stanza | undefined {
 /** Each line of a bare stanza, with the line of an earlier one that it takes its chords from. */
 function findLoans(chart: Chart): { from: SungLine; to: SungLine }[] {
   const lenders = new Map<string, Stanza[]>();
+  // The tonic that the song has moved to unannounced, as of the last stanza with chords.
+  let movedTo: number | undefined;
   return stanzasOf(chart).flatMap((stanza) => {
     const { kind, region, lines } = stanza;
-    const shape = `${kind} ${region} ${lines.length}`;
+    const chord = lines
+      .flatMap(({ segments }) => segments)
+      .find(({ symbol }) => symbol !== NO_SYMBOL);
+    if (chord) movedTo = chart.symbols[chord.symbol]?.written?.spellingKey?.pitch;
+    const shape = `${kind} ${region} ${movedTo} ${lines.length}`;
     const earlier = lenders.get(shape) ?? [];
     if (lines.some(hasChords)) {
       lenders.set(shape, [...earlier, stanza].slice(0, MOST_LENDERS));

@@ -47,7 +47,7 @@ export function useEvenScroll(
 
   const start = useEffectEvent(() => {
     const y = scroller.position();
-    early.current = false;
+    early.current &&= y >= ROUNDING_PX;
     if (y >= furthest - ROUNDING_PX)
       return segues ? scrollFrom(y, 0) : scrolling.onNothingToScroll();
     if (y >= ROUNDING_PX) return scrollFrom(y, 0);
@@ -76,11 +76,14 @@ export function useEvenScroll(
     start();
     return () => stop();
   }, [playing]);
-  useLayoutEffect(() => leadInLeft.set(null), [visit, leadInLeft]);
+  useLayoutEffect(() => {
+    leadInLeft.set(null);
+    early.current = false;
+  }, [visit, leadInLeft]);
 
   return (y) => {
     leadInLeft.set(null);
-    early.current = y > scroller.position();
+    early.current = y >= ROUNDING_PX && (early.current || y > scroller.position());
     if (times.current) scrollFrom(y, y < ROUNDING_PX ? leadInMs(durationSec) : waitLeft());
   };
 }

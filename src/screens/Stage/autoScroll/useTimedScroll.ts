@@ -37,7 +37,7 @@ export function useTimedScroll(scrolling: Scrolling, played: PlayedSong): TimedS
   function scrollFrom(known: number | null): void {
     const plan = wholeSong();
     const y = scroller.position();
-    const moment = known ?? momentAt(plan, y);
+    const moment = known ?? momentAt(plan, Math.min(y, furthest));
     if (moment === 0) noteStart();
     noteFollowed(lengthsNow().map((length) => length / speedFactor));
     clock.current = { moment, at: performance.now(), speed: speedFactor };
@@ -65,13 +65,17 @@ export function useTimedScroll(scrolling: Scrolling, played: PlayedSong): TimedS
     start();
     return () => stop();
   }, [playing]);
-  useLayoutEffect(() => void (resumesAt.current = null), [visit, timing]);
+  useLayoutEffect(
+    () => void (resumesAt.current = null),
+    [visit, timing, played.order, played.song.body],
+  );
 
   return {
     positionAt: (place) => plannedPosition(wholeSong(), momentOf(place)),
     seek(place) {
       const moment = place === null ? null : momentOf(place);
-      if (clock.current) scrollFrom(moment);
+      // A chart that does not scroll has one position all through, which tells nothing about the time.
+      if (clock.current) scrollFrom(moment ?? (furthest > 0 ? null : momentNow()));
       else resumesAt.current = moment;
     },
   };

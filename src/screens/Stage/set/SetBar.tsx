@@ -10,6 +10,7 @@ import { useListedItem } from "@/hooks/useListedSongs";
 import { themedStyles } from "@/hooks/usePalette";
 import { useSpoken } from "@/hooks/useSpoken";
 import { songEntries } from "@/lib/model/setlist";
+import { seguesOn } from "@/lib/model/sets";
 import { GUTTER, STAGE_TOUCH_TARGET } from "@/themes/metrics";
 import { useStage } from "../stageStore";
 import { FirstLine, firstLineHeight } from "./FirstLine";
@@ -23,10 +24,15 @@ const WIDE = 700;
 const FIRST_LINE_SHARE = 0.55;
 
 /** The bar's height while the next song has no note. On a narrow screen, a note adds one line. */
-export function setBarHeight({ segues }: SetPosition, growth: number, width: number): number {
+export function setBarHeight(
+  { setlist, item }: SetPosition,
+  growth: number,
+  width: number,
+): number {
   const twoLines = 2 * (Math.round(LINE_HEIGHT * growth) + PADDING) + 1;
   const facts = Math.max(STAGE_TOUCH_TARGET, twoLines);
-  if (!segues) return facts;
+  // A request that ends a segue leaves its room, so that a fitted chart keeps its size.
+  if (!seguesOn(setlist.entries, setlist.entries.indexOf(item))) return facts;
   return firstLineHeight(growth) + (width >= WIDE ? 2 * PADDING + 1 : facts);
 }
 
