@@ -9,7 +9,7 @@ import {
   standsFor,
 } from "@/lib/songbook/puttingBack";
 import { announce } from "@/stores/notices";
-import { commit, type Outcome } from "@/stores/saving";
+import { commit, type SaveOutcome } from "@/stores/saving";
 import { summaryOf, useSongs } from "@/stores/songs";
 import { deletionNow } from "./deleting";
 import { readSongbook, songbookNow } from "./readSongbook";
@@ -27,7 +27,7 @@ async function planFor(
 }
 
 /** Brings a song or setlist back from Recently deleted, and says so. */
-export async function putBack(item: Deleted): Promise<Outcome> {
+export async function putBack(item: Deleted): Promise<SaveOutcome> {
   const outcome = await commit(() => {
     if ("song" in item)
       return planFor(item, (book, latest) => puttingBackSong(book, latest, deletionNow()));

@@ -30,7 +30,7 @@ async function carriedKeys(): Promise<Record<string, string>> {
 }
 
 /** Reads a key that `saveTogether` writes. Null when there is none. Rejects when it cannot be read. */
-export async function readKey(key: string): Promise<string | null> {
+export async function readSavedPreference(key: string): Promise<string | null> {
   const [newer, stored] = await Promise.all([carriedKeys(), readPreference(key)]);
   return newer[key] ?? stored;
 }

@@ -3,7 +3,7 @@ import { create, type StoreApi, type UseBoundStore } from "zustand";
 import type { Change } from "@/lib/model/change";
 import { FORMAT, versionedSchema, type Upgrade } from "@/lib/model/migrations";
 import { SAMPLE_SONG_ID } from "@/lib/model/song";
-import { readKey, type StoredText } from "@/services/storage";
+import { readSavedPreference, type StoredText } from "@/services/storage";
 import { announce } from "./notices";
 import { commitAtOnce } from "./saving";
 import { declareKind, withRecords } from "./saving/kinds";
@@ -84,7 +84,7 @@ export function persistedStore<T extends object>(
   async function load(): Promise<void> {
     status = "unread";
     try {
-      const text = await readKey(key);
+      const text = await readSavedPreference(key);
       const isWhole = text === null || (await adopt(text).catch(() => false));
       damaged = isWhole ? [] : [{ key: `${key}.unreadable`, text }];
       status = "read";

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Choices } from "@/components/ui/Choices";
-import { TUNINGS } from "@/lib/model/settings";
+import { TUNED_DOWN_STEPS } from "@/lib/model/settings";
 import { changeSettings, useSettings } from "@/stores/settings";
 
 const NAMES = ["standard", "half", "whole"] as const;
@@ -12,7 +12,10 @@ export function TuningChoices(): ReactElement {
   return (
     <Choices
       label={t("keys.tuning.label")}
-      options={TUNINGS.map((value) => ({ value, label: t(`keys.tuning.${NAMES[value]}`) }))}
+      options={TUNED_DOWN_STEPS.map((value) => ({
+        value,
+        label: t(`keys.tuning.${NAMES[value]}`),
+      }))}
       value={useSettings((settings) => settings.tunedDown)}
       onChange={(tunedDown) => changeSettings({ tunedDown })}
     />

@@ -6,7 +6,7 @@ import { numberWithin } from "./song";
 export const LANGUAGES = ["en", "es", "pt", "de", "fr", "it", "ja", "id"] as const;
 export const THEME_CHOICES = ["system", "light", "dark"] as const;
 export const INSTRUMENTS = ["guitar", "ukulele"] as const;
-export const TUNINGS = [0, 1, 2] as const;
+export const TUNED_DOWN_STEPS = [0, 1, 2] as const;
 
 export type Language = (typeof LANGUAGES)[number];
 export type Instrument = (typeof INSTRUMENTS)[number];
@@ -24,7 +24,7 @@ export const settingsSchema = v.object({
   instrument: v.picklist(INSTRUMENTS),
   leftHanded: v.boolean(),
   /** How many semitones the player's guitar is tuned below standard. */
-  tunedDown: v.picklist(TUNINGS),
+  tunedDown: v.picklist(TUNED_DOWN_STEPS),
   /** A key name, or null for the default keys. */
   pedalNext: v.nullable(v.string()),
   pedalPrev: v.nullable(v.string()),

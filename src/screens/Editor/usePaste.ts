@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent, useMemo, useState } from "react";
-import { readPastedChart, type Clutter, type PastedChart } from "@/lib/editing/paste/pastedChart";
+import { readPastedChart, type Clutter, type PastedChart } from "@/lib/editing/pastedChart";
 import { withPlainLineEnds } from "@/lib/editing/songForm";
 import { cursorOnLine } from "@/lib/editing/typingKeys";
 import { MAX_BODY_BYTES } from "@/lib/model/song";

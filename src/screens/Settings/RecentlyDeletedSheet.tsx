@@ -22,7 +22,7 @@ function titleOf(item: Deleted, t: TFunction): string {
 }
 
 interface RecentlyDeletedSheetProps {
-  /** The free limit has blocked a restore. */
+  /** The free limit has blocked putting a song back. */
   onOverLimit: (item: Deleted) => void;
   onClose: () => void;
 }

@@ -8,7 +8,7 @@ import { offerUndo, withdrawUndoFor } from "./undo";
 
 const FAILURE_TOPIC = "saveFailed";
 
-export type Outcome = "saved" | "overLimit" | "saveFailed";
+export type SaveOutcome = "saved" | "overLimit" | "saveFailed";
 type Failure = Pick<Notice, "words" | "action">;
 
 export interface CommitOptions {
@@ -30,7 +30,7 @@ async function commitReverse(reverse: Change): Promise<void> {
   if ((await commit(reverse)) === "overLimit") report({ words: (t) => t("storage.noRoom") });
 }
 
-async function saveAndShow(change: Change, undo?: Words): Promise<Outcome> {
+async function saveAndShow(change: Change, undo?: Words): Promise<SaveOutcome> {
   if (change.length === 0) return "saved";
   const batch = [...batchOf(change)];
   if (batch.some(([kind, records]) => kind.isOverLimit?.(records))) return "overLimit";
@@ -56,7 +56,7 @@ async function saveAndShow(change: Change, undo?: Words): Promise<Outcome> {
 export function commit(
   plan: Change | (() => Change | Promise<Change>),
   { undo, failure = NOT_SAVED }: CommitOptions = {},
-): Promise<Outcome> {
+): Promise<SaveOutcome> {
   return inTurn(async () => {
     try {
       return await saveAndShow(typeof plan === "function" ? await plan() : plan, undo);

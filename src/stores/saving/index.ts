@@ -1,2 +1,2 @@
 export { abandonSaving, flushSaves, stopSaving, useUnsaved } from "./backlog";
-export { commit, commitAtOnce, type CommitOptions, type Outcome } from "./commit";
+export { commit, commitAtOnce, type CommitOptions, type SaveOutcome } from "./commit";

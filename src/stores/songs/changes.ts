@@ -1,11 +1,11 @@
 import { randomUUID } from "expo-crypto";
 import { putSong } from "@/lib/model/change";
 import type { Song, SongFields } from "@/lib/model/song";
-import { commitAtOnce, flushSaves, type CommitOptions, type Outcome } from "@/stores/saving";
+import { commitAtOnce, flushSaves, type CommitOptions, type SaveOutcome } from "@/stores/saving";
 import { openSong } from "./opened";
 import { useSongs } from "./state";
 
-export type Saving = { song: Song } | { refusal: Exclude<Outcome, "saved"> };
+export type Saving = { song: Song } | { refusal: Exclude<SaveOutcome, "saved"> };
 
 export function newSong(fields: SongFields): Song {
   const now = new Date().toISOString();

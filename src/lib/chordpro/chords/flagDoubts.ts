@@ -5,7 +5,7 @@ import { isSectionName, meaningOf, SELDOM_LETTERED } from "../classify/sectionNa
 import { findAsides, remarkToken, splitTokens, type Token, type Tokens } from "../classify/tokens";
 import { anyOf } from "../words/anyOf";
 import type { ChordedText } from "./findChords";
-import { isInDoubt, type Place } from "./inDoubt";
+import { isInDoubt, type Surroundings } from "./inDoubt";
 
 /** The only kinds of line that are not searched. A tab is marked as a whole, and the last four show no text. */
 const SETTLED = new Set<string>([...NOTE_KINDS, "sung", "tab", "header", "capo", "end", "blank"]);
@@ -41,7 +41,12 @@ function splitWord(token: Token): Token | Token[] {
 }
 
 /** The words of a text that may be chords. An aside in parentheses is not among the sung words. */
-function findDoubts(text: string, words: Tokens, linePlace: Place, styles: ChordStyles): Token[] {
+function findDoubts(
+  text: string,
+  words: Tokens,
+  linePlace: Surroundings,
+  styles: ChordStyles,
+): Token[] {
   const tokens =
     (linePlace === "sung" && !words.hasAside) || !MAY_JOIN.test(text)
       ? words.tokens

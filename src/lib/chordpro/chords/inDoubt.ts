@@ -5,7 +5,7 @@ import { gapBetween, isPlayersWord, type Token } from "../classify/tokens";
 import { anyOf, pattern } from "../words/anyOf";
 
 /** Where a word stands: among words that have chords, in a remark, or in a plain line, which may be either. */
-export type Place = "sung" | "remark" | "plain";
+export type Surroundings = "sung" | "remark" | "plain";
 
 /** A word that is spelt like a chord, with the words around it. */
 export interface Suspect {
@@ -14,7 +14,7 @@ export interface Suspect {
   after: Token | undefined;
   /** The text for a few words on either side. */
   near: string;
-  place: Place;
+  place: Surroundings;
 }
 
 export const ABOUT_PLAYING = pattern`${anyOf("playing", "repeat", "twice", "solo")}`;

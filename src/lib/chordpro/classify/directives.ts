@@ -1,5 +1,10 @@
 import { replaceInLine, sliceLine, type SourceLine } from "../text/sourceLine";
-import { isDirective, splitDirectives, type Directive, type Part } from "../text/splitDirectives";
+import {
+  isDirective,
+  splitDirectives,
+  type Directive,
+  type LinePiece,
+} from "../text/splitDirectives";
 import { headerLine, labelLine, textLine, type ClassifiedLine } from "./classifiedLine";
 import { isSectionName } from "./sectionNames";
 import { STATEMENT_NAMES, type Statement } from "./statement";
@@ -64,7 +69,7 @@ function lineFor(directive: Directive, inBlock: boolean, alone: boolean): Classi
  * Leaves out embedded scores, and sections for other instruments: where a kind of section is given
  * for several, the guitar's is played, or else the first's. A block that is never closed stays.
  */
-function withoutHiddenBlocks(lines: Part[][]): Part[][] {
+function withoutHiddenBlocks(lines: LinePiece[][]): LinePiece[][] {
   const directives = lines.map((parts) => parts.find(isDirective));
   const versions = directives
     .filter((each) => each !== undefined)
@@ -88,7 +93,7 @@ function withoutHiddenBlocks(lines: Part[][]): Part[][] {
 export function readDirectives(source: SourceLine[]): ClassifiedLine[] {
   const lines: (ClassifiedLine | null)[] = [];
   let block: string | undefined;
-  function readPart(part: Part, alone: boolean): ClassifiedLine | null {
+  function readPart(part: LinePiece, alone: boolean): ClassifiedLine | null {
     if (isDirective(part)) {
       const line = lineFor(part, block !== undefined, alone);
       if (part.name === "chorus" || part.name.includes("_of_"))

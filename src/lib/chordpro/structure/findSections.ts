@@ -4,7 +4,14 @@ import { textOf } from "../lines";
 import type { ParsedSong, Section } from "../parsedSong";
 import { joinStanzas } from "./joinStanzas";
 import { sectionId, wordsOf } from "./sectionIds";
-import { isPlayed, isSung, openingOf, splitStanzas, type Heading, type Stanza } from "./stanzas";
+import {
+  isPlayed,
+  isSung,
+  openingOf,
+  splitStanzas,
+  type SectionHeading,
+  type Stanza,
+} from "./stanzas";
 
 export type Outline = Pick<
   ParsedSong,
@@ -32,7 +39,7 @@ function countOpeningNotes(stanzas: Stanza[]): number {
 }
 
 /** "Chorus 1" is found by its name. "{chorus: Final}" and "Coro" mean the last chorus of any name. */
-function findRepeated(heading: Heading, earlier: Earlier): Section | undefined {
+function findRepeated(heading: SectionHeading, earlier: Earlier): Section | undefined {
   const { name, role, number, recalls } = heading;
   const recurs = role === "chorus" || role === "prechorus" || role === "bridge";
   if (recalls && heading.label === "" && number === null) return earlier.get("role chorus");
@@ -45,7 +52,7 @@ function findRepeated(heading: Heading, earlier: Earlier): Section | undefined {
 
 /** A repeat is the same section again, unless it has its own count, remark or name. */
 function saysNothingNew({ heading, lines, lead }: Stanza, repeated: Section): boolean {
-  const { label, line, name } = heading as Heading;
+  const { label, line, name } = heading as SectionHeading;
   if (lines.length > 0 || lead.some(({ kind }) => kind !== "gap" && kind !== "rule")) return false;
   if (label === "") return !line || !isCount(textOf(line.segments));
   const plain = (heading?.typed.source.text || label).toLowerCase();

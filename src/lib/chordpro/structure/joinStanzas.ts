@@ -1,7 +1,7 @@
 import type { ChartLine } from "../lines";
 import type { SectionRole } from "../parsedSong";
 import { startAlike } from "./sectionIds";
-import { stanzaOf, isPlayed, openingOf, type Heading, type Stanza } from "./stanzas";
+import { stanzaOf, isPlayed, openingOf, type SectionHeading, type Stanza } from "./stanzas";
 
 /** How one chart marks its sections. */
 interface Labelling {
@@ -50,7 +50,7 @@ function continues(section: Stanza, stanza: Stanza, labelling: Labelling): boole
  * Whether a label only calls for an earlier chorus, although words follow it. Where verses have no
  * labels, "(Chorus)" is followed by the next verse, whose words are not the chorus's.
  */
-function isCue(heading: Heading, { firstSung }: Stanza, labelling: Labelling): boolean {
+function isCue(heading: SectionHeading, { firstSung }: Stanza, labelling: Labelling): boolean {
   const { openings, labelledVerses } = labelling;
   const { braced } = heading.typed;
   if (!firstSung || heading.directive || (labelledVerses > 0 && !braced)) return false;
@@ -59,7 +59,7 @@ function isCue(heading: Heading, { firstSung }: Stanza, labelling: Labelling): b
 }
 
 /** Whether a stanza is the first of a label that has only a blank line or a comment under it. */
-function belongsToLabel(heading: Heading, stanza: Stanza, labelling: Labelling): boolean {
+function belongsToLabel(heading: SectionHeading, stanza: Stanza, labelling: Labelling): boolean {
   const verseAfterIntro =
     WITHOUT_WORDS.has(heading.role) && labelling.labelledVerses === 0 && stanza.firstSung;
   return !verseAfterIntro && !isCue(heading, stanza, labelling);

@@ -6,7 +6,7 @@ import { isCount, isSectionName, meaningOf, type LabelMeaning } from "../classif
 import { chartLine, textOf, textSegment, type ChartLine, type Segment } from "../lines";
 
 /** The start of a section, by a label, a directive or both. */
-export interface Heading extends LabelMeaning, Pick<LabelLine, "directive" | "recalls"> {
+export interface SectionHeading extends LabelMeaning, Pick<LabelLine, "directive" | "recalls"> {
   typed: LabelLine;
   /** Null for a directive that shows nothing, such as a bare `{start_of_part}`. */
   line: ChartLine | null;
@@ -19,7 +19,7 @@ export interface Heading extends LabelMeaning, Pick<LabelLine, "directive" | "re
 
 /** Lines that stand together: from a label or a blank line to the next, or between two directives. */
 export interface Stanza {
-  heading: Heading | null;
+  heading: SectionHeading | null;
   lines: ChartLine[];
   /** The gaps and rules before it. */
   lead: ChartLine[];
@@ -66,7 +66,11 @@ function addToStanza(stanza: Stanza, line: ChartLine): void {
   stanza.played ||= stanza.firstSung !== undefined || isPlayed(line);
 }
 
-export function stanzaOf(heading: Heading | null, lines: ChartLine[], lead: ChartLine[]): Stanza {
+export function stanzaOf(
+  heading: SectionHeading | null,
+  lines: ChartLine[],
+  lead: ChartLine[],
+): Stanza {
   const stanza = { heading, lines: [], lead, closed: false, firstSung: undefined, played: false };
   lines.forEach((line) => addToStanza(stanza, line));
   return stanza;
@@ -86,7 +90,7 @@ function ownLabel(directive = ""): string {
   return directive !== "part" && isSectionName(label) ? label : "";
 }
 
-function headingOf({ line: placed, label: typed }: PlacedLabel): Heading {
+function headingOf({ line: placed, label: typed }: PlacedLabel): SectionHeading {
   const text = plainTextOf(placed);
   const { directive, recalls } = typed;
   const kind = SUPPLIED.find((each) => each === directive);
@@ -117,7 +121,7 @@ function headingOf({ line: placed, label: typed }: PlacedLabel): Heading {
 }
 
 /** An author's label just above a directive, or just inside it, serves as that section's label. */
-function joinHeadings(first: Heading, second: Heading): Heading | null {
+function joinHeadings(first: SectionHeading, second: SectionHeading): SectionHeading | null {
   const [directive, label] = first.directive ? [first, second] : [second, first];
   if (first.recalls || label.directive || !directive.directive || directive.label !== "")
     return null;

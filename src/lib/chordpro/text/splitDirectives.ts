@@ -11,7 +11,7 @@ export interface Directive {
 }
 
 /** A directive, or the text of a line that lies beside any. */
-export type Part = Directive | SourceLine;
+export type LinePiece = Directive | SourceLine;
 
 const SECTION_INITIALS = { c: "chorus", v: "verse", b: "bridge", t: "tab", g: "grid", p: "part" };
 const OTHER_NAMES = {
@@ -40,7 +40,7 @@ const BRACED = /\{[^{}]*\}/g;
 /** Outside any inner pair, a brace closes one directive and a later one opens the next. */
 const SIDE_BY_SIDE = /^\{[^{}]*[^{}\\]\}[^{]*\{/;
 
-export function isDirective(part: Part): part is Directive {
+export function isDirective(part: LinePiece): part is Directive {
   return "name" in part;
 }
 
@@ -69,12 +69,12 @@ function readLoneDirective(line: SourceLine): Directive | null {
 }
 
 /** Directives belong alone on a line, but people also put them side by side, or beside a lyric. */
-export function splitDirectives(line: SourceLine): Part[] {
+export function splitDirectives(line: SourceLine): LinePiece[] {
   if (!line.text.includes("{")) return [line];
   const lone = readLoneDirective(trimLine(line));
   if (lone) return [lone];
   const onlyDirectives = line.text.replace(BRACED, "").trim() === "";
-  const parts: Part[] = [];
+  const parts: LinePiece[] = [];
   let start = 0;
   for (const { 0: typed, index } of line.text.matchAll(BRACED)) {
     const directive = readDirective(line, index + 1, index + typed.length - 1);

@@ -1,5 +1,5 @@
 import fc from "fast-check";
-import { readPastedChart } from "@/lib/editing/paste/pastedChart";
+import { readPastedChart } from "@/lib/editing/pastedChart";
 import { fillForm } from "@/lib/editing/songForm";
 import { brazilianPage, englishPage, japanesePage, TIN_ROOF } from "./copiedPages";
 
