@@ -31,6 +31,8 @@ const OPEN_READING = /[(（][ぁ-ん]+$/;
 const POLITE_PREFIXES = "おごみ";
 /** An aside in brackets is kept in one row when it is no longer than this. */
 const LONGEST_ASIDE = 40;
+/** After this many spaces, a row holds only chords. */
+const LONGEST_GAP = 200;
 
 /**
  * A Japanese phrase is a word in kanji or katakana and the kana after it, so a new one starts where
@@ -124,8 +126,9 @@ function wordSpaceCost(text: string, end: number): number {
 export function breakCost(phrasing: Phrasing, cell: number, offset: number): number {
   const { line } = phrasing;
   const { text } = line;
-  const end = endOfInk(text, 0, offset);
-  if (end === 0 || offset >= line.wordsEnd) return COST.chordsAlone;
+  const reach = Math.max(0, offset - LONGEST_GAP);
+  const end = endOfInk(text, reach, offset);
+  if (end === reach || offset >= line.wordsEnd) return COST.chordsAlone;
   if (offset >= phrasing.lastWord) return COST.loneLastWord;
   if (phrasing.hasBrackets && isInBrackets(text, end)) return COST.inBrackets;
   const cost = pauseCost(line, cell, end, offset) ?? wordSpaceCost(text, end);

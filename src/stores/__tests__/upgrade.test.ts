@@ -46,7 +46,7 @@ function recordsOf(format) {
   };
 }
 
-test.each([1, 2])(
+test.each([1, 2, 3])(
   "a songbook of format %d opens whole, and is saved in today's",
   async (format) => {
     putFixture(format);
@@ -97,13 +97,16 @@ test("a set that format 2 left in play keeps its place and its request", async (
   ]);
 });
 
-test("an export of format 2 holds the same as the songbook that it was made from", async () => {
-  putFixture(2);
-  const opened = await (await restart()).everything();
-  const empty = await install();
-  await empty.import({ "backup.cho": fixtureOf(2).exported });
-  expect(await empty.everything()).toMatchObject(opened);
-});
+test.each([2, 3])(
+  "an export of format %d holds the same as the songbook that it was made from",
+  async (format) => {
+    putFixture(format);
+    const opened = await (await restart()).everything();
+    const empty = await install();
+    await empty.import({ "backup.cho": fixtureOf(format).exported });
+    expect(await empty.everything()).toMatchObject(opened);
+  },
+);
 
 test("an export of the first release opens whole, twins included, and only once", async () => {
   const app = await restart();
