@@ -82,8 +82,10 @@ function moveLines(writing: Writing, lines: ChartLine[], writtenIn: number): Cha
   const { symbols, moved } = writing;
   return mapSymbols(lines, (index) => {
     const [name, symbol] = [`${index} ${semitones} ${to.capo}`, symbols[index] as SongSymbol];
-    const copy = { ...symbol, move: symbol.move + semitones, capo: to.capo };
-    if (!moved.has(name)) moved.set(name, symbols.push(copy) - 1);
+    if (!moved.has(name)) {
+      const copy = { ...symbol, move: symbol.move + semitones, capo: to.capo };
+      moved.set(name, symbols.push(copy) - 1);
+    }
     return moved.get(name) as number;
   });
 }

@@ -7,6 +7,7 @@ import { chartOf, type SongInKey } from "@/lib/chart/songInKey";
 import { layOutChart } from "@/lib/layout/layOutChart";
 import { bundledFonts } from "@/lib/layout/measurer";
 import { SYMBOL_LEADING, TEXT_LEADING } from "@/lib/layout/proportions";
+import type { Row } from "@/lib/layout/rows";
 import { GUTTER } from "@/themes/metrics";
 
 const LARGEST = 20;
@@ -33,12 +34,13 @@ export function FirstLine({ songInKey, width: outerWidth, growth }: FirstLinePro
   );
   const opening = { ...chart, lines: first ? [{ ...first, inChorus: false }] : [] };
   const width = outerWidth - 2 * GUTTER;
-  const layouts = SIZES.map((size) =>
-    layOutChart(opening, { width, size: Math.round(size * growth), words, measurer: bundledFonts }),
-  );
-  const row = (layouts.find(({ rows }) => rows.length === 1) ?? layouts.at(-1))?.rows.find(
-    ({ kind }) => kind !== "warning",
-  );
+  let rows: Row[] = [];
+  for (const usual of SIZES) {
+    const size = Math.round(usual * growth);
+    rows = layOutChart(opening, { width, size, words, measurer: bundledFonts }).rows;
+    if (rows.length === 1) break;
+  }
+  const row = rows.find(({ kind }) => kind !== "warning");
   return (
     <View
       testID="segue-line"
