@@ -1,6 +1,6 @@
 import { readFileSync } from "node:fs";
-import { band } from "../src/lib/transfer/plan/__tests__/phone";
 import { button, expect, openSheet, openTab, test } from "./support/app";
+import { receiveResentSet } from "./support/resentSet";
 import { makeSetlist, overrideEntry } from "./support/setlists";
 import { importSongs, numberedSongs, pickSongs } from "./support/songs";
 import { closeStage, header, openOnStage, press } from "./support/stage";
@@ -61,12 +61,7 @@ test("a backup brings songs, setlists and keys to an empty app, and offers its s
 test("a set that is sent again says what changed, and asks only where I have changed it too", async ({
   page,
 }) => {
-  const { leader, first } = band();
-  const sent = (text = leader.send()) => [{ name: "Friday.cho", text }];
-  await importSongs(page, sent(first));
-  leader.pickKey("Friday", 0, "A");
-  leader.addEntry("Friday", "Bus");
-  const summary = await pickSongs(page, [...sent(), ...sent(first)]);
+  const { leader, sent, summary } = await receiveResentSet(page);
   await expect(summary).toContainText(/Tram is now in A\. Bus was added\..*the file is older/);
 
   await summary.getByText("Bus was added").click();

@@ -1,7 +1,7 @@
-import { band } from "../../src/lib/transfer/plan/__tests__/phone";
 import { button, openSheet, openTab } from "../support/app";
+import { receiveResentSet } from "../support/resentSet";
 import { closeSheet, openEntry, openSetlist } from "../support/setlists";
-import { importSongs, openSongMenu, pickSongs } from "../support/songs";
+import { openSongMenu, pickSongs } from "../support/songs";
 import { walk } from "../support/walk";
 
 const SURE = "[G]Slow [C]down [D7]old [G]tram [C]to [D7]the [G]sea";
@@ -39,12 +39,7 @@ walk("Needs a look, and selecting several songs", async ({ page, t, look }) => {
 });
 
 walk("a set that is sent again", async ({ page, t, look }) => {
-  const { leader, first } = band();
-  const sent = (text = leader.send()) => [{ name: "Friday.cho", text }];
-  await importSongs(page, sent(first));
-  leader.pickKey("Friday", 0, "A");
-  leader.addEntry("Friday", "Bus");
-  const summary = await pickSongs(page, [...sent(), ...sent(first)]);
+  const { leader, sent, summary } = await receiveResentSet(page);
   await look("import-updated");
   await closeSheet(summary);
 

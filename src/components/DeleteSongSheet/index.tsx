@@ -6,9 +6,8 @@ import { joinFacts, setlistName } from "@/hooks/setlistWords";
 import { useDateLocale } from "@/hooks/useDateLocale";
 import { dayOf, formatDay } from "@/lib/language/days";
 import { KEPT_DAYS } from "@/lib/model/deleted";
-import { songEntries } from "@/lib/model/setlist";
 import { groupByPeriod } from "@/lib/model/setlistPeriods";
-import { keptSetlists } from "@/stores/setlists";
+import { setlistsUsing } from "@/stores/setlists";
 import type { SongSummary } from "@/stores/songs";
 
 /** The rest are counted, so that the buttons stay in view. */
@@ -27,10 +26,7 @@ export function DeleteSongSheet({ songs, onClose, onDeleted }: DeleteSongSheetPr
   const [today] = useState(() => dayOf(new Date()));
   const ids = new Set(songs.map(({ id }) => id));
   const only = songs.length === 1 ? songs[0] : undefined;
-  const using = keptSetlists().filter(({ entries }) =>
-    songEntries(entries).some(({ songId }) => ids.has(songId)),
-  );
-  const setlists = groupByPeriod(using, today).flatMap((group) => group.setlists);
+  const setlists = groupByPeriod(setlistsUsing(...ids), today).flatMap((group) => group.setlists);
   const lines = [
     t(only ? "storage.deleted.songMessage" : "songs.delete.keptSeveral", {
       title: only?.title,

@@ -4,7 +4,7 @@ import type { SetlistEntry } from "@/lib/model/setlist";
 import type { SongFields } from "@/lib/model/song";
 import { isSameKey, keyName, readKey, shiftKey, type Key } from "@/lib/music/key";
 import type { Notation } from "@/lib/music/notation";
-import { wrapOctave } from "@/lib/music/note";
+import { shorterWay } from "@/lib/music/note";
 import { liftOfText, readingOf, textKey, writtenKeyOfText, type ReadText } from "./reading";
 
 export type ChartSource = ReadText & Pick<SongFields, "key" | "defaultCapo">;
@@ -42,11 +42,6 @@ export function keyAsWritten(song: ReadText, original: Key): Key {
 /** The key of the chords on screen, when they are `semitones` above the song's original key. */
 export function shownKey(song: ReadText, original: Key, semitones: number): Key {
   return shiftKey(keyAsWritten(song, original), liftOfText(song) + semitones);
-}
-
-/** The same pitch by the shorter way, from 5 semitones down to 6 up. */
-export function shorterWay(semitones: number): number {
-  return wrapOctave(semitones + 5) - 5;
 }
 
 export function distance(from: Key, to: Key): number {

@@ -29,7 +29,7 @@ export function entriesOf(book: Entries, songId: string): SetlistEntry[] {
   ].filter((entry) => entry.songId === songId);
 }
 
-function isSameList<T>(one: T[], other: T[]): boolean {
+export function isSameList<T>(one: T[], other: T[]): boolean {
   return one.length === other.length && one.every((item, index) => item === other[index]);
 }
 

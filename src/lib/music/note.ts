@@ -62,3 +62,8 @@ export function accidentalOf(note: Note): number {
 export function signed(semitones: number): string {
   return semitones > 0 ? `+${semitones}` : String(semitones).replace("-", "−");
 }
+
+/** The same pitch by the shorter way, from 5 semitones down to 6 up. */
+export function shorterWay(semitones: number): number {
+  return wrapOctave(semitones + 5) - 5;
+}

@@ -98,11 +98,12 @@ export function discardIfUntouched(id: string): void {
   if (drafts.has(id)) show(new Map([[id, undefined]]));
 }
 
-export function setlistsUsing(songId: string): Setlist[] {
+export function setlistsUsing(...songIds: string[]): Setlist[] {
+  const wanted = new Set(songIds);
   return useSetlists
     .getState()
     .setlists.filter(({ entries }) =>
-      songEntries(entries).some((entry) => entry.songId === songId),
+      songEntries(entries).some(({ songId }) => wanted.has(songId)),
     );
 }
 

@@ -1,6 +1,6 @@
 import { clashesWithKey, fitsKey, guessKey, scoreKey, type Harmony } from "@/lib/music/guessKey";
 import { isSameKey, keyOf, shiftKey, type Key } from "@/lib/music/key";
-import { wrapOctave } from "@/lib/music/note";
+import { shorterWay } from "@/lib/music/note";
 import { settleKey } from "@/lib/music/settleKey";
 import type { SymbolTable, WrittenRegion } from "../chords/symbolTable";
 import type { StatedFields } from "../classify/readFields";
@@ -114,7 +114,7 @@ export function resolveKeys(
     const { target, transpose, capo } = region;
     writtenIn = keys[index] ?? writtenIn ?? (target && guessKey(harmonyIn(0, index + 1)));
     const wanted = target && writtenIn && settleKey(target, dialect, harmonyIn(index, index + 1));
-    const toTarget = wanted && writtenIn ? wrapOctave(wanted.pitch - writtenIn.pitch + 5) - 5 : 0;
+    const toTarget = wanted && writtenIn ? shorterWay(wanted.pitch - writtenIn.pitch) : 0;
     return { ...region, transpose: toTarget + transpose + capo };
   });
   const nextChange = (from: number): number => {

@@ -1,9 +1,9 @@
 import * as v from "valibot";
-import { shorterWay, songKey } from "@/lib/chart/keyAndCapo";
+import { songKey } from "@/lib/chart/keyAndCapo";
 import { daySchema, plainEntry, SETLIST_NAME_LENGTH, type SetlistEntry } from "@/lib/model/setlist";
 import { asClock, CAPO_FRET, integerWithin, NOTE_LENGTH } from "@/lib/model/song";
 import { shiftKey, storedKey, usualKey, type Key } from "@/lib/music/key";
-import { wrapOctave } from "@/lib/music/note";
+import { wrapOctave, shorterWay } from "@/lib/music/note";
 import type { FailedImport, Imported, ImportedSetlist, ImportedSong } from "../imported";
 import { shorten, songFromText } from "../songFromText";
 import { longNoteLines, withNoteAndTags } from "./ownMarks";

@@ -60,13 +60,18 @@ function compare(theirs: Lineage, mine: Lineage, hasDescent: boolean): Kinship {
   return kinship === "same" ? "apart" : kinship;
 }
 
+/** Only a backup holds the player's own marks, and the first release's held none. */
+export function holdsOwnMarks({ purpose, stored }: FoundSong): boolean {
+  return purpose === "backup" && stored !== undefined;
+}
+
 function matchOf(arrival: Arrival, mine: Song, book: Songbook): Match {
   const remembered = book.remembered[mine.id];
   const { found, song, descent: theirs } = arrival;
   const descent = songDescent(mine, remembered);
   const hasDescent = descentOf(song) !== undefined;
   const shared = compare(theirs.shared, descent.shared, hasDescent);
-  if (found.purpose !== "backup" || !found.stored) return { mine, descent, shared, own: "older" };
+  if (!holdsOwnMarks(found)) return { mine, descent, shared, own: "older" };
   const own = compare(theirs.own, descent.own, hasDescent);
   const blank = { ...BLANK_DETAILS, body: "", defaultCapo: mine.reading?.capo ?? 0 };
   const isUnmarked = !remembered && descent.own.fingerprint === marksFingerprint(blank);

@@ -2,7 +2,7 @@ import { carryEntry, type SongCopy } from "@/lib/chart/keyIntent";
 import { fileAlias } from "@/lib/model/descent";
 import { UNTOUCHED } from "@/lib/model/perfState";
 import { songEntries, type Setlist, type SetlistEntry } from "@/lib/model/setlist";
-import { changeEntries } from "@/lib/model/songbook";
+import { changeEntries, isSameList } from "@/lib/model/songbook";
 import { copiesIn } from "../playedEntry";
 import { gapsIn } from "./addSong";
 import { createCarrier, inSongsMode } from "./carrySetlist";
@@ -81,12 +81,10 @@ export function planImport(book: ImportBook, parcel: Parcel, given: Given): Impo
   const setlists = planSetlists(book.setlists, carried, scene, given);
 
   const waiting = [...songs.waiting.values()];
-  const waitsAsBefore =
-    waiting.length === book.waiting.length && waiting.every((one, at) => one === book.waiting[at]);
   return {
     conflicts: setlists.conflicts,
     change: [...songs.change, ...changeEntries(book, move), ...setlists.change],
-    waiting: waitsAsBefore ? book.waiting : waiting,
+    waiting: isSameList(waiting, book.waiting) ? book.waiting : waiting,
     outcomes: [...songs.outcomes.values(), ...setlists.outcomes],
   };
 }

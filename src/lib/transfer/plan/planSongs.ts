@@ -11,6 +11,7 @@ import { keyAndCapoDifferences, marksDifferences, songDifferences } from "./diff
 import {
   arrivalOf,
   createSongFinder,
+  holdsOwnMarks,
   matchExportedSongs,
   matchLooseSong,
   type Arrival,
@@ -54,7 +55,7 @@ function takeIn(
   const { book, plan, now, newId } = planning;
   const { found } = arrival;
   const { id } = match.mine;
-  const isBackup = found.purpose === "backup" && found.stored !== undefined;
+  const isBackup = holdsOwnMarks(found);
   const shared = match.shared === "newer" || (chosen && match.shared !== "same");
   const own = isBackup && (chosen || match.own === "newer" || (shared && match.own === "same"));
   const mayMoveKeys = shared || own || !isBackup;
@@ -97,8 +98,7 @@ function conflictOver({ plan }: SongPlanning, { found, song }: Arrival, match: M
   const mine = { song: match.mine, remembered: plan.remembered[match.mine.id] ?? UNTOUCHED };
   const theirs = { song, remembered: { ...UNTOUCHED, ...found.remembered } };
   const differences = songDifferences(match.mine, song);
-  if (found.purpose === "backup" && found.stored)
-    differences.push(...marksDifferences(mine, theirs));
+  if (holdsOwnMarks(found)) differences.push(...marksDifferences(mine, theirs));
   else if (found.remembered) differences.push(...keyAndCapoDifferences(mine, theirs));
   return { kind: "song", about: found, id: match.mine.id, title: match.mine.title, differences };
 }
@@ -120,8 +120,7 @@ function planExported(
   }
   if (match.shared === "older" && match.own !== "newer") return { result: "older", id };
   const taken = takeIn(planning, arrival, match, false);
-  const { purpose, stored } = arrival.found;
-  const hasOlderMarks = purpose === "backup" && stored && match.own === "older";
+  const hasOlderMarks = holdsOwnMarks(arrival.found) && match.own === "older";
   return taken.result === "present" && hasOlderMarks ? { result: "older", id } : taken;
 }
 

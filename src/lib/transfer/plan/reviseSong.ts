@@ -1,10 +1,11 @@
-import { keyAndCapoOf, shorterWay, songKey } from "@/lib/chart/keyAndCapo";
+import { keyAndCapoOf, songKey } from "@/lib/chart/keyAndCapo";
 import { applyKeyIntent, type SongRecords } from "@/lib/chart/keyIntent";
 import { pitchMove } from "@/lib/chart/pitchMove";
 import { readingOf } from "@/lib/chart/reading";
 import { UNTOUCHED, type PerfState } from "@/lib/model/perfState";
 import type { Song } from "@/lib/model/song";
 import { isSameKey } from "@/lib/music/key";
+import { shorterWay } from "@/lib/music/note";
 import type { Arrival } from "./matchSongs";
 
 /** Which halves of a song to take from the file: its text and fields, and the player's own marks. */

@@ -4,6 +4,7 @@ import { FORMAT, upgradeSetlist, type Stored } from "@/lib/model/migrations";
 import type { PerfState } from "@/lib/model/perfState";
 import { songEntries, type Setlist, type SetlistEntry } from "@/lib/model/setlist";
 import { changeEntries } from "@/lib/model/songbook";
+import { groupBy } from "../groupBy";
 import { upgradeSong } from "./upgradeSong";
 
 const storedSchema = v.object({ format: v.number(), data: v.unknown() });
@@ -50,15 +51,13 @@ function entriesBySong(
   setlists: Stored<Setlist>[],
   leftOver: StoredSongbook["leftOver"],
 ): Map<string, Stored<SetlistEntry>[]> {
-  const bySong = new Map<string, Stored<SetlistEntry>[]>();
-  for (const { format, data: setlist } of setlists) {
-    for (const data of songEntries(setlist.entries)) {
-      const entries = bySong.get(data.songId) ?? [];
-      entries.push({ format: leftOver[data.songId]?.entryFormats[data.id] ?? format, data });
-      bySong.set(data.songId, entries);
-    }
-  }
-  return bySong;
+  const entries = setlists.flatMap(({ format, data: setlist }) =>
+    songEntries(setlist.entries).map((data) => ({
+      format: leftOver[data.songId]?.entryFormats[data.id] ?? format,
+      data,
+    })),
+  );
+  return groupBy(entries, ({ data }) => [data.songId]);
 }
 
 /**
